@@ -1,0 +1,72 @@
+// A "date" is a `YYYY-MM-DD` string; a "time" is milliseconds since the epoch.
+import { TZDateMini } from '@date-fns/tz/date/mini';
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+export const MS_PER_DAY = 86_400_000;
+
+/** Indexed by `weekday - 1`. */
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+export function toDateString(dateObject) {
+  return formatISO(dateObject, { representation: 'date' });
+}
+
+/** Returns a `Date` at local midnight. */
+export function toDateObject(date) {
+  return parseISO(date);
+}
+
+export function getDateInZone(time, timeZone) {
+  return toDateString(new TZDateMini(time, timeZone));
+}
+
+export function addDays(date, dayCount) {
+  return toDateString(addCalendarDays(parseISO(date), dayCount));
+}
+
+export function countDaysBetween(fromDate, toDate) {
+  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+}
+
+/** Returns 1 (Monday) to 7 (Sunday). */
+export function getWeekday(date) {
+  return getISODay(parseISO(date));
+}
+
+export function getWeekStart(date) {
+  return addDays(date, 1 - getWeekday(date));
+}
+
+export function listDates(firstDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, offset) => addDays(firstDate, offset));
+}
+
+/** `pattern` is a date-fns format string. */
+export function formatDate(date, pattern = 'EEE d MMM') {
+  return format(parseISO(date), pattern);
+}
+
+export function formatRelativeDate(date, today) {
+  const offset = countDaysBetween(today, date);
+  if (offset === 0) return 'Today';
+  if (offset === 1) return 'Tomorrow';
+  if (offset === -1) return 'Yesterday';
+  return Math.abs(offset) > 180 ? formatDate(date, 'd MMM yyyy') : formatDate(date);
+}
+
+export function isValidTimeZone(timeZone) {
+  return !Number.isNaN(new TZDateMini(0, timeZone).getFullYear());
+}
