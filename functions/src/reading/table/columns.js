@@ -1,0 +1,142 @@
+const MAX_HEADER_LENGTH = 48;
+
+const UNIT_PATTERNS = {
+  kg: /\b(?:kgs?|kilos?|kilograms?)\b/,
+  lb: /\b(?:lbs?|pounds?)\b/,
+  s: /\b(?:s|secs?|seconds?)\b/,
+  min: /\b(?:mins?|minutes?)\b/,
+  km: /\bkm\b/,
+  m: /\b(?:m|meters?|metres?)\b/,
+  '%': /%|\bpercent(?:age)?\b|\bpct\b/,
+};
+const ROLE_BY_UNIT = {
+  kg: 'load',
+  lb: 'load',
+  s: 'duration',
+  min: 'duration',
+  km: 'distance',
+  m: 'distance',
+  '%': 'percent',
+};
+const QUALIFIERS =
+  /\b(?:target|goal|planned|prescribed|suggested|recommended|starting|start|working|work(?= sets)|(?:number|no) of|of|in|(?:per|between|each) sets?|range|approx|mm ss)\b/g;
+
+// The first match wins. Each pattern is tested against the whole header, less units and qualifiers.
+const ROLE_PATTERNS = Object.entries({
+  week: 'weeks?|wk|week (?:no|number)|woche|semana|semaine',
+  day: 'days?|(?:training |workout |week ?)day|day (?:no|number|week|the week)|tag|dia|jour|giorno',
+  date: 'date',
+  title: 'focus|split|session|routine|(?:day|workout|session) (?:name|title|type|focus)',
+  exercise:
+    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|exercise|movement|activity))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|oefening',
+  name: 'name|workouts?|training|what',
+  order: 'order|no|nr|n|num|s no|sr no|seq|ex|label|station|exercise (?:no|order|number)',
+  group: 'super ?sets?|ss|group|pair(?:ing)?|circuit',
+  setNumber: 'set (?:no|number|order|index)',
+  scheme:
+    'sets? ?(?:x|and|by)? ?rep(?:etition)?s?(?: (?:x |or )?(?:time|duration|load|weight))?|(?:set |rep |set rep )?scheme|prescription|protocol|dose|dosage|rx',
+  reversedScheme: 'reps? ?x? ?sets?',
+  loadByReps: '(?:weight|load|wt) ?x? ?reps?|x reps',
+  sets: '(?:total )?sets?|rounds?|satze|series?',
+  repsMin: 'min reps?|reps? (?:min|low|from)',
+  repsMax: 'max reps?|reps? (?:max|high|to)',
+  reps: 'rep(?:etition)?s?(?: (?:or )?(?:time|duration|hold|distance))*|(?:time|duration) (?:or )?reps|wdh|wiederholungen|repeticiones|ripetizioni',
+  repsPerSide: 'reps? (?:per |each )?(?:side|leg|arm)',
+  load: '(?:weights?|load(?:ing)?|wt|wgt|resistance)(?: (?:weight|load|intensity|resistance|band|rpe))?|gewicht|peso|carga|charge|poids|carico',
+  intensity: 'intensity|effort|rpe (?:1 ?rm|load|rir)|intensity load',
+  rpe: '(?:intensity |effort )?rpe(?: 1 10)?',
+  rir: 'rir|reps reserve',
+  tempo: 'tempo|cadence',
+  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|pause|descanso|repos|recupero',
+  duration: 'time|duration|hold(?: time)?|work(?: time)?',
+  distance: 'distance|dist',
+  unit: '(?:weight |load )?units?',
+  notes:
+    '(?:\\w+ ){0,2}(?:notes?|comments?|cues?|tips?|instructions?|remarks?)|description|details',
+}).map(([role, source]) => [role, new RegExp(`^(?:${source})$`)]);
+
+const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;
+const NUMBERED_SET_FIELD = /^(reps?|weight|load|wt|kg|lbs?) ?(\d{1,2})\b/;
+
+const VALUE_ROLES = new Set(
+  'scheme reversedScheme loadByReps sets setNumber setValue reps repsMin repsPerSide load percent intensity rpe rir tempo rest duration distance'.split(
+    ' ',
+  ),
+);
+
+export function isValueRole(role) {
+  return VALUE_ROLES.has(role);
+}
+
+export function findUnit(text) {
+  const lowerCaseText = text.toLowerCase();
+  const units = Object.keys(UNIT_PATTERNS).filter((key) => UNIT_PATTERNS[key].test(lowerCaseText));
+  return units.length === 1 ? units[0] : '';
+}
+
+function matchRole(text) {
+  const words = text.replace(/[^a-z0-9]+/g, ' ').replace(QUALIFIERS, ' ');
+  const key = words.replace(/ +/g, ' ').trim();
+  return { key, role: ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] };
+}
+
+function classifyField(text) {
+  const unit = findUnit(text);
+  const unitless = Object.values(UNIT_PATTERNS).reduce(
+    (rest, unit) => rest.replace(unit, ' '),
+    text,
+  );
+  const { key, role } = matchRole(unitless);
+  if (unit === '%' && /^(?:e?1 ?rm|rm|tm|(?:training )?max)$/.test(key)) {
+    return { role: 'percent', unit };
+  }
+  const unitRole = key === '' ? ROLE_BY_UNIT[unit] : undefined;
+  return { role: matchRole(text).role ?? role ?? unitRole ?? 'other', unit };
+}
+
+/** Returns `{ role, unit, setNumber }` for a header cell; an unknown header has role `other`. */
+export function classifyHeader(header) {
+  if (header === '' || header.length > MAX_HEADER_LENGTH) return { role: 'other', unit: '' };
+  const text = header
+    .normalize('NFD')
+    .replace(/\p{M}|['’]s\b/gu, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[×*]/g, ' x ')
+    .replace(/#(?! ?\d)/g, ' no ')
+    .replace(/^ no (?=sets|reps)/, '')
+    .replace(/[_\s]+/g, ' ');
+
+  const numberedField = NUMBERED_SET_FIELD.exec(text);
+  if (numberedField) {
+    const field = classifyField(text.replace(NUMBERED_SET_FIELD, '$1'));
+    return { ...field, setNumber: Number(numberedField[2]) };
+  }
+  const setLabel = SET_LABEL.exec(text);
+  if (!setLabel) return classifyField(text);
+  const remainder = text.replace(SET_LABEL, '').trim();
+  const field = remainder ? classifyField(remainder) : { role: 'setValue', unit: '' };
+  return { ...field, setNumber: Number(setLabel[1] ?? setLabel[2]) };
+}
+
+export function getHeaderRole(header) {
+  return classifyHeader(header).role;
+}
+
+export function isExerciseHeader(header) {
+  return getHeaderRole(header) === 'exercise';
+}
+
+export function isHeaderRow(cells) {
+  const filledCells = cells.filter(Boolean);
+  const startsWithNumber = (cell) => /^\d(?! ?rm|st|nd|rd|th)/i.test(cell);
+  if (filledCells.length < 2) return false;
+  if (filledCells.some(startsWithNumber) && !filledCells.some((cell) => /^exercise/i.test(cell))) {
+    return false;
+  }
+  const roles = new Set(filledCells.map(getHeaderRole));
+  const valueRoleCount = [...roles].filter(isValueRole).length;
+  const hasNameColumn = roles.has('exercise') || roles.has('name');
+  const hasScheduleColumn = roles.has('day') || roles.has('week');
+  return valueRoleCount >= 2 || (hasNameColumn && (valueRoleCount > 0 || hasScheduleColumn));
+}

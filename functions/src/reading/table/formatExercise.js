@@ -1,0 +1,100 @@
+import { listDistinct, splitBefore } from '../arrays.js';
+import { createLine } from './rows.js';
+import { appendUnit, isNumeric, splitPerSetValues } from './values.js';
+
+const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
+
+/** Moves a simple scheme, or a bare number under "Week 1", into the fields that it stands for. */
+function resolveScheme({ scheme, ...fields }, loadUnit) {
+  if (!scheme) return fields;
+  const [, sets, reps] = SCHEME.exec(scheme) ?? /^(\d) ?\/ ?([\d-]+)$/.exec(scheme) ?? [];
+  if (sets && !fields.sets && !fields.reps) return { ...fields, sets, reps };
+  const isSingleValue = /^[+\d.,/ -]+(?:kgs?|lbs?|%|s|secs?)?$|^bw$/i.test(scheme);
+  if (isSingleValue && fields.reps && !fields.load) {
+    return { ...fields, load: appendUnit(scheme, loadUnit) };
+  }
+  if (fields.sets && !fields.reps && !/\d ?[x×]/.test(scheme)) return { ...fields, reps: scheme };
+  return { ...fields, scheme };
+}
+
+/** Expands "12/10/8" reps or "60/70/80" loads into a set each, where the set count agrees. */
+function expandValueLists(fields) {
+  const lists = ['reps', 'load', 'percent']
+    .map((key) => [key, splitPerSetValues(fields[key] ?? '')])
+    .filter(([, values]) => values.length > 1);
+  const setCount = Number(fields.sets ?? lists[0]?.[1].length);
+  if (lists.length === 0) return [fields];
+  if (lists.some(([, values]) => values.length !== setCount)) {
+    return [{ ...fields, doubt: "The number of sets doesn't match the values listed." }];
+  }
+  return lists[0][1].map((_, index) => ({
+    ...fields,
+    ...Object.fromEntries(lists.map(([key, values]) => [key, values[index]])),
+    sets: '1',
+  }));
+}
+
+function listSetGroups(record, loadUnit) {
+  const fields = resolveScheme(record.fields, loadUnit);
+  if (record.perSetFields.length === 0) {
+    return expandValueLists(record.setNumber ? { ...fields, sets: '1' } : fields);
+  }
+  const isMiscounted = fields.sets && Number(fields.sets) !== record.perSetFields.length;
+  const doubt = isMiscounted ? `The Sets column says ${fields.sets}. Check the sets.` : undefined;
+  return record.perSetFields.map(({ bareValue, ...setFields }) => {
+    const bareField = fields.reps ? { load: appendUnit(bareValue, loadUnit) } : { reps: bareValue };
+    return { ...fields, ...setFields, ...(bareValue && bareField), sets: '1', doubt };
+  });
+}
+
+function formatVolume({ sets, reps, repsMax, measure, scheme }) {
+  const setCount = sets?.replace(/ ?(?:sets?|rounds?|[x×])$/i, '');
+  const [target, extraTarget] = [listDistinct([reps, repsMax]).join('-'), measure].filter(Boolean);
+  const hasOwnCount = /^\d+ ?[x×]/.test(target);
+  let volume = target;
+  if (setCount) volume = target && !hasOwnCount ? `${setCount}x${target}` : `${setCount} sets`;
+  if (setCount && hasOwnCount) volume = `${volume} ${target}`;
+  return [volume?.replace(/^([\d-]+)x(?=\D)/, '$1 x '), scheme, extraTarget]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function formatSetGroup(group) {
+  const [intensity, ...others] = listDistinct([group.load, group.percent]);
+  const parts = [formatVolume(group), intensity && `@ ${intensity}`, ...others];
+  return [...parts, group.effort, group.reserve].filter(Boolean).join(' ');
+}
+
+/** Collapses runs of equal single sets: three of "1x5 @ 60kg" give "3x5 @ 60kg". */
+function collapseEqualSets(groups) {
+  const differs = (group, index) =>
+    group.sets !== '1' || formatSetGroup(group) !== formatSetGroup(groups[index - 1]);
+  return splitBefore(groups, differs).map((run) =>
+    run.length > 1 ? { ...run[0], sets: `${run.length}` } : run[0],
+  );
+}
+
+function formatName({ order, group, exercise }) {
+  const label = [order, group, `${group}${order}`].find((text) =>
+    /^(?:[a-z]\d|\d[a-z])[.)]?$/i.test(text),
+  );
+  return label ? `${label.replace(/[.)]$/, '')}. ${exercise}` : exercise;
+}
+
+/** Writes the `records` of one exercise as a line: "Back Squat 4x6 @ 75kg, rest 150s (brace)". */
+export function formatExercise(records, loadUnit) {
+  const groups = records
+    .flatMap((record) => listSetGroups(record, loadUnit))
+    .map((group, _, all) => (all.length > 1 && group.reps ? { sets: '1', ...group } : group));
+  const listValues = (key) => listDistinct(groups.map((group) => group[key]));
+  const [rest, ...otherRests] = listValues('rest').map((text) => `rest ${text}`);
+  const [tempo, ...otherTempos] = listValues('tempo').map((text) => `tempo ${text}`);
+  const details = [...collapseEqualSets(groups).map(formatSetGroup), tempo, rest].filter(Boolean);
+  const laterSetNotes = [...otherTempos, ...otherRests].map((text) => `later sets: ${text}`);
+  const notes = listDistinct([...records.flatMap((record) => record.notes), ...laterSetNotes]);
+  const noteText = notes.join('; ').replaceAll('(', '[').replaceAll(')', ']');
+  const text = [formatName(records[0]), details.join(', '), noteText && `(${noteText})`];
+  const [doubt] = listDistinct([...records.flatMap((r) => r.doubts), ...listValues('doubt')]);
+  const rows = records.map((record) => record.row);
+  return createLine(text.filter(Boolean).join(' '), rows, doubt);
+}

@@ -1,0 +1,38 @@
+import { splitBefore } from '../arrays.js';
+import { findUnit, isHeaderRow } from './columns.js';
+import { readFreeRow } from './freeRows.js';
+import { describeColumns, listInlineHeadings, mergeStackedHeaders } from './headers.js';
+import { pivotExerciseColumns } from './pivot.js';
+import { readBody } from './readBody.js';
+import { createLine, createRows } from './rows.js';
+import { unfoldPanels } from './unfoldPanels.js';
+
+export { isHeaderRow };
+
+const UNIT_REMARK = /\b(?:(?:weights?|loads?)(?: \w+){0,2} in|units?:?) +(kg|kilo|lb|pound)/i;
+
+function findStatedLoadUnit(rows) {
+  const remark = rows.map((row) => UNIT_REMARK.exec(row.cells.join(' '))).find(Boolean);
+  return remark ? findUnit(remark[1]) : '';
+}
+
+function readSection(rows, loadUnit) {
+  const [headerRow, ...bodyRows] = rows;
+  const columns = isHeaderRow(headerRow.cells) ? describeColumns(headerRow, bodyRows) : [];
+  if (!columns.some((column) => column.role === 'exercise')) return rows.flatMap(readFreeRow);
+  const headings = listInlineHeadings(columns).map((text) => createLine(text, [headerRow]));
+  return [...headings, ...readBody(bodyRows, columns, loadUnit)];
+}
+
+/**
+ * Converts `grid`, an array of rows of cell text, to headings and a line an exercise.
+ * Returns `[{ text, rowIndexes, doubt }]`: `rowIndexes` are the rows of `grid` behind the line,
+ * and `doubt`, where present, tells the trainer what to check.
+ */
+export function convertTableToLines(grid) {
+  const sourceRows = createRows(grid);
+  const loadUnit = findStatedLoadUnit(sourceRows);
+  const rows = pivotExerciseColumns(mergeStackedHeaders(unfoldPanels(sourceRows)));
+  const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
+  return sections.flatMap((section) => readSection(section, loadUnit));
+}

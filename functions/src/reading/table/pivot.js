@@ -1,0 +1,68 @@
+import { splitBefore } from '../arrays.js';
+import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
+import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
+import { getFilledCells, hasContent } from './rows.js';
+
+function transposeRows(rows) {
+  return rows[0].cells
+    .map((_, column) => ({ index: rows[0].index, cells: rows.map((row) => row.cells[column]) }))
+    .filter(hasContent);
+}
+
+/** "Exercise", "Sets" and "Reps" run down the first column. */
+function hasHeadersInFirstColumn(rows) {
+  const firstColumn = rows.map((row) => row.cells[0]);
+  return (
+    isExerciseHeader(firstColumn[0]) && !isHeaderRow(rows[0].cells) && isHeaderRow(firstColumn)
+  );
+}
+
+/** Returns the exercise columns of a table such as "Week | Squat | Bench" above "1 | 5x5 | 3x8". */
+function findExerciseColumns([headerRow, ...bodyRows]) {
+  const [corner] = headerRow.cells;
+  const isScheduleColumn = corner
+    ? ['week', 'day', 'date'].includes(getHeaderRole(corner))
+    : bodyRows.every((row) => isScheduleLabel(row.cells[0]));
+  if (!isScheduleColumn || isHeaderRow(headerRow.cells)) return [];
+  const isScheme = (cell) => /^\d/.test(cell) && hasPrescription(cell);
+  return [...headerRow.cells.keys()].filter((index) => {
+    const header = headerRow.cells[index];
+    const isName = header && !isScheduleLabel(header) && getHeaderRole(header) === 'other';
+    return isName && bodyRows.some((row) => isScheme(row.cells[index]));
+  });
+}
+
+function unpivotRows([headerRow, ...bodyRows], exerciseIndexes) {
+  const { cells: headers } = headerRow;
+  const detailIndexes = [...headers.keys()].filter((i) => i > 0 && !exerciseIndexes.includes(i));
+  const getOwner = (detailIndex) =>
+    isValueRole(getHeaderRole(headers[detailIndex]))
+      ? exerciseIndexes.findLast((index) => index < detailIndex)
+      : undefined;
+  const createRow = (row, exerciseIndex) => {
+    const details = detailIndexes.map((index) =>
+      (getOwner(index) ?? exerciseIndex) === exerciseIndex ? row.cells[index] : '',
+    );
+    const cells = [row.cells[0], headers[exerciseIndex], row.cells[exerciseIndex], ...details];
+    return { ...row, cells };
+  };
+  const detailHeaders = detailIndexes.map((index) => headers[index]);
+  return [
+    { ...headerRow, cells: [headers[0], 'Exercise', 'Prescription', ...detailHeaders] },
+    ...bodyRows.flatMap((row) =>
+      exerciseIndexes.filter((index) => row.cells[index]).map((index) => createRow(row, index)),
+    ),
+  ];
+}
+
+/** Rewrites tables that hold an exercise in each column to hold one in each row. */
+export function pivotExerciseColumns(rows) {
+  const isSingleCell = (row) => getFilledCells(row).length === 1;
+  const tables = splitBefore(rows, (row, i) => isSingleCell(row) || isSingleCell(rows[i - 1]));
+  return tables.flatMap((table) => {
+    if (table.length < 2) return table;
+    if (hasHeadersInFirstColumn(table)) return transposeRows(table);
+    const exerciseIndexes = findExerciseColumns(table);
+    return exerciseIndexes.length > 0 ? unpivotRows(table, exerciseIndexes) : table;
+  });
+}

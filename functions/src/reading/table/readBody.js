@@ -1,0 +1,82 @@
+import { hasPrescription, isRestLabel, isScheduleLabel } from '../outline/labels.js';
+import { formatExercise } from './formatExercise.js';
+import { readFreeRow } from './freeRows.js';
+import { createHeadingTracker } from './headings.js';
+import { hasValues, readRecord, splitStackedRow } from './records.js';
+import { createLine, getFilledCells, isPlaceholder } from './rows.js';
+
+const MAX_LABEL_LENGTH = 24;
+const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|reps|volume))?:?$/i;
+
+/** A heading or remark that was typed across the table and follows none of its columns. */
+function ignoresColumns(row, columns) {
+  const cells = row.cells.filter((cell) => !isPlaceholder(cell));
+  const role = columns[row.cells.indexOf(cells[0])]?.role;
+  if (['week', 'day', 'date', 'title'].includes(role)) {
+    const isOtherLabel = role !== 'day' && isScheduleLabel(cells[0]);
+    const isRemark = cells[0].length > MAX_LABEL_LENGTH || hasPrescription(cells[0]);
+    return cells.length === 1 && (isOtherLabel || isRemark);
+  }
+  if (cells.length === 1)
+    return !['notes', 'reps', 'load', 'scheme'].includes(role) || isScheduleLabel(cells[0]);
+  return (
+    cells.length === 0 || (isScheduleLabel(cells[0]) && !cells.some((cell) => /^\d/.test(cell)))
+  );
+}
+
+function continuesExercise(record, [first]) {
+  if (!record.exercise) return true;
+  return record.exercise === first.exercise && hasValues(record) && hasValues(first);
+}
+
+/** Numbers the members of each superset from a column that holds only its letter or number. */
+function labelSupersetMember(record, previous) {
+  if (!record.group || /^(?:[a-z]\d|\d[a-z])$/i.test(record.group)) return;
+  if (!/^[a-z\d]$/i.test(record.group)) {
+    record.notes.unshift(record.group);
+    return;
+  }
+  record.memberIndex = previous?.group === record.group ? previous.memberIndex + 1 : 0;
+  const isNumbered = /\d/.test(record.group);
+  record.order = isNumbered ? 'abcdefghi'[record.memberIndex] : `${record.memberIndex + 1}`;
+}
+
+/** Converts the rows under one header into headings and a line an exercise. */
+export function readBody(rows, columns, loadUnit) {
+  const listNewHeadings = createHeadingTracker();
+  const lines = [];
+  let records = [];
+  const closeExercise = () => {
+    if (records.length > 0) lines.push(formatExercise(records, loadUnit));
+    records = [];
+  };
+  const addLines = (newLines) => {
+    if (newLines.length > 0) closeExercise();
+    newLines.forEach((line) => lines.push(line));
+  };
+
+  for (const row of rows.flatMap((tableRow) => splitStackedRow(tableRow, columns))) {
+    if (TOTAL_LABEL.test(getFilledCells(row)[0])) continue;
+    if (ignoresColumns(row, columns)) {
+      addLines(readFreeRow(row));
+      continue;
+    }
+    const record = readRecord(row, columns, loadUnit);
+    const headings = listNewHeadings(record);
+    addLines(headings.map((heading) => createLine(heading, [row])));
+    const isRestHeading = headings.length > 0 && isRestLabel(record.exercise ?? '');
+
+    if (records.length > 0 && continuesExercise(record, records)) {
+      records.push(record);
+    } else if (hasValues(record) || (record.exercise && !isRestHeading)) {
+      labelSupersetMember(record, records[0]);
+      if (!record.exercise) record.doubts.push('This row names no exercise.');
+      closeExercise();
+      records.push(record);
+    } else {
+      addLines(record.notes.map((note) => createLine(`Note: ${note}`, [row])));
+    }
+  }
+  closeExercise();
+  return lines;
+}

@@ -1,0 +1,112 @@
+import { groupBy } from '../arrays.js';
+import { isRestLabel } from '../outline/labels.js';
+import { findUnit, isValueRole } from './columns.js';
+import { isPlaceholder } from './rows.js';
+import { appendUnit, readValueCell } from './values.js';
+
+const MAX_VALUE_LENGTH = 80;
+const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]?$|=[A-Z($'\d])/;
+const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail/i;
+const STRUCTURAL_ROLES = [
+  'week',
+  'day',
+  'date',
+  'title',
+  'exercise',
+  'order',
+  'group',
+  'unit',
+  'setNumber',
+];
+
+function formatNote(column, cell) {
+  const needsLabel = column.role !== 'notes' && column.label;
+  return needsLabel ? `${column.label.replace(/:$/, '')}: ${cell}` : cell;
+}
+
+function isPrescriptionCell({ role }, cell) {
+  if (!isValueRole(role) || cell.length > MAX_VALUE_LENGTH) return false;
+  return role === 'scheme' || WORDED_VALUE.test(cell);
+}
+
+/** Reads `entries` into prescription fields. What fits no free field goes to `record.notes`. */
+function readFields(entries, record, loadUnit) {
+  const fields = {};
+  for (const { column, cell } of entries) {
+    if (FORMULA_ERROR.test(cell)) {
+      record.notes.push(formatNote(column, cell));
+      if (isValueRole(column.role)) {
+        record.doubts.push(`The formula under "${column.label}" has no result. Type the value.`);
+      }
+      continue;
+    }
+    if (!isPrescriptionCell(column, cell)) {
+      record.notes.push(formatNote(column, cell));
+      continue;
+    }
+    const takesLoadUnit = ['load', 'setValue', 'loadByReps', 'scheme'].includes(column.role);
+    const unit = column.unit || (takesLoadUnit ? loadUnit : '');
+    const { doubt, ...values } = readValueCell(cell, column.role, unit);
+    if (Object.keys(values).some((key) => fields[key])) {
+      record.notes.push(formatNote(column, cell));
+      continue;
+    }
+    Object.assign(fields, values);
+    record.doubts.push(doubt);
+  }
+  return fields;
+}
+
+/**
+ * Reads a row into `{ row, fields, perSetFields, notes, doubts }`, with the text of each
+ * structural column (`exercise`, `day`, ...) under the name of its role.
+ */
+export function readRecord(row, columns, defaultLoadUnit) {
+  const record = { row, notes: [], doubts: [] };
+  const entries = [];
+  for (const column of columns) {
+    const cell = (row.cells[column.index] ?? '').replaceAll('\n', ' ');
+    if (isPlaceholder(cell)) continue;
+    if (STRUCTURAL_ROLES.includes(column.role) && !record[column.role]) record[column.role] = cell;
+    else if (isRestLabel(cell) && !record.exercise) record.exercise = cell;
+    else entries.push({ column, cell });
+  }
+
+  const rowUnit = findUnit(record.unit ?? '');
+  const isLoadUnit = ['kg', 'lb', '%'].includes(rowUnit);
+  const loadUnit = isLoadUnit ? rowUnit : defaultLoadUnit;
+  const entriesBySet = groupBy(entries, ({ column }) => column.setNumber);
+  record.fields = readFields(entriesBySet.get(undefined) ?? [], record, loadUnit);
+  if (record.fields.reps && !isLoadUnit)
+    record.fields.reps = appendUnit(record.fields.reps, rowUnit);
+  entriesBySet.delete(undefined);
+  record.perSetFields = [...entriesBySet.values()]
+    .map((setEntries) => readFields(setEntries, record, loadUnit))
+    .filter((fields) => Object.keys(fields).length > 0);
+  return record;
+}
+
+export function hasValues(record) {
+  return Object.keys(record.fields).length > 0 || record.perSetFields.length > 0;
+}
+
+/** Splits a row that stacks several exercises, a line each, in its cells. */
+export function splitStackedRow(row, columns) {
+  const getLines = (column) => (row.cells[column.index] ?? '').split('\n');
+  const lineCount = getLines(columns.find((column) => column.role === 'exercise')).length;
+  const countColumns = columns.filter(
+    (column) => ['sets', 'reps', 'scheme'].includes(column.role) && row.cells[column.index],
+  );
+  const isStacked = (column) =>
+    getLines(column).length === lineCount && getLines(column).every((l) => WORDED_VALUE.test(l));
+  if (lineCount === 1 || (countColumns.length > 0 && !countColumns.some(isStacked))) return [row];
+  return Array.from({ length: lineCount }, (_, lineIndex) => ({
+    ...row,
+    cells: columns.map((column) => {
+      const lines = getLines(column);
+      const isPerLine = lines.length === lineCount && !['day', 'week'].includes(column.role);
+      if (isPerLine) return lines[lineIndex];
+      return lineIndex === 0 || isValueRole(column.role) ? lines.join(' ') : '';
+    }),
+  }));
+}

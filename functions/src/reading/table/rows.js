@@ -1,0 +1,46 @@
+import { hasPrescription } from '../outline/labels.js';
+
+// A row is `{ cells, index }`, where `index` is its position in the caller's grid.
+
+function cleanCell(cell = '') {
+  const lines = cell.split(/[\r\n]+/).map((line) => line.replace(/\s+/g, ' ').trim());
+  return lines.filter(Boolean).join('\n');
+}
+
+/** Trims cells, pads rows to one width and drops blank rows. */
+export function createRows(grid) {
+  const width = grid.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+  return grid
+    .map((cells, index) => ({
+      cells: Array.from({ length: width }, (_, column) => cleanCell(cells[column])),
+      index,
+    }))
+    .filter(hasContent);
+}
+
+export function hasContent(row) {
+  return row.cells.some(Boolean);
+}
+
+export function getFilledCells(row) {
+  return row.cells.filter(Boolean);
+}
+
+export function findColumnIndexes(row, matchesCell) {
+  return row.cells.flatMap((cell, index) => (cell && matchesCell(cell) ? [index] : []));
+}
+
+/** A title or section name: a single cell that prescribes nothing. */
+export function isHeadingRow(row) {
+  const filledCells = getFilledCells(row);
+  return filledCells.length === 1 && !hasPrescription(filledCells[0]);
+}
+
+export function isPlaceholder(cell) {
+  return /^(?:[-–—_./☐□]*|n\/?a|none)$/i.test(cell);
+}
+
+export function createLine(text, rows, doubt) {
+  const line = { text: text.replaceAll('\n', ' '), rowIndexes: rows.map((row) => row.index) };
+  return doubt ? { ...line, doubt } : line;
+}

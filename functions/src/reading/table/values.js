@@ -1,0 +1,119 @@
+import { restoreRangeFromDate } from './dateRanges.js';
+
+const NUMBER = '\\d+(?:\\.\\d+)?';
+const NUMBER_OR_RANGE = new RegExp(`^\\+?${NUMBER}(?:-${NUMBER})?$`);
+const NUMBER_LIST = new RegExp(`^(${NUMBER}(?: ?[,/;-] ?${NUMBER})+) ?(kgs?|lbs?|%|s)?$`, 'i');
+const MAX_BARE_REST_MINUTES = 5;
+const MIN_BARE_REST_SECONDS = 10;
+// Up to this value, a load could just as well be a rep count.
+const MAX_AMBIGUOUS_LOAD = 20;
+
+export function isNumeric(text) {
+  return NUMBER_OR_RANGE.test(text);
+}
+
+export function appendUnit(text, unit) {
+  return isNumeric(text) ? `${text}${unit}` : text;
+}
+
+/** Splits "12/10/8" or "60, 70, 80kg" into a value a set. A range such as "8-12" stays whole. */
+export function splitPerSetValues(text) {
+  const [, numbers, unit = ''] = NUMBER_LIST.exec(text) ?? [];
+  if (!numbers || isNumeric(numbers)) return [text];
+  return numbers.split(/[,/;-]/).map((number) => `${number.trim()}${unit}`);
+}
+
+function normalizeNumbers(text, role) {
+  const hasDecimalComma = !['reps', 'sets'].includes(role) && !/\d,\d+,\d/.test(text);
+  return (hasDecimalComma ? text.replace(/(?<![x×]\d*)(\d),(\d{1,2})(?!\d)/g, '$1.$2') : text)
+    .replace(/^['~≈] ?/, '')
+    .replace(/(\d)\.0{1,2}(?!\d)/g, '$1')
+    .replace(/(\d) ?(?:[-–—−]|to) ?(?=\d)/g, '$1-');
+}
+
+function formatClockTime(text) {
+  const [, first, second, third] = /^(\d{0,2}):(\d{2})(?::(\d{2}))?(?: AM)?$/.exec(text) ?? [];
+  if (!second) return text;
+  // A spreadsheet stores a typed "1:30" as 1:30:00, in hours and minutes.
+  const [minutes, seconds] =
+    third && Number(first) === 0 && (third !== '00' || Number(second) < 10)
+      ? [second, third]
+      : [first, second];
+  const totalSeconds = Number(minutes) * 60 + Number(seconds);
+  return totalSeconds % 60 === 0 ? `${totalSeconds / 60}min` : `${totalSeconds}s`;
+}
+
+function readRest(text, unit) {
+  if (!isNumeric(text) || unit) return { rest: appendUnit(formatClockTime(text), unit) };
+  const amount = parseFloat(text);
+  if (amount === 0 || amount >= MIN_BARE_REST_SECONDS) return { rest: `${text}s` };
+  if (amount <= MAX_BARE_REST_MINUTES) return { rest: `${text}min` };
+  return { rest: `${text}min`, doubt: `Is the rest ${text} minutes or ${text} seconds?` };
+}
+
+function readMeasure(text, unit, assumedUnit) {
+  const doubt = isNumeric(text) && !unit ? `The file gives no unit for ${text}.` : undefined;
+  return { measure: appendUnit(text, unit || assumedUnit), doubt };
+}
+
+function readLoad(text, unit) {
+  if (Number(text) === 0) return {};
+  const amount = Number(text);
+  if (unit === '%' && amount <= 1.1) return { load: `${Number((amount * 100).toFixed(1))}%` };
+  const isBareList = splitPerSetValues(text).every(isNumeric);
+  return { load: isBareList ? `${text}${unit}` : text };
+}
+
+function readEffort(text, unit) {
+  if (!isNumeric(text)) return /%|kg|lb/i.test(text) ? { load: text } : { effort: text };
+  const amount = parseFloat(text);
+  if (amount >= 1 && amount <= 10) return { effort: `RPE ${text}` };
+  return readLoad(text, unit || '%');
+}
+
+const READERS = {
+  sets: (text) => (/\d ?[x×*] ?\w|sets? (?:of|x)/i.test(text) ? { scheme: text } : { sets: text }),
+  reps: (text, unit) => ({ reps: unit === 's' ? text : formatClockTime(text) }),
+  repsMin: (text) => ({ reps: text }),
+  repsMax: (text) => ({ repsMax: text }),
+  repsPerSide: (text) => ({ reps: `${text} each side` }),
+  scheme: (text, unit) => ({ scheme: /(?:@|x.*x) ?[\d.]+$/.test(text) ? `${text}${unit}` : text }),
+  reversedScheme: (text) => ({ scheme: text.replace(/^(\S+?) ?[x×*] ?(\d+)/i, '$2x$1') }),
+  loadByReps: (text, unit) => {
+    const [, load, reps] = /^(.+?) ?[x×*/] ?(\d[^x×]*)$/i.exec(text) ?? [];
+    return load ? { reps, ...readLoad(load, unit) } : { scheme: text };
+  },
+  load: readLoad,
+  percent: (text) => ({ percent: readLoad(text, '%').load }),
+  intensity: readEffort,
+  rpe: (text, unit) => {
+    const rating = text.replace(/^@ ?/, '');
+    return isNumeric(rating) && !unit ? { effort: `RPE ${rating}` } : readEffort(rating, unit);
+  },
+  rir: (text) => ({ reserve: isNumeric(text) ? `RIR ${text}` : text }),
+  tempo: (text) => ({ tempo: text }),
+  rest: readRest,
+  duration: (text, unit) => readMeasure(formatClockTime(text), unit, 's'),
+  distance: (text, unit) => readMeasure(text, unit, 'm'),
+};
+
+/** Reads a cell under "Set 1", which may hold reps, a load, or both in either order. */
+function readSetValue(text, unit) {
+  const [, first, separator, second] = /^(.+?) ?([x×*@/]) ?(\d.*|bw)$/i.exec(text) ?? [];
+  const isLoad = (part) => /kg|lb|%|bw|\./i.test(part);
+  if (!first) return isLoad(text) ? readLoad(text, unit) : { bareValue: text };
+  const isMarked = separator === '@' || isLoad(first) || isLoad(second);
+  const isLoadFirst = isMarked ? isLoad(first) : parseFloat(first) > parseFloat(second);
+  const [load, reps] = isLoadFirst ? [first, second] : [second, first];
+  const isAmbiguous = !isMarked && parseFloat(load) <= MAX_AMBIGUOUS_LOAD;
+  const doubt = isAmbiguous ? `In "${text}", check which is the weight.` : undefined;
+  return { reps, ...readLoad(load, unit), doubt };
+}
+
+/** Returns the prescription fields that `cell` sets, plus `doubt` if its reading is a guess. */
+export function readValueCell(cell, role, unit) {
+  const restored = restoreRangeFromDate(cell);
+  const readValue = role === 'setValue' ? readSetValue : READERS[role];
+  const fields = readValue(normalizeNumbers(restored.text, role), unit);
+  return { ...fields, doubt: restored.doubt ?? fields.doubt };
+}
