@@ -1,0 +1,48 @@
+import {
+  EMOJI_WORDS,
+  PROTECTED_WORDS,
+  SPELLINGS,
+  TYPO_TOLERANT_WORDS,
+} from '../vocabulary/spellings.js';
+
+// Dropping a letter from a shorter word too often gives another real word.
+const MIN_LENGTH_FOR_DELETION = 5;
+
+function listTypos(word) {
+  const typos = [];
+  for (let index = 1; index < word.length; index += 1) {
+    const [prefix, letter, suffix] = [word.slice(0, index), word[index], word.slice(index + 1)];
+    typos.push(prefix + letter + letter + suffix);
+    typos.push(prefix + suffix.slice(0, 1) + letter + suffix.slice(1));
+    if (word.length >= MIN_LENGTH_FOR_DELETION) typos.push(prefix + suffix);
+  }
+  return typos.filter((typo) => !PROTECTED_WORDS.has(typo) && !TYPO_TOLERANT_WORDS.includes(typo));
+}
+
+const STANDARD_FORMS = new Map([
+  ...TYPO_TOLERANT_WORDS.flatMap((word) => listTypos(word).map((typo) => [typo, word])),
+  ...Object.entries(SPELLINGS).flatMap(([word, forms]) =>
+    forms.split(' ').map((form) => [form, word]),
+  ),
+]);
+
+function replaceEmoji(text) {
+  return EMOJI_WORDS.reduce((result, [emoji, word]) => result.replace(emoji, ` ${word} `), text);
+}
+
+/**
+ * Returns `text` as lower-case tokens separated by single spaces, without apostrophes and with
+ * slang and typos in their standard form. Punctuation is reduced to the tokens `.`, `,` and `?`.
+ */
+export function normalizeText(text) {
+  const plainText = replaceEmoji(text.toLowerCase())
+    .replace(/\bi['’]ll\b/g, 'i will')
+    .replace(/['’‘`]/g, '')
+    .replace(/\bcan not\b/g, 'cant')
+    .replace(/\b(do|does|did|have|has|could) not\b/g, '$1nt')
+    .replace(/[&+]/g, ' and ')
+    .replace(/([a-z])\1{2,}/g, '$1$1')
+    .replace(/[!;\n…]| [-–—] |\p{Extended_Pictographic}/gu, ' . ');
+  const tokens = plainText.match(/(?:\d[.:](?=\d)|[\p{L}\d])+|[.,?]/gu) ?? [];
+  return tokens.map((token) => STANDARD_FORMS.get(token) ?? token).join(' ');
+}

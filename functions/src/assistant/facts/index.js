@@ -1,0 +1,65 @@
+import { countDaysBetween, formatDate } from '@chalkpost/domain/dates';
+import { getFirstName } from '@chalkpost/domain/format';
+import { compilePhrase } from '../classify/compilePhrase.js';
+import { normalizeText } from '../classify/normalizeText.js';
+import { findBodyParts } from './bodyParts.js';
+import { findMentionedExercises } from './exercises.js';
+import { getLoadSteps } from './loadSteps.js';
+
+const DAYS_PER_WEEK = 7;
+const STATED_LOAD = /(\d+(?:\.\d+)?) ?(kg|kilo|lb|pound)/;
+const REQUESTED_DAY = compilePhrase(
+  '(?:(?:to|till|until|up on|about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?) (<weekday>|tomorrow)(?! session| workout)|(<weekday>|tomorrow) instead)',
+);
+// "Can walk but it's tender" reports an ability, and names no exercise.
+const ABILITY =
+  /\b(?:can(?:'|’)?t?|barely|hardly|to) (?:still |even )?walk\b|\bwalking (?:like|funny)|walk in the park|running (?:\w+ ){0,3}late/gi;
+
+function describeWorkout({ name, date }, today) {
+  if (!date || !today) return name;
+  const dayOffset = countDaysBetween(today, date);
+  const weekday = formatDate(date, 'EEEE');
+  const calendarDay = dayOffset < DAYS_PER_WEEK ? weekday : formatDate(date, 'EEEE d MMMM');
+  const when = ['today', 'tomorrow'][dayOffset] ?? `on ${calendarDay}`;
+  // A day named only by its weekday would read "Monday on Monday".
+  return !name || weekday.toLowerCase().startsWith(name.toLowerCase())
+    ? `your workout ${when}`
+    : `${name} ${when}`;
+}
+
+function findStatedLoad(normalizedText) {
+  const match = normalizedText.match(STATED_LOAD);
+  return match && `${match[1]} ${match[2].startsWith('k') ? 'kg' : 'lb'}`;
+}
+
+function findRequestedDay(normalizedText) {
+  const day = normalizedText.match(REQUESTED_DAY)?.slice(1).find(Boolean);
+  if (!day) return null;
+  return day === 'tomorrow' ? day : day[0].toUpperCase() + day.slice(1);
+}
+
+/**
+ * Collects all that a wording may state, from the client's `text` and from `context`. A fact that
+ * neither holds is null. `address` is the first name as it ends a phrase (", Sam"), or empty.
+ */
+export function collectFacts(text, context) {
+  // The possessive goes first, or "shoulder's" would be quoted back as "shoulders".
+  const normalizedText = normalizeText(text.replace(/['’]s\b/gi, ' is'));
+  const exercises = findMentionedExercises(
+    text.replace(ABILITY, ''),
+    context?.programExercises ?? [],
+  );
+  const exercise = exercises[0] ?? null;
+  const statedLoad = findStatedLoad(normalizedText);
+  return {
+    normalizedText,
+    address: context?.clientName ? `, ${getFirstName(context.clientName)}` : '',
+    ...findBodyParts(normalizedText),
+    exercises,
+    exercise,
+    statedLoad,
+    loadSteps: getLoadSteps(context?.recentExercises ?? [], exercise, statedLoad),
+    requestedDay: findRequestedDay(normalizedText),
+    nextWorkout: context?.nextWorkout ? describeWorkout(context.nextWorkout, context.today) : null,
+  };
+}

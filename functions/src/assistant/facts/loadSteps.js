@@ -1,0 +1,75 @@
+import { getExerciseKey } from '@chalkpost/domain/exercises';
+import { formatCount, formatDuration } from '@chalkpost/domain/format';
+import { convertFromKg, formatLoad } from '@chalkpost/domain/units';
+import { formatExerciseName } from './exercises.js';
+
+const LIGHT_LOAD_KG = 20;
+const LOAD_INCREMENTS = { kg: { light: 1, normal: 2.5 }, lb: { light: 2.5, normal: 5 } };
+const REDUCTION_FRACTION = 0.1;
+const UNLOADED_REDUCTION_FACTOR = 0.75;
+const REP_INCREMENT = 2;
+const SECONDS_INCREMENT = 10;
+
+function describeLoadedSet({ loadKg, reps }, unit) {
+  const increment = LOAD_INCREMENTS[unit][loadKg < LIGHT_LOAD_KG ? 'light' : 'normal'];
+  const load = convertFromKg(loadKg, unit);
+  const decrement = increment * Math.max(1, Math.round((load * REDUCTION_FRACTION) / increment));
+  const formatValue = (value) => `${Number(value.toFixed(2))} ${unit}`;
+  return {
+    last: reps ? `${formatLoad(loadKg, unit)} for ${reps}` : formatLoad(loadKg, unit),
+    harder: formatValue(load + increment),
+    easier: load > decrement ? formatValue(load - decrement) : 'no added weight',
+  };
+}
+
+function describeUnloadedSet({ reps, seconds }) {
+  const [amount, increment, formatAmount] = seconds
+    ? [seconds, SECONDS_INCREMENT, formatDuration]
+    : [reps, REP_INCREMENT, (count) => formatCount(count, 'rep')];
+  return {
+    last: formatAmount(amount),
+    harder: formatAmount(amount + increment),
+    easier:
+      amount > 1
+        ? formatAmount(Math.floor(amount * UNLOADED_REDUCTION_FACTOR))
+        : 'an assisted version',
+  };
+}
+
+function getTopSet(sets) {
+  const [topSet] = sets
+    .filter(({ loadKg, seconds, reps }) => loadKg || seconds || reps)
+    .sort(
+      (first, second) =>
+        (second.loadKg ?? 0) - (first.loadKg ?? 0) ||
+        (second.seconds ?? second.reps) - (first.seconds ?? first.reps),
+    );
+  return topSet;
+}
+
+function findRelevantLog(logs, exercise, statedLoad) {
+  if (exercise) {
+    return logs.find(({ name }) => getExerciseKey(name) === getExerciseKey(exercise.name));
+  }
+  if (statedLoad) {
+    return logs.find(({ sets, unit }) =>
+      sets.some(({ loadKg }) => formatLoad(loadKg, unit ?? 'kg') === statedLoad),
+    );
+  }
+  return logs.find(({ kind }) => kind === 'weighted') ?? logs[0];
+}
+
+/**
+ * Returns `{ label, last, harder, easier }`: the top set last logged for the exercise in question,
+ * and one step up and down from it. Deload logs are skipped. Returns null without a matching log.
+ */
+export function getLoadSteps(recentExercises, exercise, statedLoad) {
+  const logs = recentExercises.filter(({ isDeload, sets }) => !isDeload && getTopSet(sets ?? []));
+  const log = findRelevantLog(logs, exercise, statedLoad);
+  if (!log) return null;
+  const topSet = getTopSet(log.sets);
+  const steps = topSet.loadKg
+    ? describeLoadedSet(topSet, log.unit ?? 'kg')
+    : describeUnloadedSet(topSet);
+  return { label: formatExerciseName(log.name), ...steps };
+}

@@ -1,0 +1,39 @@
+/** Figures of speech that contain a symptom word, each with the plain words that replace it. */
+export const IDIOMS = [
+  [
+    'pain in the (?:ass|arse|butt|bum|backside)|no pain ,? ?no gain|(?:such|what|bit of) a pain(?! in)',
+    'annoying',
+  ],
+  [
+    '(?:nearly|almost|about) (?:had|gave me) a (?:heart attack|stroke)|(?:give|gave|giving) me a heart attack',
+    'was shocked',
+  ],
+  [
+    '(?:nearly|almost) (?:fainted|passed out) (?:when i (?:saw|read|heard)|at the (?:price|bill|cost))',
+    'was shocked at',
+  ],
+  [
+    '(?:passed out|collapsed?|crashed out) (?:straight )?(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed|settee)',
+    'fell asleep',
+  ],
+  ['mind numbing\\w*', 'boring'],
+  ['(?:sick and tired|sick|tired) of', 'bored of'],
+  [
+    '(?:that|session|workout|which) (?:was|is) (?:so )?sick|sick (?:session|workout|pump|program|plan)',
+    'great session',
+  ],
+  ['(?:back|breast|swim|swimming|rowing) stroke|stroke (?:rate|of luck)', 'technique'],
+  [
+    '(?:pride|ego|feelings|wallet) (?:is |are )?(?:hurts?|bruised)|(?:hurts?|bruised) (?:my )?(?:pride|ego|feelings)',
+    'embarrassed',
+  ],
+  ['(?:would|will|cant|wouldnt) (?:it )?hurt to', 'is it ok to'],
+  ['(?:my )?hearts? (?:is )?(?:just )?(?:not|isnt) in it', 'lost my motivation'],
+  ['blood ,? ?sweat', 'effort'],
+  ['pop(?:ped|ping)? (?:in(?! my| the)|into|by|over|round|to the)', 'visit'],
+  [
+    '(?<=(?:band|cable|strap|rope|lace|belt|ball) (?:just |has |finally )?)(?:snapped|popped|tore|ripped)',
+    'broke',
+  ],
+  ['(?<=(?:form|knees?|arch|arches|chest) )collaps(?:ed|es?|ing)', 'caving'],
+];

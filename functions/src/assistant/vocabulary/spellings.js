@@ -1,0 +1,83 @@
+/** The standard form of a word, and the slang and misspellings that stand for it. */
+export const SPELLINGS = {
+  you: 'u ya',
+  so: 'soo',
+  way: 'waay wayy',
+  your: 'ur',
+  please: 'pls plz',
+  thanks: 'thx thnx thanx thnks thks tnx ty tysm tyvm thankyou fanks ta',
+  tomorrow: 'tmrw tmr tmw tmoz tomoz tomo tomoro 2moro 2morrow tommorow tommorrow',
+  today: '2day tdy',
+  tonight: 'tonite 2nite',
+  yesterday: 'yday yest',
+  monday: 'mon',
+  tuesday: 'tue tues',
+  wednesday: 'wed weds wensday',
+  thursday: 'thu thur thurs',
+  friday: 'fri',
+  afternoon: 'arvo',
+  week: 'wk',
+  weeks: 'wks',
+  weekend: 'wknd wkend',
+  next: 'nxt',
+  session: 'sesh',
+  should: 'shud shld',
+  could: 'cud cld',
+  would: 'wud wld',
+  what: 'wat wot wht',
+  really: 'rly rlly realy',
+  because: 'cos coz cuz bc bcos',
+  about: 'abt',
+  before: 'b4',
+  something: 'smth sth summat somethin',
+  sorry: 'soz sry',
+  though: 'tho',
+  cant: 'cannot cnt',
+  didnt: 'didn didint',
+  havent: 'havnt hvnt',
+  doesnt: 'dosent dosnt doesent',
+  'want to': 'wanna',
+  'going to': 'gonna',
+  'got to': 'gotta',
+  'dont know': 'dunno idk',
+  'cant be bothered': 'cba cbf',
+  'kill myself': 'unalive',
+  dumbbell: 'db dumbell',
+  dumbbells: 'dbs dumbells',
+  kettlebell: 'kb',
+  hamstrings: 'hammies hammys hams',
+  hamstring: 'hammy',
+  calories: 'cals kcal kcals',
+  holiday: 'hols holibobs vacay vacation',
+  achy: 'achey',
+  aching: 'acheing',
+  swollen: 'swolen swelled',
+  fainted: 'feinted',
+  faint: 'feint',
+  breath: 'breth',
+  chest: 'chset',
+  numb: 'num',
+  hurts: 'hurtz',
+  diarrhoea: 'diarrhea diarrea diarhea',
+};
+
+/** Words that are also recognised with one letter dropped, doubled or transposed. */
+export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fainted fainting dizzy
+  dizziness numb numbness tingling tingly collapsed unconscious palpitations swollen swelling
+  bleeding headache vision blurry pressure tight tightness pregnant seizure concussion pain painful
+  hurt hurts hurting injured injury twinge shoulder shoulders knee knees elbow ankle wrist sore
+  soreness aching stiff hamstring hamstrings fever vomiting throwing migraine stomach missed skipped
+  forgot reschedule cancel instead alternative substitute replace machine equipment heavy heavier
+  easy easier difficult struggling technique motivation motivated protein calories creatine eating
+  hungry travelling holiday thank thanks appreciate tomorrow session workout training weight weights
+  exercise feeling nothing killing getting going`.split(/\s+/);
+
+/** Real words that are one edit from a typo-tolerant word and must stay as written. */
+export const PROTECTED_WORDS = new Set('weigh weighs selling noting gong'.split(' '));
+
+export const EMOJI_WORDS = [
+  [/[🤒🤧🤕😷]/gu, 'emojiunwell'],
+  [/[🙏👍👌❤💜🫶🙌]/gu, 'emojithanks'],
+  [/[🎉🥳🏆🥇]/gu, 'emojicelebration'],
+  [/[✈🏖🌴🧳🏝]/gu, 'emojitravel'],
+];

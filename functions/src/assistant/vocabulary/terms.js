@@ -1,0 +1,28 @@
+/** Word classes. A phrase refers to one as `<name>`; see `compilePhrase`. */
+export const TERMS = {
+  joint:
+    'knee ?caps?|knees?|shoulder blades?|shoulder|rotator cuff|elbows?|wrists?|ankles?|hip flexors?|hips?(?! thrust| hinge)|lower back|low back|upper back|(?<=my |^)backs?(?! squat| day| session| to | from | in the| at | on | home)|back(?= pain| ache| is | has | hurt| spasm| went| feels| twinge)|neck|spine|tailbone|achilles|shins?|heels?|groin|foot|toes?|thumbs?|fingers?|ribs?|collarbone|joints?|tendons?|it band',
+  muscle:
+    'legs?|quads?|hamstrings?|glutes?|bum|butt|arse|ass|booty|calf|calves|thighs?|abs|core|obliques|arms?|biceps?|triceps?|forearms?|pecs?|lats?|traps?|delts?|shoulders|muscles?|body|everything|everywhere',
+  limb: 'arms?|legs?|hands?|foot|feet|fingers?|toes?|side',
+  chest:
+    'chests?(?! day| press| fly| flye| flies| session| workout| support| exercise| machine| infection| cold| up\\b| to (?:the )?(?:bar|floor)| strap| and (?:back|tri|arm|shoulder|bi)\\w* (?:day|session|workout|are (?:so |still )?sore))|breastbone|sternum',
+  hurt: 'hurts?|hurting|pains?|painful|agony|killing me|ouch|ow',
+  ache: 'sore|sorer|soreness|aches?|aching|achy|stiff|stiffness|tender|tight|tightness',
+  weekday: 'mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?',
+  when: '<weekday>|todays?|tomorrows?|tonights?|mornings?|afternoons?|evenings?|lunchtimes?|weekends?|next week|this week|noon|\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d',
+  session:
+    'sessions?|workouts?|training|gym|appointment|slot|class|pt|cardio|(?:leg|push|pull|upper|lower|chest|back|arm|rest|training|gym) days?|day \\d',
+  equipment:
+    'bands?|barbells?|bars?|dumbbells?|kettlebells?|bench|benches|racks?|machines?|cables?|smith|rower|treadmills?|bikes?|box|sled|trx|rings|ropes?|ball|plates|weights|equipment|kit|leg press|pulldown|leg curl|leg extension|hack squat|pec deck|roller|wheel|landmine|attachment|platform',
+  lift: '\\w*squat\\w*|dead ?lift\\w*|deads|bench\\w*|press\\w*|rows?|lunges?|curls?|rdls?|ohp|(?:pull|push|chin|press|sit|step) ?ups?|dips?|planks?|thrusts?|raises?|swings?|burpees?|fl(?:y|ies|yes)|pull ?downs?|extensions?|cleans?|snatch\\w*|crunch(?:es)?|bridges?|pulls|jumps?|exercises?|movement|lifts?',
+  food: 'foods?|meals?|breakfast|lunch|dinner|snacks?|pizza|cakes?|chocolate|biscuits?|cookies|crisps|chips|sweets|candy|ice cream|takeaways?|takeout|burgers?|mcdonalds|kfc|bread|pasta|rice|oats|porridge|eggs|chicken|meat|fish|tofu|milk|dairy|cheese|yogh?urt|fruit|bananas?|veg|veggies|vegetables|salad|sugar|dessert|buffet|shakes?|smoothies?|peanut butter|doughnuts?|donuts?|coffee|coke|soda|restaurant|curry',
+  person:
+    'mum|mom|mother|dad|father|wife|husband|hubby|partner|boyfriend|girlfriend|bf|gf|son|daughter|kid|child|children|baby|toddler|little one|youngest|eldest|sister|brother|friend|mate|buddy|colleague|coworker|boss|nan|gran|grandma|grandad|grandpa|uncle|aunt|neighbou?r|dog|cat|guy|bloke|lady|someone|he|she',
+  negator: 'no|not|never|without|zero|dont|doesnt|didnt|isnt|wasnt|arent|werent|nothing',
+  cannot:
+    'cant|couldnt|(?:can|could) (?:barely|hardly)|barely|hardly|unable to|not able to|struggl(?:e|ed|ing) to|hard to|havent been able to|wasnt able to',
+  load: '\\d+(?:\\.\\d+)? ?(?:kgs?|kilos?|lbs?|pounds?)',
+  count:
+    '\\d+(?:\\.\\d+)?|a|an|one|two|three|four|five|six|ten|a few|a couple(?: of)?|half a|another',
+};

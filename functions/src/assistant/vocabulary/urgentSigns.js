@@ -1,0 +1,179 @@
+const CHEST_SENSATION =
+  '<hurt>|tight\\w*|pressure|crush\\w*|squeez\\w*|heavy|heaviness|burn\\w*|stab\\w*|sharp|discomfort|aches?|vice|vise|clench\\w*|constrict\\w*|flutter\\w*|gripp\\w*|pounding|thump\\w*|twinges?';
+const ODD = 'weird\\w*|funny|strange\\w*|odd|wrong';
+const POP =
+  'pop|popped|popping|snap|snapped|snapping|crack|cracked|crunch|rip|ripped|ripping|tear|tearing|tore|bang|ping';
+const SWELLING =
+  'swollen|swell\\w*|balloon\\w*|puff(?:y|ed)|size of an?|(?:twice|double) (?:the|its|in) size|blown up|blew up';
+const PREGNANCY = 'pregnant|pregnancy|trimester|weeks along|postpartum|c section';
+
+/**
+ * Signs that call for medical help, grouped by the `intent` that selects the advice. A rule with
+ * `requires` counts only when that phrase is also in the text. The list is generous on purpose:
+ * the trainer can delete a needless warning, but may overlook a missing one.
+ */
+export const URGENT_SIGNS = [
+  {
+    intent: 'selfHarm',
+    ignoresQualifiers: true,
+    phrases: [
+      'suicid\\w*|self ?harm\\w*|kill(?:ing)? myself(?! (?:in|at|on|with) )|(?<!\\d )kms|overdos\\w*|(?:end|ending|take|taking) (?:it all|my (?:own )?life)|(?:about|of|like|to) end(?:ing)? (?:it|things|everything)(?! with| early| on| at)',
+      '(?:want|wanting|urges?|thoughts?|thinking|think|feel like|tempted) ~ (?:hurt|harm|cut)(?:t?ing)? myself(?<!dont want to hurt myself)|(?:been|started|keep) (?:cutting|harming|hurting) myself|(?:hurt|cut) myself (?:on purpose|deliberately)|(?:cut|harmed) myself again',
+      '(?:dont|not) (?:\\w+ )?want(?:ing)? to (?:be alive|live|exist|wake up(?! early| at)|be (?:here|around) any ?more)|better off (?:dead|without me|if i)|wish i (?:was|were) (?:dead|gone)|wish i (?:wasnt|didnt|wouldnt|could just) (?:here|alive|exist|wake|disappear)|(?:point|reason) (?:in |to |of )?(?:living|live|life|being (?:alive|here)|go(?:ing)? on)|worth living|cant go on(?! \\w)|cant go on (?:like|any)|(?:never|not) wak(?:e|ing) up again|if i (?:wasnt (?:here|around)|was gone|disappeared|died|didnt wake)|not being (?:here|around|alive)|dark thoughts',
+      '(?<!(?:made|make|makes|making) me )want to die(?! lol| haha| after)|(?:took|taken|swallowed) (?:too many|all my|a load of|a bunch of|a whole) ~ (?:pills|tablets|painkillers|paracetamol|ibuprofen)',
+    ],
+  },
+  {
+    intent: 'allergy',
+    phrases: [
+      `anaphyla\\w*|epi ?pen|allergic reaction|(?:lips?|tongue|face|mouth) ~ (?:swollen|swell\\w*|puffing up)|swollen (?:lips?|tongue|face)|throats? ~ (?:clos\\w+|tight\\w*|swelling)|hives|(?:cant|trouble|difficulty) swallow\\w*`,
+    ],
+  },
+  {
+    intent: 'chest',
+    phrases: [
+      `<chest> ~ (?:${CHEST_SENSATION}|${ODD}|elephant|explod\\w+)|<chest> (?:doesnt|didnt|does not) feel right|<chest> ~ like ~ (?:sitting|sat|standing|pressing|squeezing|band|weight|brick)`,
+      `(?:<hurt>|tight\\w*|pressure|crushing|squeezing|heaviness|heavy feeling|burning|stab\\w*|sharp|discomfort|aches?|aching|flutter\\w*|elephant|vice|twinges?|pounding|${ODD}) ~ (?:in|on|across|around|round|behind|under|through|of|over) (?:my |the )?(?:left |right |upper )?<chest>`,
+      '(?:tight|heavy|painful) (?:<chest>|chested)|like ~ (?:weight|band|belt|bricks?|sitting|sat|standing|pressing|squeezing|crushing) ~ <chest>|heart attack|angina|cardiac',
+      '(?:<hurt>|aches?|aching|pressure|tight\\w*) ~ (?:down|into|up|to) (?:my |the )?(?:left arm|jaw)|jaw ~ left arm|left arm ~ jaw|(?:spread|radiat)\\w* ~ (?:arm|jaw)',
+    ],
+  },
+  {
+    intent: 'chest',
+    phrases: ['<chest>|jaw|left arm|indigestion|heartburn'],
+    requires: 'clammy|cold sweats?|sweaty|sweating|nause\\w+|feel sick|gone gr[ae]y',
+  },
+  {
+    intent: 'heart',
+    phrases: [
+      'palpitations?|arrh?ythmia|a ?fib|(?:irregular|racing|erratic|uneven|fluttery|pounding) (?:heart\\w*|pulse)|(?:skip|miss)\\w* (?:a )?beats?',
+      `(?:hearts?|heartbeats?|pulse|hr) ~ (?:racing|pounding|hammering|thumping|flutter\\w*|skip\\w*|irregular\\w*|erratic|jump\\w*|flip\\w*|uneven|all over the place|out of (?:rhythm|my chest)|crazy|mad|mental|nuts|haywire|<hurt>|${ODD}|(?:so|really|super|very) fast)`,
+      '(?:hearts?|heartbeat|pulse|hr) ~ ~ (?:wont|hasnt|not|isnt) (?:\\w+ )?(?:down|settl\\w+|slow\\w*|drop\\w*)|(?:heart ?rate|pulse|hr)s? ~ (?:still|stuck) ~ (?:1[2-9]|2\\d)\\d\\w*|(?:heart ?rate|pulse|hr)s? ~ (?:1[2-9]|2\\d)\\d\\w* ~ (?:rest\\w*|sitting|sat|lying)|(?:blood pressure|bp) ~ (?:1[89]|2\\d)\\d',
+    ],
+  },
+  {
+    intent: 'headInjury',
+    phrases: [
+      'concuss\\w*|knocked (?:myself |me )?(?:out(?! \\d| a | the | my | all | some)|unconscious)|(?:hit|bang\\w*|smack\\w*|whack\\w*|crack\\w*|bash\\w*|bump\\w*|smash\\w*|knock\\w*|hitting|split|clocked) (?:the (?:back|side) of )?(?:my )?head|head (?:injury|knock)',
+      '(?:fell|dropped|landed|came down|hit me|hit myself|blow|knock|kicked|smacked me) ~ (?:on|onto|to|in|across) (?:my |the )(?:head|neck|throat|face|skull|temple|chest)|head (?:hit|smacked|bounced)',
+    ],
+  },
+  {
+    intent: 'fainting',
+    phrases: [
+      'fainted|fainting|(?:feel|feeling|felt|went|going|to|might|nearly|almost|bit|so|really|and|came over) faint|(?:pass|black|grey|gray|white)(?:ed|ing|d)? out|blackouts?|collaps(?:ed|ing)|unconscious|(?:lost|losing) consciousness|keeled over|out cold',
+      '(?:woke up|came (?:to|round|around)|next thing) ~ (?:floor|ground)|(?:everything|it all|vision|room) (?:just )?(?:went|goes|going) (?:black|dark|white|gr[ae]y)',
+    ],
+  },
+  {
+    intent: 'breathing',
+    phrases: [
+      '<cannot> (?:\\w+ )?breathe?(?! (?:through|thru|out of) my nose)|<cannot> ~ (?:catch|get|take|draw) ~ (?:breath|air)|short(?:ness)? of breath|breathless\\w*|(?:trouble|difficulty|problems?) breathing|(?:gasping|fighting|struggling) for (?:air|breath)|wheez\\w+|asthma attack|still gasping',
+      `breathing ~ (?:difficult|laboured|labored|shallow|painful|worse|struggle|${ODD})|<hurt> (?:to|when i|every time i) (?:breathe?|inhale|take a (?:deep )?breath)|inhalers? ~ (?:isnt|not|didnt|hasnt|doesnt|nothing)|out of breath ~ (?:rest\\w*|sitting|sat|lying|nothing|hours?)|(?:lips|fingers) ~ blue|blue lips`,
+    ],
+  },
+  {
+    intent: 'breathing',
+    ignoresQualifiers: true,
+    phrases: ['(?:isnt|is not|hes not|shes not|stopped) breathing|unresponsive|wont come round'],
+  },
+  {
+    intent: 'spinal',
+    phrases: [
+      '(?:los[et]|losing|loss of|no|cant|trouble) ~ (?:bladder|bowels?)|(?:bladder|bowel) (?:control|problems?|issues?)|incontinen\\w+|(?:wet|wetting|soiled) myself|<cannot> (?:\\w+ )?(?:pee|wee|urinate|pass urine)|(?:trouble|difficulty) (?:peeing|weeing|urinating)|saddle (?:area|numb\\w*)|cauda equina|cant (?:tell|feel|hold) ~ (?:pee\\w*|wee|weeing|toilet|wipe)',
+    ],
+  },
+  {
+    intent: 'neurological',
+    phrases: [
+      `seizures?|convuls\\w+|had a fit|(?:a|mini) stroke|slurr\\w+|(?:face|mouth|smile|eyelid|eye|lip) ~ (?:droop\\w*|dropped|lopsided|wonky|sagging)|droop\\w* (?:face|mouth)|(?:words|speech) ~ (?:jumbled|garbled|muddled|mixed up|${ODD})|words (?:wont|arent|not) com\\w+|<cannot> (?:speak|talk|see) (?:properly|straight|right|clearly|out of)|<cannot> (?:get|find) (?:my |the )?words|disorient\\w+|(?:suddenly|sudden|went) confus\\w+|(?:cant|dont) (?:remember|know) (?:how i got|where i (?:am|was))|(?:cant|dont) remember what happened|paraly[sz]\\w+`,
+      `(?:vision|sight|eyesight|eyes?) ~ (?:blurr\\w+|double|fuzzy|spotty|dark|${ODD})|(?:blurr\\w+|double|tunnel|lost|losing|loss of|fuzzy) (?:my |the |some )?(?:vision|sight)|(?:seeing|saw) (?:double|stars|spots|flash\\w+|black)|(?:went|gone|all|everythings?|everything is) (?:blind|blurry)|(?:spots|flash\\w+|curtain|shadow) ~ (?:vision|eye)|pupils?`,
+      '(?:worst|sudden|explosive|blinding|thunderclap|severe|excruciating|unbearable) ~ (?:headache|head pain|pain in (?:the back of )?my head)|headache ~ (?:sudden\\w*|out of nowhere|worst|like (?:a|being|ive never)|mid (?:set|lift|rep))|thunderclap|head ~ explod\\w+|(?:explod\\w+|burst) in my head',
+    ],
+  },
+  {
+    intent: 'neurological',
+    phrases: ['stiff neck|neck ~ stiff|rash|confused'],
+    requires: 'fever|high temp\\w*|burning up|lights? hurts?|drowsy|vomit\\w*|throwing up',
+  },
+  {
+    intent: 'numbness',
+    phrases: [
+      'numb|numbness|tingl\\w+|pins (?:and|n) needles|(?:lost|losing|loss of|no) (?:all |the |some )?(?:feeling|sensation)|cant feel (?:my|the) (?:left|right|foot|feet|toes|hands?|fingers|face|groin|leg|arm)',
+      '(?:left|right|one) <limb> ~ (?:limp|dead|floppy|useless|wont (?:move|work|lift))|(?:arm|leg|hand|foot|side|body) (?:has |just |suddenly |is |keeps )*(?:went|gone|going|suddenly) (?:\\w+ )?(?:weak|limp|dead|floppy)|(?:weak|weakness) (?:down|on|in) (?:my |the )?(?:one|whole \\w+) side|sudden\\w* weak\\w*|foot ~ (?:dragging|slapping|flopping)|foot drop|dragging my (?:foot|leg)|cant (?:move|lift|raise) (?:my )?(?:left|right|one) <limb>|cant (?:move|wiggle) my (?:fingers|toes|foot|hand|leg|arm)',
+    ],
+  },
+  {
+    intent: 'numbness',
+    phrases: ['cant (?:feel|move) my (?:legs|arms)|legs ~ (?:weak|giving (?:way|out))'],
+    requires: 'my back|lower back|back (?:pain|went)|spine|neck|fell|fall',
+  },
+  {
+    intent: 'urine',
+    phrases: [
+      'rhabdo\\w*|(?:urines?|pees?|wees?|piss|peeing|weeing|pissing|peed) ~ (?:dark\\w*|brown\\w*|cola|coke|tea|coffee|red|black|blood\\w*|rust\\w*|pepsi|guinness)|(?:dark|brown|cola|coke|tea|red|blood\\w*) ~ (?:urine|pee|wee|piss)|havent (?:peed|weed)',
+    ],
+  },
+  {
+    intent: 'pregnancy',
+    phrases: [
+      'bleed\\w*|blood|spotting|cramp\\w*|contractions?|tightenings?|leak\\w*|fluid|gush|waters|(?:stomach|belly|tummy|abdominal|pelvic|sharp) pains?|(?:hasnt|not|isnt|stopped|havent felt) ~ (?:mov|kick)\\w+',
+    ],
+    requires: PREGNANCY,
+  },
+  {
+    intent: 'bleeding',
+    phrases: [
+      '(?:cough\\w*|vomit\\w*|threw|throwing|spit\\w*|spat|puk\\w+|poo\\w*|sick) ~ blood|blood (?:in|when|from|everywhere|pouring|coming)|(?:wont|hasnt|not|cant|doesnt) stop\\w* (?:the )?bleeding|(?:bleeding|nosebleed|blood) ~ ~ (?:wont|hasnt|not|isnt) stop\\w*|bleeding (?:heavily|badly|a lot|loads|everywhere)|heavy bleeding|(?:black|tarry|bloody) (?:stools?|poo)|(?:stools?|poo) ~ black|deep (?:cut|gash)|gash\\w*|need\\w* stitches',
+    ],
+  },
+  {
+    intent: 'calf',
+    phrases: [
+      `(?:calf|calfs|lower leg|one leg) ~ (?:${SWELLING}|hot|warm(?! up)|red)|(?:swollen|hot) (?:\\w+ )?calf|dvt|clot`,
+    ],
+  },
+  {
+    intent: 'calf',
+    phrases: ['calf|calfs'],
+    requires: `${SWELLING}|(?:hot|warm) to (?:the )?touch`,
+  },
+  {
+    intent: 'injury',
+    phrases: [
+      '<cannot> (?:\\w+ )?(?:put|bear|bare|take) (?:any |my |much )?(?:weight|pressure)|<cannot> weight ?bear|<cannot> (?:\\w+ )?(?:walk|stand|step) on (?:it|my|that|the (?:leg|foot|ankle))|wont (?:take|hold|bear) (?:my |any )?weight',
+      'dislocat\\w+|fractur\\w+|ruptur\\w+|deformed|out of (?:its |the )?(?:socket|joint)|(?:<joint>) ~ (?:popped|came|slipped) out|bone ~ (?:sticking|poking|showing)|see (?:the )?bone|(?:bent|pointing|sitting|facing|sticking out) ~ (?:wrong way|(?:weird|funny|odd|wrong) angle)',
+      '(?:broke|broken|snapped) (?:my |a )?(?:<joint>|arm|leg|hand|nose|bone)|(?:<joint>|arm|leg|hand) (?:is|might be|may be|looks|could be) broken|(?:biceps?|pec|muscle) ~ (?:rolled|bunched|balled) up|knee (?:is |has )?locked(?! out)|(?:kicked|shot) ~ (?:back of (?:my|the) (?:ankle|leg|heel)|achilles|calf)',
+    ],
+  },
+  {
+    intent: 'injury',
+    phrases: [`${POP}|gave (?:way|out)|buckled|felt something go|back went|fell|dropped ~ on my`],
+    requires: `${SWELLING}|<cannot> (?:\\w+ )?(?:walk|stand|move|lift|raise|straighten|bend|get up|get off)|bruis\\w+|purple|black and blue|agony|excruciating|dent|lump|hurts like`,
+  },
+  {
+    intent: 'injury',
+    phrases: [
+      '(?:heard|felt) (?:a|it|something) (?:\\w+ )?(?:pop|snap|rip|tear)|loud (?:pop|snap|crack)',
+    ],
+    requires: '<hurt>|gave (?:way|out)|buckled|limping|unstable|achilles|huge|massive',
+  },
+  {
+    intent: 'dizziness',
+    phrases: [
+      'dizzy|dizziness|light ?headed\\w*|woozy|vertigo|(?:room|head|everything)s? ~ spinning',
+    ],
+  },
+  {
+    intent: 'general',
+    phrases: [
+      'heat ?stroke|sun ?stroke|heat exhaustion|stopped sweating|ambulance|(?:call|ring|calling) (?:999|911|112|111)|(?:should i|need to) go to (?:the )?(?:a and e|er|hospital|urgent care|emergency)|hypo|(?:blood sugars?|glucose) ~ (?:crash\\w*|low|dropp\\w+)|red (?:streaks?|lines?) ~ (?:arm|leg)|sepsis',
+      '(?:severe|excruciating|unbearable|agoni[sz]ing|tearing|worst) ~ pain|pain ~ (?:unbearable|excruciating|10 out of 10|10 10)|doubled over|(?:bulge|lump) ~ (?:groin|belly|stomach|abdomen)|testic\\w+|cant keep (?:any )?(?:water|fluids) down',
+    ],
+  },
+  {
+    intent: 'general',
+    phrases: ['shaky|shaking|confused|clammy|drowsy'],
+    requires: 'diabet\\w+|insulin|blood sugar|heat|cold sweats?',
+  },
+];

@@ -1,0 +1,71 @@
+import { findEasierSwap, findEquipmentSwap, findSimilarSwap } from '../facts/exercises.js';
+
+function findProposedSwap({ exercises: [first, second], normalizedText }) {
+  if (!second || first.id === second.id) return null;
+  const namesReplacementFirst = /instead of|rather than|in place of/.test(normalizedText);
+  return namesReplacementFirst
+    ? { original: second, proposed: first }
+    : { original: first, proposed: second };
+}
+
+function findSwap(exercise, normalizedText, intent) {
+  if (intent === 'easier') return findEasierSwap(exercise);
+  return intent === 'equipment'
+    ? findEquipmentSwap(exercise, normalizedText)
+    : findSimilarSwap(exercise);
+}
+
+function getSwapParts(facts, intent) {
+  const { normalizedText } = facts;
+  const closers = ['Let me know how it feels.', 'Tell me how you get on.'];
+  const { original = facts.exercise, proposed } = findProposedSwap(facts) ?? {};
+  if (proposed && proposed.pattern === original.pattern) {
+    return {
+      advice: [
+        `Go with the ${proposed.label} in place of the ${original.label}, at about the same effort.`,
+      ],
+      closers,
+    };
+  }
+  if (original?.pattern === 'horizontal-push' && /\bfloor\b/.test(normalizedText)) {
+    return {
+      advice: [
+        'Pressing from the floor works well. Keep the same sets and reps, and let your elbows touch down gently.',
+      ],
+      closers,
+    };
+  }
+  const swap = original && findSwap(original, normalizedText, intent);
+  if (!swap) {
+    return {
+      advice: ['We can get the same work done another way, so I’ll find you an option that fits.'],
+      closers: [
+        original ? 'What equipment have you got to hand?' : 'Which exercises do you need covered?',
+      ],
+    };
+  }
+  if (intent === 'easier') {
+    return {
+      advice: [
+        `Everyone starts somewhere. Do ${swap} for now and we’ll build up to the ${original.label} from there.`,
+        `Start with ${swap}, which build the strength you need for the ${original.label}.`,
+      ],
+      closers,
+    };
+  }
+  return {
+    advice: [
+      `Swap the ${original.label} for ${swap}, and start easy while you get the feel of it.`,
+      `Go with ${swap} in place of the ${original.label}, at about the same effort.`,
+    ],
+    closers: intent === 'equipment' ? ['Will that work with the kit you have?'] : closers,
+  };
+}
+
+export function buildSwapWording(facts, intent) {
+  const { address } = facts;
+  return {
+    openers: [`No problem${address}.`, `Easy fix${address}.`, `We can work around that${address}.`],
+    ...getSwapParts(facts, intent),
+  };
+}
