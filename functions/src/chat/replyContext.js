@@ -1,0 +1,58 @@
+import { getDateInZone } from '@chalkpost/domain/dates';
+import { listSlots } from '@chalkpost/domain/programs';
+import { getScheduleOn } from '@chalkpost/domain/schedule';
+import { listSessionExercises } from '@chalkpost/domain/sessions';
+import { findNextWorkout } from '@chalkpost/domain/status';
+import { getLinkRef, getProfileRef, listDocuments, readDocument } from '../database.js';
+import { queryNewestSessions } from '../queries.js';
+
+const RECENT_SESSION_COUNT = 12;
+
+async function listProgramExercises(link, today) {
+  const schedule = getScheduleOn(link.schedules, today) ?? link.schedules.at(-1);
+  if (!schedule) return [];
+  const assignment = await readDocument(
+    getLinkRef(link.id).collection('assignments').doc(schedule.assignmentId),
+  );
+  const exercisesByName = new Map(
+    listSlots(assignment).map(({ name, kind }) => [name, { name, kind }]),
+  );
+  return [...exercisesByName.values()];
+}
+
+function listLoggedExercises(session, preferredUnit) {
+  return listSessionExercises(session)
+    .filter(({ sets }) => sets.length > 0)
+    .map(({ name, kind, target, sets }) => ({
+      name,
+      kind,
+      unit: preferredUnit ?? target?.loadUnit ?? 'kg',
+      date: session.date,
+      isDeload: session.isDeload,
+      sets: sets.map(({ reps, loadKg, seconds, distanceM }) => ({
+        reps,
+        loadKg,
+        seconds,
+        distanceM,
+      })),
+    }));
+}
+
+/** Collects the facts that a draft may quote. It reads no health data, check-in or earlier link. */
+export async function loadReplyContext(link, now) {
+  const { schedules, summary } = link;
+  const today = getDateInZone(now, summary.timeZone);
+  const [programExercises, sessions, client] = await Promise.all([
+    listProgramExercises(link, today),
+    listDocuments(queryNewestSessions(link.clientId, link.id, RECENT_SESSION_COUNT)),
+    readDocument(getProfileRef(link.clientId)),
+  ]);
+  const workout = findNextWorkout({ schedules, completions: summary.completions, today });
+  return {
+    clientName: link.clientName,
+    today,
+    programExercises,
+    recentExercises: sessions.flatMap((session) => listLoggedExercises(session, client.unit)),
+    nextWorkout: workout && { name: workout.name, date: workout.date },
+  };
+}

@@ -1,0 +1,42 @@
+import { getDateInZone } from '@chalkpost/domain/dates';
+import { appendSchedule, createSchedule } from '@chalkpost/domain/schedule';
+import { getFirestore } from 'firebase-admin/firestore';
+import { addFormatVersion, getLinkRef, listDocuments, readDocument } from '../database.js';
+import { readCoachedLink } from '../links/parties.js';
+import { queryActiveAssignments } from '../queries.js';
+
+/** The pasted lines can hold remarks that the trainer has since edited out. */
+function removeSourceLines(week) {
+  const days = week.days.map((day) => ({
+    ...day,
+    slots: day.slots.map((slot) => ({ ...slot, sourceLine: '', lineNumbers: [] })),
+  }));
+  return { ...week, days };
+}
+
+/** Returns the part of `program` that a client may read. */
+export function freezeProgram({ title, notes, weeks }) {
+  return { title, notes, weeks: weeks.map(removeSourceLines) };
+}
+
+/** Replaces the active Assignment of a link. `isNew` is false if `assignment.id` already exists. */
+export function storeAssignment(linkId, trainerId, assignment) {
+  const { id, ...fields } = assignment;
+  const assignmentsRef = getLinkRef(linkId).collection('assignments');
+  return getFirestore().runTransaction(async (transaction) => {
+    const link = await readCoachedLink(linkId, trainerId, transaction);
+    if (await readDocument(assignmentsRef.doc(id), transaction)) return { link, isNew: false };
+
+    for (const previous of await listDocuments(queryActiveAssignments(linkId), transaction)) {
+      transaction.update(assignmentsRef.doc(previous.id), { status: 'replaced' });
+    }
+    transaction.create(
+      assignmentsRef.doc(id),
+      addFormatVersion({ ...fields, clientId: link.clientId, status: 'active' }),
+    );
+    const today = getDateInZone(assignment.sentAt, link.summary.timeZone);
+    const schedules = appendSchedule(link.schedules, createSchedule(assignment), today);
+    transaction.update(getLinkRef(linkId), { schedules });
+    return { link, isNew: true };
+  });
+}

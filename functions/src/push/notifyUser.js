@@ -1,0 +1,23 @@
+import * as logger from 'firebase-functions/logger';
+import { getProfileRef, readDocument } from '../database.js';
+
+// A push crosses third-party servers and shows on a locked screen, so it names only the sender.
+const NOTIFICATION_TEXTS = {
+  program: { title: 'New program', action: 'sent you a new program' },
+  message: { title: 'New message', action: 'sent you a message' },
+  checkIn: { title: 'New check-in', action: 'sent a check-in' },
+};
+
+/** Tells one party of `link` what the other did. A failure is logged and never thrown. */
+export async function notifyUser(push, recipientId, kind, link) {
+  if (!push) return;
+  const { title, action } = NOTIFICATION_TEXTS[kind];
+  const senderName = recipientId === link.clientId ? link.trainerName : link.clientName;
+  try {
+    const profile = await readDocument(getProfileRef(recipientId));
+    if (!profile?.notifications[kind]) return;
+    await push.send(recipientId, title, `${senderName} ${action}.`, { kind, linkId: link.id });
+  } catch (error) {
+    logger.error(`push.send failed for kind ${kind}`, error);
+  }
+}
