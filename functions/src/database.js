@@ -33,10 +33,10 @@ export async function readDocument(ref, transaction) {
 }
 
 /** Builds a Firestore query from one of the descriptions in queries.js. */
-function buildQuery({ path, where = [], orderBy = [], limit, select }) {
+function buildQuery({ path, where = [], orderBy, limit, select }) {
   let query = getFirestore().collection(path);
   for (const filter of where) query = query.where(...filter);
-  for (const ordering of orderBy) query = query.orderBy(...ordering);
+  if (orderBy) query = query.orderBy(...orderBy);
   if (limit) query = query.limit(limit);
   if (select) query = query.select(...select);
   return query;

@@ -29,7 +29,7 @@ export function queryActiveAssignments(linkId) {
 }
 
 export function queryNewestMessages(linkId, limit) {
-  return { path: `links/${linkId}/messages`, orderBy: [['sentAt', 'desc']], limit };
+  return { path: `links/${linkId}/messages`, orderBy: ['sentAt', 'desc'], limit };
 }
 
 export function querySentMessages(linkId, senderId) {
@@ -53,7 +53,7 @@ export function queryCompletions(clientId, linkId, limit) {
       ['linkId', '==', linkId],
       ['completedAt', '>', 0],
     ],
-    orderBy: [['completedAt', 'desc']],
+    orderBy: ['completedAt', 'desc'],
     select: ['workoutKey', 'scheduledDate', 'completedAt'],
     limit,
   };
@@ -63,7 +63,7 @@ export function queryNewestSessions(clientId, linkId, limit) {
   return {
     path: `users/${clientId}/sessions`,
     where: [['linkId', '==', linkId]],
-    orderBy: [['startedAt', 'desc']],
+    orderBy: ['startedAt', 'desc'],
     limit,
   };
 }
@@ -72,7 +72,7 @@ export function queryNewestCheckIn(clientId, linkId) {
   return {
     path: `users/${clientId}/checkIns`,
     where: [['linkId', '==', linkId]],
-    orderBy: [['weekStart', 'desc']],
+    orderBy: ['weekStart', 'desc'],
     limit: 1,
   };
 }
@@ -90,5 +90,5 @@ export function queryRateLimits(subject) {
 }
 
 export function queryDeletionJobs() {
-  return { path: 'deletionJobs', orderBy: [['requestedAt', 'asc']] };
+  return { path: 'deletionJobs', orderBy: ['requestedAt', 'asc'] };
 }
