@@ -1,6 +1,6 @@
 import { listDistinct, splitBefore } from '../arrays.js';
 import { createLine } from './rows.js';
-import { appendUnit, isNumeric, splitPerSetValues } from './values.js';
+import { appendUnit, splitPerSetValues } from './values.js';
 
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 

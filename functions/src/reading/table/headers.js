@@ -1,5 +1,5 @@
 import { isScheduleLabel, isDayLabel, isWeekLabel, hasPrescription } from '../outline/labels.js';
-import { classifyHeader, getHeaderRole, isHeaderRow, isValueRole } from './columns.js';
+import { classifyHeader, getHeaderRole, isHeaderRow } from './columns.js';
 import { getFilledCells } from './rows.js';
 
 const SPANNING_HEADER = /^(?:sets?|reps|target|planned|prescribed|actual|completed|done|log)$/i;

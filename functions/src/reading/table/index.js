@@ -1,4 +1,5 @@
 import { splitBefore } from '../arrays.js';
+import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { findUnit, isHeaderRow } from './columns.js';
 import { readFreeRow } from './freeRows.js';
 import { describeColumns, listInlineHeadings, mergeStackedHeaders } from './headers.js';
@@ -34,5 +35,5 @@ export function convertTableToLines(grid) {
   const loadUnit = findStatedLoadUnit(sourceRows);
   const rows = pivotExerciseColumns(mergeStackedHeaders(unfoldPanels(sourceRows)));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
-  return sections.flatMap((section) => readSection(section, loadUnit));
+  return groupLinesByWeek(sections.flatMap((section) => readSection(section, loadUnit)));
 }

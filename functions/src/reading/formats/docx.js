@@ -1,0 +1,67 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
+import mammoth from 'mammoth';
+import { splitBefore } from '../arrays.js';
+import { groupLinesByWeek } from '../outline/groupByWeek.js';
+import { decodeOrRefuse } from '../unreadable.js';
+import { assertGridSize, convertGrid } from './grid.js';
+
+const LINE_BREAKING_TAG = /^(?:p|h\d|li|br)$/;
+const MAMMOTH_OPTIONS = {
+  // Pictures are never decoded, and struck-through text is what the trainer took out.
+  convertImage: mammoth.images.imgElement(() => ({ src: '' })),
+  styleMap: ['strike => !'],
+  includeEmbeddedStyleMap: false,
+};
+
+function getText(node) {
+  if (node.type === 'text') return node.data;
+  const text = (node.children ?? []).map(getText).join('');
+  const url = node.attribs?.href ?? '';
+  if (/^#(?:foot|end)note/.test(url)) return '';
+  if (/^https?:/.test(url) && !url.includes(text.trim())) return `${text} (${url})`;
+  return LINE_BREAKING_TAG.test(node.name) ? `\n${text}\n` : text;
+}
+
+function containsTable(node) {
+  return DomUtils.existsOne((element) => element.name === 'table', node.children ?? []);
+}
+
+function readTableGrid(table) {
+  const rowElements = DomUtils.getElementsByTagName('tr', table);
+  const grid = rowElements.map(() => []);
+  rowElements.forEach((rowElement, rowIndex) => {
+    let columnIndex = 0;
+    for (const cell of rowElement.children) {
+      while (grid[rowIndex][columnIndex] !== undefined) columnIndex += 1;
+      const columnSpan = Number(cell.attribs.colspan) || 1;
+      assertGridSize(grid.length, columnIndex + columnSpan);
+      const text = getText(cell);
+      for (const cells of grid.slice(rowIndex, rowIndex + (Number(cell.attribs.rowspan) || 1))) {
+        for (let offset = 0; offset < columnSpan; offset += 1) {
+          cells[columnIndex + offset] = offset === 0 ? text : '';
+        }
+      }
+    }
+  });
+  return grid;
+}
+
+/** Returns a grid for each table and each run of paragraphs, whose cells are split at tabs. */
+function listGrids(nodes) {
+  const isTabular = (node) => node.name === 'table' || containsTable(node);
+  const runs = splitBefore(nodes, (node, index) => isTabular(node) || isTabular(nodes[index - 1]));
+  return runs.flatMap((run) => {
+    // A table around other tables only lays out the page.
+    if (containsTable(run[0])) return listGrids(run[0].children);
+    if (run[0].name === 'table') return [readTableGrid(run[0])];
+    const lines = run.map(getText).join('').split('\n').filter(Boolean);
+    return [lines.map((line) => line.trim().split(/\t[\t ]*/))];
+  });
+}
+
+export async function readLines(bytes) {
+  const html = await decodeOrRefuse(() =>
+    mammoth.convertToHtml({ buffer: bytes }, MAMMOTH_OPTIONS),
+  );
+  return groupLinesByWeek(listGrids(parseDocument(html.value).children).flatMap(convertGrid));
+}

@@ -1,0 +1,87 @@
+import { read } from '@e965/xlsx';
+import { groupLinesByWeek } from '../outline/groupByWeek.js';
+import { hasPrescription, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { decodeOrRefuse } from '../unreadable.js';
+import { convertGrid } from './grid.js';
+import { readSheetGrid } from './sheetGrid.js';
+
+const DEFAULT_SHEET_NAME = /^(?:sheet|table|tabelle|feuil|hoja|foglio|blad) ?\d*$/i;
+const REFERENCE_SHEET_NAME =
+  /max|\b(?:1 ?rms?|prs?)\b|note|info|intro|instruction|read ?me|start|overview|guide|setup|input/i;
+
+function convertToNotes({ name, grid }) {
+  const doubt = REFERENCE_SHEET_NAME.test(name)
+    ? undefined
+    : `No exercises were found on the tab "${name}", so it was kept as notes.`;
+  const rowTexts = grid.map((cells) => cells.filter(Boolean).join(' - ').replace(/\s+/g, ' '));
+  return [{ text: `Note: ${name}`, doubt }, ...rowTexts.map((text) => ({ text: `Note: ${text}` }))];
+}
+
+/** Puts the tab's name before its workouts, unless the tab has a heading of that kind itself. */
+function addSheetHeading({ name, lines }, isOnlySheet) {
+  const hasLine = (isLabel) => lines.some((line) => isLabel(line.text));
+  if (isWeekLabel(name) && hasLine(isWeekLabel)) {
+    const needsDeloadMark = /deload/i.test(name) && !hasLine((text) => /deload/i.test(text));
+    return lines.map((line) =>
+      needsDeloadMark && isWeekLabel(line.text) ? { text: `${line.text} (deload)` } : line,
+    );
+  }
+  const isUninformative = isScheduleLabel(name)
+    ? isDayLabel(name) && hasLine(isDayLabel)
+    : isOnlySheet ||
+      DEFAULT_SHEET_NAME.test(name) ||
+      hasLine((text) => !hasPrescription(text) && text.toLowerCase().includes(name.toLowerCase()));
+  if (isUninformative) return lines;
+  const namesDay = !isScheduleLabel(name) && !hasLine(isDayLabel);
+  return [{ text: namesDay ? `${name}:` : name.replace(/^w ?(?=\d)/i, 'Week ') }, ...lines];
+}
+
+/** Counts the title lines that open every tab alike. */
+function countSharedTitleLines([firstSheet, ...otherSheets]) {
+  const isSharedTitle = ({ text }, index) =>
+    !isScheduleLabel(text) &&
+    !hasPrescription(text) &&
+    (isDayLabel(firstSheet.name) || !hasPrescription(firstSheet.lines[index + 1]?.text ?? '')) &&
+    otherSheets.every((sheet) => sheet.lines[index]?.text === text);
+  return Math.max(
+    0,
+    firstSheet.lines.findIndex((line, index) => !isSharedTitle(line, index)),
+  );
+}
+
+function readSheets(workbook) {
+  const sheets = workbook.SheetNames.map((name, index) => ({
+    name: name.replace(/[_\s]+/g, ' ').trim(),
+    isHidden: Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden),
+    grid: readSheetGrid(workbook.Sheets[name]),
+  }));
+  return sheets.filter((sheet) => sheet.grid.length > 0);
+}
+
+export async function readLines(bytes) {
+  const options = { cellNF: true, cellHTML: false, sheetStubs: true };
+  const sheetGrids = await decodeOrRefuse(() => readSheets(read(bytes, options)));
+  const allSheets = sheetGrids.map((sheet) => ({ ...sheet, lines: convertGrid(sheet.grid) }));
+  const holdsWorkouts = ({ name, lines }) =>
+    isScheduleLabel(name) || lines.some((line) => hasPrescription(line.text));
+  const sheets = allSheets.filter((sheet) => !sheet.isHidden);
+  if (sheets.length === 0) return [];
+
+  const programSheets = sheets.some(holdsWorkouts) ? sheets.filter(holdsWorkouts) : sheets;
+  const titleLineCount = countSharedTitleLines(programSheets);
+  const programLines = programSheets.flatMap(({ name, lines }) =>
+    addSheetHeading({ name, lines: lines.slice(titleLineCount) }, programSheets.length === 1),
+  );
+  const hiddenSheetLines = allSheets
+    .filter((sheet) => sheet.isHidden && holdsWorkouts(sheet))
+    .map(({ name }) => ({
+      text: `Note: the hidden tab "${name}" was left out`,
+      doubt: 'To import this tab, unhide it and choose the file again.',
+    }));
+  return [
+    ...programSheets[0].lines.slice(0, titleLineCount),
+    ...sheets.filter((sheet) => !programSheets.includes(sheet)).flatMap(convertToNotes),
+    ...hiddenSheetLines,
+    ...groupLinesByWeek(programLines),
+  ];
+}

@@ -1,0 +1,53 @@
+import { groupBy } from '../arrays.js';
+import { isSameBaseline } from './boxes.js';
+
+const WORD_GAP_EM = 0.12;
+const CELL_GAP_EM = 0.5;
+const MAX_BULLET_GAP_EM = 3;
+const BULLET = /^[•◦▪■●○‣·*–-]$/;
+// Symbol fonts draw bullets and tick boxes with private-use or control characters.
+const SYMBOL_GLYPHS = /[\p{Co}\p{Cc}]/gu;
+
+/** Returns the rotation, in degrees, that makes most of the text in `items` upright. */
+function findTextRotation(items) {
+  const getRotation = ({ transform: [a, b] }) =>
+    (Math.round(Math.atan2(b, a) / (Math.PI / 2)) * 90 + 360) % 360;
+  const groups = [...groupBy(items, getRotation)];
+  return groups.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? 0;
+}
+
+function appendBox(boxes, box) {
+  const previous = boxes.at(-1);
+  if (!previous || !isSameBaseline(previous, box)) {
+    boxes.push(box);
+    return;
+  }
+  const gapEm = (box.left - previous.right) / box.size;
+  // Bold and shadow effects draw the same text twice.
+  if (box.text === previous.text && Math.abs(box.left - previous.left) < box.size * WORD_GAP_EM)
+    return;
+  const isListItem =
+    BULLET.test(previous.text) && !(boxes.at(-2) && isSameBaseline(boxes.at(-2), box));
+  if (gapEm < -CELL_GAP_EM || gapEm > (isListItem ? MAX_BULLET_GAP_EM : CELL_GAP_EM)) {
+    boxes.push(box);
+    return;
+  }
+  previous.text += `${gapEm > WORD_GAP_EM ? ' ' : ''}${box.text}`;
+  previous.right = box.right;
+}
+
+/** Returns `{ boxes, height }` for a PDF.js `page`, with the words of each cell or line joined. */
+export async function readPageBoxes(page) {
+  const content = await page.getTextContent();
+  const items = content.items
+    .map((item) => ({ ...item, str: item.str.replace(SYMBOL_GLYPHS, '').trim() }))
+    .filter((item) => item.str !== '');
+  const viewport = page.getViewport({ scale: 1, rotation: findTextRotation(items) });
+  const boxes = [];
+  items.forEach(({ str, transform, width, fontName }, order) => {
+    const [left, y] = viewport.convertToViewportPoint(transform[4], transform[5]);
+    const size = Math.hypot(transform[2], transform[3]);
+    appendBox(boxes, { text: str, left, right: left + width, y, size, font: fontName, order });
+  });
+  return { boxes, height: viewport.height };
+}
