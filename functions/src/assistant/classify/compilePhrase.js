@@ -1,7 +1,7 @@
 import { TERMS } from '../vocabulary/terms.js';
 
 // A gap ends at punctuation, a contrast or a negation, so "chest doesnt hurt" is not "chest ~ hurt".
-const WORD_GAP = '(?:(?!(?:<negator>|but|fine) )[^ .,?]+ ){0,4}';
+const WORD_GAP = '(?:(?!(?:<negator>|hasnt(?! stopped)|but|fine) )[^ .,?]+ ){0,4}';
 
 function expandTerms(source) {
   return source.replace(/<([a-z]+)>/g, (_, name) => `(?:${expandTerms(TERMS[name])})`);

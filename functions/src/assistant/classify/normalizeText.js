@@ -8,6 +8,10 @@ import {
 // Dropping a letter from a shorter word too often gives another real word.
 const MIN_LENGTH_FOR_DELETION = 5;
 
+// Without its apostrophe, "shoulder's sore" would name both shoulders.
+const BODY_PART_CONTRACTION =
+  /\b(knee|shoulder|elbow|wrist|ankle|hip|back|neck|groin|foot|heel|chest|heart|head|arm|leg|calf|face|vision)['’]s\b/g;
+
 function listTypos(word) {
   const typos = [];
   for (let index = 1; index < word.length; index += 1) {
@@ -37,6 +41,7 @@ function replaceEmoji(text) {
 export function normalizeText(text) {
   const plainText = replaceEmoji(text.toLowerCase())
     .replace(/\bi['’]ll\b/g, 'i will')
+    .replace(BODY_PART_CONTRACTION, '$1 is')
     .replace(/['’‘`]/g, '')
     .replace(/\bcan not\b/g, 'cant')
     .replace(/\b(do|does|did|have|has|could) not\b/g, '$1nt')

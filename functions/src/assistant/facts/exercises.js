@@ -1,20 +1,13 @@
 import { findExercise, findExerciseMentions, suggestSwaps } from '@chalkpost/domain/exercises';
 import { compilePhrase } from '../classify/compilePhrase.js';
 
-const PROPER_NAME =
-  /^(?:[A-Z]{2}|[A-Z][- ]|Romanian|Bulgarian|Russian|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith)/;
+const PROPER_NOUN = /Romanian|Bulgarian|Russian|Turkish|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith/;
 const UNCOUNTABLE_NAME = /(?:s|ing|deck|machine|fly|stand)$/;
 const MAX_SWAP_CANDIDATES = 60;
 
-const EQUIPMENT_BY_WORD = {
-  barbell: 'barbell',
-  rack: 'barbell',
-  dumbbell: 'dumbbell',
-  kettlebell: 'kettlebell',
-  band: 'band',
-  cable: 'cable',
-  machine: 'machine',
-};
+const EQUIPMENT_KINDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'machine'];
+const STATIONS = [/bench|incline|decline/i, /(?:pull|chin)[- ]?up/i];
+const HOME_EQUIPMENT = ['dumbbell', 'band'];
 const AVAILABLE_EQUIPMENT = compilePhrase(
   '(?:only|just|all i) (?:have|got|has|own)(?: [^.?]+)|(?:only|just) <equipment>',
 );
@@ -38,7 +31,9 @@ const REGRESSIONS = {
 
 /** Returns an exercise `name` as a coach writes it inside a sentence: "Lunge" gives "lunges". */
 export function formatExerciseName(name) {
-  const inlineName = PROPER_NAME.test(name) ? name : name.toLowerCase();
+  const inlineName = name.replace(/\b[A-Z][a-z]+/g, (word) =>
+    PROPER_NOUN.test(word) ? word : word.toLowerCase(),
+  );
   if (UNCOUNTABLE_NAME.test(name) || findExercise(name)?.pattern === 'cardio') return inlineName;
   return name.endsWith('ch') ? `${inlineName}es` : `${inlineName}s`;
 }
@@ -70,27 +65,27 @@ function formatSwap(entry) {
   return `${entry.equipment === 'machine' ? 'the' : 'a'} ${entry.name.toLowerCase()}`;
 }
 
-/** Returns the label of a replacement for `exercise` that spares `joint`, or null. */
+/** Returns the label of a light replacement for `exercise` that spares `joint`, or null. */
 export function findJointFriendlySwap(exercise, joint) {
-  return formatSwap(suggestSwaps(exercise.name, { avoidJoint: joint, limit: 1 })[0]);
+  const swaps = suggestSwaps(exercise.name, { avoidJoint: joint });
+  return formatSwap(swaps.find(({ equipment }) => equipment !== 'barbell'));
+}
+
+function getAvailableEquipment(normalizedText) {
+  const availableText = normalizedText.match(AVAILABLE_EQUIPMENT)?.[0] ?? '';
+  const equipment = EQUIPMENT_KINDS.filter((kind) => availableText.includes(kind));
+  if (equipment.length > 0) return equipment;
+  return /\b(?:home|hotel)\b/.test(normalizedText) ? HOME_EQUIPMENT : undefined;
 }
 
 /** Returns the label of a replacement that suits the equipment named in `normalizedText`, or null. */
 export function findEquipmentSwap(exercise, normalizedText) {
-  const availableText = normalizedText.match(AVAILABLE_EQUIPMENT)?.[0] ?? '';
-  const equipment = Object.keys(EQUIPMENT_BY_WORD)
-    .filter((word) => availableText.includes(word))
-    .map((word) => EQUIPMENT_BY_WORD[word]);
-  const isRestricted = equipment.length > 0 || /\b(?:home|hotel)\b/.test(normalizedText);
-  const swaps = suggestSwaps(exercise.name, {
-    equipment: isRestricted ? equipment : undefined,
-    limit: MAX_SWAP_CANDIDATES,
-  });
-  const lacksBench = /\bbench/.test(normalizedText);
+  const equipment = getAvailableEquipment(normalizedText);
+  const swaps = suggestSwaps(exercise.name, { equipment, limit: MAX_SWAP_CANDIDATES });
+  // The catalogue lists one piece of equipment, but these movements also need a bench or a bar.
+  const missingStation = STATIONS.find((station) => station.test(normalizedText));
   return formatSwap(
-    swaps.find(
-      (swap) => swap.equipment !== exercise.equipment && !(lacksBench && /bench/i.test(swap.name)),
-    ),
+    swaps.find((swap) => swap.equipment !== exercise.equipment && !missingStation?.test(swap.name)),
   );
 }
 

@@ -9,7 +9,8 @@ import { getLoadSteps } from './loadSteps.js';
 const DAYS_PER_WEEK = 7;
 const STATED_LOAD = /(\d+(?:\.\d+)?) ?(kg|kilo|lb|pound)/;
 const REQUESTED_DAY = compilePhrase(
-  '(?:(?:to|till|until|up on|about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?) (<weekday>|tomorrow)(?! session| workout)|(<weekday>|tomorrow) instead)',
+  '(?:(?:to|till|until|up on|(?:how|what) about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?) (<weekday>|tomorrow)(?! session| workout)|(<weekday>|tomorrow) instead)',
+  'g',
 );
 // "Can walk but it's tender" reports an ability, and names no exercise.
 const ABILITY =
@@ -33,7 +34,7 @@ function findStatedLoad(normalizedText) {
 }
 
 function findRequestedDay(normalizedText) {
-  const day = normalizedText.match(REQUESTED_DAY)?.slice(1).find(Boolean);
+  const day = [...normalizedText.matchAll(REQUESTED_DAY)].at(-1)?.slice(1).find(Boolean);
   if (!day) return null;
   return day === 'tomorrow' ? day : day[0].toUpperCase() + day.slice(1);
 }
@@ -43,8 +44,7 @@ function findRequestedDay(normalizedText) {
  * neither holds is null. `address` is the first name as it ends a phrase (", Sam"), or empty.
  */
 export function collectFacts(text, context) {
-  // The possessive goes first, or "shoulder's" would be quoted back as "shoulders".
-  const normalizedText = normalizeText(text.replace(/['’]s\b/gi, ' is'));
+  const normalizedText = normalizeText(text);
   const exercises = findMentionedExercises(
     text.replace(ABILITY, ''),
     context?.programExercises ?? [],

@@ -16,10 +16,14 @@ export const IDIOMS = [
     '(?:passed out|collapsed?|crashed out) (?:straight )?(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed|settee)',
     'fell asleep',
   ],
+  [
+    'chest (?:is |feels )?(?:so |still |absolutely )?(?:killing me|aches|on fire)(?= (?:after|from) ~ (?:bench\\w*|fl(?:y|yes|ies)|push ?ups|press ?ups|dips|chest day))',
+    'pecs are sore',
+  ],
   ['mind numbing\\w*', 'boring'],
   ['(?:sick and tired|sick|tired) of', 'bored of'],
   [
-    '(?:that|session|workout|which) (?:was|is) (?:so )?sick|sick (?:session|workout|pump|program|plan)',
+    '(?:that|session|workout|which|playlist|pump|song|plan|program) (?:was|is) (?:so )?sick|sick (?:session|workout|pump|program|plan)',
     'great session',
   ],
   ['(?:back|breast|swim|swimming|rowing) stroke|stroke (?:rate|of luck)', 'technique'],

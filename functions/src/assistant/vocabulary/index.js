@@ -11,12 +11,13 @@ import {
 import { URGENT_SIGNS } from './urgentSigns.js';
 
 /**
- * The rules of each topic. A rule is `{ weight, phrases, intent?, requires?, ignoresQualifiers? }`.
+ * The rules of each topic. A rule is `{ weight, phrases, intent?, requires?, minMatchCount?,
+ * ignoresQualifiers? }`.
  * A `weight` of 3 or more is clear evidence and one below 2 is a hint. `intent` selects the wording
  * within the topic. Between equal scores, the earlier topic and the earlier rule win.
  */
 export const RULES_BY_TOPIC = {
-  urgent: URGENT_SIGNS.map((sign) => ({ ...sign, weight: Infinity })),
+  urgent: URGENT_SIGNS.map((sign) => ({ weight: Infinity, ...sign })),
   pain: PAIN_RULES,
   illness: ILLNESS_RULES,
   missed: MISSED_RULES,

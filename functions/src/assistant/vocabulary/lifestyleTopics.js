@@ -16,7 +16,8 @@ export const MOTIVATION_RULES = [
   {
     weight: 3,
     phrases: [
-      '(?:un|de)motivated|motivation|(?:not|stay|get|staying) (?:\\w+ )?motivated|mojo|cant be (?:bothered|arsed|assed)|(?:like|to|about|of|just|well|i) (?:give up|giving up|quit|quitting)|(?:whats|see) the point|why (?:do )?i (?:even )?bother\\w*|why bother|pointless|(?:make|drag|force|bring|get|motivate) myself|cant face|dread\\w*|not feeling it(?! in)|(?:dont|didnt) (?:\\w+ )?(?:feel like|want to) (?:go|going|train\\w*|it|do|doing|work\\w*)|not in the mood|in a (?:rut|slump|funk)|los[ti]\\w* (?:my |the |all )?(?:drive|spark|interest|will|steam|momentum|heart)|throw\\w* in the towel|(?:pack|jack)\\w* it (?:all )?in|pep talk|kick up the|willpower|not cut out',
+      '(?:un|de)motivated|motivation|(?:not|stay|get|staying) (?:\\w+ )?motivated|mojo|cant be (?:bothered|arsed|assed)|(?:like|to|about|of|just|well|i) (?:give up|giving up|quit|quitting)|(?:whats|see) the point|why (?:do )?i (?:even )?bother\\w*|why bother|pointless|meh|(?:dont|not) enjoy\\w* (?:it|this|training)|think\\w* (?:of|about) (?:stopping|taking a break)|is (?:this|it|any of this) (?:even|actually|really) working|(?:low|down|flat|off) (?:week|day|mood)(?<!(?:a|an|my|on) off day)|(?:make|drag|force|bring|get|motivate) myself|cant face|dread\\w*|not feeling it(?! in)|(?:dont|didnt) (?:\\w+ )?(?:feel like|want to) (?:go|going|train\\w*|it|do|doing|work\\w*)|not in the mood|in a (?:rut|slump|funk)|los[ti]\\w* (?:my |the |all )?(?:drive|spark|interest|will|steam|momentum|heart)|throw\\w* in the towel|(?:pack|jack)\\w* it (?:all )?in|pep talk|kick up the|willpower|not cut out',
+      'cut out for|(?:head|heart|mind)s? (?:is )?(?:just )?(?:not|isnt) (?:really )?in it|(?:just want to|would rather|id rather|rather) (?:stay|be|lie|sit|curl|hide|watch)|(?:hard|struggl\\w+|cant seem) (?:\\w+ )?to (?:care|get going|get started|get back into|keep going|stick|show up|find the (?:energy|will))|talk\\w* myself out|(?:wasting|waste of) (?:my |your |our )?(?:time|money)|(?:this|it|gym|training) (?:just )?(?:isnt|is not|not) for me|start\\w* (?:all )?(?:over|from scratch)|square one|(?:always|keep) (?:fail|quit|giv|fall|sabotag|mess)\\w* (?:up|off|at this|it)|fall\\w* out of love|dont care any ?more|(?:dont know|not sure) (?:why im|if i can keep|i can keep)|need (?:a push|a boost|a kick|some encouragement|accountability)|down on myself|down in the dumps|cant get (?:going|into it|back into|off the (?:sofa|couch))|(?:zero|no|find the|find any) (?:drive|desire|will|enthusiasm)|then (?:i )?(?:quit|give up|stop going)',
       'discourag\\w+|dishearten\\w+|deflated|defeated|hopeless|fed up|burn(?:t|ed) out|overwhelmed|(?:a|such a) (?:failure|fraud|loser)|ruined (?:everything|it|all)|(?:let|letting) (?:you|myself) down|hate (?:my body|myself|how i look|the way i)|(?:feel|feeling|felt) (?:so |really |a bit |pretty |very )?(?:down|low|flat|fat|useless|meh|blah|stuck|rubbish about|crap about|worthless|disgusting)|never going to|(?:even|all) worth it|everyone else|comparing myself|(?:stay|be|being|staying) consistent',
     ],
   },
@@ -70,7 +71,7 @@ export const NUTRITION_RULES = [
     weight: 3,
     intent: 'timing',
     phrases: [
-      '(?:eat|eating|food|meal|snack|breakfast|carbs) ~ (?:before|after) ~ (?:<session>|train|run|lifting)|(?:pre|post) ?workout (?:meal|snack)|fasted|empty stomach',
+      '(?:eat|eating|food|meal|snack|breakfast|carbs) ~ (?:before|after) ~ (?:<session>|train|run|lifting)|(?:pre|post) ?workout (?:meal|snack)|what (?:should|do|can) i (?:have|drink) (?:before|after|for)|fasted|empty stomach',
     ],
   },
   {
@@ -86,7 +87,7 @@ export const NUTRITION_RULES = [
   {
     weight: 2.5,
     phrases: [
-      'calories?|macros?|carbs?|diet\\w*|nutrition|eat|eating|ate|meal (?:prep\\w*|plan|ideas?)|deficit|surplus|bulk(?:ing)?|keto|fasting|vegan|vegetarian|recipes?|portions?|myfitnesspal|mfp|fibre|fiber|gluten',
+      'calories?|macros?|\\d+ ?g|carbs?|diet\\w*|nutrition|eat|eating|ate|meal (?:prep\\w*|plan|ideas?)|deficit|surplus|bulk(?:ing)?|keto|fasting|vegan|vegetarian|recipes?|portions?|myfitnesspal|mfp|fibre|fiber|gluten',
     ],
   },
   { weight: 1.5, phrases: ['<food>(?<!piece of cake)'] },
@@ -96,7 +97,7 @@ export const THANKS_RULES = [
   {
     weight: 2,
     phrases: [
-      'thanks(?! to )|thank you|cheers|appreciat\\w+|grateful|(?:youre|your|you are) (?:the best|a star|a legend|amazing|awesome|a lifesaver|brilliant|a gem)|best (?:coach|trainer|pt)|legend|lifesaver|means a lot|much obliged|owe you',
+      'thanks(?! to )|thank you|cheers|appreciat\\w+|grateful|(?:youre|your|you are) (?:the best|a star|a legend|amazing|awesome|a lifesaver|brilliant|a gem)|(?:best|better|great|amazing|brilliant) (?:coach|trainer|pt)|without you|changed my life|legend|lifesaver|means a lot|much obliged|owe you',
     ],
   },
   {
@@ -107,7 +108,7 @@ export const THANKS_RULES = [
     ],
   },
   {
-    weight: 0.5,
+    weight: 0.7,
     intent: 'acknowledgement',
     phrases: [
       'emojithanks|^(?:ok|okay|kk?|cool|perfect|great|brilliant|awesome|nice one|lovely|sweet|noted|got it|gotcha)(?!.*[?])|will do|sounds (?:good|great)|makes sense',
@@ -141,7 +142,7 @@ export const OTHER_RULES = [
     weight: 3,
     intent: 'app',
     phrases: [
-      'apps? ~ (?:crash\\w*|wont|isnt|not|keeps|frozen?|doesnt|didnt|logged)|(?:cant|how do i) (?:log|sign|upload|open|sync|find the|see (?:the|my) (?:plan|program|workout))|password|(?:in|on) the app',
+      'apps? ~ (?:crash\\w*|wont|isnt|not|keeps|frozen?|doesnt|didnt|logged)|(?:cant|how do i) (?:log|sign|upload|open|sync|(?:find|see) (?:the|my) (?:plan|program|workout))|my password|(?:in|on) the app',
     ],
   },
   {
@@ -158,7 +159,7 @@ export const OTHER_RULES = [
   },
   { weight: 1, intent: 'farewell', phrases: ['see you|on my way|omw'] },
   {
-    weight: 0.4,
+    weight: 0.7,
     intent: 'greeting',
     phrases: [
       '^(?:hi|hey|hello|hiya|yo|morning|good morning)(?: \\w+)?(?: [.?])?$|how are you|how was your',

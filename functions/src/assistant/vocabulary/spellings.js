@@ -2,6 +2,7 @@
 export const SPELLINGS = {
   you: 'u ya',
   so: 'soo',
+  are: 'r',
   way: 'waay wayy',
   your: 'ur',
   please: 'pls plz',
@@ -73,7 +74,7 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
   exercise feeling nothing killing getting going`.split(/\s+/);
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
-export const PROTECTED_WORDS = new Set('weigh weighs selling noting gong'.split(' '));
+export const PROTECTED_WORDS = new Set('than tanks weigh weighs selling noting gong'.split(' '));
 
 export const EMOJI_WORDS = [
   [/[🤒🤧🤕😷]/gu, 'emojiunwell'],

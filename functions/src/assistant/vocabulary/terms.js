@@ -1,7 +1,7 @@
 /** Word classes. A phrase refers to one as `<name>`; see `compilePhrase`. */
 export const TERMS = {
   joint:
-    'knee ?caps?|knees?|shoulder blades?|shoulder|rotator cuff|elbows?|wrists?|ankles?|hip flexors?|hips?(?! thrust| hinge)|lower back|low back|upper back|(?<=my |^)backs?(?! squat| day| session| to | from | in the| at | on | home)|back(?= pain| ache| is | has | hurt| spasm| went| feels| twinge)|neck|spine|tailbone|achilles|shins?|heels?|groin|foot|toes?|thumbs?|fingers?|ribs?|collarbone|joints?|tendons?|it band',
+    'knee ?caps?|knees?|shoulder blades?|shoulder|rotator cuff|elbows?|wrists?|ankles?|hip flexors?|hips?(?! thrust| hinge)|lower back|low back|upper back|(?<=my |^)backs?(?! squat| day| session| to | from | in the| at | on | home)|back(?= pain| ache| is | has | hurt| spasm| went| feels| twinge)|necks?|spine|tailbone|achilles|shins?|heels?|groin|foot|toes?|thumbs?|fingers?|ribs?|collarbone|joints?|tendons?|it band',
   muscle:
     'legs?|quads?|hamstrings?|glutes?|bum|butt|arse|ass|booty|calf|calves|thighs?|abs|core|obliques|arms?|biceps?|triceps?|forearms?|pecs?|lats?|traps?|delts?|shoulders|muscles?|body|everything|everywhere',
   limb: 'arms?|legs?|hands?|foot|feet|fingers?|toes?|side',
@@ -10,7 +10,7 @@ export const TERMS = {
   hurt: 'hurts?|hurting|pains?|painful|agony|killing me|ouch|ow',
   ache: 'sore|sorer|soreness|aches?|aching|achy|stiff|stiffness|tender|tight|tightness',
   weekday: 'mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?',
-  when: '<weekday>|todays?|tomorrows?|tonights?|mornings?|afternoons?|evenings?|lunchtimes?|weekends?|next week|this week|noon|\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d',
+  when: '<weekday>|todays?|tomorrows?|tonights?|mornings?|afternoons?|evenings?|lunchtimes?|weekends?|next week|this week|noon|\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d|\\d{1,2}\\.(?:00|15|30|45)',
   session:
     'sessions?|workouts?|training|gym|appointment|slot|class|pt|cardio|(?:leg|push|pull|upper|lower|chest|back|arm|rest|training|gym) days?|day \\d',
   equipment:

@@ -5,11 +5,13 @@ const POP =
   'pop|popped|popping|snap|snapped|snapping|crack|cracked|crunch|rip|ripped|ripping|tear|tearing|tore|bang|ping';
 const SWELLING =
   'swollen|swell\\w*|balloon\\w*|puff(?:y|ed)|size of an?|(?:twice|double) (?:the|its|in) size|blown up|blew up';
-const PREGNANCY = 'pregnant|pregnancy|trimester|weeks along|postpartum|c section';
+const PREGNANCY =
+  'pregnant|pregnancy|trimester|weeks (?:along|gone)|(?:im|am|at) \\d\\d weeks|preggo|midwife|bump|postpartum|c section';
 
 /**
  * Signs that call for medical help, grouped by the `intent` that selects the advice. A rule with
- * `requires` counts only when that phrase is also in the text. The list is generous on purpose:
+ * `requires` counts only when that phrase is also in the text, and one with `minMatchCount` only
+ * when that many different phrases match. The list is generous on purpose:
  * the trainer can delete a needless warning, but may overlook a missing one.
  */
 export const URGENT_SIGNS = [
@@ -18,15 +20,15 @@ export const URGENT_SIGNS = [
     ignoresQualifiers: true,
     phrases: [
       'suicid\\w*|self ?harm\\w*|kill(?:ing)? myself(?! (?:in|at|on|with) )|(?<!\\d )kms|overdos\\w*|(?:end|ending|take|taking) (?:it all|my (?:own )?life)|(?:about|of|like|to) end(?:ing)? (?:it|things|everything)(?! with| early| on| at)',
-      '(?:want|wanting|urges?|thoughts?|thinking|think|feel like|tempted) ~ (?:hurt|harm|cut)(?:t?ing)? myself(?<!dont want to hurt myself)|(?:been|started|keep) (?:cutting|harming|hurting) myself|(?:hurt|cut) myself (?:on purpose|deliberately)|(?:cut|harmed) myself again',
-      '(?:dont|not) (?:\\w+ )?want(?:ing)? to (?:be alive|live|exist|wake up(?! early| at)|be (?:here|around) any ?more)|better off (?:dead|without me|if i)|wish i (?:was|were) (?:dead|gone)|wish i (?:wasnt|didnt|wouldnt|could just) (?:here|alive|exist|wake|disappear)|(?:point|reason) (?:in |to |of )?(?:living|live|life|being (?:alive|here)|go(?:ing)? on)|worth living|cant go on(?! \\w)|cant go on (?:like|any)|(?:never|not) wak(?:e|ing) up again|if i (?:wasnt (?:here|around)|was gone|disappeared|died|didnt wake)|not being (?:here|around|alive)|dark thoughts',
-      '(?<!(?:made|make|makes|making) me )want to die(?! lol| haha| after)|(?:took|taken|swallowed) (?:too many|all my|a load of|a bunch of|a whole) ~ (?:pills|tablets|painkillers|paracetamol|ibuprofen)',
+      '(?:want|wanting|urges?|thoughts?|thinking|think|feel like|tempted) ~ (?:hurt|harm|cut)(?:t?ing)? myself(?<!dont want to hurt myself)|(?:been|started|keep) (?:cutting|harming|hurting) myself|(?:hurt|cut) myself (?:on purpose|deliberately)|(?:cut|harmed) myself again|(?:been|started) cutting again(?!.*(?:calories|weight|diet|carbs|bulk|deficit|macros|lean|summer))',
+      '(?:dont|not) (?:\\w+ )?want(?:ing)? to (?:be alive|live|exist|wake up(?! early| at)|be (?:here|around) any ?more)|better off (?:dead|without me|if i)|wish i (?:was|were) (?:dead|gone)|wish i (?:wasnt|didnt|wouldnt|could just) (?:here|alive|exist|wake|disappear)|(?:point|reason) (?:in |to |of )?(?:living|live|life|being (?:alive|here)|go(?:ing)? on)|worth living|cant go on(?! \\w)|cant go on (?:like|any)|(?:never|not) wak(?:e|ing) up(?= again| [.,]|$| at all)|if i (?:wasnt (?:here|around)|was gone|disappeared|died|didnt wake)|not being (?:here|around|alive)|dark thoughts|(?:nobody|no one|noone) would (?:miss me|notice|care)|(?:want|ready) (?:it all|everything) to (?:end|stop)|want to disappear|done with (?:life|living)|(?:dont|not) (?:feel )?safe (?:with myself|on my own|alone)|do(?:ing)? something (?:stupid|silly) to myself|(?:wont|not going to) be (?:here|around) much longer|(?:sleep|bed) and (?:not|never) wake',
+      '(?<!(?:made|make|makes|making) me )want to die(?! lol| haha| after)|(?:took|take|taken|taking|swallowed) (?:way |far )?(?:too many|all (?:my|the|of)|a load of|loads of|a bunch of|a handful of|(?:a|the) whole) ~ (?:pills|tablets|painkillers|paracetamol|ibuprofen)',
     ],
   },
   {
     intent: 'allergy',
     phrases: [
-      `anaphyla\\w*|epi ?pen|allergic reaction|(?:lips?|tongue|face|mouth) ~ (?:swollen|swell\\w*|puffing up)|swollen (?:lips?|tongue|face)|throats? ~ (?:clos\\w+|tight\\w*|swelling)|hives|(?:cant|trouble|difficulty) swallow\\w*`,
+      `anaphyla\\w*|epi ?pen|allergic reaction|(?:lips?|tongue|face|mouth) ~ (?:swollen|swell\\w*|puff\\w+|thick|balloon\\w*|blown up)|(?:itchy|itching|rash|blotchy|welts) ~ (?:all over|everywhere|spreading)|covered in (?:a )?(?:rash|welts|blotches)|swollen (?:lips?|tongue|face)|throats? ~ (?:clos\\w+|tight\\w*|swelling)|hives|(?:cant|trouble|difficulty) swallow\\w*`,
     ],
   },
   {
@@ -34,20 +36,23 @@ export const URGENT_SIGNS = [
     phrases: [
       `<chest> ~ (?:${CHEST_SENSATION}|${ODD}|elephant|explod\\w+)|<chest> (?:doesnt|didnt|does not) feel right|<chest> ~ like ~ (?:sitting|sat|standing|pressing|squeezing|band|weight|brick)`,
       `(?:<hurt>|tight\\w*|pressure|crushing|squeezing|heaviness|heavy feeling|burning|stab\\w*|sharp|discomfort|aches?|aching|flutter\\w*|elephant|vice|twinges?|pounding|${ODD}) ~ (?:in|on|across|around|round|behind|under|through|of|over) (?:my |the )?(?:left |right |upper )?<chest>`,
+      '(?:tight\\w*|pressure|band|squeezing|crushing|vice) ~ (?:round|around|across|behind) (?:my |the )?(?:ribs|ribcage|lungs|heart)|(?:<hurt>|stab\\w*|sharp|aches?) ~ (?:my|the) (?:heart|lungs?)(?! rate)|chestpains?|(?:clutch|grabb|hold)ing (?:at )?my chest(?! up)|left arm ~ (?:heavy|weird|funny|strange)',
       '(?:tight|heavy|painful) (?:<chest>|chested)|like ~ (?:weight|band|belt|bricks?|sitting|sat|standing|pressing|squeezing|crushing) ~ <chest>|heart attack|angina|cardiac',
-      '(?:<hurt>|aches?|aching|pressure|tight\\w*) ~ (?:down|into|up|to) (?:my |the )?(?:left arm|jaw)|jaw ~ left arm|left arm ~ jaw|(?:spread|radiat)\\w* ~ (?:arm|jaw)',
+      '(?:<hurt>|aches?|aching|pressure|tight\\w*) ~ (?:down|into|up|to) (?:my |the )?(?:left arm|jaw)|jaw ~ arms?|arms? ~ jaw|(?:spread|radiat)\\w* ~ (?:arm|jaw)',
     ],
   },
   {
     intent: 'chest',
-    phrases: ['<chest>|jaw|left arm|indigestion|heartburn'],
+    phrases: [
+      '<chest>|jaw|left arm|indigestion|heartburn|tightness|pressure|between my shoulder blades',
+    ],
     requires: 'clammy|cold sweats?|sweaty|sweating|nause\\w+|feel sick|gone gr[ae]y',
   },
   {
     intent: 'heart',
     phrases: [
-      'palpitations?|arrh?ythmia|a ?fib|(?:irregular|racing|erratic|uneven|fluttery|pounding) (?:heart\\w*|pulse)|(?:skip|miss)\\w* (?:a )?beats?',
-      `(?:hearts?|heartbeats?|pulse|hr) ~ (?:racing|pounding|hammering|thumping|flutter\\w*|skip\\w*|irregular\\w*|erratic|jump\\w*|flip\\w*|uneven|all over the place|out of (?:rhythm|my chest)|crazy|mad|mental|nuts|haywire|<hurt>|${ODD}|(?:so|really|super|very) fast)`,
+      'palpitations?|arrh?ythmia|a ?fib|(?:irregular|racing|erratic|uneven|fluttery|pounding) (?:heart\\w*|pulse|rhythm|beats?)|(?:skip|miss)\\w* (?:a )?beats?',
+      `(?:hearts?|heartbeats?|pulse|hr) ~ (?:racing|pounding|hammering|thumping|flutter\\w*|skip\\w*|irregular\\w*|erratic|jump\\w*|flip\\w*|uneven|all over the place|out of (?:rhythm|my chest)|burst|explod\\w+|banging|jackhammer|stopp\\w+|crazy|mad|mental|nuts|haywire|<hurt>|${ODD}|(?:so|really|super|very) fast)`,
       '(?:hearts?|heartbeat|pulse|hr) ~ ~ (?:wont|hasnt|not|isnt) (?:\\w+ )?(?:down|settl\\w+|slow\\w*|drop\\w*)|(?:heart ?rate|pulse|hr)s? ~ (?:still|stuck) ~ (?:1[2-9]|2\\d)\\d\\w*|(?:heart ?rate|pulse|hr)s? ~ (?:1[2-9]|2\\d)\\d\\w* ~ (?:rest\\w*|sitting|sat|lying)|(?:blood pressure|bp) ~ (?:1[89]|2\\d)\\d',
     ],
   },
@@ -55,21 +60,23 @@ export const URGENT_SIGNS = [
     intent: 'headInjury',
     phrases: [
       'concuss\\w*|knocked (?:myself |me )?(?:out(?! \\d| a | the | my | all | some)|unconscious)|(?:hit|bang\\w*|smack\\w*|whack\\w*|crack\\w*|bash\\w*|bump\\w*|smash\\w*|knock\\w*|hitting|split|clocked) (?:the (?:back|side) of )?(?:my )?head|head (?:injury|knock)',
-      '(?:fell|dropped|landed|came down|hit me|hit myself|blow|knock|kicked|smacked me) ~ (?:on|onto|to|in|across) (?:my |the )(?:head|neck|throat|face|skull|temple|chest)|head (?:hit|smacked|bounced)',
+      '(?:fell|dropped|landed|came down|hit me|hit myself|blow|knock|kicked|kneed|elbowed|punched|hit|smacked|whacked|caught me|smacked me) ~ (?:on|onto|to|in|across) (?:my |the )(?:head|neck|throat|face|skull|temple|chest)|head (?:hit|smacked|bounced)',
     ],
   },
   {
     intent: 'fainting',
     phrases: [
-      'fainted|fainting|(?:feel|feeling|felt|went|going|to|might|nearly|almost|bit|so|really|and|came over) faint|(?:pass|black|grey|gray|white)(?:ed|ing|d)? out|blackouts?|collaps(?:ed|ing)|unconscious|(?:lost|losing) consciousness|keeled over|out cold',
-      '(?:woke up|came (?:to|round|around)|next thing) ~ (?:floor|ground)|(?:everything|it all|vision|room) (?:just )?(?:went|goes|going) (?:black|dark|white|gr[ae]y)',
+      'fainted|fainting|(?<!a |the )faint|(?:pass|black|grey|gray|white)(?:ed|ing|d)? out|blackouts?|collaps(?:ed|ing)|unconscious|(?:lost|losing) consciousness|keeled over|out cold',
+      'funny turn|(?:everything|it all|room|world|things) (?:just |all |kind of |sort of |started )?(?:went|goes|going|turned) (?:all |a bit )?(?:sparkly|fuzzy|spotty|starry|hazy|swimmy|sideways|dim|quiet)|(?:nearly|almost) (?:went|keeled) (?:over|down)(?! on)|hit the deck|(?:ended up|found me|found myself) on the (?:\\w+ )?floor|(?:was|went) out for (?:a|about|like|\\d+) ~ (?:sec\\w*|min\\w*)|lights went out|legs (?:just )?went from under|(?:going to|about to|might|gonna) collapse|syncope',
+      '(?:woke up|came (?:to|round|around)|next thing) ~ ~ (?:floor|ground)|(?:everything|it all|vision|room) (?:just )?(?:went|goes|going) (?:black|dark|white|gr[ae]y)',
     ],
   },
   {
     intent: 'breathing',
     phrases: [
-      '<cannot> (?:\\w+ )?breathe?(?! (?:through|thru|out of) my nose)|<cannot> ~ (?:catch|get|take|draw) ~ (?:breath|air)|short(?:ness)? of breath|breathless\\w*|(?:trouble|difficulty|problems?) breathing|(?:gasping|fighting|struggling) for (?:air|breath)|wheez\\w+|asthma attack|still gasping',
-      `breathing ~ (?:difficult|laboured|labored|shallow|painful|worse|struggle|${ODD})|<hurt> (?:to|when i|every time i) (?:breathe?|inhale|take a (?:deep )?breath)|inhalers? ~ (?:isnt|not|didnt|hasnt|doesnt|nothing)|out of breath ~ (?:rest\\w*|sitting|sat|lying|nothing|hours?)|(?:lips|fingers) ~ blue|blue lips`,
+      '<cannot> (?:\\w+ )?breathe?(?! (?:through|thru|out of) my nose)|<cannot> ~ (?:catch|get|take|draw) ~ (?:breathe?|air)|short(?:ness)? of breath|breathless\\w*|(?:trouble|difficulty|problems?) breathing|(?:gasping|fighting|struggling) for (?:air|breath)|wheez\\w+|asthma attack|gasping(?! for a)|(?:out of breath|puffed|winded) (?:just|even|from just)',
+      '(?:not|isnt|arent) getting (?:enough |any )?(?:air|oxygen)|suffocat\\w+|choking|through a straw|still (?:out of breath|panting)|lungs? ~ (?:wont|closing|tight|<hurt>)|breath\\w* ~ (?:hasnt|wont|not|isnt) (?:\\w+ )?(?:back|settl\\w+|right|normal)|(?:difficult|painful|a struggle|an effort) to breathe?',
+      `breathing (?:is|feels|felt|has been) ~ (?:hard|bad|off|tight)|breathing ~ (?:difficult|laboured|labored|shallow|painful|worse|struggle|${ODD})|<hurt> (?:to|when i|every time i) (?:breathe?|inhale|take a (?:deep )?breath)|inhalers? ~ (?:isnt|not|didnt|hasnt|doesnt|nothing)|out of breath ~ (?:rest\\w*|sitting|sat|lying|nothing|hours?)|(?:lips|fingers) ~ blue|blue lips`,
     ],
   },
   {
@@ -80,14 +87,21 @@ export const URGENT_SIGNS = [
   {
     intent: 'spinal',
     phrases: [
+      '(?:cant feel|no feeling|dead) ~ (?:between my legs|down there|privates|crotch|genitals|inner thighs)',
       '(?:los[et]|losing|loss of|no|cant|trouble) ~ (?:bladder|bowels?)|(?:bladder|bowel) (?:control|problems?|issues?)|incontinen\\w+|(?:wet|wetting|soiled) myself|<cannot> (?:\\w+ )?(?:pee|wee|urinate|pass urine)|(?:trouble|difficulty) (?:peeing|weeing|urinating)|saddle (?:area|numb\\w*)|cauda equina|cant (?:tell|feel|hold) ~ (?:pee\\w*|wee|weeing|toilet|wipe)',
     ],
   },
   {
+    intent: 'spinal',
+    phrases: ['leak\\w*|accidents?|bladder|bowels?|pee|peeing|wee|weeing|urine'],
+    requires: 'back (?:pain|is|went|hurts?|injury)|my back|lower back|sciatica|dis[ck]',
+  },
+  {
     intent: 'neurological',
     phrases: [
-      `seizures?|convuls\\w+|had a fit|(?:a|mini) stroke|slurr\\w+|(?:face|mouth|smile|eyelid|eye|lip) ~ (?:droop\\w*|dropped|lopsided|wonky|sagging)|droop\\w* (?:face|mouth)|(?:words|speech) ~ (?:jumbled|garbled|muddled|mixed up|${ODD})|words (?:wont|arent|not) com\\w+|<cannot> (?:speak|talk|see) (?:properly|straight|right|clearly|out of)|<cannot> (?:get|find) (?:my |the )?words|disorient\\w+|(?:suddenly|sudden|went) confus\\w+|(?:cant|dont) (?:remember|know) (?:how i got|where i (?:am|was))|(?:cant|dont) remember what happened|paraly[sz]\\w+`,
-      `(?:vision|sight|eyesight|eyes?) ~ (?:blurr\\w+|double|fuzzy|spotty|dark|${ODD})|(?:blurr\\w+|double|tunnel|lost|losing|loss of|fuzzy) (?:my |the |some )?(?:vision|sight)|(?:seeing|saw) (?:double|stars|spots|flash\\w+|black)|(?:went|gone|all|everythings?|everything is) (?:blind|blurry)|(?:spots|flash\\w+|curtain|shadow) ~ (?:vision|eye)|pupils?`,
+      '(?:side|half) of (?:my )?(?:face|body|mouth)|(?:talking|speaking|sound|sounding) (?:\\w+ )?(?:funny|weird|drunk|strange|gibberish|nonsense)|(?:cant|couldnt) (?:smile|speak|see)(?= [.,]|$| for| and| anything)|keep (?:falling|veering|stumbling) (?:over|to)(?! on| in| during| when)|(?:trouble|difficulty) (?:speaking|talking|seeing)',
+      `seizures?|convuls\\w+|had a fit|(?:a|mini) stroke|slurr\\w+|(?:face|mouth|smile|eyelid|eye|lip) ~ (?:droop\\w*|dropped|lopsided|wonky|sagging)|droop\\w* (?:face|mouth)|(?:words|speech) ~ (?:jumbled|garbled|muddled|mixed up|${ODD})|words (?:wont|arent|not) com\\w+|<cannot> (?:speak|talk|see) (?:properly|straight|right|clearly|out of)|<cannot> (?:get|find) (?:my |the )?words|disorient\\w+|(?:suddenly|sudden|went) confus\\w+|(?:cant|dont) (?:remember|know) (?:how i got|where i (?:am|was))|(?:cant|dont) remember (?:what happened|anything|getting home|driving|finishing|the (?:last|rest of))|memory (?:loss|is blank)|paraly[sz]\\w+`,
+      `(?:vision|sight|eyesight|eyes?) ~ (?:blurr\\w+|double|fuzzy|spotty|dark|black|white|gr[ae]y|tunnel\\w*|wavy|hazy|sparkly|narrow\\w*|${ODD})|(?:blurr\\w+|double|tunnel|lost|losing|loss of|fuzzy) (?:my |the |some )?(?:vision|sight)|stars in my|(?:see|seeing|saw) (?:double|stars|spots|flash\\w+|black)|(?:went|gone|all|everythings?|everything is) (?:blind|blurry)|(?:spots|flash\\w+|curtain|shadow) ~ (?:vision|eye)|pupils?`,
       '(?:worst|sudden|explosive|blinding|thunderclap|severe|excruciating|unbearable) ~ (?:headache|head pain|pain in (?:the back of )?my head)|headache ~ (?:sudden\\w*|out of nowhere|worst|like (?:a|being|ive never)|mid (?:set|lift|rep))|thunderclap|head ~ explod\\w+|(?:explod\\w+|burst) in my head',
     ],
   },
@@ -99,8 +113,9 @@ export const URGENT_SIGNS = [
   {
     intent: 'numbness',
     phrases: [
+      '(?:<limb>|face|lips) ~ (?:fizzy|fizzing|prickl\\w+|like static|(?:gone|going|keeps? going) to sleep|cold and (?:white|blue|pale)|(?:turned|turning|gone) (?:blue|white))|keep dropping things|electric shocks? ~ (?:down|arm|leg|spine)|(?:no|lost) (?:all )?(?:strength|power|grip) in my (?:left|right)',
       'numb|numbness|tingl\\w+|pins (?:and|n) needles|(?:lost|losing|loss of|no) (?:all |the |some )?(?:feeling|sensation)|cant feel (?:my|the) (?:left|right|foot|feet|toes|hands?|fingers|face|groin|leg|arm)',
-      '(?:left|right|one) <limb> ~ (?:limp|dead|floppy|useless|wont (?:move|work|lift))|(?:arm|leg|hand|foot|side|body) (?:has |just |suddenly |is |keeps )*(?:went|gone|going|suddenly) (?:\\w+ )?(?:weak|limp|dead|floppy)|(?:weak|weakness) (?:down|on|in) (?:my |the )?(?:one|whole \\w+) side|sudden\\w* weak\\w*|foot ~ (?:dragging|slapping|flopping)|foot drop|dragging my (?:foot|leg)|cant (?:move|lift|raise) (?:my )?(?:left|right|one) <limb>|cant (?:move|wiggle) my (?:fingers|toes|foot|hand|leg|arm)',
+      '(?:left|right|one) <limb> ~ (?:limp|dead|floppy|useless|wont (?:move|work|lift))|(?:arm|leg|hand|foot|side|body) (?:has |just |suddenly |is |keeps )*(?:went|gone|going|suddenly) (?:\\w+ )?(?:weak|limp|dead|floppy)|(?:weak|weakness) (?:down|on|in) (?:my |the )?(?:one|whole \\w+) side|(?:left|right|one) side ~ (?:heavy and|and heavy|went weak|gone weak|feels? weak|dead|limp)|(?:leg|foot|hand) (?:is|feels|has been) (?:\\w+ )?weak|keep tripping|sudden\\w* weak\\w*|foot ~ (?:dragging|drags|slapping|flopping|catching on|wont lift)|(?:arm|leg|hand|foot) ~ (?:stopped working|(?:wont|wouldnt) (?:work|respond|move))|foot drop|dragging my (?:foot|leg)|cant (?:move|lift|raise) (?:my )?(?:left|right|one) <limb>|cant (?:move|wiggle) my (?:fingers|toes|foot|hand|leg|arm)',
     ],
   },
   {
@@ -124,7 +139,7 @@ export const URGENT_SIGNS = [
   {
     intent: 'bleeding',
     phrases: [
-      '(?:cough\\w*|vomit\\w*|threw|throwing|spit\\w*|spat|puk\\w+|poo\\w*|sick) ~ blood|blood (?:in|when|from|everywhere|pouring|coming)|(?:wont|hasnt|not|cant|doesnt) stop\\w* (?:the )?bleeding|(?:bleeding|nosebleed|blood) ~ ~ (?:wont|hasnt|not|isnt) stop\\w*|bleeding (?:heavily|badly|a lot|loads|everywhere)|heavy bleeding|(?:black|tarry|bloody) (?:stools?|poo)|(?:stools?|poo) ~ black|deep (?:cut|gash)|gash\\w*|need\\w* stitches',
+      '(?:cough\\w*|vomit\\w*|threw|throwing|spit\\w*|spat|puk\\w+|poo\\w*|sick) ~ blood|coffee grounds|blood (?:in|when|from|everywhere|pouring|coming)|(?:wont|hasnt|not|cant|doesnt) stop\\w* (?:the )?bleeding|(?:bleeding|nosebleed|blood) ~ ~ (?:wont|hasnt|not|isnt) stop\\w*|bleeding (?:heavily|badly|a lot|loads|everywhere)|heavy bleeding|(?:black|tarry|bloody) (?:stools?|poo)|(?:stools?|poo) ~ black|deep (?:cut|gash)|gash\\w*|need\\w* stitches',
     ],
   },
   {
@@ -142,14 +157,14 @@ export const URGENT_SIGNS = [
     intent: 'injury',
     phrases: [
       '<cannot> (?:\\w+ )?(?:put|bear|bare|take) (?:any |my |much )?(?:weight|pressure)|<cannot> weight ?bear|<cannot> (?:\\w+ )?(?:walk|stand|step) on (?:it|my|that|the (?:leg|foot|ankle))|wont (?:take|hold|bear) (?:my |any )?weight',
-      'dislocat\\w+|fractur\\w+|ruptur\\w+|deformed|out of (?:its |the )?(?:socket|joint)|(?:<joint>) ~ (?:popped|came|slipped) out|bone ~ (?:sticking|poking|showing)|see (?:the )?bone|(?:bent|pointing|sitting|facing|sticking out) ~ (?:wrong way|(?:weird|funny|odd|wrong) angle)',
-      '(?:broke|broken|snapped) (?:my |a )?(?:<joint>|arm|leg|hand|nose|bone)|(?:<joint>|arm|leg|hand) (?:is|might be|may be|looks|could be) broken|(?:biceps?|pec|muscle) ~ (?:rolled|bunched|balled) up|knee (?:is |has )?locked(?! out)|(?:kicked|shot) ~ (?:back of (?:my|the) (?:ankle|leg|heel)|achilles|calf)',
+      'dislocat\\w+|fractur\\w+|ruptur\\w+|deformed|out of (?:its |the )?(?:socket|joint)|(?:<joint>) ~ (?:popped|came|slipped) out|bone ~ (?:sticking|poking|showing)|see (?:the )?bone|(?:<joint>|<limb>|its) ~ (?:(?:bent|pointing|facing) ~ (?:wrong way|sideways|backwards)|(?:weird|funny|odd|wrong|strange) (?:angle|shape)|out of place|misshapen)',
+      '(?:broke|broken|snapped) (?:my |a )?(?:<joint>|arm|leg|hand|nose|bone)|(?:<joint>|arm|leg|hand) (?:is|might be|may be|looks|could be) broken|(?:biceps?|pec|achilles|tendon|hamstring|acl) (?:just |has )?(?:snapped|ripped|tore)|(?:biceps?|pec|muscle) ~ (?:rolled|bunched|balled) up|knee (?:is |has )?locked(?! out)|(?:kicked|shot) ~ (?:back of (?:my|the) (?:ankle|leg|heel)|achilles|calf)',
     ],
   },
   {
     intent: 'injury',
     phrases: [`${POP}|gave (?:way|out)|buckled|felt something go|back went|fell|dropped ~ on my`],
-    requires: `${SWELLING}|<cannot> (?:\\w+ )?(?:walk|stand|move|lift|raise|straighten|bend|get up|get off)|bruis\\w+|purple|black and blue|agony|excruciating|dent|lump|hurts like`,
+    requires: `${SWELLING}|(?:<cannot>|wont) (?:\\w+ )?(?:walk|stand|move|lift|raise|straighten|bend|get up|get off|push off|use|grip|point|go up on)|bruis\\w+|purple|black and blue|agony|excruciating|dent|gap|hole|lump|hurts like`,
   },
   {
     intent: 'injury',
@@ -168,12 +183,35 @@ export const URGENT_SIGNS = [
     intent: 'general',
     phrases: [
       'heat ?stroke|sun ?stroke|heat exhaustion|stopped sweating|ambulance|(?:call|ring|calling) (?:999|911|112|111)|(?:should i|need to) go to (?:the )?(?:a and e|er|hospital|urgent care|emergency)|hypo|(?:blood sugars?|glucose) ~ (?:crash\\w*|low|dropp\\w+)|red (?:streaks?|lines?) ~ (?:arm|leg)|sepsis',
-      '(?:severe|excruciating|unbearable|agoni[sz]ing|tearing|worst) ~ pain|pain ~ (?:unbearable|excruciating|10 out of 10|10 10)|doubled over|(?:bulge|lump) ~ (?:groin|belly|stomach|abdomen)|testic\\w+|cant keep (?:any )?(?:water|fluids) down',
+      '(?:severe|excruciating|unbearable|agoni[sz]ing|tearing|ripping|crushing|worst|sudden (?:intense|massive|horrendous)) ~ pains?|pain ~ (?:unbearable|excruciating|10 out of 10|10 10)|doubled over|(?:bulge|lump) ~ (?:groin|belly|stomach|abdomen)|testic\\w+|cant keep (?:any )?(?:water|fluids) down',
     ],
   },
   {
     intent: 'general',
     phrases: ['shaky|shaking|confused|clammy|drowsy'],
-    requires: 'diabet\\w+|insulin|blood sugar|heat|cold sweats?',
+    requires: 'diabet\\w+|type (?:1|2|one)|sugars|insulin|blood sugar|heat|cold sweats?',
+  },
+  {
+    intent: 'general',
+    phrases: [
+      '(?<!(?:off|to|on|keep) )my (?:<chest>|heart|heartbeat|pulse|vision|sight|speech|jaw|tongue|face|breathing|urine|pee|wee|left arm)',
+    ],
+    requires: `weird|funny|strange|scar(?:ed|y)|frighten\\w+|worr(?:ied|ying)|freak\\w+|panick\\w+|sudden\\w*|(?:not|isnt|doesnt feel) (?:right|normal)|never (?:had|felt|happened)|doctor|checked`,
+  },
+  // Each of these is ordinary on its own.
+  {
+    intent: 'general',
+    minMatchCount: 2,
+    phrases: [
+      'clammy|pale|ashen|(?:went|gone|look|looked) (?:gr[ae]y|white)|cold sweats?|ringing|drowsy|confused(?! about| by| on)|unsteady|off balance|stumbl\\w+|spaced out|out of it|trembling|cant stop shaking|my (?:heart|vision|jaw|speech|breathing|face|eyes?)|left arm|out of nowhere|all of a sudden|suddenly|scar(?:ed|y)|frighten\\w+|terrif\\w+|(?:isnt|not) normal|never felt|at rest|(?:wont|hasnt) (?:stop|stopped|settle|settled|go away|gone away)',
+    ],
+  },
+  // A vital organ or function in a message that no other rule explains is treated as urgent.
+  {
+    intent: 'general',
+    weight: 1.9,
+    phrases: [
+      '(?<!(?:off|to|on|touch|touches|work|train|grow|build|for|hit|hits|keep|of|has|all|broke|breaks) )(?:my |^|(?<=[.,] ))(?:<chest>|heart(?! rate)|heartbeat|pulse|vision|eyesight|speech|jaw|tongue|breathing|urine|pee|wee|bladder)|(?<!my )blood(?! test| work| results| pressure| donat| sugar)|bleeding|clammy|cold sweats?|somethings? (?:is |feels )?(?:really|very|seriously|badly) wrong|hospital|a and e|paramedics?',
+    ],
   },
 ];

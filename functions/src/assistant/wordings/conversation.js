@@ -31,9 +31,10 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
     `Good to hear from you${address}.`,
     `Thanks for letting me know${address}.`,
   ];
-  const isQuestion = /\?|^(?:what|when|where|which|who|how|do you|are you|is|can|could)\b/.test(
-    normalizedText,
-  );
+  const isQuestion =
+    /\?|^(?:what|when|where|which|who|how|do|does|did|are|is|can|could|should)\b/.test(
+      normalizedText,
+    );
   const openers = {
     billing: [
       `Thanks${address}. I’ll check the payment details and come back to you.`,

@@ -55,8 +55,13 @@ function getEasierAdvice({ loadSteps, statedLoad, exercise }, intent) {
       `Your last top set on the ${label} was ${last}. Come down to ${easier} and stop each set before your form slips.`,
     ];
   }
+  if (!exercise && !statedLoad) {
+    return [
+      'Ease off a step on the weight, reps or pace, so that you finish with a little left. We’ll build back up from there.',
+    ];
+  }
   const target = exercise ? ` on the ${exercise.label}` : '';
-  if (!statedLoad && exercise && exercise.kind !== 'weighted') {
+  if (!statedLoad && exercise.kind !== 'weighted') {
     return [
       `Do what you can with good form${target}, take a breather when you need one, and we’ll build up from there.`,
     ];

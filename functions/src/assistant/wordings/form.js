@@ -74,7 +74,8 @@ const CUES_BY_PATTERN = {
 
 const BREATHING_CUE =
   'breathe in and brace before you lower, then breathe out through the hardest part';
-const GENERAL_CUE = 'go a bit lighter and slow each rep down, so that you can feel the positions';
+const GENERAL_CUE =
+  'keep it light and go with what feels strong and comfortable. It’s easiest to judge when I can see it';
 
 function getCue({ normalizedText, exercise }, intent) {
   if (intent === 'breathing') return BREATHING_CUE;

@@ -1,4 +1,9 @@
+import { compilePhrase } from '../classify/compilePhrase.js';
 import { findEasierSwap, findEquipmentSwap, findSimilarSwap } from '../facts/exercises.js';
+
+const PROPOSED_EQUIPMENT = compilePhrase(
+  '<equipment> (?:instead|rather than)|use (?:a |the |my )?<equipment>',
+);
 
 function findProposedSwap({ exercises: [first, second], normalizedText }) {
   if (!second || first.id === second.id) return null;
@@ -31,6 +36,14 @@ function getSwapParts(facts, intent) {
     return {
       advice: [
         'Pressing from the floor works well. Keep the same sets and reps, and let your elbows touch down gently.',
+      ],
+      closers,
+    };
+  }
+  if (PROPOSED_EQUIPMENT.test(normalizedText)) {
+    return {
+      advice: [
+        'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.',
       ],
       closers,
     };
