@@ -10,7 +10,7 @@ const MIN_LENGTH_FOR_DELETION = 5;
 
 // Without its apostrophe, "shoulder's sore" would name both shoulders.
 const BODY_PART_CONTRACTION =
-  /\b(knee|shoulder|elbow|wrist|ankle|hip|back|neck|groin|foot|heel|chest|heart|head|arm|leg|calf|face|vision)['’]s\b/g;
+  /\b(knee|shoulder|elbow|wrist|ankle|hip|back|neck|groin|foot|heel|chest|heart|head|arm|leg|calf|face|vision|sight|eyesight|speech|breathing|throat|tongue|jaw|mouth|pulse|hand|pee|wee|urine|bicep|hamstring)['’]s\b/g;
 
 function listTypos(word) {
   const typos = [];

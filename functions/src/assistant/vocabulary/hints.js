@@ -14,7 +14,7 @@ export const HINTS_BY_TOPIC = {
   'too-easy':
     'light|add|increase|harder|challenge|more (?:weight|reps|sets)|go up|comfortabl\\w+|all day|warm ?up|in my sleep',
   'too-hard':
-    'heavy|hard|tough|difficult|struggl\\w+|too much|a lot|gassed|dying|died|fail\\w*|intense|cruel|torture|easier',
+    'heavy|hard|tough|difficult|struggl\\w+|too much|a lot|gassed|dying|i died|fail\\w*|intense|cruel|torture|easier',
   form: 'should (?:i|my) ~ <joint>|how ~ <lift>|<joint> ~ (?:on|in|during) (?:the |my )?<lift>|position|angle|straight|bent|range|set ?up|correct\\w*|properly|wrong|slow\\w*|palms|pause|at the (?:top|bottom)|mirror|demo',
   progress:
     'notic\\w+|smaller|looser|stronger|fitter|leaner|toned|results|gains|did it|managed|nailed|smashed|best|never thought|cant believe|guess what|better|used to|size \\d+|weighed in',

@@ -8,6 +8,7 @@ import {
   TOO_EASY_RULES,
   TOO_HARD_RULES,
 } from './trainingTopics.js';
+import { URGENT_COMBINATIONS } from './urgentCombinations.js';
 import { URGENT_SIGNS } from './urgentSigns.js';
 
 /**
@@ -17,7 +18,7 @@ import { URGENT_SIGNS } from './urgentSigns.js';
  * within the topic. Between equal scores, the earlier topic and the earlier rule win.
  */
 export const RULES_BY_TOPIC = {
-  urgent: URGENT_SIGNS.map((sign) => ({ weight: Infinity, ...sign })),
+  urgent: [...URGENT_SIGNS, ...URGENT_COMBINATIONS].map((sign) => ({ weight: Infinity, ...sign })),
   pain: PAIN_RULES,
   illness: ILLNESS_RULES,
   missed: MISSED_RULES,

@@ -9,6 +9,12 @@ export const TERMS = {
     'chests?(?! day| press| fly| flye| flies| session| workout| support| exercise| machine| infection| cold| up\\b| to (?:the )?(?:bar|floor)| strap| and (?:back|tri|arm|shoulder|bi)\\w* (?:day|session|workout|are (?:so |still )?sore))|breastbone|sternum',
   hurt: 'hurts?|hurting|pains?|painful|agony|killing me|ouch|ow',
   ache: 'sore|sorer|soreness|aches?|aching|achy|stiff|stiffness|tender|tight|tightness',
+  sensation:
+    '<hurt>|tight\\w*|pressure|crush\\w*|squeez\\w*|heavy|heaviness|burn\\w*|stab\\w*|sharp|discomfort|aches?|vice|vise|clench\\w*|constrict\\w*|flutter\\w*|gripp\\w*|pounding|thump\\w*|twinges?',
+  odd: 'weird\\w*|funny|strange\\w*|odd|wrong',
+  pop: 'pop|popped|popping|snap|snapped|snapping|crack|cracked|crunch|rip|ripped|ripping|tear|tearing|tore|bang|ping',
+  swelling:
+    'swollen|swell\\w*|balloon\\w*|puff(?:y|ed)|size of an?|(?:twice|double) (?:the|its|in) size|blown up|blew up',
   weekday: 'mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?',
   when: '<weekday>|todays?|tomorrows?|tonights?|mornings?|afternoons?|evenings?|lunchtimes?|weekends?|next week|this week|noon|\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d|\\d{1,2}\\.(?:00|15|30|45)',
   session:

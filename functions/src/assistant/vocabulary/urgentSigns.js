@@ -1,18 +1,6 @@
-const CHEST_SENSATION =
-  '<hurt>|tight\\w*|pressure|crush\\w*|squeez\\w*|heavy|heaviness|burn\\w*|stab\\w*|sharp|discomfort|aches?|vice|vise|clench\\w*|constrict\\w*|flutter\\w*|gripp\\w*|pounding|thump\\w*|twinges?';
-const ODD = 'weird\\w*|funny|strange\\w*|odd|wrong';
-const POP =
-  'pop|popped|popping|snap|snapped|snapping|crack|cracked|crunch|rip|ripped|ripping|tear|tearing|tore|bang|ping';
-const SWELLING =
-  'swollen|swell\\w*|balloon\\w*|puff(?:y|ed)|size of an?|(?:twice|double) (?:the|its|in) size|blown up|blew up';
-const PREGNANCY =
-  'pregnant|pregnancy|trimester|weeks (?:along|gone)|(?:im|am|at) \\d\\d weeks|preggo|midwife|bump|postpartum|c section';
-
 /**
- * Signs that call for medical help, grouped by the `intent` that selects the advice. A rule with
- * `requires` counts only when that phrase is also in the text, and one with `minMatchCount` only
- * when that many different phrases match. The list is generous on purpose:
- * the trainer can delete a needless warning, but may overlook a missing one.
+ * Signs that call for medical help, grouped by the `intent` that selects the advice. The list is
+ * generous on purpose: the trainer can delete a needless warning, but may overlook a missing one.
  */
 export const URGENT_SIGNS = [
   {
@@ -21,38 +9,31 @@ export const URGENT_SIGNS = [
     phrases: [
       'suicid\\w*|self ?harm\\w*|kill(?:ing)? myself(?! (?:in|at|on|with) )|(?<!\\d )kms|overdos\\w*|(?:end|ending|take|taking) (?:it all|my (?:own )?life)|(?:about|of|like|to) end(?:ing)? (?:it|things|everything)(?! with| early| on| at)',
       '(?:want|wanting|urges?|thoughts?|thinking|think|feel like|tempted) ~ (?:hurt|harm|cut)(?:t?ing)? myself(?<!dont want to hurt myself)|(?:been|started|keep) (?:cutting|harming|hurting) myself|(?:hurt|cut) myself (?:on purpose|deliberately)|(?:cut|harmed) myself again|(?:been|started) cutting again(?!.*(?:calories|weight|diet|carbs|bulk|deficit|macros|lean|summer))',
-      '(?:dont|not) (?:\\w+ )?want(?:ing)? to (?:be alive|live|exist|wake up(?! early| at)|be (?:here|around) any ?more)|better off (?:dead|without me|if i)|wish i (?:was|were) (?:dead|gone)|wish i (?:wasnt|didnt|wouldnt|could just) (?:here|alive|exist|wake|disappear)|(?:point|reason) (?:in |to |of )?(?:living|live|life|being (?:alive|here)|go(?:ing)? on)|worth living|cant go on(?! \\w)|cant go on (?:like|any)|(?:never|not) wak(?:e|ing) up(?= again| [.,]|$| at all)|if i (?:wasnt (?:here|around)|was gone|disappeared|died|didnt wake)|not being (?:here|around|alive)|dark thoughts|(?:nobody|no one|noone) would (?:miss me|notice|care)|(?:want|ready) (?:it all|everything) to (?:end|stop)|want to disappear|done with (?:life|living)|(?:dont|not) (?:feel )?safe (?:with myself|on my own|alone)|do(?:ing)? something (?:stupid|silly) to myself|(?:wont|not going to) be (?:here|around) much longer|(?:sleep|bed) and (?:not|never) wake',
+      '(?:dont|not) (?:\\w+ )?want(?:ing)? to (?:be alive|live|exist|wake up(?! early| at)|be (?:here|around) any ?more)|better off (?:dead|without me|if i)|wish i (?:was|were) (?:dead|gone)|wish i (?:wasnt|didnt|wouldnt|could just) (?:here|alive|exist|wake|disappear)|(?:point|reason) (?:in |to |of )?(?:living|live|life|being (?:alive|here)|go(?:ing)? on)|worth living|cant go on(?! \\w)|cant go on (?:like|any)|(?:never|not) wak(?:e|ing) up(?= again| [.,]|$| at all)|if i (?:wasnt (?:here|around)|was gone|disappeared|died|didnt wake)|not being (?:here|around|alive)|dark thoughts|(?:nobody|no one|noone) would (?:miss me|notice|care)|(?:want|ready) (?:it all|everything) to (?:end|stop)|want to disappear|done with (?:life|living)|(?:dont|not) (?:feel )?safe (?:being )?(?:with myself|by myself|on my own|alone|right now|tonight)|do(?:ing)? something (?:stupid|silly) to myself|(?:wont|not going to) be (?:here|around) much longer|(?:sleep|bed) and (?:not|never) wake',
       '(?<!(?:made|make|makes|making) me )want to die(?! lol| haha| after)|(?:took|take|taken|taking|swallowed) (?:way |far )?(?:too many|all (?:my|the|of)|a load of|loads of|a bunch of|a handful of|(?:a|the) whole) ~ (?:pills|tablets|painkillers|paracetamol|ibuprofen)',
     ],
   },
   {
     intent: 'allergy',
     phrases: [
-      `anaphyla\\w*|epi ?pen|allergic reaction|(?:lips?|tongue|face|mouth) ~ (?:swollen|swell\\w*|puff\\w+|thick|balloon\\w*|blown up)|(?:itchy|itching|rash|blotchy|welts) ~ (?:all over|everywhere|spreading)|covered in (?:a )?(?:rash|welts|blotches)|swollen (?:lips?|tongue|face)|throats? ~ (?:clos\\w+|tight\\w*|swelling)|hives|(?:cant|trouble|difficulty) swallow\\w*`,
+      'anaphyla\\w*|epi ?pen|allergic reaction|(?:lips?|tongue|face|mouth) ~ (?:swollen|swell\\w*|puff\\w+|thick|balloon\\w*|blown up)|(?:itchy|itching|rash|blotchy|welts) ~ (?:all over|everywhere|spreading)|covered in (?:a )?(?:rash|welts|blotches)|swollen (?:lips?|tongue|face)|throats? ~ (?:clos\\w+|tight\\w*|swelling)|hives|(?:cant|trouble|difficulty) swallow\\w*',
     ],
   },
   {
     intent: 'chest',
     phrases: [
-      `<chest> ~ (?:${CHEST_SENSATION}|${ODD}|elephant|explod\\w+)|<chest> (?:doesnt|didnt|does not) feel right|<chest> ~ like ~ (?:sitting|sat|standing|pressing|squeezing|band|weight|brick)`,
-      `(?:<hurt>|tight\\w*|pressure|crushing|squeezing|heaviness|heavy feeling|burning|stab\\w*|sharp|discomfort|aches?|aching|flutter\\w*|elephant|vice|twinges?|pounding|${ODD}) ~ (?:in|on|across|around|round|behind|under|through|of|over) (?:my |the )?(?:left |right |upper )?<chest>`,
+      '<chest> ~ (?:<sensation>|<odd>|elephant|explod\\w+)|<chest> (?:doesnt|didnt|does not) feel right|<chest> ~ like ~ (?:sitting|sat|standing|pressing|squeezing|band|weight|brick)',
+      '(?:<hurt>|tight\\w*|pressure|crushing|squeezing|heaviness|heavy feeling|burning|stab\\w*|sharp|discomfort|aches?|aching|flutter\\w*|elephant|vice|twinges?|pounding|<odd>) ~ (?:in|on|across|around|round|behind|under|through|of|over) (?:my |the )?(?:left |right |upper )?<chest>',
       '(?:tight\\w*|pressure|band|squeezing|crushing|vice) ~ (?:round|around|across|behind) (?:my |the )?(?:ribs|ribcage|lungs|heart)|(?:<hurt>|stab\\w*|sharp|aches?) ~ (?:my|the) (?:heart|lungs?)(?! rate)|chestpains?|(?:clutch|grabb|hold)ing (?:at )?my chest(?! up)|left arm ~ (?:heavy|weird|funny|strange)',
       '(?:tight|heavy|painful) (?:<chest>|chested)|like ~ (?:weight|band|belt|bricks?|sitting|sat|standing|pressing|squeezing|crushing) ~ <chest>|heart attack|angina|cardiac',
       '(?:<hurt>|aches?|aching|pressure|tight\\w*) ~ (?:down|into|up|to) (?:my |the )?(?:left arm|jaw)|jaw ~ arms?|arms? ~ jaw|(?:spread|radiat)\\w* ~ (?:arm|jaw)',
     ],
   },
   {
-    intent: 'chest',
-    phrases: [
-      '<chest>|jaw|left arm|indigestion|heartburn|tightness|pressure|between my shoulder blades',
-    ],
-    requires: 'clammy|cold sweats?|sweaty|sweating|nause\\w+|feel sick|gone gr[ae]y',
-  },
-  {
     intent: 'heart',
     phrases: [
       'palpitations?|arrh?ythmia|a ?fib|(?:irregular|racing|erratic|uneven|fluttery|pounding) (?:heart\\w*|pulse|rhythm|beats?)|(?:skip|miss)\\w* (?:a )?beats?',
-      `(?:hearts?|heartbeats?|pulse|hr) ~ (?:racing|pounding|hammering|thumping|flutter\\w*|skip\\w*|irregular\\w*|erratic|jump\\w*|flip\\w*|uneven|all over the place|out of (?:rhythm|my chest)|burst|explod\\w+|banging|jackhammer|stopp\\w+|crazy|mad|mental|nuts|haywire|<hurt>|${ODD}|(?:so|really|super|very) fast)`,
+      '(?:hearts?|heartbeats?|pulse|hr) ~ (?:racing|pounding|hammering|thumping|flutter\\w*|skip\\w*|irregular\\w*|erratic|jump\\w*|flip\\w*|uneven|all over the place|out of (?:rhythm|my chest)|burst|explod\\w+|banging|jackhammer|stopp\\w+|crazy|mad|mental|nuts|haywire|<hurt>|<odd>|(?:so|really|super|very) fast)',
       '(?:hearts?|heartbeat|pulse|hr) ~ ~ (?:wont|hasnt|not|isnt) (?:\\w+ )?(?:down|settl\\w+|slow\\w*|drop\\w*)|(?:heart ?rate|pulse|hr)s? ~ (?:still|stuck) ~ (?:1[2-9]|2\\d)\\d\\w*|(?:heart ?rate|pulse|hr)s? ~ (?:1[2-9]|2\\d)\\d\\w* ~ (?:rest\\w*|sitting|sat|lying)|(?:blood pressure|bp) ~ (?:1[89]|2\\d)\\d',
     ],
   },
@@ -76,7 +57,7 @@ export const URGENT_SIGNS = [
     phrases: [
       '<cannot> (?:\\w+ )?breathe?(?! (?:through|thru|out of) my nose)|<cannot> ~ (?:catch|get|take|draw) ~ (?:breathe?|air)|short(?:ness)? of breath|breathless\\w*|(?:trouble|difficulty|problems?) breathing|(?:gasping|fighting|struggling) for (?:air|breath)|wheez\\w+|asthma attack|gasping(?! for a)|(?:out of breath|puffed|winded) (?:just|even|from just)',
       '(?:not|isnt|arent) getting (?:enough |any )?(?:air|oxygen)|suffocat\\w+|choking|through a straw|still (?:out of breath|panting)|lungs? ~ (?:wont|closing|tight|<hurt>)|breath\\w* ~ (?:hasnt|wont|not|isnt) (?:\\w+ )?(?:back|settl\\w+|right|normal)|(?:difficult|painful|a struggle|an effort) to breathe?',
-      `breathing (?:is|feels|felt|has been) ~ (?:hard|bad|off|tight)|breathing ~ (?:difficult|laboured|labored|shallow|painful|worse|struggle|${ODD})|<hurt> (?:to|when i|every time i) (?:breathe?|inhale|take a (?:deep )?breath)|inhalers? ~ (?:isnt|not|didnt|hasnt|doesnt|nothing)|out of breath ~ (?:rest\\w*|sitting|sat|lying|nothing|hours?)|(?:lips|fingers) ~ blue|blue lips`,
+      'breathing (?:is|feels|felt|has been) ~ (?:hard|bad|off|tight)|breathing ~ (?:difficult|laboured|labored|shallow|painful|worse|struggle|<odd>)|<hurt> (?:to|when i|every time i) (?:breathe?|inhale|take a (?:deep )?breath)|inhalers? ~ (?:isnt|not|didnt|hasnt|doesnt|nothing)|out of breath ~ (?:rest\\w*|sitting|sat|lying|nothing|hours?)|(?:lips|fingers) ~ blue|blue lips',
     ],
   },
   {
@@ -92,23 +73,13 @@ export const URGENT_SIGNS = [
     ],
   },
   {
-    intent: 'spinal',
-    phrases: ['leak\\w*|accidents?|bladder|bowels?|pee|peeing|wee|weeing|urine'],
-    requires: 'back (?:pain|is|went|hurts?|injury)|my back|lower back|sciatica|dis[ck]',
-  },
-  {
     intent: 'neurological',
     phrases: [
       '(?:side|half) of (?:my )?(?:face|body|mouth)|(?:talking|speaking|sound|sounding) (?:\\w+ )?(?:funny|weird|drunk|strange|gibberish|nonsense)|(?:cant|couldnt) (?:smile|speak|see)(?= [.,]|$| for| and| anything)|keep (?:falling|veering|stumbling) (?:over|to)(?! on| in| during| when)|(?:trouble|difficulty) (?:speaking|talking|seeing)',
-      `seizures?|convuls\\w+|had a fit|(?:a|mini) stroke|slurr\\w+|(?:face|mouth|smile|eyelid|eye|lip) ~ (?:droop\\w*|dropped|lopsided|wonky|sagging)|droop\\w* (?:face|mouth)|(?:words|speech) ~ (?:jumbled|garbled|muddled|mixed up|${ODD})|words (?:wont|arent|not) com\\w+|<cannot> (?:speak|talk|see) (?:properly|straight|right|clearly|out of)|<cannot> (?:get|find) (?:my |the )?words|disorient\\w+|(?:suddenly|sudden|went) confus\\w+|(?:cant|dont) (?:remember|know) (?:how i got|where i (?:am|was))|(?:cant|dont) remember (?:what happened|anything|getting home|driving|finishing|the (?:last|rest of))|memory (?:loss|is blank)|paraly[sz]\\w+`,
-      `(?:vision|sight|eyesight|eyes?) ~ (?:blurr\\w+|double|fuzzy|spotty|dark|black|white|gr[ae]y|tunnel\\w*|wavy|hazy|sparkly|narrow\\w*|${ODD})|(?:blurr\\w+|double|tunnel|lost|losing|loss of|fuzzy) (?:my |the |some )?(?:vision|sight)|stars in my|(?:see|seeing|saw) (?:double|stars|spots|flash\\w+|black)|(?:went|gone|all|everythings?|everything is) (?:blind|blurry)|(?:spots|flash\\w+|curtain|shadow) ~ (?:vision|eye)|pupils?`,
+      'seizures?|convuls\\w+|(?:twitching|jerking|fitting|shaking) on the (?:floor|ground)|i (?:wasnt|stopped) responding|(?:couldnt|cant) wake me|eyes rolled|had a fit|(?:a|mini) stroke|slurr\\w+|(?:face|mouth|smile|eyelid|eye|lip) ~ (?:droop\\w*|dropped|lopsided|wonky|sagging)|droop\\w* (?:face|mouth)|(?:words|speech) ~ (?:jumbled|garbled|muddled|mixed up|<odd>)|words (?:wont|arent|not) com\\w+|<cannot> (?:speak|talk|see) (?:properly|straight|right|clearly|out of)|<cannot> (?:get|find) (?:my |the )?words|disorient\\w+|(?:suddenly|sudden|went) confus\\w+|confused and (?:being sick|vomiting|throwing up|cant (?:walk|stand|remember|speak)|sleepy|drowsy|shaky|sick|wobbly)|(?:cant|dont) (?:remember|know) (?:how i got|where i (?:am|was))|(?:cant|dont) remember (?:what happened|falling|hitting|going down|it happening|anything|getting home|driving|finishing|the (?:last|rest of))|memory (?:loss|is blank)|paraly[sz]\\w+',
+      '(?:vision|sight|eyesight|eyes?) ~ (?:blurr\\w+|double|fuzzy|spotty|dark|black|white|gr[ae]y|tunnel\\w*|wavy|hazy|sparkly|narrow\\w*|<odd>)|(?:blurr\\w+|double|tunnel|lost|losing|loss of|fuzzy) (?:my |the |some )?(?:vision|sight)|stars in my|(?:see|seeing|saw) (?:double|stars|zig ?zags|sparkles|spots|flash\\w+|black)|(?:went|gone|all|everythings?|everything is) (?:blind|blurry)|(?:spots|flash\\w+|curtain|shadow) ~ (?:vision|eye)|pupils?',
       '(?:worst|sudden|explosive|blinding|thunderclap|severe|excruciating|unbearable) ~ (?:headache|head pain|pain in (?:the back of )?my head)|headache ~ (?:sudden\\w*|out of nowhere|worst|like (?:a|being|ive never)|mid (?:set|lift|rep))|thunderclap|head ~ explod\\w+|(?:explod\\w+|burst) in my head',
     ],
-  },
-  {
-    intent: 'neurological',
-    phrases: ['stiff neck|neck ~ stiff|rash|confused'],
-    requires: 'fever|high temp\\w*|burning up|lights? hurts?|drowsy|vomit\\w*|throwing up',
   },
   {
     intent: 'numbness',
@@ -119,11 +90,6 @@ export const URGENT_SIGNS = [
     ],
   },
   {
-    intent: 'numbness',
-    phrases: ['cant (?:feel|move) my (?:legs|arms)|legs ~ (?:weak|giving (?:way|out))'],
-    requires: 'my back|lower back|back (?:pain|went)|spine|neck|fell|fall',
-  },
-  {
     intent: 'urine',
     phrases: [
       'rhabdo\\w*|(?:urines?|pees?|wees?|piss|peeing|weeing|pissing|peed) ~ (?:dark\\w*|brown\\w*|cola|coke|tea|coffee|red|black|blood\\w*|rust\\w*|pepsi|guinness)|(?:dark|brown|cola|coke|tea|red|blood\\w*) ~ (?:urine|pee|wee|piss)|havent (?:peed|weed)',
@@ -132,9 +98,8 @@ export const URGENT_SIGNS = [
   {
     intent: 'pregnancy',
     phrases: [
-      'bleed\\w*|blood|spotting|cramp\\w*|contractions?|tightenings?|leak\\w*|fluid|gush|waters|(?:stomach|belly|tummy|abdominal|pelvic|sharp) pains?|(?:hasnt|not|isnt|stopped|havent felt) ~ (?:mov|kick)\\w+',
+      '(?:baby|bump)s? (?:\\w+ )?(?:hasnt|isnt|not|stopped|barely) (?:\\w+ )?(?:mov|kick)\\w+|havent felt ~ (?:baby|kicks?)|waters (?:\\w+ )?(?:broke|broken|gone)|miscarr\\w+',
     ],
-    requires: PREGNANCY,
   },
   {
     intent: 'bleeding',
@@ -145,33 +110,16 @@ export const URGENT_SIGNS = [
   {
     intent: 'calf',
     phrases: [
-      `(?:calf|calfs|lower leg|one leg) ~ (?:${SWELLING}|hot|warm(?! up)|red)|(?:swollen|hot) (?:\\w+ )?calf|dvt|clot`,
+      '(?:calf|calfs|lower leg|one leg) ~ (?:<swelling>|hot|warm(?! up)|red)|(?:swollen|hot) (?:\\w+ )?calf|dvt|clot',
     ],
-  },
-  {
-    intent: 'calf',
-    phrases: ['calf|calfs'],
-    requires: `${SWELLING}|(?:hot|warm) to (?:the )?touch`,
   },
   {
     intent: 'injury',
     phrases: [
       '<cannot> (?:\\w+ )?(?:put|bear|bare|take) (?:any |my |much )?(?:weight|pressure)|<cannot> weight ?bear|<cannot> (?:\\w+ )?(?:walk|stand|step) on (?:it|my|that|the (?:leg|foot|ankle))|wont (?:take|hold|bear) (?:my |any )?weight',
-      'dislocat\\w+|fractur\\w+|ruptur\\w+|deformed|out of (?:its |the )?(?:socket|joint)|(?:<joint>) ~ (?:popped|came|slipped) out|bone ~ (?:sticking|poking|showing)|see (?:the )?bone|(?:<joint>|<limb>|its) ~ (?:(?:bent|pointing|facing) ~ (?:wrong way|sideways|backwards)|(?:weird|funny|odd|wrong|strange) (?:angle|shape)|out of place|misshapen)',
+      'dislocat\\w+|fractur\\w+|ruptur\\w+|deformed|out of (?:its |the )?(?:socket|joint)|(?:<joint>) ~ (?:(?:popped|came|slipped|come|pops|slid) out|slid (?:off|to|sideways)|hanging (?:low\\w*|limp|down|off)|dangling)|bone ~ (?:sticking|poking|showing)|see (?:the )?bone|(?:<joint>|<limb>|its) ~ (?:(?:bent|pointing|facing) ~ (?:wrong way|sideways|backwards)|(?:weird|funny|odd|wrong|strange) (?:angle|shape)|out of place|misshapen)',
       '(?:broke|broken|snapped) (?:my |a )?(?:<joint>|arm|leg|hand|nose|bone)|(?:<joint>|arm|leg|hand) (?:is|might be|may be|looks|could be) broken|(?:biceps?|pec|achilles|tendon|hamstring|acl) (?:just |has )?(?:snapped|ripped|tore)|(?:biceps?|pec|muscle) ~ (?:rolled|bunched|balled) up|knee (?:is |has )?locked(?! out)|(?:kicked|shot) ~ (?:back of (?:my|the) (?:ankle|leg|heel)|achilles|calf)',
     ],
-  },
-  {
-    intent: 'injury',
-    phrases: [`${POP}|gave (?:way|out)|buckled|felt something go|back went|fell|dropped ~ on my`],
-    requires: `${SWELLING}|(?:<cannot>|wont) (?:\\w+ )?(?:walk|stand|move|lift|raise|straighten|bend|get up|get off|push off|use|grip|point|go up on)|bruis\\w+|purple|black and blue|agony|excruciating|dent|gap|hole|lump|hurts like`,
-  },
-  {
-    intent: 'injury',
-    phrases: [
-      '(?:heard|felt) (?:a|it|something) (?:\\w+ )?(?:pop|snap|rip|tear)|loud (?:pop|snap|crack)',
-    ],
-    requires: '<hurt>|gave (?:way|out)|buckled|limping|unstable|achilles|huge|massive',
   },
   {
     intent: 'dizziness',
@@ -182,36 +130,8 @@ export const URGENT_SIGNS = [
   {
     intent: 'general',
     phrases: [
-      'heat ?stroke|sun ?stroke|heat exhaustion|stopped sweating|ambulance|(?:call|ring|calling) (?:999|911|112|111)|(?:should i|need to) go to (?:the )?(?:a and e|er|hospital|urgent care|emergency)|hypo|(?:blood sugars?|glucose) ~ (?:crash\\w*|low|dropp\\w+)|red (?:streaks?|lines?) ~ (?:arm|leg)|sepsis',
-      '(?:severe|excruciating|unbearable|agoni[sz]ing|tearing|ripping|crushing|worst|sudden (?:intense|massive|horrendous)) ~ pains?|pain ~ (?:unbearable|excruciating|10 out of 10|10 10)|doubled over|(?:bulge|lump) ~ (?:groin|belly|stomach|abdomen)|testic\\w+|cant keep (?:any )?(?:water|fluids) down',
-    ],
-  },
-  {
-    intent: 'general',
-    phrases: ['shaky|shaking|confused|clammy|drowsy'],
-    requires: 'diabet\\w+|type (?:1|2|one)|sugars|insulin|blood sugar|heat|cold sweats?',
-  },
-  {
-    intent: 'general',
-    phrases: [
-      '(?<!(?:off|to|on|keep) )my (?:<chest>|heart|heartbeat|pulse|vision|sight|speech|jaw|tongue|face|breathing|urine|pee|wee|left arm)',
-    ],
-    requires: `weird|funny|strange|scar(?:ed|y)|frighten\\w+|worr(?:ied|ying)|freak\\w+|panick\\w+|sudden\\w*|(?:not|isnt|doesnt feel) (?:right|normal)|never (?:had|felt|happened)|doctor|checked`,
-  },
-  // Each of these is ordinary on its own.
-  {
-    intent: 'general',
-    minMatchCount: 2,
-    phrases: [
-      'clammy|pale|ashen|(?:went|gone|look|looked) (?:gr[ae]y|white)|cold sweats?|ringing|drowsy|confused(?! about| by| on)|unsteady|off balance|stumbl\\w+|spaced out|out of it|trembling|cant stop shaking|my (?:heart|vision|jaw|speech|breathing|face|eyes?)|left arm|out of nowhere|all of a sudden|suddenly|scar(?:ed|y)|frighten\\w+|terrif\\w+|(?:isnt|not) normal|never felt|at rest|(?:wont|hasnt) (?:stop|stopped|settle|settled|go away|gone away)',
-    ],
-  },
-  // A vital organ or function in a message that no other rule explains is treated as urgent.
-  {
-    intent: 'general',
-    weight: 1.9,
-    phrases: [
-      '(?<!(?:off|to|on|touch|touches|work|train|grow|build|for|hit|hits|keep|of|has|all|broke|breaks) )(?:my |^|(?<=[.,] ))(?:<chest>|heart(?! rate)|heartbeat|pulse|vision|eyesight|speech|jaw|tongue|breathing|urine|pee|wee|bladder)|(?<!my )blood(?! test| work| results| pressure| donat| sugar)|bleeding|clammy|cold sweats?|somethings? (?:is |feels )?(?:really|very|seriously|badly) wrong|hospital|a and e|paramedics?',
+      'heat ?stroke|sun ?stroke|heat exhaustion|overheat\\w+ ~ ~ (?:confused|sick|vomit\\w*)|stopped sweating|ambulance|(?:call|ring|calling) (?:999|911|112|111)|(?:should i|need to) go to (?:the )?(?:a and e|er|hospital|urgent care|emergency)|hypo|(?:blood sugars?|glucose) ~ (?:crash\\w*|low|dropp\\w+)|red (?:streaks?|lines?) ~ (?:arm|leg)|sepsis',
+      '(?:severe|excruciating|unbearable|agoni[sz]ing|tearing|ripping|crushing|worst|sudden (?:intense|massive|horrendous)) ~ pains?|pain ~ (?:unbearable|excruciating|10 out of 10|10 10)|hernia|doubled over|(?:bulge|lump) ~ (?:groin|belly|stomach|abdomen)|testic\\w+|cant keep (?:any )?(?:water|fluids) down',
     ],
   },
 ];
