@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { buildPdf, layOutRows } from '../../fixtures/files/buildPdf.js';
+import { extractLines, readFixture } from './helpers.js';
+
+const HEADER = ['Exercise', 'Sets', 'Reps', 'Load', 'Rest'];
+const columnLefts = [60, 200, 260, 320, 380];
+
+const readPages = (...pages) => extractLines(buildPdf(pages), 'plan.pdf');
+
+describe('a PDF table', () => {
+  test('keeps values in their columns around an empty cell', async () => {
+    const page = layOutRows([HEADER, ['Dip', 3, 10, '', 60]], { columnLefts });
+    assert.deepEqual(await readPages(page), ['Dip 3x10, rest 60s']);
+  });
+
+  test('matches right-aligned numbers to left-aligned headers', async () => {
+    const values = layOutRows([['Dip', 3, 10, '', 60]], {
+      columnLefts: [60, 250, 304, 0, 424],
+      top: 140,
+    });
+    const page = [...layOutRows([HEADER], { columnLefts }), ...values];
+    assert.deepEqual(await readPages(page), ['Dip 3x10, rest 60s']);
+  });
+
+  test('joins a name that wraps around vertically centred values', async () => {
+    const page = [
+      ...layOutRows([HEADER], { columnLefts }),
+      { text: 'Rear Foot Elevated', x: 60, y: 140 },
+      { text: 'Split Squat', x: 60, y: 152 },
+      ...layOutRows([['', 3, 8]], { columnLefts, top: 146 }),
+    ];
+    assert.deepEqual(await readPages(page), ['Rear Foot Elevated Split Squat 3x8']);
+  });
+
+  test('starts a day at the first row of its merged cell', async () => {
+    const rows = [
+      ['Day', 'Exercise', 'Sets', 'Reps'],
+      ['', 'Squat', 3, 5],
+      ['Mon', 'Lunge', 2, 9],
+      ['', 'Dip', 2, 6],
+      ['Fri', 'Row', 3, 8],
+    ];
+    const lines = await readPages(layOutRows(rows, { columnLefts }));
+    assert.deepEqual(lines, ['Mon', 'Squat 3x5', 'Lunge 2x9', 'Dip 2x6', 'Fri', 'Row 3x8']);
+  });
+
+  test('continues on the next page without its header', async () => {
+    const lines = await readPages(
+      layOutRows([HEADER, ['Squat', 3, 5, '80kg']], { columnLefts }),
+      layOutRows([['Dip', 3, 10, '', 60]], { columnLefts }),
+    );
+    assert.deepEqual(lines, ['Squat 3x5 @ 80kg', 'Dip 3x10, rest 60s']);
+  });
+});
+
+describe('a PDF page', () => {
+  const layOutColumns = (leftRows, rightRows) => [
+    ...layOutRows(rightRows, { columnLefts: [320] }),
+    ...layOutRows(leftRows),
+  ];
+  const [monday, tuesday, thursday, friday] = [
+    ['Monday', 'Squat 3x5'],
+    ['Tuesday', 'Bench 3x8'],
+    ['Thursday', 'Lunge 2x9'],
+    ['Friday', 'Row 4x8'],
+  ];
+  const week = [...monday, ...tuesday, ...thursday, ...friday];
+
+  test('is read down each column where the days run down', async () => {
+    const page = layOutColumns([...monday, ...tuesday], [...thursday, ...friday]);
+    assert.deepEqual(await readPages(page), week);
+  });
+
+  test('is read across where the days run across', async () => {
+    const page = layOutColumns([...monday, ...thursday], [...tuesday, ...friday]);
+    assert.deepEqual(await readPages(page), week);
+  });
+
+  test('joins a wrapped line', async () => {
+    const page = [
+      {
+        text: 'Dumbbell bench press with a two second pause on the chest, 4 sets of',
+        x: 60,
+        y: 120,
+      },
+      { text: '8 at 20kg', x: 60, y: 132 },
+    ];
+    assert.match((await readPages(page))[0], /4 sets of 8 at 20kg$/);
+  });
+
+  test('gives its running header once and drops its page number', async () => {
+    const pages = [monday, friday].map((rows, index) => [
+      { text: 'Hill Gym', x: 60, y: 40 },
+      ...layOutRows(rows),
+      { text: `Page ${index + 1} of 2`, x: 480, y: 760 },
+    ]);
+    assert.deepEqual(await readPages(...pages), ['Note: Hill Gym', ...monday, ...friday]);
+  });
+
+  test('keeps an exercise that opens every page', async () => {
+    const page = [{ text: 'Squat 3x5', x: 60, y: 40 }];
+    assert.deepEqual(await readPages(page, page), ['Squat 3x5', 'Squat 3x5']);
+  });
+
+  test('goes to the photo reader if it is a scan', async () => {
+    const lines = await extractLines(readFixture('scanned.pdf'), 'scan.pdf');
+    assert.deepEqual(lines, ['Monday', 'Squat 3x5 80kg']);
+  });
+});

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { convertRows, convertRowsToTexts } from './helpers.js';
+
+// prettier-ignore
+const LAYOUTS = {
+  'title and blank rows above the header': [
+    ['Spring Plan', '', 'Exercise|Sets|Reps', '||', 'Squat|3|5'],
+    ['Spring Plan', 'Squat 3x5'],
+  ],
+  'a unit stated above the table': [
+    ['All weights are in pounds', 'Exercise|Sets|Reps|Weight', 'Squat|3|5|185'],
+    ['All weights are in pounds', 'Squat 3x5 @ 185lb'],
+  ],
+  'a day column that is blank below each day': [
+    ['Day|Focus|Exercise|Sets|Reps', 'Monday|Legs|Squat|3|5', '||Lunge|2|10', 'Tuesday||Rest'],
+    ['Monday - Legs', 'Squat 3x5', 'Lunge 2x10', 'Tuesday - Rest'],
+  ],
+  'week and day numbers on every row': [
+    ['Week|Day|Exercise|Sets|Reps', '1|1|Squat|3|5', '1|1|Row|3|8', '2|1|Squat|4|5'],
+    ['Week 1', 'Day 1', 'Squat 3x5', 'Row 3x8', 'Week 2', 'Day 1', 'Squat 4x5'],
+  ],
+  'the day as the header of the exercise column': [
+    ['Monday|Sets|Reps', 'Squat|3|5', 'Friday|Sets|Reps', 'Row|3|8'],
+    ['Monday', 'Squat 3x5', 'Friday', 'Row 3x8'],
+  ],
+  'a row a set': [
+    ['Exercise|Set|Reps|kg', 'Squat|1|5|80', '|2|5|90', '|3|5|90'],
+    ['Squat 1x5 @ 80kg, 2x5 @ 90kg'],
+  ],
+  'a top set and back-off sets': [
+    ['Exercise|Sets|Reps|kg', 'Squat|1|3|120', 'Squat|2|5|100'],
+    ['Squat 1x3 @ 120kg, 2x5 @ 100kg'],
+  ],
+  'a column pair a set': [
+    ['Exercise|Set 1||Set 2|', '|kg|Reps|kg|Reps', 'Squat|80|8|90|6', 'Row|40|10||'],
+    ['Squat 1x8 @ 80kg, 1x6 @ 90kg', 'Row 1x10 @ 40kg'],
+  ],
+  'weeks side by side with their own columns': [
+    ['|Week 1||Week 2||', 'Exercise|Sets|Reps|Sets|Reps|Notes', 'Day 1', 'Squat|3|8|4|6|brace'],
+    ['Week 1', 'Day 1', 'Squat 3x8 (brace)', 'Week 2', 'Day 1', 'Squat 4x6 (brace)'],
+  ],
+  'weeks side by side under each day': [
+    ['Monday', 'Exercise|Week 1|Week 2', 'Squat|3x8|4x6', 'Friday', 'Exercise|Week 1|Week 2', 'Row|3x10|4x10'],
+    ['Week 1', 'Monday', 'Squat 3x8', 'Friday', 'Row 3x10', 'Week 2', 'Monday', 'Squat 4x6', 'Friday', 'Row 4x10'],
+  ],
+  'a load a week beside shared sets and reps': [
+    ['Exercise|Sets|Reps|Wk 1 (kg)|Wk 2 (kg)', 'Squat|3|5|80|85'],
+    ['Week 1', 'Squat 3x5 @ 80kg', 'Week 2', 'Squat 3x5 @ 85kg'],
+  ],
+  'an exercise that one week leaves out': [
+    ['Exercise|Week 1|Week 2', 'Squat|3x8|4x6', 'Dip|-|3x5'],
+    ['Week 1', 'Squat 3x8', 'Week 2', 'Squat 4x6', 'Dip 3x5'],
+  ],
+  'days side by side in two bands': [
+    ['Mon||Tue|', 'Exercise|Sets x Reps|Exercise|Sets x Reps', 'Squat|3x5|Row|3x8', 'Thu||Fri|', 'Exercise|Sets x Reps|Exercise|Sets x Reps', 'Lunge|2x9|Dip|2x6'],
+    ['Mon', 'Squat 3x5', 'Tue', 'Row 3x8', 'Thu', 'Lunge 2x9', 'Fri', 'Dip 2x6'],
+  ],
+  'days ticked beside each exercise': [
+    ['Exercise|Sets|Reps|Mon|Fri', 'Squat|3|5|x|x', 'Row|3|8||x'],
+    ['Mon', 'Squat 3x5', 'Fri', 'Squat 3x5', 'Row 3x8'],
+  ],
+  'a calendar with a workout in each cell': [
+    ['Week|Mon|Tue', '1|Squat 3x5\nRow 3x8|Rest', '2|Squat 4x5|Rest'],
+    ['Week 1', 'Mon', 'Squat 3x5', 'Row 3x8', 'Tue', 'Rest', 'Week 2', 'Mon', 'Squat 4x5', 'Tue', 'Rest'],
+  ],
+  'lists under free headings': [
+    ['Push|Pull', 'Bench 3x5|Row 3x8', 'Dip 2x10|'],
+    ['Push', 'Bench 3x5', 'Dip 2x10', 'Pull', 'Row 3x8'],
+  ],
+  'a column an exercise and a row a week': [
+    ['Week|Squat|Bench', '1|5x5 @ 80kg|3x8', '2|5x5 @ 85kg|4x8'],
+    ['Week 1', 'Squat 5x5 @ 80kg', 'Bench 3x8', 'Week 2', 'Squat 5x5 @ 85kg', 'Bench 4x8'],
+  ],
+  'headers down the first column': [
+    ['Exercise|Squat|Row', 'Sets|3|4', 'Reps|5|8'],
+    ['Squat 3x5', 'Row 4x8'],
+  ],
+  'two exercises stacked in one row': [
+    ['Exercise|Sets|Reps', 'Curl\nDip|3|10\n12'],
+    ['Curl 3x10', 'Dip 3x12'],
+  ],
+  'a superset column': [
+    ['Superset|Exercise|Sets|Reps', 'A|Curl|3|10', 'A|Dip|3|12'],
+    ['A1. Curl 3x10', 'A2. Dip 3x12'],
+  ],
+  'no header': [
+    ['Monday|Squat|3|5|100kg', '|Row|3x8'],
+    ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],
+  ],
+  'phases that each restart at week 1': [
+    ['Week 1', 'Mon', 'Squat 3x8', 'Week 2', 'Mon', 'Squat 4x8', 'Week 1', 'Mon', 'Squat 5x3'],
+    ['Week 1', 'Mon', 'Squat 3x8', 'Week 2', 'Mon', 'Squat 4x8', 'Week 1', 'Mon', 'Squat 5x3'],
+  ],
+};
+
+describe('convertTableToLines', () => {
+  for (const [description, [rows, expectedTexts]] of Object.entries(LAYOUTS)) {
+    test(`reads ${description}`, () => {
+      assert.deepEqual(convertRowsToTexts(...rows), expectedTexts);
+    });
+  }
+
+  test('names the source rows of each line', () => {
+    const [line] = convertRows('Exercise|Set|Reps', '', 'Squat|1|5', '|2|3');
+    assert.deepEqual(line.rowIndexes, [2, 3]);
+  });
+
+  test('keeps every free-text cell of any grid', () => {
+    const knownCell = fc.constantFrom(
+      ...'Exercise|Sets|Reps|Load|Day|Week|Notes|Set 1|Week 1|Week 2|Mon|Fri|Rest|3|8|3x5|||'.split(
+        '|',
+      ),
+    );
+    const grid = fc.array(fc.array(knownCell, { maxLength: 6 }), { minLength: 1, maxLength: 7 });
+    const property = fc.property(grid, fc.nat(), fc.nat(5), (rows, rowSeed, columnIndex) => {
+      const dataRow = ['3', '8', '', '', '', ''].with(columnIndex, 'Zercher carry');
+      const allRows = rows.toSpliced(1 + (rowSeed % rows.length), 0, dataRow);
+      const texts = convertRowsToTexts(...allRows.map((cells) => cells.join('|')));
+      assert.match(texts.join('\n'), /Zercher carry/);
+    });
+    fc.assert(property, { seed: 4, numRuns: 1500 });
+  });
+});

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { convertRows } from './helpers.js';
+
+// prettier-ignore
+const CLEAR_ROWS = [
+  ['columns in any order', 'Reps|Load|Exercise|Sets', '5|100kg|Squat|3', 'Squat 3x5 @ 100kg'],
+  ['a unit given only in the header', 'Lift|Sets|Reps|Weight (lbs)', 'Row|3|8|95', 'Row 3x8 @ 95lb'],
+  ['a unit column', 'Lift|Sets|Reps|Load|Unit', 'Row|3|8|95|lbs', 'Row 3x8 @ 95lb'],
+  ['a decimal comma', 'Lift|Sets|Reps|kg', 'Row|3|8|42,5', 'Row 3x8 @ 42.5kg'],
+  ['snake_case headers', 'exercise_name|sets|reps|rest_seconds', 'Row|3|8|90', 'Row 3x8, rest 90s'],
+  ['German headers', 'Übung|Sätze|Wdh.|Gewicht (kg)', 'Row|3|8|40', 'Row 3x8 @ 40kg'],
+  ['a whole prescription in a cell', 'Lift|Sets x Reps', 'Row|4x6 @ 70kg', 'Row 4x6 @ 70kg'],
+  ['reps before sets', 'Lift|Reps x Sets', 'Row|12 x 3', 'Row 3x12'],
+  ['minimum and maximum reps', 'Lift|Sets|Min Reps|Max Reps', 'Row|3|8|12', 'Row 3x8-12'],
+  ['a percentage stored as a fraction', 'Lift|Sets|Reps|%1RM', 'Row|5|3|0.825', 'Row 5x3 @ 82.5%'],
+  ['effort and tempo', 'Lift|Sets|Reps|RPE|Tempo', 'Row|3|8|7.5|3010', 'Row 3x8 RPE 7.5, tempo 3010'],
+  ['a duration column', 'Exercise|Sets|Reps|Time (sec)', 'Plank|3|-|40', 'Plank 3x40s'],
+  ['a rest time stored as a time of day', 'Lift|Sets|Reps|Rest', 'Row|3|8|1:30:00 AM', 'Row 3x8, rest 90s'],
+  ['a rep range turned into a date', 'Lift|Sets|Reps', 'Row|3|12-Aug', 'Row 3x8-12'],
+  ['a rep range turned into a day-first date', 'Lift|Sets|Reps', 'Row|3|08/12/2026', 'Row 3x8-12'],
+  ['a list of reps and loads', 'Lift|Sets|Reps|kg', 'Row|3|10/8/8|40/50/50', 'Row 1x10 @ 40kg, 2x8 @ 50kg'],
+  ['a load in words as a note', 'Lift|Sets|Reps|Load', 'Row|3|8|red band', 'Row 3x8 (Load: red band)'],
+  ['an unknown column as a note', 'Lift|Sets|Reps|Seat', 'Row|3|8|4', 'Row 3x8 (Seat: 4)'],
+  ['a superset label', '#|Lift|Sets|Reps', 'A1|Row|3|8', 'A1. Row 3x8'],
+];
+
+// prettier-ignore
+const DOUBTFUL_ROWS = [
+  ['a formula error', 'Lift|Sets|Reps|Load', 'Row|3|8|#REF!', /formula under "Load"/],
+  ['a rest time that fits minutes and seconds', 'Lift|Sets|Reps|Rest', 'Row|3|8|7', /minutes or 7 seconds/],
+  ['a duration with no unit', 'Exercise|Sets|Time', 'Bike|1|20', /no unit for 20/],
+  ['a list of reps turned into a date', 'Lift|Sets|Reps', 'Row|3|2008-12-10', /into the date/],
+  ['more sets than listed reps', 'Lift|Sets|Reps', 'Row|4|12/10/8', /number of sets/],
+  ['a set whose load could be its reps', 'Lift|Set 1|Set 2', 'Curl|12x10|12x8', /which is the weight/],
+  ['values with no exercise', 'Lift|Sets|Reps', '|3|8', /names no exercise/],
+];
+
+describe('a table row', () => {
+  for (const [description, header, row, expectedText] of CLEAR_ROWS) {
+    test(`reads ${description}`, () => {
+      assert.deepEqual(convertRows(header, row), [{ text: expectedText, rowIndexes: [1] }]);
+    });
+  }
+
+  for (const [description, header, row, expectedDoubt] of DOUBTFUL_ROWS) {
+    test(`flags ${description}`, () => {
+      assert.match(convertRows(header, row)[0].doubt, expectedDoubt);
+    });
+  }
+});
