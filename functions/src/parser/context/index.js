@@ -1,0 +1,18 @@
+import { assignBlocks } from './blocks.js';
+import { attachContinuations } from './continuations.js';
+import { markNoteSections } from './noteSections.js';
+import { resolveRoles } from './roles.js';
+import { shareValuesWithinLines } from './sharedValues.js';
+
+const PASSES = [
+  markNoteSections,
+  resolveRoles,
+  shareValuesWithinLines,
+  attachContinuations,
+  assignBlocks,
+];
+
+/** Stage 4: relates each statement to the lines around it. */
+export function applyContext(statements) {
+  return PASSES.reduce((current, applyPass) => applyPass(current), statements);
+}

@@ -1,0 +1,47 @@
+import { MAX_SLOTS_PER_DAY, MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
+
+// A doubt flags its line. `reason` is shown to the trainer; `confidence` rates the best guess.
+const createGuess = (reason) => ({ reason, confidence: 0.6 });
+const createGap = (reason) => ({ reason, confidence: 0.4 });
+const createFailure = (reason) => ({ reason, confidence: 0.2 });
+
+export const DOUBTS = {
+  setsOrReps: createGuess('Check which number is the sets and which is the reps.'),
+  setsOrLoad: createGuess('Check whether the first number is the sets or the load.'),
+  loadOrTime: createGuess('Check whether the number with an “s” is dumbbells or seconds.'),
+  loadOrEffort: createGuess('Check whether the number after “@” is a load or an RPE.'),
+  missingTimeUnit: createGuess('Check whether this is reps, seconds or minutes.'),
+  listLength: createGuess('The number of sets doesn’t match the list of numbers.'),
+  loadOptions: createGuess('There is more than one load. Check which one this client should use.'),
+  sharedNumbers: createGuess('Check whether these sets and reps are meant for each exercise.'),
+  maybeComment: createGuess('Check whether this is an exercise to do or a comment.'),
+  unknownName: createGuess('Check whether this is an exercise.'),
+  crossedOut: createGuess('Part of this line is crossed out.'),
+  openRounds: createGuess('The number of rounds is open. Check how many sets to log.'),
+  missingPrescription: createGap('This exercise has no sets, reps or time.'),
+  missingReps: createGap('The reps or time are missing.'),
+  missingName: createGap('These numbers have no exercise name.'),
+  emptyDay: createGap('This day has no exercises.'),
+  vague: createFailure('This doesn’t say which exercises to do, or how many sets and reps.'),
+  unknownReference: createFailure('This points to a workout that isn’t in the text.'),
+  changedCopy: createGuess(
+    'This repeats an earlier workout with a change. Make the change by hand.',
+  ),
+  lineTooLong: createFailure('This line is too long to read. Split it into shorter lines.'),
+  tooManyWeeks: createFailure(`A program can have at most ${MAX_WEEK_COUNT} weeks.`),
+  tooManySlots: createFailure(`A day can have at most ${MAX_SLOTS_PER_DAY} exercises.`),
+  programTooLarge: createFailure('Repeating this would make the program too large to store.'),
+  notesTooLong: createFailure('These notes are too long to keep in one place.'),
+};
+
+export function createUnexplainedDoubt(text) {
+  return createGuess(`Check what “${text.slice(0, 40)}” means here.`);
+}
+
+export function createRangeDoubt(schemaMessage) {
+  return createFailure(`${schemaMessage}.`);
+}
+
+export function createReadingDoubt(reason) {
+  return createGuess(reason);
+}

@@ -1,0 +1,57 @@
+import { MAX_IMPORT_CHARACTERS, MAX_IMPORT_LINES } from '@chalkpost/domain/limits';
+import { RefusalError } from '@chalkpost/domain/refusal';
+import { applyContext } from './context/index.js';
+import { createReadingDoubt } from './doubts.js';
+import { readLines } from './lines/index.js';
+import { writeProgram } from './output/index.js';
+import { readPrescriptions } from './prescription/index.js';
+import { buildSchedule } from './schedule/index.js';
+import { readStatements } from './segments/index.js';
+
+function assertWithinLimit(count, limit, noun) {
+  if (count <= limit) return;
+  const limitText = `${limit.toLocaleString('en-US')} ${noun}`;
+  throw new RefusalError(
+    'text-too-long',
+    `This text is over the limit of ${limitText}. Import it in parts.`,
+  );
+}
+
+function splitLines(text) {
+  assertWithinLimit(text.length, MAX_IMPORT_CHARACTERS, 'characters');
+  const sourceLines = text.split(/\r\n|\r|\n/);
+  assertWithinLimit(
+    sourceLines.length - (sourceLines.at(-1) === '' ? 1 : 0),
+    MAX_IMPORT_LINES,
+    'lines',
+  );
+  return sourceLines;
+}
+
+/** Maps a line's number to the doubt about its text, as opposed to its meaning. */
+function collectLineDoubts(lines, uncertainLines, lineCount) {
+  return new Map([
+    ...lines.filter((line) => line.doubt).map((line) => [line.number, line.doubt]),
+    ...uncertainLines
+      .filter(({ number }) => Number.isInteger(number) && number >= 1 && number <= lineCount)
+      .map(({ number, reason }) => [number, createReadingDoubt(reason)]),
+  ]);
+}
+
+/**
+ * Reads a trainer's text into `{ title, notes, weeks, lines }`, where `lines` accounts for every
+ * input line. `unit` is that of a load written without one. Each of `uncertainLines`, given as
+ * `{ number, reason }`, is flagged and keeps its best guess. docs/parser.md describes the stages.
+ */
+export function parseProgramText(text, { unit = 'kg', uncertainLines = [] } = {}) {
+  const sourceLines = splitLines(text);
+  const lines = readLines(sourceLines);
+  const statements = lines.flatMap(readStatements);
+  const schedule = buildSchedule(applyContext(statements));
+  const exercises = new Set(
+    schedule.weeks.flatMap(({ days }) => days.flatMap((day) => day.exercises)),
+  );
+  const prescriptions = readPrescriptions([...exercises], unit);
+  const lineDoubts = collectLineDoubts(lines, uncertainLines, sourceLines.length);
+  return writeProgram({ schedule, statements, prescriptions, sourceLines, lineDoubts });
+}

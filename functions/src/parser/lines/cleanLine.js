@@ -1,0 +1,55 @@
+import { DOUBTS } from '../doubts.js';
+import { stripMarkup } from './markup.js';
+
+const MAX_LINE_LENGTH = 2000;
+
+const CHAT_STAMP_PATTERN =
+  /^(?:\[[\d/., -]*\d:\d\d[\d/.,: apm-]*\]|[\d/.]{6,10},? \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}:/i;
+const BULLET_PATTERN =
+  /^(?:[\s>•◦▪▫■□●○‣⁃·∙»›→☐☑☒★☆◆◇►▸➤=⸻─━\uF0A7\uF0B7–—-]|[*+o](?=\s)|#(?!\d)|\[[ x]?\])+/i;
+const ORDINAL_PATTERN =
+  /^(?:#\d\d?[.):]?|\(?\d\d?(?:\.?\)|\.-?(?!\d))|\(?[a-h]\)|[a-h]\.(?=\s))\s*/i;
+const GROUP_LABEL_PATTERN = /^(?:([a-ht])\.?[1-9]|([1-9])\.?[a-d])(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
+const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
+
+function getHeadingStyle(source) {
+  const trimmed = source.trim();
+  const hashes = /^#+(?=\s)/.exec(trimmed);
+  if (hashes) return hashes[0];
+  return /^[*_]+[^*_\s][^*_]*[*_]+:?$/.test(trimmed) ? 'emphasis' : null;
+}
+
+/** "D1" continues the labels A1, B1, C1; without them it is day 1 and stays in the text. */
+function matchGroupLabel(text, previousGroupLabel) {
+  const match = GROUP_LABEL_PATTERN.exec(text);
+  if (!match) return null;
+  const label = (match[1] ?? match[2]).toUpperCase();
+  if (label === 'D' && !['C', 'D'].includes(previousGroupLabel)) return null;
+  // T1, T2 and T3 are tiers of importance, not one superset.
+  return { length: match[0].length, label: label === 'T' ? null : label };
+}
+
+/** Separates the words of one input line from its decoration: stamps, bullets and numbering. */
+export function cleanLine(source, number, previousGroupLabel = null) {
+  const isTooLong = source.length > MAX_LINE_LENGTH;
+  const plainText = isTooLong ? '' : stripMarkup(source).replace(CHAT_STAMP_PATTERN, '');
+  const bullet = BULLET_PATTERN.exec(plainText)?.[0] ?? '';
+  const unbulleted = plainText.slice(bullet.length);
+  const group = matchGroupLabel(unbulleted, previousGroupLabel);
+  const ordinalLength = group?.length ?? ORDINAL_PATTERN.exec(unbulleted)?.[0].length ?? 0;
+  const text = unbulleted.slice(ordinalLength).trim().replace(/\s+/g, ' ');
+  const markupDoubt = /~~\w/.test(source) ? DOUBTS.crossedOut : null;
+  return {
+    number,
+    numbers: [number],
+    plainText,
+    text,
+    isBlank: !isTooLong && !CONTENT_PATTERN.test(text),
+    followsBlank: false,
+    indent: source.length - source.trimStart().length,
+    listStyle: ordinalLength > 0 ? 'ordinal' : bullet.replace(/[\s#]/g, '').slice(0, 1),
+    headingStyle: isTooLong ? null : getHeadingStyle(source),
+    groupLabel: group?.label ?? null,
+    doubt: isTooLong ? DOUBTS.lineTooLong : markupDoubt,
+  };
+}

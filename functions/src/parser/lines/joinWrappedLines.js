@@ -1,0 +1,51 @@
+const MIN_WRAPPED_LENGTH = 56;
+const MAX_JOINED_LINES = 12;
+
+const DANGLING_END_PATTERN = /(?:\b(?:of|with|at|for|and|to|the|each|per|then)|\d ?[x×]|[@&])$/i;
+const CONTINUED_START_PATTERN = /^(?:\d|(?:side|leg|arm|failure|max)\b)/i;
+const UNIT_START_PATTERN = /^(?:sets? of|reps|kgs?|lbs?|secs?|seconds|mins?|minutes)\b(?! ?[:=])/i;
+
+function hasOpenBracket(text) {
+  return text.lastIndexOf('(') > text.lastIndexOf(')');
+}
+
+function isContinuation(previous, line) {
+  if (previous.isBlank || line.isBlank || line.listStyle || line.headingStyle) return false;
+  if (previous.isTableRow || line.isTableRow || line.doubt) return false;
+  if (previous.numbers.length >= MAX_JOINED_LINES) return false;
+  if (hasOpenBracket(previous.text) && /^[^(]*\)/.test(line.text)) return true;
+  if (UNIT_START_PATTERN.test(line.text)) {
+    return /\d$/.test(previous.text) && !/^(?:reps|min) \d/i.test(line.text);
+  }
+  const isLong = previous.text.length >= MIN_WRAPPED_LENGTH;
+  if (!DANGLING_END_PATTERN.test(previous.text.slice(-8))) return false;
+  if (
+    /^\w+ (?:rounds|sets) of$/i.test(previous.text) ||
+    /(?:rounds|time) of$/i.test(previous.text)
+  ) {
+    return false;
+  }
+  return isLong || CONTINUED_START_PATTERN.test(line.text);
+}
+
+/** Joins a line that was wrapped in mid-phrase to its rest. `wrapOffsets` records the seams. */
+export function joinWrappedLines(lines) {
+  const joinedLines = [];
+  for (const line of lines) {
+    const previous = joinedLines.at(-1);
+    if (previous && isContinuation(previous, line)) {
+      previous.wrapOffsets = [...(previous.wrapOffsets ?? []), previous.text.length];
+      previous.text += ` ${line.text}`;
+      previous.numbers.push(line.number);
+    } else {
+      joinedLines.push(line);
+    }
+  }
+  return joinedLines;
+}
+
+/** Returns the number of the input line that holds `offset` of a joined line's text. */
+export function getLineNumberAt(line, offset) {
+  const seamCount = line.wrapOffsets?.filter((wrapOffset) => wrapOffset < offset).length ?? 0;
+  return line.numbers[seamCount];
+}

@@ -1,0 +1,46 @@
+const NON_ASCII_PATTERN = /[^\t -~]/;
+const MARKUP_PATTERN = /[*_`<&[\\]|~~/;
+
+const UNICODE_REPLACEMENTS = [
+  [/^(\s*\d)\uFE0F?\u20E3/u, '$1. '],
+  [/(?<=\d) ?½/g, '.5'],
+  [/[º˚]/g, '°'],
+  [/[✕✖⨯]|(?<=\d ?)[хХ](?= ?\d)/g, '×'],
+  [/[➡➔➜⇒⟶]/g, '→'],
+  [/[‘’´′]/g, "'"],
+  [/[“”„″]/g, '"'],
+  [/[‐‑‒−]/g, '-'],
+  [/İ/g, 'I'],
+  [/[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0F|\u20E3/g, ''],
+  [/[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}✓✗]/gu, ' '],
+];
+
+const MARKUP_REPLACEMENTS = [
+  [/<br ?\/?>/gi, '; '],
+  [/<\/?[a-z][a-z0-9]*(?: [^<>]*)?>|&nbsp;/gi, ' '],
+  [/&amp;/gi, '&'],
+  [/\[\[|\]\]|\\(?=[^\w\s])|\*{2,}|~~|`/g, ''],
+  [/(?<=\w)\*(?=\d)|(?<=\d)\*(?=[a-z])|(?<=\w\s+)\*(?=\s+\d)/gi, '×'],
+  [/(?<!^\s*)\*|\*(?!\s)|(?<![\w/=-])_+|_+(?![\w/=-])/g, ''],
+];
+
+const LINK_PATTERN = /!?\[([^[\]]*)\]\(([^()\s]+)\)/g;
+
+function applyReplacements(text, replacements) {
+  return replacements.reduce((result, [pattern, value]) => result.replace(pattern, value), text);
+}
+
+/** Turns `[Squat](url) 3x5` into `Squat 3x5 url`. */
+function moveLinksToEnd(text) {
+  const urls = [...text.matchAll(LINK_PATTERN)].map((match) => match[2]);
+  return [text.replace(LINK_PATTERN, '$1'), ...urls.filter((url) => /^http/i.test(url))].join(' ');
+}
+
+/** Removes emoji, Markdown emphasis and HTML tags, and unifies look-alike characters. */
+export function stripMarkup(text) {
+  const plainText = NON_ASCII_PATTERN.test(text)
+    ? applyReplacements(text, UNICODE_REPLACEMENTS).normalize('NFKC').replaceAll('⁄', '/')
+    : text;
+  if (!MARKUP_PATTERN.test(plainText)) return plainText;
+  return applyReplacements(moveLinksToEnd(plainText), MARKUP_REPLACEMENTS);
+}

@@ -1,0 +1,85 @@
+import { createWordSet } from '../wordSet.js';
+
+/** Words that only hold a prescription together. Alone, they are not worth a note. */
+export const FILLER_WORDS = createWordSet(`
+  a an the of for with w at and on to in is it this that them these your my some one
+  do did doing perform performed complete go let's lets please pls also plus finally next first now
+  start finish finished end using use hold holding pair about around approx approximately roughly ish
+  just only total sets set reps rep times weight weights load work repeat ok okay so oh exercise e
+  db dbs dumbbell dumbbells dumbell dumbells kb kbs kettlebell kettlebells bell plate ball bar barbell
+`);
+
+/** Filler that can also begin or end a name, as in "DB row" and "hollow hold". */
+export const NAME_FILLER_WORDS = createWordSet(`
+  db dbs dumbbell dumbbells dumbell dumbells kb kbs kettlebell kettlebells bell plate ball bar barbell
+  hold one work
+`);
+
+/** After one of these, numbers belong to advice or history: "add 2.5kg", "was 165". */
+export const ADVICE_WORDS = createWordSet(`
+  if when once unless until whenever because since than was were got had hit managed felt feel feels
+  should would could will might can can't cannot won't we'll i'll you'll
+  add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
+  progression stop leave leaving within under previous previously prev yesterday ago
+  pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
+  alternatively sub substitute swap scale scaled instead e.g. example means equals takes lasts
+`);
+
+/** Words of conversation and coaching, which are never part of an exercise's name. */
+export const PROSE_WORDS = createWordSet(`
+  i i'm i've i'd im we we're you you're you've u ur your my our me us he she they it it's its
+  this that that's thats these those there here here's what which who how why
+  is are be been am has have having do does did doing done don't dont not no but so then also just
+  let's lets please pls want need try make sure keep keeping stay remember forget focus focusing aim
+  start starting finish finishing finished end begin perform complete include throw_in give get go going
+  today tomorrow tmrw tonight morning evening now next first finally again after before during while
+  hey hi hello hiya yo thanks thank ok okay yes yeah sorry lol nice great really very super maybe
+  some any all every each as like too more use using repeat optional optionally
+  slowly gently controlled control squeezing breathe
+`);
+
+/** Words that end or typify the name of a movement that the catalogue lacks. */
+export const MOVEMENT_WORDS = createWordSet(`
+  press presses curl curls row rows raise raises squat squats lunge lunges fly flys flyes flies
+  extension extensions ext pull pulls push pushes pulldown pulldowns pushdown pushdowns ups downs
+  stretch stretches hold holds jump jumps hop hops bound bounds carry carries walk walks crawl crawls
+  twist twists rotation rotations circle circles swing swings kick kicks lift lifts throw throws toss
+  drill drills pose thrust thrusts bridge bridges plank planks crunch crunches shrug shrugs dip dips
+  clean cleans snatch snatches jerk jerks hang hangs roll rolls slide slides taps touches reach reaches
+  skips marches pulses negatives flexion abduction adduction lever cars climbs climbers jacks chops
+  machine bends tucks rocks
+`);
+
+/** Words that tell variants apart, so brackets that hold one stay in the name. */
+export const VARIANT_WORDS = createWordSet(`
+  barbell bb dumbbell dumbbells dumbell db dbs kettlebell kb cable cables machine smith band banded
+  bands bar ez rope plate ring rings trx bodyweight weighted assisted seated standing lying kneeling
+  incline decline flat grip wide close narrow neutral underhand overhand reverse single sumo
+  conventional paused deficit alternating unilateral
+`);
+
+/** Words that say which sets of one exercise are meant. */
+export const SET_LABEL_WORDS = createWordSet(`
+  top_set back_off drop_set work_up warm_up top working last final second third heavy light
+  moderate medium easy hard ramp ramping pyramid across straight main volume target
+`);
+
+/** Things that a trainer counts but that are not exercises. */
+export const NON_EXERCISE_WORDS = createWordSet(`
+  calories kcal protein carbs fat fats water sleep slept meal meals creatine drink eat diet nutrition
+  age height duration frequency length estimated est date level difficulty equipment intensity score
+  result results tonnage mood energy pain price cost payment page version author bpm heart fasting
+  session sessions program programme plan routine time tempo rest
+`);
+
+export const GROUP_WORDS = createWordSet('superset circuit circuits complex tabata');
+
+/** Words that spread one prescription over several exercises. */
+export const SHARED_SCOPE_WORDS = createWordSet(`
+  all everything exercises movements moves stations following below above these
+`);
+
+/** Words that point at exercises without naming them. */
+export const VAGUE_WORDS = createWordSet(`
+  thing things thingy stuff bits usual whatever whichever something tbd tbc tba
+`);

@@ -1,0 +1,73 @@
+const SIDES = 'side sides leg legs arm arms way ways direction directions foot knee ankle hip';
+
+function combine(prefixes, suffixes) {
+  return prefixes.flatMap((prefix) => suffixes.split(' ').map((suffix) => `${prefix} ${suffix}`));
+}
+
+const split = (phrases) => phrases.split(/,\s+/);
+
+/** Rows of [term type, term value, spellings]. A spelling is its tokens, separated by spaces. */
+export const PHRASE_BOOK = [
+  ['marker', 'perSide', combine(['each', 'ea', 'ea .', 'per', '/', '/ each', 'both', 'a'], SIDES)],
+  [
+    'marker',
+    'perSide',
+    split(`e / s, e / l, e / a, e . s, p / s, es, l / r, r / l, l & r, r & l, l + r, e side,
+      either side, left and right, right and left, left & right, left / right`),
+  ],
+  ['marker', 'each', split('each, ea, / ea, / each, / e')],
+  ['marker', 'perHand', combine(['each', 'ea', 'per', '/', 'in each'], 'hand dumbbell db')],
+  ['marker', 'bodyweight', split('bw, bodyweight, body weight, no weight, unweighted, b / w')],
+  ['marker', 'lastSet', split('last set, final set, last one')],
+  [
+    'marker',
+    'emom',
+    split('emom, emotm, otm, every minute on the minute, every minute, on the minute'),
+  ],
+  [
+    'failure',
+    'failure',
+    [
+      ...combine(['to', 'till', 'til', 'until'], 'failure fail fatigue exhaustion'),
+      ...combine(['max', 'maximum', 'max .'], 'reps rep repetitions time hold'),
+      ...split(`failure, amap, to technical failure, as many as possible, as many reps as possible,
+        as many as you can, as many as u can, as many reps as you can, as long as possible,
+        as long as you can, as many as poss`),
+    ],
+  ],
+  [
+    'failure',
+    'amrap',
+    split('amrap, amraps, as many rounds as possible, as many rounds and reps as possible'),
+  ],
+  [
+    'separator',
+    'superset with',
+    [
+      ...combine(['superset', 'supersetted', 'super set', 'ss', 'paired', 's / s'], 'with w'),
+      ...split('ss, s / s, superset w /, ss w /, straight into'),
+    ],
+  ],
+  ['separator', 'then', split('then, and then, followed by, after that, and finally')],
+  ['word', 'with', split('w /')],
+  ['word', 'without', split('w / o')],
+  ['word', 'and', split('&')],
+  ['word', 'between', split('in between, b / t, btw, btwn')],
+  ['word', 'warm up', split('warm up, warm ups, warmup, warmups, wu, w / u')],
+  ['word', 'cool down', split('cool down, cooldown, warm down, c / d')],
+  ['word', 'back off', split('back off, back offs, backoff, backoffs, backdown, backdowns')],
+  ['word', 'top set', split('top set, top sets, work set, work sets, working set, heavy set')],
+  ['word', 'drop set', split('drop set, drop sets, dropset, dropsets')],
+  ['word', 'work up', combine(['work', 'worked', 'working', 'build', 'ramp'], 'up')],
+  ['word', 'superset', split('super set, supersets, super sets, tri set, triset, giant set')],
+  ['word', 'sets', split('working sets, straight sets, total sets, hard sets, heavy sets')],
+  ['word', 'reps', split('total reps')],
+  ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
+  ['word', 'rest pause', split('rest pause, rest / pause')],
+  ['word', 'rm', split('rep max, reps max')],
+  ['word', 'training max', split('training max, working max, tm, true max')],
+  ['word', 'max effort', split('max effort')],
+  ['word', 'kph', split('km / h, min / km, min / mi, min / mile, / km, / mi, / mile')],
+  ['word', 'e.g.', split('e . g ., e . g, i . e .')],
+  ['word', 'approx', split('approx .')],
+];

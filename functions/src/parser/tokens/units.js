@@ -1,0 +1,46 @@
+import { createWordSet } from '../wordSet.js';
+
+/** Rows of [unit, factor to that unit, spellings]. `m` and `k` depend on the exercise. */
+const UNIT_ROWS = [
+  ['sets', 1, 'set sets series serie lots sætt sätze'],
+  ['rounds', 1, 'round rounds rds rnds rft circuits cycles supersets'],
+  ['times', 1, 'times time repeats intervals'],
+  ['reps', 1, 'rep reps repetition repetitions rp rps repeticiones wdh'],
+  ['count', 1, 'cal cals calorie calories steps laps lap lengths breaths flights floors'],
+  ['repMax', 1, 'rm'],
+  ['kg', 1, "kg kgs kilo kilos kilogram kilograms kg's кг"],
+  ['lb', 1, "lb lbs pound pounds # lb's ibs"],
+  ['percent', 1, '% percent'],
+  ['seconds', 1, `s sec secs second seconds seg " ''`],
+  ['seconds', 60, "min mins minute minutes minute's mn '"],
+  ['seconds', 3600, 'h hr hrs hour hours'],
+  ['meters', 1, 'meter meters metre metres mtr mtrs'],
+  ['meters', 1000, 'km kms kilometer kilometers kilometre kilometres'],
+  ['meters', 1609.344, 'mi mile miles'],
+  ['meters', 0.9144, 'yd yds yard yards'],
+  ['meters', 0.3048, 'ft feet foot'],
+  ['m', 1, 'm'],
+  ['k', 1, 'k'],
+];
+
+export const UNITS = new Map(
+  UNIT_ROWS.flatMap(([unit, factor, spellings]) =>
+    spellings.split(' ').map((spelling) => [spelling, { unit, factor, spelling }]),
+  ),
+);
+
+/** A number before one of these is part of a name or a remark: "45 degree", "8 weeks". */
+export const DESCRIPTIVE_UNITS = createWordSet(`
+  ° degree degrees deg way point board ct count inch inches cm mm position pos
+  day days week weeks wk wks month months year years session sessions workouts exercises movements
+  g grams oz l ml litres liters kcal bpm mph kph kmh rpm spm watts am pm st nd rd th
+  plate plates chains bands more extra less fewer
+`);
+
+/** A bare number after one of these is a setting or a label: "level 6", "Figure 4". */
+export const DESCRIPTIVE_LABELS = createWordSet(`
+  level lvl speed zone z seat notch hole setting resistance damper grade hr pace cadence figure trap
+  week wk day phase block cycle month part option variation version number age #
+`);
+
+export const FREQUENCY_WORDS = createWordSet('week wk day daily weekly month');
