@@ -36,8 +36,11 @@ export default defineConfig([
     },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
-  // Playwright's fixture callback is named `use`, which this rule takes for the React hook.
-  { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture destructures its first argument and calls a function named `use`.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
   restrictImports(['index.js', 'adapters/**', 'functions/**'], [DEV]),
   restrictImports(['App.js', 'src/**', 'functions/src/**'], [DEV, ADAPTERS]),
   restrictImports(['domain/**'], [DEV, ADAPTERS, FRAMEWORKS, { regex: '(^|/)src/' }]),

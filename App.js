@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider, useSelector } from 'react-redux';
+import CrashState from './src/components/common/CrashState';
+import { KeyboardProvider } from './src/components/common/keyboardViews';
+import LoadingState from './src/components/common/LoadingState';
+import { ServicesContext } from './src/context/ServicesContext';
+import { useTheme } from './src/context/ThemeContext';
+import ThemeProvider from './src/context/ThemeProvider';
+import ToastProvider from './src/context/ToastProvider';
+import UserScopeProvider from './src/context/UserScopeContext';
+import RootNavigator from './src/navigation/RootNavigator';
+import { createStore } from './src/store/createStore';
+import { startApp } from './src/store/startApp';
+
+function AppContent() {
+  const { colors } = useTheme();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <ErrorBoundary FallbackComponent={CrashState}>
+        <ToastProvider>
+          <UserScopeProvider fallback={<LoadingState />}>
+            <RootNavigator />
+          </UserScopeProvider>
+        </ToastProvider>
+      </ErrorBoundary>
+    </GestureHandlerRootView>
+  );
+}
+
+function ThemedApp() {
+  const appearance = useSelector((state) => state.storedState.device.appearance ?? 'system');
+  return (
+    <ThemeProvider appearance={appearance}>
+      <AppContent />
+    </ThemeProvider>
+  );
+}
+
+export default function App({ services }) {
+  const [store] = useState(createStore);
+  useEffect(() => startApp(services, store), [services, store]);
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemedApp />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,3 @@
+import { createAppConfig } from '../app.config.js';
+
+export default createAppConfig('../assets');

@@ -1,0 +1,3 @@
+export function createDevBilling() {
+  return null;
+}

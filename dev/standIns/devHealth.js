@@ -1,0 +1,3 @@
+export function createDevHealth() {
+  return null;
+}

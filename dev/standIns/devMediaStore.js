@@ -1,0 +1,3 @@
+export function createDevMediaStore() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createDevPush() {
+  return null;
+}

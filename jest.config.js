@@ -1,0 +1,36 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@?firebase',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'd3-',
+  'internmap',
+  'p-timeout',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/app', '<rootDir>/src'],
+    testMatch,
+    setupFiles: ['<rootDir>/test/app/support/mockNativeModules.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  // Screens render under both presets; platform-independent tests run once.
+  projects: [
+    createProject('ios', ['<rootDir>/test/app/**/*.test.js']),
+    createProject('android', ['<rootDir>/test/app/screens/**/*.test.js']),
+  ],
+};

@@ -1,0 +1,33 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useIsWide } from '../../context/ThemeContext';
+import AppText from './AppText';
+import Column from './Column';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+import Row from './Row';
+
+/** A sheet for input, centred on wide screens. Mount it to open it. `footer` stays in view. */
+export default function BottomSheet({ title, onClose, footer, children, ...modalProps }) {
+  const isWide = useIsWide();
+  return (
+    <Overlay label={title} isCentered={isWide} maxWidth={560} onClose={onClose} {...modalProps}>
+      <Row justify="space-between" style={styles.header}>
+        <AppText variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close" variant="plain" tone="text" onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.sm, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  content: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
+  footer: { padding: SPACING.md, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,62 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { getTint, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/**
+ * A pill button whose label wraps at large text sizes. `variant` is 'filled', 'tonal' or 'text',
+ * and `tone` a key of the palette. `onPress` is called with no arguments.
+ */
+export default function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'filled',
+  tone = 'primary',
+  isLoading = false,
+  isCompact = false,
+  disabled = false,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const labelTone = variant === 'filled' ? 'onFill' : tone;
+  const backgroundColor = {
+    filled: tone === 'primary' ? colors.fill : colors[tone],
+    tonal: getTint(colors[tone]),
+    text: colors.transparent,
+  }[variant];
+
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled || isLoading}
+      aria-busy={isLoading}
+      style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator color={colors[labelTone]} aria-hidden />}
+      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} tone={labelTone} />}
+      <AppText variant={isCompact ? 'label' : 'strong'} tone={labelTone} align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+  },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md, gap: SPACING.xs },
+});

@@ -1,0 +1,39 @@
+import { RADIUS, SIZES } from '../../constants/theme';
+import { createStylesHook } from '../../context/ThemeContext';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** A round button. `label` is its accessible name; `variant` is 'surface', 'plain' or 'filled'. */
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'surface',
+  tone = 'primary',
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], style]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={22} tone={variant === 'filled' ? 'onFill' : tone} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  filled: { backgroundColor: colors.fill },
+}));

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import AppText from './AppText';
+import Column from './Column';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+
+/** A row with an `icon` or a `leading` element. With `onPress` it is a button with a chevron. */
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone = 'primary',
+  leading,
+  trailing,
+  ...containerProps
+}) {
+  const isPressable = Boolean(containerProps.onPress);
+  const Container = isPressable ? Touchable : View;
+  const chevron = isPressable && <Icon name="chevron-forward" size={18} tone="secondary" />;
+  return (
+    <Container style={styles.row} {...containerProps}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column gap="none" flex={1}>
+        <AppText variant="strong" tone={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" tone="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing === undefined ? chevron : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingVertical: SPACING.xs,
+  },
+});

@@ -1,0 +1,14 @@
+import AppText from './AppText';
+import Row from './Row';
+
+/** `children` are actions that stand at the end of the line. */
+export default function SectionTitle({ title, children }) {
+  return (
+    <Row justify="space-between" wrap>
+      <AppText variant="heading" role="heading" aria-level={2}>
+        {title}
+      </AppText>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import { useCallback, useMemo } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useUserScope } from '../../context/UserScopeContext';
+import { getDeviceStorage } from '../../store/startApp';
+import { writeEntry } from '../../store/storedEntries';
+import { setStoredValue } from '../../store/storedStateSlice';
+
+function useScopedState({ scope, storage, key, defaultValue }) {
+  const store = useStore();
+  const showToast = useToast();
+  const value = useSelector((state) => state.storedState[scope][key]) ?? defaultValue;
+
+  const setValue = useCallback(
+    async (update) => {
+      const currentValue = store.getState().storedState[scope][key] ?? defaultValue;
+      const nextValue = typeof update === 'function' ? update(currentValue) : update;
+      store.dispatch(setStoredValue({ scope, key, value: nextValue }));
+      try {
+        if (nextValue === null) await storage.removeItem(key);
+        else await writeEntry(storage, key, nextValue);
+      } catch {
+        showToast("Couldn't save on this device. Keep the app open, or free up some storage.");
+      }
+    },
+    [store, scope, storage, key, defaultValue, showToast],
+  );
+  return [value, setValue];
+}
+
+/**
+ * Like useState, but kept on the device for the signed-in user and shared by all callers of `key`.
+ * Setting null removes the entry. Pass a constant as `defaultValue`.
+ */
+export function useStoredState(key, defaultValue = null) {
+  const { stateStorage } = useUserScope();
+  return useScopedState({ scope: 'user', storage: stateStorage, key, defaultValue });
+}
+
+/** Like useStoredState, for a value that belongs to the device and not to a user. */
+export function useDeviceState(key, defaultValue = null) {
+  const services = useServices();
+  const storage = useMemo(() => getDeviceStorage(services), [services]);
+  return useScopedState({ scope: 'device', storage, key, defaultValue });
+}

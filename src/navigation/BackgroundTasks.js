@@ -1,0 +1,21 @@
+import { useAccount } from '../hooks/auth/useAccount';
+import { useTimeZoneSync } from '../hooks/auth/useTimeZoneSync';
+import { useNotifications } from '../hooks/chat/useNotifications';
+import { useHealthSync } from '../hooks/health/useHealthSync';
+import { usePendingImport } from '../hooks/import/usePendingImport';
+import { useEndedLinkCleanup } from '../hooks/links/useEndedLinkCleanup';
+
+function ClientTasks() {
+  useHealthSync();
+  return null;
+}
+
+/** Runs the effects that last as long as a user with a role is signed in. */
+export default function BackgroundTasks({ navigation }) {
+  const { role } = useAccount();
+  useTimeZoneSync();
+  useEndedLinkCleanup();
+  useNotifications(navigation);
+  usePendingImport(navigation);
+  return role === 'client' ? <ClientTasks /> : null;
+}

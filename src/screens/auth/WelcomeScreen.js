@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import CodeForm from '../../components/auth/CodeForm';
+import EmailForm from '../../components/auth/EmailForm';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import Column from '../../components/common/Column';
+import Logo from '../../components/common/Logo';
+import Row from '../../components/common/Row';
+import Screen from '../../components/common/Screen';
+import { SIZES, SPACING } from '../../constants/theme';
+import { useToast } from '../../context/ToastContext';
+import { useSignIn } from '../../hooks/auth/useSignIn';
+
+export default function WelcomeScreen() {
+  const { pendingEmail, requestCode, verifyCode, changeEmail } = useSignIn();
+  const showToast = useToast();
+
+  function handleResend() {
+    verifyCode.reset();
+    requestCode.mutate({ email: pendingEmail }, { onSuccess: () => showToast('New code sent') });
+  }
+
+  return (
+    <Screen maxWidth={SIZES.form}>
+      <Column align="center" style={styles.brand}>
+        <Logo size={88} />
+        <AppText variant="headline" role="heading">
+          Chalkpost
+        </AppText>
+        <AppText tone="secondary" align="center">
+          Write a program the way you&apos;d text it. Log it set by set, with or without signal.
+        </AppText>
+      </Column>
+      {pendingEmail ? (
+        <>
+          <CodeForm
+            email={pendingEmail}
+            isVerifying={verifyCode.isPending}
+            error={verifyCode.error ?? requestCode.error}
+            onSubmit={verifyCode.mutate}
+          />
+          <Row justify="center" wrap>
+            <Button
+              label="Send a new code"
+              variant="text"
+              isCompact
+              isLoading={requestCode.isPending}
+              onPress={handleResend}
+            />
+            <Button label="Change address" variant="text" isCompact onPress={changeEmail} />
+          </Row>
+        </>
+      ) : (
+        <EmailForm
+          isSending={requestCode.isPending}
+          error={requestCode.error}
+          onSubmit={(email) => requestCode.mutate({ email })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { marginTop: SPACING.lg, marginBottom: SPACING.xl },
+});

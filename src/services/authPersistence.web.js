@@ -1,0 +1,5 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+export function getAuthPersistence() {
+  return browserLocalPersistence;
+}

@@ -1,0 +1,40 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+
+export function isDocumentPath(path) {
+  return path.split('/').length % 2 === 0;
+}
+
+/** Converts a source, `{ path, where, orderBy, limit }`, to a Firestore reference or query. */
+export function toReference(firestore, source, cursor = null) {
+  if (isDocumentPath(source.path)) return doc(firestore, source.path);
+  const constraints = [
+    ...(source.where ?? []).map((filter) => where(...filter)),
+    source.orderBy && orderBy(...source.orderBy),
+    cursor && startAfter(cursor),
+    source.limit && limit(source.limit),
+  ];
+  return query(collection(firestore, source.path), ...constraints.filter(Boolean));
+}
+
+/** Returns a document's fields plus its id, with timestamps in milliseconds, or null. */
+export function toDocument(snapshot) {
+  if (!snapshot.exists()) return null;
+  const fields = Object.entries(snapshot.data()).map(([name, value]) => [
+    name,
+    value instanceof Timestamp ? Math.floor(value.toMillis()) : value,
+  ]);
+  return { ...Object.fromEntries(fields), id: snapshot.id };
+}
+
+export function toResult(snapshot) {
+  return snapshot.docs ? snapshot.docs.map(toDocument) : toDocument(snapshot);
+}

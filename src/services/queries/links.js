@@ -1,0 +1,21 @@
+export function buildLinkQuery(linkId) {
+  return { path: `links/${linkId}` };
+}
+
+export function buildActiveLinksQuery(trainerId) {
+  return {
+    path: 'links',
+    where: [
+      ['trainerId', '==', trainerId],
+      ['status', '==', 'active'],
+    ],
+  };
+}
+
+export function buildInvitesQuery(trainerId) {
+  return { path: 'invites', where: [['trainerId', '==', trainerId]] };
+}
+
+export function buildAssignmentQuery(linkId, assignmentId) {
+  return { path: `links/${linkId}/assignments/${assignmentId}` };
+}

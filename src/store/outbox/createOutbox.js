@@ -1,0 +1,89 @@
+import { RefusalError } from '@chalkpost/domain/refusal';
+import { createItemStore } from './createItemStore';
+import { createSendQueue } from './createSendQueue';
+
+const PENDING_FIELDS = { syncState: 'pending', attemptCount: 0, reason: null, syncedAt: null };
+
+/** Loads one user's durable write queue from `storage`. Nothing is sent before `start()`. */
+export async function createOutbox({
+  storage,
+  senders,
+  context,
+  isOnline,
+  onChange,
+  freeStorage,
+  getTime = Date.now,
+}) {
+  let isRunning = false;
+  const itemStore = await createItemStore({
+    storage,
+    getTime,
+    onChange: (items) => isRunning && onChange(items),
+  });
+  const canSend = () => isRunning && isOnline();
+  const queues = Object.entries(senders).map(([kind, sender]) =>
+    createSendQueue({ kind, sender, context, itemStore, canSend, getTime }),
+  );
+  let lastSequence = itemStore.listItems().at(-1)?.sequence ?? 0;
+
+  async function flush() {
+    await Promise.all(queues.map((queue) => queue.flush()));
+  }
+
+  async function storeItem(item) {
+    const writeItem = () => itemStore.updateItem(item.key, () => item);
+    try {
+      await writeItem();
+    } catch {
+      await freeStorage();
+      await writeItem();
+    }
+  }
+
+  return {
+    flush,
+
+    start() {
+      isRunning = true;
+      onChange(itemStore.listItems());
+      flush();
+    },
+
+    stop() {
+      isRunning = false;
+      queues.forEach((queue) => queue.cancelRetry());
+    },
+
+    /**
+     * Resolves once the item is stored on the device. It replaces an item of the same `kind` and
+     * `id`. `label` describes its content in the "Not synced" list.
+     */
+    async enqueue({ kind, id, payload, label, batchId = null }) {
+      lastSequence += 1;
+      const item = { key: `${kind}:${id}`, kind, payload, label, batchId, sequence: lastSequence };
+      try {
+        await storeItem({ ...item, ...PENDING_FIELDS });
+      } catch {
+        throw new RefusalError(
+          'storage-full',
+          "Couldn't save on this device",
+          'Free up some storage and try again.',
+        );
+      }
+      flush();
+    },
+
+    async retry(key) {
+      await itemStore.updateItem(key, (item) =>
+        senders[item?.kind] ? { ...item, ...PENDING_FIELDS } : item,
+      );
+      flush();
+    },
+
+    async discard(key) {
+      const item = itemStore.listItems().find((candidate) => candidate.key === key);
+      await itemStore.updateItem(key, () => null);
+      await senders[item?.kind]?.discard?.(item.payload, context);
+    },
+  };
+}
