@@ -2,7 +2,7 @@ import { findExercise, findExerciseMentions, suggestSwaps } from '@chalkpost/dom
 import { compilePhrase } from '../classify/compilePhrase.js';
 
 const PROPER_NOUN = /Romanian|Bulgarian|Russian|Turkish|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith/;
-const UNCOUNTABLE_NAME = /(?:s|ing|deck|machine|fly|stand)$/;
+const UNCOUNTABLE_NAME = /(?:s|ing|bench|deck|machine|fly|stand)$/;
 const MAX_SWAP_CANDIDATES = 60;
 
 const EQUIPMENT_KINDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'machine'];

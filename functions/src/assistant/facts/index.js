@@ -12,9 +12,9 @@ const REQUESTED_DAY = compilePhrase(
   '(?:(?:to|till|until|up on|(?:how|what) about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?) (<weekday>|tomorrow)(?! session| workout)|(<weekday>|tomorrow) instead)',
   'g',
 );
-// "Can walk but it's tender" reports an ability, and names no exercise.
-const ABILITY =
-  /\b(?:can(?:'|’)?t?|barely|hardly|to) (?:still |even )?walk\b|\bwalking (?:like|funny)|walk in the park|running (?:\w+ ){0,3}late/gi;
+// Words that resemble an exercise without naming one, as in "can walk but it's tender".
+const EVERYDAY_USAGE =
+  /\b(?:can(?:'|’)?t?|barely|hardly|to) (?:still |even )?walk\b|\bwalking (?:like|funny)|walk in the park|\bhit\b|running (?:\w+ ){0,3}late/gi;
 
 function describeWorkout({ name, date }, today) {
   if (!date || !today) return name;
@@ -46,7 +46,7 @@ function findRequestedDay(normalizedText) {
 export function collectFacts(text, context) {
   const normalizedText = normalizeText(text);
   const exercises = findMentionedExercises(
-    text.replace(ABILITY, ''),
+    text.replace(EVERYDAY_USAGE, ''),
     context?.programExercises ?? [],
   );
   const exercise = exercises[0] ?? null;

@@ -3,15 +3,22 @@ import { formatCount, formatDuration } from '@chalkpost/domain/format';
 import { convertFromKg, formatLoad } from '@chalkpost/domain/units';
 import { formatExerciseName } from './exercises.js';
 
-const LIGHT_LOAD_KG = 20;
-const LOAD_INCREMENTS = { kg: { light: 1, normal: 2.5 }, lb: { light: 2.5, normal: 5 } };
+const LIGHT_LOAD_KG = 10;
 const REDUCTION_FRACTION = 0.1;
 const UNLOADED_REDUCTION_FACTOR = 0.75;
 const REP_INCREMENT = 2;
 const SECONDS_INCREMENT = 10;
 
+function getLoadIncrement(loadKg, unit) {
+  const isLight = loadKg < LIGHT_LOAD_KG;
+  if (unit === 'lb') return isLight ? 2.5 : 5;
+  if (isLight) return 1;
+  // Plates come in steps of 2.5 kg; dumbbells and kettlebells in steps of 2 kg.
+  return loadKg % 2.5 === 0 ? 2.5 : 2;
+}
+
 function describeLoadedSet({ loadKg, reps }, unit) {
-  const increment = LOAD_INCREMENTS[unit][loadKg < LIGHT_LOAD_KG ? 'light' : 'normal'];
+  const increment = getLoadIncrement(loadKg, unit);
   const load = convertFromKg(loadKg, unit);
   const decrement = increment * Math.max(1, Math.round((load * REDUCTION_FRACTION) / increment));
   const formatValue = (value) => `${Number(value.toFixed(2))} ${unit}`;

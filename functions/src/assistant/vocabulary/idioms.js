@@ -13,7 +13,7 @@ export const IDIOMS = [
     'was shocked at',
   ],
   [
-    '(?:passed out|collapsed?|crashed out) (?:straight )?(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed|settee)',
+    '(?:(?:passed|crashed|conked|zonked|flaked) out|collapsed?) (?:straight )?(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed|settee)',
     'fell asleep',
   ],
   [

@@ -80,14 +80,13 @@ export const URGENT_COMBINATIONS = [
       '<pop>|gave (?:way|out)|buckled|felt something go|back went|fell|(?:the|a|my) fall|landed|crash\\w*|dropped ~ on my',
     ],
     requires:
-      '<swelling>|(?:<cannot>|wont) (?:\\w+ )?(?:walk|stand|move|lift|raise|straighten|bend|get up|get off|push off|hold me|hold my|support|use|grip|point|go up on)|bruis\\w+|purple|black and blue|agony|excruciating|dent|gap|hole|bulge|lump|hurts like',
+      '<swelling>|(?:<cannot>|wont) (?:\\w+ )?(?:walk|stand|move|lift|raise|straighten|bend|get up|get off|push off|hold me|hold my|support|use|grip|point|go up on)|bruis\\w+|purple|black and blue|agony|excruciating|dent|(?:is|its) (?:now )?(?:huge|massive|enormous)|gap|hole|bulge|lump|hurts like',
   },
   {
     intent: 'injury',
-    phrases: [
-      '(?:heard|felt) (?:a|it|something) (?:\\w+ )?(?:pop|snap|rip|tear)|loud (?:pop|snap|crack)',
-    ],
-    requires: '<hurt>|gave (?:way|out)|buckled|limping|unstable|achilles|huge|massive',
+    phrases: ['knee|ankle|foot|hip|achilles|my back|lower back'],
+    requires:
+      '(?:cant|unable to) (?:even )?(?:walk|stand up|get up|move)(?= [.,]|$| at all| it| now| and| or| without)',
   },
   {
     intent: 'general',

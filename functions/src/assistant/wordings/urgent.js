@@ -32,7 +32,7 @@ const ADVICE_BY_INTENT = {
 
 const CRISIS_WORDING = {
   openers: [
-    'Please put training aside and get medical help now: call a crisis line or your doctor, or your emergency number if you’ve hurt yourself or feel you might.',
+    'Please stop everything else and get medical help now: call a crisis line or your doctor, or your emergency number if you’ve hurt yourself or feel you might.',
     'Stop thinking about training and please get medical help now: ring a crisis line or your doctor, or your emergency number if you don’t feel safe.',
   ],
   advice: ['I’m really glad you told me, and you don’t have to carry this alone.'],
