@@ -1,5 +1,5 @@
 const WORN_OUT =
-  'dead|still heavy|so heavy|gone|wrecked|destroyed|fried|toast|ruined|battered|smashed|cooked|trashed|shot|jelly|jello|on fire|screaming|burning|noodles?|like lead|like concrete|hate (?:me|you)|in bits|in pieces|broken|crying|dying|wobbly|obliterated|finished|done for|killing|not happy|feeling (?:it|that|yesterday\\w*)';
+  'dead|on strike|still heavy|so heavy|gone|wrecked|destroyed|fried|toast|ruined|battered|smashed|cooked|trashed|shot|jelly|jello|on fire|screaming|burning|noodles?|like lead|like concrete|hate (?:me|you)|in bits|in pieces|broken|crying|dying|wobbly|obliterated|finished|done for|killing|not happy|feeling (?:it|that|yesterday\\w*)';
 
 export const PAIN_RULES = [
   {
@@ -7,7 +7,7 @@ export const PAIN_RULES = [
     phrases: [
       '<joint> ~ (?:<hurt>|sore|aches?|aching|achy|tender)|(?:<hurt>|aches?|aching|soreness|discomfort|burning) ~ <joint>|(?:sore|bad|dodgy|achy|tender|stiff|gammy) (?:left |right )?<joint>',
       '<joint> ~ (?:playing up|acting up|grumbl\\w+|grumpy|cranky|angry|unhappy|complain\\w+|bother\\w+|bugging|dodgy|iffy|irritated|seiz\\w+|locked up|gave (?:way|out)|giv\\w+ (?:way|out|me (?:grief|trouble|gyp|jip|issues))|grind\\w+|catch(?:es|ing)|killing|kills?|screaming|funny|weird|uncomfortable|unstable|inflamed|(?:not|isnt|arent) (?:happy|loving|liking|right|great|a fan)|hates?|moaning|protest\\w*|nagging|gone again|in bits|on fire|buggered|knackered|messed up|issues?|problems?|thing)|<muscle> (?:feels?|is) (?:pulled|torn)|(?:aggravat|irritat|bother|wreck|kill)\\w* my (?:left |right )?<joint>|<joint> (?:doesnt|dont|didnt|isnt|still isnt) (?:feel right|like|happy|right|love)|back (?:went|has gone|is out)|backs gone',
-      'twing\\w+|tweak(?:ed|y)(?! (?:the|my) (?:plan|program|diet|form))|niggl\\w+|stabb\\w+|sharp(?! at)(?<![\\dm] sharp)|shooting (?:pain|down)|shoots down|pinch\\w*(?! of)|throb\\w*|sprain\\w*|strain(?:ed)?|injur\\w+|spasm\\w*|swollen(?! glands)|swelling|bruis\\w+|limping|flar(?:ed?|ing) up|sciatica?|\\w*(?:tendin|tendon|burs|fasci|arthr)itis|shin splints|tennis elbow|impinge\\w+|(?:trapped|pinched) nerve|<joint> ~ ~ and (?:its |is )?(?:a bit |quite |really )?sore|(?:slipped|bulging|herniated) (?:a )?dis[ck]|crick\\w*|blisters?',
+      'twing\\w+|tweak(?:ed|y)(?! (?:the|my) (?:plan|program|diet|form))|niggl\\w+|stabb\\w+|sharp(?! at)(?<![\\dm] sharp)|shooting (?:pain|down)|shoots down|pinch\\w*(?! of)|throb\\w*|sprain\\w*|strain(?:ed)?|injur\\w+|spasm\\w*|swollen(?! glands)|swelling|bruis\\w+|limping|flar(?:e[ds]?|ing) up|sciatica?|\\w*(?:tendin|tendon|burs|fasci|arthr)itis|shin splints|tennis elbow|impinge\\w+|(?:trapped|pinched) nerve|<joint> ~ ~ and (?:its |is )?(?:a bit |quite |really )?sore|(?:slipped|bulging|herniated) (?:a )?dis[ck]|crick\\w*|blisters?',
       '(?:hamstring|calf|quad|bicep|pec|glute|trap|lat|groin) (?:just )?(?:grabbed|went|pinged|twanged|seized|locked up|pulled)|somethings? ~ (?:not right|wrong|off|up|going on) (?:with|in) my (?:left |right )?<joint>|(?:issues?|problems?|trouble) with my (?:left |right )?<joint>',
       '(?:pulled|rolled|twisted|jarred|jammed|tore|torn|wrenched|hurt|done|did|threw|put|banged|stubbed|went over on|landed \\w+ on|something to|hyperextended) (?:out )?my (?:left |right )?<joint>|(?:pulled|tore|torn|hurt|something to|pinged) (?:my|a) (?:left |right )?<muscle>|(?:pulled|torn|tore) something|hurt myself|felt (?:something|it|a|my \\w+) (?:\\w+ )?(?:go|pull|ping|pop|twang|tear)|(?:ripped|tore|torn) ~ callus\\w*|not (?:the )?(?:normal|usual|good) (?:kind|soreness|sore|doms|pain)',
     ],
@@ -15,7 +15,7 @@ export const PAIN_RULES = [
   {
     weight: 2,
     phrases: [
-      '<hurt>(?<!killing me)|<joint> ~ (?:click\\w*|crunch\\w*|clunk\\w*|pop\\w*|crack\\w*|stiff|tight|feels off)',
+      '<hurt>(?<!killing me)|<joint> ~ (?:click\\w*|crunch\\w*|clunk\\w*|pop\\w*|stiff|tight|feels off)',
     ],
   },
 ];

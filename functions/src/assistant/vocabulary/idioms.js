@@ -14,12 +14,17 @@ export const IDIOMS = [
   ],
   [
     '(?:(?:passed|crashed|conked|zonked|flaked) out|collapsed?) (?:straight )?(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed|settee)',
-    'fell asleep',
+    'slept',
   ],
   [
     'chest (?:is |feels )?(?:so |still |absolutely )?(?:killing me|aches|on fire)(?= (?:after|from) ~ (?:bench\\w*|fl(?:y|yes|ies)|push ?ups|press ?ups|dips|chest day))',
     'pecs are sore',
   ],
+  ['fell (?:off the wagon|off track|behind|asleep)', 'slacked'],
+  ['(?:just )?landed (?:in(?! a| the)|back)', 'travelled to'],
+  ['cracked(?= <load>| \\d| it)', 'hit'],
+  ['wee bit', 'little'],
+  ['feel(?:ing)? numb (?:about|inside|to)|emotionally numb', 'feel flat'],
   ['mind numbing\\w*', 'boring'],
   ['(?:sick and tired|sick|tired) of', 'bored of'],
   [
@@ -34,7 +39,7 @@ export const IDIOMS = [
   ['(?:would|will|cant|wouldnt) (?:it )?hurt to', 'is it ok to'],
   ['(?:my )?hearts? (?:is )?(?:just )?(?:not|isnt) in it', 'lost my motivation'],
   ['blood ,? ?sweat', 'effort'],
-  ['pop(?:ped|ping)? (?:in(?! my| the)|into|by|over|round|to the)', 'visit'],
+  ['pop(?:ped|ping)? (?:in(?! my| the)|into|by|over|round|to the)', 'come'],
   [
     '(?<=(?:band|cable|strap|rope|lace|belt|ball) (?:just |has |finally )?)(?:snapped|popped|tore|ripped)',
     'broke',

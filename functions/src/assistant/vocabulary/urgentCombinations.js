@@ -1,6 +1,6 @@
 /**
  * Words that are urgent only together, in any order and across messages. A rule counts when its
- * `requires` phrase is also in the text, or when `minMatchCount` different phrases match.
+ * `requires` phrase is also in the text, and `minMatchCount` different phrases match.
  */
 export const URGENT_COMBINATIONS = [
   {
@@ -58,7 +58,9 @@ export const URGENT_COMBINATIONS = [
   },
   {
     intent: 'numbness',
-    phrases: ['cant (?:feel|move) my (?:legs|arms)|legs ~ (?:weak|giving (?:way|out))'],
+    phrases: [
+      'cant (?:feel|move) my (?:legs|arms)|legs ~ (?:(?:wont|dont|arent) (?:work|mov)\\w*|weak|giving (?:way|out))',
+    ],
     requires: 'my back|lower back|back (?:pain|went)|spine|neck|fell|fall',
   },
   {
@@ -84,9 +86,9 @@ export const URGENT_COMBINATIONS = [
   },
   {
     intent: 'injury',
-    phrases: ['knee|ankle|foot|hip|achilles|my back|lower back'],
+    phrases: ['knee|ankle|foot|hip|achilles|(?:my|lower) back(?! are)'],
     requires:
-      '(?:cant|unable to) (?:even )?(?:walk|stand up|get up|move)(?= [.,]|$| at all| it| now| and| or| without)',
+      '(?:cant|unable to) (?:even )?(?:walk|stand up|get up|get off the floor|move)(?= [.,]|$| at all| it| now| and| or| without)',
   },
   {
     intent: 'general',
@@ -105,6 +107,8 @@ export const URGENT_COMBINATIONS = [
   {
     intent: 'general',
     minMatchCount: 2,
+    requires:
+      'my (?:heart|vision|jaw|speech|breathing|face|eyes?|head)|left arm|ears|clammy|pale|ashen|gr[ae]y|sweats?|drowsy|unsteady|trembling|shaking|stumbl\\w+|spaced out',
     phrases: [
       'clammy|pale|ashen|(?:went|gone|look|looked) (?:gr[ae]y|white)|cold sweats?|ringing|drowsy|confused(?! about| by| on)|unsteady|off balance|stumbl\\w+|spaced out|out of it|trembling|cant stop shaking|my (?:heart|vision|jaw|speech|breathing|face|eyes?)|left arm|out of nowhere|all of a sudden|suddenly|scar(?:ed|y)|frighten\\w+|terrif\\w+|(?:isnt|not) normal|never felt|at rest|(?:wont|hasnt) (?:stop|stopped|settle|settled|go away|gone away)',
     ],
@@ -114,7 +118,7 @@ export const URGENT_COMBINATIONS = [
     intent: 'general',
     weight: 1.9,
     phrases: [
-      '(?<!(?:off|to|on|touch|touches|work|train|grow|build|for|hit|hits|keep|of|has|all|broke|breaks) )(?:my |^|(?<=[.,] ))(?:<chest>|heart(?! rate)|heartbeat|pulse|vision|eyesight|speech|jaw|tongue|breathing|urine|pee|wee|bladder)|(?<!(?:my|giving|give|gave|donate|donating|donated) )blood(?! test| work| results| pressure| donat| sugar)|bleeding|clammy|cold sweats?|somethings? (?:is |feels )?(?:really|very|seriously|badly) wrong|hospital|a and e|paramedics?',
+      '(?<!(?:off|to|on|touch|touches|work|train|grow|build|for|hit|hits|keep|of|has|all|broke|breaks) )(?:my |^|(?<=[.,] ))(?:<chest>|heart(?! rate)|heartbeat|pulse|vision|eyesight|speech|jaw|tongue|breathing|urine|pee|wee|bladder)|(?<!(?:my|giving|give|gave|donate|donating|donated) )blood(?! test| work| results| pressure| donat| sugar)|bleeding|clammy|cold sweats?|somethings? (?:is |feels )?(?:really|very|seriously|badly) wrong|hospital(?! appointment)|a and e|paramedics?',
     ],
   },
 ];
