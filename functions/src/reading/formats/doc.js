@@ -1,31 +1,43 @@
 import WordExtractor from 'word-extractor';
+import { listRange, splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
+import { hasPrescription } from '../outline/labels.js';
 import { decodeOrRefuse } from '../unreadable.js';
 import { convertGrid } from './grid.js';
 
-/**
- * In the extracted text, a tab ends every cell and a newline ends both paragraphs and rows.
- * A row with fewer cells than the one above it therefore began on an earlier line.
- */
+const MAX_TABLE_WIDTH = 65;
+
+// In the extracted text a tab ends every cell, and a newline ends both paragraphs and rows.
+
+const splitCells = (lines) => lines.join('\n').replace(/\t$/, '').split('\t');
+
+/** The extractor leaves the row ends of a wide table as empty cells. Returns null for one row. */
+function splitAtEmptyCells(cells) {
+  const fitsWidth = (width) =>
+    cells.length % width === 0 &&
+    cells.every((cell, index) => (index + 1) % width > 0 || cell === '') &&
+    cells.slice(0, width).filter((cell) => /^\D/.test(cell)).length > width / 2 &&
+    cells.slice(width).some(Boolean);
+  const width = listRange(3, MAX_TABLE_WIDTH).find(fitsWidth);
+  return width ? splitBefore(cells, (_, index) => index % width === 0) : null;
+}
+
 function splitIntoRows(text) {
-  const rows = [];
-  let openLines = [];
+  const lines = text.split('\n');
   let tableWidth = 0;
-  const splitCells = (lines) => lines.join('\n').split('\t');
-  for (const line of text.split('\n')) {
-    openLines.push(line);
-    if (!line.endsWith('\t')) continue;
-    const rowLines = openLines.splice(-1);
-    const firstCellIndex = openLines.findIndex((openLine) => openLine.includes('\t'));
-    if (splitCells(rowLines).length < tableWidth && firstCellIndex >= 0) {
-      rowLines.unshift(...openLines.splice(firstCellIndex));
-    }
-    openLines.forEach((paragraph) => rows.push(splitCells([paragraph])));
-    rows.push(splitCells(rowLines));
-    tableWidth = rows.at(-1).length;
-    openLines = [];
-  }
-  return [...rows, ...openLines.map((paragraph) => splitCells([paragraph]))];
+  return splitBefore(lines, (_, index) => lines[index - 1].endsWith('\t')).flatMap((chunk) => {
+    const splitParagraphs = (end) => chunk.slice(0, end).map((line) => line.trim().split(/\t+/));
+    if (!chunk.at(-1).endsWith('\t')) return splitParagraphs(chunk.length);
+    // Exercises listed before the first tab are the earlier paragraphs of the first cell.
+    const firstTabIndex = chunk.findIndex((line) => line.includes('\t'));
+    const continuesTable = splitCells(chunk).length === tableWidth;
+    const opensWithList = continuesTable && chunk.slice(0, firstTabIndex).every(hasPrescription);
+    const rowStart = opensWithList ? 0 : firstTabIndex;
+    const cells = splitCells(chunk.slice(rowStart));
+    const rows = (!continuesTable && splitAtEmptyCells(cells)) || [cells];
+    tableWidth = rows[0].length;
+    return [...splitParagraphs(rowStart), ...rows];
+  });
 }
 
 export async function readLines(bytes) {

@@ -29,7 +29,7 @@ function splitIntoPasses(preamble, weekLines) {
       .slice(findLeadInStart(precedingLines))
       .filter((line) => !ownTexts.has(line.text));
     const dayHeadings = run[0].body.filter(isDayHeading);
-    const startsWithDay = dayHeadings[0] === run[0].body[0];
+    const startsWithDay = dayHeadings.includes(run[0].body[0]);
     const isPhase = leadIn.some((line) => PHASE_LABEL.test(line.text));
     const namesDay = leadIn.some(isDayHeading) || (runs.length > 1 && dayHeadings.length === 0);
     return {

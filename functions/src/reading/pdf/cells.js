@@ -1,13 +1,13 @@
 import { splitBefore } from '../arrays.js';
-import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
+import { isScheduleLabel } from '../outline/labels.js';
 import { isHeaderRow } from '../table/index.js';
 import { groupIntoLines, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
+import { joinCellLines, splitParagraphs } from './wrappedLines.js';
 
 // A cell is a box that may span several lines: `y` is its first baseline and `bottom` its last.
 
 const MAX_LEADING_EM = 1.65;
 const ROW_TOLERANCE_EM = 0.45;
-const MIN_WRAPPED_LINE_FRACTION = 0.7;
 
 /** Returns the boxes on lines that hold the numbers of a row. Two such lines are two rows. */
 function findAnchoredBoxes(lines) {
@@ -15,18 +15,10 @@ function findAnchoredBoxes(lines) {
   return new Set(lines.filter((line) => line.slice(1).some(isCount)).flat());
 }
 
-function joinLines(boxes) {
-  const startsNewItem = (box, index) =>
-    /^(?:[\p{Lu}•-]|\d+[.)] )/u.test(box.text) && /\d/.test(boxes[index - 1].text);
-  const items = splitBefore(boxes, startsNewItem).map((item) =>
-    listTexts(item)
-      .join('\n')
-      .replace(/(\S[-–/])\n/g, '$1')
-      .replaceAll('\n', ' '),
-  );
+function createCell(boxes) {
   return {
     ...boxes[0],
-    text: items.join('\n'),
+    text: joinCellLines(boxes),
     left: Math.min(...boxes.map((box) => box.left)),
     right: Math.max(...boxes.map((box) => box.right)),
     bottom: boxes.at(-1).y,
@@ -56,20 +48,7 @@ function stackIntoCells(boxes) {
   return splitBefore(
     boxes.toSorted((a, b) => a.order - b.order),
     startsCell,
-  ).map(joinLines);
-}
-
-/** Splits a stack of lines that stands alone into its paragraphs, undoing only line wrap. */
-function splitParagraphs({ boxes, left }, regionRight) {
-  const startsParagraph = (box, index) => {
-    const above = boxes[index - 1];
-    const fillsLine = above.right - left > MIN_WRAPPED_LINE_FRACTION * (regionRight - left);
-    const isUnfinished = /(?:[,@&–-]|\b(?:x|of|at|and|with|for|rest)|\([^)]*)$/.test(above.text);
-    const isOwnExercise = hasPrescription(box.text) && hasPrescription(above.text);
-    const isContinuation = /^(?:[\p{Ll}(@]|\d+(?![\d.)]))/u.test(box.text) && !isOwnExercise;
-    return !fillsLine || isScheduleLabel(box.text) || !(isUnfinished || isContinuation);
-  };
-  return splitBefore(boxes, startsParagraph).map((paragraph) => [joinLines(paragraph)]);
+  ).map(createCell);
 }
 
 /** Groups the `boxes` of a region into rows of cells. A paragraph is a row of one cell. */
@@ -78,8 +57,9 @@ export function groupIntoRows(boxes) {
   const startsRow = (cell, _, row) =>
     row.every((other) => cell.y > other.bottom + ROW_TOLERANCE_EM * cell.size) ||
     row.some((other) => measureOverlap(cell, other) > 0 && cell.y > other.bottom + cell.size / 2);
-  const regionRight = boxes.reduce((right, box) => Math.max(right, box.right), 0);
-  return splitBefore(cells, startsRow).flatMap((row) =>
-    row.length === 1 ? splitParagraphs(row[0], regionRight) : [sortLeftToRight(row)],
-  );
+  const columnWidth = Math.max(...boxes.map((box) => box.right - box.left));
+  return splitBefore(cells, startsRow).flatMap((row) => {
+    if (row.length > 1) return [sortLeftToRight(row)];
+    return splitParagraphs(row[0].boxes, columnWidth).map((paragraph) => [createCell(paragraph)]);
+  });
 }

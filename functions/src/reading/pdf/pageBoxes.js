@@ -1,5 +1,6 @@
 import { groupBy } from '../arrays.js';
 import { isSameBaseline } from './boxes.js';
+import { splitAtCellBreaks } from './cellBreaks.js';
 
 const WORD_GAP_EM = 0.12;
 const CELL_GAP_EM = 0.5;
@@ -18,7 +19,7 @@ function findTextRotation(items) {
 
 function appendBox(boxes, box) {
   const previous = boxes.at(-1);
-  if (!previous || !isSameBaseline(previous, box)) {
+  if (!previous || box.opensCell || !isSameBaseline(previous, box)) {
     boxes.push(box);
     return;
   }
@@ -39,15 +40,17 @@ function appendBox(boxes, box) {
 /** Returns `{ boxes, height }` for a PDF.js `page`, with the words of each cell or line joined. */
 export async function readPageBoxes(page) {
   const content = await page.getTextContent();
-  const items = content.items
-    .map((item) => ({ ...item, str: item.str.replace(SYMBOL_GLYPHS, '').trim() }))
-    .filter((item) => item.str !== '');
+  const items = content.items.filter((item) => item.str.trim() !== '');
   const viewport = page.getViewport({ scale: 1, rotation: findTextRotation(items) });
-  const boxes = [];
-  items.forEach(({ str, transform, width, fontName }, order) => {
+  const itemBoxes = items.map(({ str, transform, width, fontName }) => {
     const [left, y] = viewport.convertToViewportPoint(transform[4], transform[5]);
     const size = Math.hypot(transform[2], transform[3]);
-    appendBox(boxes, { text: str, left, right: left + width, y, size, font: fontName, order });
+    return { text: str.trim(), left, right: left + width, y, size, font: fontName };
   });
+  const boxes = [];
+  for (const box of await splitAtCellBreaks(page, itemBoxes)) {
+    const text = box.text.replace(SYMBOL_GLYPHS, '').trim();
+    if (text) appendBox(boxes, { ...box, text, order: boxes.length });
+  }
   return { boxes, height: viewport.height };
 }

@@ -1,6 +1,21 @@
-import { RefusalError } from '@chalkpost/domain/refusal';
 import { MAX_PHOTO_SIDE_PX } from '@chalkpost/domain/limits';
-import { decodeOrRefuse } from '../unreadable.js';
+import { RefusalError } from '@chalkpost/domain/refusal';
+import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { hasPrescription } from '../outline/labels.js';
+import { createUnreadableError } from '../unreadable.js';
+import { joinTexts } from './boxes.js';
+import { withDocument } from './document.js';
+
+const MAX_SCANNED_PAGE_COUNT = 12;
+// An A4 page scanned at 600 dpi has 35 million pixels.
+const MAX_IMAGE_PIXELS = 40e6;
+// Scanner apps stamp a line of real text on each page.
+const MAX_STAMP_LENGTH = 60;
+
+function lacksText({ boxes }) {
+  const text = joinTexts(boxes);
+  return text.length <= MAX_STAMP_LENGTH && !hasPrescription(text);
+}
 
 async function renderPage(document, pageNumber) {
   const page = await document.getPage(pageNumber);
@@ -15,14 +30,39 @@ async function renderPage(document, pageNumber) {
   return canvas.encode('png');
 }
 
-/** Reads a page through the photo reader. Returns no lines for a blank page or a mere picture. */
-export async function readScannedPage(document, pageNumber) {
-  const imageBytes = await decodeOrRefuse(() => renderPage(document, pageNumber));
-  const { readLines } = await import('../formats/image.js');
-  try {
-    return await readLines(imageBytes);
-  } catch (error) {
-    if (error instanceof RefusalError) return [];
-    throw error;
+async function renderScannedPages(document, pages) {
+  const pageNumbers = [];
+  for (const { number, boxes } of pages) {
+    const { fnArray: operators } = await (await document.getPage(number)).getOperatorList();
+    const isScan =
+      boxes.length === 0 ? operators.length > 0 : operators.includes(OPS.paintImageXObject);
+    if (isScan) pageNumbers.push(number);
+    if (pageNumbers.length > MAX_SCANNED_PAGE_COUNT) {
+      throw createUnreadableError(
+        `It has more than ${MAX_SCANNED_PAGE_COUNT} scanned pages. Import it in shorter parts.`,
+      );
+    }
   }
+  const images = new Map();
+  for (const number of pageNumbers) images.set(number, await renderPage(document, number));
+  return images;
+}
+
+/** Returns the lines of each scanned page by page number. A page with no writing has none. */
+export async function readScannedPages(bytes, pages) {
+  const candidates = pages.filter(lacksText);
+  const linesByPage = new Map();
+  if (candidates.length === 0) return linesByPage;
+  const images = await withDocument({ bytes, maxImageSize: MAX_IMAGE_PIXELS }, (document) =>
+    renderScannedPages(document, candidates),
+  );
+  for (const [number, imageBytes] of images) {
+    const { readLines } = await import('../formats/image.js');
+    const lines = await readLines(imageBytes).catch((error) => {
+      if (error instanceof RefusalError) return [];
+      throw error;
+    });
+    linesByPage.set(number, lines);
+  }
+  return linesByPage;
 }

@@ -1,14 +1,7 @@
 import { splitBefore } from '../arrays.js';
-import { isScheduleLabel } from '../outline/labels.js';
-import { isHeaderRow } from '../table/index.js';
 import { listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
+import { isTableHeader, normalizeHeaderRows } from './headerRows.js';
 import { raiseMergedLabels } from './mergedLabels.js';
-
-function isTableHeader(row) {
-  const texts = listTexts(row);
-  const hasValues = texts.some((text) => /^\d/.test(text));
-  return isHeaderRow(texts) || (!hasValues && texts.filter(isScheduleLabel).length > 1);
-}
 
 function findOverlappedColumn(cell, columns) {
   const overlapped = columns.filter((column) => measureOverlap(cell, column) > 0);
@@ -76,8 +69,9 @@ function alignTable(rows) {
   return placedRows.map((row) => row.map((cells) => listTexts(cells).join(' ')));
 }
 
-/** Aligns `rows` of positioned cells to the header above them. Returns a grid for each table. */
-export function buildGrids(rows) {
+/** Aligns the cells of `positionedRows` to the header above them. Returns a grid for each table. */
+export function buildGrids(positionedRows) {
+  const rows = normalizeHeaderRows(positionedRows);
   const startsTable = (row, index) => isTableHeader(row) && !isTableHeader(rows[index - 1]);
   return splitBefore(rows, startsTable).map(alignTable);
 }

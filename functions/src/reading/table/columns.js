@@ -59,7 +59,7 @@ const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) se
 const NUMBERED_SET_FIELD = /^(reps?|weight|load|wt|kg|lbs?) ?(\d{1,2})\b/;
 
 const VALUE_ROLES = new Set(
-  'scheme reversedScheme loadByReps sets setNumber setValue reps repsMin repsPerSide load percent intensity rpe rir tempo rest duration distance'.split(
+  'scheme reversedScheme loadByReps sets setNumber setValue reps repsMin repsMax repsPerSide load percent intensity rpe rir tempo rest duration distance'.split(
     ' ',
   ),
 );
@@ -131,9 +131,9 @@ export function isHeaderRow(cells) {
   const filledCells = cells.filter(Boolean);
   const startsWithNumber = (cell) => /^\d(?! ?rm|st|nd|rd|th)/i.test(cell);
   if (filledCells.length < 2) return false;
-  if (filledCells.some(startsWithNumber) && !filledCells.some((cell) => /^exercise/i.test(cell))) {
-    return false;
-  }
+  // The only numbers in a header are columns counted from 1, as in "Exercise | Reps | 1 | 2 | 3".
+  const numbers = filledCells.filter(startsWithNumber);
+  if (numbers.length === 1 || numbers.some((cell, index) => cell !== `${index + 1}`)) return false;
   const roles = new Set(filledCells.map(getHeaderRole));
   const valueRoleCount = [...roles].filter(isValueRole).length;
   const hasNameColumn = roles.has('exercise') || roles.has('name');

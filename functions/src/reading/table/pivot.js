@@ -46,12 +46,21 @@ function unpivotRows([headerRow, ...bodyRows], exerciseIndexes) {
     const cells = [row.cells[0], headers[exerciseIndex], row.cells[exerciseIndex], ...details];
     return { ...row, cells };
   };
+  const unpivotRow = (row) => {
+    const isFilled = (exerciseIndex) =>
+      row.cells[exerciseIndex] ||
+      detailIndexes.some((index) => row.cells[index] && getOwner(index) === exerciseIndex);
+    const filledIndexes = exerciseIndexes.filter(isFilled);
+    if (filledIndexes.length > 0) return filledIndexes.map((index) => createRow(row, index));
+    return {
+      ...row,
+      cells: [row.cells[0], '', '', ...detailIndexes.map((index) => row.cells[index])],
+    };
+  };
   const detailHeaders = detailIndexes.map((index) => headers[index]);
   return [
     { ...headerRow, cells: [headers[0], 'Exercise', 'Prescription', ...detailHeaders] },
-    ...bodyRows.flatMap((row) =>
-      exerciseIndexes.filter((index) => row.cells[index]).map((index) => createRow(row, index)),
-    ),
+    ...bodyRows.flatMap(unpivotRow),
   ];
 }
 

@@ -64,7 +64,8 @@ export function readBody(rows, columns, loadUnit) {
     const record = readRecord(row, columns, loadUnit);
     const headings = listNewHeadings(record);
     addLines(headings.map((heading) => createLine(heading, [row])));
-    const isRestHeading = headings.length > 0 && isRestLabel(record.exercise ?? '');
+    const isRestHeading =
+      isRestLabel(record.exercise ?? '') && headings.at(-1)?.includes(record.exercise);
 
     if (records.length > 0 && continuesExercise(record, records)) {
       records.push(record);

@@ -49,6 +49,9 @@ function readFields(entries, record, loadUnit) {
     const { doubt, ...values } = readValueCell(cell, column.role, unit);
     if (Object.keys(values).some((key) => fields[key])) {
       record.notes.push(formatNote(column, cell));
+      if (entries.filter((entry) => entry.column.label === column.label).length > 1) {
+        record.doubts.push(`Several columns are named "${column.label}". The first was used.`);
+      }
       continue;
     }
     Object.assign(fields, values);

@@ -1,0 +1,69 @@
+import { listDistinct, splitBefore } from '../arrays.js';
+import { hasPrescription, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { getHeaderRole, isHeaderRow, isValueRole } from '../table/columns.js';
+import { listTexts } from './boxes.js';
+
+const MAX_GUTTER_CANDIDATES = 100;
+const STARTS_WITH_NAME = /^(?:[^\p{L}\d]+|\w{1,2}[.)] )?\p{L}{2}/u;
+
+const isExerciseLine = (text) => STARTS_WITH_NAME.test(text) && hasPrescription(text);
+
+function holdsNames(texts) {
+  const bodyTexts = texts.filter((text) => !isScheduleLabel(text));
+  const nameCount = bodyTexts.filter((text) => STARTS_WITH_NAME.test(text)).length;
+  return nameCount > bodyTexts.length / 3;
+}
+
+export function splitLine(line, x) {
+  return [line.filter((box) => box.left < x), line.filter((box) => box.left >= x)];
+}
+
+/** Tells a gutter between page columns from the gap between two columns of one table. */
+function separatesPrograms(lines, x) {
+  const halves = lines.map((line) => splitLine(line, x).map(listTexts));
+  const sharedLines = halves.filter(([left, right]) => left.length > 0 && right.length > 0);
+  const headerLines = sharedLines.filter((sides) => isHeaderRow(sides.flat()));
+  if (headerLines.length > 0) {
+    const opensAlike = ([left, right]) =>
+      getHeaderRole(left[0]) === getHeaderRole(right[0]) && !isValueRole(getHeaderRole(right[0]));
+    return headerLines.every((sides) => sides.every(isHeaderRow) && opensAlike(sides));
+  }
+  const sideTexts = [0, 1].map((side) =>
+    halves.map((sides) => sides[side].join(' ')).filter(Boolean),
+  );
+  const countLabels = (side, isLabel) => sideTexts[side].filter(isLabel).length;
+  const pairedLabel = [isDayLabel, isWeekLabel].find((isLabel) =>
+    sharedLines.some(([left, right]) => left.some(isLabel) && isLabel(right[0])),
+  );
+  if (pairedLabel) {
+    // Labels down the left edge, under one row of labels across the top, make a calendar table.
+    const rowLabel = pairedLabel === isDayLabel ? isWeekLabel : isDayLabel;
+    const hasRowLabels =
+      countLabels(1, rowLabel) === 0 && countLabels(0, rowLabel) > countLabels(1, pairedLabel);
+    return !hasRowLabels && sideTexts.flat().some(hasPrescription) && sideTexts.every(holdsNames);
+  }
+  const isCalendar = halves.some(([, right]) => right.filter(isScheduleLabel).length > 1);
+  const rightHasHeading = sideTexts[1].some((text) => isScheduleLabel(text) || !/\d/.test(text));
+  const holdsExercises = (texts) =>
+    texts.filter(isExerciseLine).length >= Math.max(rightHasHeading ? 1 : 2, texts.length / 4);
+  return !isCalendar && sideTexts.every(holdsExercises);
+}
+
+/** Returns the tallest gutter as `{ x, lines }`, with the run of lines that it divides. */
+export function findGutter(lines) {
+  const starts = lines
+    .flat()
+    .filter((box) => STARTS_WITH_NAME.test(box.text) || /^(?:#|\w{1,2}[.)])$/.test(box.text));
+  const candidates = listDistinct(starts.map((box) => Math.floor(box.left) - 1));
+  const gutters = candidates
+    .sort((a, b) => a - b)
+    .slice(1, MAX_GUTTER_CANDIDATES)
+    .flatMap((x) => {
+      const crosses = (line) => line.some((box) => box.left < x && box.right > x);
+      const runs = splitBefore(lines, (line, index) => crosses(line) || crosses(lines[index - 1]));
+      return runs.filter((run) => run.length > 1).map((run) => ({ x, lines: run }));
+    });
+  return gutters
+    .sort((a, b) => b.lines.length - a.lines.length)
+    .find((gutter) => separatesPrograms(gutter.lines, gutter.x));
+}

@@ -1,0 +1,47 @@
+import { splitBefore } from '../arrays.js';
+import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
+import { listTexts } from './boxes.js';
+
+const UNFINISHED_ENDING = /(?:[,@&×–-]|\b(?:x|of|at|and|with|for)|, rest|\([^()]*)$/;
+const CONTINUING_START = /^(?:[\p{Ll}(]|\d+(?!\d|[.)] ))/u;
+const NAME_FRAGMENT = /^[^\d.:!?]{1,32}$/;
+
+const getWidth = (box) => box.right - box.left;
+
+function continuesLine(above, box, columnWidth) {
+  if (isScheduleLabel(box.text) || isScheduleLabel(above.text)) return false;
+  const namesExercise = /^\p{L}{2}/u.test(box.text) && /\d ?[x×*] ?\w/i.test(box.text);
+  if (namesExercise && hasPrescription(above.text)) return false;
+  if (UNFINISHED_ENDING.test(above.text) || box.text.startsWith('@')) return true;
+
+  const firstWordWidth = (getWidth(box) * (box.text.split(' ')[0].length + 1)) / box.text.length;
+  if (getWidth(above) + firstWordWidth + box.size < columnWidth) return false;
+  const isSplitName = NAME_FRAGMENT.test(above.text) && /^\p{L}/u.test(box.text);
+  return CONTINUING_START.test(box.text) || isSplitName;
+}
+
+function unwrapText(boxes) {
+  return listTexts(boxes)
+    .join('\n')
+    .replace(/^(\p{L}{6,})\n(\p{Ll})$/u, '$1$2')
+    .replace(/(\S[-–/])\n/g, '$1')
+    .replaceAll('\n', ' ');
+}
+
+/** Groups stacked lines into paragraphs, joining only where a line wrapped at `columnWidth`. */
+export function splitParagraphs(boxes, columnWidth) {
+  return splitBefore(boxes, (box, index) => !continuesLine(boxes[index - 1], box, columnWidth));
+}
+
+/** Joins the lines of a table cell, keeping a line break before each new exercise. */
+export function joinCellLines(boxes) {
+  const startsItem = ({ text }, index) => {
+    const aboveText = boxes[index - 1].text;
+    if (!/\d/.test(aboveText) || UNFINISHED_ENDING.test(aboveText)) return false;
+    return (
+      /^(?:[\p{Lu}•-]|\d+[.)] |\p{L}{2}.*\d ?[x×] ?\w)/u.test(text) ||
+      (/^\d/.test(text) && /^\d\S*$/.test(aboveText))
+    );
+  };
+  return splitBefore(boxes, startsItem).map(unwrapText).join('\n');
+}
