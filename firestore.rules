@@ -20,7 +20,7 @@ service cloud.firestore {
     }
 
     function isUserWithRole(userId, role) {
-      return isUser(userId) && get(getAccountPath()).data.role == role;
+      return request.auth.uid == userId && get(getAccountPath()).data.role == role;
     }
 
     function getLink(linkId) {
@@ -211,7 +211,7 @@ service cloud.firestore {
       // The link's status is not checked: a log made offline is saved even after the link ends.
       function canWriteLog() {
         return isUserWithRole(userId, 'client')
-          && isId(request.resource.data.linkId)
+          && request.resource.data.linkId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
           && (resource == null || request.resource.data.linkId == resource.data.linkId);
       }
 
@@ -278,7 +278,7 @@ service cloud.firestore {
         function isSet(key, setLog, storedSets) {
           return setLog.size() == 9
             && key == setLog.slotId + '_' + string(setLog.setIndex)
-            && isInteger(setLog.setIndex, 0, 99)
+            && setLog.setIndex is int
             && isOptionalInteger(setLog.reps, 1, 100)
             && isOptionalNumber(setLog.loadKg, 0, 500)
             && isOptionalInteger(setLog.seconds, 1, 3600)
@@ -288,15 +288,15 @@ service cloud.firestore {
             && setLog.updatedAt >= storedSets.get([key, 'updatedAt'], 0);
         }
 
-        // Rules cannot loop, so a write names the sets that it changes in `keys`.
+        // Rules cannot loop, so a write names the sets that it changes in `keys`. A fourth
+        // would take the request to Firestore's limit of 1,000 evaluated expressions.
         function areSetChanges(keys, sets, storedSets) {
           let count = keys.size();
-          return count <= 4
+          return count <= 3
             && sets.diff(storedSets).affectedKeys().hasOnly(keys)
             && (count < 1 || isSet(keys[0], sets[keys[0]], storedSets))
             && (count < 2 || isSet(keys[1], sets[keys[1]], storedSets))
-            && (count < 3 || isSet(keys[2], sets[keys[2]], storedSets))
-            && (count < 4 || isSet(keys[3], sets[keys[3]], storedSets));
+            && (count < 3 || isSet(keys[2], sets[keys[2]], storedSets));
         }
 
         function isSessionWrite(data, stored) {

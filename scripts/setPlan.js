@@ -7,7 +7,7 @@ import { initializeApp } from 'firebase-admin/app';
 import * as z from 'zod';
 import { getAccountRef, listDocuments } from '../functions/src/database.js';
 import { buildPlanFields, PAID_PLAN_IDS } from '../functions/src/plans/planChanges.js';
-import { queryAccountByEmail } from '../functions/src/queries.js';
+import { buildAccountByEmailQuery } from '../functions/src/queries.js';
 
 const USAGE =
   'Usage: node scripts/setPlan.js --project ID --email ADDRESS --plan starter|growth|expired [--until YYYY-MM-DD]';
@@ -38,7 +38,7 @@ function getPlanFields(plan, until) {
 
 async function setPlan({ project, email, plan, until }) {
   initializeApp({ projectId: project });
-  const [account] = await listDocuments(queryAccountByEmail(email));
+  const [account] = await listDocuments(buildAccountByEmailQuery(email));
   if (account?.role !== 'trainer') throw new Error(`No trainer has the address ${email}`);
 
   const fields = getPlanFields(plan, until);

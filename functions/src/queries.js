@@ -1,15 +1,15 @@
 // Every query of the server, as data, so that a test can check it against firestore.indexes.json.
 
-export function queryAccountByEmail(email) {
+export function buildAccountByEmailQuery(email) {
   return { path: 'accounts', where: [['email', '==', email]], limit: 1 };
 }
 
 /** `partyField` is 'trainerId' or 'clientId'. */
-export function queryLinks(partyField, userId) {
+export function buildLinksQuery(partyField, userId) {
   return { path: 'links', where: [[partyField, '==', userId]] };
 }
 
-export function queryActiveLinks(partyField, userId) {
+export function buildActiveLinksQuery(partyField, userId) {
   return {
     path: 'links',
     where: [
@@ -20,23 +20,23 @@ export function queryActiveLinks(partyField, userId) {
   };
 }
 
-export function queryInvites(trainerId) {
+export function buildInvitesQuery(trainerId) {
   return { path: 'invites', where: [['trainerId', '==', trainerId]] };
 }
 
-export function queryActiveAssignments(linkId) {
+export function buildActiveAssignmentsQuery(linkId) {
   return { path: `links/${linkId}/assignments`, where: [['status', '==', 'active']], select: [] };
 }
 
-export function queryNewestMessages(linkId, limit) {
+export function buildNewestMessagesQuery(linkId, limit) {
   return { path: `links/${linkId}/messages`, orderBy: ['sentAt', 'desc'], limit };
 }
 
-export function querySentMessages(linkId, senderId) {
+export function buildSentMessagesQuery(linkId, senderId) {
   return { path: `links/${linkId}/messages`, where: [['senderId', '==', senderId]] };
 }
 
-export function querySentMessagesSince(linkId, senderId, timestamp) {
+export function buildSentMessagesSinceQuery(linkId, senderId, timestamp) {
   return {
     path: `links/${linkId}/messages`,
     where: [
@@ -46,7 +46,7 @@ export function querySentMessagesSince(linkId, senderId, timestamp) {
   };
 }
 
-export function queryCompletions(clientId, linkId, limit) {
+export function buildCompletionsQuery(clientId, linkId, limit) {
   return {
     path: `users/${clientId}/sessions`,
     where: [
@@ -59,7 +59,7 @@ export function queryCompletions(clientId, linkId, limit) {
   };
 }
 
-export function queryNewestSessions(clientId, linkId, limit) {
+export function buildNewestSessionsQuery(clientId, linkId, limit) {
   return {
     path: `users/${clientId}/sessions`,
     where: [['linkId', '==', linkId]],
@@ -68,7 +68,7 @@ export function queryNewestSessions(clientId, linkId, limit) {
   };
 }
 
-export function queryNewestCheckIn(clientId, linkId) {
+export function buildNewestCheckInQuery(clientId, linkId) {
   return {
     path: `users/${clientId}/checkIns`,
     where: [['linkId', '==', linkId]],
@@ -77,18 +77,18 @@ export function queryNewestCheckIn(clientId, linkId) {
   };
 }
 
-export function queryPushTokens(userId) {
+export function buildPushTokensQuery(userId) {
   return { path: 'pushTokens', where: [['userId', '==', userId]] };
 }
 
-export function queryReceipts(userId) {
+export function buildReceiptsQuery(userId) {
   return { path: 'receipts', where: [['userId', '==', userId]] };
 }
 
-export function queryRateLimits(subject) {
+export function buildRateLimitsQuery(subject) {
   return { path: 'rateLimits', where: [['subject', '==', subject]] };
 }
 
-export function queryDeletionJobs() {
+export function buildDeletionJobsQuery() {
   return { path: 'deletionJobs', orderBy: ['requestedAt', 'asc'] };
 }

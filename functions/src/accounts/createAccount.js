@@ -1,7 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { addFormatVersion, getAccountRef, getProfileRef, listDocuments } from '../database.js';
-import { queryAccountByEmail } from '../queries.js';
+import { buildAccountByEmailQuery } from '../queries.js';
 import { buildProfile } from './profiles.js';
 
 /**
@@ -16,7 +16,7 @@ async function createAuthUser(email) {
 
 /** Returns the user id of the verified address `email`. */
 export async function findOrCreateAccount(email, now) {
-  const [account] = await listDocuments(queryAccountByEmail(email));
+  const [account] = await listDocuments(buildAccountByEmailQuery(email));
   if (account) return account.id;
 
   const { uid } = await createAuthUser(email);

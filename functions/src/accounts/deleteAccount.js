@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { addFormatVersion, getAccountRef, listDocuments } from '../database.js';
-import { queryDeletionJobs } from '../queries.js';
+import { buildDeletionJobsQuery } from '../queries.js';
 import { DELETION_STEPS } from './deletionSteps.js';
 
 function getJobRef(userId) {
@@ -9,7 +9,7 @@ function getJobRef(userId) {
 }
 
 /** Without its account document, a token passes no rule or callable, so nothing is recreated. */
-export async function createDeletionJob(userId, now) {
+async function createDeletionJob(userId, now) {
   await getFirestore()
     .batch()
     .delete(getAccountRef(userId))
@@ -34,5 +34,5 @@ export async function deleteAccount(_input, { account, now }) {
 }
 
 export async function resumeDeletions() {
-  for (const job of await listDocuments(queryDeletionJobs())) await runDeletionJob(job.id);
+  for (const job of await listDocuments(buildDeletionJobsQuery())) await runDeletionJob(job.id);
 }

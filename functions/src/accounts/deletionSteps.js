@@ -10,12 +10,12 @@ import {
 import { deactivateLink } from '../links/endLink.js';
 import { PARTY_FIELDS } from '../links/parties.js';
 import {
-  queryInvites,
-  queryLinks,
-  queryPushTokens,
-  queryRateLimits,
-  queryReceipts,
-  querySentMessages,
+  buildInvitesQuery,
+  buildLinksQuery,
+  buildPushTokensQuery,
+  buildRateLimitsQuery,
+  buildReceiptsQuery,
+  buildSentMessagesQuery,
 } from '../queries.js';
 
 const DELETED_USER_NAME = 'Deleted account';
@@ -25,7 +25,7 @@ const COACHING_COLLECTIONS = ['assignments', 'habits', 'templates'];
 function createLinkStep(action) {
   return async (userId) => {
     for (const partyFields of PARTY_FIELDS) {
-      const links = await listDocuments(queryLinks(partyFields.idField, userId));
+      const links = await listDocuments(buildLinksQuery(partyFields.idField, userId));
       for (const link of links) await action(link, userId, partyFields);
     }
   };
@@ -34,7 +34,7 @@ function createLinkStep(action) {
 /** The other party's messages are theirs, and stay. */
 async function deleteLinkContent(link, userId) {
   const linkRef = getLinkRef(link.id);
-  await deleteDocuments(querySentMessages(link.id, userId));
+  await deleteDocuments(buildSentMessagesQuery(link.id, userId));
   await linkRef.collection('reads').doc(userId).delete();
   for (const collectionId of COACHING_COLLECTIONS) {
     await getFirestore().recursiveDelete(linkRef.collection(collectionId));
@@ -58,15 +58,15 @@ function anonymizeLink({ id: linkId }, userId, { idField, nameField }) {
 
 /** Each step is idempotent, so an interrupted job is resumed by running all of them again. */
 export const DELETION_STEPS = {
-  deleteInvites: (userId) => deleteDocuments(queryInvites(userId)),
-  deletePushTokens: (userId) => deleteDocuments(queryPushTokens(userId)),
+  deleteInvites: (userId) => deleteDocuments(buildInvitesQuery(userId)),
+  deletePushTokens: (userId) => deleteDocuments(buildPushTokensQuery(userId)),
   endLinks: createLinkStep((link) => deactivateLink(link.id, Date.now())),
   deleteLinkContent: createLinkStep(deleteLinkContent),
   // The two steps above find links by the user id, which this one removes.
   anonymizeLinks: createLinkStep(anonymizeLink),
   deleteOwnDocuments: (userId) => getFirestore().recursiveDelete(getProfileRef(userId)),
-  deleteReceipts: (userId) => deleteDocuments(queryReceipts(userId)),
-  deleteRateLimits: (userId) => deleteDocuments(queryRateLimits(userId)),
+  deleteReceipts: (userId) => deleteDocuments(buildReceiptsQuery(userId)),
+  deleteRateLimits: (userId) => deleteDocuments(buildRateLimitsQuery(userId)),
   async deleteAuthUser(userId) {
     try {
       await getAuth().deleteUser(userId);

@@ -17,6 +17,7 @@ function makeOptional(schema, defaultValue) {
 const profileFields = { displayName: displayNameSchema, timeZone: timeZoneSchema };
 const pushTokenSchema = z.string().min(1).max(4096);
 const uncertainLineSchema = z.object({ number: z.int().min(1), reason: z.string().max(500) });
+const startDateSchema = dateSchema.regex(/^20/, 'Choose a start date from 2000 to 2099');
 const linkIdsSchema = z
   .array(idSchema)
   .min(1, 'Choose a client')
@@ -43,7 +44,7 @@ export const INPUT_SCHEMAS = {
     requestId: idSchema,
     programId: idSchema,
     linkIds: linkIdsSchema,
-    startDate: dateSchema,
+    startDate: startDateSchema,
   }),
   draftReply: z.object({ threadId: idSchema, variant: makeOptional(z.int().min(0), 0) }),
   registerPushToken: z.object({ token: pushTokenSchema, platform: z.enum(['ios', 'android']) }),

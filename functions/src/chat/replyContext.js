@@ -4,9 +4,20 @@ import { getScheduleOn } from '@chalkpost/domain/schedule';
 import { listSessionExercises } from '@chalkpost/domain/sessions';
 import { findNextWorkout } from '@chalkpost/domain/status';
 import { getLinkRef, getProfileRef, listDocuments, readDocument } from '../database.js';
-import { queryNewestSessions } from '../queries.js';
+import { buildNewestMessagesQuery, buildNewestSessionsQuery } from '../queries.js';
 
 const RECENT_SESSION_COUNT = 12;
+const MAX_UNANSWERED_MESSAGES = 50;
+
+/** Lists the bodies of the client's messages since the trainer's last one, oldest first. */
+export async function listUnansweredMessages(link) {
+  const newestFirst = await listDocuments(
+    buildNewestMessagesQuery(link.id, MAX_UNANSWERED_MESSAGES),
+  );
+  const messages = newestFirst.toReversed();
+  const lastReplyIndex = messages.findLastIndex(({ senderId }) => senderId === link.trainerId);
+  return messages.slice(lastReplyIndex + 1).map(({ body }) => body);
+}
 
 async function listProgramExercises(link, today) {
   const schedule = getScheduleOn(link.schedules, today) ?? link.schedules.at(-1);
@@ -44,7 +55,7 @@ export async function loadReplyContext(link, now) {
   const today = getDateInZone(now, summary.timeZone);
   const [programExercises, sessions, client] = await Promise.all([
     listProgramExercises(link, today),
-    listDocuments(queryNewestSessions(link.clientId, link.id, RECENT_SESSION_COUNT)),
+    listDocuments(buildNewestSessionsQuery(link.clientId, link.id, RECENT_SESSION_COUNT)),
     readDocument(getProfileRef(link.clientId)),
   ]);
   const workout = findNextWorkout({ schedules, completions: summary.completions, today });

@@ -10,7 +10,7 @@ import {
   getProfileRef,
   readDocument,
 } from '../database.js';
-import { queryActiveLinks } from '../queries.js';
+import { buildActiveLinksQuery } from '../queries.js';
 import { consumeQuota, MS_PER_HOUR, refundQuota } from '../rateLimits.js';
 import { createEmptySummary } from './summary.js';
 
@@ -28,7 +28,10 @@ async function readInvitingTrainer(code, now, transaction) {
     );
   }
   // The invite holds a seat, but a downgrade since then can have removed it.
-  const clientCount = await countDocuments(queryActiveLinks('trainerId', trainer.id), transaction);
+  const clientCount = await countDocuments(
+    buildActiveLinksQuery('trainerId', trainer.id),
+    transaction,
+  );
   if (clientCount >= trainer.clientLimit) {
     throw new RefusalError(
       'trainer-full',

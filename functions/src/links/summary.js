@@ -9,10 +9,10 @@ import {
   readDocument,
 } from '../database.js';
 import {
-  queryCompletions,
-  queryNewestCheckIn,
-  queryNewestMessages,
-  querySentMessagesSince,
+  buildCompletionsQuery,
+  buildNewestCheckInQuery,
+  buildNewestMessagesQuery,
+  buildSentMessagesSinceQuery,
 } from '../queries.js';
 
 const COMPLETION_COUNT = 30;
@@ -37,7 +37,7 @@ async function countUnreadMessages(link, readerId, senderId) {
   const { messageCursor } = await readCursors(link, readerId);
   // The cursor has millisecond precision and `sentAt` can be finer.
   const firstUnreadTime = Timestamp.fromMillis(Math.floor(messageCursor) + 1);
-  return countDocuments(querySentMessagesSince(link.id, senderId, firstUnreadTime));
+  return countDocuments(buildSentMessagesSinceQuery(link.id, senderId, firstUnreadTime));
 }
 
 function summarizeMessage({ senderId, body, sentAt }) {
@@ -50,7 +50,7 @@ export async function computeChatFields(link) {
   const [trainer, client, [message]] = await Promise.all([
     countUnreadMessages(link, link.trainerId, link.clientId),
     countUnreadMessages(link, link.clientId, link.trainerId),
-    listDocuments(queryNewestMessages(link.id, 1)),
+    listDocuments(buildNewestMessagesQuery(link.id, 1)),
   ]);
   return {
     'summary.unreadCounts': { trainer, client },
@@ -59,13 +59,15 @@ export async function computeChatFields(link) {
 }
 
 export async function computeCompletionFields(link) {
-  const sessions = await listDocuments(queryCompletions(link.clientId, link.id, COMPLETION_COUNT));
+  const sessions = await listDocuments(
+    buildCompletionsQuery(link.clientId, link.id, COMPLETION_COUNT),
+  );
   return { 'summary.completions': sessions.map(({ id, ...completion }) => completion) };
 }
 
 export async function computeCheckInFields(link) {
   const [[checkIn], { checkInCursor }] = await Promise.all([
-    listDocuments(queryNewestCheckIn(link.clientId, link.id)),
+    listDocuments(buildNewestCheckInQuery(link.clientId, link.id)),
     readCursors(link, link.trainerId),
   ]);
   if (!checkIn) return { 'summary.lastCheckIn': null };

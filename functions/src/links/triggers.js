@@ -1,7 +1,7 @@
 // A handler takes `{ params, before, after }`, where a missing document is undefined.
 import { listDocuments } from '../database.js';
 import { notifyUser } from '../push/notifyUser.js';
-import { queryActiveLinks } from '../queries.js';
+import { buildActiveLinksQuery } from '../queries.js';
 import { PARTY_FIELDS } from './parties.js';
 import { refreshLink } from './refreshLink.js';
 import {
@@ -44,7 +44,7 @@ export async function handleReadCursorWrite(change) {
 export async function handleProfileUpdate(change) {
   if (!hasChanged(change, 'displayName') && !hasChanged(change, 'timeZone')) return;
   for (const { idField } of PARTY_FIELDS) {
-    const links = await listDocuments(queryActiveLinks(idField, change.params.userId));
+    const links = await listDocuments(buildActiveLinksQuery(idField, change.params.userId));
     await Promise.all(links.map(({ id }) => refreshLink(id, computeProfileFields)));
   }
 }

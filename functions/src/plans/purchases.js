@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import { addFormatVersion, getAccountRef, listDocuments, readDocument } from '../database.js';
 import { hashToId } from '../hashes.js';
-import { queryReceipts } from '../queries.js';
+import { buildReceiptsQuery } from '../queries.js';
 import { buildPlanFields, PAID_PLAN_IDS, shouldApplyPurchase } from './planChanges.js';
 
 const subscriptionSchema = z.object({
@@ -77,7 +77,7 @@ export async function verifyPurchase({ receipt }, { account, services, now }) {
 export async function renewLapsedPlan({ account, services, now }) {
   if (!services.billing || getEffectivePlan(account, now) !== 'expired') return account;
   let currentAccount = account;
-  for (const { receipt } of await listDocuments(queryReceipts(account.id))) {
+  for (const { receipt } of await listDocuments(buildReceiptsQuery(account.id))) {
     const purchase = await fetchPurchase(services.billing, receipt);
     if (purchase) currentAccount = await recordPurchase(account.id, purchase, now);
   }

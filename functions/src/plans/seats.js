@@ -1,12 +1,12 @@
 import { getPlanRefusal } from '@chalkpost/domain/plans';
 import { countDocuments, listDocuments } from '../database.js';
-import { queryActiveLinks, queryInvites } from '../queries.js';
+import { buildActiveLinksQuery, buildInvitesQuery } from '../queries.js';
 
 /** Each active link and each unexpired invite holds one seat. */
 export async function readSeats(trainerId, now, transaction) {
   const [invites, clientCount] = await Promise.all([
-    listDocuments(queryInvites(trainerId), transaction),
-    countDocuments(queryActiveLinks('trainerId', trainerId), transaction),
+    listDocuments(buildInvitesQuery(trainerId), transaction),
+    countDocuments(buildActiveLinksQuery('trainerId', trainerId), transaction),
   ]);
   const openInvites = invites.filter(({ expiresAt }) => expiresAt > now);
   return { openInvites, seatCount: clientCount + openInvites.length };

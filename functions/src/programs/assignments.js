@@ -3,7 +3,7 @@ import { appendSchedule, createSchedule } from '@chalkpost/domain/schedule';
 import { getFirestore } from 'firebase-admin/firestore';
 import { addFormatVersion, getLinkRef, listDocuments, readDocument } from '../database.js';
 import { readCoachedLink } from '../links/parties.js';
-import { queryActiveAssignments } from '../queries.js';
+import { buildActiveAssignmentsQuery } from '../queries.js';
 
 /** The pasted lines can hold remarks that the trainer has since edited out. */
 function removeSourceLines(week) {
@@ -27,7 +27,7 @@ export function storeAssignment(linkId, trainerId, assignment) {
     const link = await readCoachedLink(linkId, trainerId, transaction);
     if (await readDocument(assignmentsRef.doc(id), transaction)) return { link, isNew: false };
 
-    for (const previous of await listDocuments(queryActiveAssignments(linkId), transaction)) {
+    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId), transaction)) {
       transaction.update(assignmentsRef.doc(previous.id), { status: 'replaced' });
     }
     transaction.create(

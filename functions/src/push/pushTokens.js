@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { addFormatVersion, listDocuments, readDocument } from '../database.js';
 import { hashToId } from '../hashes.js';
-import { queryPushTokens } from '../queries.js';
+import { buildPushTokensQuery } from '../queries.js';
 
 const MAX_TOKENS_PER_USER = 10;
 
@@ -12,7 +12,7 @@ function getTokenRef(token) {
 
 /** Lists `{ token, platform }` for each device of the user, newest first. */
 export async function listPushTokens(userId) {
-  const devices = await listDocuments(queryPushTokens(userId));
+  const devices = await listDocuments(buildPushTokensQuery(userId));
   return devices
     .sort((left, right) => right.registeredAt - left.registeredAt)
     .map(({ token, platform }) => ({ token, platform }));
