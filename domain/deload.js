@@ -1,0 +1,61 @@
+import { getExerciseKey } from './exercises/index.js';
+import { getSetTargets } from './format.js';
+import { convertFromKg, convertToKg } from './units.js';
+
+const ROUNDING_STEPS = { kg: 0.5, lb: 2.5 };
+
+/** Deload arithmetic uses whole percent, because `10 * (1 - 0.7)` exceeds 3 in floating point. */
+export function getDeloadPercent(deloadFactor) {
+  return Math.round(deloadFactor * 100);
+}
+
+/** Scales `loadKg`, rounded to 0.5 kg, or to 2.5 lb if `unit` is 'lb'. */
+export function getDeloadLoadKg(loadKg, deloadFactor, unit) {
+  const step = ROUNDING_STEPS[unit];
+  const load = (convertFromKg(loadKg, unit) * getDeloadPercent(deloadFactor)) / 100;
+  return convertToKg(Math.round(load / step) * step, unit);
+}
+
+/** Bodyweight and timed slots lose sets and keep at least one. Weighted slots keep all. */
+export function getDeloadSetCount({ kind, sets }, deloadFactor) {
+  if (kind === 'weighted') return sets;
+  return Math.max(1, sets - Math.ceil((sets * (100 - getDeloadPercent(deloadFactor))) / 100));
+}
+
+function getTopLoadKg(slot) {
+  return Math.max(...getSetTargets(slot).map(({ loadKg }) => loadKg ?? 0));
+}
+
+function listLoadedSlots(week, exerciseKey) {
+  return week.days
+    .flatMap((day) => day.slots)
+    .filter((slot) => getTopLoadKg(slot) > 0 && getExerciseKey(slot.name) === exerciseKey);
+}
+
+/**
+ * Tells whether the trainer already wrote `slot`, of the deload `week`, lighter than its
+ * counterpart in the nearest normal week of `weeks`. Such a target is not scaled again.
+ */
+export function hasReducedTarget(slot, week, weeks) {
+  const exerciseKey = getExerciseKey(slot.name);
+  const occurrenceIndex = listLoadedSlots(week, exerciseKey).findIndex(({ id }) => id === slot.id);
+  const weekIndex = weeks.findIndex(({ id }) => id === week.id);
+  const normalSlots = [...weeks.slice(0, weekIndex).reverse(), ...weeks.slice(weekIndex + 1)]
+    .filter(({ isDeload }) => !isDeload)
+    .map((normalWeek) => listLoadedSlots(normalWeek, exerciseKey))
+    .find((slots) => slots.length > 0);
+  if (occurrenceIndex < 0 || !normalSlots) return false;
+  return getTopLoadKg(slot) < getTopLoadKg(normalSlots[occurrenceIndex] ?? normalSlots.at(-1));
+}
+
+/** Returns `slot` as a client without history gets it in the deload `week` of `weeks`. */
+export function getDeloadSlot(slot, { week, weeks, unit }) {
+  const sets = getDeloadSetCount(slot, week.deloadFactor);
+  const isReduced = hasReducedTarget(slot, week, weeks);
+  const scaleTarget = (target) =>
+    isReduced || target.loadKg == null
+      ? target
+      : { ...target, loadKg: getDeloadLoadKg(target.loadKg, week.deloadFactor, unit) };
+  const setTargets = slot.setTargets?.slice(0, sets).map(scaleTarget) ?? null;
+  return { ...scaleTarget(slot), sets, setTargets };
+}
