@@ -1,6 +1,6 @@
 import { listDistinct, splitBefore } from '../arrays.js';
 import { hasPrescription, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { getHeaderRole, isHeaderRow, isValueRole } from '../table/columns.js';
+import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from '../table/columns.js';
 import { listTexts } from './boxes.js';
 
 const MAX_GUTTER_CANDIDATES = 100;
@@ -22,7 +22,9 @@ export function splitLine(line, x) {
 function separatesPrograms(lines, x) {
   const halves = lines.map((line) => splitLine(line, x).map(listTexts));
   const sharedLines = halves.filter(([left, right]) => left.length > 0 && right.length > 0);
-  const headerLines = sharedLines.filter((sides) => isHeaderRow(sides.flat()));
+  const headerLines = sharedLines.filter(
+    ([left, right]) => isHeaderRow([...left, ...right]) || left.some(isExerciseHeader),
+  );
   if (headerLines.length > 0) {
     const opensAlike = ([left, right]) =>
       getHeaderRole(left[0]) === getHeaderRole(right[0]) && !isValueRole(getHeaderRole(right[0]));
@@ -31,17 +33,11 @@ function separatesPrograms(lines, x) {
   const sideTexts = [0, 1].map((side) =>
     halves.map((sides) => sides[side].join(' ')).filter(Boolean),
   );
-  const countLabels = (side, isLabel) => sideTexts[side].filter(isLabel).length;
-  const pairedLabel = [isDayLabel, isWeekLabel].find((isLabel) =>
+  const hasLabelPair = [isDayLabel, isWeekLabel].some((isLabel) =>
     sharedLines.some(([left, right]) => left.some(isLabel) && isLabel(right[0])),
   );
-  if (pairedLabel) {
-    // Labels down the left edge, under one row of labels across the top, make a calendar table.
-    const rowLabel = pairedLabel === isDayLabel ? isWeekLabel : isDayLabel;
-    const hasRowLabels =
-      countLabels(1, rowLabel) === 0 && countLabels(0, rowLabel) > countLabels(1, pairedLabel);
-    return !hasRowLabels && sideTexts.flat().some(hasPrescription) && sideTexts.every(holdsNames);
-  }
+  if (hasLabelPair) return sideTexts.flat().some(hasPrescription) && sideTexts.every(holdsNames);
+
   const isCalendar = halves.some(([, right]) => right.filter(isScheduleLabel).length > 1);
   const rightHasHeading = sideTexts[1].some((text) => isScheduleLabel(text) || !/\d/.test(text));
   const holdsExercises = (texts) =>
@@ -49,8 +45,20 @@ function separatesPrograms(lines, x) {
   return !isCalendar && sideTexts.every(holdsExercises);
 }
 
+/** Days across the top with weeks down the left edge, or the reverse, make a table. */
+function isCalendarTable(lines) {
+  const hasAxes = (isColumnLabel, isRowLabel) => {
+    const labelRows = lines.map((line) => line.filter((box) => isColumnLabel(box.text)));
+    const [first] = labelRows.find((labels) => labels.length > 1) ?? [];
+    const rowLabels = lines.filter(([box]) => isRowLabel(box.text) && box.right < first?.left);
+    return rowLabels.length > labelRows.filter((labels) => labels.length > 1).length;
+  };
+  return hasAxes(isDayLabel, isWeekLabel) || hasAxes(isWeekLabel, isDayLabel);
+}
+
 /** Returns the tallest gutter as `{ x, lines }`, with the run of lines that it divides. */
 export function findGutter(lines) {
+  if (isCalendarTable(lines)) return undefined;
   const starts = lines
     .flat()
     .filter((box) => STARTS_WITH_NAME.test(box.text) || /^(?:#|\w{1,2}[.)])$/.test(box.text));

@@ -30,7 +30,11 @@ async function readPages(document) {
 /** Converts consecutive pages as one long page, since a table may run over a page break. */
 function convertTextPages(pages) {
   const rows = pages.flatMap(({ boxes, height }, pageIndex) => {
-    const shiftedBoxes = boxes.map((box) => ({ ...box, y: box.y + pageIndex * height }));
+    const shiftedBoxes = boxes.map((box) => ({
+      ...box,
+      y: box.y + pageIndex * height,
+      order: box.order + pageIndex * MAX_BOXES_PER_PAGE,
+    }));
     return splitIntoRegions(shiftedBoxes).flatMap(groupIntoRows);
   });
   return buildGrids(rows).flatMap(convertGrid);

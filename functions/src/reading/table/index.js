@@ -5,7 +5,7 @@ import { readFreeRow } from './freeRows.js';
 import { describeColumns, listInlineHeadings, mergeStackedHeaders } from './headers.js';
 import { pivotExerciseColumns } from './pivot.js';
 import { readBody } from './readBody.js';
-import { createLine, createRows } from './rows.js';
+import { createLine, createRows, padRows } from './rows.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
 export { isHeaderRow };
@@ -33,7 +33,7 @@ function readSection(rows, loadUnit) {
 export function convertTableToLines(grid) {
   const sourceRows = createRows(grid);
   const loadUnit = findStatedLoadUnit(sourceRows);
-  const rows = pivotExerciseColumns(mergeStackedHeaders(unfoldPanels(sourceRows)));
+  const rows = padRows(pivotExerciseColumns(mergeStackedHeaders(unfoldPanels(sourceRows))));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
   return groupLinesByWeek(sections.flatMap((section) => readSection(section, loadUnit)));
 }

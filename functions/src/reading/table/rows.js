@@ -7,15 +7,16 @@ function cleanCell(cell = '') {
   return lines.filter(Boolean).join('\n');
 }
 
+export function padRows(rows) {
+  const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const padCells = (cells) => Array.from({ length: width }, (_, index) => cells[index] ?? '');
+  return rows.map((row) => ({ ...row, cells: padCells(row.cells) }));
+}
+
 /** Trims cells, pads rows to one width and drops blank rows. */
 export function createRows(grid) {
-  const width = grid.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-  return grid
-    .map((cells, index) => ({
-      cells: Array.from({ length: width }, (_, column) => cleanCell(cells[column])),
-      index,
-    }))
-    .filter(hasContent);
+  const rows = grid.map((cells, index) => ({ cells: cells.map(cleanCell), index }));
+  return padRows(rows.filter(hasContent));
 }
 
 export function hasContent(row) {
