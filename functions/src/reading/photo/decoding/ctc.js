@@ -1,0 +1,88 @@
+// Connectionist temporal classification. A frame maps characters to probabilities, with '' for the
+// blank. A text is read by dropping repeats and then blanks, so many paths give the same text.
+import { findMaximum } from '../statistics.js';
+
+const BEAM_WIDTH = 24;
+const MIN_CHARACTER_PROBABILITY = 0.0002;
+
+/** Lets a view that missed a character count against a text without vetoing it. */
+const FLOOR_PROBABILITY = 0.00001;
+
+/** The recognizer often omits spaces, so one may be assumed between letters or between digits. */
+const OMITTED_SPACE_PROBABILITY = 0.1;
+
+/** Returns the text of the likeliest path, with no language model. */
+export function decodeGreedily(frames) {
+  return frames
+    .map((frame) => findMaximum([...frame], ([, probability]) => probability)?.[0] ?? '')
+    .filter((character, index, characters) => character !== characters[index - 1])
+    .join('');
+}
+
+function extendBeam(beam, frame) {
+  const prefixes = new Map();
+  const addPaths = (text, ending, probability) => {
+    if (probability === 0) return;
+    if (!prefixes.has(text)) prefixes.set(text, { text, onBlank: 0, onCharacter: 0 });
+    prefixes.get(text)[ending] += probability;
+  };
+
+  for (const { text, onBlank, onCharacter } of beam) {
+    const total = onBlank + onCharacter;
+    const lastCharacter = text.at(-1) ?? ' ';
+    addPaths(text, 'onBlank', total * (frame.get('') ?? FLOOR_PROBABILITY));
+    for (const [character, probability] of frame) {
+      if (character === '' || probability < MIN_CHARACTER_PROBABILITY) continue;
+      const isRepeat = character === lastCharacter;
+      const extension = (isRepeat ? onBlank : total) * probability;
+      if (isRepeat) addPaths(text, 'onCharacter', onCharacter * probability);
+      addPaths(isRepeat && character === ' ' ? text : text + character, 'onCharacter', extension);
+      if (/[a-z]{2}|\d{2}/.test(lastCharacter + character)) {
+        addPaths(`${text} ${character}`, 'onCharacter', extension * OMITTED_SPACE_PROBABILITY);
+      }
+    }
+  }
+  return [...prefixes.values()];
+}
+
+/** Returns the likeliest texts by prefix beam search. `scorePrefix(text)` gives a log prior. */
+export function searchTexts(frames, scorePrefix) {
+  let beam = [{ text: '', onBlank: 1, onCharacter: 0 }];
+  for (const frame of frames) {
+    beam = extendBeam(beam, frame)
+      .map((prefix) => ({
+        prefix,
+        score: Math.log(prefix.onBlank + prefix.onCharacter) + scorePrefix(prefix.text),
+      }))
+      .sort((first, second) => second.score - first.score)
+      .slice(0, BEAM_WIDTH)
+      .map(({ prefix }) => prefix);
+  }
+  return beam.map(({ text }) => text.trim());
+}
+
+/** Returns log P(text | frames), summed over all paths by the forward algorithm. */
+export function getLogLikelihood(frames, text) {
+  // Both arrays are indexed by the number of characters read so far.
+  const onBlank = new Float64Array(text.length + 1).fill(1, 0, 1);
+  const onCharacter = new Float64Array(text.length + 1);
+  const getEntryMass = (count, character) =>
+    onBlank[count] + (text[count - 1] === character ? 0 : onCharacter[count]);
+
+  for (const frame of frames) {
+    const getProbability = (character) => frame.get(character) ?? FLOOR_PROBABILITY;
+    for (let count = text.length; count >= 0; count -= 1) {
+      const character = text[count - 1];
+      const isSpaceIgnored = count === 0 || count === text.length || character === ' ';
+      const blankProbability = getProbability('') + (isSpaceIgnored ? getProbability(' ') : 0);
+      onBlank[count] = (onBlank[count] + onCharacter[count]) * blankProbability;
+      if (count === 0) continue;
+      let mass = onCharacter[count] + getEntryMass(count - 1, character);
+      if (text[count - 2] === ' ') {
+        mass += getEntryMass(count - 2, character) * OMITTED_SPACE_PROBABILITY;
+      }
+      onCharacter[count] = mass * getProbability(character);
+    }
+  }
+  return Math.log(Math.max(onBlank.at(-1) + onCharacter.at(-1), Number.MIN_VALUE));
+}

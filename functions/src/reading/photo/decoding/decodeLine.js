@@ -1,0 +1,53 @@
+import { listDistinct } from '../../arrays.js';
+import { getSum } from '../statistics.js';
+import { decodeGreedily, getLogLikelihood, searchTexts } from './ctc.js';
+import { findDoubt, findMalformedText } from './doubts.js';
+import { formatText } from './formatText.js';
+import { scoreLine, scorePrefix } from './languageModel.js';
+import { addLookAlikes } from './lookAlikes.js';
+
+const MIN_CRISP_PROBABILITY = 0.97;
+
+/** Returns whether the recognizer was sure of every character, as it is with print. */
+function isCrisp(frames, rawText) {
+  const unspacedFrames = frames.map((frame) => {
+    const unspaced = new Map();
+    for (const [character, probability] of frame) {
+      const key = character.trim().toLowerCase();
+      unspaced.set(key, (unspaced.get(key) ?? 0) + probability);
+    }
+    return unspaced;
+  });
+  const unspacedText = rawText.toLowerCase().replaceAll(' ', '');
+  return Math.exp(getLogLikelihood(unspacedFrames, unspacedText)) >= MIN_CRISP_PROBABILITY;
+}
+
+/** Returns `{ text, logPrior, logLikelihoods, score }` for every text that a view suggests. */
+function rankCandidates(views) {
+  const expandedViews = views.map(addLookAlikes);
+  return listDistinct(expandedViews.flatMap((frames) => searchTexts(frames, scorePrefix)))
+    .map((text) => {
+      const logPrior = scoreLine(text);
+      const logLikelihoods = expandedViews.map((frames) => getLogLikelihood(frames, text));
+      const score = logPrior + getSum(logLikelihoods) / views.length;
+      return { text, logPrior, logLikelihoods, score };
+    })
+    .sort((first, second) => second.score - first.score);
+}
+
+/**
+ * Decodes one line from the CTC frames of one or more `views` of it. Returns `{ text, doubt,
+ * isCrisp }`, where `doubt` is a reason for the trainer to check the line, or null.
+ */
+export function decodeLine(views) {
+  const rawText = views.map((frames) => decodeGreedily(frames).trim()).find(Boolean);
+  if (!rawText) return { text: '', doubt: null, isCrisp: false };
+
+  const candidates = rankCandidates(views);
+  const { text } = candidates[0];
+  return {
+    text: formatText(text, rawText),
+    doubt: findDoubt(candidates),
+    isCrisp: isCrisp(views[0], text) && !findMalformedText(text),
+  };
+}

@@ -1,0 +1,70 @@
+import { createCheckReason, HARD_TO_READ } from '../reasons.js';
+import { findMaximum, getSum } from '../statistics.js';
+import { getTokenCost, isNumber, isWord, tokenize } from './languageModel.js';
+import { getLexicon } from './lexicon.js';
+import { IMPLAUSIBLE_COST, isUnit } from './numberCosts.js';
+
+/** Share of the posterior that readings with other numbers may hold before a line is flagged. */
+const MAX_RIVAL_SHARE = 0.1;
+const MIN_LOG_LIKELIHOOD_PER_CHARACTER = -0.4;
+
+/** Returns each number of `text` with the initial of its unit, so "60 lb" equals "60lbs". */
+function listQuantities(text) {
+  const tokens = tokenize(text);
+  return tokens.flatMap((number, index) => {
+    const unit = isUnit(tokens[index + 1]) ? tokens[index + 1][0] : '';
+    return isNumber(number) ? [{ number, key: number.replace(',', '.') + unit }] : [];
+  });
+}
+
+function getSignature({ text }) {
+  return String(listQuantities(text).map(({ key }) => key));
+}
+
+/** Returns a likely enough candidate whose numbers differ from the best one's, if there is one. */
+function findRival(candidates) {
+  const [best] = candidates;
+  const signature = getSignature(best);
+  const rivals = candidates.filter((candidate) => getSignature(candidate) !== signature);
+  const getMass = (group) => getSum(group.map(({ score }) => Math.exp(score - best.score)));
+  if (getMass(rivals) > MAX_RIVAL_SHARE * getMass(candidates)) return rivals[0];
+
+  const viewWinners = best.logLikelihoods.map((_, viewIndex) =>
+    findMaximum(candidates, (item) => item.logPrior + item.logLikelihoods[viewIndex]),
+  );
+  return viewWinners.find((winner) => rivals.includes(winner));
+}
+
+/** Returns why the first of the ranked `candidates` may be misread, or null. */
+export function findDoubt(candidates) {
+  const [{ text, logLikelihoods }] = candidates;
+  if (Math.max(...logLikelihoods) < MIN_LOG_LIKELIHOOD_PER_CHARACTER * (text.length + 4)) {
+    return HARD_TO_READ;
+  }
+  const rival = findRival(candidates);
+  if (!rival) return null;
+  const rivalQuantities = listQuantities(rival.text);
+  const disputed = listQuantities(text).find(
+    ({ key }, index) => key !== rivalQuantities[index]?.key,
+  );
+  return disputed ? createCheckReason(disputed.number) : HARD_TO_READ;
+}
+
+function isMalformed(token, index, tokens) {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (isNumber(token)) return getTokenCost(tokens, index) >= IMPLAUSIBLE_COST;
+  if (token === 'x' || token === '@') return !isNumber(next) && !getLexicon().words.has(next);
+  const isLabel = index === 0 && token.length === 1;
+  const isBesideNumber = (isNumber(previous) && index > 1) || (isNumber(next) && token.length < 3);
+  const isStrayLetter = isWord(token) && token.length === 1 && getTokenCost(tokens, index) > 0;
+  return (
+    isBesideNumber && !isLabel && (isStrayLetter || getTokenCost(tokens, index) >= IMPLAUSIBLE_COST)
+  );
+}
+
+/** Returns the part of `text` that breaks the prescription grammar, such as "3x" or "8250kg". */
+export function findMalformedText(text) {
+  const words = text.split(' ');
+  const wordsByToken = words.flatMap((word) => tokenize(word.toLowerCase()).map(() => word));
+  return wordsByToken[tokenize(text.toLowerCase()).findIndex(isMalformed)] ?? null;
+}

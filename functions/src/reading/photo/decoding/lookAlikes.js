@@ -1,0 +1,34 @@
+/** Share of a character's probability that each of its look-alikes also receives. */
+const TWIN_SHARE = 0.3;
+const RESEMBLANCE_SHARE = 0.02;
+
+// Each table maps what the recognizer reports to what the writer may have meant.
+// prettier-ignore
+const TWINS = {
+  o: '0', O: '0', l: '1i', I: '1l', '|': '1l', s: '5', S: '5', z: '2', Z: '2', q: '9g', g: '9',
+  b: '6', 0: 'o', 1: 'li', 5: 's', 9: 'gq', 6: 'bg', '*': 'x', $: 's5',
+};
+// prettier-ignore
+const RESEMBLANCES = {
+  i: '1l', '!': '1l', '/': '1l', '\\': '1l', '(': '1lc', ')': '1', '[': '1l', ']': '1', t: '1lx',
+  T: '7', B: '8', G: '6', D: '0', Q: '0@', A: '4', H: '4', y: '4xg', Y: '4x', '+': 'tx', '&': '8',
+  '?': '27', a: '@ou9', e: '@c', c: 'e', C: '@', k: 'x', K: 'x', h: 'k', r: 'x', v: 'ur', u: 'an',
+  n: 'u', o: 'a', l: 't', L: '1c', s: 'g', 2: 'z', 8: 'bg', 3: 'gs', 5: 'g', ',': '.', '~': '-',
+  _: '-', '-': '.', '.': '-',
+};
+
+/** Lower-cases `frames` and adds look-alikes, so that context decides between "1OO" and "100". */
+export function addLookAlikes(frames) {
+  return frames.map((frame) => {
+    const expanded = new Map();
+    const add = (character, probability) =>
+      expanded.set(character, (expanded.get(character) ?? 0) + probability);
+    for (const [character, probability] of frame) {
+      add(character.toLowerCase(), probability);
+      for (const twin of TWINS[character] ?? '') add(twin, probability * TWIN_SHARE);
+      for (const other of RESEMBLANCES[character] ?? '')
+        add(other, probability * RESEMBLANCE_SHARE);
+    }
+    return expanded;
+  });
+}

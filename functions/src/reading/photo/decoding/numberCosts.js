@@ -1,0 +1,63 @@
+// A cost is a negative log prior: 0 for what trainers write most, and about 2.3 more for each
+// tenfold drop in how often they write it.
+
+const LOAD_UNIT = /^(kgs?|lbs?|kilos?|pounds?|#)$/;
+const MEASURE_UNIT = /^(s|secs?|seconds?|m|mins?|minutes?|k|km|miles?|cals?|%)$/;
+const SET_WORD = /^(x|sets?|rounds?)$/;
+const REP_WORD = /^(reps?|rm)$/;
+const ORDINAL_WORD = /^(day|weeks?|wk|block|phase|set|rpe|rir|[a-ew])$/;
+const COMMON_REPS = new Set([3, 4, 5, 6, 8, 10, 12, 15, 20]);
+
+/** From this cost up, a token is more likely misread than written that way. */
+export const IMPLAUSIBLE_COST = 5;
+
+/** Returns whether `token` gives a meaning to the number before it. */
+export function isUnit(token = '') {
+  return [LOAD_UNIT, MEASURE_UNIT, SET_WORD, REP_WORD].some((pattern) => pattern.test(token));
+}
+
+function getLoadCost(value) {
+  if (value === 0 || value > 700) return 9;
+  const sizeCost = value > 405 ? 3 : 0;
+  if (value % 2.5 === 0) return sizeCost + 0.3;
+  if (Number.isInteger(value)) return value <= 50 ? 1 + (value % 2) / 2 : sizeCost + 3.5;
+  return value % 0.5 === 0 || value % 1.25 === 0 ? 4 : 6;
+}
+
+function getSetCost(value) {
+  if (!Number.isInteger(value) || value < 1 || value > 12) return 3 + getLoadCost(value);
+  if (value >= 2 && value <= 5) return 0;
+  return value <= 6 ? 0.8 : 2;
+}
+
+function getRepCost(value) {
+  if (!Number.isInteger(value) || value < 1) return 7;
+  if (COMMON_REPS.has(value)) return 0;
+  if (value <= 16) return 1;
+  if (value % 5 === 0) return value <= 30 ? 1.5 : value <= 100 ? 3 : 6;
+  return value <= 30 ? 2.5 : 6;
+}
+
+function getMeasureCost(value) {
+  if (value % 5 === 0) return value <= 100 || value % 30 === 0 || value % 50 === 0 ? 0 : 5;
+  return value <= 12 ? 1.5 : 3.5;
+}
+
+/** Returns the cost of the number at `index` of `tokens`, in the role that its neighbours give. */
+export function getNumberCost(tokens, index) {
+  const [previous = '', token, next = ''] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const value = Number(token.replace(',', '.'));
+  const earlierValue = Number(tokens[index - 2]);
+
+  if (previous === 'tempo') return 1;
+  if (previous === ':' && earlierValue >= 0 && /^[0-5]\d$/.test(token)) return 0;
+  if (/^0\d/.test(token)) return 8;
+  if (LOAD_UNIT.test(next)) return getLoadCost(value);
+  if (MEASURE_UNIT.test(next)) return getMeasureCost(value);
+  if (previous === '@') return getLoadCost(value);
+  if (previous === 'x' || previous === 'of' || REP_WORD.test(next)) return getRepCost(value);
+  if (SET_WORD.test(next)) return getSetCost(value);
+  if (previous === '-' && value > earlierValue) return getRepCost(value);
+  if (value <= 12 && (ORDINAL_WORD.test(previous) || (index === 0 && /[.)]/.test(next)))) return 0;
+  return (index === 0 ? 1 : 2.5) + Math.min(getRepCost(value), getLoadCost(value));
+}

@@ -1,0 +1,62 @@
+import { isScheduleLabel } from '../../outline/labels.js';
+import { convertTableToLines } from '../../table/index.js';
+import { findMalformedText } from '../decoding/doubts.js';
+import { createCheckReason, HARD_TO_READ, MISALIGNED_ROW, SCREEN_TEXT } from '../reasons.js';
+import { orderRows } from './columns.js';
+import { getRowOffset, getRowText } from './rows.js';
+import { findScreenText } from './screenText.js';
+import { createGrid } from './tableGrid.js';
+
+const UNREADABLE_TEXT = '[unreadable]';
+const BLANK_LINE = { text: '', doubt: null, segments: [] };
+
+/** A narrower mark in which nothing was read is a speck or a punched hole, not a line. */
+const MIN_LINE_ASPECT_RATIO = 2;
+const MAX_SURE_ROW_OFFSET = 0.4;
+
+function markUnreadable(segment) {
+  if (segment.text) return [segment];
+  const isLine = segment.right - segment.left >= MIN_LINE_ASPECT_RATIO * segment.height;
+  return isLine ? [{ ...segment, text: UNREADABLE_TEXT, doubt: HARD_TO_READ }] : [];
+}
+
+function findRowDoubt(row) {
+  const doubtful = row.find((segment) => segment.doubt);
+  if (doubtful) return doubtful.doubt;
+  const malformedText = row.every(({ isCrisp }) => isCrisp)
+    ? null
+    : findMalformedText(getRowText(row));
+  if (malformedText) return createCheckReason(malformedText);
+  const offsets = row.slice(1).map((segment, index) => getRowOffset(row[index], segment));
+  return offsets.some((offset) => offset > MAX_SURE_ROW_OFFSET) ? MISALIGNED_ROW : null;
+}
+
+function composeProgramLines(segments) {
+  const rows = orderRows(segments);
+  const grid = createGrid(rows);
+  const rowDoubts = rows.map((row, index) => findRowDoubt(row) ?? grid[index].doubt);
+  return convertTableToLines(grid.map(({ cells }) => cells)).map(({ text, rowIndexes, doubt }) => ({
+    text,
+    doubt: rowIndexes.map((index) => rowDoubts[index]).find(Boolean) ?? doubt ?? null,
+    segments: rowIndexes.flatMap((index) => rows[index]),
+  }));
+}
+
+/** Screen text is gathered on one flagged line, in case some of it belongs to the program. */
+function composeScreenLines(segments) {
+  if (segments.length === 0) return [];
+  const text = `Note: also on screen: ${getRowText(segments)}`;
+  const barSegments = segments.filter(({ box }) => box.y - segments[0].box.y < 4 * box.height);
+  return [BLANK_LINE, { text, doubt: SCREEN_TEXT, segments: barSegments }];
+}
+
+/** Arranges read segments into lines `{ text, doubt, segments }` in reading order. */
+export function composeLines(readSegments, imageSize) {
+  const segments = readSegments.flatMap(markUnreadable);
+  const screenSegments = findScreenText(segments, imageSize);
+  const lines = composeProgramLines(segments.filter((item) => !screenSegments.includes(item)));
+  const spacedLines = lines.flatMap((line, index) =>
+    index > 0 && isScheduleLabel(line.text) ? [BLANK_LINE, line] : [line],
+  );
+  return [...spacedLines, ...composeScreenLines(screenSegments)];
+}

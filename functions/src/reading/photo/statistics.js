@@ -1,0 +1,18 @@
+export function getSum(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns the value at `fraction` (0 to 1) of the sorted, non-empty `values`. */
+export function getQuantile(values, fraction) {
+  return Float64Array.from(values).sort()[Math.round(fraction * (values.length - 1))];
+}
+
+export function getMedian(values) {
+  return getQuantile(values, 0.5);
+}
+
+/** Returns the first item with the highest `getScore(item)`, or undefined for no items. */
+export function findMaximum(items, getScore) {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}

@@ -1,0 +1,56 @@
+import { getMedian, getQuantile, getSum } from '../statistics.js';
+
+/** Keeps sensor noise in a blank window from being amplified into strokes. */
+const MIN_CONTRAST_SHARE = 0.4;
+const MIN_CONTRAST = 12;
+
+function getIntensities({ data }) {
+  return Float32Array.from(
+    { length: data.length / 3 },
+    (_, index) => (data[3 * index] + data[3 * index + 1] + data[3 * index + 2]) / 3,
+  );
+}
+
+/** Measures a square window every `step` columns, from the first column to past the last. */
+function measureWindows(intensities, { width, height }, step) {
+  return Array.from({ length: Math.floor(width / step) + 2 }, (_, windowIndex) => {
+    const start = Math.max(0, Math.min((windowIndex - 1) * step, width - step));
+    const end = Math.min(width, (windowIndex + 1) * step);
+    const values = [];
+    for (let row = 0; row < height; row += 1) {
+      values.push(...intensities.subarray(row * width + start, row * width + end));
+    }
+    const background = getMedian(values);
+    return {
+      background,
+      darkContrast: background - getQuantile(values, 0.02),
+      lightContrast: getQuantile(values, 0.98) - background,
+    };
+  });
+}
+
+function interpolateAt(values, position) {
+  const index = Math.floor(position);
+  return values[index] + (values[index + 1] - values[index]) * (position - index);
+}
+
+/** Redraws a strip of text as dark grey on white, evening out shadow, glare and faded ink. */
+export function enhanceInk(strip) {
+  const intensities = getIntensities(strip);
+  const step = Math.ceil(strip.height / 2);
+  const windows = measureWindows(intensities, strip, step);
+  const isDarkInk = getSum(windows.map((item) => item.darkContrast - item.lightContrast)) >= 0;
+  const backgrounds = windows.map((item) => item.background);
+  const contrasts = windows.map((item) => (isDarkInk ? item.darkContrast : item.lightContrast));
+  const minContrast = Math.max(MIN_CONTRAST, MIN_CONTRAST_SHARE * getMedian(contrasts));
+
+  const data = new Uint8ClampedArray(strip.data.length);
+  intensities.forEach((intensity, index) => {
+    const position = (index % strip.width) / step;
+    const difference = interpolateAt(backgrounds, position) - intensity;
+    const contrast = Math.max(minContrast, interpolateAt(contrasts, position));
+    const inkShare = (isDarkInk ? difference : -difference) / contrast;
+    data.fill(240 - 220 * inkShare, 3 * index, 3 * index + 3);
+  });
+  return { ...strip, data };
+}
