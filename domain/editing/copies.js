@@ -1,0 +1,31 @@
+// Logs and completion marks refer to day and slot ids, so a copy never shares one with its source.
+import { MAX_TITLE_LENGTH } from '../limits.js';
+
+export function copySlot(slot, createId) {
+  return { ...slot, id: createId() };
+}
+
+export function copyDay(day, createId) {
+  return { ...day, id: createId(), slots: day.slots.map((slot) => copySlot(slot, createId)) };
+}
+
+export function copyWeek(week, createId) {
+  return { ...week, id: createId(), days: week.days.map((day) => copyDay(day, createId)) };
+}
+
+/** Returns the content of `program`, without its id and timestamps, under the title of a copy. */
+export function copyProgram({ id, createdAt, updatedAt, ...content }, createId) {
+  const weeks = content.weeks.map((week) => copyWeek(week, createId));
+  const copiedDayIds = new Map(
+    content.weeks.flatMap((week, weekIndex) =>
+      week.days.map((day, dayIndex) => [day.id, weeks[weekIndex].days[dayIndex].id]),
+    ),
+  );
+  const flaggedLines = content.flaggedLines.map((line) => ({
+    ...line,
+    dayId: copiedDayIds.get(line.dayId) ?? null,
+  }));
+  const copyTitle = `${content.title} (copy)`;
+  const title = copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : content.title;
+  return { ...content, title, weeks, flaggedLines };
+}

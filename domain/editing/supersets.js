@@ -1,0 +1,40 @@
+// A superset is a run of adjacent slots that share a `group` label.
+import { findIndexById, replaceById } from './lists.js';
+
+const LETTER_COUNT = 26;
+
+/** Returns "A" to "Z" for the first 26 indexes, then "AA", "BB" and so on. */
+export function formatGroupLabel(index) {
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % LETTER_COUNT));
+  return letter.repeat(1 + Math.floor(index / LETTER_COUNT));
+}
+
+export function areInSuperset(slot, otherSlot) {
+  return Boolean(slot.group) && slot.group === otherSlot?.group;
+}
+
+/** Labels the supersets in order, and clears the label of a slot that is left alone. */
+export function relabelSupersets(slots) {
+  let groupIndex = -1;
+  return slots.map((slot, index) => {
+    const followsMember = areInSuperset(slot, slots[index - 1]);
+    const precedesMember = areInSuperset(slot, slots[index + 1]);
+    if (precedesMember && !followsMember) groupIndex += 1;
+    const group = followsMember || precedesMember ? formatGroupLabel(groupIndex) : null;
+    return group === slot.group ? slot : { ...slot, group };
+  });
+}
+
+/** Merges a slot, the next slot and the supersets of both into one superset. */
+export function groupWithNext(slots, slotId) {
+  const index = findIndexById(slots, slotId);
+  const pair = slots.slice(index, index + 2);
+  const isMember = (slot) => pair.some((member) => member === slot || areInSuperset(member, slot));
+  return relabelSupersets(
+    slots.map((slot) => (isMember(slot) ? { ...slot, group: slotId } : slot)),
+  );
+}
+
+export function ungroupSlot(slots, slotId) {
+  return relabelSupersets(replaceById(slots, slotId, (slot) => ({ ...slot, group: null })));
+}

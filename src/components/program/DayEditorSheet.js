@@ -1,0 +1,66 @@
+import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
+import { getNameForWeekday } from '@chalkpost/domain/editing/days';
+import { dayFormSchema } from '@chalkpost/domain/editing/forms';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useForm } from 'react-hook-form';
+import AppText from '../common/AppText';
+import Column from '../common/Column';
+import FormField from '../common/FormField';
+import FormSheet from '../common/FormSheet';
+import FormChips from './FormChips';
+import FormSwitch from './FormSwitch';
+
+const WEEKDAY_OPTIONS = [
+  ...WEEKDAY_NAMES.map((name, index) => ({ value: index + 1, label: name.slice(0, 3) })),
+  { value: null, label: 'Any day' },
+];
+
+const resolver = standardSchemaResolver(dayFormSchema);
+
+export default function DayEditorSheet({ day, title = 'Edit day', error, onSave, onClose }) {
+  const { control, formState, getValues, setValue, handleSubmit } = useForm({
+    resolver,
+    defaultValues: {
+      name: day.name ?? '',
+      weekday: day.weekday ?? null,
+      isRest: Boolean(day.isRest),
+      notes: day.notes ?? '',
+    },
+  });
+  const submitForm = handleSubmit((values) => onSave(values));
+
+  return (
+    <FormSheet
+      title={title}
+      submitLabel="Done"
+      isDirty={formState.isDirty}
+      error={error}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FormField control={control} name="name" label="Day name" onSubmitEditing={submitForm} />
+      <Column>
+        <AppText variant="label" tone="secondary" aria-hidden>
+          Weekday
+        </AppText>
+        <FormChips
+          control={control}
+          name="weekday"
+          label="Weekday"
+          options={WEEKDAY_OPTIONS}
+          onChange={(weekday) => setValue('name', getNameForWeekday(getValues('name'), weekday))}
+        />
+        <AppText variant="small" tone="secondary">
+          Days with no weekday are spread over the week, from the start date.
+        </AppText>
+      </Column>
+      <FormSwitch
+        control={control}
+        name="isRest"
+        title="Rest day"
+        subtitle={day.slots?.length ? "Its exercises are kept, but aren't scheduled" : null}
+      />
+      <FormField control={control} name="notes" label="Notes" multiline />
+    </FormSheet>
+  );
+}

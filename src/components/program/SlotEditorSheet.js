@@ -1,0 +1,113 @@
+import { createSlotFormSchema, toSlotFormValues } from '@chalkpost/domain/editing/slotForm';
+import { getDisplayUnit } from '@chalkpost/domain/units';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import Button from '../common/Button';
+import FormField from '../common/FormField';
+import FormSheet from '../common/FormSheet';
+import Row from '../common/Row';
+import ExerciseNameField from './ExerciseNameField';
+import FormChips from './FormChips';
+import GridField from './GridField';
+import SlotOptionsSection, { hasSlotOptions } from './SlotOptionsSection';
+import { selectTargetFields, TARGET_FIELDS } from './targetFields';
+import TargetsSection from './TargetsSection';
+import UnitChips from './UnitChips';
+
+const KIND_OPTIONS = [
+  { value: 'weighted', label: 'Weighted' },
+  { value: 'bodyweight', label: 'Bodyweight' },
+  { value: 'timed', label: 'Timed' },
+];
+
+function createFormOptions(slot, unit) {
+  return {
+    mode: 'onTouched',
+    defaultValues: toSlotFormValues(slot, unit),
+    resolver: standardSchemaResolver(createSlotFormSchema(slot, unit)),
+  };
+}
+
+/**
+ * Edits `slot`, which may be partial or out of range; `onSave` receives valid content without an
+ * id. Loads are typed in `preferredUnit`, else in the slot's unit, else in `defaultUnit`.
+ */
+export default function SlotEditorSheet({
+  slot,
+  preferredUnit,
+  defaultUnit,
+  error,
+  onSave,
+  onClose,
+  children,
+}) {
+  const [formOptions] = useState(() =>
+    createFormOptions(slot, getDisplayUnit(preferredUnit, slot.loadUnit ?? defaultUnit)),
+  );
+  const form = useForm(formOptions);
+  const { control, formState, getValues, setValue, setFocus, handleSubmit } = form;
+  const [kindFields, setKindFields] = useState(() => selectTargetFields(formOptions.defaultValues));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const submitForm = handleSubmit((content) => onSave(content));
+
+  function handleKindChange(kind) {
+    setKindFields(selectTargetFields({ kind, targets: getValues('targets') }));
+  }
+
+  function handlePick({ name, kind }) {
+    setValue('name', name, { shouldDirty: true, shouldValidate: true });
+    setValue('kind', kind, { shouldDirty: true });
+    handleKindChange(kind);
+    if (!getValues('isPerSet')) setFocus('sets');
+  }
+
+  return (
+    <FormSheet
+      title={slot.name ? 'Edit exercise' : 'Add exercise'}
+      submitLabel="Done"
+      isDirty={formState.isDirty}
+      error={error}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      {children}
+      <ExerciseNameField control={control} autoFocus={!slot.name} onPick={handlePick} />
+      <FormChips
+        control={control}
+        name="kind"
+        label="Kind"
+        options={KIND_OPTIONS}
+        onChange={handleKindChange}
+      />
+      <TargetsSection
+        form={form}
+        fields={isExpanded ? TARGET_FIELDS : kindFields}
+        onSubmit={submitForm}
+      />
+      <Row align="flex-start" gap="md" wrap>
+        <GridField
+          control={control}
+          name="restSeconds"
+          label="Rest (seconds)"
+          inputMode="numeric"
+          onSubmitEditing={submitForm}
+        />
+        <UnitChips control={control} />
+      </Row>
+      <FormField control={control} name="notes" label="Notes" multiline />
+      {(isExpanded || hasSlotOptions(formOptions.defaultValues)) && (
+        <SlotOptionsSection control={control} onSubmit={submitForm} />
+      )}
+      {!isExpanded && (
+        <Button
+          label="RPE, tempo, demo link and more"
+          icon="options-outline"
+          variant="text"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </FormSheet>
+  );
+}
