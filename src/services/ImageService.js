@@ -1,4 +1,5 @@
 import { RefusalError } from '@chalkpost/domain/refusal';
+import { createUnreadableError } from '@chalkpost/domain/review/unreadable';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -69,11 +70,7 @@ export async function compressImage(image, { maxSidePx, maxBytes }) {
   const context = ImageManipulator.manipulate(image.uri);
   const renderedImage = await renderWithinSize(context, maxSidePx)
     .catch(() => {
-      throw new RefusalError(
-        'unreadable-file',
-        "Couldn't read this file",
-        "It isn't a picture that this device can open.",
-      );
+      throw createUnreadableError("It isn't a picture that this device can open.");
     })
     .finally(() => context.release());
   return encodeWithinBytes(renderedImage, maxBytes).finally(() => renderedImage.release());

@@ -1,0 +1,32 @@
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import ChipGroup from '../common/ChipGroup';
+import Row from '../common/Row';
+
+const UNIT_OPTIONS = [
+  { value: 'kg', label: 'kg' },
+  { value: 'lb', label: 'lb' },
+];
+
+export default function ImportToolbar({ unit, isEmpty, onUnitChange, onExample, onClear }) {
+  return (
+    <Row justify="space-between" wrap>
+      <Row>
+        <AppText variant="label" tone="secondary" aria-hidden>
+          Loads in
+        </AppText>
+        <ChipGroup
+          label="Unit of loads written without one"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={onUnitChange}
+        />
+      </Row>
+      {isEmpty ? (
+        <Button label="Try an example" variant="text" isCompact onPress={onExample} />
+      ) : (
+        <Button label="Clear" variant="text" isCompact onPress={onClear} />
+      )}
+    </Row>
+  );
+}

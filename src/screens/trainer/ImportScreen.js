@@ -1,0 +1,157 @@
+import { formatCount } from '@chalkpost/domain/format';
+import { appendDayHeader } from '@chalkpost/domain/review/dayHeader';
+import { getEditRefusal, listActiveDoubts } from '@chalkpost/domain/review/importDraft';
+import { useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
+import ErrorNotice from '../../components/common/ErrorNotice';
+import IconButton from '../../components/common/IconButton';
+import ListRow from '../../components/common/ListRow';
+import Notice from '../../components/common/Notice';
+import Screen, { getContentStyle } from '../../components/common/Screen';
+import AddMenuSheet from '../../components/import/AddMenuSheet';
+import ImportToolbar from '../../components/import/ImportToolbar';
+import PhotoSourceSheet from '../../components/import/PhotoSourceSheet';
+import ProgramTextBox from '../../components/import/ProgramTextBox';
+import ReadingFailureNotice from '../../components/import/ReadingFailureNotice';
+import ReadingProgressCard from '../../components/import/ReadingProgressCard';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useImportDraft, useImportUnit } from '../../hooks/import/useImportDraft';
+import { useParse } from '../../hooks/import/useParse';
+import { useStoredReview } from '../../hooks/import/useReview';
+import { MAX_PAGE_COUNT, useSourceReader } from '../../hooks/import/useSourceReader';
+import { useActiveLinksQuery } from '../../hooks/links/useLinks';
+import { EXAMPLE_PROGRAM } from './import/exampleProgram';
+import ParseBar from './import/ParseBar';
+
+export default function ImportScreen({ navigation, route }) {
+  const linkId = route.params?.linkId;
+  const link = useActiveLinksQuery().data?.find(({ id }) => id === linkId);
+  const isOnline = useIsOnline();
+  const { draft, setText, addReading, clearImport } = useImportDraft();
+  const [unit, setUnit] = useImportUnit();
+  const [review] = useStoredReview();
+  const reader = useSourceReader(addReading);
+  const parse = useParse();
+  const boxRef = useRef(null);
+  const [overlayName, setOverlayName] = useState(null);
+  const [editRefusal, setEditRefusal] = useState(null);
+
+  const isReading = reader.sourceName !== null;
+  const doubtCount = listActiveDoubts(draft).length;
+  const closeOverlay = () => setOverlayName(null);
+  const openReview = () => navigation.navigate('Review', linkId && { linkId });
+
+  function handleTextChange(text) {
+    const refusal = getEditRefusal(draft, text);
+    setEditRefusal(refusal);
+    if (reader.failure) reader.cancelReading();
+    // The result of a parse in progress would describe the previous text.
+    if (!parse.isIdle) parse.reset();
+    if (!refusal) setText(text);
+  }
+
+  function handleAddDay() {
+    handleTextChange(appendDayHeader(draft.text));
+    // The closing menu holds the focus until the next frame.
+    requestAnimationFrame(() => boxRef.current?.focus());
+  }
+
+  function handleClear() {
+    closeOverlay();
+    handleTextChange('');
+    clearImport();
+  }
+
+  const footer = (
+    <>
+      {isReading && (
+        <ReadingProgressCard sourceName={reader.sourceName} onCancel={reader.cancelReading} />
+      )}
+      {reader.failure && (
+        <ReadingFailureNotice
+          failure={reader.failure}
+          onRetry={reader.retryReading}
+          onSkip={reader.skipSource}
+        />
+      )}
+      <ErrorNotice error={editRefusal} />
+      <ParseBar
+        parse={parse}
+        draft={draft}
+        unit={unit}
+        isReading={isReading}
+        onOpenReview={openReview}
+      >
+        <IconButton
+          icon="add"
+          label="Add a photo, file or day"
+          disabled={isReading || parse.isPending}
+          onPress={() => setOverlayName('add')}
+        />
+      </ParseBar>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Import"
+      subtitle={link && `For ${link.clientName}`}
+      footer={footer}
+      isScrollable={false}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={getContentStyle()}>
+        {review && (
+          <ListRow
+            icon="list-outline"
+            title="Continue review"
+            subtitle={`${formatCount(review.actions.length, 'change')} so far, not sent yet`}
+            onPress={openReview}
+          />
+        )}
+        {doubtCount > 0 && (
+          <Notice
+            tone="warning"
+            icon="eye-outline"
+            title={`${formatCount(doubtCount, 'line was', 'lines were')} hard to read`}
+            detail="Tap Parse, and Review will show you what to check."
+          />
+        )}
+        <ProgramTextBox ref={boxRef} value={draft.text} onChangeText={handleTextChange} />
+        <ImportToolbar
+          unit={unit}
+          isEmpty={draft.text === ''}
+          onUnitChange={setUnit}
+          onExample={() => handleTextChange(EXAMPLE_PROGRAM)}
+          onClear={() => setOverlayName('clear')}
+        />
+      </ScrollView>
+      {overlayName === 'add' && (
+        <AddMenuSheet
+          isOnline={isOnline}
+          onPhoto={() => setOverlayName('photo')}
+          onFile={reader.readFile}
+          onAddDay={handleAddDay}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlayName === 'photo' && (
+        <PhotoSourceSheet
+          maxPageCount={MAX_PAGE_COUNT}
+          onChoose={reader.readPhotos}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlayName === 'clear' && (
+        <ConfirmDialog
+          title="Clear this import?"
+          message={`This removes the text${review ? ' and its review' : ''} from this device.`}
+          confirmLabel="Clear"
+          isDestructive
+          onConfirm={handleClear}
+          onCancel={closeOverlay}
+        />
+      )}
+    </Screen>
+  );
+}
