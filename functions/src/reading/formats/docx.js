@@ -3,7 +3,7 @@ import mammoth from 'mammoth';
 import { splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { decodeOrRefuse } from '../unreadable.js';
-import { assertGridSize, convertGrid } from './grid.js';
+import { appendLink, assertGridSize, convertGrid } from './grid.js';
 
 const LINE_BREAKING_TAG = /^(?:p|h\d|li|br)$/;
 const MAMMOTH_OPTIONS = {
@@ -18,8 +18,7 @@ function getText(node) {
   const text = (node.children ?? []).map(getText).join('');
   const url = node.attribs?.href ?? '';
   if (/^#(?:foot|end)note/.test(url)) return '';
-  if (/^https?:/.test(url) && !url.includes(text.trim())) return `${text} (${url})`;
-  return LINE_BREAKING_TAG.test(node.name) ? `\n${text}\n` : text;
+  return LINE_BREAKING_TAG.test(node.name) ? `\n${text}\n` : appendLink(text, url);
 }
 
 function containsTable(node) {

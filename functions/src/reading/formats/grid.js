@@ -20,3 +20,8 @@ export function convertGrid(grid) {
   );
   return convertTableToLines(grid);
 }
+
+/** Keeps the address of a hyperlink, such as a demonstration video, beside its text. */
+export function appendLink(text, url = '') {
+  return /^https?:/.test(url) && !text.includes(url) ? `${text} (${url})` : text;
+}

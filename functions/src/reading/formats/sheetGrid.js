@@ -1,6 +1,6 @@
 import { SSF, utils } from '@e965/xlsx';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
-import { assertGridSize } from './grid.js';
+import { appendLink, assertGridSize } from './grid.js';
 
 // Formatting whole columns makes honest files claim a million rows, so only far more is refused.
 const MAX_CLAIMED_CELL_COUNT = 2e9;
@@ -31,7 +31,9 @@ export function readSheetGrid(sheet) {
   assertClaimedSize(sheet);
   const cells = Object.keys(sheet).flatMap((address) => {
     const text = address.startsWith('!') ? '' : getCellText(sheet[address]);
-    return text ? [{ ...utils.decode_cell(address), text }] : [];
+    return text
+      ? [{ ...utils.decode_cell(address), text: appendLink(text, sheet[address].l?.Target) }]
+      : [];
   });
   const rowRanks = rankIndexes(cells.map((cell) => cell.r));
   const columnRanks = rankIndexes(cells.map((cell) => cell.c));

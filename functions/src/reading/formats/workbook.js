@@ -1,6 +1,12 @@
 import { read } from '@e965/xlsx';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
-import { hasPrescription, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import {
+  hasPrescription,
+  hasSetsByReps,
+  isDayLabel,
+  isScheduleLabel,
+  isWeekLabel,
+} from '../outline/labels.js';
 import { decodeOrRefuse } from '../unreadable.js';
 import { convertGrid } from './grid.js';
 import { readSheetGrid } from './sheetGrid.js';
@@ -8,6 +14,14 @@ import { readSheetGrid } from './sheetGrid.js';
 const DEFAULT_SHEET_NAME = /^(?:sheet|table|tabelle|feuil|hoja|foglio|blad) ?\d*$/i;
 const REFERENCE_SHEET_NAME =
   /max|\b(?:1 ?rms?|prs?)\b|note|info|intro|instruction|read ?me|start|overview|guide|setup|input/i;
+
+function holdsWorkouts({ name, lines }) {
+  const texts = lines.map((line) => line.text);
+  if (isScheduleLabel(name) || texts.some((text) => hasSetsByReps(text))) return true;
+  return (
+    !REFERENCE_SHEET_NAME.test(name) && texts.filter(hasPrescription).length >= texts.length / 5
+  );
+}
 
 function convertToNotes({ name, grid }) {
   const doubt = REFERENCE_SHEET_NAME.test(name)
@@ -62,8 +76,6 @@ export async function readLines(bytes) {
   const options = { cellNF: true, cellHTML: false, sheetStubs: true };
   const sheetGrids = await decodeOrRefuse(() => readSheets(read(bytes, options)));
   const allSheets = sheetGrids.map((sheet) => ({ ...sheet, lines: convertGrid(sheet.grid) }));
-  const holdsWorkouts = ({ name, lines }) =>
-    isScheduleLabel(name) || lines.some((line) => hasPrescription(line.text));
   const sheets = allSheets.filter((sheet) => !sheet.isHidden);
   if (sheets.length === 0) return [];
 

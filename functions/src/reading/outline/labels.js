@@ -13,6 +13,10 @@ const DELOAD_LABEL = /^deload(?: week)?$/i;
 const PRESCRIPTION =
   /\d ?[x×*] ?(?:\d|amrap|max|fail)|\d ?(?:sets?|reps?|secs?|seconds|mins?|minutes|km)\b/i;
 
+export function hasSetsByReps(text) {
+  return /\d ?[x×] ?\d/i.test(text);
+}
+
 export function hasPrescription(text) {
   return PRESCRIPTION.test(text);
 }

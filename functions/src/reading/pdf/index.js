@@ -32,6 +32,7 @@ function convertTextPages(pages) {
   const rows = pages.flatMap(({ boxes, height }, pageIndex) => {
     const shiftedBoxes = boxes.map((box) => ({
       ...box,
+      pageIndex,
       y: box.y + pageIndex * height,
       order: box.order + pageIndex * MAX_BOXES_PER_PAGE,
     }));

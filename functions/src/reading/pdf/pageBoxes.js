@@ -17,6 +17,12 @@ function findTextRotation(items) {
   return groups.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? 0;
 }
 
+/** A widely tracked heading arrives as "M O N D AY". */
+function removeLetterSpacing(text) {
+  const isTracked = /^(?:\p{Lu}{1,2} )+\p{Lu}{1,2}[\d :]*$|^(?:\p{L} ){3}/u.test(text);
+  return isTracked ? text.replace(/(?<=\p{L}) (?=\p{L})|(?<=\d) (?=\d)/gu, '') : text;
+}
+
 function appendBox(boxes, box) {
   const previous = boxes.at(-1);
   if (!previous || box.opensCell || !isSameBaseline(previous, box)) {
@@ -49,7 +55,7 @@ export async function readPageBoxes(page) {
   });
   const boxes = [];
   for (const box of await splitAtCellBreaks(page, itemBoxes)) {
-    const text = box.text.replace(SYMBOL_GLYPHS, '').trim();
+    const text = removeLetterSpacing(box.text.replace(SYMBOL_GLYPHS, '').trim());
     if (text) appendBox(boxes, { ...box, text, order: boxes.length });
   }
   return { boxes, height: viewport.height };

@@ -1,5 +1,6 @@
 import { splitBefore } from '../arrays.js';
-import { listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
+import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
+import { joinTexts, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 import { isTableHeader, normalizeHeaderRows } from './headerRows.js';
 import { raiseMergedLabels } from './mergedLabels.js';
 
@@ -58,15 +59,35 @@ function placeCells(row, columns) {
   return placedCells;
 }
 
+/** Rejoins a row whose wrapped text ran on to the next page. */
+function joinSplitRows(placedRows) {
+  const continuesCell = (cell, [above]) =>
+    above?.pageIndex < cell.pageIndex &&
+    above.font === cell.font &&
+    above.size === cell.size &&
+    !/^\d/.test(cell.text) &&
+    !isScheduleLabel(cell.text) &&
+    !hasSetsByReps(cell.text);
+  const startsRow = (row, index) =>
+    !row.every((cells, column) =>
+      cells.every((cell) => continuesCell(cell, placedRows[index - 1][column])),
+    );
+  return splitBefore(placedRows, startsRow).map((parts) =>
+    parts[0].map((_, column) => parts.flatMap((part) => part[column])),
+  );
+}
+
 function alignTable(rows) {
   const headers = rows.slice(0, 2).filter(isTableHeader);
   if (headers.length === 0) return rows.map(listTexts);
   const [widestHeader] = headers.toSorted((a, b) => b.length - a.length);
   const bodyRows = rows.slice(headers.length).filter((row) => row.length > 1);
   const columns = findColumns(widestHeader, bodyRows);
-  const placedRows = rows.map((row) => placeCells(row, columns));
+  // Single cells after the last full row are headings and paragraphs, wherever they stand.
+  const placedRows = joinSplitRows(rows.map((row) => placeCells(row, columns)));
+  const tableEnd = placedRows.findLastIndex((row) => row.flat().length > 1) + 1;
   raiseMergedLabels(placedRows.slice(headers.length - 1));
-  return placedRows.map((row) => row.map((cells) => listTexts(cells).join(' ')));
+  return placedRows.map((row, index) => (index < tableEnd ? row : [row.flat()]).map(joinTexts));
 }
 
 /** Aligns the cells of `positionedRows` to the header above them. Returns a grid for each table. */

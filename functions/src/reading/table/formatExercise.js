@@ -4,17 +4,24 @@ import { appendUnit, splitPerSetValues } from './values.js';
 
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 
-/** Moves a simple scheme, or a bare number under "Week 1", into the fields that it stands for. */
-function resolveScheme({ scheme, ...fields }, loadUnit) {
+/** A bare number under "Week 1" or "Set 1" is the reps, or the load if the reps are known. */
+function resolveBareValue({ bareValue, ...fields }, loadUnit) {
+  if (!bareValue) return fields;
+  if (!fields.reps && !fields.scheme) {
+    const doubt = fields.sets ? undefined : `Is ${bareValue} the reps or the weight?`;
+    return { doubt, ...fields, reps: bareValue };
+  }
+  return { ...fields, load: appendUnit(bareValue, loadUnit) };
+}
+
+/** Splits a simple scheme such as "3x8" into sets and reps. */
+function resolveScheme({ scheme, ...fields }) {
   if (!scheme) return fields;
   const [, sets, reps] = SCHEME.exec(scheme) ?? /^(\d) ?\/ ?([\d-]+)$/.exec(scheme) ?? [];
   if (sets && !fields.sets && !fields.reps) return { ...fields, sets, reps };
-  const isSingleValue = /^[+\d.,/ -]+(?:kgs?|lbs?|%|s|secs?)?$|^bw$/i.test(scheme);
-  if (isSingleValue && fields.reps && !fields.load) {
-    return { ...fields, load: appendUnit(scheme, loadUnit) };
-  }
   if (fields.sets && !fields.reps && !/\d ?[x×]/.test(scheme)) return { ...fields, reps: scheme };
-  return { ...fields, scheme };
+  const doubt = fields.reps ? `This row also says ${scheme}. Check which applies.` : undefined;
+  return { ...fields, scheme, doubt };
 }
 
 /** Expands "12/10/8" reps or "60/70/80" loads into a set each, where the set count agrees. */
@@ -35,16 +42,13 @@ function expandValueLists(fields) {
 }
 
 function listSetGroups(record, loadUnit) {
-  const fields = resolveScheme(record.fields, loadUnit);
-  if (record.perSetFields.length === 0) {
-    return expandValueLists(record.setNumber ? { ...fields, sets: '1' } : fields);
-  }
+  const fields = resolveScheme(record.setNumber ? { ...record.fields, sets: '1' } : record.fields);
+  if (record.perSetFields.length === 0) return expandValueLists(resolveBareValue(fields, loadUnit));
   const isMiscounted = fields.sets && Number(fields.sets) !== record.perSetFields.length;
   const doubt = isMiscounted ? `The Sets column says ${fields.sets}. Check the sets.` : undefined;
-  return record.perSetFields.map(({ bareValue, ...setFields }) => {
-    const bareField = fields.reps ? { load: appendUnit(bareValue, loadUnit) } : { reps: bareValue };
-    return { ...fields, ...setFields, ...(bareValue && bareField), sets: '1', doubt };
-  });
+  return record.perSetFields.map((setFields) =>
+    resolveBareValue({ ...fields, ...setFields, sets: '1', doubt }, loadUnit),
+  );
 }
 
 function formatVolume({ sets, reps, repsMax, measure, scheme }) {
@@ -60,8 +64,8 @@ function formatVolume({ sets, reps, repsMax, measure, scheme }) {
 }
 
 function formatSetGroup(group) {
-  const [intensity, ...others] = listDistinct([group.load, group.percent]);
-  const parts = [formatVolume(group), intensity && `@ ${intensity}`, ...others];
+  const [intensity, percent] = listDistinct([group.load, group.percent]);
+  const parts = [formatVolume(group), intensity && `@ ${intensity}`, percent && `(${percent})`];
   return [...parts, group.effort, group.reserve].filter(Boolean).join(' ');
 }
 

@@ -1,5 +1,5 @@
 import { splitBefore } from '../arrays.js';
-import { hasPrescription, isDayLabel, isScheduleLabel } from '../outline/labels.js';
+import { hasPrescription, hasSetsByReps, isDayLabel, isScheduleLabel } from '../outline/labels.js';
 import { restoreRangeFromDate } from './dateRanges.js';
 import { createLine, isPlaceholder } from './rows.js';
 
@@ -8,7 +8,7 @@ const MAX_OBVIOUS_SET_COUNT = 6;
 const REP_TARGET = /^(?:\d{1,3}(?: ?[-–] ?\d+)?(?![\d.,]| ?(?:kg|lb|%|x))|amrap|max)/i;
 const LOAD = /^[\d.,]+ ?(?:kgs?|lbs?|%)?$/i;
 
-const isWholeExercise = (text) => /^\P{N}{3}/u.test(text) && /\d ?[x×] ?\d/.test(text);
+const isWholeExercise = (text) => /^\P{N}{3}/u.test(text) && hasSetsByReps(text);
 
 /** Reads "Squat | 3 | 5 | 100kg" in the customary order: sets, reps, load. */
 function readUnlabelledValues(cells) {

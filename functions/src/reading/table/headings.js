@@ -1,11 +1,15 @@
 import { listDistinct } from '../arrays.js';
 import { isDayLabel, isRestLabel } from '../outline/labels.js';
 
+const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
+
 function formatWeek(cell) {
   return /^\d/.test(cell) ? `Week ${cell}` : cell.replace(/^w ?(?=\d)/i, 'Week ');
 }
 
 function formatDay(cell) {
+  const isoDate = new Date(/^\d{4}-\d{2}-\d{2}/.exec(cell)?.[0]);
+  if (isoDate.getTime()) return `${WEEKDAY_FORMAT.format(isoDate)} ${cell}`;
   return /^(?:\d{1,2}(?![\d/.]|-\w)|[a-g]$)/i.test(cell)
     ? `Day ${cell}`
     : cell.replace(/^d(?=\d)/i, 'Day ');

@@ -1,11 +1,13 @@
 import { splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { findUnit, isHeaderRow } from './columns.js';
+import { describeColumns, listInlineHeadings } from './describeColumns.js';
 import { readFreeRow } from './freeRows.js';
-import { describeColumns, listInlineHeadings, mergeStackedHeaders } from './headers.js';
+import { convertMaxesToNotes } from './maxes.js';
 import { pivotExerciseColumns } from './pivot.js';
 import { readBody } from './readBody.js';
 import { createLine, createRows, padRows } from './rows.js';
+import { mergeStackedHeaders } from './stackedHeaders.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
 export { isHeaderRow };
@@ -19,8 +21,8 @@ function findStatedLoadUnit(rows) {
 
 function readSection(rows, loadUnit) {
   const [headerRow, ...bodyRows] = rows;
-  const columns = isHeaderRow(headerRow.cells) ? describeColumns(headerRow, bodyRows) : [];
-  if (!columns.some((column) => column.role === 'exercise')) return rows.flatMap(readFreeRow);
+  if (!isHeaderRow(headerRow.cells)) return rows.flatMap(readFreeRow);
+  const columns = describeColumns(headerRow, bodyRows);
   const headings = listInlineHeadings(columns).map((text) => createLine(text, [headerRow]));
   return [...headings, ...readBody(bodyRows, columns, loadUnit)];
 }
@@ -31,7 +33,7 @@ function readSection(rows, loadUnit) {
  * and `doubt`, where present, tells the trainer what to check.
  */
 export function convertTableToLines(grid) {
-  const sourceRows = createRows(grid);
+  const sourceRows = convertMaxesToNotes(createRows(grid));
   const loadUnit = findStatedLoadUnit(sourceRows);
   const rows = padRows(pivotExerciseColumns(mergeStackedHeaders(unfoldPanels(sourceRows))));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));

@@ -1,5 +1,5 @@
 import { groupBy, listRange } from '../arrays.js';
-import { hasPrescription, isDayLabel, isWeekLabel } from '../outline/labels.js';
+import { hasPrescription, hasSetsByReps, isDayLabel, isWeekLabel } from '../outline/labels.js';
 import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
 import { findColumnIndexes, getFilledCells } from './rows.js';
 
@@ -55,7 +55,7 @@ function createPanels(labelRow, labelIndexes, headerRow) {
 
 function findLabelIndexes(row, isLabel) {
   const indexes = findColumnIndexes(row, isLabel);
-  const isDataRow = row.cells.some((cell) => /^\d+$/.test(cell) || /\d ?[x×] ?\d/.test(cell));
+  const isDataRow = row.cells.some((cell) => /^\d+$/.test(cell) || hasSetsByReps(cell));
   const styles = new Set(indexes.map((index) => /^(?:day|ses|wor|tra)/i.test(row.cells[index])));
   // "Day 1 | Monday" is one day with two names.
   const isOneDay = indexes.length === 2 && styles.size === 2;

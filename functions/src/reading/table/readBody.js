@@ -14,11 +14,14 @@ function ignoresColumns(row, columns) {
   const role = columns[row.cells.indexOf(cells[0])]?.role;
   if (['week', 'day', 'date', 'title'].includes(role)) {
     const isOtherLabel = role !== 'day' && isScheduleLabel(cells[0]);
-    const isRemark = cells[0].length > MAX_LABEL_LENGTH || hasPrescription(cells[0]);
+    const isRemark =
+      cells[0].length > MAX_LABEL_LENGTH || cells[0].includes(': ') || hasPrescription(cells[0]);
     return cells.length === 1 && (isOtherLabel || isRemark);
   }
-  if (cells.length === 1)
-    return !['notes', 'reps', 'load', 'scheme'].includes(role) || isScheduleLabel(cells[0]);
+  if (cells.length === 1) {
+    const isValue = ['reps', 'load', 'scheme'].includes(role) && /^\d/.test(cells[0]);
+    return isScheduleLabel(cells[0]) || !(isValue || role === 'notes');
+  }
   return (
     cells.length === 0 || (isScheduleLabel(cells[0]) && !cells.some((cell) => /^\d/.test(cell)))
   );
@@ -44,6 +47,7 @@ function labelSupersetMember(record, previous) {
 /** Converts the rows under one header into headings and a line an exercise. */
 export function readBody(rows, columns, loadUnit) {
   const listNewHeadings = createHeadingTracker();
+  const hasExerciseColumn = columns.some((column) => column.role === 'exercise');
   const lines = [];
   let records = [];
   const closeExercise = () => {
@@ -71,7 +75,8 @@ export function readBody(rows, columns, loadUnit) {
       records.push(record);
     } else if (hasValues(record) || (record.exercise && !isRestHeading)) {
       labelSupersetMember(record, records[0]);
-      if (!record.exercise) record.doubts.push('This row names no exercise.');
+      // A table with no exercise column belongs to the exercise named above it.
+      if (!record.exercise && hasExerciseColumn) record.doubts.push('This row names no exercise.');
       closeExercise();
       records.push(record);
     } else {

@@ -6,6 +6,8 @@ import { appendUnit, readValueCell } from './values.js';
 
 const MAX_VALUE_LENGTH = 80;
 const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]?$|=[A-Z($'\d])/;
+const CONNECTOR = /^[x×@]$/i;
+const TRAILING_LINK = / \((https?:\S+)\)$/;
 const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail/i;
 const STRUCTURAL_ROLES = [
   'week',
@@ -42,6 +44,7 @@ function readFields(entries, record, loadUnit) {
     }
     if (!isPrescriptionCell(column, cell)) {
       record.notes.push(formatNote(column, cell));
+      if (!column.label && /^\d/.test(cell)) record.doubts.push(`"${cell}" has no column name.`);
       continue;
     }
     const takesLoadUnit = ['load', 'setValue', 'loadByReps', 'scheme'].includes(column.role);
@@ -49,8 +52,9 @@ function readFields(entries, record, loadUnit) {
     const { doubt, ...values } = readValueCell(cell, column.role, unit);
     if (Object.keys(values).some((key) => fields[key])) {
       record.notes.push(formatNote(column, cell));
-      if (entries.filter((entry) => entry.column.label === column.label).length > 1) {
-        record.doubts.push(`Several columns are named "${column.label}". The first was used.`);
+      const isRepeated = entries.filter((entry) => entry.column.label === column.label).length > 1;
+      if (isRepeated || column.role === 'scheme') {
+        record.doubts.push(`This row also says ${cell}. Check which applies.`);
       }
       continue;
     }
@@ -67,9 +71,11 @@ function readFields(entries, record, loadUnit) {
 export function readRecord(row, columns, defaultLoadUnit) {
   const record = { row, notes: [], doubts: [] };
   const entries = [];
+  const links = [];
   for (const column of columns) {
-    const cell = (row.cells[column.index] ?? '').replaceAll('\n', ' ');
-    if (isPlaceholder(cell)) continue;
+    const [cell, link] = row.cells[column.index].replaceAll('\n', ' ').split(TRAILING_LINK);
+    if (link) links.push(link);
+    if (isPlaceholder(cell) || (!column.label && CONNECTOR.test(cell))) continue;
     if (STRUCTURAL_ROLES.includes(column.role) && !record[column.role]) record[column.role] = cell;
     else if (isRestLabel(cell) && !record.exercise) record.exercise = cell;
     else entries.push({ column, cell });
@@ -86,6 +92,7 @@ export function readRecord(row, columns, defaultLoadUnit) {
   record.perSetFields = [...entriesBySet.values()]
     .map((setEntries) => readFields(setEntries, record, loadUnit))
     .filter((fields) => Object.keys(fields).length > 0);
+  record.notes.push(...links);
   return record;
 }
 
@@ -95,8 +102,9 @@ export function hasValues(record) {
 
 /** Splits a row that stacks several exercises, a line each, in its cells. */
 export function splitStackedRow(row, columns) {
-  const getLines = (column) => (row.cells[column.index] ?? '').split('\n');
-  const lineCount = getLines(columns.find((column) => column.role === 'exercise')).length;
+  const getLines = (column) => row.cells[column.index].split('\n');
+  const exerciseColumn = columns.find((column) => column.role === 'exercise');
+  const lineCount = exerciseColumn ? getLines(exerciseColumn).length : 1;
   const countColumns = columns.filter(
     (column) => ['sets', 'reps', 'scheme'].includes(column.role) && row.cells[column.index],
   );

@@ -52,6 +52,7 @@ function readRest(text, unit) {
 }
 
 function readMeasure(text, unit, assumedUnit) {
+  if (Number(text) === 0) return {};
   const doubt = isNumeric(text) && !unit ? `The file gives no unit for ${text}.` : undefined;
   return { measure: appendUnit(text, unit || assumedUnit), doubt };
 }
@@ -71,13 +72,19 @@ function readEffort(text, unit) {
   return readLoad(text, unit || '%');
 }
 
+function readScheme(text, unit) {
+  if (/^\+?[\d.,/ -]+(?:kgs?|lbs?|%)$|^bw$/i.test(text)) return { load: text };
+  if (isNumeric(text)) return { bareValue: text };
+  return { scheme: /(?:@|x.*x) ?[\d.]+$/.test(text) ? `${text}${unit}` : text };
+}
+
 const READERS = {
   sets: (text) => (/\d ?[x×*] ?\w|sets? (?:of|x)/i.test(text) ? { scheme: text } : { sets: text }),
-  reps: (text, unit) => ({ reps: unit === 's' ? text : formatClockTime(text) }),
+  reps: (text) => ({ reps: formatClockTime(text) }),
   repsMin: (text) => ({ reps: text }),
   repsMax: (text) => ({ repsMax: text }),
   repsPerSide: (text) => ({ reps: `${text} each side` }),
-  scheme: (text, unit) => ({ scheme: /(?:@|x.*x) ?[\d.]+$/.test(text) ? `${text}${unit}` : text }),
+  scheme: readScheme,
   reversedScheme: (text) => ({ scheme: text.replace(/^(\S+?) ?[x×*] ?(\d+)/i, '$2x$1') }),
   loadByReps: (text, unit) => {
     const [, load, reps] = /^(.+?) ?[x×*/] ?(\d[^x×]*)$/i.exec(text) ?? [];
