@@ -1,5 +1,4 @@
 // Logs and completion marks refer to day and slot ids, so a copy never shares one with its source.
-import { MAX_TITLE_LENGTH } from '../limits.js';
 
 export function copySlot(slot, createId) {
   return { ...slot, id: createId() };
@@ -13,7 +12,7 @@ export function copyWeek(week, createId) {
   return { ...week, id: createId(), days: week.days.map((day) => copyDay(day, createId)) };
 }
 
-/** Returns the content of `program`, without its id and timestamps, under the title of a copy. */
+/** Returns the content of `program`, without its id and timestamps. */
 export function copyProgram({ id, createdAt, updatedAt, ...content }, createId) {
   const weeks = content.weeks.map((week) => copyWeek(week, createId));
   const copiedDayIds = new Map(
@@ -25,7 +24,5 @@ export function copyProgram({ id, createdAt, updatedAt, ...content }, createId) 
     ...line,
     dayId: copiedDayIds.get(line.dayId) ?? null,
   }));
-  const copyTitle = `${content.title} (copy)`;
-  const title = copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : content.title;
-  return { ...content, title, weeks, flaggedLines };
+  return { ...content, weeks, flaggedLines };
 }

@@ -11,6 +11,7 @@ export function createOptionalTextSchema(schema) {
 
 export const notesFormSchema = z.object({ notes: createOptionalTextSchema(notesSchema) });
 export const titleFormSchema = z.object({ title: titleSchema });
+export const detailsFormSchema = notesFormSchema.extend(titleFormSchema.shape);
 
 export const dayFormSchema = notesFormSchema.extend({
   name: dayNameSchema,

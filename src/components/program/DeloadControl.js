@@ -1,3 +1,4 @@
+import { getDeloadPercent } from '@chalkpost/domain/deload';
 import { DEFAULT_DELOAD_FACTOR } from '@chalkpost/domain/limits';
 import { deloadFactorSchema } from '@chalkpost/domain/schemas/fields';
 import { useAnnouncer } from '../../context/ToastContext';
@@ -12,7 +13,7 @@ const PERCENT_STEP = 5;
 export default function DeloadControl({ week, onChange }) {
   const announce = useAnnouncer();
   const deloadFactor = week.deloadFactor ?? DEFAULT_DELOAD_FACTOR;
-  const percent = Math.round(deloadFactor * 100);
+  const percent = getDeloadPercent(deloadFactor);
 
   function getStepProps(nextPercent) {
     return {
@@ -50,6 +51,10 @@ export default function DeloadControl({ week, onChange }) {
               {...getStepProps(percent + PERCENT_STEP)}
             />
           </Row>
+          <AppText variant="small" tone="secondary">
+            Loads drop to {percent}% of what each client last lifted. Bodyweight and timed exercises
+            get fewer sets.
+          </AppText>
         </>
       )}
     </Column>

@@ -1,1 +1,14 @@
-export const PROGRAM_ROUTES = [];
+import AssignScreen from '../../screens/trainer/assign/AssignScreen';
+import ProgramEditorScreen from '../../screens/trainer/editor/ProgramEditorScreen';
+import ProgramsScreen from '../../screens/trainer/programs/ProgramsScreen';
+
+export const PROGRAM_ROUTES = [
+  { name: 'Programs', path: 'programs', title: 'Programs', component: ProgramsScreen },
+  {
+    name: 'ProgramEditor',
+    path: 'programs/:programId',
+    title: 'Program Editor',
+    component: ProgramEditorScreen,
+  },
+  { name: 'Assign', path: 'programs/:programId/assign', title: 'Assign', component: AssignScreen },
+].map((route) => ({ ...route, role: 'trainer' }));

@@ -1,0 +1,103 @@
+import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
+import { moveDay } from '@chalkpost/domain/editing/days';
+import { moveSlot } from '@chalkpost/domain/editing/slots';
+import { StyleSheet } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Row from '../common/Row';
+import Tag from '../common/Tag';
+import Touchable from '../common/Touchable';
+import DeloadPreview from './DeloadPreview';
+import ItemControls from './ItemControls';
+import SlotRow from './SlotRow';
+
+export default function DayCard({
+  day,
+  week,
+  program,
+  preferredUnit,
+  isReordering,
+  onEdit,
+  onOpen,
+}) {
+  const weekdayName = day.weekday ? WEEKDAY_NAMES[day.weekday - 1] : 'Any day';
+
+  function renderSlot(slot, index) {
+    const controls = (
+      <ItemControls
+        name={slot.name}
+        index={index}
+        count={day.slots.length}
+        isReordering={isReordering}
+        onMove={(offset, announcement) => onEdit(moveSlot(program, slot.id, offset), announcement)}
+        onOpenMenu={() => onOpen('slotMenu', { day, slot })}
+      />
+    );
+    return (
+      <SlotRow
+        key={slot.id}
+        slot={slot}
+        preferredUnit={preferredUnit}
+        controls={controls}
+        onPress={() => onOpen('slot', { day, slot })}
+      >
+        {week.isDeload && (
+          <DeloadPreview
+            slot={slot}
+            week={week}
+            weeks={program.weeks}
+            preferredUnit={preferredUnit}
+          />
+        )}
+      </SlotRow>
+    );
+  }
+
+  return (
+    <Card role="group" aria-label={day.name}>
+      <Row align="flex-start">
+        <Touchable
+          accessibilityHint="Edits the name, weekday and notes of this day"
+          onPress={() => onOpen('day', { day })}
+          style={styles.header}
+        >
+          <Row wrap>
+            <AppText variant="heading">{day.name}</AppText>
+            {!weekdayName.startsWith(day.name) && <Tag label={weekdayName} tone="secondary" />}
+            {day.isRest && <Tag label="Rest day" icon="moon" tone="secondary" />}
+          </Row>
+          {day.notes ? (
+            <AppText variant="small" tone="secondary">
+              {day.notes}
+            </AppText>
+          ) : null}
+        </Touchable>
+        <ItemControls
+          name={day.name}
+          index={week.days.indexOf(day)}
+          count={week.days.length}
+          isReordering={isReordering}
+          onMove={(offset, announcement) => onEdit(moveDay(program, day.id, offset), announcement)}
+          onOpenMenu={() => onOpen('dayMenu', { day })}
+        />
+      </Row>
+      {day.slots.map(renderSlot)}
+      {!day.isRest && !isReordering && (
+        <Button
+          label="Add exercise"
+          aria-label={`Add exercise to ${day.name}`}
+          icon="add"
+          variant="tonal"
+          isCompact
+          onPress={() => onOpen('slot', { day })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flex: 1, justifyContent: 'center', gap: SPACING.xs, minHeight: SIZES.touchTarget },
+});

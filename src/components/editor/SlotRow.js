@@ -1,0 +1,35 @@
+import { SIZES, SPACING } from '../../constants/theme';
+import { createStylesHook } from '../../context/ThemeContext';
+import Row from '../common/Row';
+import Tag from '../common/Tag';
+import Touchable from '../common/Touchable';
+import SlotSummary from '../program/SlotSummary';
+
+/** An exercise that opens its editor. `children` follow the summary, and `controls` the row. */
+export default function SlotRow({ slot, preferredUnit, controls, onPress, children }) {
+  const styles = useStyles();
+  return (
+    <Row align="flex-start" style={styles.row}>
+      <Touchable
+        accessibilityHint="Edits this exercise"
+        onPress={onPress}
+        style={[styles.summary, slot.group && styles.superset]}
+      >
+        <SlotSummary slot={slot} preferredUnit={preferredUnit} />
+        {children}
+        {slot.reviewState === 'flagged' && (
+          <Row>
+            <Tag label="Open to review" tone="warning" icon="warning" />
+          </Row>
+        )}
+      </Touchable>
+      {controls}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.divider },
+  summary: { flex: 1, gap: SPACING.xs, minHeight: SIZES.touchTarget },
+  superset: { paddingLeft: SPACING.sm, borderLeftWidth: 3, borderColor: colors.fill },
+}));

@@ -1,0 +1,47 @@
+import { updateWeek } from '@chalkpost/domain/editing/weeks';
+import { MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import Row from '../common/Row';
+import SectionTitle from '../common/SectionTitle';
+import DeloadControl from '../program/DeloadControl';
+
+export default function WeekCard({ program, week, weekIndex, onEdit, onOpen }) {
+  const weekCount = program.weeks.length;
+  return (
+    <Card gap="xs">
+      <SectionTitle
+        title={weekCount === 1 ? 'Every week' : `Week ${weekIndex + 1} of ${weekCount}`}
+      >
+        <Row gap="none">
+          <Button
+            label="Repeat"
+            icon="repeat"
+            variant="text"
+            isCompact
+            disabled={weekCount >= MAX_WEEK_COUNT}
+            onPress={() => onOpen('repeatWeek')}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`Options for week ${weekIndex + 1}`}
+            variant="plain"
+            tone="secondary"
+            onPress={() => onOpen('weekMenu')}
+          />
+        </Row>
+      </SectionTitle>
+      {week.notes ? (
+        <AppText variant="small" tone="secondary">
+          {week.notes}
+        </AppText>
+      ) : null}
+      <DeloadControl
+        week={week}
+        onChange={(changes) => onEdit(updateWeek(program, week.id, changes))}
+      />
+    </Card>
+  );
+}

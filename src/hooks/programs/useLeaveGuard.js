@@ -1,0 +1,18 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+/** While `isEnabled`, holds back any action that closes the screen, until `leave` or `stay`. */
+export function useLeaveGuard(isEnabled) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+
+  return {
+    isBlocking: blockedAction !== null,
+    stay: () => setBlockedAction(null),
+    leave() {
+      setBlockedAction(null);
+      navigation.dispatch(blockedAction);
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { formatCount, getFirstName } from '@chalkpost/domain/format';
+import { RefusalError } from '@chalkpost/domain/refusal';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ClientPicker from '../../../components/assign/ClientPicker';
+import PreviewSection from '../../../components/assign/PreviewSection';
+import SendResultsSheet from '../../../components/assign/SendResultsSheet';
+import StartDateSection from '../../../components/assign/StartDateSection';
+import Button from '../../../components/common/Button';
+import Column from '../../../components/common/Column';
+import ErrorNotice from '../../../components/common/ErrorNotice';
+import Notice from '../../../components/common/Notice';
+import Row from '../../../components/common/Row';
+import Screen from '../../../components/common/Screen';
+import { SIZES } from '../../../constants/theme';
+import { useIsWide } from '../../../context/ThemeContext';
+import { useToast } from '../../../context/ToastContext';
+import { useAssignForm } from '../../../hooks/programs/useAssignForm';
+import { useAssignSender } from '../../../hooks/programs/useAssignSender';
+import { useProgramDraft } from '../../../hooks/programs/usePrograms';
+import { openTab } from '../../../utils/navigation';
+
+/** Keeps the start date within reach on a phone, however long the roster is. */
+const PHONE_ROW_COUNT = 6;
+
+function getSendLabel(recipients) {
+  if (recipients.length === 0) return 'Send';
+  if (recipients.length === 1) return `Send to ${getFirstName(recipients[0].name)}`;
+  return `Send to ${formatCount(recipients.length, 'client')}`;
+}
+
+function getSingleRefusal(results) {
+  const refusal = results.length === 1 ? results[0].refusal : null;
+  return refusal && new RefusalError(refusal.reason, refusal.message, refusal.detail);
+}
+
+export default function AssignView({ program, links, initialLinkId }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isWide = useIsWide();
+  const showToast = useToast();
+  const [draft] = useProgramDraft(program.id);
+  const form = useAssignForm(program.id, links, initialLinkId);
+  const sender = useAssignSender(program.id);
+  const Layout = isWide ? Row : Column;
+  const paneFlex = isWide ? 1 : undefined;
+
+  function handleResults(results) {
+    const [{ linkId, name, refusal }] = results;
+    if (results.length > 1 || refusal) return;
+    showToast(`Sent to ${name}`);
+    openTab(navigation, 'Clients');
+    navigation.navigate('ClientDetail', { linkId });
+  }
+
+  const footer = (
+    <>
+      {sender.results.length <= 1 && (
+        <ErrorNotice error={sender.error ?? getSingleRefusal(sender.results)} />
+      )}
+      <Button
+        label={getSendLabel(form.selectedRecipients)}
+        icon="paper-plane"
+        disabled={form.selectedRecipients.length === 0}
+        isLoading={sender.isSending}
+        onPress={() => sender.send(form.selectedRecipients, handleResults)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Assign" subtitle={program.title} maxWidth={SIZES.wideContent} footer={footer}>
+      {draft && (
+        <Notice
+          tone="warning"
+          title="This program has unsaved changes"
+          detail="Clients get the saved version. Save it in the editor to include them."
+        />
+      )}
+      <Layout gap="lg" align="stretch">
+        <Column flex={paneFlex}>
+          <ClientPicker
+            recipients={form.recipients}
+            collapsedCount={isWide ? Infinity : PHONE_ROW_COUNT}
+            onChange={form.selectIds}
+          />
+        </Column>
+        <Column flex={paneFlex} gap="lg">
+          <StartDateSection form={form} />
+          <PreviewSection program={program} form={form} />
+        </Column>
+      </Layout>
+      {sender.results.length > 1 && isFocused && (
+        <SendResultsSheet
+          results={sender.results}
+          isSending={sender.isSending}
+          error={sender.error}
+          onRetry={sender.retry}
+          onClose={() => openTab(navigation, 'Clients')}
+        />
+      )}
+    </Screen>
+  );
+}

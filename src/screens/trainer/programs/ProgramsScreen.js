@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import EmptyState from '../../../components/common/EmptyState';
+import IconButton from '../../../components/common/IconButton';
+import QueryBoundary from '../../../components/common/QueryBoundary';
+import Screen from '../../../components/common/Screen';
+import TextField from '../../../components/common/TextField';
+import CardGrid from '../../../components/library/CardGrid';
+import LibraryFooter from '../../../components/library/LibraryFooter';
+import { useToday } from '../../../hooks/common/useNow';
+import { useLibrarySearch } from '../../../hooks/programs/useLibrarySearch';
+import { useProgramClients } from '../../../hooks/programs/useProgramClients';
+import { openTab } from '../../../utils/navigation';
+import LibraryCard from './LibraryCard';
+import NewProgramSheet from './NewProgramSheet';
+import ProgramActionSheet from './ProgramActionSheet';
+
+export default function ProgramsScreen({ navigation }) {
+  const today = useToday();
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const [selection, setSelection] = useState(null);
+  const { query, matches, canLoadMore } = useLibrarySearch(searchText);
+  const listClients = useProgramClients();
+
+  function renderCard(summary) {
+    return (
+      <LibraryCard
+        summary={summary}
+        clients={listClients(summary.id)}
+        today={today}
+        onPress={() => navigation.navigate('ProgramEditor', { programId: summary.id })}
+        onOpenMenu={() => setSelection({ summary, action: 'menu' })}
+      />
+    );
+  }
+
+  function renderLibrary(summaries) {
+    if (summaries.length === 0 && !query.hasNextPage) {
+      return (
+        <EmptyState
+          icon="barbell-outline"
+          title="No programs yet"
+          message="Paste one you've already written, or tap + to build one from scratch."
+          action={{ label: 'Import a program', onPress: () => openTab(navigation, 'Import') }}
+        />
+      );
+    }
+    const searchField = (
+      <TextField
+        label="Search programs"
+        isLabelHidden
+        placeholder="Search by title or exercise"
+        autoCorrect={false}
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    );
+    const noMatchState = (
+      <EmptyState
+        icon="search-outline"
+        title="No matching programs"
+        message="Try a word from its title, or one of its exercises."
+        action={{ label: 'Clear search', variant: 'tonal', onPress: () => setSearchText('') }}
+      />
+    );
+    return (
+      <CardGrid
+        data={matches}
+        renderCard={renderCard}
+        ListHeaderComponent={searchField}
+        ListEmptyComponent={query.hasNextPage ? null : noMatchState}
+        ListFooterComponent={<LibraryFooter query={query} />}
+        onEndReached={() => canLoadMore && query.fetchNextPage()}
+        onEndReachedThreshold={0.2}
+        refreshing={query.isRefetching}
+        onRefresh={query.refetch}
+      />
+    );
+  }
+
+  const newButton = (
+    <IconButton
+      icon="add"
+      label="New program"
+      variant="filled"
+      onPress={() => setIsCreating(true)}
+    />
+  );
+  return (
+    <Screen title="Programs" actions={newButton} isScrollable={false}>
+      <QueryBoundary queries={[query]}>{renderLibrary}</QueryBoundary>
+      {isCreating && <NewProgramSheet onClose={() => setIsCreating(false)} />}
+      {selection && (
+        <ProgramActionSheet
+          {...selection}
+          clients={listClients(selection.summary.id)}
+          onChooseAction={(action) => setSelection({ ...selection, action })}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </Screen>
+  );
+}
