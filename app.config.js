@@ -31,7 +31,10 @@ export function createAppConfig(assetDirectory) {
         'expo-splash-screen',
         { image: `${assetDirectory}/mark.png`, imageWidth: 240, backgroundColor: BRAND_COLOR },
       ],
-      ['expo-notifications', { icon: `${assetDirectory}/mark.png`, color: BRAND_COLOR }],
+      [
+        'expo-notifications',
+        { icon: `${assetDirectory}/mark.png`, color: BRAND_COLOR, defaultChannel: 'default' },
+      ],
       [
         'expo-image-picker',
         {
@@ -44,7 +47,7 @@ export function createAppConfig(assetDirectory) {
         'expo-share-intent',
         {
           iosActivationRules: { NSExtensionActivationSupportsText: true },
-          androidIntentFilters: ['text/*'],
+          androidIntentFilters: ['text/plain'],
         },
       ],
       [

@@ -47,4 +47,4 @@ export const MAX_ANSWER_LENGTH = 2000;
 export const MAX_HABIT_NAME_LENGTH = 80;
 
 /** Security rules cannot loop, so one session write changes at most this many sets. */
-export const MAX_SETS_PER_WRITE = 4;
+export const MAX_SETS_PER_WRITE = 3;

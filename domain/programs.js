@@ -38,6 +38,16 @@ function describeIssueLocation(program, [, weekIndex, , dayIndex, , slotIndex]) 
   return [week && `Week ${weekIndex + 1}`, day?.name, slot?.name].filter(Boolean).join(', ');
 }
 
+export function assertProgramSize(program) {
+  if (new TextEncoder().encode(JSON.stringify(program)).length > MAX_PROGRAM_BYTES) {
+    throw new RefusalError(
+      'program-too-large',
+      'This program is too large to store',
+      'Split it into blocks of fewer weeks. Your draft is kept.',
+    );
+  }
+}
+
 /** Returns the content of `program` in its stored form, or throws a RefusalError. */
 export function validateProgram(program) {
   const { data, error } = programSchema.safeParse(program);
@@ -45,12 +55,6 @@ export function validateProgram(program) {
     const [{ message, path }] = error.issues;
     throw new RefusalError('invalid-program', message, describeIssueLocation(program, path));
   }
-  if (new TextEncoder().encode(JSON.stringify(data)).length > MAX_PROGRAM_BYTES) {
-    throw new RefusalError(
-      'program-too-large',
-      'This program is too large to store',
-      'Split it into blocks of fewer weeks. Your draft is kept.',
-    );
-  }
+  assertProgramSize(data);
   return data;
 }

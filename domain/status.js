@@ -37,13 +37,17 @@ export function findNextWorkout({ schedules, completions, today }) {
   return listUpcomingWorkouts(schedules, today).find(({ key }) => !completedKeys.has(key)) ?? null;
 }
 
+export function getLastTrainedDate(completions, timeZone) {
+  if (completions.length === 0) return null;
+  return getDateInZone(Math.max(...completions.map(({ completedAt }) => completedAt)), timeZone);
+}
+
 /** Returns a key of STATUS_LABELS. */
 export function getClientStatus({ schedules, completions, timeZone }, now) {
   const today = getDateInZone(now, timeZone);
   if (!getActiveSchedule(schedules, today)) return 'noProgram';
 
-  const lastCompletedAt = Math.max(0, ...completions.map(({ completedAt }) => completedAt));
-  if (getDateInZone(lastCompletedAt, timeZone) === today) return 'trainedToday';
+  if (getLastTrainedDate(completions, timeZone) === today) return 'trainedToday';
 
   const workouts = listMarkedWorkouts(
     { schedules, completions, today },

@@ -1,11 +1,19 @@
 import { getTint, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import AppText from './AppText';
+import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A selectable pill. `role` is 'radio', 'checkbox' or 'tab'. */
-export default function Chip({ label, icon, isSelected, role = 'radio', ...touchableProps }) {
+export default function Chip({
+  label,
+  icon,
+  badgeCount,
+  isSelected,
+  role = 'radio',
+  ...touchableProps
+}) {
   const styles = useStyles();
   const tone = isSelected ? 'onFill' : 'primary';
   const selection =
@@ -13,6 +21,7 @@ export default function Chip({ label, icon, isSelected, role = 'radio', ...touch
   return (
     <Touchable
       role={role}
+      aria-label={badgeCount ? `${label}, ${badgeCount} new` : undefined}
       style={[styles.chip, isSelected && styles.selected]}
       {...selection}
       {...touchableProps}
@@ -21,6 +30,7 @@ export default function Chip({ label, icon, isSelected, role = 'radio', ...touch
       <AppText variant="label" tone={tone}>
         {label}
       </AppText>
+      {!isSelected && <CountBadge count={badgeCount} />}
     </Touchable>
   );
 }

@@ -1,10 +1,15 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import Chip from './Chip';
 import Row from './Row';
 
+/** Keeps part of the previous chip in view, which shows that the row scrolls. */
+const SCROLL_LEAD = 96;
+
 /**
- * A single choice among `options`, each `{ value, label, icon }`. `label` names the group. The
- * chips wrap, or scroll sideways with `isScrollable`. `role` is 'radiogroup' or 'tablist'.
+ * A single choice among `options`, each `{ value, label, icon, badgeCount }`. `label` names the
+ * group. The chips wrap, or scroll sideways with `isScrollable`. `role` is 'radiogroup' or 'tablist'.
  */
 export default function ChipGroup({
   label,
@@ -14,6 +19,20 @@ export default function ChipGroup({
   role = 'radiogroup',
   isScrollable = false,
 }) {
+  const { isMotionReduced } = useTheme();
+  const scrollRef = useRef(null);
+  const [offsets, setOffsets] = useState({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    const x = Math.max(0, selectedOffset - SCROLL_LEAD);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedOffset, isMotionReduced]);
+
+  function recordOffset(option, { nativeEvent: { layout } }) {
+    setOffsets((current) => ({ ...current, [option.value]: layout.x }));
+  }
+
   const chips = (
     <Row role={role} aria-label={label} wrap={!isScrollable}>
       {options.map((option) => (
@@ -22,8 +41,10 @@ export default function ChipGroup({
           role={role === 'tablist' ? 'tab' : 'radio'}
           label={option.label}
           icon={option.icon}
+          badgeCount={option.badgeCount}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={isScrollable ? (event) => recordOffset(option, event) : undefined}
         />
       ))}
     </Row>
@@ -31,6 +52,7 @@ export default function ChipGroup({
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

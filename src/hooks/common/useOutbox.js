@@ -13,3 +13,7 @@ export function useOutbox() {
 export function useOutboxItems(isMatch) {
   return useSelector((state) => state.outbox.filter(isMatch), shallowEqual);
 }
+
+export function useUnsyncedCount() {
+  return useSelector(({ outbox }) => outbox.filter((item) => item.syncState !== 'synced').length);
+}

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import {
   buildActiveLinksQuery,
   buildAssignmentQuery,
@@ -19,16 +18,20 @@ export function useClientLinkQuery() {
   return useLinkQuery(useAccount().linkId);
 }
 
-/** The signed-in trainer's active links: the roster, in one listener. */
-export function useActiveLinksQuery() {
-  return useLiveQuery(buildActiveLinksQuery(useUserId()), { isPersisted: true });
+/** The signed-in trainer's active links: the roster, in one listener. Disabled for a client. */
+export function useActiveLinksQuery(options) {
+  const { id, role } = useAccount();
+  const source = role === 'trainer' ? buildActiveLinksQuery(id) : null;
+  return useLiveQuery(source, { isPersisted: true, ...options });
 }
 
-/** Returns the trainer's unexpired invites, each of which holds a seat. */
+/** Returns the trainer's unexpired invites, newest first. Each holds a seat. */
 export function useOpenInvites() {
   const { data: invites } = useLiveQuery(buildInvitesQuery(useUserId()), { isPersisted: true });
   const now = useNow();
-  return useMemo(() => (invites ?? []).filter(({ expiresAt }) => expiresAt > now), [invites, now]);
+  return (invites ?? [])
+    .filter(({ expiresAt }) => expiresAt > now)
+    .sort((left, right) => right.createdAt - left.createdAt);
 }
 
 export function useAssignmentQuery(linkId, assignmentId, options) {

@@ -19,3 +19,7 @@ export function buildInvitesQuery(trainerId) {
 export function buildAssignmentQuery(linkId, assignmentId) {
   return { path: `links/${linkId}/assignments/${assignmentId}` };
 }
+
+export function buildClientNoteQuery(trainerId, linkId) {
+  return { path: `users/${trainerId}/notes/${linkId}` };
+}

@@ -1,0 +1,17 @@
+import { formatDate } from '@chalkpost/domain/dates';
+import Row from '../common/Row';
+import Tag from '../common/Tag';
+import StatusTag from './StatusTag';
+
+export default function ClientTags({ client }) {
+  const { status, isCheckInWaiting, imminentEndDate } = client;
+  return (
+    <Row gap="xs" wrap>
+      <StatusTag status={status} />
+      {isCheckInWaiting && <Tag label="Check-in waiting" icon="clipboard" />}
+      {imminentEndDate && (
+        <Tag label={`Program ends ${formatDate(imminentEndDate)}`} icon="flag" tone="warning" />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,13 @@
+export const STATUS_STYLES = {
+  trainedToday: { tone: 'success', icon: 'checkmark-circle' },
+  onTrack: { tone: 'info', icon: 'trending-up' },
+  behind: { tone: 'danger', icon: 'alert-circle' },
+  noProgram: { tone: 'secondary', icon: 'remove-circle-outline' },
+};
+
+/** How a scheduled workout's `mark` is shown. */
+export const MARK_STYLES = {
+  done: { label: 'Done', tone: 'success', icon: 'checkmark-circle' },
+  missed: { label: 'Missed', tone: 'danger', icon: 'close-circle' },
+  upcoming: { label: 'Coming', tone: 'primary', icon: 'ellipse-outline' },
+};

@@ -1,0 +1,22 @@
+import { filterClients, sortByAttention, summarizeClient } from '@chalkpost/domain/roster';
+import { useMemo, useState } from 'react';
+import { useNow } from '../common/useNow';
+
+const NO_FILTER = { status: null, searchText: '' };
+
+/** Summarises and sorts `links`. The clock is an input, so status turns over with no write. */
+export function useRoster(links) {
+  const now = useNow();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const clients = useMemo(
+    () => sortByAttention(links.map((link) => summarizeClient(link, now))),
+    [links, now],
+  );
+  return {
+    clients,
+    matchingClients: filterClients(clients, filter),
+    filter,
+    setFilter,
+    clearFilter: () => setFilter(NO_FILTER),
+  };
+}

@@ -1,0 +1,69 @@
+import { useCallback } from 'react';
+import { ScrollView } from 'react-native';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import GreetingHeader from '../../components/common/GreetingHeader';
+import QueryBoundary from '../../components/common/QueryBoundary';
+import Screen, { getContentStyle } from '../../components/common/Screen';
+import UpgradePrompt from '../../components/plans/UpgradePrompt';
+import { useProfileQuery } from '../../hooks/auth/useProfile';
+import { useNow } from '../../hooks/common/useNow';
+import { useActiveLinksQuery } from '../../hooks/links/useLinks';
+import { usePlanUsage } from '../../hooks/plans/usePlanUsage';
+import OpenInvitesRow from './clients/OpenInvitesRow';
+import RosterList from './clients/RosterList';
+
+export default function ClientsScreen({ navigation }) {
+  const linksQuery = useActiveLinksQuery();
+  const profile = useProfileQuery().data;
+  const { plan, statusText, inviteRefusal } = usePlanUsage();
+  const now = useNow();
+
+  const openPaywall = () => navigation.navigate('Paywall');
+  const openInvite = () => navigation.navigate(plan === 'expired' ? 'Paywall' : 'Invite');
+  const openClient = useCallback(
+    (linkId) => navigation.navigate('ClientDetail', { linkId }),
+    [navigation],
+  );
+
+  const header = (
+    <GreetingHeader name={profile?.displayName} subtitle={statusText} now={now}>
+      <Button
+        label="Invite"
+        icon="person-add"
+        variant="tonal"
+        tone="onGradient"
+        isCompact
+        onPress={openInvite}
+      />
+    </GreetingHeader>
+  );
+  const banner = (
+    <>
+      {plan === 'expired' && <UpgradePrompt refusal={inviteRefusal} onUpgrade={openPaywall} />}
+      <OpenInvitesRow onPress={() => navigation.navigate('Invite')} />
+    </>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <QueryBoundary queries={[linksQuery]}>
+        {(links) =>
+          links.length > 0 ? (
+            <RosterList links={links} banner={banner} onSelect={openClient} />
+          ) : (
+            <ScrollView contentContainerStyle={getContentStyle()}>
+              {banner}
+              <EmptyState
+                icon="people-outline"
+                title="Invite your first client"
+                message="Send them a code. Once they join, you'll see here who has trained and who needs a nudge."
+                action={{ label: 'Invite a client', icon: 'person-add', onPress: openInvite }}
+              />
+            </ScrollView>
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { INVITE_VALIDITY_DAYS } from '@chalkpost/domain/plans';
+import { useState } from 'react';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
+import EmptyState from '../../components/common/EmptyState';
+import ErrorNotice from '../../components/common/ErrorNotice';
+import Screen from '../../components/common/Screen';
+import UpgradePrompt from '../../components/plans/UpgradePrompt';
+import InviteCard from '../../components/roster/InviteCard';
+import { SIZES } from '../../constants/theme';
+import { useCallable } from '../../hooks/common/useCallable';
+import { useOpenInvites } from '../../hooks/links/useLinks';
+import { usePlanUsage } from '../../hooks/plans/usePlanUsage';
+import { useCreateInvite, useInviteSharing } from '../../hooks/roster/useInvites';
+
+export default function InviteScreen({ navigation }) {
+  const invites = useOpenInvites();
+  const { seatText, inviteRefusal } = usePlanUsage();
+  const { shareInvite, copyCode } = useInviteSharing();
+  const createInvite = useCreateInvite();
+  const revokeInvite = useCallable('revokeInvite');
+  const [codeToRevoke, setCodeToRevoke] = useState(null);
+
+  const openPaywall = () => navigation.navigate('Paywall');
+
+  function handleCreate() {
+    createInvite.mutate(undefined, {
+      onError: (error) => error.reason === 'plan-expired' && openPaywall(),
+    });
+  }
+
+  function closeRevokeDialog() {
+    setCodeToRevoke(null);
+    revokeInvite.reset();
+  }
+
+  const footer = inviteRefusal ? (
+    <UpgradePrompt refusal={inviteRefusal} onUpgrade={openPaywall} />
+  ) : (
+    <>
+      <ErrorNotice error={createInvite.error} />
+      <Button
+        label={invites.length > 0 ? 'Create another invite' : 'Create invite'}
+        variant={invites.length > 0 ? 'tonal' : 'filled'}
+        isLoading={createInvite.isPending}
+        onPress={handleCreate}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Invite" maxWidth={SIZES.form} footer={footer}>
+      {invites.length === 0 && (
+        <EmptyState
+          icon="key-outline"
+          title="One code, one client"
+          message="Your client signs in, chooses Client and enters the code. Chalkpost is free for them."
+        />
+      )}
+      {invites.map((invite) => (
+        <InviteCard
+          key={invite.id}
+          invite={invite}
+          onShare={shareInvite}
+          onCopy={copyCode}
+          onRevoke={setCodeToRevoke}
+        />
+      ))}
+      <AppText variant="small" tone="secondary" align="center">
+        {seatText}. An open invite holds a seat for {INVITE_VALIDITY_DAYS} days.
+      </AppText>
+      {codeToRevoke && (
+        <ConfirmDialog
+          title={`Revoke ${codeToRevoke}?`}
+          message="The code stops working and its seat is free again."
+          confirmLabel="Revoke"
+          isDestructive
+          isLoading={revokeInvite.isPending}
+          error={revokeInvite.error}
+          onConfirm={() =>
+            revokeInvite.mutate({ code: codeToRevoke }, { onSuccess: closeRevokeDialog })
+          }
+          onCancel={closeRevokeDialog}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import Column from '../../../components/common/Column';
+import EmptyState from '../../../components/common/EmptyState';
+import { getContentStyle } from '../../../components/common/Screen';
+import ClientCard from '../../../components/roster/ClientCard';
+import RosterFilters from '../../../components/roster/RosterFilters';
+import RosterStats from '../../../components/roster/RosterStats';
+import { SIZES, SPACING } from '../../../constants/theme';
+import { useIsWide } from '../../../context/ThemeContext';
+import { useRoster } from '../../../hooks/roster/useRoster';
+
+/** With `selectedLinkId` it is the compact list that stands beside Client Detail. */
+export default function RosterList({ links, selectedLinkId, banner, onSelect }) {
+  const { clients, matchingClients, filter, setFilter, clearFilter } = useRoster(links);
+  const isWide = useIsWide();
+  const isCompact = Boolean(selectedLinkId);
+  const isGrid = isWide && !isCompact;
+
+  function renderClient({ item: client }) {
+    return (
+      <View style={isGrid && styles.gridCell}>
+        <ClientCard
+          client={client}
+          isCompact={isCompact}
+          isSelected={client.linkId === selectedLinkId}
+          onSelect={onSelect}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      key={isGrid ? 'grid' : 'list'}
+      numColumns={isGrid ? 2 : 1}
+      columnWrapperStyle={isGrid ? styles.gridRow : undefined}
+      data={matchingClients}
+      keyExtractor={(client) => client.linkId}
+      renderItem={renderClient}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={getContentStyle(SIZES.wideContent)}
+      ListHeaderComponent={
+        <Column gap="md">
+          {banner}
+          {!isCompact && <RosterStats clients={clients} />}
+          <RosterFilters filter={filter} isWrapping={isWide} onChange={setFilter} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title="Nobody matches"
+          message="Try another name or status."
+          action={{ label: 'Show all clients', variant: 'tonal', onPress: clearFilter }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gridRow: { marginHorizontal: -SPACING.sm },
+  gridCell: { width: '50%', paddingHorizontal: SPACING.sm },
+});
