@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
@@ -32,6 +33,12 @@ function AppContent() {
 
 function ThemedApp() {
   const appearance = useSelector((state) => state.storedState.device.appearance ?? 'system');
+
+  // Native keyboards and pickers follow this setting, which the web does not have.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
   return (
     <ThemeProvider appearance={appearance}>
       <AppContent />

@@ -4,6 +4,7 @@ import { useNotifications } from '../hooks/chat/useNotifications';
 import { useHealthSync } from '../hooks/health/useHealthSync';
 import { usePendingImport } from '../hooks/import/usePendingImport';
 import { useEndedLinkCleanup } from '../hooks/links/useEndedLinkCleanup';
+import { useSubscriptionSync } from '../hooks/plans/useBilling';
 
 function ClientTasks() {
   useHealthSync();
@@ -15,6 +16,7 @@ export default function BackgroundTasks({ navigation }) {
   const { role } = useAccount();
   useTimeZoneSync();
   useEndedLinkCleanup();
+  useSubscriptionSync();
   useNotifications(navigation);
   usePendingImport(navigation);
   return role === 'client' ? <ClientTasks /> : null;

@@ -11,6 +11,7 @@ import { useDeletedAccountCleanup } from '../hooks/auth/useDeletedAccountCleanup
 import { useShareIntake } from '../hooks/import/useShareIntake';
 import ChooseRoleScreen from '../screens/auth/ChooseRoleScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { getLinking } from './linking';
 import RoleLayout from './RoleLayout';
 import { getRoleRoutes } from './routes';
@@ -26,8 +27,14 @@ const DOCUMENT_TITLE = {
 };
 
 function renderScreens(account) {
-  if (!account) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
-  if (!account.role) return <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />;
+  if (!account?.role) {
+    return (
+      <>
+        <Stack.Screen name="Welcome" component={account ? ChooseRoleScreen : WelcomeScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </>
+    );
+  }
   return (
     <>
       <Stack.Screen name="Home" component={TabNavigator} />

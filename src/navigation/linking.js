@@ -4,12 +4,18 @@ function getPathsByName(routes) {
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 }
 
-/** Returns React Navigation's linking options. `role` is null before the user has one. */
-export function getLinking(role) {
-  const prefixes = ['chalkpost://'];
-  if (!role) return { prefixes, config: { screens: { Welcome: 'welcome', ChooseRole: 'start' } } };
-
+function getRoleConfig(role) {
   const { tabRoutes, stackRoutes } = getRoleRoutes(role);
   const screens = { Home: { screens: getPathsByName(tabRoutes) }, ...getPathsByName(stackRoutes) };
-  return { prefixes, config: { initialRouteName: 'Home', screens } };
+  return { initialRouteName: 'Home', screens };
+}
+
+const SIGN_IN_CONFIG = {
+  initialRouteName: 'Welcome',
+  screens: { Welcome: 'welcome', Privacy: 'privacy' },
+};
+
+/** Returns React Navigation's linking options. `role` is null before the user has one. */
+export function getLinking(role) {
+  return { prefixes: ['chalkpost://'], config: role ? getRoleConfig(role) : SIGN_IN_CONFIG };
 }

@@ -26,6 +26,11 @@ export async function loadUserScope({ services, store, userId }) {
     }),
   ]);
 
+  // Drafts and the outbox stay, and wait for this user's return.
+  function clearCacheIfSignedOut() {
+    if (store.getState().auth.userId !== userId) cacheStorage.clear();
+  }
+
   /** Publishes this user's state and starts sending. Returns a function that stops it. */
   function activate() {
     store.dispatch(loadStoredState({ scope: 'user', entries }));
@@ -34,6 +39,7 @@ export async function loadUserScope({ services, store, userId }) {
       outbox.stop,
       onlineManager.subscribe(outbox.flush),
       focusManager.subscribe(outbox.flush),
+      clearCacheIfSignedOut,
     ];
     return () => cleanups.forEach((cleanUp) => cleanUp());
   }
@@ -45,7 +51,6 @@ export async function loadUserScope({ services, store, userId }) {
     stateStorage,
     activate,
     liveQueries: createLiveQueryService(queryClient, services.database),
-    clearCache: cacheStorage.clear,
     clearAllStorage: userStorage.clear,
   };
 }

@@ -1,17 +1,26 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useUserScope } from '../../context/UserScopeContext';
+import { deleteCsvFiles } from '../../services/CsvFileService';
 import { useAccountQuery } from './useAccount';
 
-/** Erases this device's copies and signs out once the server reports that the account is gone. */
-export function useDeletedAccountCleanup() {
+/** Returns a function that signs out and erases this device's copies of the user's data. */
+export function useEraseLocalAccount() {
   const { auth } = useServices();
   const { outbox, clearAllStorage } = useUserScope();
-  const isDeleted = useAccountQuery().data === null;
-
-  useEffect(() => {
-    if (!isDeleted) return;
+  return useCallback(async () => {
     outbox.stop();
-    auth.signOut().then(clearAllStorage);
-  }, [isDeleted, auth, outbox, clearAllStorage]);
+    await auth.signOut();
+    await clearAllStorage();
+    deleteCsvFiles();
+  }, [auth, outbox, clearAllStorage]);
+}
+
+/** Covers a deletion whose reply was lost, or that was made on another device. */
+export function useDeletedAccountCleanup() {
+  const eraseLocalAccount = useEraseLocalAccount();
+  const isDeleted = useAccountQuery().data === null;
+  useEffect(() => {
+    if (isDeleted) eraseLocalAccount();
+  }, [isDeleted, eraseLocalAccount]);
 }

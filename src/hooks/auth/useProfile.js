@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
+import { useUserScope } from '../../context/UserScopeContext';
 import { getLocaleUnit } from '../../services/DeviceService';
 import { buildProfileQuery } from '../../services/queries/accounts';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -9,11 +10,17 @@ export function useProfileQuery() {
   return useLiveQuery(buildProfileQuery(useUserId()), { isPersisted: true });
 }
 
-/** Returns a mutation that merges its argument into the profile. */
+/** Returns a mutation that replaces the profile fields in its argument. */
 export function useUpdateProfile() {
   const { database } = useServices();
-  const { path } = buildProfileQuery(useUserId());
-  return useMutation({ mutationFn: (changes) => database.write(path, changes, { merge: true }) });
+  const { userId, liveQueries, queryClient } = useUserScope();
+  const source = buildProfileQuery(userId);
+  const { queryKey } = liveQueries.getOptions(source);
+  return useMutation({
+    mutationFn: (changes) => database.write(source.path, changes, { merge: true }),
+    onSuccess: (result, changes) =>
+      queryClient.setQueryData(queryKey, (profile) => ({ ...profile, ...changes })),
+  });
 }
 
 /** Returns 'kg', 'lb', or null if loads show as the trainer wrote them. */

@@ -11,7 +11,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 
-export default function WelcomeScreen() {
+export default function WelcomeScreen({ navigation }) {
   const { pendingEmail, requestCode, verifyCode, changeEmail } = useSignIn();
   const showToast = useToast();
 
@@ -57,6 +57,13 @@ export default function WelcomeScreen() {
           onSubmit={(email) => requestCode.mutate({ email })}
         />
       )}
+      <Button
+        label="What is stored and who sees it"
+        variant="text"
+        tone="secondary"
+        isCompact
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,37 @@
-import Button from '../../components/common/Button';
+import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
-import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useAccount } from '../../hooks/auth/useAccount';
+import { useProfileQuery } from '../../hooks/auth/useProfile';
+import { useUnsyncedCount } from '../../hooks/common/useOutbox';
+import AccountSection from './sections/AccountSection';
+import AppearanceSection from './sections/AppearanceSection';
+import DataSection from './sections/DataSection';
+import NotificationsSection from './sections/NotificationsSection';
+import ProfileSection from './sections/ProfileSection';
+import SubscriptionSection from './sections/SubscriptionSection';
+import TrainerSection from './sections/TrainerSection';
+import UnitsSection from './sections/UnitsSection';
 
 export default function SettingsScreen() {
-  const signOut = useSignOut();
+  const { role } = useAccount();
+  const profileQuery = useProfileQuery();
+  const unsyncedCount = useUnsyncedCount();
+
   return (
     <Screen title="Settings">
-      <Button label="Sign out" onPress={signOut.mutate} />
+      <QueryBoundary queries={[profileQuery]}>
+        {(profile) => (
+          <>
+            <ProfileSection displayName={profile.displayName} />
+            {role === 'trainer' ? <SubscriptionSection /> : <TrainerSection />}
+            <UnitsSection profile={profile} />
+            <NotificationsSection profile={profile} />
+          </>
+        )}
+      </QueryBoundary>
+      <AppearanceSection />
+      <DataSection unsyncedCount={unsyncedCount} />
+      <AccountSection unsyncedCount={unsyncedCount} />
     </Screen>
   );
 }

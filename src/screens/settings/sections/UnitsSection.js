@@ -1,0 +1,30 @@
+import AppText from '../../../components/common/AppText';
+import ChipGroup from '../../../components/common/ChipGroup';
+import ErrorNotice from '../../../components/common/ErrorNotice';
+import SettingsGroup from '../../../components/settings/SettingsGroup';
+import { useUpdateProfile } from '../../../hooks/auth/useProfile';
+
+const UNIT_OPTIONS = [
+  { value: null, label: 'As written' },
+  { value: 'kg', label: 'kg' },
+  { value: 'lb', label: 'lb' },
+];
+
+export default function UnitsSection({ profile }) {
+  const updateProfile = useUpdateProfile();
+  const { unit } = updateProfile.isPending ? updateProfile.variables : profile;
+  return (
+    <SettingsGroup title="Units">
+      <ChipGroup
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={(value) => updateProfile.mutate({ unit: value })}
+      />
+      <AppText variant="small" tone="secondary">
+        {unit ? `Every load shows in ${unit}.` : 'Each load shows in the unit of its program.'}
+      </AppText>
+      <ErrorNotice error={updateProfile.error} />
+    </SettingsGroup>
+  );
+}
