@@ -3,18 +3,21 @@ import { createDevicePush } from './adapters/devicePush';
 import { createFirestoreMediaStore } from './adapters/firestoreMediaStore';
 import { createHealthReader } from './adapters/health';
 import App from './App';
-import { getFirebaseSettings } from './src/config/firebaseSettings';
+import { FIREBASE_SETTINGS, MISSING_SETTING_NAMES } from './src/config/firebaseSettings';
+import MissingSettingsScreen from './src/screens/MissingSettingsScreen';
 import { createCoreServices } from './src/services/createCoreServices';
 import { initializeFirebase } from './src/services/FirebaseService';
 
-const firebase = initializeFirebase(getFirebaseSettings());
-
-const services = {
-  ...createCoreServices(firebase),
-  billing: null,
-  health: createHealthReader(),
-  mediaStore: createFirestoreMediaStore(firebase),
-  push: createDevicePush(),
-};
-
-registerRootComponent(() => <App services={services} />);
+if (MISSING_SETTING_NAMES.length > 0) {
+  registerRootComponent(() => <MissingSettingsScreen names={MISSING_SETTING_NAMES} />);
+} else {
+  const firebase = initializeFirebase(FIREBASE_SETTINGS);
+  const services = {
+    ...createCoreServices(firebase),
+    billing: null,
+    health: createHealthReader(),
+    mediaStore: createFirestoreMediaStore(firebase),
+    push: createDevicePush(),
+  };
+  registerRootComponent(() => <App services={services} />);
+}
