@@ -1,3 +1,13 @@
+import { useServices } from '../../src/context/ServicesContext';
+import SettingSection from './SettingSection';
+
+const OPTIONS = [
+  { value: 'firestore', label: 'Firestore' },
+  { value: 'fileSystem', label: 'This device only' },
+  { value: 'failing', label: 'Fail uploads' },
+];
+
 export default function MediaStoreSection() {
-  return null;
+  const { backendSetting } = useServices().mediaStore;
+  return <SettingSection title="Photo storage" options={OPTIONS} setting={backendSetting} />;
 }

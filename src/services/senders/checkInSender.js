@@ -1,1 +1,3 @@
-export const checkInSender = {};
+import { createNewestWinsSender } from './createNewestWinsSender';
+
+export const checkInSender = createNewestWinsSender('checkIns', 'submittedAt');

@@ -1,1 +1,3 @@
-export const habitEntrySender = {};
+import { createNewestWinsSender } from './createNewestWinsSender';
+
+export const habitEntrySender = createNewestWinsSender('habitEntries', 'updatedAt');

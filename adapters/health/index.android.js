@@ -1,0 +1,1 @@
+export { createHealthConnectReader as createHealthReader } from './healthConnectReader';

@@ -1,0 +1,1 @@
+export { createAppleHealthReader as createHealthReader } from './appleHealthReader';

@@ -1,0 +1,20 @@
+import { applyConsentChange } from '@chalkpost/domain/tracking/consent';
+import { buildConsentQuery, buildHealthMonthsQuery } from '../queries/tracking';
+
+/** Includes the months stored under earlier links, which have no consent screen any more. */
+async function deleteHealthMonths(type, { database, userId }) {
+  const monthsQuery = buildHealthMonthsQuery(userId, null, type);
+  const months = await database.read(monthsQuery);
+  await Promise.all(months.map(({ id }) => database.remove(`${monthsQuery.path}/${id}`)));
+}
+
+/** A payload is `{ linkId, types, isShared, updatedAt }`. */
+export const healthConsentSender = {
+  async send([change], context) {
+    // The consent is written first, so that the rules deny any upload that is still in flight.
+    const { path } = buildConsentQuery(context.userId, change.linkId);
+    await context.database.update(path, (consent) => applyConsentChange(consent, change));
+    if (change.isShared) return;
+    for (const type of change.types) await deleteHealthMonths(type, context);
+  },
+};
