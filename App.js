@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Appearance } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 import CrashState from './src/components/common/CrashState';
 import { KeyboardProvider } from './src/components/common/keyboardViews';
 import LoadingState from './src/components/common/LoadingState';
+import RootView from './src/components/common/RootView';
 import { ServicesContext } from './src/context/ServicesContext';
 import { useTheme } from './src/context/ThemeContext';
 import ThemeProvider from './src/context/ThemeProvider';
@@ -19,7 +19,7 @@ import { startApp } from './src/store/startApp';
 function AppContent() {
   const { colors } = useTheme();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <RootView style={{ flex: 1, backgroundColor: colors.background }}>
       <ErrorBoundary FallbackComponent={CrashState}>
         <ToastProvider>
           <UserScopeProvider fallback={<LoadingState />}>
@@ -27,7 +27,7 @@ function AppContent() {
           </UserScopeProvider>
         </ToastProvider>
       </ErrorBoundary>
-    </GestureHandlerRootView>
+    </RootView>
   );
 }
 
