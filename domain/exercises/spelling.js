@@ -39,6 +39,6 @@ function getCandidates(word) {
 
 /** Returns the catalogue word that `word` misspells, or `word` itself. */
 export function correctSpelling(word) {
-  if (getCatalogue().vocabulary.has(word) || !/^[a-z]{3,20}$/.test(word)) return word;
+  if (getCatalogue().vocabulary.has(word) || !/^[a-z]{4,20}$/.test(word)) return word;
   return getCandidates(word).find((candidate) => isTypoOf(word, candidate)) ?? word;
 }

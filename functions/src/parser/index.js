@@ -46,12 +46,12 @@ function collectLineDoubts(lines, uncertainLines, lineCount) {
 export function parseProgramText(text, { unit = 'kg', uncertainLines = [] } = {}) {
   const sourceLines = splitLines(text);
   const lines = readLines(sourceLines);
-  const statements = lines.flatMap(readStatements);
-  const schedule = buildSchedule(applyContext(statements));
+  const statements = applyContext(lines.flatMap(readStatements));
+  const schedule = buildSchedule(statements);
   const exercises = new Set(
     schedule.weeks.flatMap(({ days }) => days.flatMap((day) => day.exercises)),
   );
   const prescriptions = readPrescriptions([...exercises], unit);
   const lineDoubts = collectLineDoubts(lines, uncertainLines, sourceLines.length);
-  return writeProgram({ schedule, statements, prescriptions, sourceLines, lineDoubts });
+  return writeProgram({ schedule, lines, statements, prescriptions, sourceLines, lineDoubts });
 }

@@ -34,12 +34,12 @@ function listMembersAfter(statements, index) {
       first &&
       line.followsBlank &&
       line !== members.at(-1).line &&
-      !(first.parts.length > 1 && first.line.followsBlank)
+      !(first.line.followsBlank && members.at(-1).line.followsBlank)
     )
       break;
     if (isAside(statement) || (statement.type === 'heading' && !first)) continue;
     if (!isExercise(statement)) break;
-    if (hasOwnSets(statement) && hasVolume(statement)) {
+    if (hasOwnSets(statement) && hasVolume(statement) && !block.isInline) {
       const isFull =
         members.length >= SUPERSET_SIZE &&
         /superset/i.test(block.line.text) &&
@@ -57,7 +57,12 @@ function listMembersBefore(statements, index) {
   for (let position = index - 1; position >= 0; position -= 1) {
     const statement = statements[position];
     if (isAside(statement)) continue;
-    if (!isExercise(statement) || hasOwnSets(statement) || statement.block?.terms.some(isSetCount))
+    if (
+      !isExercise(statement) ||
+      hasOwnSets(statement) ||
+      statement.block?.isInterval ||
+      statement.block?.terms.some(isSetCount)
+    )
       break;
     members.unshift(statement);
     if (statement.line.followsBlank && statements[position - 1]?.line !== statement.line) break;
@@ -72,14 +77,21 @@ function findMembers(statements, index) {
   const before = isInline ? [] : listMembersBefore(statements, index);
   if (after.length === 0 || before.length === 0) return after.length > 0 ? after : before;
   const pointsBack =
-    /\b(repeat|that|above|through)\b/i.test(line.text) || after[0].line.followsBlank;
+    /\b(repeat|that|above|through)\b/i.test(line.text) ||
+    (after[0].line.followsBlank && !line.followsBlank);
   const pointsAhead =
     /(:|\bof)$|following|below|^then/i.test(line.text) ||
     (line.followsBlank && !after[0].line.followsBlank);
   return pointsBack && !pointsAhead ? before : after;
 }
 
-function assignBlock(statement, members) {
+/** "Min 3: rest" is no exercise, but it takes a turn in an EMOM. */
+function countNumberedMinutes(statements, members) {
+  const next = statements[statements.indexOf(members.at(-1)) + 1];
+  return Number(/^min(?:ute)?\.? ?(\d)/i.exec(next?.line.text)?.[1] ?? 0);
+}
+
+function assignBlock(statement, members, statements) {
   const { line } = statement;
   const earlierBlock = members[0].block;
   const terms = [
@@ -91,7 +103,8 @@ function assignBlock(statement, members) {
     line,
     terms,
     statements: [...(earlierBlock?.statements ?? []), statement],
-    memberCount: members.length,
+    firstMember: members[0],
+    memberCount: Math.max(members.length, countNumberedMinutes(statements, members)),
     isGroup: members.length > 1 && (statement.terms.some(opensBlock) || !hasScheme(terms)),
     isTimeCapped: terms.some(isTimeCap),
     isInterval: terms.some(({ value, label }) => value === 'emom' || label === 'interval'),
@@ -139,10 +152,14 @@ export function assignBlocks(statements) {
     let members = isProgramWide ? listUnprescribed(statements, index) : [];
     if (members.length === 0) members = findMembers(statements, endsList ? index : listIndex);
     if (members.length > 0) {
-      assignBlock(statement, members);
+      assignBlock(statement, members, statements.slice(index, index + members.length + 2));
       return [];
     }
-    if (statement.fallback && statement.terms.some(isValue) && hasVolume(statement.fallback))
+    if (
+      statement.fallback &&
+      hasScheme(statement.terms) &&
+      !hasWordIn(statement.terms, SHARED_SCOPE_WORDS)
+    )
       return statement.fallback;
     const isUnspecified =
       statement.fallback && statement.terms.some(opensBlock) && statement.terms.some(isValue);

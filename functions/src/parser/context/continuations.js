@@ -15,6 +15,7 @@ import {
 } from './statements.js';
 
 const MAX_PARTS = 60;
+const MIN_SESSION_SECONDS = 300;
 
 /** "x3" or "3x" with no other number counts rounds. */
 function isBareMultiplier(terms) {
@@ -24,6 +25,16 @@ function isBareMultiplier(terms) {
     !values[0].unit &&
     values[0].amount.max <= 10 &&
     terms.some(({ type }) => type === 'times')
+  );
+}
+
+/** "45 minutes" above a list is the length of the workout, not of each exercise. */
+function isSessionLength(terms) {
+  return terms.some(
+    (term) =>
+      isValue(term) &&
+      term.unit === 'seconds' &&
+      term.amount.min * term.factor >= MIN_SESSION_SECONDS,
   );
 }
 
@@ -77,6 +88,7 @@ function continuesSets(statement, exercise) {
     partTerms.some(({ type, unit }) => type === 'at' || /^(kg|lb|percent)$/.test(unit));
   const isStacked = !exercise.parts[0].terms.some(isVolume);
   const isAdjacent = !line.followsBlank;
+  if (exercise.followsValues) return false;
   return (
     isStacked ||
     isLabelled ||
@@ -93,7 +105,10 @@ function classifyValues(statements, index, open) {
   const facts = describeValues(statement);
   const nextIndex = findNextIndex(statements, index);
   const headsList = lacksSets(statements, nextIndex) && !statements[nextIndex].line.followsBlank;
-  const isAwaited = open && !hasVolume(open);
+  const isAwaited =
+    open &&
+    !hasVolume(open) &&
+    !(open.line.listStyle && statement.line.followsBlank && isNameOnly(statements[index - 3]));
   const endsNameList = isNameOnly(statements[index - 1]) && isNameOnly(statements[index - 2]);
   if (statement.isTentative) return isAwaited && !endsNameList ? 'continuation' : 'note';
   if (facts.isRest && !facts.isBlock) {
@@ -104,7 +119,14 @@ function classifyValues(statements, index, open) {
       (/between/i.test(statement.line.text) && open?.parts.length === 1);
     return open && !isGeneral && !statement.line.followsBlank ? 'continuation' : 'rest';
   }
-  if (facts.isShared || hasWordIn(statement.terms, GROUP_WORDS)) return 'block';
+  const startsWithSets =
+    isValue(statement.terms[0]) &&
+    hasScheme(statement.terms) &&
+    open &&
+    (open.parts.length > 1 || (isAwaited && !endsNameList)) &&
+    !headsList;
+  if ((facts.isShared || hasWordIn(statement.terms, GROUP_WORDS)) && !startsWithSets)
+    return 'block';
   if (isAwaited) {
     const isEach = statement.terms.some(({ value }) => value === 'each') || facts.isBlock;
     return endsNameList && isEach ? 'block' : 'continuation';
@@ -114,7 +136,9 @@ function classifyValues(statements, index, open) {
     const headsNames = headsList && isNameOnly(statements[nextIndex]);
     if (open && continuesSets(statement, open) && !(headsNames && statement.line.followsBlank))
       return 'continuation';
-    if (isNameOnly(statements[nextIndex]) && lacksSets(statements, nextIndex)) return 'block';
+    if (isSessionLength(statement.terms)) return 'note';
+    if (isNameOnly(statements[nextIndex]))
+      return lacksSets(statements, nextIndex) ? 'block' : 'prefix';
     return hasScheme(statement.terms) && !facts.isWordy ? 'orphan' : 'note';
   }
   if (facts.hasCount)
@@ -126,9 +150,47 @@ function classifyValues(statements, index, open) {
 
 /** "Week 2: 4x6" under an exercise gives that exercise's sets for the week. */
 function isWeeklyProgression(statement, next, open) {
+  const belongsToOpen =
+    open && (open.weeklyVariants || !hasVolume(open) || isNestedUnder(statement.line, open.line));
   return (
-    statement.type === 'week' && open && next?.line === statement.line && next.type === 'values'
+    statement.type === 'week' &&
+    belongsToOpen &&
+    next?.line === statement.line &&
+    next.type === 'values'
   );
+}
+
+/** A description below a bare name may hold its numbers: "Lift the leg and hold for 5 seconds". */
+function describesAwaitedSets({ type, terms }, open) {
+  if (type !== 'note' || !terms || !open || hasVolume(open) || isSessionLength(terms)) return false;
+  return (
+    hasScheme(terms) ||
+    terms.some(
+      (term) =>
+        isValue(term) &&
+        /^(reps|times|seconds)$/.test(term.unit) &&
+        !term.isCue &&
+        term.label !== 'rest',
+    )
+  );
+}
+
+/** Finds the "3 rounds" of a longer remark that stands beside a list without sets. */
+function findRoundsInNote(statements, index) {
+  const { type, terms, isGeneral } = statements[index];
+  if (type !== 'note' || !terms || isGeneral) return null;
+  const speaksOfList = terms.some(({ value }) => /^(repeat|through|circuit)$/.test(value));
+  const counts = terms.filter(
+    (term) => isValue(term) && (term.unit === 'rounds' || (term.unit === 'times' && speaksOfList)),
+  );
+  const isListed = (position) => lacksSets(statements, position) && hasVolume(statements[position]);
+  const bordersList = [1, -1].some((step) => isListed(index + step) && isListed(index + 2 * step));
+  return counts.length === 1 && bordersList ? counts[0] : null;
+}
+
+function attachToNext(exercise, { line, terms }) {
+  exercise.parts.push({ line, terms });
+  exercise.followsValues = true;
 }
 
 /** Attaches each line of bare numbers to its exercise, or makes it a block, a rest or a note. */
@@ -152,6 +214,12 @@ export function attachContinuations(statements) {
       });
       continue;
     }
+    if (describesAwaitedSets(statement, open)) {
+      open.parts.push({ line, terms });
+      continue;
+    }
+    const rounds = findRoundsInNote(statements, index);
+    if (rounds) result.push({ type: 'block', line, terms: [rounds] });
     if (type !== 'values') {
       const labelsSets =
         type === 'heading' &&
@@ -164,6 +232,8 @@ export function attachContinuations(statements) {
     }
     const role = classifyValues(statements, index, open);
     if (role === 'continuation' && open.parts.length < MAX_PARTS) open.parts.push({ line, terms });
+    else if (role === 'prefix')
+      attachToNext(statements[findNextIndex(statements, index)], statement);
     else if (role === 'note') result.push(toNote(statement));
     else if (role === 'block' || role === 'rest') result.push({ ...statement, type: role });
     else result.push({ type: 'unclear', line, doubt: DOUBTS.missingName });

@@ -1,3 +1,5 @@
+import { auditNotes } from './auditNotes.js';
+import { markTitles } from './titles.js';
 import { assignBlocks } from './blocks.js';
 import { attachContinuations } from './continuations.js';
 import { markNoteSections } from './noteSections.js';
@@ -10,6 +12,8 @@ const PASSES = [
   shareValuesWithinLines,
   attachContinuations,
   assignBlocks,
+  markTitles,
+  auditNotes,
 ];
 
 /** Stage 4: relates each statement to the lines around it. */

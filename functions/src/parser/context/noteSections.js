@@ -4,6 +4,7 @@ import { hasOwnSets, hasVolume, isExercise, toNote } from './statements.js';
 
 function endsSection(statement, heading, previous) {
   const { type, line } = statement;
+  if (heading.line.listStyle && line.listStyle && line.indent <= heading.line.indent) return true;
   if (type === 'heading') return line.listStyle === '';
   if (type === 'day') return !statement.isChatty;
   if (type === 'week') return line.listStyle === '';

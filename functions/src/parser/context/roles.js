@@ -1,7 +1,10 @@
 import { DOUBTS } from '../doubts.js';
 import { opensBlock } from '../segments/blockPrefix.js';
 import { HEADING_RANKS } from '../segments/headings.js';
-import { hasScheme, isValue } from '../segments/terms.js';
+import { describesRest } from '../segments/restDay.js';
+import { markEvidence } from '../segments/evidence.js';
+import { hasScheme, isContentWord, isValue } from '../segments/terms.js';
+import { tokenize } from '../tokens/lexer.js';
 import {
   findNextIndex,
   getStatementText,
@@ -12,6 +15,8 @@ import {
   isVolumeLine,
   toNote,
 } from './statements.js';
+
+const MAX_NAME_WORDS = 7;
 
 const isPrescribed = (statement) =>
   isExercise(statement) && !statement.isUnconfirmed && hasVolume(statement);
@@ -37,9 +42,7 @@ function isFollowedByOwnValues(statements, index) {
   if (next?.type !== 'values' || next.isTentative || next.isInline || next.terms.some(opensBlock))
     return false;
   if (!isVolumeLine(next) && !isVolumeLine(statements[index + 2])) return false;
-  const headsList =
-    isNameOnly(statements[index + 2]) &&
-    !isVolumeLine(statements[findNextIndex(statements, index + 2)]);
+  const headsList = isNameOnly(statements[index + 2]) && isNameOnly(statements[index + 3]);
   return !headsList && !next.terms.some(({ label }) => label === 'duration');
 }
 
@@ -56,18 +59,26 @@ function resolveExercise(statement, previous, next) {
   }
   const awaitsValues = isNameOnly(previous) || previous?.type === 'values';
   const isDescribedSet =
-    statement.name.certainty === 'unknown' || (!statement.name.entry && isNameOnly(previous));
+    statement.name.certainty === 'unknown' ||
+    (isNameOnly(previous) &&
+      (!statement.name.entry || parts[0].terms.filter(isContentWord).length > MAX_NAME_WORDS));
   if (
     statement.mayBeValues &&
     awaitsValues &&
     isDescribedSet &&
     (isNameOnly(previous) || (hasScheme(parts[0].terms) && isVolumeLine(previous)))
   ) {
+    markEvidence(parts[0].terms, null);
     return { type: 'values', line, terms: parts[0].terms };
   }
+  if (statement.isSentence && !hasScheme(parts[0].terms))
+    return { ...toNote(statement), terms: parts[0].terms };
   if (!statement.isUnconfirmed) return statement;
   const isAmongExercises =
-    isPrescribed(previous) || isPrescribed(next) || /^(values|day)$/.test(previous?.type);
+    isPrescribed(previous) ||
+    isPrescribed(next) ||
+    /^(values|day|heading)$/.test(previous?.type) ||
+    isNameOnly(next);
   if (!isAmongExercises) return toNote(statement);
   const [value] = parts[0].terms.filter(isValue);
   const isBareSuffix =
@@ -80,7 +91,9 @@ function resolveExercise(statement, previous, next) {
 
 /** An unknown name with no numbers is still an exercise if it is an item in a list of them. */
 function isListedAmongExercises({ line, fallback }, previous, next) {
+  const isSubItem = isExercise(previous) && line.indent > previous.line.indent;
   const isSibling = (other) =>
+    !isSubItem &&
     isExercise(other) &&
     other.line.listStyle === line.listStyle &&
     other.line.indent === line.indent;
@@ -91,13 +104,28 @@ function isListedAmongExercises({ line, fallback }, previous, next) {
   );
 }
 
+/** "Nothing, enjoy it" is a rest day when it is all that stands under a day's label. */
+function givesDayOff({ type, text }, previous, next) {
+  return (
+    type === 'note' &&
+    previous?.type === 'day' &&
+    !isExercise(next) &&
+    next?.type !== 'heading' &&
+    describesRest(tokenize(text))
+  );
+}
+
 /** Settles the statements that can be told only from their neighbours. */
 export function resolveRoles(statements) {
   const resolved = [];
   let lastExercise = null;
   statements.forEach((statement, index) => {
     const [previous, next] = [resolved.at(-1), statements[index + 1]];
-    if (isExercise(statement)) {
+    if (givesDayOff(statement, previous, next)) {
+      resolved.push({ ...statement, type: 'restDay' });
+    } else if (statement.asValues && isNameOnly(previous)) {
+      resolved.push(statement.asValues);
+    } else if (isExercise(statement)) {
       resolved.push(resolveExercise(statement, previous, next));
     } else if (statement.fallback && statement.type === 'day') {
       const namesExercise =

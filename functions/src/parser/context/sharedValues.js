@@ -1,29 +1,37 @@
 import { splitBefore } from '../../reading/arrays.js';
 import { DOUBTS } from '../doubts.js';
-import { isSetCount, isValue } from '../segments/terms.js';
+import { hasScheme, isSetCount, isValue } from '../segments/terms.js';
 import { hasOwnSets, hasVolume, isExercise, isNameOnly } from './statements.js';
 
-function createBlock(line, terms, isGroup) {
-  return { line, terms, statements: [], isGroup, isShared: true };
+function shareTerms(exercises, terms, isGroup) {
+  const block = { line: exercises[0].line, terms, statements: [], isGroup, isShared: true };
+  exercises.forEach((exercise) => (exercise.block = block));
 }
 
 /** "10 push ups, 20 squats, 3 rounds": the rounds at the end serve the whole line. */
 function shareTrailingRounds(exercises) {
-  const last = exercises.at(-1);
-  const { line, terms } = last.parts[0];
-  const endIndex = terms.findLastIndex((term) => isValue(term) && !term.label);
+  const { terms } = exercises.at(-1).parts[0];
+  const lastIndex = terms.findLastIndex((term) => isValue(term) && !term.label);
   const isMultiplier =
-    terms[endIndex - 1]?.type === 'times' &&
-    !isValue(terms[endIndex - 2]) &&
-    terms.findIndex(isValue) < endIndex;
-  if (!(isSetCount(terms[endIndex]) || isMultiplier) || exercises.slice(0, -1).some(hasOwnSets))
+    terms[lastIndex - 1]?.type === 'times' &&
+    !isValue(terms[lastIndex - 2]) &&
+    terms.findIndex(isValue) < lastIndex;
+  if (!(isSetCount(terms[lastIndex]) || isMultiplier) || exercises.slice(0, -1).some(hasOwnSets))
     return;
-  const block = createBlock(
-    line,
-    terms.slice(isMultiplier ? endIndex - 1 : endIndex, endIndex + 1),
-    true,
-  );
-  exercises.forEach((exercise) => (exercise.block = block));
+  shareTerms(exercises, terms.slice(isMultiplier ? lastIndex - 1 : lastIndex, lastIndex + 1), true);
+}
+
+/** "3 sets of 10 push ups, 15 squats": the sets at the start serve the whole line. */
+function shareLeadingSets([first, ...others]) {
+  const setCount = first.parts[0].terms.find(isValue);
+  if (
+    !isSetCount(setCount) ||
+    setCount.start > first.name.terms[0].start ||
+    others.some(hasOwnSets)
+  )
+    return;
+  const members = others.filter(({ name }) => name.entry?.pattern !== 'cardio');
+  shareTerms([first, ...members], [setCount], true);
 }
 
 /** "Press + pulldown, 3x10 each": one prescription serves the names beside it. */
@@ -31,19 +39,19 @@ function sharePrescription(exercises) {
   const donor = [exercises.at(-1), exercises[0]].find(hasVolume);
   if (!donor || exercises.some((exercise) => exercise !== donor && !isNameOnly(exercise))) return;
   const { line, terms } = donor.parts[0];
-  const isEach = /\beach\b|\ball\b|\bboth\b/i.test(line.text);
-  const precedesNames = terms.findIndex(isValue) < terms.indexOf(donor.name.terms[0]);
-  if (donor === exercises[0] && !precedesNames && !exercises[1].isPaired) return;
-  const block = createBlock(
-    line,
-    terms.filter((term) => !donor.name.terms.includes(term)),
+  const valueIndex = terms.findIndex(isValue);
+  const precedesName = valueIndex < terms.indexOf(donor.name.terms[0]);
+  const isEach = /\b(?:each|all|both|super ?set)\b/i.test(line.text);
+  if (precedesName !== (donor === exercises[0]) || !(isEach || hasScheme(terms))) return;
+  shareTerms(
+    exercises,
+    terms.slice(valueIndex).filter((term) => !donor.name.terms.includes(term)),
     false,
   );
-  const isCertain = isEach || (donor !== exercises[0] && donor.isPaired);
-  for (const exercise of exercises) {
-    exercise.block = block;
-    if (!isCertain && exercise !== donor) exercise.doubts.push(DOUBTS.sharedNumbers);
-  }
+  if (isEach || donor.isPaired) return;
+  exercises
+    .filter((exercise) => exercise !== donor)
+    .forEach(({ doubts }) => doubts.push(DOUBTS.sharedNumbers));
 }
 
 /** Spreads numbers that are written once over the exercises of the same line. */
@@ -53,8 +61,12 @@ export function shareValuesWithinLines(statements) {
     (exercise, _, [first]) => exercise.line !== first.line,
   );
   for (const exercises of lines.filter(({ length }) => length > 1)) {
-    if (exercises.every(hasVolume)) shareTrailingRounds(exercises);
-    else sharePrescription(exercises);
+    if (exercises.every(hasVolume)) {
+      shareTrailingRounds(exercises);
+      shareLeadingSets(exercises);
+    } else {
+      sharePrescription(exercises);
+    }
   }
   return statements;
 }

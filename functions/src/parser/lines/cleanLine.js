@@ -8,7 +8,7 @@ const CHAT_STAMP_PATTERN =
 const BULLET_PATTERN =
   /^(?:[\s>•◦▪▫■□●○‣⁃·∙»›→☐☑☒★☆◆◇►▸➤=⸻─━\uF0A7\uF0B7–—-]|[*+o](?=\s)|#(?!\d)|\[[ x]?\])+/i;
 const ORDINAL_PATTERN =
-  /^(?:#\d\d?[.):]?|\(?\d\d?(?:\.?\)|\.-?(?!\d))|\(?[a-h]\)|[a-h]\.(?=\s))\s*/i;
+  /^(?:#\d\d?[.):]?|\(?\d\d?(?:\.?\)|\.-?(?!\d))|\d-(?= )|\(?[a-h]\)|[a-h]\.(?=\s))\s*/i;
 const GROUP_LABEL_PATTERN = /^(?:([a-ht])\.?[1-9]|([1-9])\.?[a-d])(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 

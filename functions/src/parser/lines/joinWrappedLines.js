@@ -1,7 +1,9 @@
 const MIN_WRAPPED_LENGTH = 56;
 const MAX_JOINED_LINES = 12;
 
-const DANGLING_END_PATTERN = /(?:\b(?:of|with|at|for|and|to|the|each|per|then)|\d ?[x×]|[@&])$/i;
+const DANGLING_END_PATTERN = /(?:\b(?:of|with|at|for|and|to|the|per|then)|\d ?[x×]|[@&])$/i;
+const SPLIT_NAME_PATTERN =
+  /(?:[,;.]|\b(?:and|then|with|do)) (?:some|db|dumbbell|barbell|cable|incline|seated|romanian|leg|lat|overhead|walking|side)$/i;
 const CONTINUED_START_PATTERN = /^(?:\d|(?:side|leg|arm|failure|max)\b)/i;
 const UNIT_START_PATTERN = /^(?:sets? of|reps|kgs?|lbs?|secs?|seconds|mins?|minutes)\b(?! ?[:=])/i;
 
@@ -18,6 +20,7 @@ function isContinuation(previous, line) {
     return /\d$/.test(previous.text) && !/^(?:reps|min) \d/i.test(line.text);
   }
   const isLong = previous.text.length >= MIN_WRAPPED_LENGTH;
+  if (isLong && SPLIT_NAME_PATTERN.test(previous.text.slice(-30))) return true;
   if (!DANGLING_END_PATTERN.test(previous.text.slice(-8))) return false;
   if (
     /^\w+ (?:rounds|sets) of$/i.test(previous.text) ||

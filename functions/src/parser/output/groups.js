@@ -4,7 +4,9 @@ const LETTER_COUNT = 26;
 
 function isGroupedWith(exercise, previous) {
   const { line, block, isPaired } = exercise;
-  if (isPaired && line === previous.line) return true;
+  if (isPaired || previous.parts.at(-1).terms.at(-1).value === 'superset with') return true;
+  if (/^(?:super ?set(?:ted)? (?:with|w\/)|ss|s\/s):?$/i.test(previous.notes.at(-1)?.text))
+    return true;
   if (block?.isGroup && block === previous.block) return true;
   return line.groupLabel !== null && line.groupLabel === previous.line.groupLabel;
 }

@@ -1,4 +1,4 @@
-import { MAX_NOTES_LENGTH, MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
+import { MAX_NOTES_LENGTH, MAX_SLOTS_PER_DAY, MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
 import { listDistinct } from '../../reading/arrays.js';
 import { DOUBTS } from '../doubts.js';
 import { labelGroups } from './groups.js';
@@ -12,12 +12,12 @@ const HEADER_TYPES = new Set(['week', 'day', 'heading', 'restDay', 'reference', 
 function joinNotes(texts, notes, location, { report, lineDoubts }) {
   const keptTexts = listDistinct(texts);
   let length = keptTexts.join('\n').length;
-  for (const { line, text } of notes) {
+  for (const { type, line, text } of notes) {
     length += text.length + 1;
     const doubt = length > MAX_NOTES_LENGTH ? DOUBTS.notesTooLong : lineDoubts.get(line.number);
     // A flagged line without a slot is kept by the trainer's decision, so it is not a note yet.
     if (doubt) report.record(line.numbers, 'flagged', { ...location, slotIndex: undefined }, doubt);
-    else report.record(line.numbers, 'note', location);
+    else report.record(line.numbers, HEADER_TYPES.has(type) ? 'header' : 'note', location);
     if (!doubt) keptTexts.push(text);
   }
   return keptTexts.length > 0 ? keptTexts.join('\n') : null;
@@ -88,12 +88,12 @@ function writeWeek({ deload, notes, days }, weekIndex, context) {
 }
 
 /** Flags whatever found no place, so that no line can be lost. */
-function reportRemainingLines(statements, { report, lineDoubts }, weekCount) {
+function reportRemainingLines(lines, statements, { report, lineDoubts }, weekCount) {
   for (const { type, line } of statements) {
     if (HEADER_TYPES.has(type) && report.entries[line.number - 1].role === 'blank')
       report.record(line.numbers, 'header');
   }
-  for (const { line } of statements) {
+  for (const line of lines) {
     const lostNumbers = line.numbers.filter(
       (number) => report.entries[number - 1].role === 'blank',
     );
@@ -101,7 +101,7 @@ function reportRemainingLines(statements, { report, lineDoubts }, weekCount) {
       lostNumbers,
       'flagged',
       PROGRAM_LOCATION,
-      weekCount > 0 ? DOUBTS.tooManyWeeks : DOUBTS.vague,
+      weekCount === MAX_WEEK_COUNT ? DOUBTS.tooManyWeeks : DOUBTS.vague,
     );
   }
   lineDoubts.forEach((doubt, number) =>
@@ -110,14 +110,21 @@ function reportRemainingLines(statements, { report, lineDoubts }, weekCount) {
 }
 
 /** Stage 7: writes the program, and accounts for every input line. */
-export function writeProgram({ schedule, statements, prescriptions, sourceLines, lineDoubts }) {
+export function writeProgram({
+  schedule,
+  lines,
+  statements,
+  prescriptions,
+  sourceLines,
+  lineDoubts,
+}) {
   const builtSlots = new Map();
   prescriptions.forEach((prescription, exercise) =>
     builtSlots.set(exercise, buildSlot(exercise, prescription, sourceLines)),
   );
   const context = { report: createLineReport(sourceLines.length), lineDoubts, builtSlots };
   const weeks = schedule.weeks.map((week, weekIndex) => writeWeek(week, weekIndex, context));
-  const { title, titleNote } = findTitle(schedule.notes, statements[0]?.line);
+  const { title, titleNote } = findTitle(schedule.notes, lines[0]);
   if (titleNote) context.report.record(titleNote.line.numbers, 'header');
   const notes = joinNotes(
     [],
@@ -126,6 +133,6 @@ export function writeProgram({ schedule, statements, prescriptions, sourceLines,
     context,
   );
   reportUnclear(schedule.unclear, PROGRAM_LOCATION, context);
-  reportRemainingLines(statements, context, weeks.length);
+  reportRemainingLines(lines, statements, context, weeks.length);
   return { title, notes, weeks, lines: context.report.entries };
 }

@@ -4,6 +4,7 @@ import { getStatementText } from '../context/statements.js';
 import { createRangeDoubt } from '../doubts.js';
 import { getLineNumberAt } from '../lines/joinWrappedLines.js';
 import { isContentWord, sliceText } from '../segments/terms.js';
+import { GROUP_WORDS } from '../segments/vocabulary.js';
 
 const CONFIDENCE_BY_CERTAINTY = { known: 0.98, likely: 0.92, unknown: 0.8 };
 const RANGES_BY_FIELD = Object.entries({
@@ -50,12 +51,12 @@ function listBlockNotes(block) {
     block.isTimeCapped ||
     terms.some(
       (term) =>
-        isContentWord(term) ||
+        (isContentWord(term) && !GROUP_WORDS.has(term.value)) ||
         term.label === 'cap' ||
         term.value === 'time' ||
         term.amount?.max > term.amount?.min,
     );
-  return block?.statements.filter(saysMore).map(getStatementText) ?? [];
+  return block.statements.filter(saysMore).map(getStatementText);
 }
 
 /** Returns `{ slot, notes, doubts, ownLineNumbers }` for an exercise and its prescription. */
@@ -65,7 +66,7 @@ export function buildSlot(exercise, prescription, sourceLines) {
   const listNumbers = (statements) => statements.flatMap((statement) => statement.line.numbers);
   const ownLineNumbers = [...new Set(listNumbers(parts))];
   const slot = {
-    name: sliceText(line.text, name.terms),
+    name: name.text ?? sliceText(line.text, name.terms),
     kind: prescription.kind,
     sets: setCount,
     ...targets[0],
@@ -91,7 +92,10 @@ export function buildSlot(exercise, prescription, sourceLines) {
   return {
     slot,
     ownLineNumbers,
-    notes: [...listBlockNotes(block), ...prescription.notes],
+    notes: [
+      ...(block?.firstMember === exercise ? listBlockNotes(block) : []),
+      ...prescription.notes,
+    ],
     doubts: [...listRangeDoubts(slot), ...exercise.doubts, ...prescription.doubts],
   };
 }

@@ -42,6 +42,7 @@ export function detectConventions(drafts) {
     isSetsAfterLoad: count('setsAfterLoad') > count('repsAfterLoad'),
     isRepsAfterLoad: count('repsAfterLoad') > count('setsAfterLoad'),
     ratesEffortWithAt: count('effortAfterAt') > 0,
+    isMostlyWeighted: drafts.filter(({ traits }) => traits.isWeighted).length > drafts.length / 3,
     loadsWithAt: count('loadAfterAt') > 0,
   };
 }

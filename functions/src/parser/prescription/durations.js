@@ -14,8 +14,13 @@ export function readExtraDuration(item, group, traits) {
   const mayBeRest =
     seconds >= MIN_LIKELY_REST_SECONDS && seconds <= MAX_LIKELY_REST_SECONDS && seconds % 15 === 0;
   const mayBeDumbbells =
-    item.spelling === 's' && traits.isDumbbell && !group.load && group.reps && seconds >= 10;
-  if (mayBeDumbbells && !mayBeRest) return { role: 'load' };
+    item.spelling === 's' &&
+    traits.isDumbbell &&
+    !group.load &&
+    !group.seconds &&
+    !group.meters &&
+    seconds >= 10;
+  if (mayBeDumbbells && !(mayBeRest && group.reps)) return { role: 'load' };
   if (mayBeDumbbells && seconds < 60 && item.joiner === ' ')
     return { role: 'load', doubt: DOUBTS.loadOrTime };
   if (mayBeRest && group.sets && !group.meters && item.link !== 'at') return { role: 'rest' };

@@ -34,6 +34,13 @@ const CHAIN_TESTS = {
       ? !isCountedLoad(chain)
       : (isVolumeRole(chain[0].role) && !chain[0].isWeak && !chain[0].isCue) ||
         (!chain[0].role && !chain[0].link && !chain[0].isMultiplier),
+  hasOtherReps: (chain) =>
+    chain.some(({ role }) => role === 'reps') ||
+    (chain.length > 1 &&
+      !chain.at(-1).role &&
+      !isVolumeRole(chain[0].role) &&
+      chain[0].role !== 'rest'),
+  hasOtherCountedLoad: isCountedLoad,
   hasLoggedSets: isLoggedSet,
 };
 
@@ -49,9 +56,13 @@ function surveyChains(chains) {
 }
 
 /** Reinterprets a lone value that would otherwise repeat what its group already has. */
-function settleRepeatedRole(item, group, traits, hasOtherVolume) {
+function settleRepeatedRole(item, { group, traits, nextChain, hasOtherVolume, hasOtherReps }) {
   const isFailure = item.role === 'reps' && getAmount(item) === null;
-  if (isFailure && (hasVolume(group) || hasOtherVolume) && !item.startsLine) {
+  if (
+    isFailure &&
+    (hasVolume(group) || hasOtherReps) &&
+    (!item.startsLine || item.isBeforeName || item.isLastSet)
+  ) {
     const isPlain = !item.isWeak && !item.isBracketed && item.joiner === ' ';
     if (item.isLastSet) return { role: 'lastSetToFailure' };
     return { role: isPlain && group.reps ? 'toFailure' : 'remark' };
@@ -67,10 +78,22 @@ function settleRepeatedRole(item, group, traits, hasOtherVolume) {
     Object.assign(group, { sets: group.reps, reps: undefined });
   }
   const startsNextSet = item.startsLine && group[item.role];
-  if (item.role === 'seconds' && hasVolume(group) && !startsNextSet)
+  if (
+    item.role === 'seconds' &&
+    (hasVolume(group) || (hasOtherReps && !traits.isHold)) &&
+    !startsNextSet
+  )
     return readExtraDuration(item, group, traits);
   const isTaken = group[item.role] || (isVolumeRole(item.role) && hasVolume(group));
-  return isTaken && (item.isWeak || item.isBracketed) ? { role: 'remark' } : { role: item.role };
+  const leadsNextGroup =
+    item.role === 'load' &&
+    nextChain?.length > 1 &&
+    !nextChain[0].startsLine &&
+    !isLoggedSet(nextChain) &&
+    hasVolume(group);
+  return isTaken && !leadsNextGroup && (item.isWeak || item.isBracketed)
+    ? { role: 'remark' }
+    : { role: item.role };
 }
 
 /** "165kg (364lb)" and "100kg/220lb" give one load in two units. */
@@ -90,6 +113,25 @@ function dropConvertedLoads(items) {
     item.role = 'implied';
     return false;
   });
+}
+
+/** "Row 5x10" above five lines of sets sums them up; it is not five sets more. */
+function dropSummary(groups) {
+  const [first, ...others] = groups;
+  const isOneSetALine = (group) =>
+    !group.sets && Object.values(group).some((item) => item?.startsLine);
+  if (
+    !first.sets ||
+    first.load ||
+    getAmount(first.sets) !== others.length ||
+    others.length < 2 ||
+    !others.every(isOneSetALine)
+  )
+    return groups;
+  Object.values(first)
+    .filter(Boolean)
+    .forEach((item) => (item.role = 'remark'));
+  return others;
 }
 
 /** Gives every item its role and sorts the items into groups of like sets. */
@@ -123,8 +165,7 @@ export function buildGroups(items, traits, conventions) {
     });
     const reading = chain.length > 1 ? readProduct(chain, context) : readSingle(first, context);
     reading.roles.forEach((role, position) => (chain[position].role ??= role));
-    const settled =
-      chain.length === 1 ? settleRepeatedRole(first, group, traits, context.hasOtherVolume) : {};
+    const settled = chain.length === 1 ? settleRepeatedRole(first, context) : {};
     if (settled.role) first.role = settled.role;
     doubts.push(reading.doubt ?? settled.doubt);
 
@@ -139,5 +180,5 @@ export function buildGroups(items, traits, conventions) {
       else groups.at(-1)[item.role] = item;
     }
   });
-  return { groups, doubts: doubts.filter(Boolean) };
+  return { groups: dropSummary(groups), doubts: doubts.filter(Boolean) };
 }

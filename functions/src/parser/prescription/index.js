@@ -26,7 +26,7 @@ function findRestSeconds(items) {
   return Math.round(getAmount(item) * (isBareMinutes ? 60 : item.factor));
 }
 
-function chooseKind(targets, groups, traits) {
+function chooseKind(targets, groups, traits, conventions) {
   if (targets.some((target) => target.seconds !== null)) return 'timed';
   if (targets.some((target) => target.loadKg !== null || target.percentOfMax !== null))
     return 'weighted';
@@ -35,7 +35,15 @@ function chooseKind(targets, groups, traits) {
   if (repsMin === null && (traits.isCardio || traits.isHold)) return 'timed';
   // "500m row" is the rowing machine, not the barbell lift.
   if (distanceM !== null && traits.isBarbell) return 'timed';
-  return traits.isWeighted ? 'weighted' : 'bodyweight';
+  return traits.isWeighted || (traits.isUnknown && conventions.isMostlyWeighted)
+    ? 'weighted'
+    : 'bodyweight';
+}
+
+function markFailureSets(targets, items) {
+  if (items.some(({ role }) => role === 'toFailure'))
+    targets.forEach((target) => (target.toFailure = true));
+  if (items.some(({ role }) => role === 'lastSetToFailure')) targets.at(-1).toFailure = true;
 }
 
 function listUnexplainedDoubts(items, parts) {
@@ -52,6 +60,7 @@ function readPrescription({ parts, name, block, sharedRest }, { items, traits },
   const blockDraft = block && context.readShared(block);
   if (block) doubts.push(...applyBlockDefaults(groups, block, blockDraft));
   const expanded = expandGroups(groups, traits, context.unit);
+  markFailureSets(expanded.targets, items);
   // A slot has one rest time, so any further one stays in the notes.
   items
     .filter(({ role }) => role === 'rest')
@@ -69,9 +78,11 @@ function readPrescription({ parts, name, block, sharedRest }, { items, traits },
     (/^(each|e)$/.test(term.value) &&
       terms[index - 1]?.type === 'quantity' &&
       !/^(kg|lb)$/.test(terms[index - 1].unit) &&
-      !block?.isShared);
+      !block?.isShared &&
+      terms[index - 2]?.value !== 'at' &&
+      (traits.isUnilateral || !items.some(({ unit }) => unit === 'sets')));
   return {
-    kind: chooseKind(expanded.targets, groups, traits),
+    kind: chooseKind(expanded.targets, groups, traits, context.conventions),
     setCount: expanded.setCount,
     targets: expanded.targets,
     loadUnit: loadItem ? getLoadUnit(loadItem, context.unit) : null,

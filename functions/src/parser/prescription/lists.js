@@ -1,7 +1,6 @@
-import { getAmount } from './items.js';
+import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './items.js';
 
 const MAX_NEIGHBOUR_RATIO = 2.5;
-const MAX_LIKELY_REPS = 30;
 const LOAD_UNITS = new Set(['kg', 'lb', 'percent']);
 
 function getRatio(first, second) {
@@ -45,6 +44,7 @@ function continuesRun(run, item, following) {
   )
     return false;
   if (following?.link === 'at' && first.link === 'at') return false;
+  if (getAmount(item) === 0) return false;
   if (item.joiner === '+' && (!item.isTight || item.unit)) return false;
   if (last.unit)
     return (
@@ -67,7 +67,7 @@ function isList(run, previous) {
     joiner === ' ' || joiner === '|' || (joiner !== ',' && joiner !== '>' && !isTight);
   const startsWithSets =
     !previous &&
-    getAmount(run[0]) <= 6 &&
+    getAmount(run[0]) <= MAX_USUAL_SETS &&
     run.length <= 3 &&
     (getAmount(run[1]) > getAmount(run[0]) * 1.5 || run[1].amounts[0].max > getAmount(run[1]));
   if (
@@ -76,8 +76,13 @@ function isList(run, previous) {
   )
     return false;
   if (run.length > 2)
-    return !(isColumnLike && run[0].isChained && setCount !== run.length && setCount <= 10);
-  if (run[0].isChained && setCount <= 10 && !LOAD_UNITS.has(previous.unit)) {
+    return !(
+      isColumnLike &&
+      run[0].isChained &&
+      setCount !== run.length &&
+      setCount <= MAX_LIKELY_SETS
+    );
+  if (run[0].isChained && setCount <= MAX_LIKELY_SETS && !LOAD_UNITS.has(previous.unit)) {
     const isClose = getRatio(run[0], run[1]) <= 2;
     return isClose && !isColumnLike && (setCount === 2 || (isTight && joiner !== ','));
   }

@@ -2,10 +2,11 @@ import { splitBefore } from '../../reading/arrays.js';
 import { isContentWord, isQuantity, sliceText, trimTerms } from '../segments/terms.js';
 
 const EDGE_TYPES = new Set(['separator', 'times', 'at', 'ordinal']);
-const isEdge = ({ type, value }) => EDGE_TYPES.has(type) || value === 'and';
+const isEdge = ({ type, value }) => EDGE_TYPES.has(type) || value === 'and' || value === 'of';
 
 /** An item whose exact wording is more than its value: "60-70 lbs", "10 cal", "5RM". */
-function keepsWording({ role, unit, amounts }) {
+function keepsWording({ role, unit, amounts, qualifier }) {
+  if (qualifier || unit === 'emptyBar') return true;
   if (role === 'remark' || role === 'unexplained' || role === 'interval') return true;
   if (role === 'reps') return unit === 'count' || unit === 'repMax';
   return role !== 'implied' && amounts.some(({ min, max }) => max > min);
@@ -27,8 +28,15 @@ function trimNote(terms) {
 /** Returns the trainer's words in `parts` that neither the name nor a value accounts for. */
 export function collectNotes(parts, name, items) {
   const usedTerms = new Set(name?.terms);
-  for (const item of items)
-    if (!keepsWording(item)) item.terms.forEach((term) => usedTerms.add(term));
+  items.forEach((item, index) => {
+    // A range of sets makes sense only with its reps: "3-4x8".
+    const followsSetRange =
+      item.isChained &&
+      items[index - 1].role === 'sets' &&
+      !items[index - 1].unit &&
+      keepsWording(items[index - 1]);
+    if (!keepsWording(item) && !followsSetRange) item.terms.forEach((term) => usedTerms.add(term));
+  });
   const hasLastSet = items.some(({ role }) => role === 'lastSetToFailure');
   return parts.flatMap(({ line, terms }) => {
     const isUsed = (term, index) => {
@@ -43,7 +51,7 @@ export function collectNotes(parts, name, items) {
       );
     };
     const isNoteworthy = (term) =>
-      isContentWord(term) || isQuantity(term) || term.type === 'marker' || term.type === 'link';
+      isContentWord(term) || isQuantity(term) || /^(marker|link|setting)$/.test(term.type);
     const unusedTerms = terms.map((term, index) => (isUsed(term, index) ? null : term));
     if (!unusedTerms.some((term) => term && isNoteworthy(term))) return [];
     return splitBefore(unusedTerms, (term) => term === null)

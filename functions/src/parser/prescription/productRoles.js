@@ -1,14 +1,10 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { DOUBTS } from '../doubts.js';
-import { getAmount } from './items.js';
+import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './items.js';
 import { isLoadRole, isVolumeRole } from './writtenRoles.js';
 
 // A product is a chain of values such as "3x10", "315 for 5" or "100x5x3". Each function returns
 // `{ roles, doubt }`, with a role for each factor.
-
-const MAX_USUAL_SETS = 6;
-const MAX_LIKELY_SETS = 10;
-const MAX_LIKELY_REPS = 30;
 
 const read = (roles, doubt = null) => ({ roles: roles.split(' '), doubt });
 const isList = (item) => item.amounts.length > 1;
@@ -25,19 +21,25 @@ function readBarePair([first, second], { traits, conventions, hasOtherLoad, hasL
   if (exceedsSetCount(first)) {
     if (hasOtherLoad) return read(conventions.isRepsFirst && mayBeSets ? 'reps sets' : 'sets reps');
     const isUnloaded = traits.isBodyweight || traits.isHold || (!traits.isWeighted && left <= 50);
-    if (isUnloaded && mayBeSets && !hasLoggedSets) return read('reps sets');
+    if (isUnloaded && mayBeSets && !hasLoggedSets && !conventions.isLoadFirst)
+      return read('reps sets');
     if (conventions.isRepsFirst && mayBeSets && left <= MAX_LIKELY_REPS) return read('reps sets');
     return read('load reps');
   }
   if (isList(first)) return read(mayBeSets ? 'reps sets' : 'load reps');
+  if (left === 0 && (conventions.isLoadFirst || hasLoggedSets || isList(second)))
+    return read('load reps');
+  if (first.link === 'times' && mayBeSets && left > right) return read('reps sets');
   if (
     !hasOtherLoad &&
-    (left > MAX_USUAL_SETS || left === 0) &&
+    left > MAX_USUAL_SETS &&
+    right <= RANGES.sets.max &&
     (hasLoggedSets || (conventions.isLoadFirst && traits.isWeighted))
   ) {
     return read('load reps');
   }
-  if (right > 50 && traits.isWeighted && !hasOtherLoad) {
+  const endsInLoad = right > (hasLoggedSets ? RANGES.sets.max : 50) || !Number.isInteger(right);
+  if (endsInLoad && traits.isWeighted && !hasOtherLoad) {
     return read('reps load', hasLoggedSets || left > MAX_USUAL_SETS ? null : DOUBTS.setsOrReps);
   }
   if (mayBeSets && left > right && (conventions.isRepsFirst || (isRange(first) && left >= 6)))
@@ -54,7 +56,11 @@ function readBarePair([first, second], { traits, conventions, hasOtherLoad, hasL
 }
 
 /** "2x20kg" beside a rep scheme is two dumbbells; "5x100kg" alone is five reps. */
-function readCountBeforeLoad(count, { hasOtherVolume, hasLoggedSets, hasOtherSets }) {
+function readCountBeforeLoad(
+  count,
+  { hasOtherVolume, hasLoggedSets, hasOtherSets, hasOtherCountedLoad },
+) {
+  if (hasOtherCountedLoad && !hasOtherSets) return read('reps load');
   if (!hasOtherVolume) {
     const isAmbiguous =
       !hasLoggedSets && !hasOtherSets && getAmount(count) > 1 && getAmount(count) < 5;

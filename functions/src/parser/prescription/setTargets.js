@@ -1,6 +1,7 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { convertToKg } from '@chalkpost/domain/units';
 import { DOUBTS } from '../doubts.js';
+import { auditGroups } from './audit.js';
 import { hasVolume } from './groups.js';
 import { getAmount } from './items.js';
 
@@ -31,11 +32,16 @@ function shareLoad(groups) {
 }
 
 /** Two numbers for more than two sets are a range ("3x8/10") or the two sides ("3x10/10"). */
-function collapsePair(group) {
+function collapsePair(group, traits) {
   const { reps, sets } = group;
   if (reps?.amounts.length !== 2 || reps.listJoiner === ',') return;
   const [first, second] = reps.amounts.map(({ min }) => min);
-  const isPerSide = first === second && reps.listJoiner !== '-' && (!sets || reps.isChained);
+  const isPerSide =
+    first === second &&
+    reps.listJoiner !== '-' &&
+    (sets
+      ? getAmount(sets) !== 2 || traits.isUnilateral
+      : traits.isUnilateral || reps.isBeforeName);
   const isRange = sets && getAmount(sets) !== 2 && reps.listJoiner !== '+' && second !== null;
   if (!isPerSide && !isRange) return;
   group.isPerSide = first === second;
@@ -113,8 +119,9 @@ export function expandGroups(groups, traits, defaultUnit) {
   const targets = [];
   let setCount = 0;
   shareLoad(groups);
+  doubts.push(...auditGroups(groups, traits));
   for (const group of groups) {
-    collapsePair(group);
+    collapsePair(group, traits);
     applyImpliedUnit(group, traits, doubts);
     if (!hasVolume(group))
       doubts.push(Object.keys(group).length > 0 ? DOUBTS.missingReps : DOUBTS.missingPrescription);

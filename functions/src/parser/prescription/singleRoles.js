@@ -1,10 +1,8 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { DOUBTS } from '../doubts.js';
-import { getAmount } from './items.js';
+import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './items.js';
 import { isLoadRole, isVolumeRole } from './writtenRoles.js';
 
-const MAX_LIKELY_SETS = 10;
-const MAX_LIKELY_REPS = 30;
 const MIN_LIKELY_RPE = 5;
 
 const read = (role, doubt = null) => ({ roles: [role], doubt });
@@ -24,9 +22,13 @@ function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
 }
 
 /** "x3" or "3x": the sets if something else gives the reps, and otherwise the reps. */
-function readMultiplier(item, { group, traits, hasOtherVolume, hasOtherSets, hasOtherLoad }) {
+function readMultiplier(
+  item,
+  { group, traits, hasOtherVolume, hasOtherSets, hasOtherLoad, hasLoggedSets },
+) {
   const amount = getAmount(item);
-  if (item.amounts.length > 1) return read('reps');
+  if (item.amounts.length > 1 || (hasLoggedSets && !group.reps && !item.isMultiplier))
+    return read('reps');
   if (
     group.reps?.link === 'times' &&
     !group.reps.isChained &&
@@ -50,6 +52,8 @@ function readBeforeAnyVolume(item, { group, traits, nextChain, hasOtherSets, has
   const amount = getAmount(item);
   const isSingle = item.amounts.length === 1;
   const [next] = nextChain ?? [];
+  if (next && !next.startsLine && (item.followsWords || (item.isBracketed && group.load)))
+    return read('remark');
   if (
     nextChain?.length > 1 &&
     !isLoadRole(next.role) &&
@@ -57,17 +61,33 @@ function readBeforeAnyVolume(item, { group, traits, nextChain, hasOtherSets, has
     !isLoadRole(nextChain[1].role)
   ) {
     if (item.isBeforeName && amount <= 15 && isSingle) return read('implied');
+    if (item.previousValue === 'top set' || next.previousValue === 'then') return read('reps');
     if (!hasOtherLoad && (amount > 15 || traits.isWeighted)) return read('load');
   }
+  const precedesReps =
+    next &&
+    !next.startsLine &&
+    !next.link &&
+    !next.isWeak &&
+    (next.role === 'reps' || (!next.role && getAmount(next) <= MAX_LIKELY_REPS));
+  if (
+    precedesReps &&
+    !item.isBeforeName &&
+    !hasOtherLoad &&
+    !group.load &&
+    (amount > MAX_LIKELY_REPS || (item.isBracketed && amount > MAX_USUAL_SETS && !next.joiner))
+  )
+    return read('load');
   const precedesVolume =
     nextChain?.length === 1 &&
     !next.link &&
     !next.isWeak &&
-    !next.isBracketed &&
+    next.isBracketed === item.isBracketed &&
     (!next.role || isVolumeRole(next.role));
   if (precedesVolume && isSingle && !item.isBeforeName) {
     const staysOnLine = !next.startsLine || amount <= 5;
-    if (amount <= 6 && !hasOtherSets && !group.sets && staysOnLine) return read('sets');
+    if (amount <= MAX_USUAL_SETS && !hasOtherSets && !group.sets && staysOnLine)
+      return read('sets');
     if (
       !hasOtherLoad &&
       !group.load &&
@@ -87,11 +107,13 @@ function readBeforeAnyVolume(item, { group, traits, nextChain, hasOtherSets, has
 function readAfterVolume(item, { group, traits, nextChain, hasOtherSets }) {
   const [next] = nextChain ?? [];
   const precedesLoad = next && !next.startsLine && (next.link === 'at' || isLoadRole(next.role));
-  if (group.load && precedesLoad) return read('reps');
+  if (item.followsWords || (item.isWeak && (group.load || item.isBracketed || item.joiner !== ' ')))
+    return read('remark');
+  if ((group.load || group.percent || group.rpe) && precedesLoad) return read('reps');
   if (item.startsLine && group.reps?.startsLine && !group.sets) return read('reps');
   if (group.load) return read(next && !next.startsLine && !next.link ? 'load' : 'unexplained');
   if (item.isBeforeName) return read(hasOtherSets ? 'unexplained' : 'reps');
-  if (item.isWeak && (item.isBracketed || item.joiner !== ' ')) return read('remark');
+
   // "3x20 (10 each side)" restates the reps.
   if (
     /^(perSide|each)$/.test(item.nextValue) &&

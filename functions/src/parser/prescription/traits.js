@@ -1,14 +1,23 @@
+import { VARIANT_WORDS } from '../segments/vocabulary.js';
 import { createWordSet, hasWordIn } from '../wordSet.js';
 
 const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells kb kettlebell');
 const LOADED_WORDS = createWordSet(`
-  barbell bb cable cables machine smith ez weighted landmine plate sled sandbag trap hex loaded
+  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded
 `);
 const UNLOADED_WORDS = createWordSet('bodyweight trx ring rings band banded air wall jump jumping');
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns
   pushdown pushdowns shrug shrugs clean snatch jerk carry
 `);
+
+const UNLOADED_MOVEMENT_WORDS = createWordSet(`
+  ab abs core up ups stretch stretches circles rolls jumps hops bounds kicks taps touches crawl drill
+  drills pose twists rotations swings skips reaches rocks breathing cars mobility
+`);
+const UNILATERAL_WORDS = createWordSet(
+  'single one 1arm 1leg side split sl sa unilateral alternating',
+);
 
 /** Describes what the numbers of an exercise are likely to mean, from its name. */
 export function describeExercise(name) {
@@ -20,10 +29,15 @@ export function describeExercise(name) {
   const isLoadedByDefault = entry
     ? entry.kind === 'weighted'
     : hasWordIn(words, LOADED_MOVEMENT_WORDS);
-  const isCardio = entry?.pattern === 'cardio';
+  // "Seated rowing" and "T-bar rowing" are lifts.
+  const isRowingLift =
+    entry?.id === 'rowing-machine' &&
+    words.at(-1).value === 'rowing' &&
+    hasWordIn(words, VARIANT_WORDS);
+  const isCardio = entry?.pattern === 'cardio' && !isRowingLift;
   return {
     isWeighted: isVariant
-      ? namesLoad || (isLoadedByDefault && !hasWordIn(words, UNLOADED_WORDS))
+      ? namesLoad || isRowingLift || (isLoadedByDefault && !hasWordIn(words, UNLOADED_WORDS))
       : isLoadedByDefault,
     isBodyweight:
       entry?.kind === 'bodyweight' &&
@@ -32,6 +46,13 @@ export function describeExercise(name) {
     isBarbell: entry?.equipment === 'barbell' && !namesDumbbells,
     isDumbbell: namesDumbbells || entry?.equipment === 'dumbbell' || entry?.pattern === 'lunge',
     isCardio,
+    isUnknown:
+      !entry &&
+      !namesLoad &&
+      !hasWordIn(words, UNLOADED_WORDS) &&
+      !hasWordIn(words, UNLOADED_MOVEMENT_WORDS),
+    isAssisted: words.some(({ value }) => value === 'assisted'),
+    isUnilateral: entry?.pattern === 'lunge' || hasWordIn(words, UNILATERAL_WORDS),
     isNamed: Boolean(name),
     isHold:
       (entry?.kind === 'timed' &&

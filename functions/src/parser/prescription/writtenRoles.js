@@ -1,6 +1,7 @@
 import { getAmount } from './items.js';
 
 const MAX_MINUTES = 90;
+const MAX_REST_MINUTES = 15;
 const MAX_STEPS_AS_REPS = 100;
 
 const ROLES_BY_LABEL = {
@@ -26,6 +27,8 @@ const ROLES_BY_UNIT = {
   kg: 'load',
   lb: 'load',
   bodyweight: 'load',
+  emptyBar: 'load',
+  dumbbells: 'load',
   percent: 'percent',
   seconds: 'seconds',
   meters: 'meters',
@@ -47,7 +50,8 @@ function isMinutes(item, traits) {
 }
 
 function resolveUnit(item, next, traits) {
-  if (isDumbbellPair(item, next, traits)) return { unit: null, label: 'load' };
+  if (item.spelling === 's' && next?.spelling === 'r') return { unit: 'sets' };
+  if (isDumbbellPair(item, next, traits)) return { unit: 'dumbbells' };
   if (item.unit === 'm')
     return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
   if (item.unit === 'k') {
@@ -74,7 +78,20 @@ function isRemark(item, traits) {
     item.nextValue === 'steps' || (item.unit === 'count' && getAmount(item) > MAX_STEPS_AS_REPS);
   const isPace =
     traits.isCardio && ((item.spelling === ':' && item.link === 'at') || item.unit === 'percent');
-  return isBoxHeight || isInches || isStepCount || isPace || item.nextValue === 'kph';
+  const isRecoveryDistance =
+    item.label === 'rest' && item.spelling === 'm' && getAmount(item) > MAX_REST_MINUTES;
+  const isSideWork =
+    /^(warm up|drop|ramp|feeder|extra|more)$/.test(item.qualifier) ||
+    (item.isBracketed && item.previousValue === 'warm up');
+  return (
+    isRecoveryDistance ||
+    isSideWork ||
+    isBoxHeight ||
+    isInches ||
+    isStepCount ||
+    isPace ||
+    item.nextValue === 'kph'
+  );
 }
 
 /** Gives a role to each item whose label or unit states it. */
@@ -83,7 +100,12 @@ export function assignWrittenRoles(items, traits) {
     Object.assign(item, resolveUnit(item, items[index + 1], traits));
     const isPercentBase = item.unit === 'repMax' && items[index - 1]?.unit === 'percent';
     if (isPercentBase && getAmount(item) === 1) item.role = 'implied';
-    else if (isPercentBase || isRemark(item, traits)) item.role = 'remark';
+    else if (
+      isPercentBase ||
+      isRemark(item, traits) ||
+      (item.isChained && items[index - 1].role === 'remark')
+    )
+      item.role = 'remark';
     else item.role = ROLES_BY_LABEL[item.label] ?? ROLES_BY_UNIT[item.unit] ?? null;
   });
   // "10 times" is the reps unless something else is.

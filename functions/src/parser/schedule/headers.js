@@ -22,7 +22,7 @@ function isPassingMention(statements, index) {
   if (isRest || reference?.isLabelled) return false;
   const isDateOnly = isDated && weekdays.length + keys.length === 0;
   if (!isChatty && leadIn === '' && !isDateOnly) return false;
-  const next = statements[isDateOnly ? findNextIndex(statements, index) : index + 1];
+  const next = statements[leadIn === '' ? findNextIndex(statements, index) : index + 1];
   const repeatsHeader =
     statements[index - 1]?.type === 'day' && !statements[index - 1].isRest && isChatty;
   return (
@@ -54,6 +54,10 @@ export function demoteEmptyHeaders(statements) {
       return isTitle ? toNote(statement) : statement;
     }
     if (statement.type !== 'week') return statement;
+    // "Strength (week 3)" inside a day is the title of a section.
+    const isInsideDay = firstDayIndex >= 0 && firstDayIndex < index && definedWeekCount === 0;
+    if (statement.hasTitle && isInsideDay && isExercise(statements[index + 1]))
+      return toNote(statement);
     const repeatsEarlierWeek =
       definedWeekCount > 0 &&
       statement.weekNumbers.length > 0 &&

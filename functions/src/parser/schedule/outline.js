@@ -100,28 +100,58 @@ function addDay(state, header) {
   const isPlainRest = isRest && /^\(?(rest|off|rest day|day off)\)?$/i.test(subtitle);
   if (isPlainRest || words.length === 0 || reference?.isLabelled) return;
   if (isChatty || isRest)
-    state.day.notes.push({ line: header.line, text: leadIn ? header.text : subtitle });
+    state.day.notes.push({ ...header, text: leadIn ? header.text : subtitle });
   else state.day.titles.push(...words);
 }
 
-function startsDay({ day }, heading, next) {
+function startsDay({ day, week, hasSpacedHeadings }, heading, next) {
   if (heading.rank === HEADING_RANKS.section) {
     const { headingStyle } = heading.line;
     const isPeer =
       day?.rank < HEADING_RANKS.explicit &&
       headingStyle?.startsWith('#') &&
       headingStyle === day.header?.line.headingStyle;
-    return Boolean(day) && (day.isRest || isPeer) && isExercise(next) && !isNameOnly(next);
+    const isPartOfWorkout = /warm|cool|finisher|accessor|superset|main/i.test(heading.text);
+    return (
+      Boolean(day) &&
+      (day.isRest || (isPeer && !isPartOfWorkout)) &&
+      isExercise(next) &&
+      !isNameOnly(next)
+    );
+  }
+  if (heading.rank === HEADING_RANKS.title && day && !day.isRest) {
+    const { line } = heading;
+    const isPeer =
+      day.rank < HEADING_RANKS.explicit &&
+      line.headingStyle === day.header?.line.headingStyle &&
+      line.text.endsWith(':') === day.header.line.text.endsWith(':');
+    return (
+      isPeer &&
+      day.exercises.length > 1 &&
+      line.listStyle === '' &&
+      (line.followsBlank || line.headingStyle !== null)
+    );
   }
   if (!day?.header || day.isRest || day.reference) return true;
   if (day.rank === HEADING_RANKS.explicit) {
+    const endsOverview =
+      week.days.length > 1 &&
+      week.days.slice(-2).every(isEmpty) &&
+      day.titles.length > 0 &&
+      week.days.filter((other) => isEmpty(other) && !other.isRest).length > 1;
     return (
-      !isEmpty(day) &&
-      !day.hasSections &&
-      /\bday\b/i.test(heading.text) &&
-      heading.rank === HEADING_RANKS.workout
+      endsOverview ||
+      (!isEmpty(day) &&
+        !day.hasSections &&
+        /\bday\b/i.test(heading.text) &&
+        heading.rank === HEADING_RANKS.workout)
     );
   }
+  const isSubheading =
+    heading.line.headingStyle?.startsWith(`${day.header.line.headingStyle}#`) ||
+    (day.header.line.headingStyle?.startsWith('#') && !heading.line.headingStyle?.startsWith('#'));
+  const isUnspaced = hasSpacedHeadings && !heading.line.followsBlank && heading.line !== next.line;
+  if (heading.rank === HEADING_RANKS.muscle && (isSubheading || isUnspaced)) return false;
   return heading.rank >= day.rank || (!day.hasSections && !isEmpty(day));
 }
 
@@ -144,7 +174,7 @@ function addHeading(state, heading, next) {
   ) {
     Object.assign(state.day, { titles: [heading.text], hasSections: true });
   } else {
-    if (state.day && heading.rank > HEADING_RANKS.section) state.day.hasSections = true;
+    if (state.day && heading.rank >= HEADING_RANKS.muscle) state.day.hasSections = true;
     if (state.section) (state.day ?? state.outline).notes.push(state.section);
     state.section = toNote(heading);
   }
@@ -179,6 +209,14 @@ export function buildOutline(statements) {
     day: null,
     section: null,
   };
+  // Where blank lines set the days apart, a heading without one is a section.
+  state.hasSpacedHeadings = statements.some(
+    ({ type, rank, line }, index) =>
+      type === 'heading' &&
+      rank >= HEADING_RANKS.muscle &&
+      line.followsBlank &&
+      isExercise(statements[index - 1]),
+  );
   statements.forEach((statement, index) => {
     const next = statements[findNextIndex(statements, index)];
     const { type } = statement;

@@ -16,6 +16,7 @@ import {
 
 const MAX_BARE_NAME_WORDS = 7;
 const MAX_INSTRUCTION_WORDS = 10;
+const MAX_TITLE_TERMS = 16;
 
 function createExercise({ terms, name, isPaired }, line, extraFields) {
   return {
@@ -38,8 +39,10 @@ function isBareName({ terms, name }) {
   const isAlone =
     !terms
       .slice(0, firstIndex)
-      .some((term) => PROSE_WORDS.has(term.value) || ADVICE_WORDS.has(term.value)) &&
-    !isContentWord(next);
+      .some(
+        (term) =>
+          PROSE_WORDS.has(term.value) || ADVICE_WORDS.has(term.value) || term.value === 'or',
+      ) && !isContentWord(next);
   return isAlone && name.terms.filter(isContentWord).length <= MAX_BARE_NAME_WORDS;
 }
 
@@ -55,7 +58,8 @@ function looksLikeExercise({ terms, certainty, entry }) {
 function isInstruction(terms) {
   const words = terms.filter(isContentWord);
   const leadIn = words.filter((word) => word.start < (terms.find(isQuantity)?.start ?? Infinity));
-  if (hasWordIn(leadIn, ADVICE_WORDS)) return false;
+  if (leadIn.some(({ value }) => ADVICE_WORDS.has(value) && !/^(goal|will|should)$/.test(value)))
+    return false;
   if (terms.some(opensBlock) || hasWordIn(terms, SHARED_SCOPE_WORDS))
     return words.length <= MAX_INSTRUCTION_WORDS && (terms.some(isQuantity) || words.length <= 3);
   const repeats = terms.some(({ value }) => value === 'repeat' || value === 'through');
@@ -84,10 +88,14 @@ function readNamelessSegment(terms, line) {
 /** Returns the exercise or values that a segment holds, or null if it is only words. */
 function readSegment(segment, line) {
   const { terms, name } = segment;
-  if (!name) return readNamelessSegment(terms, line);
+  const labelsSets =
+    name?.terms[0].value === 'warm up' &&
+    name.terms.length === 1 &&
+    !terms.some(({ unit }) => unit === 'seconds');
+  if (!name || labelsSets) return readNamelessSegment(terms, line);
   const isHeadingName = rankHeading(name.terms) !== null;
   if (
-    (!name.entry || isHeadingName) &&
+    (!name.entry || isHeadingName || name.terms.at(-1).value === 'circuit') &&
     isInstruction(terms) &&
     (name.certainty === 'unknown' || terms.some(opensBlock))
   ) {
@@ -97,11 +105,15 @@ function readSegment(segment, line) {
     };
   }
   if (!terms.some(isValue)) {
-    const isExercise = (isBareName(segment) && looksLikeExercise(name)) || asksForExercise(segment);
+    const isExercise =
+      (isBareName(segment) && looksLikeExercise(name) && terms.length <= 2 * MAX_TITLE_TERMS) ||
+      asksForExercise(segment);
     return isExercise && !isVague(terms) ? createExercise(segment, line) : null;
   }
   const verdict = judgeSegment(segment);
   const startsWithValue = terms.findIndex(isValue) < terms.findIndex(isContentWord);
+  if (verdict === 'remark' && name.certainty === 'known' && isBareName(segment))
+    return createExercise(segment, line, { doubts: [DOUBTS.maybeComment] });
   if (verdict === 'remark')
     return startsWithValue && terms.some(isVolume) && !name.entry
       ? { type: 'values', line, terms, isTentative: true }
@@ -109,7 +121,12 @@ function readSegment(segment, line) {
   return createExercise(segment, line, {
     doubts: verdict === 'unsure' ? [DOUBTS.maybeComment] : [],
     isUnconfirmed: verdict === 'unconfirmed',
-    mayBeValues: startsWithValue && name.certainty !== 'known',
+    mayBeValues:
+      startsWithValue &&
+      (name.certainty !== 'known' || terms.filter(isContentWord).length > MAX_BARE_NAME_WORDS),
+    isSentence:
+      !name.entry &&
+      terms.some((term) => PROSE_WORDS.has(term.value) && term.start < terms.find(isValue).start),
     headingRank: isHeadingName ? rankHeading(name.terms) : null,
   });
 }
@@ -118,13 +135,16 @@ function readSegment(segment, line) {
 function readWords(terms, segments, line) {
   const text = sliceText(line.text, terms);
   const [segment] = segments;
+  const startsWithExercise =
+    segment.name?.entry && segment.name.terms[0] === terms[0] && terms.length <= MAX_TITLE_TERMS;
   const fallback =
-    segment.name && isBareName(segment) && createExercise({ ...segment, terms }, line);
+    (startsWithExercise || (segment.name && isBareName(segment))) &&
+    createExercise({ ...segment, terms }, line);
   if (isVague(terms)) return { type: 'unclear', line, text, doubt: DOUBTS.vague };
   const rank = rankHeading(terms);
   const isLongRemark = terms.filter(isContentWord).length > MAX_INSTRUCTION_WORDS;
   return rank === null || isLongRemark
-    ? { type: 'note', line, text, fallback }
+    ? { type: 'note', line, text, terms, fallback }
     : { type: 'heading', line, text, terms, rank, fallback };
 }
 
@@ -149,6 +169,21 @@ function splitInlineHeading(terms, line, firstName) {
   return [exerciseCount > 1 ? heading : { ...heading, rank: HEADING_RANKS.section }, ...statements];
 }
 
+/** Reads "3 rounds of (5 push ups, 10 squats)", whose exercises all stand in brackets. */
+function readBracketedList(terms, line) {
+  const openIndex = terms.findIndex(({ type }) => type === 'open');
+  if (openIndex < 0) return null;
+  const colon = { ...terms[openIndex], type: 'separator', value: ':' };
+  const inner = terms.slice(openIndex).filter(({ type }) => type !== 'open' && type !== 'close');
+  const statements = readBody(
+    [...terms.slice(0, openIndex), colon, ...inner].map((term) => ({ ...term })),
+    line,
+  );
+  const isPrescribed = ({ type, name, parts }) =>
+    type === 'exercise' && name.entry && parts[0].terms.some(isVolume);
+  return statements.filter(isPrescribed).length > 1 ? statements : null;
+}
+
 /** Reads the part of a line that follows any week or day label into statements. */
 export function readBody(terms, line) {
   if (terms.length === 0) return [];
@@ -163,16 +198,20 @@ export function readBody(terms, line) {
     rankHeading(firstName.terms) === null &&
     firstName.terms[0] === terms[0] &&
     terms.at(-1).value !== 'day';
+  const rank = rankHeading(terms);
+  const isHeading = isNumberedHeading && !namesExercise && rank !== null && !terms.some(opensBlock);
   if (
-    isNumberedHeading &&
-    !namesExercise &&
-    rankHeading(terms) !== null &&
-    !terms.some(opensBlock)
+    isHeading ||
+    (rank === HEADING_RANKS.notes &&
+      terms.findIndex(isQuantity) > terms.findIndex(({ value }) => value === ':') &&
+      terms.some(({ value }) => value === ':'))
   ) {
     return [readWords(terms, segments, line)];
   }
   const withHeading = hasValues && splitInlineHeading(terms, line, firstName);
   if (withHeading) return withHeading;
+  const bracketedList = hasValues && !firstName?.entry && readBracketedList(terms, line);
+  if (bracketedList) return bracketedList;
   const prefixLength = firstName?.entry ? measureBlockPrefix(terms, firstName.terms[0]) : 0;
   if (prefixLength > 0 && isInstruction(terms.slice(0, prefixLength))) {
     const members = readBody(terms.slice(prefixLength), line);
@@ -184,8 +223,18 @@ export function readBody(terms, line) {
   const isPrescribed = (statement, index) =>
     statement && (index === 0 || segments[index].terms.some(isValue));
   if (!statements.some(isPrescribed)) return [readWords(terms, segments, line)];
-  return statements.map(
-    (statement, index) =>
-      statement ?? { type: 'note', line, text: sliceText(line.text, segments[index].terms) },
+  const lastStepIndex = terms.findLastIndex(
+    ({ value }) => value === 'then' || value === 'plus' || value === '+',
   );
+  const lastStep = lastStepIndex < 0 ? [] : terms.slice(lastStepIndex);
+  const endsVaguely = isVague(lastStep) && !lastStep.some(isValue);
+  return [
+    ...statements.map(
+      (statement, index) =>
+        statement ?? { type: 'note', line, text: sliceText(line.text, segments[index].terms) },
+    ),
+    ...(endsVaguely
+      ? [{ type: 'unclear', line, text: sliceText(line.text, lastStep), doubt: DOUBTS.vague }]
+      : []),
+  ];
 }

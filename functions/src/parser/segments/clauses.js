@@ -1,6 +1,6 @@
 import { createWordSet, hasWordIn } from '../wordSet.js';
 import { markEvidence } from './evidence.js';
-import { extractName, findName } from './names.js';
+import { extractName, findName, includeVariant } from './names.js';
 import { recognizeExercise } from './recognition.js';
 import {
   hasScheme,
@@ -35,6 +35,13 @@ function isSeparatingAnd(terms, index, clause, text) {
   const { before, from } = readRunAt(terms, index);
   const whole = recognizeExercise(sliceText(text, [...before, ...from]));
   if (whole.entry || whole.mentions.some(({ matchedText }) => / and |&/i.test(matchedText)))
+    return false;
+  // The lifts of a complex, as in "power clean + jerk", are one exercise.
+  if (
+    [before, from].some((run) => extractName(run, text)?.entry?.pattern === 'olympic') &&
+    before.some(isContentWord) &&
+    from.length > 1
+  )
     return false;
   if (isRecognized(before, text))
     return from.length === 1 || isRecognized(from, text) || !from.some(isContentWord);
@@ -96,7 +103,10 @@ function isNextExercise({ terms, name, extraWords }, nextClause, segment) {
   const valueTerms = isBareName && nextClause && !nextClause.name ? nextClause.terms : terms;
   if (name.terms.every(({ value }) => VARIANT_WORDS.has(value)) && !hasScheme(terms)) return false;
   if (name.certainty === 'unknown') {
-    const isPlain = leadingWords.length === 0 && !hasWordIn(name.terms, NON_EXERCISE_WORDS);
+    const isPlain =
+      leadingWords.length === 0 &&
+      name.terms[0].value !== 'warm up' &&
+      !hasWordIn(name.terms, NON_EXERCISE_WORDS);
     const isNameFirst = (part) =>
       !part.terms.some((term) => isValue(term) && term.start < part.name.terms[0].start);
     return (
@@ -126,6 +136,16 @@ function isNextExercise({ terms, name, extraWords }, nextClause, segment) {
   return isBareName && endsInMovement && Boolean(name.entry) && !/^[./!]$/.test(terms[0].value);
 }
 
+/** "Rings, support hold 30s" has a comma inside its name. */
+function continuesName(segment, { terms, name }) {
+  const isOnlyVariant =
+    segment.terms.length <= 2 &&
+    segment.terms.every(isWord) &&
+    hasWordIn(segment.terms, VARIANT_WORDS) &&
+    segment.name?.certainty !== 'known';
+  return isOnlyVariant && terms[0].value === ',' && name?.terms[0] === terms[1];
+}
+
 /** Chat before the first exercise ("Hey Sam, squats 3x5") must not become its name. */
 function isChatBeforeName(segment, clause) {
   return (
@@ -147,6 +167,13 @@ export function splitIntoSegments(terms, text) {
   clauses.forEach((clause, index) => {
     const segment = segments.at(-1);
     const startsSentence = /^[.!?]$/.test(clause.terms[0].value);
+    if (segment && continuesName(segment, clause)) {
+      clause.name = {
+        ...clause.name,
+        terms: [...segment.terms, clause.terms[0], ...clause.name.terms],
+      };
+      segment.name = null;
+    }
     const isNew =
       !segment ||
       (clause.name && !segment.name && startsSentence && clause.name.entry) ||
@@ -163,12 +190,15 @@ export function splitIntoSegments(terms, text) {
       segments.push({
         terms: clause.terms,
         name: clause.name,
-        isPaired: PAIRING_WORDS.has(clause.terms[0].value),
+        isPaired: PAIRING_WORDS.has(clause.terms[0].value) || Boolean(clause.terms[0].isPairing),
       });
     } else {
       segment.terms.push(...clause.terms);
       if (namesSegment) segment.name = clause.name;
     }
   });
-  return segments;
+  return segments.map((segment) => ({
+    ...segment,
+    name: segment.name && includeVariant(segment.name, segment.terms),
+  }));
 }

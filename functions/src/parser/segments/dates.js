@@ -29,6 +29,23 @@ function getShape({ type, value }) {
   return { of: 'f', ',': ',', '-': '/', '/': '/', '.': '/' }[value]?.[0] ?? '?';
 }
 
+/** Returns how many tokens from `index` spell "at 6:30 pm", or 0. */
+function measureTimeOfDay(tokens, index) {
+  const linkLength = /^(at|,|-|@)$/.test(tokens[index]?.value) ? 1 : 0;
+  const suffixLength = /^[ap]m$/.test(tokens[index + linkLength + 1]?.value) ? 1 : 0;
+  return tokens[index + linkLength]?.type === 'clock' || suffixLength > 0
+    ? linkLength + 1 + suffixLength
+    : 0;
+}
+
+/** "11/4/25" is a date, while "12/10/8" and "10/12/15" are reps. */
+function endsInYear(tokens, shapes) {
+  if (!/^d\/d\/d(?!\/)/.test(shapes)) return false;
+  const [first, second, year] = [0, 2, 4].map((index) => Number(tokens[index].value));
+  const isLadder = first < second && second < year && year <= 20;
+  return year > 12 && Math.min(first, second) <= 12 && !isLadder;
+}
+
 /**
  * Returns how many tokens from `index` spell a date, or 0. A short date such as "3/4" or "9th"
  * could be reps, so it counts only if `allowsShort` or if a number has a leading zero.
@@ -42,6 +59,8 @@ export function measureDate(tokens, index, allowsShort = false) {
   const hasLeadingZero = window.slice(0, 3).some(({ value }) => /^0\d$/.test(value));
   const match =
     FULL_DATE_PATTERN.exec(shapes) ??
-    ((allowsShort || hasLeadingZero) && SHORT_DATE_PATTERN.exec(shapes));
-  return dottedLength || (match ? match[0].length : 0);
+    ((allowsShort || hasLeadingZero || endsInYear(window, shapes)) &&
+      SHORT_DATE_PATTERN.exec(shapes));
+  const length = dottedLength || (match ? match[0].length : 0);
+  return length > 0 ? length + measureTimeOfDay(tokens, index + length) : 0;
 }

@@ -1,5 +1,7 @@
+import { UNITS } from '../tokens/units.js';
 import { createWordSet } from '../wordSet.js';
 import { measureDate } from './dates.js';
+import { HEADING_RANKS, rankHeading } from './headings.js';
 import { readOrdinal, readRanges } from './ordinals.js';
 
 const DAYS_PER_WEEK = 7;
@@ -69,7 +71,12 @@ function readInitials(tokens, index) {
   const next = tokens[list.endIndex];
   const isLabel =
     next?.value === ':' || (next?.value === '-' && tokens[list.endIndex + 1]?.isSpaced);
-  return isLabel || (list.ranges.length > 1 && list.ranges[0].first < list.ranges[1].first)
+  // Logging apps mark a warm-up set as "W: 60 kg x 5".
+  const hasName = tokens
+    .slice(list.endIndex)
+    .some(({ type, value }) => type === 'word' && !UNITS.has(value));
+  return (isLabel && (hasName || list.endIndex + 1 === tokens.length)) ||
+    (list.ranges.length > 1 && list.ranges[0].first < list.ranges[1].first)
     ? list
     : null;
 }
@@ -85,6 +92,26 @@ function readWeekdays(tokens, index) {
   return { weekdays: [...new Set(weekdays)], endIndex };
 }
 
+/** "A" is a workout alone on its line, before a title, or before several exercises. */
+function isLetterLabel(tokens) {
+  if (!/^[a-d]$/.test(tokens[0].value) || !/^([:(-]|undefined)$/.test(tokens[1]?.value))
+    return false;
+  const rest = tokens.slice(2);
+  const exerciseCount =
+    rest.filter(
+      ({ value }, index) =>
+        /^[,;]$/.test(value) &&
+        rest[index - 1]?.type === 'number' &&
+        rest.slice(index + 2, index + 7).some(({ type }) => type === 'times') &&
+        rest[index + 1].type === 'word',
+    ).length + 1;
+  return (
+    rest.length === 0 ||
+    exerciseCount > 1 ||
+    (!rest.some(({ type }) => type === 'number') && rankHeading(rest) > HEADING_RANKS.section)
+  );
+}
+
 /** "Day 1", "Days 1 & 3", "Workout A", "Session #2". `keys` identify them for later references. */
 function readNumberedDays(tokens, index) {
   if (tokens[index]?.type === 'number' && /^(st|nd|rd|th)$/.test(tokens[index + 1]?.value)) {
@@ -92,13 +119,14 @@ function readNumberedDays(tokens, index) {
       ? { keys: [tokens[index].value], endIndex: index + 3 }
       : null;
   }
+  if (index === 0 && isLetterLabel(tokens)) return { keys: [tokens[0].value], endIndex: 1 };
   if (!DAY_NOUNS.has(tokens[index]?.value)) return null;
   const hasSign =
     tokens[index + 1]?.value === '#' ||
     (tokens[index + 1]?.value === '-' && !tokens[index + 2]?.isSpaced);
   const numberIndex = index + (hasSign ? 2 : 1);
   const letter = tokens[numberIndex]?.value;
-  if (/^[a-g]$|^(i{1,3}|iv|vi?)$/.test(letter))
+  if (/^(?:[a-g]|i{1,3}|iv|vi?|\d\.\d)$/.test(letter))
     return { keys: [letter], endIndex: numberIndex + 1 };
   const list = readRanges(tokens, numberIndex, readOrdinal);
   if (!list) return null;
@@ -120,6 +148,18 @@ function skipPunctuation(tokens, index) {
   return next;
 }
 
+/** "3/14" starts a day if it stands alone, or before a weekday or a workout's title. */
+function isShortDateLabel(tokens, index) {
+  const length = index === 0 && tokens[1]?.value !== '-' ? measureDate(tokens, index, true) : 0;
+  if (length === 0 || length > 3 || (length === 1 && tokens[1]?.value !== '.')) return false;
+  const rest = tokens.slice(skipPunctuation(tokens, length));
+  return (
+    rest.length === 0 ||
+    WEEKDAYS.has(rest[0].value) ||
+    (rest.length <= 4 && rankHeading(rest) !== null)
+  );
+}
+
 /**
  * Reads the labels of a day from `startIndex`: weekdays, a day number and a date, in any order.
  * Returns `{ weekdays, keys, isDated, endIndex }` or null.
@@ -127,7 +167,9 @@ function skipPunctuation(tokens, index) {
 export function readDayLabel(tokens, startIndex) {
   const label = { weekdays: [], keys: [], isDated: false, endIndex: startIndex };
   for (let index = startIndex; ; index = skipPunctuation(tokens, label.endIndex)) {
-    const dateLength = label.isDated ? 0 : measureDate(tokens, index, label.weekdays.length > 0);
+    const dateLength = label.isDated
+      ? 0
+      : measureDate(tokens, index, label.endIndex > startIndex || isShortDateLabel(tokens, index));
     const part =
       (label.weekdays.length === 0 && readWeekdays(tokens, index)) ||
       (label.keys.length === 0 && readNumberedDays(tokens, index)) ||
@@ -142,7 +184,7 @@ export function readDayLabel(tokens, startIndex) {
 const MAX_LEAD_IN_TOKENS = 8;
 // After one of these, a day is being talked about rather than introduced.
 const REFERRING_WORDS = createWordSet(`
-  last since from as than until till by is was repeat see like after before job done did missed except
+  if last since from as than until till by is was repeat see like after before job done did missed except
 `);
 
 /** Finds the day that a line introduces, after at most a few words: "Oh and for Sunday". */

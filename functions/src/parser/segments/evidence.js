@@ -1,6 +1,6 @@
-import { createWordSet } from '../wordSet.js';
+import { createWordSet, hasWordIn } from '../wordSet.js';
 import { isContentWord, isQuantity } from './terms.js';
-import { ADVICE_WORDS, GROUP_WORDS, SET_LABEL_WORDS } from './vocabulary.js';
+import { ADVICE_WORDS, GROUP_WORDS, HISTORY_WORDS, SET_LABEL_WORDS } from './vocabulary.js';
 
 // A number just before one of these describes how to move: "3 sec down", "10% incline".
 const CUE_WORDS = createWordSet(`
@@ -27,16 +27,26 @@ export function markEvidence(terms, name) {
   terms.forEach((term, index) => {
     const next = terms[index + 1];
     if (nameTerms.includes(term)) {
+      if (isQuantity(term)) term.evidence = 'prose';
       evidence = 'strong';
     } else if (term.type === 'open' || term.type === 'close' || term.type === 'separator') {
+      // After a value, "Level: 3" is a setting that the parser does not know.
+      const isUnknownLabel =
+        evidence === 'weak' && term.value === ':' && terms.findIndex(isQuantity) < index;
       const continuesAdvice =
-        evidence === 'prose' &&
+        (evidence === 'prose' || isUnknownLabel) &&
         (term.value === ':' || (term.type === 'separator' && !term.isSpaced && !next?.isSpaced));
       if (!continuesAdvice) evidence = 'strong';
     } else if (isQuantity(term)) {
       const isChained = terms[index - 1]?.type === 'times' || terms[index - 1]?.type === 'at';
+      // The only sets and reps after a name are its own, whatever words come between.
+      const isFirstProduct =
+        name && next?.type === 'times' && terms.findIndex(isQuantity) === index;
+      if (isFirstProduct && evidence === 'prose' && !hasWordIn(terms, HISTORY_WORDS))
+        evidence = 'weak';
       const precedesWords = isContentWord(next) && next !== nameTerms[0] && !isChained;
       term.evidence = evidence === 'strong' && precedesWords ? 'weak' : evidence;
+      term.followsWords = evidence === 'weak';
       term.isCue =
         CUE_WORDS.has(next?.value) ||
         next?.value === 'hold' ||

@@ -2,7 +2,7 @@ import { createWordSet, hasWordIn } from '../wordSet.js';
 import { isWord } from './terms.js';
 
 /** A heading starts a new day only if it ranks at least as high as the one that began the last. */
-export const HEADING_RANKS = { notes: 0, section: 1, muscle: 2, workout: 3, explicit: 4 };
+export const HEADING_RANKS = { notes: 0, section: 1, title: 2, muscle: 3, workout: 4, explicit: 5 };
 
 const WORKOUT_WORDS = createWordSet('push pull upper lower full fullbody body day');
 const MUSCLE_WORDS = createWordSet(`
@@ -20,7 +20,7 @@ const SECTION_WORDS = createWordSet(`
 `);
 const NOTES_WORDS = createWordSet(`
   notes note tips progression nutrition diet goals goal guidelines rules reminders maxes prs pbs
-  records stats principles overload instructions summary equipment supplements macros benefits
+  variations alternatives substitutions cues flags mistakes glossary records stats principles overload instructions summary equipment supplements macros benefits
 `);
 const NEUTRAL_WORDS = createWordSet(`
   and n or the of a b c d i ii iii work lift heavy light medium volume focus focused dominant total
@@ -58,6 +58,12 @@ export function rankHeading(allTerms) {
     words.length <= 4 &&
     !/^(a|per|every|each|good|great|nice|all|the|other|next|that)$/.test(words.at(-2)?.value);
   if (isNamedDay) return HEADING_RANKS.workout;
+  if (
+    allTerms.length === 2 &&
+    allTerms[1].value === ':' &&
+    /^(rest|intensity|tempo)$/.test(words[0].value)
+  )
+    return HEADING_RANKS.notes;
   if (knownCount === 0 || otherCount >= knownCount) return null;
   if (hasWordIn(words, NOTES_WORDS)) return HEADING_RANKS.notes;
   if (

@@ -4,9 +4,17 @@ import { tokenize } from '../tokens/lexer.js';
 import { hasWordIn } from '../wordSet.js';
 import { readBody } from './body.js';
 import { findDayLabel, readDayLabel } from './dayHeader.js';
+import { readImpliedRun } from './impliedRun.js';
 import { readReference } from './references.js';
 import { describesRest, isRestDayLine } from './restDay.js';
-import { isValue, sliceText, splitOutsideBrackets, trimTerms } from './terms.js';
+import {
+  hasScheme,
+  isValue,
+  isVolume,
+  sliceText,
+  splitOutsideBrackets,
+  trimTerms,
+} from './terms.js';
 import { ADVICE_WORDS, PROSE_WORDS } from './vocabulary.js';
 import { findWeekLabel, isDeloadAnnouncement, readDeload, readWeekLabel } from './weekHeader.js';
 
@@ -16,7 +24,13 @@ const isChatty = (tokens) => hasWordIn(tokens, PROSE_WORDS) || hasWordIn(tokens,
 
 function prescribesWork(statement) {
   if (statement.type === 'values') return !statement.isTentative;
-  return statement.type === 'exercise' && statement.parts[0].terms.some(isValue);
+  if (statement.type !== 'exercise') return false;
+  const { terms } = statement.parts[0];
+  // "Block 1 workout 7" and "Pull (158 lb)" are titles.
+  const needsMeasure = statement.isUnconfirmed || statement.headingRank;
+  return needsMeasure
+    ? hasScheme(terms) || terms.some((term) => isVolume(term) && term.unit)
+    : terms.some(isValue);
 }
 
 function readDay(tokens, label, line) {
@@ -40,7 +54,10 @@ function readDay(tokens, label, line) {
     reference: readReference(rest),
   };
   if (day.isRest || day.reference?.isLabelled) return [day];
-  const body = readBody(readTerms(rest), line);
+  if (tokens.length === 3 && tokens[1].value === '/')
+    day.asValues = { type: 'values', line, terms: readTerms(tokens) };
+  const terms = readTerms(rest);
+  const body = readImpliedRun(terms, line) ?? readBody(terms, line);
   if (body.some(prescribesWork) || (body[0]?.type === 'unclear' && !day.reference)) {
     return [{ ...day, subtitle: '', reference: null }, ...body];
   }
@@ -58,6 +75,7 @@ function readWeek(tokens, label, line) {
     weekNumbers: label.weekNumbers,
     hasRemark:
       label.startIndex > 0 || rest.some(({ type, value }) => type === 'word' && value !== 'deload'),
+    hasTitle: label.startIndex > 0,
     deload: readDeload(tokens),
     reference: readReference(rest),
   };
@@ -71,7 +89,17 @@ function readWeek(tokens, label, line) {
   const hasContent = content.some(
     (statement) => statement.type === 'day' || prescribesWork(statement),
   );
-  return hasContent ? [{ ...week, hasRemark: label.startIndex > 0 }, ...content] : [week];
+  if (!hasContent) return [week];
+  // In "Bench: week 1 3x10", the words before the week name the exercise.
+  const leadIn =
+    content[0].type === 'values'
+      ? readBody(readTerms(tokens.slice(0, label.startIndex)), line)
+      : [];
+  return [
+    ...leadIn.filter(({ type }) => type === 'exercise'),
+    { ...week, hasRemark: week.hasTitle },
+    ...content,
+  ];
 }
 
 function readChunk(tokens, line, mayStartWeek = true) {
@@ -108,8 +136,11 @@ function splitAtScheduleLabels(tokens) {
       readDayLabel(tokens, labelIndex) ?? (followsSeparator && readWeekLabel(tokens, labelIndex));
     const hasContent =
       label && label.endIndex < tokens.length - (tokens.at(-1).type === 'separator' ? 1 : 0);
+    const isClearLabel =
+      followsSeparator || label?.weekdays?.length > 0 || tokens[label?.endIndex]?.value === ':';
     if (
       !hasContent ||
+      !isClearLabel ||
       (labelEndIndex > 0 && index === labelEndIndex + 1 && previous.type === 'separator')
     )
       return false;

@@ -15,6 +15,7 @@ import {
 } from './vocabulary.js';
 
 const MAX_VARIANT_WORDS = 5;
+const MIN_NUMBER_IN_NAME = 90;
 const EDGE_WORDS = createWordSet('or from into per by top_set back_off work_up superset between');
 
 const isProse = ({ value }) => PROSE_WORDS.has(value) || ADVICE_WORDS.has(value);
@@ -79,16 +80,30 @@ export function extractName(wholeRun, text) {
   if (firstIndex < 0) return null;
   while (firstIndex > 0 && !isProse(run[firstIndex - 1])) firstIndex -= 1;
   while (lastIndex + 1 < run.length && !isProse(run[lastIndex + 1])) lastIndex += 1;
+  if (run[firstIndex].value === 'hold' && firstIndex < lastIndex) firstIndex += 1;
   const words = trimTerms(run.slice(firstIndex, lastIndex + 1), isEdge);
-  if (words.every((word) => isStructural(word) || !isContentWord(word))) return null;
+  const isNameWord = (word) =>
+    isContentWord(word) &&
+    !/^\d/.test(word.value) &&
+    (!isStructural(word) || word.value === 'warm up');
+  if (!words.some(isNameWord)) return null;
   return createName(words, text, core ? 'likely' : 'unknown');
 }
 
+/** Extends `name` over a number that the catalogue knows as part of it: "180 jump squat". */
+function includeLeadingNumber(name, terms, text) {
+  const previous = terms[terms.indexOf(name.terms[0]) - 1];
+  if (!isQuantity(previous) || previous.unit || previous.amount.min < MIN_NUMBER_IN_NAME)
+    return name;
+  const extended = createName([previous, ...name.terms], text, 'unknown');
+  return extended.certainty === 'known' ? extended : name;
+}
+
 /** Extends `name` over a variant that follows it: "Row (cable)", "Curl - EZ bar". */
-function includeVariant(name, terms) {
+export function includeVariant(name, terms) {
   const openIndex = terms.indexOf(name.terms.at(-1)) + 1;
   const opener = terms[openIndex];
-  if (opener?.type !== 'open' && opener?.value !== '-') return name;
+  if (opener?.type !== 'open' && opener?.value !== '-' && opener?.value !== ',') return name;
   let endIndex = openIndex + 1;
   while (isWord(terms[endIndex]) || (opener.type === 'open' && terms[endIndex]?.value === ','))
     endIndex += 1;
@@ -97,14 +112,8 @@ function includeVariant(name, terms) {
   if (opener.type === 'open') {
     if (terms[endIndex]?.type !== 'close') return name;
     endIndex += 1;
-    // Brackets in mid-name: "Overhead (military) press".
-    const continuesName = MOVEMENT_WORDS.has(terms[endIndex]?.value);
-    if (continuesName) endIndex += 1;
-    if (!isVariant && !continuesName) return name;
-  } else if (!isVariant) {
-    return name;
   }
-  return words.some(isProse)
+  return !isVariant || words.some(isProse)
     ? name
     : { ...name, terms: [...name.terms, ...terms.slice(openIndex, endIndex)] };
 }
@@ -131,5 +140,5 @@ export function findName(terms, text) {
     if (!chosen || (name.certainty !== 'unknown' && isLabel(chosen, name, terms))) chosen = name;
     if (chosen.certainty !== 'unknown' && rankHeading(chosen.terms) === null) break;
   }
-  return chosen && includeVariant(chosen, terms);
+  return chosen && includeLeadingNumber(chosen, terms, text);
 }

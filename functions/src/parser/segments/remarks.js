@@ -1,7 +1,16 @@
 import { createWordSet, hasWordIn } from '../wordSet.js';
-import { hasScheme, isContentWord, isQuantity, isValue, isVolume, isWord } from './terms.js';
+import {
+  hasScheme,
+  isContentWord,
+  isQuantity,
+  isSetCount,
+  isValue,
+  isVolume,
+  isWord,
+} from './terms.js';
 import {
   ADVICE_WORDS,
+  HISTORY_WORDS,
   NON_EXERCISE_WORDS,
   PROSE_WORDS,
   SET_LABEL_WORDS,
@@ -21,16 +30,13 @@ const INSTRUCTION_WORDS = createWordSet('some finish then also plus few maybe op
 const SOFT_ADVICE_WORDS = createWordSet(`
   add hit can will we'll you'll should could would swap instead
 `);
-const HISTORY_WORDS = createWordSet(
-  'last got was were had managed once when increase maxes pr prs pb best goal',
-);
 
 /** Tells whether `terms` point to work without spelling it out: "the thing from last week". */
 export function isVague(terms) {
   const words = terms.filter(isWord);
   if (words.length > MAX_VAGUE_WORDS) return false;
   const isReassurance = words.some(({ value }) =>
-    /^(if|swap|keep|good|great|nice|well|feels?|hurts?|let|eat)$/.test(value),
+    /^(if|swap|keep|good|great|nice|well|feels?|hurts?|let|eat|first|is|are|was|most)$/.test(value),
   );
   if (isReassurance) return false;
   const hasVaguePair = words.some((word, index) =>
@@ -59,8 +65,12 @@ function judgeUnknownName(segment, leadIn) {
   const isPlain = leadIn.length === 0 && name.terms.length <= MAX_UNKNOWN_NAME_WORDS;
   if (hasWordIn(name.terms, NON_EXERCISE_WORDS)) return 'remark';
   if (hasScheme(terms)) return isPlain ? 'exercise' : 'unsure';
+  if (name.terms[0].value === 'or') return 'remark';
   const hasProse = terms.some((term) => isContentWord(term) && PROSE_WORDS.has(term.value));
-  return isPlain && !hasProse && name.terms.length <= 4 && terms.some(isVolume)
+  return isPlain &&
+    !hasProse &&
+    name.terms.length <= 4 &&
+    terms.some((term) => isVolume(term) && term.evidence === 'strong')
     ? 'unconfirmed'
     : 'remark';
 }
@@ -85,6 +95,17 @@ export function judgeSegment(segment) {
   if (hasScheme(terms)) return leadIn.length > 2 * MAX_LEAD_IN_WORDS ? 'unsure' : 'exercise';
 
   const firstValue = terms.find(isValue);
+  const nameEnd = name.terms.at(-1).end;
+  const isBuried =
+    terms.filter(
+      (term) => isContentWord(term) && term.start > nameEnd && term.start < firstValue.start,
+    ).length > MAX_LEAD_IN_WORDS;
+  const isWordy = terms.filter(isContentWord).length - name.terms.length > MAX_LEAD_IN_WORDS;
+  if (
+    (isBuried && !firstValue.unit) ||
+    (isWordy && !terms.some((term) => isVolume(term) || isSetCount(term)))
+  )
+    return 'remark';
   const [from, to] =
     firstValue.start < name.terms[0].start
       ? [firstValue, name.terms[0]]
@@ -98,6 +119,11 @@ export function judgeSegment(segment) {
   );
   const isSentence =
     leadIn.length > MAX_LEAD_IN_WORDS || gapWords.length > 1 || name.terms.length > 8;
+  const isStory =
+    terms.filter(isWord).length > MAX_VAGUE_WORDS &&
+    hasWordIn(leadIn, PROSE_WORDS) &&
+    terms.some(({ value }) => value === 'i');
+  if (isStory) return 'remark';
   const isChatty = leadIn.some(({ value }) => PROSE_WORDS.has(value)) || gapWords.length > 0;
   if (isSentence || (isChatty && !(name.entry && terms.some(isVolume)))) return 'remark';
   return 'exercise';

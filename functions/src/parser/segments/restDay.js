@@ -11,7 +11,7 @@ const REST_PAIRS = createWordSet(`
   feet_up it_easy sleep_in lie_in skip_the skip_gym lazy_day
 `);
 const STANDALONE_WORDS = createWordSet(`
-  rest day days off active recovery full complete total or and a take the today
+  rest day days off active recovery full complete total or and a take the today nothing
 `);
 
 const listWords = (tokens) =>
@@ -41,7 +41,7 @@ export function describesRest(tokens) {
 
 /** Tells whether a line is a rest day by itself: "Rest day", "OFF". */
 export function isRestDayLine(tokens) {
-  if (!STANDALONE_WORDS.has(tokens[0].value)) return false;
+  if (!STANDALONE_WORDS.has(tokens[0].value) || tokens[1]?.value === ':') return false;
   const endIndex = tokens.findIndex(
     ({ type, value }) => type !== 'word' && value !== '/' && value !== '&',
   );

@@ -4,7 +4,7 @@ import { createWordSet } from '../wordSet.js';
 export const FILLER_WORDS = createWordSet(`
   a an the of for with w at and on to in is it this that them these your my some one
   do did doing perform performed complete go let's lets please pls also plus finally next first now
-  start finish finished end using use hold holding pair about around approx approximately roughly ish
+  start started finish finished end using use hold holding pair about around approx approximately roughly ish
   just only total sets set reps rep times weight weights load work repeat ok okay so oh exercise e
   db dbs dumbbell dumbbells dumbell dumbells kb kbs kettlebell kettlebells bell plate ball bar barbell
 `);
@@ -21,8 +21,13 @@ export const ADVICE_WORDS = createWordSet(`
   should would could will might can can't cannot won't we'll i'll you'll
   add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
   progression stop leave leaving within under previous previously prev yesterday ago
-  pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
+  training_max pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
   alternatively sub substitute swap scale scaled instead e.g. example means equals takes lasts
+`);
+
+/** Words that place numbers in the past or the future: "you got 3x8", "once you hit 3x12". */
+export const HISTORY_WORDS = createWordSet(`
+  last got was were had managed once when until increase maxes pr prs pb best goal
 `);
 
 /** Words of conversation and coaching, which are never part of an exercise's name. */
@@ -30,9 +35,10 @@ export const PROSE_WORDS = createWordSet(`
   i i'm i've i'd im we we're you you're you've u ur your my our me us he she they it it's its
   this that that's thats these those there here here's what which who how why
   is are be been am has have having do does did doing done don't dont not no but so then also just
-  let's lets please pls want need try make sure keep keeping stay remember forget focus focusing aim
-  start starting finish finishing finished end begin perform complete include throw_in give get go going
-  today tomorrow tmrw tonight morning evening now next first finally again after before during while
+  let's lets please pls want wanted decided usually need try make sure keep keeping stay remember forget focus focusing aim
+  start starts started starting finish finishing finished end ended begin began perform complete include
+  give get go going went warmed moved
+  today tomorrow tmrw tonight now next first finally again after before during while
   hey hi hello hiya yo thanks thank ok okay yes yeah sorry lol nice great really very super maybe
   some any all every each as like too more use using repeat optional optionally
   slowly gently controlled control squeezing breathe
@@ -61,7 +67,7 @@ export const VARIANT_WORDS = createWordSet(`
 /** Words that say which sets of one exercise are meant. */
 export const SET_LABEL_WORDS = createWordSet(`
   top_set back_off drop_set work_up warm_up top working last final second third heavy light
-  moderate medium easy hard ramp ramping pyramid across straight main volume target
+  moderate medium easy hard pace ramp ramping pyramid across straight main volume target
 `);
 
 /** Things that a trainer counts but that are not exercises. */

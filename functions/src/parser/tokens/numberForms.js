@@ -1,5 +1,11 @@
 import { createTerm } from './lexer.js';
-import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, FREQUENCY_WORDS, UNITS } from './units.js';
+import {
+  DESCRIPTIVE_LABELS,
+  DESCRIPTIVE_UNITS,
+  FREQUENCY_WORDS,
+  SETTING_LABELS,
+  UNITS,
+} from './units.js';
 
 const FRACTIONS = new Set(['1/2', '1/4', '3/4', '1/3']);
 const DECIMAL_ENDINGS = new Set(['5', '25', '75', '50']);
@@ -43,7 +49,9 @@ function readFraction(tokens, index) {
   if (tokens[index + wholeCount + 1]?.value !== '/') return null;
   const text = joinTight(tokens, index + wholeCount, 3);
   const next = tokens[index + wholeCount + 3];
+  if (index === 0 && joinTight(tokens, index, 5) === '5/3/1') return ['word', '5/3/1', 5];
   if (next?.value === '/' || tokens[index - 1]?.value === '/') return null;
+  if (DESCRIPTIVE_UNITS.has(next?.value) && wholeCount === 0) return ['word', text, 4];
   if (text === '90/90' && wholeCount === 0) return ['word', text, 3];
   if (!FRACTIONS.has(text) || next?.type !== 'word') return null;
   if (!UNITS.has(next.value)) return ['word', text, wholeCount + 3];
@@ -92,8 +100,14 @@ function readDescriptiveNumber(tokens, index) {
   const isLimbCount =
     (value === '1' || (value === '2' && hasDash)) && /^(arm|leg|hand)/.test(next?.value);
   const isTwentyOnes = value === '21' && next?.value === 's';
+  const isOneAndAHalfReps = value === '1.5' && /^reps?$/.test(next?.value);
   const isPlateExercise = next?.value === 'plate' && Number(value) > 4;
-  if (isLimbCount || isTwentyOnes || (DESCRIPTIVE_UNITS.has(next?.value) && !isPlateExercise)) {
+  if (
+    isLimbCount ||
+    isTwentyOnes ||
+    isOneAndAHalfReps ||
+    (DESCRIPTIVE_UNITS.has(next?.value) && !isPlateExercise)
+  ) {
     return ['word', value + next.value, unitOffset + 1];
   }
   if (next?.type === 'times' || (UNITS.has(next?.value) && next.value !== '%')) return null;
@@ -102,7 +116,9 @@ function readDescriptiveNumber(tokens, index) {
     previous?.value === 'incline' && tokens.findIndex(({ type }) => type === 'number') < index;
   const isPoundSign = previous?.value === '#' && tokens[index].isSpaced;
   const isLabelled = DESCRIPTIVE_LABELS.has(previous?.value) && !isPoundSign;
-  return isInclineSetting || isLabelled ? ['word', value, rangeCount] : null;
+  const isSetting = isInclineSetting || SETTING_LABELS.has(previous?.value);
+  if (isSetting && previous === tokens[index - 1]) return ['setting', previous.value, rangeCount];
+  return isSetting || isLabelled ? ['word', value, rangeCount] : null;
 }
 
 /** The "1" of "Set 1:" or "Min 1 -" numbers a line and prescribes nothing. */
@@ -121,6 +137,10 @@ function isLineOrdinal(tokens, index) {
 const READERS = [readCommaNumber, readFraction, readTempo, readFrequency, readDescriptiveNumber];
 
 function readNumberForm(tokens, index) {
+  const { type } = tokens[index];
+  if (type === 'clock' && /^[ap]m$/.test(tokens[index + 1]?.value))
+    return ['word', 'time of day', 2];
+  if (type !== 'number') return null;
   for (const read of READERS) {
     const form = read(tokens, index);
     if (form) return form;
@@ -139,8 +159,9 @@ export function resolveNumberForms(tokens) {
       terms.push(createTerm(isGroupLabel ? 'word' : 'ordinal', label.value, label, token));
       continue;
     }
-    const [type, value, count] = (token.type === 'number' && readNumberForm(tokens, index)) || [];
-    terms.push(type ? createTerm(type, value, token, tokens[index + count - 1]) : token);
+    const [type, value, count] = readNumberForm(tokens, index) ?? [];
+    const firstToken = type === 'setting' ? terms.pop() : token;
+    terms.push(type ? createTerm(type, value, firstToken, tokens[index + count - 1]) : token);
     if (type) index += count - 1;
   }
   return terms;

@@ -35,7 +35,12 @@ function readNumberWord(tokens, index) {
   if (value === 'a' || value === 'an') {
     return UNITS.get(next)?.factor > 1 ? { amount: 1, lastIndex: index } : null;
   }
-  if (!NUMBER_WORDS.has(value)) return null;
+  if (
+    !NUMBER_WORDS.has(value) ||
+    (value === 'two' && /^(hand|arm|leg|db|dumbbell|kb|kettlebell)/.test(next))
+  )
+    return null;
+  if (/^(first|last|other|next)$/.test(tokens[index - 1]?.value)) return null;
   const isCounted = UNITS.has(next) || ['hundred', 'x', 'by'].includes(next);
   if (value === 'one' && !isCounted && tokens[index - 1]?.type !== 'times') return null;
   return readSpelledNumber(tokens, index);

@@ -30,7 +30,7 @@ export const PHRASE_BOOK = [
     [
       ...combine(['to', 'till', 'til', 'until'], 'failure fail fatigue exhaustion'),
       ...combine(['max', 'maximum', 'max .'], 'reps rep repetitions time hold'),
-      ...split(`failure, amap, to technical failure, as many as possible, as many reps as possible,
+      ...split(`failure, amap, to technical failure, to burnout, burn out, rep out, as many as possible, as many reps as possible,
         as many as you can, as many as u can, as many reps as you can, as long as possible,
         as long as you can, as many as poss`),
     ],
@@ -64,6 +64,8 @@ export const PHRASE_BOOK = [
   ['word', 'reps', split('total reps')],
   ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
   ['word', 'rest pause', split('rest pause, rest / pause')],
+  ['word', 'dead stop', split('dead stop')],
+  ['word', 'touch and go', split('touch and go, touch n go, touch & go')],
   ['word', 'rm', split('rep max, reps max')],
   ['word', 'training max', split('training max, working max, tm, true max')],
   ['word', 'max effort', split('max effort')],

@@ -1,5 +1,6 @@
 import { createTerm } from './lexer.js';
 import { PHRASE_BOOK } from './phraseBook.js';
+import { UNITS } from './units.js';
 
 function buildPhraseTrie() {
   const root = { children: new Map() };
@@ -41,7 +42,14 @@ export function mergePhrases(allTokens) {
   const terms = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const match = matchLongestPhrase(tokens, index);
-    if (match) {
+    // The slash of "3x8 / leg press" separates exercises; that of "3x8/leg" does not.
+    const followsName = tokens[index - 1]?.type === 'word' && !UNITS.has(tokens[index - 1].value);
+    const startsNextName =
+      match &&
+      tokens[index].value === '/' &&
+      (tokens[index].isSpaced || followsName) &&
+      tokens[match.lastIndex + 1]?.type === 'word';
+    if (match && !startsNextName) {
       const { type, value } = match.phrase;
       terms.push(createTerm(type, value, tokens[index], tokens[match.lastIndex]));
       index = match.lastIndex;

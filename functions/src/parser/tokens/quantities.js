@@ -19,9 +19,30 @@ function createQuantity({ min, max, toFailure = false }, unitInfo, firstToken, l
     unit: unitInfo.unit,
     factor: unitInfo.factor,
     spelling: unitInfo.spelling,
+    qualifier: unitInfo.qualifier ?? null,
     label: null,
     evidence: 'strong',
   };
+}
+
+/** "2 light sets", "8 slow reps", and the sets of "3 singles". */
+function findQualifiedUnit(tokens, index) {
+  if (tokens[index]?.type !== 'word' || tokens[index - 2]?.type === 'times') return null;
+  if (/^(singles|doubles|triples)$/.test(tokens[index].value))
+    return { unitInfo: UNITS.get('sets'), index: index - 1 };
+  const unit = tokens[index + 1]?.value;
+  if (
+    /^(drop set|top set|back off)$/.test(tokens[index].value) &&
+    (unit === 'of' || unit === 'x')
+  ) {
+    return { unitInfo: { ...UNITS.get('sets'), qualifier: tokens[index].value }, index };
+  }
+  const isQualified =
+    (unit === 'sets' || unit === 'reps') &&
+    !/^(for|of|and|or|between|all|the|to)$/.test(tokens[index].value);
+  return isQualified
+    ? { unitInfo: { ...UNITS.get(unit), qualifier: tokens[index].value }, index: index + 1 }
+    : null;
 }
 
 function findUnit(tokens, numberIndex) {
@@ -29,7 +50,10 @@ function findUnit(tokens, numberIndex) {
   if (isLinked && tokens[numberIndex + 1].isSpaced) return null;
   const index = numberIndex + (isLinked ? 2 : 1);
   const unitInfo = tokens[index]?.type === 'ordinal' ? null : UNITS.get(tokens[index]?.value);
-  if (!unitInfo) return null;
+  if (!unitInfo) return findQualifiedUnit(tokens, index);
+  if (unitInfo.spelling === "'" && tokens[index + 1]?.value === 's')
+    return { unitInfo: UNITS.get("'s"), index: index + 1 };
+  if (unitInfo.spelling === 'r' && tokens[index].isSpaced) return null;
   // In "Sets: 3 Reps: 8" and "sets 3 reps 8", each word labels the number after it.
   const labelIndex = numberIndex - ([':', '='].includes(tokens[numberIndex - 1]?.value) ? 2 : 1);
   const followsLabel =
@@ -80,7 +104,7 @@ function isRange(tokens, index, low, high) {
   if (lowUnit.unit && lowUnit.unit !== highUnit.unit) return false;
   const ratio = (high.number / low.number) * (lowUnit.unit ? highUnit.factor / lowUnit.factor : 1);
   if (!(ratio > 1)) return false;
-  if (link.value !== '-') return true;
+  if (link.type === 'word') return true;
   const continuesList = (dash, number) =>
     dash?.value === '-' && dash.isSpaced === link.isSpaced && isNumeric(number);
   const after = tokens[high.lastIndex + 1];
@@ -128,6 +152,10 @@ function isFailure(tokens, index) {
   const followsSets =
     previous?.type === 'times' ||
     (previous?.value === 'of' && /^sets?$/.test(tokens[index - 2]?.value));
+  if (value === 'burnout')
+    return tokens
+      .slice(Math.max(index - 3, 0), index)
+      .some((token) => token.type === 'times' || token.value === 'sets');
   if (value === 'f' || value === 'fail' || value === 'max effort') return followsSets;
   if (value !== 'max') return false;
   const isOneRepMax = ['of', 'your', 'my', '%'].includes(previous?.value);
@@ -154,8 +182,7 @@ export function readQuantities(tokens) {
     if (isNumeric(token)) {
       const { term, lastIndex } = readAmount(tokens, index);
       terms.push(term);
-      const isAbbreviated = /^(min|sec|lbs?|ft)$/.test(term.spelling);
-      index = lastIndex + (isAbbreviated && isAbbreviationDot(tokens, lastIndex + 1) ? 1 : 0);
+      index = lastIndex;
       continue;
     }
     const amount = isFailure(tokens, index)
@@ -164,10 +191,4 @@ export function readQuantities(tokens) {
     terms.push(amount ? createQuantity(amount, UNITS.get('reps'), token, token) : token);
   }
   return terms;
-}
-
-/** The dot of "2 min. rest" or of a leading "5 min. jog" ends no sentence. */
-function isAbbreviationDot(tokens, index) {
-  if (tokens[index]?.value !== '.') return false;
-  return index <= 4 || /^(rest|hold|x|each|perSide|of|on|off)$/.test(tokens[index + 1]?.value);
 }

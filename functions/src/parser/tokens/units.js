@@ -2,16 +2,17 @@ import { createWordSet } from '../wordSet.js';
 
 /** Rows of [unit, factor to that unit, spellings]. `m` and `k` depend on the exercise. */
 const UNIT_ROWS = [
-  ['sets', 1, 'set sets series serie lots sætt sätze'],
+  ['sets', 1, 'set sets series serie lots sätze'],
   ['rounds', 1, 'round rounds rds rnds rft circuits cycles supersets'],
   ['times', 1, 'times time repeats intervals'],
-  ['reps', 1, 'rep reps repetition repetitions rp rps repeticiones wdh'],
-  ['count', 1, 'cal cals calorie calories steps laps lap lengths breaths flights floors'],
+  ['reps', 1, 'r rep reps repetition repetitions rp rps repeticiones wdh'],
+  ['count', 1, 'cal cals calorie calories steps laps lap length lengths breaths flights floors'],
   ['repMax', 1, 'rm'],
   ['kg', 1, "kg kgs kilo kilos kilogram kilograms kg's кг"],
   ['lb', 1, "lb lbs pound pounds # lb's ibs"],
+  ['dumbbells', 1, "'s"],
   ['percent', 1, '% percent'],
-  ['seconds', 1, `s sec secs second seconds seg " ''`],
+  ['seconds', 1, `s sec secs second seconds seg sek " ''`],
   ['seconds', 60, "min mins minute minutes minute's mn '"],
   ['seconds', 3600, 'h hr hrs hour hours'],
   ['meters', 1, 'meter meters metre metres mtr mtrs'],
@@ -37,9 +38,14 @@ export const DESCRIPTIVE_UNITS = createWordSet(`
   plate plates chains bands more extra less fewer
 `);
 
-/** A bare number after one of these is a setting or a label: "level 6", "Figure 4". */
+/** A bare number after one of these sets up a machine: "level 6". */
+export const SETTING_LABELS = createWordSet(`
+  level lvl speed seat notch hole setting resistance damper grade hr pace cadence
+`);
+
+/** A bare number after one of these is part of a name: "Figure 4", "Phase 2". */
 export const DESCRIPTIVE_LABELS = createWordSet(`
-  level lvl speed zone z seat notch hole setting resistance damper grade hr pace cadence figure trap
+  zone z figure trap
   week wk day phase block cycle month part option variation version number age #
 `);
 

@@ -1,0 +1,83 @@
+import Papa from 'papaparse';
+import { isHeaderRow } from '../../reading/table/index.js';
+
+const MAX_GAP_LINES = 3;
+const RULE_PATTERN = /^[\s|:+=-]+$/;
+const COLUMN_NAME_PATTERN = /\b(?:exercises?|movement|sets|reps)\b/i;
+const PRESCRIPTION_PATTERN = /\d ?(?:[x×]|sets|reps)|: ?\d/i;
+
+function createCsvFormat(delimiter) {
+  return { delimiter, maxGap: 0, splitCells: (text) => Papa.parse(text, { delimiter }).data[0] };
+}
+
+// `maxGap` is how many headings or blank lines may stand between two rows of one table.
+const PIPE_FORMAT = {
+  delimiter: '|',
+  maxGap: 0,
+  splitCells: (text) =>
+    text
+      .trim()
+      .replace(/^\||\|$/g, '')
+      .split('|'),
+};
+const TAB_FORMAT = {
+  delimiter: '\t',
+  maxGap: MAX_GAP_LINES,
+  splitCells: (text) => text.split('\t'),
+};
+const ALIGNED_FORMAT = {
+  delimiter: '  ',
+  maxGap: MAX_GAP_LINES,
+  splitCells: (text) => text.trim().split(/ {2,}/),
+};
+const FORMATS = [
+  PIPE_FORMAT,
+  TAB_FORMAT,
+  createCsvFormat(';'),
+  createCsvFormat(','),
+  ALIGNED_FORMAT,
+];
+
+function isRule(line) {
+  return (
+    Boolean(line?.isBlank) && line.plainText.includes('-') && RULE_PATTERN.test(line.plainText)
+  );
+}
+
+function readCells(line, format) {
+  return line.text === '' ? [] : format.splitCells(line.plainText).map((cell) => cell.trim());
+}
+
+function isRow(line, format) {
+  if (!line.plainText.includes(format.delimiter)) return false;
+  return format.maxGap === 0 || readCells(line, format).filter(Boolean).length > 1;
+}
+
+/** A table starts at a row of column names. Rows without one are read like any other line. */
+function startsTable(lines, index, format) {
+  const line = lines[index];
+  if (format === PIPE_FORMAT && isRule(lines[index + 1])) return true;
+  if (format === TAB_FORMAT) return !line.listStyle && !/\d ?[x×]|\t\s*\d/.test(line.plainText);
+  const mayNameColumns =
+    COLUMN_NAME_PATTERN.test(line.text) && !PRESCRIPTION_PATTERN.test(line.text);
+  return mayNameColumns && isHeaderRow(readCells(line, format));
+}
+
+/** Returns `{ rows, endIndex }` for a table that starts at `startIndex`, or null. */
+export function findDelimitedTable(lines, startIndex) {
+  const format =
+    !lines[startIndex].isBlank && FORMATS.find((candidate) => isRow(lines[startIndex], candidate));
+  if (!format || !startsTable(lines, startIndex, format)) return null;
+  let endIndex = startIndex + 1;
+  for (
+    let index = endIndex;
+    index < lines.length && index - endIndex <= format.maxGap;
+    index += 1
+  ) {
+    if (isRow(lines[index], format) || isRule(lines[index])) endIndex = index + 1;
+  }
+  const rows = lines
+    .slice(startIndex, endIndex)
+    .map((line) => ({ cells: line.isBlank ? [] : readCells(line, format), lines: [line] }));
+  return { rows, endIndex };
+}
