@@ -2,6 +2,10 @@
 import { addDays, getDateInZone } from '../dates.js';
 import { createSchedule, getProgramEndDate, getScheduleOn, listWorkouts } from '../schedule.js';
 
+function getClientToday(link, now) {
+  return getDateInZone(now, link.summary.timeZone);
+}
+
 function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;
 }
@@ -14,8 +18,19 @@ function listSchedulesFrom(schedules, date) {
 
 /** Maps the id of each running or queued program of a client to its latest start date. */
 export function getLiveStartDates(link, now) {
-  const schedules = listSchedulesFrom(link.schedules, getDateInZone(now, link.summary.timeZone));
+  const schedules = listSchedulesFrom(link.schedules, getClientToday(link, now));
   return new Map(schedules.map(({ programId, startDate }) => [programId, startDate]));
+}
+
+/**
+ * Returns the start date that keeps a client's schedule of `program`. It is null if they are not
+ * on it, or if the edited program would already have ended when counted from that date.
+ */
+export function getKeptStartDate(link, program, now) {
+  const startDate = getLiveStartDates(link, now).get(program.id);
+  if (!startDate) return null;
+  const endDate = getProgramEndDate({ startDate, weekCount: program.weeks.length });
+  return endDate && endDate < getClientToday(link, now) ? null : startDate;
 }
 
 /**
@@ -23,7 +38,7 @@ export function getLiveStartDates(link, now) {
  * marks; a restart gives a program that they are on another start date.
  */
 export function getSendEffect(link, { programId, startDate }, now) {
-  const today = getDateInZone(now, link.summary.timeZone);
+  const today = getClientToday(link, now);
   const affectedSchedules = listSchedulesFrom(link.schedules, getLaterDate(startDate, today));
   const ownSchedules = affectedSchedules.filter((schedule) => schedule.programId === programId);
   const isUpdate = ownSchedules.some((schedule) => schedule.startDate === startDate);

@@ -14,15 +14,5 @@ export function copyWeek(week, createId) {
 
 /** Returns the content of `program`, without its id and timestamps. */
 export function copyProgram({ id, createdAt, updatedAt, ...content }, createId) {
-  const weeks = content.weeks.map((week) => copyWeek(week, createId));
-  const copiedDayIds = new Map(
-    content.weeks.flatMap((week, weekIndex) =>
-      week.days.map((day, dayIndex) => [day.id, weeks[weekIndex].days[dayIndex].id]),
-    ),
-  );
-  const flaggedLines = content.flaggedLines.map((line) => ({
-    ...line,
-    dayId: copiedDayIds.get(line.dayId) ?? null,
-  }));
-  return { ...content, weeks, flaggedLines };
+  return { ...content, weeks: content.weeks.map((week) => copyWeek(week, createId)) };
 }

@@ -4,6 +4,8 @@ import { copyDay } from './copies.js';
 import { insertAfterId, moveById, removeById, replaceById } from './lists.js';
 import { updateWeek } from './weeks.js';
 
+const WEEKDAY_PATTERN = new RegExp(`\\b(${WEEKDAY_NAMES.join('|')})\\b`, 'i');
+
 function editSiblingDays(program, dayId, getNextDays) {
   const { week } = findDay(program, dayId);
   return updateWeek(program, week.id, { days: getNextDays(week.days) });
@@ -39,11 +41,7 @@ export function duplicateDay(program, dayId, createId) {
   );
 }
 
-/** Returns the name of a day that moves to `weekday`: a name such as "Mon" follows the move. */
+/** Returns the name of a day that moves to `weekday`. A weekday in the name follows the move. */
 export function getNameForWeekday(name, weekday) {
-  const lowerCaseName = name.trim().toLowerCase();
-  const isWeekdayName =
-    lowerCaseName.length >= 3 &&
-    WEEKDAY_NAMES.some((weekdayName) => weekdayName.toLowerCase().startsWith(lowerCaseName));
-  return isWeekdayName && weekday ? WEEKDAY_NAMES[weekday - 1] : name;
+  return weekday ? name.replace(WEEKDAY_PATTERN, WEEKDAY_NAMES[weekday - 1]) : name;
 }

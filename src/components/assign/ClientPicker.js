@@ -1,4 +1,4 @@
-import { matchesQuery } from '@chalkpost/domain/editing/library';
+import { matchesQuery } from '@chalkpost/domain/search';
 import { useState } from 'react';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';

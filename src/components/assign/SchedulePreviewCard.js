@@ -1,6 +1,7 @@
 import { formatDate, formatRelativeDate } from '@chalkpost/domain/dates';
 import { previewSchedule } from '@chalkpost/domain/editing/assignPreview';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Row from '../common/Row';
@@ -21,9 +22,11 @@ export default function SchedulePreviewCard({ program, startDate, today, title }
         </AppText>
       ) : null}
       {workouts.map(({ key, date, name, weekIndex }) => (
-        <Row key={key} justify="space-between" wrap accessible>
+        <Row key={key} justify="space-between" align="flex-start" accessible>
           <AppText variant="strong">{formatRelativeDate(date, today)}</AppText>
-          <AppText tone="secondary">{endDate ? `${name} · week ${weekIndex + 1}` : name}</AppText>
+          <AppText tone="secondary" align="right" style={styles.name}>
+            {endDate ? `${name} · week ${weekIndex + 1}` : name}
+          </AppText>
         </Row>
       ))}
       {workouts.length === 0 && (
@@ -37,3 +40,7 @@ export default function SchedulePreviewCard({ program, startDate, today, title }
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+});

@@ -1,8 +1,11 @@
 import { formatDate } from '@chalkpost/domain/dates';
 import { getFirstName } from '@chalkpost/domain/format';
+import { StyleSheet } from 'react-native';
+import { SIZES } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Column from '../common/Column';
+import Row from '../common/Row';
 import SectionTitle from '../common/SectionTitle';
 import SwitchRow from '../common/SwitchRow';
 import StartDatePicker from '../program/StartDatePicker';
@@ -20,7 +23,9 @@ export default function StartDateSection({ form }) {
   const needsDate = keptCount === 0 || keptCount < form.selectedRecipients.length;
   return (
     <Column>
-      <SectionTitle title="Start date" />
+      <Row style={styles.title}>
+        <SectionTitle title="Start date" />
+      </Row>
       {liveRecipients.length > 0 && (
         <Card>
           <SwitchRow
@@ -42,3 +47,8 @@ export default function StartDateSection({ form }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the title of the client list beside it, which holds a button.
+  title: { minHeight: SIZES.touchTarget },
+});

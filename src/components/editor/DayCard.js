@@ -65,7 +65,7 @@ export default function DayCard({
         >
           <Row wrap>
             <AppText variant="heading">{day.name}</AppText>
-            {!weekdayName.startsWith(day.name) && <Tag label={weekdayName} tone="secondary" />}
+            {!day.name.includes(weekdayName) && <Tag label={weekdayName} tone="secondary" />}
             {day.isRest && <Tag label="Rest day" icon="moon" tone="secondary" />}
           </Row>
           {day.notes ? (

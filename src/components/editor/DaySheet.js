@@ -3,11 +3,12 @@ import DayEditorSheet from '../program/DayEditorSheet';
 
 /** Edits `day`, or adds a day to `week` if there is no `day`. */
 export default function DaySheet({ program, week, day, error, createId, onEdit, onClose }) {
-  function handleSave(fields) {
+  function handleSave(fields, hasChanges) {
+    if (day && !hasChanges) return onClose();
     const nextProgram = day
       ? updateDay(program, day.id, fields)
       : addDay(program, week.id, { ...fields, id: createId(), slots: [] });
-    onEdit(nextProgram, `${fields.name} ${day ? 'changed' : 'added'}`);
+    return onEdit(nextProgram, `${fields.name} ${day ? 'changed' : 'added'}`);
   }
 
   return (

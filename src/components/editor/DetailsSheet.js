@@ -9,7 +9,9 @@ export default function DetailsSheet({ program, error, onEdit, onClose }) {
       schema={detailsFormSchema}
       defaultValues={{ title: program.title, notes: program.notes ?? '' }}
       error={error}
-      onSave={(details) => onEdit({ ...program, ...details })}
+      onSave={(details, hasChanges) =>
+        hasChanges ? onEdit({ ...program, ...details }) : onClose()
+      }
       onClose={onClose}
     />
   );

@@ -1,7 +1,6 @@
 import { SIZES, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import Row from '../common/Row';
-import Tag from '../common/Tag';
 import Touchable from '../common/Touchable';
 import SlotSummary from '../program/SlotSummary';
 
@@ -17,11 +16,6 @@ export default function SlotRow({ slot, preferredUnit, controls, onPress, childr
       >
         <SlotSummary slot={slot} preferredUnit={preferredUnit} />
         {children}
-        {slot.reviewState === 'flagged' && (
-          <Row>
-            <Tag label="Open to review" tone="warning" icon="warning" />
-          </Row>
-        )}
       </Touchable>
       {controls}
     </Row>

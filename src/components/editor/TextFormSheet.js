@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import FormField from '../common/FormField';
 import FormSheet from '../common/FormSheet';
 
-/** A FormSheet with a Title field, a Notes field or both, as the keys of `schema` say. */
+/** Has the `title` and `notes` fields that `schema` has, and calls `onSave(values, hasChanges)`. */
 export default function TextFormSheet({ schema, defaultValues, onSave, ...sheetProps }) {
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(schema),
     defaultValues,
   });
-  const submitForm = handleSubmit((values) => onSave(values));
+  const submitForm = handleSubmit((values) => onSave(values, formState.isDirty));
   return (
     <FormSheet isDirty={formState.isDirty} onSubmit={submitForm} {...sheetProps}>
       {schema.shape.title && (

@@ -10,7 +10,9 @@ export default function WeekNotesSheet({ program, week, weekIndex, error, onEdit
       schema={notesFormSchema}
       defaultValues={{ notes: week.notes ?? '' }}
       error={error}
-      onSave={(changes) => onEdit(updateWeek(program, week.id, changes))}
+      onSave={(fields, hasChanges) =>
+        hasChanges ? onEdit(updateWeek(program, week.id, fields)) : onClose()
+      }
       onClose={onClose}
     />
   );

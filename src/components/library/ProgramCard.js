@@ -1,4 +1,4 @@
-import { formatRelativeDate, toDateString } from '@chalkpost/domain/dates';
+import { formatDate, toDateString } from '@chalkpost/domain/dates';
 import { formatProgramSize } from '@chalkpost/domain/editing/library';
 import { getFirstName } from '@chalkpost/domain/format';
 import { StyleSheet } from 'react-native';
@@ -19,8 +19,8 @@ function formatClientNames(clients) {
 }
 
 /** `summary` comes from summarizeProgram, and `clients` are those who are on it. */
-export default function ProgramCard({ summary, clients, today, hasDraft, onPress, onOpenMenu }) {
-  const editedDate = formatRelativeDate(toDateString(new Date(summary.updatedAt)), today);
+export default function ProgramCard({ summary, clients, hasDraft, onPress, onOpenMenu }) {
+  const editedDate = formatDate(toDateString(new Date(summary.updatedAt)), 'd MMM yyyy');
   return (
     <Card style={styles.card}>
       <Touchable onPress={onPress} style={styles.summary}>
@@ -31,11 +31,10 @@ export default function ProgramCard({ summary, clients, today, hasDraft, onPress
         </AppText>
         <Row wrap style={styles.tags}>
           {clients.length > 0 && <Tag label={formatClientNames(clients)} icon="people" />}
-          {summary.needsReview && <Tag label="Needs review" icon="warning" tone="warning" />}
           {hasDraft ? (
             <Tag label="Unsaved changes" icon="create" tone="warning" />
           ) : (
-            <Tag label={`Edited: ${editedDate}`} tone="secondary" />
+            <Tag label={`Edited ${editedDate}`} tone="secondary" />
           )}
         </Row>
       </Touchable>

@@ -31,7 +31,7 @@ export default function DateField({ label, value, minDate, maxDate, onChange }) 
     backgroundColor: colors.surface,
     color: colors.text,
     colorScheme: isDark ? 'dark' : 'light',
-    font: `${TYPOGRAPHY.body.fontSize}px system-ui, sans-serif`,
+    font: `${TYPOGRAPHY.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
   };
   return (
     <Column gap="xs">

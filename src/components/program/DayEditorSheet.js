@@ -17,7 +17,15 @@ const WEEKDAY_OPTIONS = [
 
 const resolver = standardSchemaResolver(dayFormSchema);
 
-export default function DayEditorSheet({ day, title = 'Edit day', error, onSave, onClose }) {
+/** Calls `onSave({ name, weekday, isRest, notes }, hasChanges)`. `children` are shown on top. */
+export default function DayEditorSheet({
+  day,
+  title = 'Edit day',
+  error,
+  onSave,
+  onClose,
+  children,
+}) {
   const { control, formState, getValues, setValue, handleSubmit } = useForm({
     resolver,
     defaultValues: {
@@ -27,7 +35,7 @@ export default function DayEditorSheet({ day, title = 'Edit day', error, onSave,
       notes: day.notes ?? '',
     },
   });
-  const submitForm = handleSubmit((values) => onSave(values));
+  const submitForm = handleSubmit((values) => onSave(values, formState.isDirty));
 
   return (
     <FormSheet
@@ -38,6 +46,7 @@ export default function DayEditorSheet({ day, title = 'Edit day', error, onSave,
       onSubmit={submitForm}
       onClose={onClose}
     >
+      {children}
       <FormField control={control} name="name" label="Day name" onSubmitEditing={submitForm} />
       <Column>
         <AppText variant="label" tone="secondary" aria-hidden>

@@ -30,8 +30,8 @@ function createFormOptions(slot, unit) {
 }
 
 /**
- * Edits `slot`, which may be partial or out of range; `onSave` receives valid content without an
- * id. Loads are typed in `preferredUnit`, else in the slot's unit, else in `defaultUnit`.
+ * Edits `slot`, which may be partial or out of range, and calls `onSave(validContent, hasChanges)`.
+ * Loads are typed in `preferredUnit`, else in the slot's unit, else in `defaultUnit`.
  */
 export default function SlotEditorSheet({
   slot,
@@ -49,17 +49,21 @@ export default function SlotEditorSheet({
   const { control, formState, getValues, setValue, setFocus, handleSubmit } = form;
   const [kindFields, setKindFields] = useState(() => selectTargetFields(formOptions.defaultValues));
   const [isExpanded, setIsExpanded] = useState(false);
-  const submitForm = handleSubmit((content) => onSave(content));
+  const submitForm = handleSubmit((content) => onSave(content, formState.isDirty));
 
   function handleKindChange(kind) {
     setKindFields(selectTargetFields({ kind, targets: getValues('targets') }));
+  }
+
+  function focusSets() {
+    if (!getValues('isPerSet')) setFocus('sets');
   }
 
   function handlePick({ name, kind }) {
     setValue('name', name, { shouldDirty: true, shouldValidate: true });
     setValue('kind', kind, { shouldDirty: true });
     handleKindChange(kind);
-    if (!getValues('isPerSet')) setFocus('sets');
+    focusSets();
   }
 
   return (
@@ -72,7 +76,13 @@ export default function SlotEditorSheet({
       onClose={onClose}
     >
       {children}
-      <ExerciseNameField control={control} autoFocus={!slot.name} onPick={handlePick} />
+      <ExerciseNameField
+        control={control}
+        autoFocus={!slot.name}
+        returnKeyType="next"
+        onSubmitEditing={focusSets}
+        onPick={handlePick}
+      />
       <FormChips
         control={control}
         name="kind"

@@ -1,4 +1,4 @@
-import { getLiveStartDates, getSendEffect } from '@chalkpost/domain/editing/assignPreview';
+import { getKeptStartDate, getSendEffect } from '@chalkpost/domain/editing/assignPreview';
 import { getActiveSchedule } from '@chalkpost/domain/schedule';
 import { useState } from 'react';
 import { useNow, useToday } from '../common/useNow';
@@ -6,9 +6,9 @@ import { useNow, useToday } from '../common/useNow';
 /**
  * Holds who gets a program, and from which date. Each of `recipients` is
  * `{ linkId, name, isSelected, currentTitle, liveStartDate, startDate, effect }`.
- * `liveStartDate` is null unless the client is already on this program.
+ * `liveStartDate` is null unless the client can stay on their schedule of this program.
  */
-export function useAssignForm(programId, links, initialLinkId) {
+export function useAssignForm(program, links, initialLinkId) {
   const now = useNow();
   const [chosenIds, selectIds] = useState(null);
   const [chosenDate, setStartDate] = useState(null);
@@ -21,7 +21,7 @@ export function useAssignForm(programId, links, initialLinkId) {
   const startDate = chosenDate ?? today;
 
   function toRecipient(link) {
-    const liveStartDate = getLiveStartDates(link, now).get(programId) ?? null;
+    const liveStartDate = getKeptStartDate(link, program, now);
     const ownStartDate = keepsStartDates && liveStartDate ? liveStartDate : startDate;
     return {
       linkId: link.id,
@@ -30,7 +30,7 @@ export function useAssignForm(programId, links, initialLinkId) {
       currentTitle: getActiveSchedule(link.schedules, today)?.title ?? null,
       liveStartDate,
       startDate: ownStartDate,
-      effect: getSendEffect(link, { programId, startDate: ownStartDate }, now),
+      effect: getSendEffect(link, { programId: program.id, startDate: ownStartDate }, now),
     };
   }
 

@@ -32,10 +32,7 @@ export function useAssignSender(programId) {
     results,
     isSending: mutation.isPending,
     error: mutation.error,
-    send(recipients, onResults) {
-      setResults([]);
-      submitRequest(recipients, [], onResults);
-    },
+    send: (recipients, onResults) => submitRequest(recipients, [], onResults),
     retry() {
       const failures = results.filter(({ refusal }) => refusal);
       const successes = results.filter(({ refusal }) => !refusal);

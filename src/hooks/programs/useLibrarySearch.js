@@ -1,4 +1,4 @@
-import { matchesQuery } from '@chalkpost/domain/editing/library';
+import { matchesQuery } from '@chalkpost/domain/search';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useLibraryQuery } from './useLibrary';

@@ -1,3 +1,4 @@
+import { RefusalError } from '@chalkpost/domain/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
@@ -10,10 +11,16 @@ function isPlanRefusal(error) {
   return ['plan-expired', 'client-limit'].includes(error?.reason);
 }
 
+function throwSingleRefusal(results) {
+  const refusal = results.length === 1 && results[0].refusal;
+  if (refusal) throw new RefusalError(refusal.reason, refusal.message, refusal.detail);
+}
+
 /**
  * Returns a mutation that takes `{ program | programId, linkIds, startDate }` and resolves to
  * `[{ linkId, assignmentId, refusal }]`. `program` is saved first. The optional
- * `startDatesByLinkId` overrides `startDate`. A plan refusal opens the Paywall and sets no `error`.
+ * `startDatesByLinkId` overrides `startDate`. The refusal of an only client is the mutation's
+ * `error`. A plan refusal opens the Paywall and sets no `error`.
  */
 export function useSendProgram() {
   const { api } = useServices();
@@ -47,6 +54,7 @@ export function useSendProgram() {
         results.push(...linkIds.map((linkId) => ({ linkId, assignmentId: null, refusal })));
       }
     }
+    throwSingleRefusal(results);
     return results;
   }
 

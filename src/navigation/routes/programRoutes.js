@@ -1,6 +1,6 @@
-import AssignScreen from '../../screens/trainer/assign/AssignScreen';
-import ProgramEditorScreen from '../../screens/trainer/editor/ProgramEditorScreen';
-import ProgramsScreen from '../../screens/trainer/programs/ProgramsScreen';
+import AssignScreen from '../../screens/trainer/AssignScreen';
+import ProgramEditorScreen from '../../screens/trainer/ProgramEditorScreen';
+import ProgramsScreen from '../../screens/trainer/ProgramsScreen';
 
 export const PROGRAM_ROUTES = [
   { name: 'Programs', path: 'programs', title: 'Programs', component: ProgramsScreen },

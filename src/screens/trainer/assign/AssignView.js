@@ -1,5 +1,4 @@
 import { formatCount, getFirstName } from '@chalkpost/domain/format';
-import { RefusalError } from '@chalkpost/domain/refusal';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ClientPicker from '../../../components/assign/ClientPicker';
 import PreviewSection from '../../../components/assign/PreviewSection';
@@ -28,35 +27,29 @@ function getSendLabel(recipients) {
   return `Send to ${formatCount(recipients.length, 'client')}`;
 }
 
-function getSingleRefusal(results) {
-  const refusal = results.length === 1 ? results[0].refusal : null;
-  return refusal && new RefusalError(refusal.reason, refusal.message, refusal.detail);
-}
-
 export default function AssignView({ program, links, initialLinkId }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isWide = useIsWide();
   const showToast = useToast();
   const [draft] = useProgramDraft(program.id);
-  const form = useAssignForm(program.id, links, initialLinkId);
+  const form = useAssignForm(program, links, initialLinkId);
   const sender = useAssignSender(program.id);
+  const showsResults = sender.results.length > 1 && isFocused;
   const Layout = isWide ? Row : Column;
   const paneFlex = isWide ? 1 : undefined;
 
   function handleResults(results) {
-    const [{ linkId, name, refusal }] = results;
-    if (results.length > 1 || refusal) return;
-    showToast(`Sent to ${name}`);
+    if (results.length > 1) return;
+    const [{ linkId, name }] = results;
+    showToast(`Program sent to ${getFirstName(name)}`);
     openTab(navigation, 'Clients');
     navigation.navigate('ClientDetail', { linkId });
   }
 
   const footer = (
     <>
-      {sender.results.length <= 1 && (
-        <ErrorNotice error={sender.error ?? getSingleRefusal(sender.results)} />
-      )}
+      {!showsResults && <ErrorNotice error={sender.error} />}
       <Button
         label={getSendLabel(form.selectedRecipients)}
         icon="paper-plane"
@@ -89,7 +82,7 @@ export default function AssignView({ program, links, initialLinkId }) {
           <PreviewSection program={program} form={form} />
         </Column>
       </Layout>
-      {sender.results.length > 1 && isFocused && (
+      {showsResults && (
         <SendResultsSheet
           results={sender.results}
           isSending={sender.isSending}

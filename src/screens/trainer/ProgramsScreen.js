@@ -1,21 +1,19 @@
 import { useState } from 'react';
-import EmptyState from '../../../components/common/EmptyState';
-import IconButton from '../../../components/common/IconButton';
-import QueryBoundary from '../../../components/common/QueryBoundary';
-import Screen from '../../../components/common/Screen';
-import TextField from '../../../components/common/TextField';
-import CardGrid from '../../../components/library/CardGrid';
-import LibraryFooter from '../../../components/library/LibraryFooter';
-import { useToday } from '../../../hooks/common/useNow';
-import { useLibrarySearch } from '../../../hooks/programs/useLibrarySearch';
-import { useProgramClients } from '../../../hooks/programs/useProgramClients';
-import { openTab } from '../../../utils/navigation';
-import LibraryCard from './LibraryCard';
-import NewProgramSheet from './NewProgramSheet';
-import ProgramActionSheet from './ProgramActionSheet';
+import EmptyState from '../../components/common/EmptyState';
+import IconButton from '../../components/common/IconButton';
+import QueryBoundary from '../../components/common/QueryBoundary';
+import Screen from '../../components/common/Screen';
+import TextField from '../../components/common/TextField';
+import CardGrid from '../../components/library/CardGrid';
+import LibraryFooter from '../../components/library/LibraryFooter';
+import { useLibrarySearch } from '../../hooks/programs/useLibrarySearch';
+import { useProgramClients } from '../../hooks/programs/useProgramClients';
+import { openTab } from '../../utils/navigation';
+import LibraryCard from './programs/LibraryCard';
+import NewProgramSheet from './programs/NewProgramSheet';
+import ProgramActionSheet from './programs/ProgramActionSheet';
 
 export default function ProgramsScreen({ navigation }) {
-  const today = useToday();
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
   const [selection, setSelection] = useState(null);
@@ -27,7 +25,6 @@ export default function ProgramsScreen({ navigation }) {
       <LibraryCard
         summary={summary}
         clients={listClients(summary.id)}
-        today={today}
         onPress={() => navigation.navigate('ProgramEditor', { programId: summary.id })}
         onOpenMenu={() => setSelection({ summary, action: 'menu' })}
       />

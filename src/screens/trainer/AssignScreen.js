@@ -1,30 +1,19 @@
-import { hasUnresolvedFlags, isWorkoutDay, listDays } from '@chalkpost/domain/programs';
-import EmptyState from '../../../components/common/EmptyState';
-import Screen from '../../../components/common/Screen';
-import ProgramFallback from '../../../components/editor/ProgramFallback';
-import { useActiveLinksQuery } from '../../../hooks/links/useLinks';
-import { useProgramQuery } from '../../../hooks/programs/usePrograms';
-import { openTab } from '../../../utils/navigation';
-import AssignView from './AssignView';
+import { isWorkoutDay, listDays } from '@chalkpost/domain/programs';
+import EmptyState from '../../components/common/EmptyState';
+import Screen from '../../components/common/Screen';
+import { useActiveLinksQuery } from '../../hooks/links/useLinks';
+import { useProgramQuery } from '../../hooks/programs/usePrograms';
+import AssignView from './assign/AssignView';
+import ProgramFallback from './programs/ProgramFallback';
 
 /** Returns the EmptyState props that say why `program` cannot be sent yet, or null. */
 function getBlockedState(program, links, { onEdit, onInvite }) {
-  const editAction = { label: 'Edit program', onPress: onEdit };
-  if (hasUnresolvedFlags(program)) {
-    return {
-      icon: 'warning-outline',
-      tone: 'warning',
-      title: 'Some lines still need your review',
-      message: 'Your program is saved. Resolve its amber lines to send it.',
-      action: editAction,
-    };
-  }
   if (!listDays(program).some(isWorkoutDay)) {
     return {
       icon: 'barbell-outline',
       title: 'This program has no workouts',
       message: 'Your program is saved. Add an exercise to send it.',
-      action: editAction,
+      action: { label: 'Edit program', onPress: onEdit },
     };
   }
   if (links.length === 0) {
@@ -46,13 +35,7 @@ export default function AssignScreen({ navigation, route }) {
   const links = linksQuery.data;
 
   if (!program || !links) {
-    return (
-      <ProgramFallback
-        title="Assign"
-        queries={[programQuery, linksQuery]}
-        onOpenLibrary={() => openTab(navigation, 'Programs')}
-      />
-    );
+    return <ProgramFallback title="Assign" queries={[programQuery, linksQuery]} />;
   }
 
   const blockedState = getBlockedState(program, links, {

@@ -1,7 +1,6 @@
-import ProgramFallback from '../../../components/editor/ProgramFallback';
-import { useProgramDraft, useProgramQuery } from '../../../hooks/programs/usePrograms';
-import { openTab } from '../../../utils/navigation';
-import ProgramEditorView from './ProgramEditorView';
+import { useProgramDraft, useProgramQuery } from '../../hooks/programs/usePrograms';
+import ProgramEditorView from './editor/ProgramEditorView';
+import ProgramFallback from './programs/ProgramFallback';
 
 export default function ProgramEditorScreen({ navigation, route }) {
   const { programId } = route.params;
@@ -9,13 +8,7 @@ export default function ProgramEditorScreen({ navigation, route }) {
   const [draft] = useProgramDraft(programId);
 
   if (!draft && !programQuery.data) {
-    return (
-      <ProgramFallback
-        title="Program Editor"
-        queries={[programQuery]}
-        onOpenLibrary={() => openTab(navigation, 'Programs')}
-      />
-    );
+    return <ProgramFallback title="Program Editor" queries={[programQuery]} />;
   }
   return (
     <ProgramEditorView
