@@ -1,4 +1,6 @@
+import { getDeloadSetCount, hasReducedTarget } from './deload.js';
 import { getExerciseKey } from './exercises/index.js';
+import { findDay } from './programs.js';
 
 /** Deterministic, so that two devices that start the same workout write the same document. */
 export function getSessionId(linkId, workoutKey) {
@@ -9,14 +11,20 @@ export function getSetKey(slotId, setIndex) {
   return `${slotId}_${setIndex}`;
 }
 
-function createSessionExercise(slot, order) {
+/** The second argument is a week or a session. */
+export function getPrescribedSetCount(slot, { isDeload, deloadFactor }) {
+  return isDeload ? getDeloadSetCount(slot, deloadFactor) : slot.sets;
+}
+
+function createSessionExercise(slot, order, week, weeks) {
   return {
     order,
     name: slot.name,
     key: getExerciseKey(slot.name),
     kind: slot.kind,
     target: slot,
-    setCount: slot.sets,
+    isTargetReduced: week.isDeload && hasReducedTarget(slot, week, weeks),
+    setCount: getPrescribedSetCount(slot, week),
     swappedFrom: null,
     isSkipped: false,
     comment: null,
@@ -25,10 +33,11 @@ function createSessionExercise(slot, order) {
 }
 
 /**
- * Starts a session for the scheduled `workout`, whose content is `day` in `week`. Every
- * `updatedAt` is 0, so that starting it on a second device replaces no edit from the first.
+ * Starts a session for the scheduled `workout` of `assignment`. Every `updatedAt` is 0, so that
+ * starting it on a second device replaces no edit from the first.
  */
-export function createSession({ linkId, workout, week, day, today, now }) {
+export function createSession({ linkId, workout, assignment, today, now }) {
+  const { week, day } = findDay(assignment, workout.dayId);
   return {
     id: getSessionId(linkId, workout.key),
     linkId,
@@ -47,18 +56,23 @@ export function createSession({ linkId, workout, week, day, today, now }) {
     updatedAt: 0,
     exerciseKeys: [],
     exercises: Object.fromEntries(
-      day.slots.map((slot, order) => [slot.id, createSessionExercise(slot, order)]),
+      day.slots.map((slot, order) => [
+        slot.id,
+        createSessionExercise(slot, order, week, assignment.weeks),
+      ]),
     ),
     sets: {},
     changedSetKeys: [],
   };
 }
 
+export function listLoggedSets(session) {
+  return Object.values(session.sets).filter((set) => !set.isRemoved);
+}
+
 /** Lists the exercises of a session in order, each with `slotId` and its logged `sets`. */
 export function listSessionExercises(session) {
-  const loggedSets = Object.values(session.sets)
-    .filter((set) => !set.isRemoved)
-    .sort((left, right) => left.setIndex - right.setIndex);
+  const loggedSets = listLoggedSets(session).sort((left, right) => left.setIndex - right.setIndex);
   return Object.entries(session.exercises)
     .map(([slotId, exercise]) => ({
       ...exercise,

@@ -17,7 +17,7 @@ export function buildCompletedSession({ linkId, assignment, workout, getOverride
   const { week, day } = findDay(assignment, workout.dayId);
   const completedAt = Math.min(Date.now(), toDateObject(workout.date).setHours(END_HOUR));
   const now = completedAt - DURATION_MS;
-  const session = createSession({ linkId, workout, week, day, today: workout.date, now });
+  const session = createSession({ linkId, workout, assignment, today: workout.date, now });
 
   const sets = day.slots.flatMap((slot) =>
     getSetTargets(slot)

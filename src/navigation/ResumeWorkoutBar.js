@@ -1,3 +1,63 @@
-export default function ResumeWorkoutBar() {
-  return null;
+import { formatCount } from '@chalkpost/domain/format';
+import { listLoggedSets } from '@chalkpost/domain/sessions';
+import { formatClock, getRemainingSeconds } from '@chalkpost/domain/workout/timer';
+import { findResumableSession } from '@chalkpost/domain/workout/totals';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import AppText from '../components/common/AppText';
+import Column from '../components/common/Column';
+import Icon from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
+import { SPACING } from '../constants/theme';
+import { createStylesHook } from '../context/ThemeContext';
+import { useNow } from '../hooks/common/useNow';
+import { useKnownSessions } from '../hooks/workout/useSessionQueries';
+import { useWorkoutTimer } from '../hooks/workout/useWorkoutTimer';
+
+function RemainingTime({ sessionId }) {
+  const { timer } = useWorkoutTimer(sessionId);
+  const now = useNow(1000);
+  const seconds = timer ? getRemainingSeconds(timer, now) : 0;
+  if (seconds === 0) return null;
+  return (
+    <AppText variant="title" tone="onFill">
+      {formatClock(seconds)}
+    </AppText>
+  );
 }
+
+export default function ResumeWorkoutBar() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const session = findResumableSession(useKnownSessions(), useNow());
+  if (!session) return null;
+
+  return (
+    <Touchable
+      style={styles.bar}
+      onPress={() => navigation.navigate('Workout', { sessionId: session.id })}
+    >
+      <Icon name="play-circle" size={32} tone="onFill" />
+      <Column gap="none" flex={1}>
+        <AppText variant="strong" tone="onFill">
+          Resume workout
+        </AppText>
+        <AppText variant="small" tone="onFill" numberOfLines={1}>
+          {session.dayName} · {formatCount(listLoggedSets(session).length, 'set')} logged
+        </AppText>
+      </Column>
+      {isFocused && <RemainingTime sessionId={session.id} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -22,13 +22,30 @@ function filterByRange(points, dayCount, today) {
   return points.filter(({ date }) => date >= fromDate);
 }
 
-/** A LineChart with its latest value, its change and range chips. `children` follow the chart. */
-export default function ChartCard({ title, points, formatValue, today, maxGapDays, children }) {
+/**
+ * A LineChart with range chips, under its latest value and change, or under `summary` instead.
+ * `onRangeChange` receives the chosen number of days. `children` follow the chart.
+ */
+export default function ChartCard({
+  title,
+  points,
+  formatValue,
+  today,
+  maxGapDays,
+  summary,
+  onRangeChange,
+  children,
+}) {
   const [selectedDayCount, setSelectedDayCount] = useState(null);
   const hasRecentPoints = filterByRange(points, DEFAULT_DAY_COUNT, today).length > 0;
   const dayCount = selectedDayCount ?? (hasRecentPoints ? DEFAULT_DAY_COUNT : Infinity);
   const visiblePoints = filterByRange(points, dayCount, today);
   const lastValue = points.at(-1)?.value;
+
+  function handleRangeChange(nextDayCount) {
+    setSelectedDayCount(nextDayCount);
+    onRangeChange?.(nextDayCount);
+  }
 
   return (
     <Card gap="md">
@@ -36,16 +53,18 @@ export default function ChartCard({ title, points, formatValue, today, maxGapDay
         <AppText variant="label" tone="secondary" role="heading" aria-level={2}>
           {title}
         </AppText>
-        <Row justify="space-between" wrap>
-          {points.length > 0 && <AppText variant="headline">{formatValue(lastValue)}</AppText>}
-          {visiblePoints.length > 1 && (
-            <ChangeTag
-              firstValue={visiblePoints[0].value}
-              lastValue={lastValue}
-              formatValue={formatValue}
-            />
-          )}
-        </Row>
+        {summary ?? (
+          <Row justify="space-between" wrap>
+            {points.length > 0 && <AppText variant="headline">{formatValue(lastValue)}</AppText>}
+            {visiblePoints.length > 1 && (
+              <ChangeTag
+                firstValue={visiblePoints[0].value}
+                lastValue={lastValue}
+                formatValue={formatValue}
+              />
+            )}
+          </Row>
+        )}
         {visiblePoints.length === 0 && (
           <AppText tone="secondary">
             {points.length > 0
@@ -65,7 +84,7 @@ export default function ChartCard({ title, points, formatValue, today, maxGapDay
           label={`${title} range`}
           options={RANGE_OPTIONS}
           value={dayCount}
-          onChange={setSelectedDayCount}
+          onChange={handleRangeChange}
         />
       )}
       {children}

@@ -10,6 +10,7 @@ const itemSchema = z.looseObject({
   label: z.string(),
   payload: z.looseObject({}),
   sequence: z.number(),
+  attemptCount: z.number(),
   syncState: z.enum(['pending', 'synced', 'refused']),
 });
 
@@ -26,10 +27,10 @@ function createCorruptItem(key) {
 }
 
 /** Holds the outbox items. A change reaches `storage` before `onChange(items)` reports it. */
-export async function createItemStore({ storage, onChange, getTime }) {
+export async function createItemStore({ storage, isValidPayload, onChange, getTime }) {
   const itemsByKey = new Map();
   for (const [key, item] of await readEntries(storage)) {
-    const isValid = itemSchema.safeParse(item).success;
+    const isValid = itemSchema.safeParse(item).success && isValidPayload(item);
     const isExpired = isValid && item.syncedAt && getTime() - item.syncedAt > SYNCED_RETENTION_MS;
     if (isExpired) await storage.removeItem(key);
     else itemsByKey.set(key, isValid ? { ...item, key } : createCorruptItem(key));
@@ -39,12 +40,20 @@ export async function createItemStore({ storage, onChange, getTime }) {
     return [...itemsByKey.values()].sort((left, right) => left.sequence - right.sequence);
   }
 
-  async function applyUpdate(key, getNext) {
+  async function writeItem(item, { isWriteOptional }) {
+    try {
+      await writeEntry(storage, item.key, item);
+    } catch (error) {
+      if (!isWriteOptional) throw error;
+    }
+  }
+
+  async function applyUpdate(key, getNext, options) {
     const current = itemsByKey.get(key) ?? null;
     const next = getNext(current);
     if (next === current) return;
     if (next) {
-      await writeEntry(storage, key, next);
+      await writeItem(next, options);
       itemsByKey.set(key, next);
     } else {
       await storage.removeItem(key);
@@ -55,9 +64,14 @@ export async function createItemStore({ storage, onChange, getTime }) {
 
   let previousUpdate = Promise.resolve();
 
-  /** Stores `getNext(currentItemOrNull)`; null removes the item. Updates run one at a time. */
-  function updateItem(key, getNext) {
-    previousUpdate = Promise.allSettled([previousUpdate]).then(() => applyUpdate(key, getNext));
+  /**
+   * Stores `getNext(currentItemOrNull)`; null removes the item. Updates run one at a time. With
+   * `isWriteOptional`, an update that storage rejects still takes effect in memory.
+   */
+  function updateItem(key, getNext, options = {}) {
+    previousUpdate = Promise.allSettled([previousUpdate]).then(() =>
+      applyUpdate(key, getNext, options),
+    );
     return previousUpdate;
   }
 

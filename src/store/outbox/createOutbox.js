@@ -18,11 +18,20 @@ export async function createOutbox({
   const itemStore = await createItemStore({
     storage,
     getTime,
+    isValidPayload: ({ kind, payload }) =>
+      kind in senders && (senders[kind].isValidPayload?.(payload) ?? true),
     onChange: (items) => isRunning && onChange(items),
   });
-  const canSend = () => isRunning && isOnline();
   const queues = Object.entries(senders).map(([kind, sender]) =>
-    createSendQueue({ kind, sender, context, itemStore, canSend, getTime }),
+    createSendQueue({
+      kind,
+      sender,
+      context,
+      itemStore,
+      isRunning: () => isRunning,
+      isOnline,
+      getTime,
+    }),
   );
   let lastSequence = itemStore.listItems().at(-1)?.sequence ?? 0;
 

@@ -4,7 +4,16 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
 /** Sends the pending items of one `kind` in order. A failure delays no other kind. */
-export function createSendQueue({ kind, sender, context, itemStore, canSend, getTime }) {
+export function createSendQueue({
+  kind,
+  sender,
+  context,
+  itemStore,
+  isRunning,
+  isOnline,
+  getTime,
+}) {
+  const canSend = () => isRunning() && isOnline();
   let activeFlush = null;
   let retryTimer = null;
   let failureCount = 0;
@@ -18,18 +27,20 @@ export function createSendQueue({ kind, sender, context, itemStore, canSend, get
     return pendingItems.filter((item) => item.batchId === batchId);
   }
 
-  // An item that was edited during its upload is a new object, and stays pending.
   async function recordOutcome(batch, getChanges) {
     for (const item of batch) {
-      await itemStore.updateItem(item.key, (current) =>
-        current === item ? { ...item, ...getChanges(item) } : current,
-      );
+      // An item that was edited during its upload is a new object, and stays pending. After a
+      // sign-out, storage may hold such an edit from the next sign-in.
+      const getNext = (current) =>
+        current === item && isRunning() ? { ...item, ...getChanges(item) } : current;
+      // Full storage must not stall the queue. An outcome that is lost only repeats the send.
+      await itemStore.updateItem(item.key, getNext, { isWriteOptional: true });
     }
   }
 
   function countFailedAttempt(item) {
     const attemptCount = item.attemptCount + 1;
-    const isExhausted = attemptCount >= (sender.maxAttempts ?? Infinity);
+    const isExhausted = attemptCount >= (sender.getMaxAttempts?.(item.payload) ?? Infinity);
     return isExhausted
       ? { attemptCount, syncState: 'refused', reason: "Couldn't upload" }
       : { attemptCount };
@@ -59,7 +70,9 @@ export function createSendQueue({ kind, sender, context, itemStore, canSend, get
       await recordOutcome(batch, () => ({ syncState: 'refused', reason }));
       return;
     }
-    for (const item of batch) await sendBatch([item]);
+    for (const item of batch) {
+      if (canSend()) await sendBatch([item]);
+    }
   }
 
   async function sendPendingItems() {

@@ -1,0 +1,81 @@
+import { RANGES } from '@chalkpost/domain/limits';
+import { isBarbellLift } from '@chalkpost/domain/workout/plates';
+import { memo } from 'react';
+import { isDeepEqual } from '../../utils/isDeepEqual';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import Row from '../common/Row';
+import CommentText from './CommentText';
+import ExerciseBrief from './ExerciseBrief';
+import ExerciseTags from './ExerciseTags';
+import SetRow from './SetRow';
+import TargetOffer from './TargetOffer';
+
+/** `actions` must keep its identity, so that a tick renders only its own card and row. */
+function ExerciseCard({ plan, isCurrent, actions }) {
+  const { slotId, name, target, rows, unit, isSkipped, swappedFrom } = plan;
+
+  function renderAction(label, icon, action) {
+    return (
+      <Button
+        label={label}
+        aria-label={`${label}, ${name}`}
+        icon={icon}
+        variant="text"
+        isCompact
+        onPress={() => action(slotId)}
+      />
+    );
+  }
+
+  return (
+    <Card borderTone={isCurrent ? 'fill' : 'border'}>
+      <Row justify="space-between">
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {name}
+        </AppText>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${name}`}
+          variant="plain"
+          onPress={() => actions.openMenu(slotId)}
+        />
+      </Row>
+      <ExerciseTags swappedFrom={swappedFrom} isSkipped={isSkipped} />
+      {!isSkipped && (
+        <>
+          <ExerciseBrief
+            slot={target}
+            setTargets={rows.map((row) => row.target).slice(0, plan.prescribedSetCount)}
+            lastTime={plan.lastTime}
+            unit={unit}
+          />
+          <TargetOffer plan={plan} onApply={() => actions.applyTarget(slotId)} />
+          {rows.map((row) => (
+            <SetRow
+              key={row.setIndex}
+              slotId={slotId}
+              exerciseName={name}
+              row={row}
+              unit={unit}
+              hasOwnTarget={Boolean(target.setTargets)}
+              actions={actions}
+            />
+          ))}
+          <Row gap="none" justify="space-between" wrap>
+            {rows.length < RANGES.sets.max && renderAction('Add set', 'add', actions.addSet)}
+            {isBarbellLift(name) && renderAction('Plates', 'barbell-outline', actions.openPlates)}
+            {target.demoUrl &&
+              !swappedFrom &&
+              renderAction('Demo', 'play-circle-outline', actions.openDemo)}
+          </Row>
+        </>
+      )}
+      <CommentText comment={plan.comment} />
+    </Card>
+  );
+}
+
+export default memo(ExerciseCard, isDeepEqual);

@@ -1,0 +1,49 @@
+import { formatRelativeDate } from '@chalkpost/domain/dates';
+import { useState } from 'react';
+import AppText from '../common/AppText';
+import BottomSheet from '../common/BottomSheet';
+import CheckRow from '../common/CheckRow';
+import Column from '../common/Column';
+import TextField from '../common/TextField';
+import PagerFooter from './PagerFooter';
+
+/** Chooses among logged `exercises`. `pager` reads older workouts, which may add more. */
+export default function ExercisePickerSheet({
+  exercises,
+  selectedKey,
+  today,
+  pager,
+  onSelect,
+  onClose,
+}) {
+  const [searchText, setSearchText] = useState('');
+  const matches = exercises.filter(({ name }) =>
+    name.toLowerCase().includes(searchText.trim().toLowerCase()),
+  );
+  return (
+    <BottomSheet title="Choose an exercise" onClose={onClose}>
+      <TextField
+        label="Search exercises"
+        value={searchText}
+        onChangeText={setSearchText}
+        autoCorrect={false}
+      />
+      {matches.length === 0 && (
+        <AppText tone="secondary">No exercise in these workouts has that name.</AppText>
+      )}
+      <Column role="radiogroup" aria-label="Exercise" gap="none">
+        {matches.map(({ key, name, lastDate }) => (
+          <CheckRow
+            key={key}
+            role="radio"
+            title={name}
+            subtitle={formatRelativeDate(lastDate, today)}
+            isChecked={key === selectedKey}
+            onPress={() => onSelect(key)}
+          />
+        ))}
+      </Column>
+      <PagerFooter label="Look in older workouts" pager={pager} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { formatSetLog, formatSetTarget } from '@chalkpost/domain/format';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+
+const COMPARISON_STYLES = {
+  equal: { label: 'on target', icon: 'checkmark', tone: 'success' },
+  above: { label: 'above target', icon: 'arrow-up', tone: 'success' },
+  below: { label: 'below target', icon: 'arrow-down', tone: 'warning' },
+};
+
+/** A set's prescription beside its log. With `onPress` it is a button that corrects the set. */
+export default function LoggedSetRow({ plan, row, onPress }) {
+  const { label, icon, tone } = COMPARISON_STYLES[row.comparison];
+  const isExtra = row.setIndex >= plan.prescribedSetCount;
+  const targetText = isExtra ? 'Extra set' : formatSetTarget(row.target, plan.unit) || 'No target';
+  const logText = row.isLogged ? formatSetLog(row.values, plan.unit) : 'Not logged';
+  const hasComparison = row.isLogged && !isExtra;
+  const description = `${plan.name} set ${row.setIndex + 1}: prescribed ${targetText}; actual ${logText}${hasComparison ? `, ${label}` : ''}`;
+  const Container = onPress ? Touchable : View;
+  const containerProps = onPress
+    ? { onPress, 'aria-label': `Correct ${description}` }
+    : { accessible: true, role: 'group', 'aria-label': description };
+
+  return (
+    <Container style={[logStyles.row, onPress && logStyles.button]} {...containerProps}>
+      <AppText variant="small" tone="secondary" style={logStyles.number}>
+        {row.setIndex + 1}
+      </AppText>
+      <AppText variant="small" tone="secondary" style={logStyles.cell}>
+        {targetText}
+      </AppText>
+      <AppText
+        variant={row.isLogged ? 'label' : 'small'}
+        tone={row.isLogged ? 'text' : 'secondary'}
+        style={logStyles.cell}
+      >
+        {logText}
+      </AppText>
+      <View style={logStyles.mark}>
+        {hasComparison && <Icon name={icon} size={16} tone={tone} />}
+      </View>
+    </Container>
+  );
+}
+
+export const logStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 28 },
+  button: { minHeight: SIZES.touchTarget },
+  number: { minWidth: 24, flexShrink: 0 },
+  cell: { flex: 1 },
+  mark: { width: 16 },
+});

@@ -1,0 +1,36 @@
+import { RADIUS, SIZES } from '../../constants/theme';
+import { createStylesHook } from '../../context/ThemeContext';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+
+export default function SetCheckbox({ label, isChecked, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.box, isChecked && styles.checked]}
+    >
+      <Icon
+        name={isChecked ? 'checkmark-sharp' : 'ellipse-outline'}
+        size={26}
+        tone={isChecked ? 'onFill' : 'primary'}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: SIZES.button,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: colors.fill,
+  },
+  checked: { borderColor: colors.success, backgroundColor: colors.success },
+}));

@@ -1,0 +1,39 @@
+import { formatClock } from '@chalkpost/domain/workout/timer';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { RADIUS } from '../../constants/theme';
+import AppText from '../common/AppText';
+import Column from '../common/Column';
+import Row from '../common/Row';
+
+/** Has the same height while idle, so that starting it moves no row. `children` are its actions. */
+export default function TimerBar({ label, seconds, fraction = 0, children }) {
+  return (
+    <Column gap="xs">
+      <Row justify="space-between" wrap>
+        <Row accessible role="timer">
+          <AppText
+            variant="headline"
+            tone={fraction > 0 ? 'primary' : 'secondary'}
+            maxFontSizeMultiplier={1.4}
+            style={styles.clock}
+          >
+            {formatClock(seconds)}
+          </AppText>
+          <AppText variant="label" tone="secondary">
+            {label}
+          </AppText>
+        </Row>
+        <Row gap="xs">{children}</Row>
+      </Row>
+      <View aria-hidden>
+        <ProgressBar animatedValue={fraction} style={styles.progress} />
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { fontVariant: ['tabular-nums'] },
+  progress: { borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,25 @@
+import Card from '../../components/common/Card';
+import Icon from '../../components/common/Icon';
+import ListRow from '../../components/common/ListRow';
+import Screen from '../../components/common/Screen';
+import { useToday } from '../../hooks/common/useNow';
+import BodyProgressSection from './checkIn/BodyProgressSection';
+import ExerciseProgress from './progress/ExerciseProgress';
+
+export default function ProgressScreen({ navigation }) {
+  const today = useToday();
+  return (
+    <Screen title="Progress">
+      <ExerciseProgress today={today} />
+      <Card onPress={() => navigation.navigate('History')}>
+        <ListRow
+          icon="time-outline"
+          title="History"
+          subtitle="Review or correct a past workout"
+          trailing={<Icon name="chevron-forward" tone="secondary" />}
+        />
+      </Card>
+      <BodyProgressSection />
+    </Screen>
+  );
+}
