@@ -215,6 +215,11 @@ service cloud.firestore {
           && (resource == null || request.resource.data.linkId == resource.data.linkId);
       }
 
+      function canWritePhoto(photoId) {
+        return canWriteLog()
+          && !exists(/databases/$(database)/documents/users/$(userId)/deletedPhotos/$(photoId));
+      }
+
       allow get: if isUser(userId);
       allow update: if isUser(userId) && isProfile(request.resource.data);
 
@@ -349,6 +354,14 @@ service cloud.firestore {
         allow delete: if isUser(userId);
       }
 
+      // A tombstone keeps an upload that lands late from restoring a deleted photo.
+      match /deletedPhotos/{photoId} {
+        allow read: if isUser(userId);
+        allow create, update: if isUserWithRole(userId, 'client')
+          && hasOnlyFields(request.resource.data, ['deletedAt'])
+          && isTime(request.resource.data.deletedAt);
+      }
+
       match /photos/{photoId} {
         function isPhoto(data) {
           return hasOnlyFields(data, ['linkId', 'ownerId', 'storagePath', 'takenAt', 'context',
@@ -364,7 +377,7 @@ service cloud.firestore {
         }
 
         allow read: if canReadLog();
-        allow create, update: if canWriteLog() && isPhoto(request.resource.data);
+        allow create, update: if canWritePhoto(photoId) && isPhoto(request.resource.data);
         allow delete: if isUser(userId);
       }
 
@@ -376,7 +389,7 @@ service cloud.firestore {
         }
 
         allow read: if canReadLog();
-        allow create, update: if canWriteLog() && isMedia(request.resource.data);
+        allow create, update: if canWritePhoto(mediaId) && isMedia(request.resource.data);
         allow delete: if isUser(userId);
       }
 

@@ -42,15 +42,13 @@ function buildQuery({ path, where = [], orderBy, limit, select }) {
   return query;
 }
 
-export async function listDocuments(description, transaction) {
-  const query = buildQuery(description);
-  const { docs } = await (transaction ? transaction.get(query) : query.get());
+export async function listDocuments(description) {
+  const { docs } = await buildQuery(description).get();
   return docs.map(toDocument);
 }
 
-export async function countDocuments(description, transaction) {
-  const query = buildQuery(description).count();
-  const snapshot = await (transaction ? transaction.get(query) : query.get());
+export async function countDocuments(description) {
+  const snapshot = await buildQuery(description).count().get();
   return snapshot.data().count;
 }
 

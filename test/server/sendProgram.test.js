@@ -56,6 +56,14 @@ test('makes one Assignment and one push of a double tap', async () => {
   assert.equal(push.send.mock.callCount(), 1);
 });
 
+test('leaves one active Assignment after two concurrent sends', async () => {
+  const users = await seedLinkedUsers();
+  await Promise.all([sendProgram(users), sendProgram(users)]);
+
+  const statuses = (await listAssignments(users.linkId)).map(({ status }) => status);
+  assert.deepEqual(statuses.sort(), ['active', 'replaced']);
+});
+
 test('does not let a late retry replace a newer program', async () => {
   const users = await seedLinkedUsers();
   const [firstInput, secondInput] = [await prepareSend(users), await prepareSend(users)];

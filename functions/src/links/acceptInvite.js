@@ -3,14 +3,13 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { buildProfile } from '../accounts/profiles.js';
 import {
   addFormatVersion,
-  countDocuments,
   getAccountRef,
   getInviteRef,
   getLinkRef,
   getProfileRef,
   readDocument,
 } from '../database.js';
-import { buildActiveLinksQuery } from '../queries.js';
+import { countClients, recordSeatChange } from '../plans/seats.js';
 import { consumeQuota, MS_PER_HOUR, refundQuota } from '../rateLimits.js';
 import { createEmptySummary } from './summary.js';
 
@@ -28,11 +27,7 @@ async function readInvitingTrainer(code, now, transaction) {
     );
   }
   // The invite holds a seat, but a downgrade since then can have removed it.
-  const clientCount = await countDocuments(
-    buildActiveLinksQuery('trainerId', trainer.id),
-    transaction,
-  );
-  if (clientCount >= trainer.clientLimit) {
+  if ((await countClients(trainer.id)) >= trainer.clientLimit) {
     throw new RefusalError(
       'trainer-full',
       "Your trainer's client list is full",
@@ -79,6 +74,7 @@ async function createLink({ code, displayName, timeZone }, clientId, now, transa
     }),
   );
   transaction.delete(getInviteRef(code));
+  recordSeatChange(trainer.id, transaction);
   transaction.update(accountRef, { role: 'client', linkId: linkRef.id });
   transaction.set(profileRef, buildProfile({ ...profileSnapshot.data(), displayName, timeZone }));
   return linkRef.id;

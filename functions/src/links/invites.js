@@ -3,9 +3,9 @@ import { MS_PER_DAY } from '@chalkpost/domain/dates';
 import { INVITE_VALIDITY_DAYS } from '@chalkpost/domain/plans';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@chalkpost/domain/schemas/account';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
-import { addFormatVersion, getInviteRef, readDocument } from '../database.js';
+import { addFormatVersion, getAccountRef, getInviteRef, readDocument } from '../database.js';
 import { renewLapsedPlan } from '../plans/purchases.js';
-import { assertPlanAllows, readSeats } from '../plans/seats.js';
+import { assertPlanAllows, readSeats, recordSeatChange } from '../plans/seats.js';
 
 function generateCode() {
   const pickCharacter = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
@@ -20,9 +20,10 @@ async function findUnusedCode(transaction) {
 
 export async function createInvite({ requestId }, context) {
   const { now } = context;
-  const account = await renewLapsedPlan(context);
+  await renewLapsedPlan(context);
   return getFirestore().runTransaction(async (transaction) => {
-    const { openInvites, seatCount } = await readSeats(account.id, now, transaction);
+    const account = await readDocument(getAccountRef(context.account.id), transaction);
+    const { openInvites, seatCount } = await readSeats(account.id, now);
     const repeatedInvite = openInvites.find((invite) => invite.requestId === requestId);
     if (repeatedInvite) return { code: repeatedInvite.id, expiresAt: repeatedInvite.expiresAt };
     assertPlanAllows(account, seatCount + 1, now);
@@ -39,6 +40,7 @@ export async function createInvite({ requestId }, context) {
         deleteAt: Timestamp.fromMillis(expiresAt),
       }),
     );
+    recordSeatChange(account.id, transaction);
     return { code, expiresAt };
   });
 }

@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { getLinkRef, toDocument } from '../database.js';
 
-const MAX_ATTEMPTS = 12;
-const BACKOFF_STEP_MS = 100;
+const MAX_ATTEMPTS = 10;
+const BASE_BACKOFF_MS = 40;
 
 async function updateIfUnchanged(linkId, computeFields) {
   const snapshot = await getLinkRef(linkId).get();
@@ -26,7 +26,7 @@ export async function refreshLink(linkId, computeFields) {
       return await updateIfUnchanged(linkId, computeFields);
     } catch (error) {
       if (error.code !== GrpcStatus.FAILED_PRECONDITION || attempt === MAX_ATTEMPTS) throw error;
-      await sleep(Math.random() * attempt * BACKOFF_STEP_MS);
+      await sleep(Math.random() * 2 ** attempt * BASE_BACKOFF_MS);
     }
   }
 }

@@ -27,7 +27,8 @@ export function storeAssignment(linkId, trainerId, assignment) {
     const link = await readCoachedLink(linkId, trainerId, transaction);
     if (await readDocument(assignmentsRef.doc(id), transaction)) return { link, isNew: false };
 
-    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId), transaction)) {
+    // Every send reads and writes the link, so this query needs no lock of its own.
+    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId))) {
       transaction.update(assignmentsRef.doc(previous.id), { status: 'replaced' });
     }
     transaction.create(

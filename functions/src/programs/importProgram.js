@@ -1,11 +1,8 @@
 // The parser and the readers are imported on demand, so that other functions never load them.
-import { MAX_FILE_BYTES } from '@chalkpost/domain/limits';
-import { createUnreadableError } from '../reading/unreadable.js';
+import { assertFileSize } from '@chalkpost/domain/review/unreadable';
 
 function decodeUpload(base64) {
-  if (Buffer.byteLength(base64, 'base64') > MAX_FILE_BYTES) {
-    throw createUnreadableError(`It is larger than ${MAX_FILE_BYTES / 2 ** 20} MB.`);
-  }
+  assertFileSize(Buffer.byteLength(base64, 'base64'));
   return Buffer.from(base64, 'base64');
 }
 

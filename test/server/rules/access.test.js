@@ -36,6 +36,7 @@ const EXPECTED_ACCESS = {
   checkIn: LOG_ACCESS,
   photo: LOG_ACCESS,
   media: LOG_ACCESS,
+  deletedPhoto: { ...allowReads(CLIENT), create: CLIENT, update: CLIENT },
   consent: LOG_ACCESS,
   health: LOG_ACCESS,
   signInCode: {},

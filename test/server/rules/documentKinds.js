@@ -46,6 +46,10 @@ export function describeDocuments({ trainerId, clientId, linkId }, senderId = cl
       'media/photo1',
       addFormatVersion({ linkId, bytes: Bytes.fromBase64String('/9j/2Q==') }),
     ),
+    deletedPhoto: {
+      path: `users/${clientId}/deletedPhotos/photo2`,
+      data: documents.buildDeletedPhoto(),
+    },
     consent: describeLog(`consents/${linkId}`, documents.buildConsent(linkId)),
     health: describeLog(`health/${linkId}_steps_2026-03`, documents.buildHealthMonth(linkId), [
       'linkId',

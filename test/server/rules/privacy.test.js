@@ -18,7 +18,8 @@ import { getDatabase, isAllowed, seedDocuments } from './environment.js';
 
 const ids = createIds('privacy');
 const { trainerId, clientId, otherId, linkId } = ids;
-const { consent, health, message, note, program, session } = describeDocuments(ids, trainerId);
+const { consent, deletedPhoto, health, media, message, note, photo, program, session } =
+  describeDocuments(ids, trainerId);
 
 const tryGet = (userId, path) => isAllowed(getDoc(doc(getDatabase(userId), path)));
 const trySet = (userId, path, data) => isAllowed(setDoc(doc(getDatabase(userId), path), data));
@@ -90,6 +91,14 @@ for (const idField of ['trainerId', 'clientId']) {
 for (const path of ['links', 'invites']) {
   test(`an unfiltered query of ${path} is denied`, async () => {
     assert.equal(await tryList(trainerId, path), false);
+  });
+}
+
+for (const [kind, { path, data }] of Object.entries({ photo, media })) {
+  test(`a late upload cannot restore the ${kind} document of a deleted photo`, async () => {
+    await seedDocuments({ [`users/${clientId}/deletedPhotos/photo1`]: deletedPhoto.data });
+
+    assert.equal(await trySet(clientId, path, data), false);
   });
 }
 

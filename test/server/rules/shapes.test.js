@@ -9,7 +9,14 @@ import { getDatabase, isAllowed, seedDocuments } from './environment.js';
 const ids = createIds('shapes');
 const TRAINER_KINDS = ['program', 'note', 'habit', 'template'];
 const LOG_KINDS = ['session', 'habitEntry', 'checkIn', 'photo', 'media', 'consent', 'health'];
-const WRITABLE_KINDS = [...TRAINER_KINDS, ...LOG_KINDS, 'profile', 'message', 'readCursor'];
+const WRITABLE_KINDS = [
+  ...TRAINER_KINDS,
+  ...LOG_KINDS,
+  'profile',
+  'message',
+  'readCursor',
+  'deletedPhoto',
+];
 
 const createText = (length) => 'x'.repeat(length);
 const createList = (length, item = 'x') => Array(length).fill(item);

@@ -152,6 +152,10 @@ export function buildPhoto(linkId, ownerId) {
   });
 }
 
+export function buildDeletedPhoto() {
+  return addFormatVersion({ deletedAt: MONDAY_NOON });
+}
+
 export function buildConsent(linkId, fields) {
   const types = { steps: true, weight: false, heartRate: false, sleep: false };
   return addFormatVersion({ linkId, ...types, updatedAt: MONDAY_NOON, ...fields });

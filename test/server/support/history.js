@@ -26,6 +26,7 @@ function buildHistory({ trainerId, clientId, linkId }) {
     [`users/${clientId}/checkIns/checkIn1`]: documents.buildCheckIn(linkId),
     [`users/${clientId}/photos/photo1`]: documents.buildPhoto(linkId, clientId),
     [`users/${clientId}/media/photo1`]: { linkId, bytes: Buffer.from('jpeg') },
+    [`users/${clientId}/deletedPhotos/photo2`]: documents.buildDeletedPhoto(),
     [`users/${clientId}/consents/${linkId}`]: documents.buildConsent(linkId),
     [`users/${clientId}/health/month1`]: documents.buildHealthMonth(linkId),
   };
