@@ -10,7 +10,8 @@ import {
 
 const MAX_ENTRY_COUNT = 2000;
 const MAX_INFLATED_BYTES = 48 * 2 ** 20;
-const MAX_MARKUP_BYTES = { docx: 8 * 2 ** 20, workbook: 20 * 2 ** 20 };
+const MAX_MARKUP_BYTES = { docx: 6 * 2 ** 20, workbook: 20 * 2 ** 20 };
+const MAX_PARAGRAPH_COUNT = 20_000;
 const MEDIA_ENTRY = /\.(?:png|jpe?g|gif|bmp|tiff?|emf|wmf|odttf|ttf)$/i;
 
 const sumSizes = (entries) => entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
@@ -28,6 +29,13 @@ function countExpandedItems(contentXml) {
     }
   }
   return itemCount;
+}
+
+function assertElementCount(contents, closingTag, maxCount) {
+  const count = [...contents]
+    .filter(([name]) => name.endsWith('.xml'))
+    .reduce((sum, [, xml]) => sum + xml.toString('latin1').split(closingTag).length - 1, 0);
+  if (count > maxCount) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
 }
 
 function assertReadableOds(contents) {
@@ -57,6 +65,8 @@ async function inspectArchive(bytes) {
     contents.set(entry.fileName, await buffer(await archive.openReadStreamPromise(entry)));
   }
 
+  assertElementCount(contents, '</w:p>', MAX_PARAGRAPH_COUNT);
+  assertElementCount(contents, '</c>', MAX_CELL_COUNT);
   if (format === 'docx' || hasEntry('xl/workbook')) return format;
   if (!contents.get('mimetype')?.includes('opendocument.spreadsheet')) return null;
   assertReadableOds(contents);

@@ -1,4 +1,5 @@
-import { MAX_FILE_BYTES, MAX_IMPORT_CHARACTERS, MAX_IMPORT_LINES } from '@chalkpost/domain/limits';
+import { MAX_IMPORT_CHARACTERS, MAX_IMPORT_LINES } from '@chalkpost/domain/limits';
+import { assertFileSize } from '@chalkpost/domain/review/unreadable';
 import { detectFormat } from './detectFormat.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from './unreadable.js';
 
@@ -20,9 +21,7 @@ const READER_LOADERS = {
  */
 export async function extractFileText({ bytes, fileName }) {
   if (bytes.length === 0) throw createUnreadableError('The file is empty.');
-  if (bytes.length > MAX_FILE_BYTES) {
-    throw createUnreadableError(`It is larger than ${MAX_FILE_BYTES / 2 ** 20} MB.`);
-  }
+  assertFileSize(bytes.length);
   const buffer = Buffer.from(bytes);
   const { readLines } = await READER_LOADERS[await detectFormat(buffer, fileName)]();
   const lines = await readLines(buffer);

@@ -1,14 +1,12 @@
 import { RefusalError } from '@chalkpost/domain/refusal';
+import { createUnreadableError } from '@chalkpost/domain/review/unreadable';
+
+export { createUnreadableError };
 
 export const DAMAGED_CAUSE = 'It looks damaged or incomplete. Save or download it again.';
 export const PASSWORD_CAUSE = 'It is protected by a password. Save a copy without one.';
 export const TOO_MUCH_CONTENT_CAUSE =
   'It holds more than one import can take. Save just the program, or fewer weeks, as a new file.';
-
-/** `cause` is shown to the trainer under the message, so it says what to do next. */
-export function createUnreadableError(cause) {
-  return new RefusalError('unreadable-file', "Couldn't read this file", cause);
-}
 
 /** Runs `decodeFile`, a call into a reading library, and turns its failure into a refusal. */
 export async function decodeOrRefuse(decodeFile) {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { isHeaderRow } from '../table/index.js';
 import { createUnreadableError } from '../unreadable.js';
-import { convertGrid, MAX_ROW_COUNT } from './grid.js';
+import { convertGrids } from './grid.js';
 import { decodeText } from './text.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -19,11 +19,11 @@ export function readLines(bytes) {
   const text = decodeText(bytes).replace(/^"?sep=."?\n/, '');
   const { data, errors } = Papa.parse(text, {
     delimiter: findHeaderDelimiter(text),
-    preview: MAX_ROW_COUNT + 1,
+    skipEmptyLines: 'greedy',
   });
   const quoteError = errors.find((error) => error.code === 'MissingQuotes');
   if (quoteError) {
     throw createUnreadableError(`A quotation mark in row ${quoteError.row + 1} is never closed.`);
   }
-  return convertGrid(data);
+  return convertGrids([data]).flat();
 }

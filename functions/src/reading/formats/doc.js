@@ -3,7 +3,7 @@ import { listRange, splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { hasPrescription } from '../outline/labels.js';
 import { decodeOrRefuse } from '../unreadable.js';
-import { convertGrid } from './grid.js';
+import { convertGrids } from './grid.js';
 
 const MAX_TABLE_WIDTH = 65;
 
@@ -43,5 +43,5 @@ function splitIntoRows(text) {
 export async function readLines(bytes) {
   const document = await decodeOrRefuse(() => new WordExtractor().extract(bytes));
   const parts = [document.getBody(), document.getTextboxes({ includeHeadersAndFooters: false })];
-  return groupLinesByWeek(parts.map(splitIntoRows).flatMap(convertGrid));
+  return groupLinesByWeek(convertGrids(parts.map(splitIntoRows)).flat());
 }

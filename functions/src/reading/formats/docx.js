@@ -3,7 +3,7 @@ import mammoth from 'mammoth';
 import { splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { decodeOrRefuse } from '../unreadable.js';
-import { appendLink, assertGridSize, convertGrid } from './grid.js';
+import { appendLink, assertGridSize, convertGrids } from './grid.js';
 
 const LINE_BREAKING_TAG = /^(?:p|h\d|li|br)$/;
 const MAMMOTH_OPTIONS = {
@@ -62,5 +62,5 @@ export async function readLines(bytes) {
   const html = await decodeOrRefuse(() =>
     mammoth.convertToHtml({ buffer: bytes }, MAMMOTH_OPTIONS),
   );
-  return groupLinesByWeek(listGrids(parseDocument(html.value).children).flatMap(convertGrid));
+  return groupLinesByWeek(convertGrids(listGrids(parseDocument(html.value).children)).flat());
 }

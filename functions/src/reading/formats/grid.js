@@ -1,9 +1,10 @@
-import { convertTableToLines } from '../table/index.js';
+import { convertTableToLines, findStatedLoadUnit } from '../table/index.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
 
-export const MAX_CELL_COUNT = 300_000;
-export const MAX_ROW_COUNT = 20_000;
+export const MAX_CELL_COUNT = 150_000;
+const MAX_ROW_COUNT = 10_000;
 const MAX_COLUMN_COUNT = 500;
+const MAX_CHARACTER_COUNT = 1_000_000;
 
 export function assertGridSize(rowCount, columnCount) {
   const isOversized = rowCount > MAX_ROW_COUNT || columnCount > MAX_COLUMN_COUNT;
@@ -12,13 +13,21 @@ export function assertGridSize(rowCount, columnCount) {
   }
 }
 
-/** `convertTableToLines` for a grid of unchecked size. */
-export function convertGrid(grid) {
-  assertGridSize(
-    grid.length,
-    grid.reduce((widest, cells) => Math.max(widest, cells.length), 0),
-  );
-  return convertTableToLines(grid);
+/** Converts the `grids` of one file, of unchecked size, to an array of lines each. */
+export function convertGrids(grids) {
+  let totalCellCount = 0;
+  for (const grid of grids) {
+    const columnCount = grid.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+    assertGridSize(grid.length, columnCount);
+    totalCellCount += grid.length * columnCount;
+  }
+  const rows = grids.flat();
+  const characterCount = rows.reduce((sum, cells) => sum + cells.join('').length, 0);
+  if (totalCellCount > MAX_CELL_COUNT || characterCount > MAX_CHARACTER_COUNT) {
+    throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
+  }
+  const fileLoadUnit = findStatedLoadUnit(rows);
+  return grids.map((grid) => convertTableToLines(grid, findStatedLoadUnit(grid) || fileLoadUnit));
 }
 
 /** Keeps the address of a hyperlink, such as a demonstration video, beside its text. */

@@ -8,7 +8,7 @@ import {
   isWeekLabel,
 } from '../outline/labels.js';
 import { decodeOrRefuse } from '../unreadable.js';
-import { convertGrid } from './grid.js';
+import { convertGrids } from './grid.js';
 import { readSheetGrid } from './sheetGrid.js';
 
 const DEFAULT_SHEET_NAME = /^(?:sheet|table|tabelle|feuil|hoja|foglio|blad) ?\d*$/i;
@@ -31,6 +31,15 @@ function convertToNotes({ name, grid }) {
   return [{ text: `Note: ${name}`, doubt }, ...rowTexts.map((text) => ({ text: `Note: ${text}` }))];
 }
 
+function formatSheetName(name, lines) {
+  if (isScheduleLabel(name)) return name.replace(/^w ?(?=\d)/i, 'Week ');
+  if (lines.some((line) => isDayLabel(line.text))) return name;
+  const isOneDay = lines
+    .slice(0, 2)
+    .every(({ text }) => hasPrescription(text) || isWeekLabel(text));
+  return isOneDay && !/warm|cool|phase|block/i.test(name) ? `Day: ${name}` : `${name}:`;
+}
+
 /** Puts the tab's name before its workouts, unless the tab has a heading of that kind itself. */
 function addSheetHeading({ name, lines }, isOnlySheet) {
   const hasLine = (isLabel) => lines.some((line) => isLabel(line.text));
@@ -46,8 +55,7 @@ function addSheetHeading({ name, lines }, isOnlySheet) {
       DEFAULT_SHEET_NAME.test(name) ||
       hasLine((text) => !hasPrescription(text) && text.toLowerCase().includes(name.toLowerCase()));
   if (isUninformative) return lines;
-  const namesDay = !isScheduleLabel(name) && !hasLine(isDayLabel);
-  return [{ text: namesDay ? `${name}:` : name.replace(/^w ?(?=\d)/i, 'Week ') }, ...lines];
+  return [{ text: formatSheetName(name, lines) }, ...lines];
 }
 
 /** Counts the title lines that open every tab alike. */
@@ -75,7 +83,8 @@ function readSheets(workbook) {
 export async function readLines(bytes) {
   const options = { cellNF: true, cellHTML: false, sheetStubs: true };
   const sheetGrids = await decodeOrRefuse(() => readSheets(read(bytes, options)));
-  const allSheets = sheetGrids.map((sheet) => ({ ...sheet, lines: convertGrid(sheet.grid) }));
+  const linesBySheet = convertGrids(sheetGrids.map((sheet) => sheet.grid));
+  const allSheets = sheetGrids.map((sheet, index) => ({ ...sheet, lines: linesBySheet[index] }));
   const sheets = allSheets.filter((sheet) => !sheet.isHidden);
   if (sheets.length === 0) return [];
 

@@ -1,27 +1,33 @@
+import { MAX_IMPORT_CHARACTERS } from '@chalkpost/domain/limits';
 import { splitBefore } from '../arrays.js';
-import { convertGrid } from '../formats/grid.js';
+import { convertGrids } from '../formats/grid.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
 import { createUnreadableError, DAMAGED_CAUSE, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
+import { joinTexts } from './boxes.js';
 import { groupIntoRows } from './cells.js';
 import { withDocument } from './document.js';
+import { assertInflatedSize } from './inflation.js';
 import { removeRunningText } from './margins.js';
-import { readPageBoxes } from './pageBoxes.js';
+import { MAX_ITEMS_PER_PAGE, readPageBoxes } from './pageBoxes.js';
 import { splitIntoRegions } from './pageColumns.js';
 import { readScannedPages } from './scannedPages.js';
 import { buildGrids } from './tableGrid.js';
 
 const MAX_PAGE_COUNT = 300;
-const MAX_BOXES_PER_PAGE = 5000;
+// Repeated headers are dropped later, so the pages may hold more than an import does.
+const MAX_CHARACTER_COUNT = 2 * MAX_IMPORT_CHARACTERS;
 const TRAILER_SEARCH_BYTES = 4096;
 
 async function readPages(document) {
   if (document.numPages > MAX_PAGE_COUNT) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
   const pages = [];
+  let characterCount = 0;
   for (let number = 1; number <= document.numPages; number += 1) {
     const page = await document.getPage(number);
     const { boxes, height } = await readPageBoxes(page);
-    if (boxes.length > MAX_BOXES_PER_PAGE) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
+    characterCount += joinTexts(boxes).length;
+    if (characterCount > MAX_CHARACTER_COUNT) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
     pages.push({ number, boxes, height });
   }
   return pages;
@@ -34,11 +40,11 @@ function convertTextPages(pages) {
       ...box,
       pageIndex,
       y: box.y + pageIndex * height,
-      order: box.order + pageIndex * MAX_BOXES_PER_PAGE,
+      order: box.order + pageIndex * MAX_ITEMS_PER_PAGE,
     }));
     return splitIntoRegions(shiftedBoxes).flatMap(groupIntoRows);
   });
-  return buildGrids(rows).flatMap(convertGrid);
+  return convertGrids(buildGrids(rows)).flat();
 }
 
 /** Keeps each header and footer once, as a note under the title. */
@@ -73,6 +79,7 @@ function convertPages(pages, scannedLinesByPage) {
 export async function readLines(bytes) {
   // PDF.js recovers what it can from a truncated file, which would lose pages unnoticed.
   if (!bytes.includes('%%EOF', -TRAILER_SEARCH_BYTES)) throw createUnreadableError(DAMAGED_CAUSE);
+  assertInflatedSize(bytes);
   const sourcePages = await withDocument({ bytes, maxImageSize: 0 }, readPages);
   const { pages, runningTexts } = removeRunningText(sourcePages);
   const lines = convertPages(pages, await readScannedPages(bytes, pages));

@@ -1,13 +1,24 @@
 import { groupBy } from '../arrays.js';
+import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
 import { isSameBaseline } from './boxes.js';
 import { splitAtCellBreaks } from './cellBreaks.js';
 
+export const MAX_ITEMS_PER_PAGE = 5000;
 const WORD_GAP_EM = 0.12;
 const CELL_GAP_EM = 0.5;
 const MAX_BULLET_GAP_EM = 3;
 const BULLET = /^[•◦▪■●○‣·*–-]$/;
 // Symbol fonts draw bullets and tick boxes with private-use or control characters.
 const SYMBOL_GLYPHS = /[\p{Co}\p{Cc}]/gu;
+
+async function readTextItems(page) {
+  const items = [];
+  for await (const chunk of page.streamTextContent().values({ preventCancel: true })) {
+    items.push(...chunk.items.filter((item) => item.str.trim() !== ''));
+    if (items.length > MAX_ITEMS_PER_PAGE) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
+  }
+  return items;
+}
 
 /** Returns the rotation, in degrees, that makes most of the text in `items` upright. */
 function findTextRotation(items) {
@@ -45,8 +56,7 @@ function appendBox(boxes, box) {
 
 /** Returns `{ boxes, height }` for a PDF.js `page`, with the words of each cell or line joined. */
 export async function readPageBoxes(page) {
-  const content = await page.getTextContent();
-  const items = content.items.filter((item) => item.str.trim() !== '');
+  const items = await readTextItems(page);
   const viewport = page.getViewport({ scale: 1, rotation: findTextRotation(items) });
   const itemBoxes = items.map(({ str, transform, width, fontName }) => {
     const [left, y] = viewport.convertToViewportPoint(transform[4], transform[5]);
@@ -55,8 +65,11 @@ export async function readPageBoxes(page) {
   });
   const boxes = [];
   for (const box of await splitAtCellBreaks(page, itemBoxes)) {
-    const text = removeLetterSpacing(box.text.replace(SYMBOL_GLYPHS, '').trim());
+    const text = box.text.replace(SYMBOL_GLYPHS, '').trim();
     if (text) appendBox(boxes, { ...box, text, order: boxes.length });
   }
-  return { boxes, height: viewport.height };
+  return {
+    boxes: boxes.map((box) => ({ ...box, text: removeLetterSpacing(box.text) })),
+    height: viewport.height,
+  };
 }

@@ -12,6 +12,9 @@ const MAX_IMAGE_PIXELS = 40e6;
 // Scanner apps stamp a line of real text on each page.
 const MAX_STAMP_LENGTH = 60;
 
+// All that is left of a page whose image was too large to decode.
+const STATE_OPERATORS = [OPS.save, OPS.restore, OPS.transform];
+
 function lacksText({ boxes }) {
   const text = joinTexts(boxes);
   return text.length <= MAX_STAMP_LENGTH && !hasPrescription(text);
@@ -31,21 +34,34 @@ async function renderPage(document, pageNumber) {
 }
 
 async function renderScannedPages(document, pages) {
-  const pageNumbers = [];
+  const scans = [];
   for (const { number, boxes } of pages) {
     const { fnArray: operators } = await (await document.getPage(number)).getOperatorList();
     const isScan =
       boxes.length === 0 ? operators.length > 0 : operators.includes(OPS.paintImageXObject);
-    if (isScan) pageNumbers.push(number);
-    if (pageNumbers.length > MAX_SCANNED_PAGE_COUNT) {
+    const isBlank = operators.every((operator) => STATE_OPERATORS.includes(operator));
+    if (isScan) scans.push({ number, isBlank });
+    if (scans.length > MAX_SCANNED_PAGE_COUNT) {
       throw createUnreadableError(
         `It has more than ${MAX_SCANNED_PAGE_COUNT} scanned pages. Import it in shorter parts.`,
       );
     }
   }
   const images = new Map();
-  for (const number of pageNumbers) images.set(number, await renderPage(document, number));
+  for (const { number, isBlank } of scans) {
+    images.set(number, isBlank ? null : await renderPage(document, number));
+  }
   return images;
+}
+
+async function readPageImage(imageBytes) {
+  const { readLines } = await import('../formats/image.js');
+  try {
+    return await readLines(imageBytes);
+  } catch (error) {
+    if (error instanceof RefusalError) return [];
+    throw error;
+  }
 }
 
 /** Returns the lines of each scanned page by page number. A page with no writing has none. */
@@ -57,12 +73,7 @@ export async function readScannedPages(bytes, pages) {
     renderScannedPages(document, candidates),
   );
   for (const [number, imageBytes] of images) {
-    const { readLines } = await import('../formats/image.js');
-    const lines = await readLines(imageBytes).catch((error) => {
-      if (error instanceof RefusalError) return [];
-      throw error;
-    });
-    linesByPage.set(number, lines);
+    linesByPage.set(number, imageBytes ? await readPageImage(imageBytes) : []);
   }
   return linesByPage;
 }

@@ -1,4 +1,5 @@
 const MAX_HEADER_LENGTH = 48;
+const MAX_CACHED_ROLES = 2000;
 
 const UNIT_PATTERNS = {
   kg: /\b(?:kgs?|kilos?|kilograms?)\b/,
@@ -119,8 +120,14 @@ export function classifyHeader(header) {
   return { ...field, setNumber: Number(setLabel[1] ?? setLabel[2]) };
 }
 
+// Layout detection asks about the same few cells many times.
+const roleCache = new Map();
+
 export function getHeaderRole(header) {
-  return classifyHeader(header).role;
+  if (header.length > MAX_HEADER_LENGTH) return 'other';
+  if (roleCache.size > MAX_CACHED_ROLES) roleCache.clear();
+  if (!roleCache.has(header)) roleCache.set(header, classifyHeader(header).role);
+  return roleCache.get(header);
 }
 
 export function isExerciseHeader(header) {

@@ -91,7 +91,12 @@ export function describeColumns(headerRow, bodyRows) {
   });
   assignMissingRoles(columns);
   const exerciseColumn = findExerciseColumn(columns);
-  return columns.map((column) => ({ ...column, role: resolveNamingRole(column, exerciseColumn) }));
+  for (const column of columns) column.role = resolveNamingRole(column, exerciseColumn);
+  const dayColumn =
+    columns.find(({ role }) => role === 'day' || role === 'date') ??
+    columns.find(({ role, label }) => role === 'title' && label && !/^focus/i.test(label));
+  if (dayColumn?.role === 'title') dayColumn.role = 'day';
+  return columns;
 }
 
 /** Returns the headings that share the header row, as "Monday" does in "Monday | Sets | Reps". */

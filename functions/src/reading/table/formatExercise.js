@@ -53,7 +53,9 @@ function listSetGroups(record, loadUnit) {
 
 function formatVolume({ sets, reps, repsMax, measure, scheme }) {
   const setCount = sets?.replace(/ ?(?:sets?|rounds?|[x×])$/i, '');
-  const [target, extraTarget] = [listDistinct([reps, repsMax]).join('-'), measure].filter(Boolean);
+  // One rep of a timed hold is just the hold.
+  const repTarget = measure && reps === '1' ? '' : listDistinct([reps, repsMax]).join('-');
+  const [target, extraTarget] = [repTarget, measure].filter(Boolean);
   const hasOwnCount = /^\d+ ?[x×]/.test(target);
   let volume = target;
   if (setCount) volume = target && !hasOwnCount ? `${setCount}x${target}` : `${setCount} sets`;
@@ -82,7 +84,7 @@ function formatName({ order, group, exercise }) {
   const label = [order, group, `${group}${order}`].find((text) =>
     /^(?:[a-z]\d|\d[a-z])[.)]?$/i.test(text),
   );
-  return label ? `${label.replace(/[.)]$/, '')}. ${exercise}` : exercise;
+  return label && exercise ? `${label.replace(/[.)]$/, '')}. ${exercise}` : exercise;
 }
 
 /** Writes the `records` of one exercise as a line: "Back Squat 4x6 @ 75kg, rest 150s (brace)". */

@@ -40,6 +40,8 @@ export function createHeadingTracker() {
     if (!first) return headings;
     const restLabel = isRestLabel(record.exercise ?? '') ? record.exercise : '';
     const dayHeading = listDistinct([formatDay(first), ...others, restLabel]).join(' - ');
-    return [...headings, isDayLabel(dayHeading) ? dayHeading : `${dayHeading}:`];
+    if (isDayLabel(dayHeading)) return [...headings, dayHeading];
+    // Without a day column, a title may be a part of the day, such as "Warm-up".
+    return [...headings, current.day ? `Day: ${dayHeading}` : `${dayHeading}:`];
   };
 }

@@ -14,8 +14,9 @@ export { isHeaderRow };
 
 const UNIT_REMARK = /\b(?:(?:weights?|loads?)(?: \w+){0,2} in|units?:?) +(kg|kilo|lb|pound)/i;
 
-function findStatedLoadUnit(rows) {
-  const remark = rows.map((row) => UNIT_REMARK.exec(row.cells.join(' '))).find(Boolean);
+/** Returns the unit that a remark in `grid`, such as "All weights in lbs", gives to bare loads. */
+export function findStatedLoadUnit(grid) {
+  const remark = grid.map((cells) => UNIT_REMARK.exec(cells.join(' '))).find(Boolean);
   return remark ? findUnit(remark[1]) : '';
 }
 
@@ -32,10 +33,10 @@ function readSection(rows, loadUnit) {
  * Returns `[{ text, rowIndexes, doubt }]`: `rowIndexes` are the rows of `grid` behind the line,
  * and `doubt`, where present, tells the trainer what to check.
  */
-export function convertTableToLines(grid) {
+export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
   const sourceRows = convertMaxesToNotes(createRows(grid));
-  const loadUnit = findStatedLoadUnit(sourceRows);
-  const rows = padRows(pivotExerciseColumns(mergeStackedHeaders(unfoldPanels(sourceRows))));
+  const stackedRows = mergeStackedHeaders(padRows(unfoldPanels(sourceRows)));
+  const rows = padRows(pivotExerciseColumns(stackedRows));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
   return groupLinesByWeek(sections.flatMap((section) => readSection(section, loadUnit)));
 }

@@ -9,17 +9,14 @@ const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]
 const CONNECTOR = /^[x×@]$/i;
 const TRAILING_LINK = / \((https?:\S+)\)$/;
 const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail/i;
-const STRUCTURAL_ROLES = [
-  'week',
-  'day',
-  'date',
-  'title',
-  'exercise',
-  'order',
-  'group',
-  'unit',
-  'setNumber',
-];
+const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise', 'group'];
+
+/** Such a cell places or names the exercise. Any other cell is a value or a note. */
+function isStructuralCell({ role }, cell) {
+  if (role === 'unit') return findUnit(cell) !== '' || /^reps?$/i.test(cell);
+  if (role === 'order' || role === 'setNumber') return /^(?:set )?\w{1,3}[.)]?$/i.test(cell);
+  return TEXT_ROLES.includes(role);
+}
 
 function formatNote(column, cell) {
   const needsLabel = column.role !== 'notes' && column.label;
@@ -27,7 +24,7 @@ function formatNote(column, cell) {
 }
 
 function isPrescriptionCell({ role }, cell) {
-  if (!isValueRole(role) || cell.length > MAX_VALUE_LENGTH) return false;
+  if (!isValueRole(role) || role === 'setNumber' || cell.length > MAX_VALUE_LENGTH) return false;
   return role === 'scheme' || WORDED_VALUE.test(cell);
 }
 
@@ -76,7 +73,7 @@ export function readRecord(row, columns, defaultLoadUnit) {
     const [cell, link] = row.cells[column.index].replaceAll('\n', ' ').split(TRAILING_LINK);
     if (link) links.push(link);
     if (isPlaceholder(cell) || (!column.label && CONNECTOR.test(cell))) continue;
-    if (STRUCTURAL_ROLES.includes(column.role) && !record[column.role]) record[column.role] = cell;
+    if (isStructuralCell(column, cell) && !record[column.role]) record[column.role] = cell;
     else if (isRestLabel(cell) && !record.exercise) record.exercise = cell;
     else entries.push({ column, cell });
   }

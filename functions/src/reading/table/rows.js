@@ -8,7 +8,10 @@ function cleanCell(cell = '') {
 }
 
 export function padRows(rows) {
-  const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const width = rows.reduce(
+    (widest, { cells }) => Math.max(widest, cells.findLastIndex(Boolean) + 1),
+    0,
+  );
   const padCells = (cells) => Array.from({ length: width }, (_, index) => cells[index] ?? '');
   return rows.map((row) => ({ ...row, cells: padCells(row.cells) }));
 }

@@ -20,9 +20,10 @@ export function slicePanel(bandRows, { kind, panels, headerRow }, panel) {
   const sharedRoles = sharedIndexes.map((index) =>
     getHeaderRole(headerRow?.cells[index] || labelRow.cells[index]),
   );
+  const width = sharedIndexes.length + panel.columnIndexes.length;
   const createRow = (row, cells) => ({
     ...row,
-    cells: labelRow.cells.map((_, index) => cells[index] ?? ''),
+    cells: Array.from({ length: width }, (_, index) => cells[index] ?? ''),
   });
   // Where sets and reps are shared by all weeks, a blank week is only a load yet to be chosen.
   const keepsBlankRows =

@@ -1,3 +1,4 @@
+import { MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
 import { splitBefore } from '../arrays.js';
 import { isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
 import { orderSections } from '../outline/orderSections.js';
@@ -64,7 +65,8 @@ export function unfoldPanels(rows, depth = 0) {
   const chunks = [];
   let rowIndex = 0;
   while (rowIndex < rows.length) {
-    const layout = findPanelLayout(rows, rowIndex);
+    const foundLayout = findPanelLayout(rows, rowIndex);
+    const layout = foundLayout?.panels.length <= MAX_WEEK_COUNT ? foundLayout : null;
     const endIndex = layout ? findBandEnd(rows, rowIndex, layout) : rowIndex + 1;
     const bandRows = rows.slice(rowIndex, endIndex);
     chunks.push(layout ? unfoldBand(bandRows, layout, depth) : bandRows);
