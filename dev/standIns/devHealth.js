@@ -13,6 +13,7 @@ function createSimulatedStore(storage) {
     requestAccess: async (types) => ((await isGranted()) ? types : []),
     readDailyValues: async (type, fromDate, toDate) =>
       (await isGranted()) ? generateDailyValues(type, fromDate, toDate) : {},
+    openSettings: () => accessSetting.write('grant'),
   };
 }
 

@@ -6,12 +6,19 @@ import {
   MAX_QUESTION_LENGTH,
   RANGES,
 } from '../limits.js';
+import { findHabitByName } from '../tracking/habits.js';
 import { createRequiredTextSchema, createTextSchema, createWeightInputSchema } from './fields.js';
 
-export const habitFormSchema = z.object({
-  name: createRequiredTextSchema('Name', MAX_HABIT_NAME_LENGTH),
-  frequency: z.enum(['daily', 'weekly']),
-});
+/** Names are unique within a link, because copying a set-up matches habits by name. */
+export function createHabitFormSchema(otherHabits) {
+  return z.object({
+    name: createRequiredTextSchema('Name', MAX_HABIT_NAME_LENGTH).refine(
+      (name) => !findHabitByName(otherHabits, name),
+      'An active or retired habit already has this name',
+    ),
+    frequency: z.enum(['daily', 'weekly']),
+  });
+}
 
 /** Parses the setup form, whose questions are `{ text }` rows, into a CheckInTemplate. */
 export const templateFormSchema = z.object({

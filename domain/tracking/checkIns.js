@@ -1,4 +1,4 @@
-import { addDays, getWeekStart } from '../dates.js';
+import { addDays, formatDate, getWeekStart } from '../dates.js';
 import { convertFromKg } from '../units.js';
 import { getNextVersionTime } from './versions.js';
 
@@ -79,4 +79,10 @@ export function pairAnswers(checkIn, previousCheckIn) {
     ...row,
     previousAnswer: getAnswer(previousCheckIn, row.question),
   }));
+}
+
+export function formatWeek(weekStart, today) {
+  if (weekStart === getWeekStart(today)) return 'This week';
+  if (weekStart === getWeekStart(addDays(today, -7))) return 'Last week';
+  return `Week of ${formatDate(weekStart, 'd MMM yyyy')}`;
 }

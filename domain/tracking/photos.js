@@ -10,7 +10,7 @@ export function applyPhotoItems(storedPhotos, items) {
   for (const { key, payload, syncState } of items) {
     if (payload.isDeleted) {
       photosById.delete(payload.id);
-    } else if (syncState !== 'synced' && !photosById.has(payload.id)) {
+    } else if (syncState !== 'synced' && !photosById.get(payload.id)?.storagePath) {
       photosById.set(payload.id, { ...payload, syncState, outboxKey: key });
     }
   }

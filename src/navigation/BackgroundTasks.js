@@ -1,6 +1,7 @@
 import { useAccount } from '../hooks/auth/useAccount';
 import { useTimeZoneSync } from '../hooks/auth/useTimeZoneSync';
 import { useNotifications } from '../hooks/chat/useNotifications';
+import { useOwnHabitsQuery } from '../hooks/habits/useHabitQueries';
 import { useHealthSync } from '../hooks/health/useHealthSync';
 import { usePendingImport } from '../hooks/import/usePendingImport';
 import { useEndedLinkCleanup } from '../hooks/links/useEndedLinkCleanup';
@@ -8,6 +9,8 @@ import { useSubscriptionSync } from '../hooks/plans/useBilling';
 
 function ClientTasks() {
   useHealthSync();
+  // Caches the habits, so that their tab works offline even if it has never been opened.
+  useOwnHabitsQuery();
   return null;
 }
 

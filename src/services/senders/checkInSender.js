@@ -1,3 +1,8 @@
+import { checkInSchema } from '@chalkpost/domain/schemas/trackingPayloads';
 import { createNewestWinsSender } from './createNewestWinsSender';
 
-export const checkInSender = createNewestWinsSender('checkIns', 'submittedAt');
+export const checkInSender = createNewestWinsSender({
+  collectionName: 'checkIns',
+  versionField: 'submittedAt',
+  schema: checkInSchema,
+});

@@ -1,3 +1,8 @@
+import { habitEntrySchema } from '@chalkpost/domain/schemas/trackingPayloads';
 import { createNewestWinsSender } from './createNewestWinsSender';
 
-export const habitEntrySender = createNewestWinsSender('habitEntries', 'updatedAt');
+export const habitEntrySender = createNewestWinsSender({
+  collectionName: 'habitEntries',
+  versionField: 'updatedAt',
+  schema: habitEntrySchema,
+});

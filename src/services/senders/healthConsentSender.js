@@ -1,3 +1,4 @@
+import { consentChangeSchema } from '@chalkpost/domain/schemas/trackingPayloads';
 import { applyConsentChange } from '@chalkpost/domain/tracking/consent';
 import { buildConsentQuery, buildHealthMonthsQuery } from '../queries/tracking';
 
@@ -8,8 +9,9 @@ async function deleteHealthMonths(type, { database, userId }) {
   await Promise.all(months.map(({ id }) => database.remove(`${monthsQuery.path}/${id}`)));
 }
 
-/** A payload is `{ linkId, types, isShared, updatedAt }`. */
 export const healthConsentSender = {
+  isValidPayload: (payload) => consentChangeSchema.safeParse(payload).success,
+
   async send([change], context) {
     // The consent is written first, so that the rules deny any upload that is still in flight.
     const { path } = buildConsentQuery(context.userId, change.linkId);

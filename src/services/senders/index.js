@@ -1,5 +1,6 @@
 import { checkInSender } from './checkInSender';
 import { habitEntrySender } from './habitEntrySender';
+import { healthConsentSender } from './healthConsentSender';
 import { messageSender } from './messageSender';
 import { photoSender } from './photoSender';
 import { sessionSender } from './sessionSender';
@@ -18,4 +19,5 @@ export const SENDERS = {
   habitEntry: habitEntrySender,
   checkIn: checkInSender,
   photo: photoSender,
+  healthConsent: healthConsentSender,
 };

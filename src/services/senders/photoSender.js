@@ -1,3 +1,4 @@
+import { photoPayloadSchema } from '@chalkpost/domain/schemas/trackingPayloads';
 import { createMissingPhotoError, toJpegUri } from '../../utils/photos';
 import { deletePendingPhoto, readPendingPhoto } from '../PendingPhotoService';
 import { buildPhotoQuery } from '../queries/tracking';
@@ -41,6 +42,7 @@ async function deleteStoredPhoto({ id }, { database, mediaStore, userId }) {
  * `{ id, isDeleted }`. Both use the photo's id as the item's, so a deletion replaces its upload.
  */
 export const photoSender = {
+  isValidPayload: (payload) => photoPayloadSchema.safeParse(payload).success,
   getMaxAttempts: (payload) => (payload.isDeleted ? Infinity : MAX_UPLOAD_ATTEMPTS),
 
   async send([payload], context) {

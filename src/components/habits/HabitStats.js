@@ -1,0 +1,38 @@
+import { getWeekStart } from '@chalkpost/domain/dates';
+import {
+  countStatuses,
+  formatStreakCount,
+  isHabitDone,
+  listWeekStatuses,
+} from '@chalkpost/domain/tracking/habits';
+import StatTiles from '../common/StatTiles';
+
+/** `habits` is a non-empty list of daily habits. */
+export default function HabitStats({ habits, today }) {
+  const doneTodayCount = habits.filter((habit) => isHabitDone(habit, today)).length;
+  const [longestStreak] = habits
+    .map(({ streak }) => streak)
+    .sort((left, right) => right.count - left.count);
+  const { doneCount, dueCount } = countStatuses(
+    habits.flatMap((habit) => listWeekStatuses(habit, getWeekStart(today), today)),
+  );
+  const weekText = dueCount > 0 ? `${Math.round((doneCount / dueCount) * 100)}%` : '–';
+  return (
+    <StatTiles
+      stats={[
+        {
+          value: `${doneTodayCount}/${habits.length}`,
+          label: 'done today',
+          icon: 'checkmark-circle',
+        },
+        {
+          value: formatStreakCount(longestStreak),
+          label: 'day streak',
+          icon: 'flame',
+          tone: 'warning',
+        },
+        { value: weekText, label: 'this week', icon: 'calendar', tone: 'success' },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+
+/** Lays out each child in a portrait cell, three to a row. */
+export default function PhotoGrid({ children }) {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 560, margin: -SPACING.xs },
+  cell: { width: '33.3%', minWidth: 52, aspectRatio: 3 / 4, padding: SPACING.xs },
+});

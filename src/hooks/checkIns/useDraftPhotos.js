@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import { pickImages } from '../../services/ImageService';
+import { deletePendingPhoto, savePendingPhoto } from '../../services/PendingPhotoService';
+import { useAccount } from '../auth/useAccount';
+import { useOutbox } from '../common/useOutbox';
+import { useStoredState } from '../common/useStoredState';
+
+const NO_PHOTOS = [];
+
+/** The photos chosen for a check-in that has not been sent. They stay on the device until then. */
+export function useDraftPhotos() {
+  const { id: userId, linkId } = useAccount();
+  const outbox = useOutbox();
+  const [storedPhotos, setStoredPhotos] = useStoredState('checkInDraftPhotos', NO_PHOTOS);
+
+  const addition = useMutation({
+    async mutationFn({ source, limit }) {
+      for (const image of await pickImages({ source, limit })) {
+        const photo = await savePendingPhoto(userId, image);
+        await setStoredPhotos((photos) => [...photos, photo]);
+      }
+    },
+  });
+
+  async function removePhoto(photoId) {
+    await setStoredPhotos((photos) => photos.filter(({ id }) => id !== photoId));
+    await deletePendingPhoto(userId, photoId);
+  }
+
+  async function enqueueUploads() {
+    const now = Date.now();
+    for (const [index, photo] of storedPhotos.entries()) {
+      const payload = { ...photo, linkId, takenAt: now + index };
+      await outbox.enqueue({ kind: 'photo', id: photo.id, payload, label: 'Progress photo' });
+    }
+    await setStoredPhotos(null);
+  }
+
+  const photos = storedPhotos.map((photo) => ({ ...photo, syncState: 'draft' }));
+  return { photos, addition, removePhoto, enqueueUploads };
+}

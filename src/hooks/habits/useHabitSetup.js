@@ -1,0 +1,47 @@
+import { planHabitCopies } from '@chalkpost/domain/tracking/habits';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { createId } from '../../services/DeviceService';
+import { buildHabitsQuery, buildTemplateQuery } from '../../services/queries/tracking';
+
+function writeHabit(database, linkId, habit) {
+  return database.write(`${buildHabitsQuery(linkId).path}/${habit.id}`, habit);
+}
+
+/** Returns a mutation that saves a habit. Repeating it for a new habit writes the same document. */
+export function useSaveHabit(linkId) {
+  const { database } = useServices();
+  const [newHabitId] = useState(createId);
+  return useMutation({
+    mutationFn: (habit) =>
+      writeHabit(database, linkId, { id: newHabitId, createdAt: Date.now(), ...habit }),
+  });
+}
+
+export function useSaveTemplate(linkId) {
+  const { database } = useServices();
+  return useMutation({
+    mutationFn: (template) => database.write(buildTemplateQuery(linkId).path, template),
+  });
+}
+
+/** Returns a mutation that takes link ids. It is safe to repeat. `template` may be null. */
+export function useCopySetup(habits, template) {
+  const { database } = useServices();
+
+  async function copyToLink(linkId) {
+    const targetHabits = await database.read(buildHabitsQuery(linkId));
+    const copies = planHabitCopies(habits, targetHabits, Date.now());
+    await Promise.all(
+      copies.map((copy) => writeHabit(database, linkId, { id: createId(), ...copy })),
+    );
+    if (template) await database.write(buildTemplateQuery(linkId).path, template);
+  }
+
+  return useMutation({
+    async mutationFn(linkIds) {
+      for (const linkId of linkIds) await copyToLink(linkId);
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+import AppText from '../../components/common/AppText';
+import Column from '../../components/common/Column';
+import ErrorNotice from '../../components/common/ErrorNotice';
+import { RADIUS } from '../../constants/theme';
+import { useFullSizeUriQuery, useThumbnailUri } from '../../hooks/photos/usePhotoUri';
+
+const MAX_WINDOW_FRACTION = 0.62;
+
+/** Shows the thumbnail until the full-size image has loaded. */
+export default function FullSizePhoto({ photo, caption }) {
+  const { height: windowHeight } = useWindowDimensions();
+  const thumbnailUri = useThumbnailUri(photo);
+  const { data: fullSizeUri, error, isPending, isFetching, refetch } = useFullSizeUriQuery(photo);
+  const uri = fullSizeUri ?? thumbnailUri;
+  const size = {
+    aspectRatio: photo.width / photo.height,
+    maxHeight: windowHeight * MAX_WINDOW_FRACTION,
+  };
+
+  return (
+    <Column flex={1}>
+      {uri && (
+        <Image
+          source={{ uri }}
+          accessible
+          aria-label={`Progress photo, ${caption}`}
+          resizeMode="contain"
+          style={[styles.image, size]}
+        />
+      )}
+      <AppText variant="label" align="center">
+        {caption}
+      </AppText>
+      {isPending && (
+        <AppText variant="small" tone="secondary" align="center">
+          {isFetching ? 'Loading full size…' : 'Full size needs a connection'}
+        </AppText>
+      )}
+      <ErrorNotice error={error} onRetry={refetch} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { width: '100%', alignSelf: 'center', borderRadius: RADIUS.control },
+});

@@ -1,0 +1,67 @@
+import { formatCount } from '@chalkpost/domain/format';
+import { useState } from 'react';
+import AppText from '../../../components/common/AppText';
+import Avatar from '../../../components/common/Avatar';
+import BottomSheet from '../../../components/common/BottomSheet';
+import Button from '../../../components/common/Button';
+import CheckRow from '../../../components/common/CheckRow';
+import Column from '../../../components/common/Column';
+import ErrorNotice from '../../../components/common/ErrorNotice';
+import { useToast } from '../../../context/ToastContext';
+import { useCopySetup } from '../../../hooks/habits/useHabitSetup';
+
+export default function CopySetupSheet({ links, habits, template, onClose }) {
+  const showToast = useToast();
+  const copying = useCopySetup(habits, template);
+  const [selection, setSelection] = useState({});
+  const sortedLinks = [...links].sort((left, right) =>
+    left.clientName.localeCompare(right.clientName),
+  );
+  const selectedIds = links.map(({ id }) => id).filter((id) => selection[id]);
+  const isAllSelected = selectedIds.length === links.length;
+  const countText = formatCount(selectedIds.length, 'client');
+
+  function toggleAll() {
+    setSelection(Object.fromEntries(links.map(({ id }) => [id, !isAllSelected])));
+  }
+
+  function handleSuccess() {
+    showToast(`Copied to ${countText}`);
+    onClose();
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={copying.error} />
+      <Button
+        label={selectedIds.length > 0 ? `Copy to ${countText}` : 'Copy'}
+        disabled={selectedIds.length === 0}
+        isLoading={copying.isPending}
+        onPress={() => copying.mutate(selectedIds, { onSuccess: handleSuccess })}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet title="Copy this set-up" footer={footer} onClose={onClose}>
+      <AppText tone="secondary">
+        These habits are added to theirs.
+        {template && ' Their check-in questions and due day are replaced.'}
+      </AppText>
+      <Column gap="none">
+        {links.length > 1 && (
+          <CheckRow title="All clients" isChecked={isAllSelected} onPress={toggleAll} />
+        )}
+        {sortedLinks.map(({ id, clientName }) => (
+          <CheckRow
+            key={id}
+            title={clientName}
+            leading={<Avatar name={clientName} />}
+            isChecked={Boolean(selection[id])}
+            onPress={() => setSelection({ ...selection, [id]: !selection[id] })}
+          />
+        ))}
+      </Column>
+    </BottomSheet>
+  );
+}
