@@ -61,8 +61,8 @@ function editFlag(program, flag, changes) {
     : insertSlotCopies(program, flag, content);
 }
 
-function convertNote(program, { note, changes }) {
-  const programWithoutNote = updateOwners(program, note.ownerIds, (owner) => {
+function removeNote(program, { note }) {
+  return updateOwners(program, note.ownerIds, (owner) => {
     const noteLines = listNoteLines(owner);
     const noteIndex = noteLines.indexOf(note.text);
     return replaceNoteLines(
@@ -70,7 +70,11 @@ function convertNote(program, { note, changes }) {
       noteLines.filter((_, index) => index !== noteIndex),
     );
   });
-  return insertSlotCopies(programWithoutNote, note, { ...changes, reviewState: 'edited' });
+}
+
+function convertNote(program, { note, changes }) {
+  const content = { ...changes, reviewState: 'edited' };
+  return insertSlotCopies(removeNote(program, { note }), note, content);
 }
 
 /** The actions `{ type, flagId, changes }`, which resolve a flag. */
@@ -78,6 +82,7 @@ const RESOLUTIONS = { accept: acceptFlag, edit: editFlag, keepAsNote };
 
 const EDITS = {
   convertNote,
+  removeNote,
   editSlot: (program, { originId, changes }) =>
     updateSlotCopies(program, originId, { ...changes, reviewState: 'edited' }),
   editOwner: (program, { ownerId, changes }) =>

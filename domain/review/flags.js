@@ -3,6 +3,7 @@
 // are not in the program yet) or 'header' (a heading that was understood, but hard to read).
 import { listDays } from '../programs.js';
 import { slotContentSchema } from '../schemas/program.js';
+import { listSlotLineNumbers } from './owners.js';
 import { splitLines } from './sourceLines.js';
 
 /** Merges the flags of the copies of a day, which have the same `key`. */
@@ -16,8 +17,8 @@ function mergeCopies(occurrences) {
   return [...flagsByKey.values()];
 }
 
-function listGuessFlags(program, getText) {
-  const occurrences = listDays(program).flatMap((day) =>
+function listGuessOccurrences(program, getText) {
+  return listDays(program).flatMap((day) =>
     day.slots
       .filter((slot) => slot.reviewState === 'flagged')
       .map((slot) => ({
@@ -26,48 +27,47 @@ function listGuessFlags(program, getText) {
         id: slot.originId,
         kind: 'guess',
         lineNumbers: slot.lineNumbers,
-        text: slot.lineNumbers.map(getText).join('\n'),
+        text: getText(slot.lineNumbers),
         reason: slot.reasons.join(' '),
       })),
   );
-  return mergeCopies(occurrences);
 }
 
 /** Returns the flags of `program` in source order. `lines` are those of the parse result. */
 export function listFlags(program, lines, { defaultOwner, createId }) {
   const sourceLines = splitLines(program.sourceText);
-  const getText = (number) => sourceLines[number - 1].trim();
-  const guessFlags = listGuessFlags(program, getText);
-  const guessedNumbers = new Set(guessFlags.flatMap((flag) => flag.lineNumbers));
-  const slotNumbers = new Set(
-    listDays(program).flatMap((day) => day.slots.flatMap((slot) => slot.lineNumbers)),
-  );
+  const getText = (numbers) => numbers.map((number) => sourceLines[number - 1].trim()).join('\n');
+  const slotNumbers = new Set(listSlotLineNumbers(program));
+  const flaggedLines = lines.filter(({ role }) => role === 'flagged');
 
-  function getOwnerId({ weekIndex, dayIndex }) {
+  function createOccurrence(kind, line, part) {
+    const { weekIndex, dayIndex, reason, lineNumbers = [line.number] } = part;
     const week = program.weeks[weekIndex];
-    return (week?.days[dayIndex] ?? week ?? defaultOwner).id;
-  }
-
-  function listLineFlags(line) {
-    const { number, unreadParts, suggestion = null } = line;
-    const isHeader = unreadParts.length === 0 && !guessedNumbers.has(number);
-    const occurrences = (isHeader ? [line] : unreadParts).map((part) => {
-      // The rest of a line that also holds slots is in the program already.
-      const text = (slotNumbers.has(number) && part.text) || getText(number);
-      return { key: text, ownerId: getOwnerId(part), text, reason: part.reason };
-    });
-    const kind = isHeader ? 'header' : 'unread';
-    return mergeCopies(occurrences).map((flag) => ({
-      ...flag,
+    // The rest of a line that also holds slots is in the program already.
+    const text = (slotNumbers.has(line.number) && part.text) || getText(lineNumbers);
+    return {
+      key: `${line.number}:${text}`,
+      ownerId: (week?.days[dayIndex] ?? week ?? defaultOwner).id,
       id: createId(),
       kind,
-      lineNumbers: [number],
-      suggestion: isHeader ? null : suggestion,
-    }));
+      lineNumbers,
+      text,
+      reason,
+      suggestion: (kind === 'unread' && line.suggestion) || null,
+    };
   }
 
-  const lineFlags = lines.filter(({ role }) => role === 'flagged').flatMap(listLineFlags);
-  return [...guessFlags, ...lineFlags].sort(
+  const occurrences = [
+    ...listGuessOccurrences(program, getText),
+    ...flaggedLines.flatMap((line) =>
+      line.unreadParts.map((part) => createOccurrence('unread', line, part)),
+    ),
+  ];
+  const coveredNumbers = new Set(occurrences.flatMap(({ lineNumbers }) => lineNumbers));
+  const headerOccurrences = flaggedLines
+    .filter(({ number }) => !coveredNumbers.has(number))
+    .map((line) => createOccurrence('header', line, line));
+  return mergeCopies([...occurrences, ...headerOccurrences]).sort(
     (first, second) => first.lineNumbers.at(-1) - second.lineNumbers.at(-1),
   );
 }

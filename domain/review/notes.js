@@ -1,17 +1,13 @@
 import { listDays } from '../programs.js';
-import { listNoteLines, listOwners } from './owners.js';
+import { listNoteLines, listSlotLineNumbers } from './owners.js';
 import { splitLines } from './sourceLines.js';
 
 const toComparableText = (text) => text.toLowerCase().replace(/[\s*_~`]+/g, '');
 
-function listOwnLineNumbers(owner) {
-  return listOwners(owner).flatMap(({ lineNumbers }) => lineNumbers ?? []);
-}
-
 /** Of the source lines that hold `text`, returns the number of the one nearest to `owner`. */
 function findLineNumber(sourceLines, owner, text) {
   const comparableText = toComparableText(text);
-  const ownNumbers = listOwnLineNumbers(owner);
+  const ownNumbers = listSlotLineNumbers(owner);
   const getDistance = (number) =>
     Math.min(sourceLines.length, ...ownNumbers.map((ownNumber) => Math.abs(ownNumber - number)));
   const [nearestNumber] = sourceLines

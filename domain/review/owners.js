@@ -10,6 +10,10 @@ export function listOwners(owner) {
   return [owner, ...(owner[getChildrenField(owner)] ?? []).flatMap(listOwners)];
 }
 
+export function listSlotLineNumbers(owner) {
+  return [...new Set(listOwners(owner).flatMap(({ lineNumbers }) => lineNumbers ?? []))];
+}
+
 /** Applies `transform` to the owners with one of `ownerIds`. */
 export function updateOwners(owner, ownerIds, transform) {
   if (ownerIds.includes(owner.id)) return transform(owner);

@@ -1,5 +1,5 @@
 import { findGuess } from './flags.js';
-import { getInsertionIndex, listNoteLines } from './owners.js';
+import { getInsertionIndex, listNoteLines, listSlotLineNumbers } from './owners.js';
 
 /**
  * Flattens a review into list rows in reading order: `{ key, type, weekIndex, owner }`, plus
@@ -80,4 +80,20 @@ export function findNextFlagRow(rows, currentFlagId) {
   const flagRows = [...firstRowsByFlagId.values()];
   const currentIndex = flagRows.findIndex((row) => row.flag.id === currentFlagId);
   return flagRows[(currentIndex + 1) % flagRows.length];
+}
+
+/**
+ * Returns the `{ first, last }` line numbers of the source of a week: all that stands between the
+ * slots of other weeks before it and after it. `last` may be Infinity.
+ */
+export function getWeekLineRange(program, weekIndex) {
+  const ownNumbers = listSlotLineNumbers(program.weeks[weekIndex]);
+  if (ownNumbers.length === 0) return { first: 1, last: Infinity };
+  const firstOwnNumber = Math.min(...ownNumbers);
+  const lastOwnNumber = Math.max(...ownNumbers);
+  const allNumbers = listSlotLineNumbers(program);
+  return {
+    first: Math.max(0, ...allNumbers.filter((number) => number < firstOwnNumber)) + 1,
+    last: Math.min(...allNumbers.filter((number) => number > lastOwnNumber)) - 1,
+  };
 }

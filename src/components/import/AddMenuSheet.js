@@ -6,7 +6,7 @@ export default function AddMenuSheet({ isOnline, onPhoto, onFile, onAddDay, onCl
   const actions = [
     {
       title: 'Photo',
-      subtitle: isOnline ? 'A whiteboard, a notebook page or a screenshot' : OFFLINE_SUBTITLE,
+      subtitle: isOnline ? 'Whiteboard, notebook or screenshot' : OFFLINE_SUBTITLE,
       icon: 'camera-outline',
       disabled: !isOnline,
       onPress: onPhoto,

@@ -1,5 +1,5 @@
 import { replayActions } from '@chalkpost/domain/review/actions';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { createId } from '../../services/DeviceService';
 import { useStoredState } from '../common/useStoredState';
 
@@ -8,23 +8,25 @@ export function useStoredReview() {
   return useStoredState('review');
 }
 
-/** Returns the current `program` and `flags` of the stored `review`, and the ways to change them. */
+function createCommands(setReview) {
+  const setActions = (getNext) =>
+    setReview((review) => ({ ...review, actions: getNext(review.actions) }));
+  const dispatch = (action) => setActions((actions) => [...actions, action]);
+  return {
+    resolveFlag: (flag, type, changes) => dispatch({ type, flagId: flag.id, changes }),
+    editSlot: ({ originId }, changes) => dispatch({ type: 'editSlot', originId, changes }),
+    editOwner: (owner, changes) => dispatch({ type: 'editOwner', ownerId: owner.id, changes }),
+    convertNote: (note, changes) =>
+      dispatch({ type: 'convertNote', note: { ...note, id: createId() }, changes }),
+    removeNote: (note) => dispatch({ type: 'removeNote', note }),
+    undoAction: () => setActions((actions) => actions.slice(0, -1)),
+  };
+}
+
+/** Returns the current `program` and `flags` of the stored `review`, and `commands` to change it. */
 export function useReview(review) {
   const [, setReview] = useStoredReview();
   const { program, flags } = useMemo(() => replayActions(review), [review]);
-
-  const dispatch = useCallback(
-    (action) => setReview((current) => ({ ...current, actions: [...current.actions, action] })),
-    [setReview],
-  );
-
-  return {
-    program,
-    flags,
-    dispatch,
-    convertNote: (note, changes) =>
-      dispatch({ type: 'convertNote', note: { ...note, id: createId() }, changes }),
-    undoAction: () =>
-      setReview((current) => ({ ...current, actions: current.actions.slice(0, -1) })),
-  };
+  const commands = useMemo(() => createCommands(setReview), [setReview]);
+  return { program, flags, commands };
 }

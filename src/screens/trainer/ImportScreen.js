@@ -105,7 +105,7 @@ export default function ImportScreen({ navigation, route }) {
           <ListRow
             icon="list-outline"
             title="Continue review"
-            subtitle={`${formatCount(review.actions.length, 'change')} so far, not sent yet`}
+            subtitle="This program hasn't been sent yet"
             onPress={openReview}
           />
         )}

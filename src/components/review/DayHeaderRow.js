@@ -1,0 +1,35 @@
+import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
+import { StyleSheet } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+import Tag from '../common/Tag';
+import Touchable from '../common/Touchable';
+
+export default function DayHeaderRow({ day, onPress }) {
+  const weekdayName = WEEKDAY_NAMES[day.weekday - 1];
+  return (
+    <Touchable accessibilityHint="Edits the day" onPress={onPress} style={styles.row}>
+      <Row wrap style={styles.labels}>
+        <AppText variant="heading" tone="primary">
+          {day.name}
+        </AppText>
+        {weekdayName && !day.name.includes(weekdayName) && <Tag label={weekdayName} />}
+        {day.isRest && <Tag label="Rest day" icon="moon" tone="info" />}
+      </Row>
+      <Icon name="create-outline" size={18} tone="secondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.sm,
+  },
+  labels: { flex: 1 },
+});

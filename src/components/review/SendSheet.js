@@ -1,0 +1,56 @@
+import Avatar from '../common/Avatar';
+import BottomSheet from '../common/BottomSheet';
+import CheckRow from '../common/CheckRow';
+import Column from '../common/Column';
+import EmptyState from '../common/EmptyState';
+import QueryBoundary from '../common/QueryBoundary';
+
+function compareByName(firstLink, secondLink) {
+  return firstLink.clientName.localeCompare(secondLink.clientName);
+}
+
+/** Chooses one client from `linksQuery`. `children` stand above the list. */
+export default function SendSheet({
+  linksQuery,
+  linkId,
+  onChoose,
+  onInvite,
+  children,
+  ...sheetProps
+}) {
+  function renderLinks(links) {
+    if (links.length === 0) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          title="No clients yet"
+          message="Your review is kept while you invite one."
+          action={{ label: 'Invite a client', onPress: onInvite }}
+        />
+      );
+    }
+    return (
+      <>
+        {children}
+        <Column gap="none" role="radiogroup" aria-label="Client">
+          {[...links].sort(compareByName).map(({ id, clientName }) => (
+            <CheckRow
+              key={id}
+              role="radio"
+              title={clientName}
+              leading={<Avatar name={clientName} size={40} />}
+              isChecked={id === linkId}
+              onPress={() => onChoose(id)}
+            />
+          ))}
+        </Column>
+      </>
+    );
+  }
+
+  return (
+    <BottomSheet title="Start date and client" {...sheetProps}>
+      <QueryBoundary queries={[linksQuery]}>{renderLinks}</QueryBoundary>
+    </BottomSheet>
+  );
+}
