@@ -2,6 +2,8 @@ import { isScheduleLabel } from '../outline/labels.js';
 import { getHeaderRole } from '../table/columns.js';
 import { joinTexts } from './boxes.js';
 
+const MERGED_ROLES = ['week', 'day', 'date', 'title', 'name', 'exercise'];
+
 const getTop = (cells) => Math.min(...cells.map((cell) => cell.y));
 const getBottom = (cells) => Math.max(...cells.map((cell) => cell.bottom));
 const getMiddle = (cells) => (getTop(cells) + getBottom(cells)) / 2;
@@ -53,13 +55,17 @@ function raiseLabels(rows, columnIndex) {
 }
 
 /**
- * A day or week in a merged cell is drawn at the middle or bottom of its rows. Moves each such
+ * A day or name in a merged cell is drawn at the middle or bottom of its rows. Moves each such
  * label, in place, to the first row that it spans. A row here is an array of cells a column.
  */
 export function raiseMergedLabels([headerRow, ...bodyRows]) {
   const columnIndexes = [...headerRow.keys()].filter((columnIndex) => {
     const header = joinTexts(headerRow[columnIndex]);
-    if (header) return ['week', 'day', 'date', 'title'].includes(getHeaderRole(header));
+    if (header)
+      return (
+        MERGED_ROLES.includes(getHeaderRole(header)) ||
+        (columnIndex === 0 && isScheduleLabel(header))
+      );
     return bodyRows.every((row) => row[columnIndex].every((cell) => isScheduleLabel(cell.text)));
   });
   columnIndexes.reverse().forEach((columnIndex) => raiseLabels(bodyRows, columnIndex));

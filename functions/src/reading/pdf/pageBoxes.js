@@ -13,9 +13,15 @@ const SYMBOL_GLYPHS = /[\p{Co}\p{Cc}]/gu;
 
 async function readTextItems(page) {
   const items = [];
-  for await (const chunk of page.streamTextContent().values({ preventCancel: true })) {
-    items.push(...chunk.items.filter((item) => item.str.trim() !== ''));
-    if (items.length > MAX_ITEMS_PER_PAGE) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
+  const reader = page.streamTextContent().getReader();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    items.push(...chunk.value.items.filter((item) => item.str.trim() !== ''));
+    if (items.length > MAX_ITEMS_PER_PAGE) {
+      const refusal = createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
+      // PDF.js cannot close a document while a stream of it is open.
+      await reader.cancel(refusal);
+      throw refusal;
+    }
   }
   return items;
 }

@@ -6,7 +6,7 @@ import { readFreeRow } from './freeRows.js';
 import { convertMaxesToNotes } from './maxes.js';
 import { pivotExerciseColumns } from './pivot.js';
 import { readBody } from './readBody.js';
-import { createLine, createRows, padRows } from './rows.js';
+import { createLine, createRows, getFilledCells, padRows } from './rows.js';
 import { mergeStackedHeaders } from './stackedHeaders.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
@@ -18,6 +18,18 @@ const UNIT_REMARK = /\b(?:(?:weights?|loads?)(?: \w+){0,2} in|units?:?) +(kg|kil
 export function findStatedLoadUnit(grid) {
   const remark = grid.map((cells) => UNIT_REMARK.exec(cells.join(' '))).find(Boolean);
   return remark ? findUnit(remark[1]) : '';
+}
+
+/** A header that is repeated between two data rows, as at a page break, opens no new table. */
+function dropRepeatedHeaders(rows) {
+  let headerText = null;
+  return rows.filter((row, index) => {
+    if (!isHeaderRow(row.cells)) return true;
+    const isRepeat =
+      row.cells.join('\t') === headerText && getFilledCells(rows[index - 1]).length > 2;
+    headerText = row.cells.join('\t');
+    return !isRepeat;
+  });
 }
 
 function readSection(rows, loadUnit) {
@@ -36,7 +48,7 @@ function readSection(rows, loadUnit) {
 export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
   const sourceRows = convertMaxesToNotes(createRows(grid));
   const stackedRows = mergeStackedHeaders(padRows(unfoldPanels(sourceRows)));
-  const rows = padRows(pivotExerciseColumns(stackedRows));
+  const rows = dropRepeatedHeaders(padRows(pivotExerciseColumns(stackedRows)));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
   return groupLinesByWeek(sections.flatMap((section) => readSection(section, loadUnit)));
 }

@@ -34,11 +34,7 @@ function continuesExercise(record, [first]) {
 
 /** Numbers the members of each superset from a column that holds only its letter or number. */
 function labelSupersetMember(record, previous) {
-  if (!record.group || /^(?:[a-z]\d|\d[a-z])$/i.test(record.group)) return;
-  if (!/^[a-z\d]$/i.test(record.group)) {
-    record.notes.unshift(record.group);
-    return;
-  }
+  if (record.group?.length !== 1) return;
   record.memberIndex = previous?.group === record.group ? previous.memberIndex + 1 : 0;
   const isNumbered = /\d/.test(record.group);
   record.order = isNumbered ? 'abcdefghi'[record.memberIndex] : `${record.memberIndex + 1}`;
@@ -66,6 +62,8 @@ export function readBody(rows, columns, loadUnit) {
       continue;
     }
     const record = readRecord(row, columns, loadUnit);
+    // An exercise that is named once runs on through the rows of its later weeks.
+    if (record.week && !record.day && hasValues(record)) record.exercise ??= records[0]?.exercise;
     const headings = listNewHeadings(record);
     addLines(headings.map((heading) => createLine(heading, [row])));
     const isRestHeading =

@@ -9,12 +9,13 @@ const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]
 const CONNECTOR = /^[x×@]$/i;
 const TRAILING_LINK = / \((https?:\S+)\)$/;
 const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail/i;
-const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise', 'group'];
+const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise'];
 
 /** Such a cell places or names the exercise. Any other cell is a value or a note. */
 function isStructuralCell({ role }, cell) {
   if (role === 'unit') return findUnit(cell) !== '' || /^reps?$/i.test(cell);
   if (role === 'order' || role === 'setNumber') return /^(?:set )?\w{1,3}[.)]?$/i.test(cell);
+  if (role === 'group') return /^(?:[a-z]\d?|\d[a-z]?)$/i.test(cell);
   return TEXT_ROLES.includes(role);
 }
 

@@ -1,5 +1,5 @@
 import { isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { getHeaderRole } from './columns.js';
+import { getHeaderRole, isValueRole } from './columns.js';
 import { getFilledCells, hasContent, isHeadingRow, isPlaceholder } from './rows.js';
 
 const TICK_MARK = /^(?:[x✓✔✅☑•●*y]|yes)$/iu;
@@ -7,7 +7,8 @@ const SCHEDULE_ROLES = ['week', 'day', 'title', 'date'];
 
 /** Names the column that a label such as "Week 1" headed, now that the label is a heading. */
 function getImplicitHeader(sharedRoles) {
-  if (sharedRoles.includes('exercise') || sharedRoles.includes('name')) return 'Prescription';
+  const describesExercise = (role) => role === 'exercise' || role === 'name' || isValueRole(role);
+  if (sharedRoles.some(describesExercise)) return 'Prescription';
   return sharedRoles.some((role) => SCHEDULE_ROLES.includes(role)) ? 'Exercise' : '';
 }
 
