@@ -2,8 +2,10 @@
 // blank. A text is read by dropping repeats and then blanks, so many paths give the same text.
 import { findMaximum } from '../statistics.js';
 
-const BEAM_WIDTH = 24;
-const MIN_CHARACTER_PROBABILITY = 0.0002;
+const BEAM_WIDTH = 20;
+
+/** A path is pruned once it is this much less likely than the best one. */
+const MIN_RELATIVE_PROBABILITY = 0.0003;
 
 /** Lets a view that missed a character count against a text without vetoing it. */
 const FLOOR_PROBABILITY = 0.00001;
@@ -27,12 +29,13 @@ function extendBeam(beam, frame) {
     prefixes.get(text)[ending] += probability;
   };
 
-  for (const { text, onBlank, onCharacter } of beam) {
+  const minProbability = MIN_RELATIVE_PROBABILITY * Math.max(...frame.values());
+  for (const { text, onBlank, onCharacter, relativeScore } of beam) {
     const total = onBlank + onCharacter;
     const lastCharacter = text.at(-1) ?? ' ';
     addPaths(text, 'onBlank', total * (frame.get('') ?? FLOOR_PROBABILITY));
     for (const [character, probability] of frame) {
-      if (character === '' || probability < MIN_CHARACTER_PROBABILITY) continue;
+      if (character === '' || relativeScore * probability < minProbability) continue;
       const isRepeat = character === lastCharacter;
       const extension = (isRepeat ? onBlank : total) * probability;
       if (isRepeat) addPaths(text, 'onCharacter', onCharacter * probability);
@@ -47,16 +50,19 @@ function extendBeam(beam, frame) {
 
 /** Returns the likeliest texts by prefix beam search. `scorePrefix(text)` gives a log prior. */
 export function searchTexts(frames, scorePrefix) {
-  let beam = [{ text: '', onBlank: 1, onCharacter: 0 }];
+  const priors = new Map();
+  const getScore = ({ text, onBlank, onCharacter }) => {
+    if (!priors.has(text)) priors.set(text, Math.exp(scorePrefix(text)));
+    return (onBlank + onCharacter) * priors.get(text);
+  };
+
+  let beam = [{ text: '', onBlank: 1, onCharacter: 0, relativeScore: 1 }];
   for (const frame of frames) {
     beam = extendBeam(beam, frame)
-      .map((prefix) => ({
-        prefix,
-        score: Math.log(prefix.onBlank + prefix.onCharacter) + scorePrefix(prefix.text),
-      }))
+      .map((prefix) => ({ prefix, score: getScore(prefix) }))
       .sort((first, second) => second.score - first.score)
       .slice(0, BEAM_WIDTH)
-      .map(({ prefix }) => prefix);
+      .map(({ prefix, score }, _, [best]) => ({ ...prefix, relativeScore: score / best.score }));
   }
   return beam.map(({ text }) => text.trim());
 }
@@ -77,7 +83,7 @@ export function getLogLikelihood(frames, text) {
       const blankProbability = getProbability('') + (isSpaceIgnored ? getProbability(' ') : 0);
       onBlank[count] = (onBlank[count] + onCharacter[count]) * blankProbability;
       if (count === 0) continue;
-      let mass = onCharacter[count] + getEntryMass(count - 1, character);
+      let mass = getEntryMass(count - 1, character) + (character === ' ' ? 0 : onCharacter[count]);
       if (text[count - 2] === ' ') {
         mass += getEntryMass(count - 2, character) * OMITTED_SPACE_PROBABILITY;
       }

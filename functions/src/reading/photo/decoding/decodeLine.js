@@ -24,15 +24,19 @@ function isCrisp(frames, rawText) {
 
 /** Returns `{ text, logPrior, logLikelihoods, score }` for every text that a view suggests. */
 function rankCandidates(views) {
-  const expandedViews = views.map(addLookAlikes);
-  return listDistinct(expandedViews.flatMap((frames) => searchTexts(frames, scorePrefix)))
+  return listDistinct(views.flatMap((frames) => searchTexts(frames, scorePrefix)))
     .map((text) => {
       const logPrior = scoreLine(text);
-      const logLikelihoods = expandedViews.map((frames) => getLogLikelihood(frames, text));
+      const logLikelihoods = views.map((frames) => getLogLikelihood(frames, text));
       const score = logPrior + getSum(logLikelihoods) / views.length;
       return { text, logPrior, logLikelihoods, score };
     })
     .sort((first, second) => second.score - first.score);
+}
+
+function decodeViews(views, rawText) {
+  const candidates = rankCandidates(views);
+  return { text: formatText(candidates[0].text, rawText), doubt: findDoubt(candidates) };
 }
 
 /**
@@ -43,11 +47,10 @@ export function decodeLine(views) {
   const rawText = views.map((frames) => decodeGreedily(frames).trim()).find(Boolean);
   if (!rawText) return { text: '', doubt: null, isCrisp: false };
 
-  const candidates = rankCandidates(views);
-  const { text } = candidates[0];
-  return {
-    text: formatText(text, rawText),
-    doubt: findDoubt(candidates),
-    isCrisp: isCrisp(views[0], text) && !findMalformedText(text),
-  };
+  // Print is taken at its word unless that breaks the grammar, as "1OOkg" does.
+  if (isCrisp(views[0], rawText)) {
+    const literal = decodeViews(views, rawText);
+    if (!literal.doubt && !findMalformedText(literal.text)) return { ...literal, isCrisp: true };
+  }
+  return { ...decodeViews(views.map(addLookAlikes), rawText), isCrisp: false };
 }

@@ -53,7 +53,7 @@ export function findDoubt(candidates) {
 function isMalformed(token, index, tokens) {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   if (isNumber(token)) return getTokenCost(tokens, index) >= IMPLAUSIBLE_COST;
-  if (token === 'x' || token === '@') return !isNumber(next) && !getLexicon().words.has(next);
+  if (token === 'x' || token === '@') return !isNumber(next) && !getLexicon().wordCosts.has(next);
   const isLabel = index === 0 && token.length === 1;
   const isBesideNumber = (isNumber(previous) && index > 1) || (isNumber(next) && token.length < 3);
   const isStrayLetter = isWord(token) && token.length === 1 && getTokenCost(tokens, index) > 0;

@@ -14,13 +14,13 @@ export function formatText(text, rawText) {
     .replace(/^(\d{1,2}[.)]|-)(?=[a-z])/, '$1 ')
     .replace(/ ?@ ?/g, ' @ ')
     .trim();
-  if (isWrittenInCapitals(rawText)) return spacedText.toUpperCase();
-
+  const isInCapitals = isWrittenInCapitals(rawText);
   const rawWords = (rawText.match(/[a-z]+/gi) ?? []).filter((word) => REGULAR_CASING.test(word));
-  const casedText = spacedText.replace(
-    /[a-z]+/g,
-    (word) => rawWords.find((rawWord) => word !== 'x' && rawWord.toLowerCase() === word) ?? word,
-  );
+  const casedText = spacedText.replace(/[a-z]+/g, (word) => {
+    if (word === 'x') return word;
+    const rawWord = rawWords.find((candidate) => candidate.toLowerCase() === word);
+    return rawWord ?? (isInCapitals ? word.toUpperCase() : word);
+  });
   const isCapitalized = /^[^a-z]?[A-Z]/.test(rawText);
   return isCapitalized ? casedText.replace(/^[a-z]/, (letter) => letter.toUpperCase()) : casedText;
 }

@@ -1,16 +1,24 @@
 import { getSum } from '../statistics.js';
 import { getLexicon } from './lexicon.js';
-import { getNumberCost, IMPLAUSIBLE_COST, isUnit } from './numberCosts.js';
+import { getNumberCost, IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
 
-const KNOWN_WORD_COST = 1.5;
-const SHORT_WORD_COST = 2.5;
+const LABEL_COST = 1;
+const SHORT_WORD_COST = 1;
 const SINGLE_LETTER_COST = 4;
-const UNKNOWN_LETTER_COST = 0.3;
+const UNKNOWN_LETTER_COST = 0.4;
 const PUNCTUATION_COST = 2;
-const ODD_SPACING_COST = 1;
+const LABELLED_WORD = /^(day|week|block|phase|workout|session|plan)$/;
 
-/** A digit that ends a word, or an "x" spaced on one side only: "dip5 x20" has both. */
-const ODD_SPACING = /(?<=[a-z]{2})\d|(?<=\d) x\d|(?<=\d)x \d/g;
+/** Spellings whose tokens are each plausible but which are typical of a misreading. */
+const PATTERN_COSTS = [
+  [/(?<=[a-z]{2})\d/g, 1], // "dip5"
+  [/(?<=\d)(?: x|x )\d/g, 1], // "5 x20"
+  [/(?<=\d)[a-wyz]+\d/g, 3], // "65k9"
+  [/(?<=\d ?)(?:k\b|#)/g, 2.5], // "40k"
+  [/(?<=[a-z] )(?:kg|lb|sec)s?\b/g, 3], // "4s sec"
+  [/\((?!.*\))/g, 3], // "(30kg"
+  [/[-.,:]$/g, 1],
+];
 
 /** Splits lower-case `text` into words, numbers and single symbols. */
 export function tokenize(text) {
@@ -27,20 +35,28 @@ export function isWord(token = '') {
 
 function getWordCost(tokens, index) {
   const [previous, word, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  const { words, pairs } = getLexicon();
+  const { wordCosts, pairs } = getLexicon();
+  if (word === 'x' && !next) return IMPLAUSIBLE_COST;
   if (isNumber(previous) && isUnit(word)) return 0;
   if (pairs.has(`${previous === '-' ? tokens[index - 2] : previous} ${word}`)) return 0;
-  if (word === 'x' && isNumber(next)) return KNOWN_WORD_COST;
-  if (word.length === 1) return SINGLE_LETTER_COST;
-  if (words.has(word)) return word.length === 2 ? SHORT_WORD_COST : KNOWN_WORD_COST;
+  if (word === 'x' && isNumber(next)) return PUNCTUATION_COST;
+  if (word.length === 1) {
+    const startsName = pairs.has(`${word} ${next === '-' ? tokens[index + 2] : next}`);
+    const isOrderLabel = index === 0 && /^[a-h][1-4.)]$/.test(word + next);
+    const isLabel = startsName || isOrderLabel || (LABELLED_WORD.test(previous) && word <= 'e');
+    return isLabel ? LABEL_COST : SINGLE_LETTER_COST;
+  }
+  if (wordCosts.has(word)) return wordCosts.get(word) + (word.length === 2 ? SHORT_WORD_COST : 0);
   return IMPLAUSIBLE_COST + UNKNOWN_LETTER_COST * word.length;
 }
 
 function getSymbolCost(tokens, index) {
   const [previous, symbol, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (symbol === '@' && isNumber(next)) return 0;
-  if (isNumber(previous) && (isUnit(symbol) || (index === 1 && /[.)]/.test(symbol)))) return 0;
-  if (symbol === '-') return PUNCTUATION_COST / 4;
+  if (isListMarker(tokens, index) || (isNumber(previous) && isUnit(symbol))) return 0;
+  if (symbol === '@' && !next) return IMPLAUSIBLE_COST;
+  const isJoiningNumbers = /[:/]/.test(symbol) && isNumber(previous) && isNumber(next);
+  if (symbol === '-' || isJoiningNumbers) return PUNCTUATION_COST / 4;
   return /[.,:;/()+&@'!?=]/.test(symbol) ? PUNCTUATION_COST : IMPLAUSIBLE_COST;
 }
 
@@ -53,8 +69,10 @@ export function getTokenCost(tokens, index) {
 /** Returns the log prior of a whole line. */
 export function scoreLine(text) {
   const tokens = tokenize(text);
-  const spacingCost = ODD_SPACING_COST * (text.match(ODD_SPACING)?.length ?? 0);
-  return -spacingCost - getSum(tokens.map((_, index) => getTokenCost(tokens, index)));
+  const patternCosts = PATTERN_COSTS.map(
+    ([pattern, cost]) => cost * (text.match(pattern)?.length ?? 0),
+  );
+  return -getSum(patternCosts) - getSum(tokens.map((_, index) => getTokenCost(tokens, index)));
 }
 
 /** Returns the log prior of the start of a line, leaving out tokens whose role is still open. */

@@ -2,19 +2,22 @@
 const TWIN_SHARE = 0.3;
 const RESEMBLANCE_SHARE = 0.02;
 
+/** The recognizer reports a blank for unfamiliar handwriting, so faint characters are boosted. */
+const SOFTENING_EXPONENT = 0.8;
+
 // Each table maps what the recognizer reports to what the writer may have meant.
 // prettier-ignore
 const TWINS = {
-  o: '0', O: '0', l: '1i', I: '1l', '|': '1l', s: '5', S: '5', z: '2', Z: '2', q: '9g', g: '9',
-  b: '6', 0: 'o', 1: 'li', 5: 's', 9: 'gq', 6: 'bg', '*': 'x', $: 's5',
+  o: '0', O: '0', l: '1i', I: '1l', '|': '1l', '(': '1', '\\': '1', s: '5', S: '5', z: '2', Z: '2',
+  q: '9g', g: '9', b: '6', 0: 'o', 1: 'li', 5: 's', 9: 'gq', 6: 'bg', '*': 'x', $: 's5',
 };
 // prettier-ignore
 const RESEMBLANCES = {
-  i: '1l', '!': '1l', '/': '1l', '\\': '1l', '(': '1lc', ')': '1', '[': '1l', ']': '1', t: '1lx',
-  T: '7', B: '8', G: '6', D: '0', Q: '0@', A: '4', H: '4', y: '4xg', Y: '4x', '+': 'tx', '&': '8',
-  '?': '27', a: '@ou9', e: '@c', c: 'e', C: '@', k: 'x', K: 'x', h: 'k', r: 'x', v: 'ur', u: 'an',
-  n: 'u', o: 'a', l: 't', L: '1c', s: 'g', 2: 'z', 8: 'bg', 3: 'gs', 5: 'g', ',': '.', '~': '-',
-  _: '-', '-': '.', '.': '-',
+  i: '1l', '!': '1l', '/': '1l', '(': 'lc', ')': '1', '[': '1l', ']': '1', t: '1lx', T: '7',
+  B: '8', G: '6', D: '0o', Q: '0@', A: '4', H: '4', y: '4xg', Y: '4x', '+': 'tx', '&': '8',
+  '%': '8', '?': '27', a: '@ou9', e: '@cu', c: 'e', C: '@0', k: 'x', K: 'x', h: 'k', r: 'x',
+  '<': 'x', v: 'ur', V: 'u', u: 'an', U: '0', n: 'u', o: 'a', l: 't', L: '16c', s: 'g', 1: '/',
+  2: 'z', 8: 'bg', 3: 'g', 5: 'g', ',': '.', ';': ':', '~': '-', _: '-', '-': '.', '.': '-',
 };
 
 /** Lower-cases `frames` and adds look-alikes, so that context decides between "1OO" and "100". */
@@ -23,7 +26,8 @@ export function addLookAlikes(frames) {
     const expanded = new Map();
     const add = (character, probability) =>
       expanded.set(character, (expanded.get(character) ?? 0) + probability);
-    for (const [character, probability] of frame) {
+    for (const [character, rawProbability] of frame) {
+      const probability = character.trim() ? rawProbability ** SOFTENING_EXPONENT : rawProbability;
       add(character.toLowerCase(), probability);
       for (const twin of TWINS[character] ?? '') add(twin, probability * TWIN_SHARE);
       for (const other of RESEMBLANCES[character] ?? '')

@@ -2,10 +2,12 @@
 // tenfold drop in how often they write it.
 
 const LOAD_UNIT = /^(kgs?|lbs?|kilos?|pounds?|#)$/;
-const MEASURE_UNIT = /^(s|secs?|seconds?|m|mins?|minutes?|k|km|miles?|cals?|%)$/;
-const SET_WORD = /^(x|sets?|rounds?)$/;
+const SECONDS_UNIT = /^(s|secs?|seconds?)$/;
+const MEASURE_UNIT = /^(m|mins?|minutes?|k|km|miles?|cals?|%)$/;
+const SET_WORD = /^(x|sets?|rounds?|rds)$/;
 const REP_WORD = /^(reps?|rm)$/;
-const ORDINAL_WORD = /^(day|weeks?|wk|block|phase|set|rpe|rir|[a-ew])$/;
+const ORDINAL_WORD = /^(day|weeks?|wk|block|phase|rpe|rir|[a-ew])$/;
+const CLOCK_SECONDS = /^[0-5]\d$/;
 const COMMON_REPS = new Set([3, 4, 5, 6, 8, 10, 12, 15, 20]);
 
 /** From this cost up, a token is more likely misread than written that way. */
@@ -13,11 +15,18 @@ export const IMPLAUSIBLE_COST = 5;
 
 /** Returns whether `token` gives a meaning to the number before it. */
 export function isUnit(token = '') {
-  return [LOAD_UNIT, MEASURE_UNIT, SET_WORD, REP_WORD].some((pattern) => pattern.test(token));
+  return [LOAD_UNIT, SECONDS_UNIT, MEASURE_UNIT, SET_WORD, REP_WORD].some((pattern) =>
+    pattern.test(token),
+  );
+}
+
+/** Returns whether the token at `index` is the stop or bracket of "1. Squat" or "1) Squat". */
+export function isListMarker(tokens, index) {
+  return index === 1 && /^\d+[.)][a-z]/.test(tokens.slice(0, 3).join(''));
 }
 
 function getLoadCost(value) {
-  if (value === 0 || value > 700) return 9;
+  if (value > 700) return 9;
   const sizeCost = value > 405 ? 3 : 0;
   if (value % 2.5 === 0) return sizeCost + 0.3;
   if (Number.isInteger(value)) return value <= 50 ? 1 + (value % 2) / 2 : sizeCost + 3.5;
@@ -43,6 +52,12 @@ function getMeasureCost(value) {
   return value <= 12 ? 1.5 : 3.5;
 }
 
+/** "3x1s" is a misread "3x15", and "3x8 70s" most likely a misread load. */
+function getSecondsCost(value, previous) {
+  if (previous === 'x' && value < 10) return IMPLAUSIBLE_COST;
+  return getMeasureCost(value) + (/^[\d@]/.test(previous) ? 3.5 : 0);
+}
+
 /** Returns the cost of the number at `index` of `tokens`, in the role that its neighbours give. */
 export function getNumberCost(tokens, index) {
   const [previous = '', token, next = ''] = [tokens[index - 1], tokens[index], tokens[index + 1]];
@@ -50,14 +65,17 @@ export function getNumberCost(tokens, index) {
   const earlierValue = Number(tokens[index - 2]);
 
   if (previous === 'tempo') return 1;
-  if (previous === ':' && earlierValue >= 0 && /^[0-5]\d$/.test(token)) return 0;
-  if (/^0\d/.test(token)) return 8;
-  if (LOAD_UNIT.test(next)) return getLoadCost(value);
+  if (previous === ':' && earlierValue >= 0 && CLOCK_SECONDS.test(token)) return 0;
+  if (next === ':' && value < 60 && CLOCK_SECONDS.test(tokens[index + 2])) return 0;
+  if (/^0\d*$/.test(token)) return 8;
+  // "5x55kg" is valid, but is more often "5x5 5kg" with its space omitted.
+  if (LOAD_UNIT.test(next)) return getLoadCost(value) + (previous === 'x' ? 3 : 0);
+  if (SECONDS_UNIT.test(next)) return getSecondsCost(value, previous);
   if (MEASURE_UNIT.test(next)) return getMeasureCost(value);
   if (previous === '@') return getLoadCost(value);
   if (previous === 'x' || previous === 'of' || REP_WORD.test(next)) return getRepCost(value);
   if (SET_WORD.test(next)) return getSetCost(value);
   if (previous === '-' && value > earlierValue) return getRepCost(value);
-  if (value <= 12 && (ORDINAL_WORD.test(previous) || (index === 0 && /[.)]/.test(next)))) return 0;
+  if (value <= 12 && (ORDINAL_WORD.test(previous) || isListMarker(tokens, index + 1))) return 0;
   return (index === 0 ? 1 : 2.5) + Math.min(getRepCost(value), getLoadCost(value));
 }

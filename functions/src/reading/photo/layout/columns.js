@@ -29,7 +29,7 @@ function areIndependent(leftTexts, rightTexts) {
 
 /** Divides `rows` at the left edge of `anchor`, or returns null if no column starts there. */
 function divideAt(rows, anchor) {
-  const isOnRight = (segment) => segment.left >= anchor.left;
+  const isOnRight = ({ left, right }) => left + (right - left) / 4 >= anchor.left;
   const isOnLeft = (segment) => !isOnRight(segment);
   const listTexts = (isOnSide) =>
     rows.map((row) => getRowText(row.filter(isOnSide))).filter(Boolean);
