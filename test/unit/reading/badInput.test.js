@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { deflateSync } from 'node:zlib';
 import { MAX_FILE_BYTES, MAX_IMPORT_LINES } from '@chalkpost/domain/limits';
 import { CFB } from '@e965/xlsx';
 import { extractFileText } from '../../../functions/src/reading/index.js';
@@ -19,6 +20,11 @@ function buildEncryptedWorkbook() {
 
 function buildInflatingDocx() {
   return buildZip({ 'word/document.xml': Buffer.alloc(9 * 2 ** 20, ' ') });
+}
+
+function buildInflatingPdf() {
+  const stream = deflateSync(Buffer.alloc(33 * 2 ** 20)).toString('latin1');
+  return Buffer.from(`%PDF-1.4\n<< /Filter /FlateDecode >>\nstream\n${stream}\n%%EOF`, 'latin1');
 }
 
 function buildDocxWithFalseSize() {
@@ -60,6 +66,8 @@ const UNREADABLE_FILES = [
   ['text that is not UTF-8', 'a.csv', () => Buffer.from('Squat 3×5', 'latin1'), /UTF-8/],
   ['a CSV file with an unclosed quote', 'a.csv', () => Buffer.from('a,b\n"c,d'), /row 2/],
   ['an archive that inflates hugely', 'a.docx', buildInflatingDocx, TOO_MUCH],
+  ['a PDF that inflates hugely', 'a.pdf', buildInflatingPdf, TOO_MUCH],
+  ['a PDF page of countless words', 'a.pdf', () => buildPdf([Array(6000).fill({ text: 'Dip', x: 60, y: 90 })]), TOO_MUCH],
   ['an archive that understates its size', 'a.docx', buildDocxWithFalseSize, /damaged/],
   ['a sheet that claims every cell', 'a.xlsx', buildWorkbookClaimingEveryCell, TOO_MUCH],
   ['a sheet that repeats a cell billions of times', 'a.ods', buildOdsWithRepeatedCells, TOO_MUCH],

@@ -23,6 +23,12 @@ describe('a PDF table', () => {
     assert.deepEqual(await readPages(page), ['Dip 3x10, rest 60s']);
   });
 
+  test('separates a right-aligned number from the cell that it touches', async () => {
+    const values = layOutRows([['Leg Curl', 3, '8-12']], { columnLefts: [60, 251, 260], top: 140 });
+    const page = [...layOutRows([HEADER], { columnLefts }), ...values];
+    assert.deepEqual(await readPages(page), ['Leg Curl 3x8-12']);
+  });
+
   test('joins a name that wraps around vertically centred values', async () => {
     const page = [
       ...layOutRows([HEADER], { columnLefts }),
@@ -75,6 +81,10 @@ describe('a PDF page', () => {
   test('is read across where the days run across', async () => {
     const page = layOutColumns([...monday, ...thursday], [...tuesday, ...friday]);
     assert.deepEqual(await readPages(page), week);
+  });
+
+  test('closes up a letter-spaced heading', async () => {
+    assert.deepEqual(await readPages(layOutRows(['M O N D AY', 'Dip 3x8'])), ['MONDAY', 'Dip 3x8']);
   });
 
   test('joins a wrapped line', async () => {

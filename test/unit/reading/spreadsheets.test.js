@@ -80,6 +80,12 @@ describe('a workbook', () => {
     assert.deepEqual(lines, ['Squat 3x8-12 @ 80kg']);
   });
 
+  test('keeps the link on an exercise name as a note', async () => {
+    const linkedName = { t: 's', v: 'Squat', l: { Target: 'https://example.com/squat' } };
+    const lines = await readWorkbook({ Plan: SQUAT_TABLE }, setSheetFields({ A2: linkedName }));
+    assert.deepEqual(lines, ['Squat 3x5 @ 80kg (https://example.com/squat)']);
+  });
+
   test('applies a merged set count to each row that it spans', async () => {
     const options = setSheetFields({ '!merges': [{ s: { r: 1, c: 1 }, e: { r: 2, c: 1 } }] });
     const lines = await readWorkbook({ Plan: [...SQUAT_TABLE, ['Dip', null, 10]] }, options);

@@ -85,6 +85,30 @@ const LAYOUTS = {
     ['Superset|Exercise|Sets|Reps', 'A|Curl|3|10', 'A|Dip|3|12'],
     ['A1. Curl 3x10', 'A2. Dip 3x12'],
   ],
+  'a row for reps and another for weight': [
+    ['Exercise||Set 1|Set 2', 'Squat|Reps|8|6', '|Weight (kg)|60|70'],
+    ['Squat 1x8 @ 60kg, 1x6 @ 70kg'],
+  ],
+  'a row a week under each exercise': [
+    ['Mon', 'Exercise|Week|Sets|Reps', 'Squat|1|3|5', '|2|4|5', 'Row|1|3|8', '|2|4|8'],
+    ['Week 1', 'Mon', 'Squat 3x5', 'Row 3x8', 'Week 2', 'Mon', 'Squat 4x5', 'Row 4x8'],
+  ],
+  'named days down a column that the week heads': [
+    ['Week 1|Exercise|Sets|Reps', 'Heavy|Squat|3|5', '|Row|3|8'],
+    ['Week 1', 'Day: Heavy', 'Squat 3x5', 'Row 3x8'],
+  ],
+  'labels typed in two cells': [
+    ['Week:|2', 'Day:|Monday', 'Exercise|Sets|Reps', 'Squat|3|5'],
+    ['Week 2', 'Monday', 'Squat 3x5'],
+  ],
+  'maxes above the program as notes': [
+    ['Lift|1RM', 'Squat|140', 'Exercise|Sets|Reps', 'Squat|3|5'],
+    ['Note: Lift - 1RM', 'Note: Squat - 140', 'Squat 3x5'],
+  ],
+  'a header repeated at a page break': [
+    ['Day|Exercise|Sets|Reps', 'Mon|Squat|3|5', 'Day|Exercise|Sets|Reps', 'Mon|Row|3|8'],
+    ['Mon', 'Squat 3x5', 'Row 3x8'],
+  ],
   'no header': [
     ['Monday|Squat|3|5|100kg', '|Row|3x8'],
     ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],

@@ -22,6 +22,8 @@ const CLEAR_ROWS = [
   ['a list of reps and loads', 'Lift|Sets|Reps|kg', 'Row|3|10/8/8|40/50/50', 'Row 1x10 @ 40kg, 2x8 @ 50kg'],
   ['a load in words as a note', 'Lift|Sets|Reps|Load', 'Row|3|8|red band', 'Row 3x8 (Load: red band)'],
   ['an unknown column as a note', 'Lift|Sets|Reps|Seat', 'Row|3|8|4', 'Row 3x8 (Seat: 4)'],
+  ['a header that only mentions its role', 'Lift|Sets|Reps|Dumbbell weight', 'Row|3|8|20', 'Row 3x8 @ 20'],
+  ['a load with its percentage', 'Lift|Sets|Reps|Load (% 1RM)|kg', 'Row|3|8|70|50', 'Row 3x8 @ 50kg (70%)'],
   ['a superset label', '#|Lift|Sets|Reps', 'A1|Row|3|8', 'A1. Row 3x8'],
 ];
 
@@ -33,6 +35,7 @@ const DOUBTFUL_ROWS = [
   ['a list of reps turned into a date', 'Lift|Sets|Reps', 'Row|3|2008-12-10', /into the date/],
   ['more sets than listed reps', 'Lift|Sets|Reps', 'Row|4|12/10/8', /number of sets/],
   ['a set whose load could be its reps', 'Lift|Set 1|Set 2', 'Curl|12x10|12x8', /which is the weight/],
+  ['logged numbers that could be reps or loads', 'Lift|Reps|Set 1|Set 2', 'Dip|8-12|12|10', /reps or the weight/],
   ['values with no exercise', 'Lift|Sets|Reps', '|3|8', /names no exercise/],
 ];
 

@@ -38,12 +38,12 @@ const ROLE_PATTERNS = Object.entries({
     'sets? ?(?:x|and|by)? ?rep(?:etition)?s?(?: (?:x |or )?(?:time|duration|load|weight))?|(?:set |rep |set rep )?scheme|prescription|protocol|dose|dosage|rx',
   reversedScheme: 'reps? ?x? ?sets?',
   loadByReps: '(?:weight|load|wt) ?x? ?reps?|x reps',
-  sets: '(?:total )?sets?|rounds?|satze|series?',
+  sets: 's|(?:total )?sets?|rounds?|satze|series?',
   repsMin: 'min reps?|reps? (?:min|low|from)',
   repsMax: 'max reps?|reps? (?:max|high|to)',
-  reps: 'rep(?:etition)?s?(?: (?:or )?(?:time|duration|hold|distance))*|(?:time|duration) (?:or )?reps|wdh|wiederholungen|repeticiones|ripetizioni',
+  reps: 'r|rep(?:etition)?s?(?: (?:or )?(?:time|duration|hold|distance))*|(?:time|duration) (?:or )?reps|wdh|wiederholungen|repeticiones|ripetizioni',
   repsPerSide: 'reps? (?:per |each )?(?:side|leg|arm)',
-  load: '(?:weights?|load(?:ing)?|wt|wgt|resistance)(?: (?:weight|load|intensity|resistance|band|rpe))?|gewicht|peso|carga|charge|poids|carico',
+  load: 'w|(?:weights?|load(?:ing)?|wt|wgt|resistance)(?: (?:weight|load|intensity|resistance|band|rpe))?|gewicht|peso|carga|charge|poids|carico',
   intensity: 'intensity|effort|rpe (?:1 ?rm|load|rir)|intensity load',
   rpe: '(?:intensity |effort )?rpe(?: 1 10)?',
   rir: 'rir|reps reserve',
@@ -88,7 +88,7 @@ function classifyField(text) {
     text,
   );
   const { key, role } = matchRole(unitless);
-  if (unit === '%' && /^(?:e?1 ?rm|rm|tm|(?:training )?max)$/.test(key)) {
+  if (unit === '%' && /\b(?:e?1 ?rm|rm|tm|max)$/.test(key)) {
     return { role: 'percent', unit };
   }
   const unitRole = key === '' ? ROLE_BY_UNIT[unit] : undefined;

@@ -1,17 +1,27 @@
 import { listDistinct, splitBefore } from '../arrays.js';
 import { createLine } from './rows.js';
-import { appendUnit, splitPerSetValues } from './values.js';
+import { appendUnit, MAX_AMBIGUOUS_LOAD, splitPerSetValues } from './values.js';
 
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 
 /** A bare number under "Week 1" or "Set 1" is the reps, or the load if the reps are known. */
 function resolveBareValue({ bareValue, ...fields }, loadUnit) {
   if (!bareValue) return fields;
+  const question = `Is ${bareValue} the reps or the weight?`;
   if (!fields.reps && !fields.scheme) {
-    const doubt = fields.sets ? undefined : `Is ${bareValue} the reps or the weight?`;
-    return { doubt, ...fields, reps: bareValue };
+    return {
+      ...fields,
+      reps: bareValue,
+      doubt: fields.sets && parseFloat(bareValue) <= MAX_AMBIGUOUS_LOAD ? fields.doubt : question,
+    };
   }
-  return { ...fields, load: appendUnit(bareValue, loadUnit) };
+  const isAmbiguous =
+    !loadUnit && parseFloat(bareValue) <= MAX_AMBIGUOUS_LOAD && !bareValue.includes('.');
+  return {
+    ...fields,
+    load: appendUnit(bareValue, loadUnit),
+    doubt: isAmbiguous ? question : fields.doubt,
+  };
 }
 
 /** Splits a simple scheme such as "3x8" into sets and reps. */
@@ -57,7 +67,7 @@ function formatVolume({ sets, reps, repsMax, measure, scheme }) {
   const repTarget = measure && reps === '1' ? '' : listDistinct([reps, repsMax]).join('-');
   const [target, extraTarget] = [repTarget, measure].filter(Boolean);
   const hasOwnCount = /^\d+ ?[x×]/.test(target);
-  let volume = target;
+  let volume = target && appendUnit(target, ' reps');
   if (setCount) volume = target && !hasOwnCount ? `${setCount}x${target}` : `${setCount} sets`;
   if (setCount && hasOwnCount) volume = `${volume} ${target}`;
   return [volume?.replace(/^([\d-]+)x(?=\D)/, '$1 x '), scheme, extraTarget]

@@ -1,5 +1,5 @@
 import { splitBefore } from '../arrays.js';
-import { hasPrescription, hasSetsByReps, isDayLabel, isScheduleLabel } from '../outline/labels.js';
+import { hasPrescription, isDayLabel, isScheduleLabel } from '../outline/labels.js';
 import { restoreRangeFromDate } from './dateRanges.js';
 import { createLine, isPlaceholder } from './rows.js';
 
@@ -8,7 +8,8 @@ const MAX_OBVIOUS_SET_COUNT = 6;
 const REP_TARGET = /^(?:\d{1,3}(?: ?[-–] ?\d+)?(?![\d.,]| ?(?:kg|lb|%|x))|amrap|max)/i;
 const LOAD = /^[\d.,]+ ?(?:kgs?|lbs?|%)?$/i;
 
-const isWholeExercise = (text) => /^\P{N}{3}/u.test(text) && hasSetsByReps(text);
+const isWholeExercise = (text) =>
+  /^(?!rest)\P{N}{3}/iu.test(text) && (hasPrescription(text) || /\d+s$/.test(text));
 
 /** Reads "Squat | 3 | 5 | 100kg" in the customary order: sets, reps, load. */
 function readUnlabelledValues(cells) {
@@ -25,7 +26,9 @@ function readUnlabelledValues(cells) {
   };
 }
 
-function joinCells(cells) {
+function joinCells([first, ...others]) {
+  const isOrdinal = /^\d{1,2}$/.test(first) && others.some(isWholeExercise);
+  const cells = [isOrdinal ? `${first}.` : first, ...others];
   const isHeading = cells.length > 1 && isScheduleLabel(cells[0]);
   return readUnlabelledValues(cells) ?? { text: cells.join(isHeading ? ' - ' : ' ') };
 }
@@ -38,6 +41,7 @@ export function readFreeRow(row) {
   const hasNumbers = parts.some(({ text }) => /^\d+$/.test(text) || hasPrescription(text));
   const startsLine = (part, index) => {
     const previousText = parts[index - 1].text;
+    if (index === 1 && /^\w?\d\.?$/.test(previousText)) return false;
     const followsLabel = isScheduleLabel(previousText);
     const isDayOfWeek = isDayLabel(part.text) && !isDayLabel(previousText);
     return (

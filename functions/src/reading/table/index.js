@@ -2,11 +2,13 @@ import { splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { findUnit, isHeaderRow } from './columns.js';
 import { describeColumns, listInlineHeadings } from './describeColumns.js';
+import { mergeFieldRows } from './fieldRows.js';
 import { readFreeRow } from './freeRows.js';
 import { convertMaxesToNotes } from './maxes.js';
 import { pivotExerciseColumns } from './pivot.js';
 import { readBody } from './readBody.js';
 import { createLine, createRows, getFilledCells, padRows } from './rows.js';
+import { joinSplitLabels } from './splitLabels.js';
 import { mergeStackedHeaders } from './stackedHeaders.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
@@ -33,8 +35,8 @@ function dropRepeatedHeaders(rows) {
 }
 
 function readSection(rows, loadUnit) {
-  const [headerRow, ...bodyRows] = rows;
-  if (!isHeaderRow(headerRow.cells)) return rows.flatMap(readFreeRow);
+  if (!isHeaderRow(rows[0].cells)) return rows.flatMap(readFreeRow);
+  const [headerRow, ...bodyRows] = mergeFieldRows(rows);
   const columns = describeColumns(headerRow, bodyRows);
   const headings = listInlineHeadings(columns).map((text) => createLine(text, [headerRow]));
   return [...headings, ...readBody(bodyRows, columns, loadUnit)];
@@ -46,7 +48,7 @@ function readSection(rows, loadUnit) {
  * and `doubt`, where present, tells the trainer what to check.
  */
 export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
-  const sourceRows = convertMaxesToNotes(createRows(grid));
+  const sourceRows = convertMaxesToNotes(createRows(grid).map(joinSplitLabels));
   const stackedRows = mergeStackedHeaders(padRows(unfoldPanels(sourceRows)));
   const rows = dropRepeatedHeaders(padRows(pivotExerciseColumns(stackedRows)));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));

@@ -22,9 +22,9 @@ function ignoresColumns(row, columns) {
     const isValue = ['reps', 'load', 'scheme'].includes(role) && /^\d/.test(cells[0]);
     return isScheduleLabel(cells[0]) || !(isValue || role === 'notes');
   }
-  return (
-    cells.length === 0 || (isScheduleLabel(cells[0]) && !cells.some((cell) => /^\d/.test(cell)))
-  );
+  if (cells.length === 0) return true;
+  const isLabel = isScheduleLabel(cells[0]) || cells[0].endsWith(':');
+  return isLabel && !cells.some((cell) => /^\d/.test(cell));
 }
 
 function continuesExercise(record, [first]) {

@@ -19,7 +19,8 @@ function endsBand(rows, rowIndex, { kind, panels, headerRow }) {
 
   const hasDayLabel = ({ cells }) => cells.slice(panels[0].columnIndexes[0]).some(isDayLabel);
   if (row.cells.some(isWeekLabel)) return rows.slice(rowIndex, rowIndex + 2).some(hasDayLabel);
-  return !headerRow && !hasDayLabel(row) && findPanelLayout(rows, rowIndex) !== null;
+  const isSubtitle = hasDayLabel(rows[rowIndex - 1]);
+  return !headerRow && !isSubtitle && !hasDayLabel(row) && findPanelLayout(rows, rowIndex) !== null;
 }
 
 /** A band is the run of rows that one row of panel labels governs. */

@@ -5,8 +5,9 @@ const NUMBER_OR_RANGE = new RegExp(`^\\+?${NUMBER}(?:-${NUMBER})?$`);
 const NUMBER_LIST = new RegExp(`^(${NUMBER}(?: ?[,/;-] ?${NUMBER})+) ?(kgs?|lbs?|%|s)?$`, 'i');
 const MAX_BARE_REST_MINUTES = 5;
 const MIN_BARE_REST_SECONDS = 10;
+const MIN_USUAL_RPE = 5;
 // Up to this value, a load could just as well be a rep count.
-const MAX_AMBIGUOUS_LOAD = 20;
+export const MAX_AMBIGUOUS_LOAD = 20;
 
 export function isNumeric(text) {
   return NUMBER_OR_RANGE.test(text);
@@ -57,6 +58,12 @@ function readMeasure(text, unit, assumedUnit) {
   return { measure: appendUnit(text, unit || assumedUnit), doubt };
 }
 
+function readDuration(text, unit) {
+  const fields = readMeasure(formatClockTime(text), unit, 's');
+  const isAmbiguous = /^\d+:\d+:00$/.test(text);
+  return isAmbiguous ? { ...fields, doubt: `Check how long ${text} is meant to be.` } : fields;
+}
+
 function readLoad(text, unit) {
   if (Number(text) === 0) return {};
   const amount = Number(text);
@@ -68,7 +75,10 @@ function readLoad(text, unit) {
 function readEffort(text, unit) {
   if (!isNumeric(text)) return /%|kg|lb/i.test(text) ? { load: text } : { effort: text };
   const amount = parseFloat(text);
-  if (amount >= 1 && amount <= 10) return { effort: `RPE ${text}` };
+  if (amount >= 1 && amount <= 10) {
+    const doubt = amount < MIN_USUAL_RPE ? `Is ${text} an RPE or reps in reserve?` : undefined;
+    return { effort: `RPE ${text}`, doubt };
+  }
   return readLoad(text, unit || '%');
 }
 
@@ -100,7 +110,7 @@ const READERS = {
   rir: (text) => ({ reserve: isNumeric(text) ? `RIR ${text}` : text }),
   tempo: (text) => ({ tempo: text }),
   rest: readRest,
-  duration: (text, unit) => readMeasure(formatClockTime(text), unit, 's'),
+  duration: readDuration,
   distance: (text, unit) => readMeasure(text, unit, 'm'),
 };
 
