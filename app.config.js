@@ -1,3 +1,5 @@
+import withHealthPrivacyLink from './plugins/withHealthPrivacyLink.js';
+
 const APP_ID = process.env.CHALKPOST_APP_ID ?? 'app.chalkpost';
 const BRAND_COLOR = '#7C3AED';
 
@@ -59,6 +61,7 @@ export function createAppConfig(assetDirectory) {
         },
       ],
       'react-native-health-connect',
+      withHealthPrivacyLink,
       '@react-native-community/datetimepicker',
       'expo-localization',
     ],

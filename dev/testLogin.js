@@ -1,8 +1,8 @@
-import { getLinkingURL, parse } from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 
 const launchUrl = getLinkingURL();
-const launchUserId = launchUrl && parse(launchUrl).queryParams.login;
+const launchUserId = launchUrl && new URL(launchUrl).searchParams.get('login');
 
 /** The Auth emulator accepts unsigned JSON as a custom token. */
 export function signInAs(auth, userId) {

@@ -20,8 +20,9 @@ export const WEEKDAY_NAMES = [
   'Sunday',
 ];
 
-export function toDateString(dateObject) {
-  return formatISO(dateObject, { representation: 'date' });
+/** Returns the local date of a `Date` or a time. */
+export function toDateString(time) {
+  return formatISO(time, { representation: 'date' });
 }
 
 /** Returns a `Date` at local midnight. */
@@ -57,6 +58,10 @@ export function listDates(firstDate, dayCount) {
 /** `pattern` is a date-fns format string. */
 export function formatDate(date, pattern = 'EEE d MMM') {
   return format(parseISO(date), pattern);
+}
+
+export function formatClockTime(time) {
+  return format(time, 'HH:mm');
 }
 
 export function formatRelativeDate(date, today) {

@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, getDateInZone, getWeekStart } from './dates.js';
 import { getActiveSchedule, getProgramEndDate } from './schedule.js';
+import { matchesQuery } from './search.js';
 import { getClientStatus, getLastTrainedDate, listMarkedWorkouts } from './status.js';
 
 const ENDING_SOON_DAYS = 7;
@@ -55,20 +56,10 @@ export function sortByAttention(clients) {
   );
 }
 
-function normalizeName(name) {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
-
 /** A null `status` matches all. The search ignores case and accents. */
 export function filterClients(clients, { status, searchText }) {
-  const normalizedSearch = normalizeName(searchText);
   return clients.filter(
     (client) =>
-      (status === null || client.status === status) &&
-      normalizeName(client.name).includes(normalizedSearch),
+      (status === null || client.status === status) && matchesQuery([client.name], searchText),
   );
 }

@@ -24,9 +24,9 @@ export default function ActionSheet({ title, actions, onClose }) {
       onDismiss={() => chosenAction && runAction(chosenAction)}
     >
       <Column gap="none">
-        {actions.filter(Boolean).map((action) => (
+        {actions.filter(Boolean).map(({ key, ...action }) => (
           <ListRow
-            key={action.title}
+            key={key ?? action.title}
             trailing={null}
             {...action}
             onPress={() => handleChoice(action)}

@@ -1,7 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
+import { useUnregisterPush } from '../chat/usePushRegistration';
 
 export function useSignOut() {
   const { auth } = useServices();
-  return useMutation({ mutationFn: () => auth.signOut() });
+  const unregisterPush = useUnregisterPush();
+  return useMutation({
+    async mutationFn() {
+      await unregisterPush();
+      await auth.signOut();
+    },
+  });
 }

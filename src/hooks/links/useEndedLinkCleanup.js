@@ -30,6 +30,7 @@ export function useEndedLinkCleanup() {
   useEffect(() => {
     if (!activeLinkIds) return;
     queryClient.removeQueries({
+      type: 'inactive',
       predicate({ queryKey: [, source] }) {
         const requiredLinkId = getRequiredLinkId(source, userId);
         return requiredLinkId !== undefined && !activeLinkIds.includes(requiredLinkId);

@@ -1,10 +1,8 @@
 import { useCallback } from 'react';
-import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import EmptyState from '../../components/common/EmptyState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
-import { createStylesHook, useIsWide } from '../../context/ThemeContext';
+import SplitView from '../../components/common/SplitView';
 import { useActiveLinksQuery } from '../../hooks/links/useLinks';
 import { openTab } from '../../utils/navigation';
 import ClientTabs from './clientDetail/ClientTabs';
@@ -12,22 +10,18 @@ import RosterList from './clients/RosterList';
 
 export default function ClientDetailScreen({ navigation, route }) {
   const { linkId, tab } = route.params;
-  const styles = useStyles();
-  const isWide = useIsWide();
   const linksQuery = useActiveLinksQuery();
   const links = linksQuery.data ?? [];
   // Taken from the roster, so that the client's data unmounts the moment the link ends.
   const link = links.find(({ id }) => id === linkId);
 
   const selectClient = useCallback((id) => navigation.setParams({ linkId: id }), [navigation]);
+  const roster = links.length > 0 && (
+    <RosterList links={links} selectedLinkId={linkId} onSelect={selectClient} />
+  );
 
   return (
-    <View style={styles.layout}>
-      {isWide && links.length > 0 && (
-        <SafeAreaView edges={['top']} style={styles.roster}>
-          <RosterList links={links} selectedLinkId={linkId} onSelect={selectClient} />
-        </SafeAreaView>
-      )}
+    <SplitView list={roster}>
       {link ? (
         <ClientTabs key={linkId} link={link} tabName={tab} />
       ) : (
@@ -44,17 +38,6 @@ export default function ClientDetailScreen({ navigation, route }) {
           </QueryBoundary>
         </Screen>
       )}
-    </View>
+    </SplitView>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  layout: { flex: 1, flexDirection: 'row' },
-  roster: {
-    width: '32%',
-    minWidth: 280,
-    maxWidth: 400,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-  },
-}));

@@ -4,7 +4,7 @@ import Button from '../../../components/common/Button';
 import ChipGroup from '../../../components/common/ChipGroup';
 import Screen from '../../../components/common/Screen';
 import { SIZES, SPACING } from '../../../constants/theme';
-import ChatTab from './ChatTab';
+import Thread from '../../chat/Thread';
 import ClientMenu from './ClientMenu';
 import HabitsTab from './HabitsTab';
 import HealthTab from './HealthTab';
@@ -18,7 +18,7 @@ const TABS = [
   { value: 'habits', label: 'Habits & Check-ins', Content: HabitsTab },
   { value: 'photos', label: 'Photos', Content: PhotosTab },
   { value: 'health', label: 'Health', Content: HealthTab },
-  { value: 'chat', label: 'Chat', Content: ChatTab },
+  { value: 'chat', label: 'Chat', Content: Thread },
 ];
 
 export default function ClientTabs({ link, tabName }) {

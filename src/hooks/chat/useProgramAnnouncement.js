@@ -1,0 +1,22 @@
+import { getFirstName } from '@chalkpost/domain/format';
+import { useEffect } from 'react';
+import { useToast } from '../../context/ToastContext';
+import { useStoredState } from '../common/useStoredState';
+import { useClientLinkQuery } from '../links/useLinks';
+
+/** Announces a new program from the link itself, which needs no push gateway or permission. */
+export function useProgramAnnouncement() {
+  const showToast = useToast();
+  const link = useClientLinkQuery().data;
+  const [announcedId, setAnnouncedId] = useStoredState('announcedAssignmentId');
+
+  useEffect(() => {
+    const schedule = link?.schedules.at(-1);
+    if (!schedule || schedule.assignmentId === announcedId) return;
+    setAnnouncedId(schedule.assignmentId);
+    const hasTrainedSince = link.summary.completions.some(
+      ({ completedAt }) => completedAt > schedule.sentAt,
+    );
+    if (!hasTrainedSince) showToast(`New program from ${getFirstName(link.trainerName)}`);
+  }, [link, announcedId, setAnnouncedId, showToast]);
+}
