@@ -1,8 +1,8 @@
 import { findDay, listDays } from '../programs.js';
 import { copySlot } from './copies.js';
 import { updateDay } from './days.js';
-import { insertAfterId, moveById, removeById, replaceById } from './lists.js';
-import { groupWithNext, relabelSupersets, ungroupSlot } from './supersets.js';
+import { insertAfterId, removeById, replaceById } from './lists.js';
+import { groupWithNext, moveKeepingSupersets, relabelSupersets, ungroupSlot } from './supersets.js';
 
 /** Returns `{ day, slot }` for `slotId`, or null. */
 export function findSlot(program, slotId) {
@@ -36,7 +36,7 @@ export function removeSlot(program, slotId) {
 
 export function moveSlot(program, slotId, offset) {
   return editSiblingSlots(program, slotId, (slots) =>
-    relabelSupersets(moveById(slots, slotId, offset)),
+    relabelSupersets(moveKeepingSupersets(slots, slotId, offset)),
   );
 }
 

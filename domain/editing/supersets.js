@@ -1,5 +1,5 @@
 // A superset is a run of adjacent slots that share a `group` label.
-import { findIndexById, replaceById } from './lists.js';
+import { findIndexById, moveById, replaceById } from './lists.js';
 
 const LETTER_COUNT = 26;
 
@@ -33,6 +33,25 @@ export function groupWithNext(slots, slotId) {
   return relabelSupersets(
     slots.map((slot) => (isMember(slot) ? { ...slot, group: slotId } : slot)),
   );
+}
+
+/** Splits `slots` into `{ id, slots }` blocks, each a superset or a single slot. */
+function listBlocks(slots) {
+  const blocks = [];
+  slots.forEach((slot, index) => {
+    if (areInSuperset(slot, slots[index - 1])) blocks.at(-1).slots.push(slot);
+    else blocks.push({ id: slot.id, slots: [slot] });
+  });
+  return blocks;
+}
+
+/** Moves a slot by `offset` (1 or -1) inside its superset, or else past the adjacent block. */
+export function moveKeepingSupersets(slots, slotId, offset) {
+  const index = findIndexById(slots, slotId);
+  if (areInSuperset(slots[index], slots[index + offset])) return moveById(slots, slotId, offset);
+  const blocks = listBlocks(slots);
+  const ownBlock = blocks.find((block) => block.slots.includes(slots[index]));
+  return moveById(blocks, ownBlock.id, offset).flatMap((block) => block.slots);
 }
 
 export function ungroupSlot(slots, slotId) {

@@ -1,6 +1,8 @@
 import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
 import { moveDay } from '@chalkpost/domain/editing/days';
+import { findIndexById } from '@chalkpost/domain/editing/lists';
 import { moveSlot } from '@chalkpost/domain/editing/slots';
+import { findDay } from '@chalkpost/domain/programs';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
@@ -13,6 +15,10 @@ import DeloadPreview from './DeloadPreview';
 import ItemControls from './ItemControls';
 import SlotRow from './SlotRow';
 
+function describePosition({ id, name }, siblings) {
+  return `${name} is now ${findIndexById(siblings, id) + 1} of ${siblings.length}`;
+}
+
 export default function DayCard({
   day,
   week,
@@ -24,6 +30,16 @@ export default function DayCard({
 }) {
   const weekdayName = day.weekday ? WEEKDAY_NAMES[day.weekday - 1] : 'Any day';
 
+  function handleMoveDay(offset) {
+    const nextProgram = moveDay(program, day.id, offset);
+    onEdit(nextProgram, describePosition(day, findDay(nextProgram, day.id).week.days));
+  }
+
+  function handleMoveSlot(slot, offset) {
+    const nextProgram = moveSlot(program, slot.id, offset);
+    onEdit(nextProgram, describePosition(slot, findDay(nextProgram, day.id).day.slots));
+  }
+
   function renderSlot(slot, index) {
     const controls = (
       <ItemControls
@@ -31,7 +47,7 @@ export default function DayCard({
         index={index}
         count={day.slots.length}
         isReordering={isReordering}
-        onMove={(offset, announcement) => onEdit(moveSlot(program, slot.id, offset), announcement)}
+        onMove={(offset) => handleMoveSlot(slot, offset)}
         onOpenMenu={() => onOpen('slotMenu', { day, slot })}
       />
     );
@@ -79,7 +95,7 @@ export default function DayCard({
           index={week.days.indexOf(day)}
           count={week.days.length}
           isReordering={isReordering}
-          onMove={(offset, announcement) => onEdit(moveDay(program, day.id, offset), announcement)}
+          onMove={handleMoveDay}
           onOpenMenu={() => onOpen('dayMenu', { day })}
         />
       </Row>

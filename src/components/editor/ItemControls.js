@@ -15,23 +15,19 @@ export default function ItemControls({ name, index, count, isReordering, onMove,
     );
   }
 
-  function moveItem(offset) {
-    onMove(offset, `${name} is now ${index + offset + 1} of ${count}`);
-  }
-
   return (
     <Row gap="xs">
       <IconButton
         icon="arrow-up"
         label={`Move ${name} up`}
         disabled={index === 0}
-        onPress={() => moveItem(-1)}
+        onPress={() => onMove(-1)}
       />
       <IconButton
         icon="arrow-down"
         label={`Move ${name} down`}
         disabled={index === count - 1}
-        onPress={() => moveItem(1)}
+        onPress={() => onMove(1)}
       />
     </Row>
   );
