@@ -25,19 +25,22 @@ export function createStartChange(session) {
   return createChange(session, 'start', `${session.dayName}, started`, session);
 }
 
-/** `fields` may hold `comment` and `completedAt`. */
-export function createHeaderChange(session, fields, now) {
-  const { comment, completedAt } = { ...session, ...fields };
-  const label = appendComment(`${session.dayName}${completedAt ? ', finished' : ''}`, comment);
-  const updatedAt = getNextUpdatedAt(session, now);
-  return createChange(session, 'header', label, { ...fields, updatedAt });
+export function createCommentChange(session, comment, now) {
+  const fields = { comment, updatedAt: getNextUpdatedAt(session, now) };
+  return createChange(
+    session,
+    'comment',
+    appendComment(`${session.dayName}, comment`, comment),
+    fields,
+  );
 }
 
 /** A workout that is finished hours after its last set ends at that set. */
 export function createFinishChange(session, now) {
   const lastLoggedAt = Math.max(0, ...listLoggedSets(session).map(({ loggedAt }) => loggedAt));
   const isIdle = lastLoggedAt > 0 && now - lastLoggedAt > MAX_IDLE_MS;
-  return createHeaderChange(session, { completedAt: isIdle ? lastLoggedAt : now }, now);
+  const completedAt = isIdle ? lastLoggedAt : now;
+  return createChange(session, 'finish', `${session.dayName}, finished`, { completedAt });
 }
 
 export function createExerciseChange(session, slotId, fields, now) {

@@ -19,20 +19,23 @@ function mergeEntries(entryMaps) {
 }
 
 /**
- * Merges copies and patches of one session. For the header, each exercise and each set, the
- * greatest `updatedAt` wins; on a tie, the first of `versions`. The earliest start is kept.
+ * Merges copies and patches of one session. For the comment, each exercise and each set, the
+ * greatest `updatedAt` wins; on a tie, the first of `versions`. The earliest start and the earliest
+ * finish are kept.
  */
 export function mergeSessionVersions(versions) {
   const header = versions.reduce((newest, next) => (isNewer(next, newest) ? next : newest));
   const { startedAt, date } = versions.reduce((earliest, next) =>
     next.startedAt < earliest.startedAt ? next : earliest,
   );
+  const finishTimes = versions.map((version) => version.completedAt).filter(Boolean);
+  const completedAt = finishTimes.length > 0 ? Math.min(...finishTimes) : null;
   const notes = versions.find((version) => version.notes)?.notes ?? null;
   const exercises = mergeEntries(versions.map((version) => version.exercises));
   const sets = mergeEntries(versions.map((version) => version.sets));
   const loggedKeys = listLoggedSets({ sets }).map(({ slotId }) => exercises[slotId]?.key);
   const exerciseKeys = [...new Set(loggedKeys.filter(Boolean))].sort();
-  return { ...header, startedAt, date, notes, exercises, sets, exerciseKeys };
+  return { ...header, startedAt, date, completedAt, notes, exercises, sets, exerciseKeys };
 }
 
 /**
@@ -50,6 +53,18 @@ export function mergeSessionList(storedSessions, patches = []) {
     .sort((left, right) => right.startedAt - left.startedAt);
 }
 
+function hasChanges(merged, storedSession) {
+  return (
+    !storedSession ||
+    ['startedAt', 'completedAt', 'notes', 'updatedAt'].some(
+      (field) => merged[field] !== storedSession[field],
+    ) ||
+    ['exercises', 'sets'].some(
+      (field) => listNewerKeys(merged[field], storedSession[field]).length > 0,
+    )
+  );
+}
+
 /**
  * Plans the next write that brings `storedSession` (null if absent) up to date with `patches`.
  * `document` is null if nothing is newer. `isFinal` is false while more sets remain to be written.
@@ -57,17 +72,11 @@ export function mergeSessionList(storedSessions, patches = []) {
 export function planSessionWrite(storedSession, patches) {
   const patch = mergeSessionVersions(patches);
   const newerSetKeys = listNewerKeys(patch.sets, storedSession?.sets);
-  const hasChanges =
-    isNewer(patch, storedSession) ||
-    newerSetKeys.length > 0 ||
-    listNewerKeys(patch.exercises, storedSession.exercises).length > 0;
-  if (!hasChanges) return { document: null, isFinal: true };
-
   const changedSetKeys = newerSetKeys.slice(0, MAX_SETS_PER_WRITE);
   const sets = Object.fromEntries(changedSetKeys.map((key) => [key, patch.sets[key]]));
-  const versions = [storedSession, { ...patch, sets }].filter(Boolean);
+  const merged = mergeSessionVersions([storedSession, { ...patch, sets }].filter(Boolean));
   return {
-    document: { ...mergeSessionVersions(versions), changedSetKeys },
+    document: hasChanges(merged, storedSession) ? { ...merged, changedSetKeys } : null,
     isFinal: changedSetKeys.length === newerSetKeys.length,
   };
 }

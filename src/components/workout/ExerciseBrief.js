@@ -9,7 +9,7 @@ import NoteText from './NoteText';
 
 /** The trainer's target and notes for `slot`, and what the client did last time. */
 function ExerciseBrief({ slot, setTargets, lastTime, unit }) {
-  const prescription = formatPrescription({ setTargets }, unit).join(', ');
+  const prescription = formatPrescription({ setTargets }, unit).join(', then ');
   const modifiers = formatModifiers(slot).join(' · ');
   return (
     <Column gap="xs">

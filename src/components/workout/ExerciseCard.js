@@ -1,5 +1,6 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { isBarbellLift } from '@chalkpost/domain/workout/plates';
+import { formatSetLogs } from '@chalkpost/domain/workout/totals';
 import { memo } from 'react';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import AppText from '../common/AppText';
@@ -44,6 +45,9 @@ function ExerciseCard({ plan, isCurrent, actions }) {
         />
       </Row>
       <ExerciseTags swappedFrom={swappedFrom} isSkipped={isSkipped} />
+      {isSkipped && plan.sets.length > 0 && (
+        <AppText variant="small">Logged: {formatSetLogs(plan.sets, unit)}</AppText>
+      )}
       {!isSkipped && (
         <>
           <ExerciseBrief

@@ -1,58 +1,43 @@
 import { findCurrentSlotId, groupIntoBlocks } from '@chalkpost/domain/workout/sequence';
-import { getTint, RADIUS, SPACING } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
-import AppText from '../common/AppText';
-import Column from '../common/Column';
-import Icon from '../common/Icon';
-import Row from '../common/Row';
+import { useState } from 'react';
+import { View } from 'react-native';
 import ExerciseCard from './ExerciseCard';
+import SupersetGroup from './SupersetGroup';
 
-/** A card for each exercise, with supersets grouped and the current exercise outlined. */
-export default function ExerciseList({ plans, actions }) {
-  const styles = useStyles();
+/**
+ * A card for each exercise, with supersets grouped and the current exercise outlined. If the list
+ * mounts past its first block, `onLocateResumePoint` receives the current block's offset, once.
+ */
+export default function ExerciseList({ plans, actions, onLocateResumePoint }) {
   const blocks = groupIntoBlocks(plans);
   const currentSlotId = findCurrentSlotId(blocks);
+  const [resumeIndex, setResumeIndex] = useState(() =>
+    blocks.findIndex((block) => block.some(({ slotId }) => slotId === currentSlotId)),
+  );
 
-  function renderCard(plan) {
-    return (
+  function handleResumeLayout({ nativeEvent: { layout } }) {
+    setResumeIndex(0);
+    onLocateResumePoint(layout.y);
+  }
+
+  return blocks.map((block, index) => {
+    const cards = block.map((plan) => (
       <ExerciseCard
         key={plan.slotId}
         plan={plan}
         isCurrent={plan.slotId === currentSlotId}
         actions={actions}
       />
-    );
-  }
-
-  return blocks.map((block) => {
-    if (block.length === 1) return renderCard(block[0]);
-    const title = `Superset ${block[0].target.group}`;
+    ));
+    const isResumePoint = index > 0 && index === resumeIndex;
     return (
-      <Column
-        key={block[0].slotId}
-        role="group"
-        aria-label={title}
-        gap="xs"
-        style={styles.superset}
-      >
-        <Row style={styles.title}>
-          <Icon name="link" size={18} tone="primary" />
-          <AppText variant="label" tone="primary">
-            {title} · one set of each in turn
-          </AppText>
-        </Row>
-        {block.map(renderCard)}
-      </Column>
+      <View key={block[0].slotId} onLayout={isResumePoint ? handleResumeLayout : undefined}>
+        {block.length > 1 ? (
+          <SupersetGroup label={block[0].target.group}>{cards}</SupersetGroup>
+        ) : (
+          cards
+        )}
+      </View>
     );
   });
 }
-
-const useStyles = createStylesHook((colors) => ({
-  superset: {
-    marginHorizontal: -SPACING.xs,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.card + SPACING.xs,
-    backgroundColor: getTint(colors.primary),
-  },
-  title: { padding: SPACING.sm },
-}));

@@ -89,7 +89,7 @@ const useStyles = createStylesHook((colors) => ({
   cell: {
     flexGrow: 1,
     justifyContent: 'center',
-    minWidth: '45%',
+    minWidth: '48%',
     maxWidth: '100%',
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.xs,

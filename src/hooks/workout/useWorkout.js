@@ -1,7 +1,6 @@
 import {
   createExerciseChange,
   createFinishChange,
-  createSetChange,
   createSwapChange,
 } from '@chalkpost/domain/workout/changes';
 import {
@@ -17,6 +16,7 @@ import { playCompletionHaptic, playTickHaptic } from '../../services/HapticsServ
 import { useStoredState } from '../common/useStoredState';
 import { useSessionWriter } from './useLocalSessions';
 import { usePrefillHistory } from './usePrefillHistory';
+import { useSessionCorrections } from './useSessionCorrections';
 import { useUnits } from './useUnits';
 import { useWorkoutTimer } from './useWorkoutTimer';
 
@@ -28,6 +28,7 @@ export function useWorkout(session) {
   const history = usePrefillHistory(Object.values(session.exercises).map(({ key }) => key));
   const [drafts, setDrafts] = useStoredState(`workoutDrafts:${session.id}`, NO_DRAFTS);
   const { saveChange, unchangedSessionId, discardUnchangedSession } = useSessionWriter();
+  const { saveSet } = useSessionCorrections(session);
   const { startTimer, stopTimer } = useWorkoutTimer(session.id);
   const plans = useMemo(
     () => buildExercisePlans({ session, units, history, drafts }),
@@ -35,8 +36,6 @@ export function useWorkout(session) {
   );
 
   const mergeDrafts = (nextDrafts) => setDrafts((current) => ({ ...current, ...nextDrafts }));
-  const saveSet = ({ slotId, unit }, set) =>
-    saveChange(createSetChange(session, { slotId, unit, ...set }, Date.now()));
   const updateExercise = ({ slotId }, fields) =>
     saveChange(createExerciseChange(session, slotId, fields, Date.now()));
 

@@ -26,8 +26,11 @@ export function useWorkoutActions(workout, openSheet) {
 
     toggleSet(slotId, setIndex) {
       const plan = getPlan(slotId);
-      const saveSet = plan.rows[setIndex].isLogged ? workout.unlogSet : workout.logSet;
-      saveSet(plan, setIndex).catch(showError);
+      const { isLogged, target, values } = plan.rows[setIndex];
+      const isResultUnknown = target.toFailure && values.reps === null && values.seconds === null;
+      if (isLogged) workout.unlogSet(plan, setIndex).catch(showError);
+      else if (isResultUnknown) openSheet({ name: 'set', slotId, setIndex });
+      else workout.logSet(plan, setIndex).catch(showError);
     },
 
     finishHold({ hold: { slotId, setIndex }, endsAt }) {

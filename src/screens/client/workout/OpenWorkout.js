@@ -3,13 +3,14 @@ import { formatVolume } from '@chalkpost/domain/workout/metrics';
 import { getSessionUnit } from '@chalkpost/domain/workout/sessionUnits';
 import { getSessionTotals } from '@chalkpost/domain/workout/totals';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Card from '../../../components/common/Card';
 import Screen from '../../../components/common/Screen';
 import StatTiles from '../../../components/common/StatTiles';
 import DeloadNotice from '../../../components/workout/DeloadNotice';
 import ExerciseList from '../../../components/workout/ExerciseList';
 import NoteText from '../../../components/workout/NoteText';
+import { SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../hooks/workout/useUnits';
 import { useWorkout } from '../../../hooks/workout/useWorkout';
 import { useWorkoutActions } from '../../../hooks/workout/useWorkoutActions';
@@ -21,6 +22,7 @@ import WorkoutTimer from './WorkoutTimer';
 export default function OpenWorkout({ session }) {
   const navigation = useNavigation();
   const unit = getSessionUnit(session, useUnits());
+  const scrollRef = useRef(null);
   const [sheet, setSheet] = useState(null);
   const workout = useWorkout(session);
   const actions = useWorkoutActions(workout, setSheet);
@@ -30,6 +32,10 @@ export default function OpenWorkout({ session }) {
   useEffect(() => {
     if (isFinished) navigation.replace('WorkoutSummary', { sessionId: session.id });
   }, [isFinished, navigation, session.id]);
+
+  function scrollToOffset(offset) {
+    scrollRef.current?.scrollTo({ y: offset - SPACING.sm, animated: false });
+  }
 
   const { setCount, volumeKg } = getSessionTotals(session);
   const remainingSetCount = workout.plans.flatMap(listRemainingRows).length;
@@ -49,7 +55,11 @@ export default function OpenWorkout({ session }) {
   );
 
   return (
-    <Screen header={<WorkoutHeader title={session.dayName} />} footer={footer}>
+    <Screen
+      header={<WorkoutHeader title={session.dayName} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       {workout.plans.length > 0 && <StatTiles stats={stats} />}
       {session.isDeload && <DeloadNotice deloadFactor={session.deloadFactor} />}
       {session.notes ? (
@@ -57,7 +67,7 @@ export default function OpenWorkout({ session }) {
           <NoteText text={session.notes} />
         </Card>
       ) : null}
-      <ExerciseList plans={workout.plans} actions={actions} />
+      <ExerciseList plans={workout.plans} actions={actions} onLocateResumePoint={scrollToOffset} />
       {sheet && (
         <WorkoutSheets
           sheet={sheet}
