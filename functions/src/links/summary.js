@@ -1,5 +1,6 @@
 // Each `compute…` function reads its sources anew and returns the link fields to update.
 import { isValidTimeZone } from '@chalkpost/domain/dates';
+import { SUMMARY_COMPLETION_COUNT } from '@chalkpost/domain/workout/calendar';
 import { Timestamp } from 'firebase-admin/firestore';
 import {
   countDocuments,
@@ -15,7 +16,6 @@ import {
   buildSentMessagesSinceQuery,
 } from '../queries.js';
 
-const COMPLETION_COUNT = 30;
 const PREVIEW_LENGTH = 120;
 
 export function createEmptySummary(timeZone) {
@@ -60,7 +60,7 @@ export async function computeChatFields(link) {
 
 export async function computeCompletionFields(link) {
   const sessions = await listDocuments(
-    buildCompletionsQuery(link.clientId, link.id, COMPLETION_COUNT),
+    buildCompletionsQuery(link.clientId, link.id, SUMMARY_COMPLETION_COUNT),
   );
   return { 'summary.completions': sessions.map(({ id, ...completion }) => completion) };
 }
