@@ -5,13 +5,13 @@ import {
   listDates,
   toDateObject,
 } from '@chalkpost/domain/dates';
-import { seedCheckIn, seedTemplate } from '../seed/checkIns.js';
-import { firestore } from '../admin.js';
 import { addFormatVersion } from '../../functions/src/database.js';
+import { firestore } from '../admin.js';
+import { seedCheckIn, seedTemplate } from '../seed/checkIns.js';
+import { POSES } from '../seed/drawFigure.js';
 import { seedHabit } from '../seed/habits.js';
 import { seedHealth } from '../seed/health.js';
 import { generateHealthValue } from '../seed/healthValues.js';
-import { POSES } from '../seed/drawFigure.js';
 import { renderPhoto, seedPhoto } from '../seed/photos.js';
 import { HISTORY_WEEK_COUNT } from './seedTraining.js';
 import { DEMO_ANSWERS, TRACKING_PROFILES } from './trackingProfiles.js';

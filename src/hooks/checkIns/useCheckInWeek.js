@@ -9,7 +9,7 @@ import { useTemplateQuery } from './useCheckInReview';
 
 /**
  * Returns `{ queries, week }` for the signed-in client. `week` is getCheckInWeek's result plus
- * `template` and the recent `checkIns`, or null until the queries have data.
+ * `template` and the recent `checkIns`, newest first, or null until the queries have data.
  */
 export function useCheckInWeek() {
   const { id: userId, linkId } = useAccount();
@@ -24,6 +24,9 @@ export function useCheckInWeek() {
   if (queries.some(({ data }) => data === undefined)) return { queries, week: null };
 
   const template = templateQuery.data;
-  const checkIns = keepNewestVersions([...checkInsQuery.data, ...localCheckIns], 'submittedAt');
+  const checkIns = keepNewestVersions(
+    [...checkInsQuery.data, ...localCheckIns],
+    'submittedAt',
+  ).sort((left, right) => right.submittedAt - left.submittedAt);
   return { queries, week: { ...getCheckInWeek(template, checkIns, today), template, checkIns } };
 }

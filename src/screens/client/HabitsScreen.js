@@ -1,10 +1,10 @@
 import CheckInCard from '../../components/checkIns/CheckInCard';
+import Column from '../../components/common/Column';
 import EmptyState from '../../components/common/EmptyState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import SectionTitle from '../../components/common/SectionTitle';
 import PhotosLinkCard from '../../components/photos/PhotosLinkCard';
-import Column from '../../components/common/Column';
 import { useAccount } from '../../hooks/auth/useAccount';
 import { useCheckInWeek } from '../../hooks/checkIns/useCheckInWeek';
 import { useOwnHabitsQuery } from '../../hooks/habits/useHabitQueries';

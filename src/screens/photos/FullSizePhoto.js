@@ -1,4 +1,5 @@
-import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import AppText from '../../components/common/AppText';
 import Column from '../../components/common/Column';
 import ErrorNotice from '../../components/common/ErrorNotice';
@@ -21,20 +22,25 @@ export default function FullSizePhoto({ photo, caption }) {
   return (
     <Column flex={1}>
       {uri && (
-        <Image
-          source={{ uri }}
-          accessible
-          aria-label={`Progress photo, ${caption}`}
-          resizeMode="contain"
-          style={[styles.image, size]}
-        />
+        <View>
+          <Image
+            source={{ uri }}
+            accessible
+            aria-label={`Progress photo, ${caption}`}
+            resizeMode="contain"
+            style={[styles.image, size]}
+          />
+          {isFetching && (
+            <ActivityIndicator aria-label="Loading full size" style={StyleSheet.absoluteFill} />
+          )}
+        </View>
       )}
       <AppText variant="label" align="center">
         {caption}
       </AppText>
-      {isPending && (
+      {isPending && !isFetching && (
         <AppText variant="small" tone="secondary" align="center">
-          {isFetching ? 'Loading full size…' : 'Full size needs a connection'}
+          Full size needs a connection
         </AppText>
       )}
       <ErrorNotice error={error} onRetry={refetch} />

@@ -10,7 +10,8 @@ import { sessionSender } from './sessionSender';
  *
  * - `send(payloads, context)` delivers one item, or all pending items that share a `batchId`. It
  *   must be idempotent. A ConnectionError is retried; any other error refuses the item.
- * - `maxAttempts` (optional) refuses an item after that many failures while online.
+ * - `getMaxAttempts(payload)` (optional) refuses an item after that many failures while online.
+ * - `isValidPayload(payload)` (optional) marks a stored item as damaged if it returns false.
  * - `discard(payload, context)` (optional) releases the resources of a discarded item.
  */
 export const SENDERS = {

@@ -1,4 +1,5 @@
 import { formatDate } from '@chalkpost/domain/dates';
+import { formatBodyweight } from '@chalkpost/domain/tracking/healthCharts';
 import Button from '../../../components/common/Button';
 import ErrorNotice from '../../../components/common/ErrorNotice';
 import FormField from '../../../components/common/FormField';
@@ -13,6 +14,7 @@ export default function CheckInForm({ week, onSubmitted }) {
     onSubmitted,
   );
   const isEdit = week.checkIn !== null;
+  const lastWeightKg = isEdit ? null : week.checkIns[0]?.weightKg;
 
   const footer = (
     <>
@@ -39,8 +41,10 @@ export default function CheckInForm({ week, onSubmitted }) {
         control={control}
         name="weightText"
         label={`Bodyweight (${unit})`}
+        hint={lastWeightKg && `Last time: ${formatBodyweight(lastWeightKg, unit)}`}
         inputMode="decimal"
       />
+      <CheckInPhotosField photos={photos} draftPhotos={draftPhotos} />
       {questions.map((question, index) => (
         <FormField
           key={index}
@@ -50,7 +54,6 @@ export default function CheckInForm({ week, onSubmitted }) {
           multiline
         />
       ))}
-      <CheckInPhotosField photos={photos} draftPhotos={draftPhotos} />
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export default function ConsentLinks({ onRequestAccess }) {
       <ErrorNotice error={openSettings.error} />
       <ListRow
         icon="shield-checkmark-outline"
-        title="What is stored and who sees it"
+        title="Privacy"
         onPress={() => navigation.navigate('Privacy')}
       />
     </Card>
