@@ -22,6 +22,11 @@ function getCorners(box) {
   );
 }
 
+export function containsPoint(box, point) {
+  const { x, y } = rotatePoint({ x: point.x - box.x, y: point.y - box.y }, -box.angle);
+  return Math.abs(x) <= box.width / 2 && Math.abs(y) <= box.height / 2;
+}
+
 /** Returns the smallest box at `angle` that contains all `points`. */
 export function enclosePoints(points, angle) {
   let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];

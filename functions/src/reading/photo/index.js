@@ -1,7 +1,8 @@
 import { createUnreadableError } from '../unreadable.js';
 import { encloseBoxes } from './geometry.js';
 import { composeLines } from './layout/composeLines.js';
-import { readSegments } from './readSegments.js';
+import { locateSegments } from './locateSegments.js';
+import { readSegment } from './readSegment.js';
 import { findMaximum } from './statistics.js';
 import { cropBitmap, decodeImage, encodeJpegDataUri } from './vision/bitmap.js';
 
@@ -32,7 +33,10 @@ async function createStrip(bitmap, segments) {
  */
 export async function readPhotoText(imageBytes) {
   const bitmap = await decodeImage(imageBytes);
-  const segments = await readSegments(bitmap);
+  const segments = [];
+  for (const segment of await locateSegments(bitmap)) {
+    segments.push(await readSegment(bitmap, segment));
+  }
   if (!segments.some(({ text }) => LEGIBLE_TEXT.test(text))) {
     throw createUnreadableError(
       'No writing was found in the photo. Try again closer, in good light.',

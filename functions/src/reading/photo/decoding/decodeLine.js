@@ -44,7 +44,9 @@ function decodeViews(views, rawText) {
  * isCrisp }`, where `doubt` is a reason for the trainer to check the line, or null.
  */
 export function decodeLine(views) {
-  const rawText = views.map((frames) => decodeGreedily(frames).trim()).find(Boolean);
+  const rawText = views
+    .map((frames) => decodeGreedily(frames).trim())
+    .find((text) => /[a-z\d@+-]/i.test(text));
   if (!rawText) return { text: '', doubt: null, isCrisp: false };
 
   // Print is taken at its word unless that breaks the grammar, as "1OOkg" does.

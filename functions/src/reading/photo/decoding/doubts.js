@@ -1,11 +1,13 @@
+import { findExerciseMentions } from '@chalkpost/domain/exercises';
 import { createCheckReason, HARD_TO_READ } from '../reasons.js';
 import { findMaximum, getSum } from '../statistics.js';
 import { getTokenCost, isNumber, isWord, tokenize } from './languageModel.js';
 import { getLexicon } from './lexicon.js';
-import { IMPLAUSIBLE_COST, isUnit } from './numberCosts.js';
+import { IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
 
 /** Share of the posterior that readings with other numbers may hold before a line is flagged. */
-const MAX_RIVAL_SHARE = 0.1;
+const MAX_RIVAL_SHARE = 0.15;
+const MAX_SINGLE_VIEW_RIVAL_SHARE = 0.05;
 const MIN_LOG_LIKELIHOOD_PER_CHARACTER = -0.4;
 
 /** Returns each number of `text` with the initial of its unit, so "60 lb" equals "60lbs". */
@@ -13,7 +15,8 @@ function listQuantities(text) {
   const tokens = tokenize(text);
   return tokens.flatMap((number, index) => {
     const unit = isUnit(tokens[index + 1]) ? tokens[index + 1][0] : '';
-    return isNumber(number) ? [{ number, key: number.replace(',', '.') + unit }] : [];
+    const isQuantity = isNumber(number) && !isListMarker(tokens, index + 1);
+    return isQuantity ? [{ number, key: number.replace(',', '.') + unit }] : [];
   });
 }
 
@@ -27,7 +30,8 @@ function findRival(candidates) {
   const signature = getSignature(best);
   const rivals = candidates.filter((candidate) => getSignature(candidate) !== signature);
   const getMass = (group) => getSum(group.map(({ score }) => Math.exp(score - best.score)));
-  if (getMass(rivals) > MAX_RIVAL_SHARE * getMass(candidates)) return rivals[0];
+  const maxShare = best.logLikelihoods.length > 1 ? MAX_RIVAL_SHARE : MAX_SINGLE_VIEW_RIVAL_SHARE;
+  if (getMass(rivals) > maxShare * getMass(candidates)) return rivals[0];
 
   const viewWinners = best.logLikelihoods.map((_, viewIndex) =>
     findMaximum(candidates, (item) => item.logPrior + item.logLikelihoods[viewIndex]),
@@ -67,4 +71,11 @@ export function findMalformedText(text) {
   const words = text.split(' ');
   const wordsByToken = words.flatMap((word) => tokenize(word.toLowerCase()).map(() => word));
   return wordsByToken[tokenize(text.toLowerCase()).findIndex(isMalformed)] ?? null;
+}
+
+/** Returns an unknown word of a line that has numbers but names no known exercise, or null. */
+export function findUnknownName(text) {
+  if (!/\d/.test(text) || findExerciseMentions(text).length > 0) return null;
+  const words = text.match(/[a-z]{2,}/gi) ?? [];
+  return words.find((word) => !getLexicon().wordCosts.has(word.toLowerCase())) ?? null;
 }

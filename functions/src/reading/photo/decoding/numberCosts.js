@@ -75,7 +75,11 @@ export function getNumberCost(tokens, index) {
   if (previous === '@') return getLoadCost(value);
   if (previous === 'x' || previous === 'of' || REP_WORD.test(next)) return getRepCost(value);
   if (SET_WORD.test(next)) return getSetCost(value);
-  if (previous === '-' && value > earlierValue) return getRepCost(value);
+  if (previous === '-' && tokens[index - 3] === 'x' && next !== '-') {
+    const isUsualRange = value > earlierValue && value <= 2 * earlierValue + 1;
+    return isUsualRange ? getRepCost(value) : IMPLAUSIBLE_COST;
+  }
+  if (previous === '-' && earlierValue > 0) return getRepCost(value);
   if (value <= 12 && (ORDINAL_WORD.test(previous) || isListMarker(tokens, index + 1))) return 0;
   return (index === 0 ? 1 : 2.5) + Math.min(getRepCost(value), getLoadCost(value));
 }

@@ -33,6 +33,7 @@ function divideAt(rows, anchor) {
   const isOnLeft = (segment) => !isOnRight(segment);
   const listTexts = (isOnSide) =>
     rows.map((row) => getRowText(row.filter(isOnSide))).filter(Boolean);
+  if (!rows.some((row) => row.some(isOnLeft) && row.some(isOnRight))) return null;
   const [left, right] = [rows.flat().filter(isOnLeft), rows.flat().filter(isOnRight)];
 
   const top = right[0].middle - anchor.height / 2;

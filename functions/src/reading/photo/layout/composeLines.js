@@ -1,6 +1,6 @@
 import { isScheduleLabel } from '../../outline/labels.js';
 import { convertTableToLines } from '../../table/index.js';
-import { findMalformedText } from '../decoding/doubts.js';
+import { findMalformedText, findUnknownName } from '../decoding/doubts.js';
 import { createCheckReason, HARD_TO_READ, MISALIGNED_ROW, SCREEN_TEXT } from '../reasons.js';
 import { orderRows } from './columns.js';
 import { getRowOffset, getRowText } from './rows.js';
@@ -10,35 +10,36 @@ import { createGrid } from './tableGrid.js';
 const UNREADABLE_TEXT = '[unreadable]';
 const BLANK_LINE = { text: '', doubt: null, segments: [] };
 
-/** A narrower mark in which nothing was read is a speck or a punched hole, not a line. */
+/** A rounder mark in which nothing was read is a speck or a punched hole, not a line. */
 const MIN_LINE_ASPECT_RATIO = 2;
 const MAX_SURE_ROW_OFFSET = 0.4;
 
 function markUnreadable(segment) {
   if (segment.text) return [segment];
-  const isLine = segment.right - segment.left >= MIN_LINE_ASPECT_RATIO * segment.height;
+  const { width, height } = segment.box;
+  const isLine = Math.max(width / height, height / width) >= MIN_LINE_ASPECT_RATIO;
   return isLine ? [{ ...segment, text: UNREADABLE_TEXT, doubt: HARD_TO_READ }] : [];
 }
 
 function findRowDoubt(row) {
   const doubtful = row.find((segment) => segment.doubt);
   if (doubtful) return doubtful.doubt;
-  const malformedText = row.every(({ isCrisp }) => isCrisp)
-    ? null
-    : findMalformedText(getRowText(row));
-  if (malformedText) return createCheckReason(malformedText);
+  if (!row.every((segment) => segment.isCrisp)) {
+    const text = getRowText(row);
+    const suspectText = findMalformedText(text) ?? findUnknownName(text);
+    if (suspectText) return createCheckReason(suspectText);
+  }
   const offsets = row.slice(1).map((segment, index) => getRowOffset(row[index], segment));
   return offsets.some((offset) => offset > MAX_SURE_ROW_OFFSET) ? MISALIGNED_ROW : null;
 }
 
 function composeProgramLines(segments) {
-  const rows = orderRows(segments);
-  const grid = createGrid(rows);
-  const rowDoubts = rows.map((row, index) => findRowDoubt(row) ?? grid[index].doubt);
+  const grid = createGrid(orderRows(segments));
+  const rowDoubts = grid.map(({ rows, doubt }) => rows.map(findRowDoubt).find(Boolean) ?? doubt);
   return convertTableToLines(grid.map(({ cells }) => cells)).map(({ text, rowIndexes, doubt }) => ({
     text,
     doubt: rowIndexes.map((index) => rowDoubts[index]).find(Boolean) ?? doubt ?? null,
-    segments: rowIndexes.flatMap((index) => rows[index]),
+    segments: rowIndexes.flatMap((index) => grid[index].rows.flat()),
   }));
 }
 

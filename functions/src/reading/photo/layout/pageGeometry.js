@@ -1,6 +1,6 @@
 // Page coordinates are the photo's with rotation and perspective undone, so that a row of writing
 // has one `middle` and a column has one `left`.
-import { encloseBoxes, rotatePoint } from '../geometry.js';
+import { containsPoint, encloseBoxes, rotatePoint } from '../geometry.js';
 import { findMaximum, getMedian, getSum } from '../statistics.js';
 
 /** Boxes further than this many radians from the page's direction don't define its rows. */
@@ -13,6 +13,27 @@ function getAxisDeviation(angle, referenceAngle) {
 
 function isAlongAxis(box, angle) {
   return box.isDirected && Math.abs(getAxisDeviation(box.angle, angle)) < MAX_ANGLE_DEVIATION;
+}
+
+export function getLineHeight(boxes) {
+  const lineBoxes = boxes.filter((box) => box.isDirected);
+  return getMedian((lineBoxes.length > 0 ? lineBoxes : boxes).map((box) => box.height));
+}
+
+function isInsideAnother(box, boxes) {
+  return boxes.some(
+    (other) =>
+      other.width > 2 * box.width && other.height > 1.5 * box.height && containsPoint(other, box),
+  );
+}
+
+/** The detector draws too tight a box around a lone digit. */
+function growToCharacter(box, lineHeight) {
+  return {
+    ...box,
+    width: Math.max(box.width, 0.6 * lineHeight),
+    height: Math.max(box.height, 0.9 * lineHeight),
+  };
 }
 
 /** Returns the axis that most of the writing follows. The text may run either way along it. */
@@ -72,16 +93,18 @@ function getMarginShear(segments, lineHeight) {
  * in the reading direction, and its other fields are page coordinates.
  */
 export function projectOntoPage(boxes, pageAngle) {
-  const lineHeight = getMedian(boxes.map((box) => Math.min(box.width, box.height)));
+  const lineHeight = getLineHeight(boxes);
   const getRowSlope = fitRowSlope(boxes, pageAngle, lineHeight);
   const centreX = getMedian(boxes.map((box) => rotatePoint(box, -pageAngle).x));
 
-  const segments = boxes.map((detectedBox) => {
+  const outerBoxes = boxes.filter((box) => box.isDirected || !isInsideAnother(box, boxes));
+  const segments = outerBoxes.map((detectedBox) => {
     const { x, y } = rotatePoint(detectedBox, -pageAngle);
     const deviation = isAlongAxis(detectedBox, pageAngle)
       ? getAxisDeviation(detectedBox.angle, pageAngle)
       : Math.atan(getRowSlope(y));
-    const box = encloseBoxes([detectedBox], pageAngle + deviation);
+    const turnedBox = encloseBoxes([detectedBox], pageAngle + deviation);
+    const box = detectedBox.isDirected ? turnedBox : growToCharacter(turnedBox, lineHeight);
     const middle = y - getRowSlope(y) * (x - centreX);
     return { box, left: x - box.width / 2, right: x + box.width / 2, middle, height: box.height };
   });

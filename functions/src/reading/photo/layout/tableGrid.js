@@ -1,13 +1,24 @@
+import { findExercise } from '@chalkpost/domain/exercises';
 import { splitBefore } from '../../arrays.js';
+import { isScheduleLabel } from '../../outline/labels.js';
 import { isHeaderRow } from '../../table/index.js';
 import { MISSING_CELL, UNCLEAR_HEADER } from '../reasons.js';
-import { findMaximum } from '../statistics.js';
+import { findMaximum, getMedian } from '../statistics.js';
 import { getRowText } from './rows.js';
 
+/** The lines of a wrapped cell are closer together than this share of the distance between rows. */
+const MAX_WRAP_PITCH_SHARE = 0.85;
+
+/** An empty cell is suspect in a column where at least this share of rows holds a number. */
+const MIN_NUMERIC_SHARE = 0.7;
 const REQUIRED_COLUMN = /^(?:sets?|reps?)\b/i;
 
 function listTexts(row) {
   return row.map((segment) => segment.text);
+}
+
+function hasNumberCell(row) {
+  return row.some(({ text }) => /^\d/.test(text));
 }
 
 /** Negative for segments that are apart, so the largest overlap is also the nearest. */
@@ -15,26 +26,63 @@ function getOverlap(first, second) {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
 }
 
-function alignRow(row, headerRow) {
-  const findHeader = (segment) => findMaximum(headerRow, (header) => getOverlap(segment, header));
-  const cells = headerRow.map((header) =>
-    getRowText(row.filter((segment) => findHeader(segment) === header)),
-  );
-  if (headerRow.some((header) => header.doubt)) return { cells, doubt: UNCLEAR_HEADER };
-  const isIncomplete = headerRow.some(
-    (header, index) => REQUIRED_COLUMN.test(header.text) && !cells[index],
-  );
-  return { cells, doubt: isIncomplete ? MISSING_CELL : null };
+/** Groups the text rows of a table into its own rows, which span several where a cell wraps. */
+function groupWrappedRows(rows) {
+  const pitches = rows.map((row, index) => row[0].middle - rows[index - 1]?.[0].middle);
+  const rowPitch = getMedian(pitches.filter((_, index) => index > 0 && hasNumberCell(rows[index])));
+  return splitBefore(rows, (row, index, [firstRow]) => {
+    const [{ text }] = row;
+    if (hasNumberCell(row) || isScheduleLabel(text)) return true;
+    const isContinuation = text.startsWith('(') || findExercise(`${firstRow[0].text} ${text}`);
+    return !(isContinuation || pitches[index] < MAX_WRAP_PITCH_SHARE * rowPitch);
+  });
 }
 
-/** Returns `{ cells, doubt }` for each row, with the cells below a table header in its columns. */
-export function createGrid(rows) {
-  return splitBefore(rows, (row) => isHeaderRow(listTexts(row))).flatMap((sectionRows) => {
-    const isTable = isHeaderRow(listTexts(sectionRows[0]));
-    return sectionRows.map((row, index) =>
-      isTable && index > 0 && row.length > 1
-        ? alignRow(row, sectionRows[0])
-        : { cells: listTexts(row), doubt: null },
-    );
+function alignCells(segments, headerRow) {
+  const findHeader = (segment) => findMaximum(headerRow, (header) => getOverlap(segment, header));
+  return headerRow.map((header) =>
+    getRowText(segments.filter((segment) => findHeader(segment) === header)),
+  );
+}
+
+function hasMissingNumber(cells, headerRow, bodyCells) {
+  const needsNoLoad = cells.some((text) => /bodyweight|timed/.test(findExercise(text)?.kind));
+  return headerRow.some((header, index) => {
+    const numberCount = bodyCells.filter((other) => /^\d/.test(other[index])).length;
+    const isNumeric = numberCount >= MIN_NUMERIC_SHARE * (bodyCells.length - 1) && numberCount > 0;
+    return !cells[index] && (REQUIRED_COLUMN.test(header.text) || (isNumeric && !needsNoLoad));
   });
+}
+
+function createFreeRow(row) {
+  return { rows: [row], cells: listTexts(row), doubt: null };
+}
+
+function createTableRows(sectionRows) {
+  const [headerRow] = sectionRows;
+  const groups = groupWrappedRows(sectionRows);
+  const isAligned = (rows) => rows.flat().length > 1;
+  const bodyCells = groups
+    .slice(1)
+    .filter(isAligned)
+    .map((rows) => alignCells(rows.flat(), headerRow));
+  const headerDoubt = headerRow.some((header) => header.doubt) ? UNCLEAR_HEADER : null;
+  return groups.map((rows) => {
+    if (!isAligned(rows)) return createFreeRow(rows[0]);
+    const cells = alignCells(rows.flat(), headerRow);
+    const doubt = hasMissingNumber(cells, headerRow, bodyCells) ? MISSING_CELL : headerDoubt;
+    return { rows, cells, doubt };
+  });
+}
+
+/**
+ * Returns `{ rows, cells, doubt }` for each row of a grid, where `rows` are the text rows behind
+ * it. Below a table's header, `cells` has one text for each column.
+ */
+export function createGrid(rows) {
+  return splitBefore(rows, (row) => isHeaderRow(listTexts(row))).flatMap((sectionRows) =>
+    isHeaderRow(listTexts(sectionRows[0]))
+      ? createTableRows(sectionRows)
+      : sectionRows.map(createFreeRow),
+  );
 }

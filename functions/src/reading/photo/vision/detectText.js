@@ -1,4 +1,5 @@
-import { enclosePoints, getPrincipalAngle } from '../geometry.js';
+import { enclosePoints, getPrincipalAngle, rotatePoint } from '../geometry.js';
+import { getQuantile } from '../statistics.js';
 import { resizeBitmap } from './bitmap.js';
 import { getModels, runModel } from './models.js';
 
@@ -7,6 +8,7 @@ const SIZE_MULTIPLE = 32;
 const TEXT_THRESHOLD = 0.3;
 const MIN_REGION_PIXELS = 12;
 const UNCLIP_RATIO = 1.6;
+const MAX_SPUR_RATIO = 1.3;
 
 /** Below this aspect ratio a region's principal axis says nothing of the writing direction. */
 const MIN_DIRECTED_ASPECT_RATIO = 2.5;
@@ -29,6 +31,17 @@ function findRegions(mask, width) {
     regions.push(indexes.map((index) => ({ x: index % width, y: Math.floor(index / width) })));
   }
   return regions.filter((points) => points.length >= MIN_REGION_PIXELS);
+}
+
+/** Drops spurs, such as a descender that touches the next line, which would inflate the box. */
+function trimSpurs(points) {
+  const angle = getPrincipalAngle(points);
+  const offsets = points.map((point) => rotatePoint(point, -angle).y);
+  const [lower, median, upper] = [0.25, 0.5, 0.75].map((fraction) =>
+    getQuantile(offsets, fraction),
+  );
+  const maxOffset = MAX_SPUR_RATIO * (upper - lower);
+  return points.filter((_, index) => Math.abs(offsets[index] - median) <= maxOffset);
 }
 
 /** The detector marks a shrunken core of each line, which is grown back to the full line here. */
@@ -55,6 +68,6 @@ export async function detectText(bitmap, longSide) {
     y: ((y + 0.5) * bitmap.height) / height,
   });
   return findRegions(mask, width)
-    .map((points) => createBox(points.map(scalePoint)))
+    .map((points) => createBox(trimSpurs(points.map(scalePoint))))
     .filter((box) => box.height > 0);
 }

@@ -4,6 +4,9 @@ import { getMedian, getQuantile, getSum } from '../statistics.js';
 const MIN_CONTRAST_SHARE = 0.4;
 const MIN_CONTRAST = 12;
 
+/** Glare is also lighter than the board, so light ink must dominate by this ratio. */
+const LIGHT_INK_RATIO = 2;
+
 function getIntensities({ data }) {
   return Float32Array.from(
     { length: data.length / 3 },
@@ -39,7 +42,8 @@ export function enhanceInk(strip) {
   const intensities = getIntensities(strip);
   const step = Math.ceil(strip.height / 2);
   const windows = measureWindows(intensities, strip, step);
-  const isDarkInk = getSum(windows.map((item) => item.darkContrast - item.lightContrast)) >= 0;
+  const isDarkInk =
+    getSum(windows.map((item) => LIGHT_INK_RATIO * item.darkContrast - item.lightContrast)) >= 0;
   const backgrounds = windows.map((item) => item.background);
   const contrasts = windows.map((item) => (isDarkInk ? item.darkContrast : item.lightContrast));
   const minContrast = Math.max(MIN_CONTRAST, MIN_CONTRAST_SHARE * getMedian(contrasts));

@@ -5,6 +5,7 @@ import { getModels, runModel } from './models.js';
 const STRIP_HEIGHT = 48;
 const MIN_STRIP_WIDTH = 32;
 const MAX_STRIP_WIDTH = 2400;
+const END_MARGIN = 0.3;
 const UNIT_RANGE_STATISTICS = { means: [0.5, 0.5, 0.5], deviations: [0.5, 0.5, 0.5] };
 const MIN_CLASS_PROBABILITY = 0.00002;
 
@@ -38,7 +39,7 @@ function createFrame(classProbabilities, classCharacters) {
 export async function recognizeText(bitmap, box, view) {
   const crop = cropBitmap(bitmap, {
     ...box,
-    width: box.width + view.margin * box.height,
+    width: box.width + END_MARGIN * box.height,
     height: box.height * view.heightScale,
   });
   const scaledWidth = Math.round((view.stretch * STRIP_HEIGHT * crop.width) / crop.height);

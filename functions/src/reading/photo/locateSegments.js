@@ -1,0 +1,86 @@
+import { createUnreadableError } from '../unreadable.js';
+import { containsPoint, encloseBoxes, rotatePoint } from './geometry.js';
+import { getLineHeight, getWritingAxis, projectOntoPage } from './layout/pageGeometry.js';
+import { mergeWords } from './layout/rows.js';
+import { getSum } from './statistics.js';
+import { cropBitmap } from './vision/bitmap.js';
+import { detectText } from './vision/detectText.js';
+import { recognizeText } from './vision/recognizeText.js';
+
+const DETECTION_SIDE_PIXELS = 960;
+const DETECTION_LINE_PIXELS = 36;
+const CLOSE_UP_MARGIN_LINES = 2;
+const MAX_TILT = Math.PI / 6;
+const MIN_TABLE_CELL_COUNT = 4;
+
+const ORIENTATION_SAMPLE_COUNT = 3;
+const ORIENTATION_VIEW = { stretch: 1, heightScale: 1, isEnhanced: true };
+const DECISIVE_CHARACTER_COUNT = 10;
+
+/** Total length of all lines in line heights, which recognition time is proportional to. */
+const MAX_TEXT_LENGTH = 2000;
+
+/** Counts the letters and digits in `box`, weighting those that the recognizer is sure of. */
+async function countLegibleCharacters(bitmap, box) {
+  const frames = await recognizeText(bitmap, box, ORIENTATION_VIEW);
+  const entries = frames.flatMap((frame) => [...frame]).filter(([key]) => /[a-z\d]/i.test(key));
+  return getSum(entries.map(([, probability]) => probability ** 4));
+}
+
+/** Reads the longest lines both ways up, until one way is clearly the more legible. */
+async function findPageAngle(bitmap, boxes) {
+  const axis = getWritingAxis(boxes);
+  const samples = projectOntoPage(boxes, axis)
+    .map(({ box }) => box)
+    .sort((first, second) => second.width - first.width)
+    .slice(0, ORIENTATION_SAMPLE_COUNT);
+  let lead = 0;
+  for (const box of samples) {
+    lead += await countLegibleCharacters(bitmap, box);
+    lead -= await countLegibleCharacters(bitmap, { ...box, angle: box.angle + Math.PI });
+    if (Math.abs(lead) >= DECISIVE_CHARACTER_COUNT) break;
+  }
+  return lead >= 0 ? axis : axis + Math.PI;
+}
+
+/** Detects again in an upright close-up of `boxes`, keeping any of them that it doesn't find. */
+async function detectInCloseUp(bitmap, boxes, pageAngle) {
+  const lineHeight = getLineHeight(boxes);
+  const margins = 2 * CLOSE_UP_MARGIN_LINES * lineHeight;
+  const area = encloseBoxes(boxes, pageAngle);
+  const closeUp = cropBitmap(bitmap, {
+    ...area,
+    width: area.width + margins,
+    height: area.height + margins,
+  });
+  const longSide = (Math.max(closeUp.width, closeUp.height) * DETECTION_LINE_PIXELS) / lineHeight;
+  const closeUpBoxes = await detectText(closeUp, Math.min(longSide, DETECTION_SIDE_PIXELS));
+
+  const foundBoxes = closeUpBoxes.map((box) => {
+    const offset = rotatePoint(
+      { x: box.x - closeUp.width / 2, y: box.y - closeUp.height / 2 },
+      pageAngle,
+    );
+    return { ...box, x: area.x + offset.x, y: area.y + offset.y, angle: box.angle + pageAngle };
+  });
+  const isMissed = (box) =>
+    !foundBoxes.some((found) => containsPoint(found, box) || containsPoint(box, found));
+  return [...foundBoxes, ...boxes.filter(isMissed)];
+}
+
+/** Finds each run of writing in `bitmap`, however the page is turned. */
+export async function locateSegments(bitmap) {
+  let boxes = await detectText(bitmap, DETECTION_SIDE_PIXELS);
+  if (boxes.length === 0) return [];
+  if (getSum(boxes.map((box) => 1 + box.width / box.height)) > MAX_TEXT_LENGTH) {
+    throw createUnreadableError('There is too much text for one photo. Take it in parts.');
+  }
+
+  const pageAngle = await findPageAngle(bitmap, boxes);
+  // The detector overlooks lone digits that are small or not upright.
+  const hasShortCells = boxes.filter((box) => !box.isDirected).length >= MIN_TABLE_CELL_COUNT;
+  if (hasShortCells || Math.abs(pageAngle) > MAX_TILT) {
+    boxes = await detectInCloseUp(bitmap, boxes, pageAngle);
+  }
+  return mergeWords(projectOntoPage(boxes, pageAngle));
+}
