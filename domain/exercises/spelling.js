@@ -17,7 +17,8 @@ function isTypoOf(word, candidate) {
     if (shorterLength >= MIN_LENGTH_FOR_TWO_EDITS) return true;
     return shorterLength > 3 && sortLetters(word) === sortLetters(candidate);
   }
-  if (word.length === candidate.length) return word.length >= MIN_LENGTH_FOR_SUBSTITUTION;
+  if (word.length === candidate.length)
+    return word.replace(/ing$/, '').length >= MIN_LENGTH_FOR_SUBSTITUTION;
   return (
     shorterLength >= MIN_LENGTH_FOR_ONE_EDIT || collapseRepeats(word) === collapseRepeats(candidate)
   );

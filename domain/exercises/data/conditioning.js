@@ -87,7 +87,7 @@ Leg swing | none
 Shoulder roll | none
 Neck roll | none
 Torso twist | none | trunk rotation, trunk twist
-Pendulum | none
+Pendulum swing | none | pendulum exercise, shoulder pendulum
 Nerve glide | none | nerve floss
 Sun salutation | none
 Scorpion | none

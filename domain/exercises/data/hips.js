@@ -25,7 +25,7 @@ American swing | kettlebell
 Single arm swing | kettlebell
 Cable pull-through | cable | pull through
 Jefferson curl | dumbbell
-Back extension | none | hyperextension, hyper, 45 degree back extension, back raise
+Back extension | none | hyperextension, hyper, 45 degree back extension, 45 hyper, back raise
 Reverse hyperextension | machine | reverse hyper
 Hip hinge | none
 Superman | none | supermen

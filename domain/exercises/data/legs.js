@@ -35,7 +35,7 @@ Leg press | machine | 45 degree leg press
 Bodyweight squat | none | air squat, free squat
 Hack squat | machine
 Belt squat | machine
-Pendulum squat | machine
+Pendulum squat | machine | pendulum
 V-squat | machine
 Single leg press | machine | single leg leg press
 Sit to stand | none | chair squat, chair stand

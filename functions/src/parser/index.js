@@ -1,5 +1,4 @@
-import { MAX_IMPORT_CHARACTERS, MAX_IMPORT_LINES } from '@chalkpost/domain/limits';
-import { RefusalError } from '@chalkpost/domain/refusal';
+import { getTextLimitRefusal, splitLines } from '@chalkpost/domain/review/sourceLines';
 import { applyContext } from './context/index.js';
 import { createReadingDoubt } from './doubts.js';
 import { readLines } from './lines/index.js';
@@ -7,26 +6,6 @@ import { writeProgram } from './output/index.js';
 import { readPrescriptions } from './prescription/index.js';
 import { buildSchedule } from './schedule/index.js';
 import { readStatements } from './segments/index.js';
-
-function assertWithinLimit(count, limit, noun) {
-  if (count <= limit) return;
-  const limitText = `${limit.toLocaleString('en-US')} ${noun}`;
-  throw new RefusalError(
-    'text-too-long',
-    `This text is over the limit of ${limitText}. Import it in parts.`,
-  );
-}
-
-function splitLines(text) {
-  assertWithinLimit(text.length, MAX_IMPORT_CHARACTERS, 'characters');
-  const sourceLines = text.split(/\r\n|\r|\n/);
-  assertWithinLimit(
-    sourceLines.length - (sourceLines.at(-1) === '' ? 1 : 0),
-    MAX_IMPORT_LINES,
-    'lines',
-  );
-  return sourceLines;
-}
 
 /** Maps a line's number to the doubt about its text, as opposed to its meaning. */
 function collectLineDoubts(lines, uncertainLines, lineCount) {
@@ -44,6 +23,8 @@ function collectLineDoubts(lines, uncertainLines, lineCount) {
  * `{ number, reason }`, is flagged and keeps its best guess. docs/parser.md describes the stages.
  */
 export function parseProgramText(text, { unit = 'kg', uncertainLines = [] } = {}) {
+  const refusal = getTextLimitRefusal(text);
+  if (refusal) throw refusal;
   const sourceLines = splitLines(text);
   const lines = readLines(sourceLines);
   const statements = applyContext(lines.flatMap(readStatements));

@@ -157,7 +157,7 @@ export function assignBlocks(statements) {
     }
     if (
       statement.fallback &&
-      hasScheme(statement.terms) &&
+      (hasScheme(statement.terms) || statement.terms.some(({ unit }) => unit === 'sets')) &&
       !hasWordIn(statement.terms, SHARED_SCOPE_WORDS)
     )
       return statement.fallback;

@@ -81,8 +81,9 @@ function continuesSets(statement, exercise) {
   const isLoggedSet = terms.some(
     (term, index) =>
       isValue(term) &&
-      terms[index + 1]?.type === 'times' &&
-      (term.amount.min > 20 || /^(kg|lb|percent)$/.test(term.unit)),
+      (/^(kg|lb|percent)$/.test(term.unit)
+        ? terms[index - 1]?.type === 'times' || terms[index + 1]?.type === 'times'
+        : term.amount.min > 20 && terms[index + 1]?.type === 'times'),
   );
   const hasLoad = (partTerms) =>
     partTerms.some(({ type, unit }) => type === 'at' || /^(kg|lb|percent)$/.test(unit));
@@ -137,9 +138,18 @@ function classifyValues(statements, index, open) {
     if (open && continuesSets(statement, open) && !(headsNames && statement.line.followsBlank))
       return 'continuation';
     if (isSessionLength(statement.terms)) return 'note';
-    if (isNameOnly(statements[nextIndex]))
-      return lacksSets(statements, nextIndex) ? 'block' : 'prefix';
-    return hasScheme(statement.terms) && !facts.isWordy ? 'orphan' : 'note';
+    if (isNameOnly(statements[nextIndex]) && lacksSets(statements, nextIndex)) return 'block';
+    if (
+      isNameOnly(statements[nextIndex]) &&
+      (!open || open.followsValues) &&
+      !statements[nextIndex].line.followsBlank
+    )
+      return 'prefix';
+    const looksLikeSets =
+      hasScheme(statement.terms) ||
+      (statement.terms.some(({ unit }) => /^(kg|lb|reps)$/.test(unit)) &&
+        !statement.terms.some(isContentWord));
+    return looksLikeSets && !facts.isWordy ? 'orphan' : 'note';
   }
   if (facts.hasCount)
     return open?.parts.length > 1 && !hasOwnSets(open) && !headsList ? 'continuation' : 'block';

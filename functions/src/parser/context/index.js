@@ -3,10 +3,12 @@ import { markTitles } from './titles.js';
 import { assignBlocks } from './blocks.js';
 import { attachContinuations } from './continuations.js';
 import { markNoteSections } from './noteSections.js';
+import { markNumberedTitles } from './numberedTitles.js';
 import { resolveRoles } from './roles.js';
 import { shareValuesWithinLines } from './sharedValues.js';
 
 const PASSES = [
+  markNumberedTitles,
   markNoteSections,
   resolveRoles,
   shareValuesWithinLines,

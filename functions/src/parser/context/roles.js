@@ -4,7 +4,9 @@ import { HEADING_RANKS } from '../segments/headings.js';
 import { describesRest } from '../segments/restDay.js';
 import { markEvidence } from '../segments/evidence.js';
 import { hasScheme, isContentWord, isValue } from '../segments/terms.js';
+import { NON_EXERCISE_WORDS } from '../segments/vocabulary.js';
 import { tokenize } from '../tokens/lexer.js';
+import { hasWordIn } from '../wordSet.js';
 import {
   findNextIndex,
   getStatementText,
@@ -17,6 +19,7 @@ import {
 } from './statements.js';
 
 const MAX_NAME_WORDS = 7;
+const MAX_LIST_NUMBER = 12;
 
 const isPrescribed = (statement) =>
   isExercise(statement) && !statement.isUnconfirmed && hasVolume(statement);
@@ -46,6 +49,12 @@ function isFollowedByOwnValues(statements, index) {
   return !headsList && !next.terms.some(({ label }) => label === 'duration');
 }
 
+/** The "1" of "1 Goblet squat" numbers the exercise if its sets and reps are on the next line. */
+function startsWithListNumber([first, ...others], next) {
+  const isSmallNumber = isValue(first) && !first.unit && first.amount.max <= MAX_LIST_NUMBER;
+  return isSmallNumber && !others.some(isValue) && isVolumeLine(next) && hasScheme(next.terms);
+}
+
 function resolveExercise(statement, previous, next) {
   const { line, parts } = statement;
   if (isTimedHeading(statement, next)) {
@@ -71,6 +80,12 @@ function resolveExercise(statement, previous, next) {
     markEvidence(parts[0].terms, null);
     return { type: 'values', line, terms: parts[0].terms };
   }
+  if (startsWithListNumber(parts[0].terms, next))
+    return {
+      ...statement,
+      isUnconfirmed: false,
+      parts: [{ line, terms: parts[0].terms.slice(1) }],
+    };
   if (statement.isSentence && !hasScheme(parts[0].terms))
     return { ...toNote(statement), terms: parts[0].terms };
   if (!statement.isUnconfirmed) return statement;
@@ -79,8 +94,12 @@ function resolveExercise(statement, previous, next) {
     isPrescribed(next) ||
     /^(values|day|heading)$/.test(previous?.type) ||
     isNameOnly(next);
-  if (!isAmongExercises) return toNote(statement);
-  const [value] = parts[0].terms.filter(isValue);
+  const value = parts[0].terms.find(isValue);
+  const isCountedLikeExercise =
+    value.unit === 'reps' ||
+    (value.unit === 'seconds' && value.factor === 1 && value.spelling !== ':');
+  if (!isAmongExercises && !(isCountedLikeExercise && (line.listStyle || isExercise(next))))
+    return toNote(statement);
   const isBareSuffix =
     !value.unit &&
     !statement.mayBeValues &&
@@ -99,6 +118,7 @@ function isListedAmongExercises({ line, fallback }, previous, next) {
     other.line.indent === line.indent;
   return (
     fallback.name.terms.length <= 4 &&
+    !hasWordIn(fallback.name.terms, NON_EXERCISE_WORDS) &&
     line.listStyle !== '' &&
     (isSibling(previous) || isSibling(next))
   );

@@ -2,6 +2,20 @@ const ROLE_PRIORITIES = { blank: 0, note: 1, header: 2, slot: 3, flagged: 4 };
 
 export const PROGRAM_LOCATION = { weekIndex: null, dayIndex: null };
 
+function createEntry(number, role, { weekIndex, dayIndex }, doubt) {
+  if (role === 'note') return { number, role, weekIndex, dayIndex, slotIndexes: [] };
+  if (role !== 'flagged') return { number, role };
+  return {
+    number,
+    role,
+    reason: doubt.reason,
+    weekIndex,
+    dayIndex,
+    slotIndexes: [],
+    unreadParts: [],
+  };
+}
+
 /** Collects what became of each input line. A line keeps its weightiest role and first location. */
 export function createLineReport(lineCount) {
   const entries = Array.from({ length: lineCount }, (_, index) => ({
@@ -9,36 +23,36 @@ export function createLineReport(lineCount) {
     role: 'blank',
   }));
 
-  function record(
-    lineNumbers,
-    role,
-    { weekIndex, dayIndex, slotIndex } = PROGRAM_LOCATION,
-    doubt = null,
-  ) {
+  function record(lineNumbers, role, location = PROGRAM_LOCATION, doubt = null) {
+    const { weekIndex, dayIndex, slotIndex } = location;
     for (const number of lineNumbers) {
-      const isLocated = role === 'note' || role === 'flagged';
       if (ROLE_PRIORITIES[role] > ROLE_PRIORITIES[entries[number - 1].role]) {
-        entries[number - 1] = isLocated
-          ? {
-              number,
-              role,
-              ...(doubt && { reason: doubt.reason }),
-              weekIndex,
-              dayIndex,
-              slotIndexes: [],
-            }
-          : { number, role };
+        entries[number - 1] = createEntry(number, role, location, doubt);
       }
       const entry = entries[number - 1];
       const isSameDay =
-        isLocated &&
-        entry.role === role &&
-        entry.weekIndex === weekIndex &&
-        entry.dayIndex === dayIndex;
+        entry.role === role && entry.weekIndex === weekIndex && entry.dayIndex === dayIndex;
       if (isSameDay && slotIndex !== undefined && !entry.slotIndexes.includes(slotIndex))
         entry.slotIndexes.push(slotIndex);
     }
   }
 
-  return { entries, record };
+  /** Flags a statement whose words reached no slot, name or note, so that Review can keep them. */
+  function recordUnread({ line, text }, { weekIndex, dayIndex }, doubt) {
+    record(line.numbers, 'flagged', { weekIndex, dayIndex }, doubt);
+    const words = text ?? line.text;
+    entries[line.number - 1].unreadParts.push({
+      weekIndex,
+      dayIndex,
+      reason: doubt.reason,
+      ...(words && { text: words }),
+    });
+  }
+
+  return {
+    entries,
+    record,
+    recordUnread,
+    isUnaccounted: (number) => entries[number - 1].role === 'blank',
+  };
 }

@@ -7,6 +7,8 @@ const MAX_GUESSED_TITLE_LENGTH = 60;
 const CHAT_PATTERN =
   /^(?:hi|hey+|hello|hiya|yo|ok|okay|sure|sorry|morning|evening|right|thanks)\b|\b(?:i|you|u|your|we|this|here)\b|[.!?,]$|!|^\w+:|http/i;
 
+const TITLE_PATTERN = /\b(?:plan|program(?:me)?|routine|workout|split|block|phase|session)\b/i;
+
 const trimTitle = (title) => title.replace(/^\(([^()]*)\)$/, '$1').replace(/[\s:–—-]+$/, '');
 
 function getLabel({ source, weekday, key }, position) {
@@ -34,7 +36,9 @@ export function findTitle(notes, firstLine) {
     note &&
     note.text.length <= MAX_GUESSED_TITLE_LENGTH &&
     note.text.split(' ').length <= MAX_TITLE_WORDS &&
-    (note.line.headingStyle || !CHAT_PATTERN.test(note.text));
+    (note.line.headingStyle ||
+      (!CHAT_PATTERN.test(note.text) &&
+        (note.text.split(' ').length <= 4 || TITLE_PATTERN.test(note.text))));
   return isTitle
     ? { title: trimTitle(note.text), titleNote: note }
     : { title: DEFAULT_TITLE, titleNote: null };

@@ -1,6 +1,6 @@
 import { splitBefore } from '../../reading/arrays.js';
 import { readExtraDuration } from './durations.js';
-import { getAmount } from './items.js';
+import { getAmount, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './items.js';
 import { readProduct } from './productRoles.js';
 import { readSingle } from './singleRoles.js';
 import { isLoadRole, isVolumeRole } from './writtenRoles.js';
@@ -41,7 +41,12 @@ const CHAIN_TESTS = {
       !isVolumeRole(chain[0].role) &&
       chain[0].role !== 'rest'),
   hasOtherCountedLoad: isCountedLoad,
-  hasLoggedSets: isLoggedSet,
+  hasLoggedSets: (chain) =>
+    isLoggedSet(chain) ||
+    (chain.length === 2 &&
+      !chain[0].role &&
+      getAmount(chain[0]) > MAX_LIKELY_SETS &&
+      getAmount(chain[1]) > MAX_USUAL_SETS),
 };
 
 /** Returns a function that tells what the chains other than one of them hold. */
@@ -120,14 +125,21 @@ function dropSummary(groups) {
   const [first, ...others] = groups;
   const isOneSetALine = (group) =>
     !group.sets && Object.values(group).some((item) => item?.startsLine);
-  if (
-    !first.sets ||
-    first.load ||
-    getAmount(first.sets) !== others.length ||
-    others.length < 2 ||
-    !others.every(isOneSetALine)
-  )
-    return groups;
+  const countsSets =
+    first.sets &&
+    getAmount(first.sets) === others.length &&
+    others.length > 1 &&
+    others.every(isOneSetALine);
+  const [{ sets, reps } = {}] = others;
+  const totalsReps =
+    !first.sets &&
+    first.reps &&
+    sets &&
+    reps &&
+    getAmount(first.reps) === getAmount(sets) * getAmount(reps) &&
+    getAmount(sets) > 1 &&
+    sets.isBracketed;
+  if (first.load || !(countsSets || totalsReps)) return groups;
   Object.values(first)
     .filter(Boolean)
     .forEach((item) => (item.role = 'remark'));
@@ -163,6 +175,17 @@ export function buildGroups(items, traits, conventions) {
       followsBareReps:
         hasVolume(group) && !group.sets && !group.load && !group.percent && !first.startsLine,
     });
+    // Further sets inside a remark, as in "(superset with curls 2x15)", are not this exercise's.
+    if (
+      chain.length > 1 &&
+      first.followsWords &&
+      hasVolume(group) &&
+      !first.startsLine &&
+      !isCountedLoad(chain) &&
+      !first.role
+    ) {
+      chain.forEach((item) => (item.role = first.isBracketed ? 'remark' : 'unexplained'));
+    }
     const reading = chain.length > 1 ? readProduct(chain, context) : readSingle(first, context);
     reading.roles.forEach((role, position) => (chain[position].role ??= role));
     const settled = chain.length === 1 ? settleRepeatedRole(first, context) : {};

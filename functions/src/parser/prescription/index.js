@@ -1,4 +1,4 @@
-import { createUnexplainedDoubt } from '../doubts.js';
+import { createUnexplainedDoubt, DOUBTS } from '../doubts.js';
 import { sliceText } from '../segments/terms.js';
 import { applyBlockDefaults } from './blockDefaults.js';
 import { detectConventions } from './conventions.js';
@@ -46,6 +46,17 @@ function markFailureSets(targets, items) {
   if (items.some(({ role }) => role === 'lastSetToFailure')) targets.at(-1).toFailure = true;
 }
 
+/** "3x?" and "100kg?" leave a value open, unlike the question "Can you do squats 3x10?". */
+function isQuestioned(term, index, terms) {
+  const previous = terms[index - 1];
+  return (
+    term.value === '?' &&
+    (previous?.type === 'times' ||
+      terms[index + 1]?.type === 'times' ||
+      /^(kg|lb)$/.test(previous?.unit))
+  );
+}
+
 function listUnexplainedDoubts(items, parts) {
   return items
     .filter(({ role }) => role === 'unexplained')
@@ -74,7 +85,8 @@ function readPrescription({ parts, name, block, sharedRest }, { items, traits },
     ...(sharedRest ? context.readShared(sharedRest).items : []),
   ];
   const isPerSide = (term, index) =>
-    term.value === 'perSide' ||
+    (term.value === 'perSide' &&
+      !items.some((item) => item.role === 'remark' && item.terms.includes(terms[index - 1]))) ||
     (/^(each|e)$/.test(term.value) &&
       terms[index - 1]?.type === 'quantity' &&
       !/^(kg|lb)$/.test(terms[index - 1].unit) &&
@@ -91,7 +103,12 @@ function readPrescription({ parts, name, block, sharedRest }, { items, traits },
     tempo: terms.find(({ type }) => type === 'tempo')?.value ?? null,
     perSide: terms.some(isPerSide) || groups.some((group) => group.isPerSide),
     notes: collectNotes(parts, name, items),
-    doubts: [...doubts, ...expanded.doubts, ...listUnexplainedDoubts(items, parts)],
+    doubts: [
+      ...(terms.some(isQuestioned) ? [DOUBTS.questionMark] : []),
+      ...doubts,
+      ...expanded.doubts,
+      ...listUnexplainedDoubts(items, parts),
+    ],
   };
 }
 

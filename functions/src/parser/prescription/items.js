@@ -58,6 +58,18 @@ function isRepsOfLoad(item, previous) {
   );
 }
 
+/** The first number of "60 (3x8)" is a load. */
+function precedesBracketedScheme(terms, index, link) {
+  return (
+    terms[index].unit === null &&
+    !link &&
+    terms[index + 1]?.type === 'open' &&
+    isValue(terms[index + 2]) &&
+    terms[index + 3]?.type === 'times' &&
+    terms[index].amount.min !== terms[index + 2].amount.min * terms[index + 4]?.amount?.min
+  );
+}
+
 function createItem(terms, index, gap, hasPrevious) {
   const term = terms[index];
   const next = terms[index + 1];
@@ -69,7 +81,7 @@ function createItem(terms, index, gap, hasPrevious) {
     unit: term.type === 'marker' ? term.value : term.unit,
     factor: term.factor ?? 1,
     spelling: term.spelling ?? null,
-    label: term.label ?? null,
+    label: term.label ?? (precedesBracketedScheme(terms, index, link) ? 'load' : null),
     qualifier: term.qualifier ?? null,
     link,
     joiner,

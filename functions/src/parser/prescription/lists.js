@@ -86,7 +86,7 @@ function isList(run, previous) {
     const isClose = getRatio(run[0], run[1]) <= 2;
     return isClose && !isColumnLike && (setCount === 2 || (isTight && joiner !== ','));
   }
-  return !isColumnLike;
+  return !isColumnLike && areAlike(run[0], run[1]);
 }
 
 /** Merges "12/10/8", "15, 15, 12" and "40-50-60kg" into one item with several amounts. */

@@ -12,10 +12,21 @@ const isRange = ({ amounts: [amount] }) => amount.max > amount.min;
 const exceedsSetCount = (item) =>
   getAmount(item) > RANGES.sets.max || !Number.isInteger(getAmount(item));
 
-function readBarePair([first, second], { traits, conventions, hasOtherLoad, hasLoggedSets }) {
+function readBarePair([first, second], context) {
+  const { traits, conventions, group, hasLoggedSets } = context;
+  const hasOtherLoad = context.hasOtherLoad || Boolean(group.load && !group.reps);
   const [left, right] = [getAmount(first), getAmount(second)];
   if (second.link === 'of') return read('sets reps');
   if (second.link === 'for') return read('load reps');
+  if (
+    left === 2 &&
+    traits.isDumbbell &&
+    group.sets &&
+    !group.load &&
+    (first.joiner === ' ' || !Number.isInteger(right))
+  ) {
+    return read('implied load', Number.isInteger(right) ? DOUBTS.setsOrLoad : null);
+  }
   const mayBeSets =
     right <= MAX_USUAL_SETS && !isList(second) && !isRange(second) && !second.amounts[0].toFailure;
   if (exceedsSetCount(first)) {
@@ -45,11 +56,10 @@ function readBarePair([first, second], { traits, conventions, hasOtherLoad, hasL
   if (mayBeSets && left > right && (conventions.isRepsFirst || (isRange(first) && left >= 6)))
     return read('reps sets');
   if (left <= MAX_LIKELY_SETS) return read('sets reps');
-  if (mayBeSets)
-    return read(
-      'reps sets',
-      traits.isBarbell && right <= 3 && left <= 12 ? DOUBTS.setsOrReps : null,
-    );
+  const isSpeedWork = traits.isBarbell && right <= 3 && left <= 12;
+  if (mayBeSets && isSpeedWork)
+    return read(right < 3 ? 'sets reps' : 'reps sets', DOUBTS.setsOrReps);
+  if (mayBeSets) return read('reps sets');
   return traits.isWeighted && !hasOtherLoad
     ? read('load reps', DOUBTS.setsOrLoad)
     : read('sets reps', DOUBTS.setsOrReps);
@@ -154,12 +164,26 @@ function readTriple(chain, context) {
 /** Decides the role of each bare factor of `chain` from the sizes and the exercise. */
 export function readProduct(chain, context) {
   if (chain.every(({ role }) => role)) return { roles: [], doubt: null };
+  if (
+    chain.length > 2 &&
+    chain[1].role === 'load' &&
+    getAmount(chain[0]) === 2 &&
+    chain.slice(1).every(({ role }) => role) &&
+    chain.some(({ role }) => role === 'sets')
+  )
+    return read('implied');
   if (chain.length === 3) return readTriple(chain, context);
   if (chain.length > 3) {
     const roles = chain.map((item, index) =>
       index === 0 && exceedsSetCount(item) ? 'load' : 'reps',
     );
-    return { roles, doubt: DOUBTS.setsOrReps };
+    return {
+      roles,
+      doubt:
+        chain[0].role === 'load' || getAmount(chain[0]) > MAX_LIKELY_REPS
+          ? null
+          : DOUBTS.setsOrReps,
+    };
   }
   return chain.some(({ role }) => role)
     ? readHalfWrittenPair(chain, context)

@@ -7,6 +7,7 @@ import { getAmount } from './items.js';
 
 const LIST_ROLES = ['reps', 'seconds', 'meters', 'load', 'percent', 'rpe'];
 const MIN_LIKELY_HOLD_SECONDS = 15;
+const MIN_LIKELY_STRETCH_REPS = 4;
 const MIN_LIKELY_METERS = 100;
 
 /** A load written once, before or after all the groups of a line, serves each of them. */
@@ -35,6 +36,7 @@ function shareLoad(groups) {
 function collapsePair(group, traits) {
   const { reps, sets } = group;
   if (reps?.amounts.length !== 2 || reps.listJoiner === ',') return;
+  if (reps.amounts.some(({ min, max }) => max > min)) return;
   const [first, second] = reps.amounts.map(({ min }) => min);
   const isPerSide =
     first === second &&
@@ -60,7 +62,10 @@ function applyImpliedUnit(group, traits, doubts) {
     Object.assign(group, { seconds: reps, reps: undefined });
   } else if (traits.isCardio && amount >= MIN_LIKELY_METERS) {
     Object.assign(group, { meters: reps, reps: undefined });
-  } else if (traits.isMeasuredInMinutes) {
+  } else if (
+    traits.isMeasuredInMinutes &&
+    !(traits.isStretch && amount >= MIN_LIKELY_STRETCH_REPS)
+  ) {
     doubts.push(DOUBTS.missingTimeUnit);
   }
 }
@@ -69,7 +74,7 @@ function createTarget(group, setIndex, defaultUnit) {
   const pick = (item) => item?.amounts[Math.min(setIndex, item.amounts.length - 1)];
   const scale = (item) => (item ? pick(item).min * item.factor : null);
   const reps = pick(group.reps);
-  const load = pick(group.load)?.min;
+  const load = scale(group.load);
   return {
     repsMin: reps?.min ?? null,
     repsMax: reps?.max ?? null,

@@ -12,7 +12,7 @@ function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
   const isRating = item.amounts.every(
     ({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max,
   );
-  if (traits.isCardio) return read('remark');
+  if (traits.isCardio || item.isMultiplier) return read('remark');
   if (!isRating) return read('load');
   if (group.load || group.percent || traits.isBarbell || (hasOtherLoad && !item.isBeforeName))
     return read('rpe');
@@ -48,11 +48,14 @@ function readMultiplier(
   );
 }
 
-function readBeforeAnyVolume(item, { group, traits, nextChain, hasOtherSets, hasOtherLoad }) {
+function readBeforeAnyVolume(
+  item,
+  { group, traits, conventions, nextChain, hasOtherSets, hasOtherLoad },
+) {
   const amount = getAmount(item);
   const isSingle = item.amounts.length === 1;
   const [next] = nextChain ?? [];
-  if (next && !next.startsLine && (item.followsWords || (item.isBracketed && group.load)))
+  if (next && !next.startsLine && (item.isWeak || (item.isBracketed && group.load)))
     return read('remark');
   if (
     nextChain?.length > 1 &&
@@ -98,7 +101,11 @@ function readBeforeAnyVolume(item, { group, traits, nextChain, hasOtherSets, has
       return read('load');
   }
   const isHeavy =
-    amount > MAX_LIKELY_REPS && traits.isWeighted && !item.isBeforeName && !hasOtherSets;
+    amount > (conventions.isLoadFirst ? MAX_LIKELY_SETS : MAX_LIKELY_REPS) &&
+    isSingle &&
+    traits.isWeighted &&
+    !item.isBeforeName &&
+    !hasOtherSets;
   return read(
     (isHeavy || !Number.isInteger(amount)) && !hasOtherLoad && !group.load ? 'load' : 'reps',
   );
@@ -122,7 +129,10 @@ function readAfterVolume(item, { group, traits, nextChain, hasOtherSets }) {
   )
     return read('remark');
   if (item.nextValue === 'total') return read('remark');
-  const restatesReps = item.amounts.length > 1 && item.isBracketed && getAmount(item) <= 15;
+  if (item.link === 'of' || item.link === 'for') return read('unexplained');
+  const restatesReps =
+    item.amounts.length > 1 &&
+    (getAmount(item) <= 4 || (item.isBracketed && getAmount(item) <= 15));
   return read(
     traits.isCardio || traits.isHold || traits.isBodyweight || restatesReps
       ? 'unexplained'

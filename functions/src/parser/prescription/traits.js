@@ -5,7 +5,9 @@ const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells
 const LOADED_WORDS = createWordSet(`
   barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded
 `);
-const UNLOADED_WORDS = createWordSet('bodyweight trx ring rings band banded air wall jump jumping');
+const UNLOADED_WORDS = createWordSet(
+  'bodyweight trx ring rings band banded air wall jump jumping reaches mobility',
+);
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns
   pushdown pushdowns shrug shrugs clean snatch jerk carry
@@ -44,6 +46,8 @@ export function describeExercise(name) {
       !namesLoad &&
       !/^(lunge|calf|bridge|hinge)$/.test(entry.pattern),
     isBarbell: entry?.equipment === 'barbell' && !namesDumbbells,
+    isOlympic: entry?.pattern === 'olympic',
+    isMachine: entry?.equipment === 'machine',
     isDumbbell: namesDumbbells || entry?.equipment === 'dumbbell' || entry?.pattern === 'lunge',
     isCardio,
     isUnknown:
@@ -51,6 +55,7 @@ export function describeExercise(name) {
       !namesLoad &&
       !hasWordIn(words, UNLOADED_WORDS) &&
       !hasWordIn(words, UNLOADED_MOVEMENT_WORDS),
+    isStretch: entry?.pattern === 'stretch',
     isAssisted: words.some(({ value }) => value === 'assisted'),
     isUnilateral: entry?.pattern === 'lunge' || hasWordIn(words, UNILATERAL_WORDS),
     isNamed: Boolean(name),

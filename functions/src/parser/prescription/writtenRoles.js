@@ -38,7 +38,7 @@ const ROLES_BY_UNIT = {
 function isDumbbellPair(item, next, traits) {
   if (item.spelling !== 's' || item.label || traits.isHold || traits.isCardio) return false;
   if (item.link === 'with' || item.nextValue === 'perHand') return !item.isCue;
-  const isMultiplied = next?.isChained && !item.isChained && getAmount(next) >= 5;
+  const isMultiplied = next && !next.unit && !item.isChained && getAmount(next) >= 5;
   return traits.isDumbbell && (item.link === 'at' || isMultiplied);
 }
 
@@ -83,7 +83,13 @@ function isRemark(item, traits) {
   const isSideWork =
     /^(warm up|drop|ramp|feeder|extra|more)$/.test(item.qualifier) ||
     (item.isBracketed && item.previousValue === 'warm up');
+  const isIncrement =
+    item.link === 'plus' && /^(per|each|every|a|or|\/|next|when|if|weekly)$/.test(item.nextValue);
+  const isBodyweightAsLoad =
+    item.unit === 'bodyweight' && traits.isBarbell && (item.link === 'at' || item.link === 'times');
   return (
+    isIncrement ||
+    isBodyweightAsLoad ||
     isRecoveryDistance ||
     isSideWork ||
     isBoxHeight ||

@@ -1,6 +1,8 @@
 import { findNextIndex, isExercise, isNameOnly, toNote } from '../context/statements.js';
 import { HEADING_RANKS } from '../segments/headings.js';
 
+const MAX_MESSAGE_LENGTH = 100;
+
 const isWork = ({ type }) => type === 'exercise' || type === 'unclear' || type === 'reference';
 
 /** For each statement, tells whether work follows it before the next statement of `boundaryType`. */
@@ -19,12 +21,26 @@ function markFollowedBy(statements, isContent, boundaryTypes) {
 /** A sentence that mentions a day ("Friday was great") opens none unless exercises follow it. */
 function isPassingMention(statements, index) {
   const { isChatty, isRest, isDated, leadIn, reference, weekdays, keys } = statements[index];
-  if (isRest || reference?.isLabelled) return false;
+  const [previous, { line }] = [statements[index - 1], statements[index]];
+  const endsParagraph =
+    previous?.line === line &&
+    (previous.type === 'note' || previous.isChatty) &&
+    line.text.length > MAX_MESSAGE_LENGTH;
+  if (isRest || reference?.isLabelled) return endsParagraph;
   const isDateOnly = isDated && weekdays.length + keys.length === 0;
   if (!isChatty && leadIn === '' && !isDateOnly) return false;
-  const next = statements[leadIn === '' ? findNextIndex(statements, index) : index + 1];
+  const next =
+    statements[
+      leadIn === '' || statements[index + 1]?.line === line
+        ? findNextIndex(statements, index)
+        : index + 1
+    ];
   const repeatsHeader =
-    statements[index - 1]?.type === 'day' && !statements[index - 1].isRest && isChatty;
+    previous?.type === 'day' &&
+    !previous.isRest &&
+    !previous.isChatty &&
+    isChatty &&
+    previous.weekdays[0] === weekdays[0];
   return (
     repeatsHeader || !next || !(isWork(next) || next.type === 'heading' || next.type === 'columns')
   );

@@ -128,6 +128,7 @@ function startsDay({ day, week, hasSpacedHeadings }, heading, next) {
     return (
       isPeer &&
       day.exercises.length > 1 &&
+      !(day.hasSections && line.headingStyle === null) &&
       line.listStyle === '' &&
       (line.followsBlank || line.headingStyle !== null)
     );
@@ -174,7 +175,11 @@ function addHeading(state, heading, next) {
   ) {
     Object.assign(state.day, { titles: [heading.text], hasSections: true });
   } else {
-    if (state.day && heading.rank >= HEADING_RANKS.muscle) state.day.hasSections = true;
+    if (
+      state.day &&
+      heading.rank >= (isEmpty(state.day) ? HEADING_RANKS.title : HEADING_RANKS.muscle)
+    )
+      state.day.hasSections = true;
     if (state.section) (state.day ?? state.outline).notes.push(state.section);
     state.section = toNote(heading);
   }

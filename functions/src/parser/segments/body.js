@@ -17,6 +17,7 @@ import {
 const MAX_BARE_NAME_WORDS = 7;
 const MAX_INSTRUCTION_WORDS = 10;
 const MAX_TITLE_TERMS = 16;
+const MAX_PREFIX_LENGTH = 40;
 
 function createExercise({ terms, name, isPaired }, line, extraFields) {
   return {
@@ -151,7 +152,13 @@ function readWords(terms, segments, line) {
 /** Splits the heading off "Push: bench 4x8, dips 3x10". */
 function splitInlineHeading(terms, line, firstName) {
   const endIndex = terms.findIndex(({ value }) => value === ':' || value === '-');
-  if (endIndex < 1 || !firstName || firstName.terms[0].start < terms[endIndex].start) return null;
+  if (
+    endIndex < 1 ||
+    terms[0].start > MAX_PREFIX_LENGTH ||
+    !firstName ||
+    firstName.terms[0].start < terms[endIndex].start
+  )
+    return null;
   const headingTerms = terms.slice(0, endIndex);
   const rank = rankHeading(headingTerms);
   if (rank === null || rank === HEADING_RANKS.notes || headingTerms.some(opensBlock)) return null;

@@ -143,7 +143,7 @@ function continuesName(segment, { terms, name }) {
     segment.terms.every(isWord) &&
     hasWordIn(segment.terms, VARIANT_WORDS) &&
     segment.name?.certainty !== 'known';
-  return isOnlyVariant && terms[0].value === ',' && name?.terms[0] === terms[1];
+  return isOnlyVariant && terms[0].value === ',' && Boolean(name) && name.terms[0] === terms[1];
 }
 
 /** Chat before the first exercise ("Hey Sam, squats 3x5") must not become its name. */

@@ -187,6 +187,19 @@ const REFERRING_WORDS = createWordSet(`
   if last since from as than until till by is was repeat see like after before job done did missed except
 `);
 
+/** "Legs - March 3" or "gym 3/10". */
+function endsTitleWithDate(tokens, index) {
+  const length = measureDate(tokens, index, true);
+  if (length < 2 || index + length < tokens.length - (tokens.at(-1).type === 'close' ? 1 : 0))
+    return false;
+  const title = tokens.slice(0, index);
+  return (
+    measureDate(tokens, index) > 0 ||
+    rankHeading(title) === HEADING_RANKS.workout ||
+    /^(gym|workout|session|training)$/.test(title[0].value)
+  );
+}
+
 /** Finds the day that a line introduces, after at most a few words: "Oh and for Sunday". */
 export function findDayLabel(tokens) {
   const limit = Math.min(tokens.length, MAX_LEAD_IN_TOKENS);
@@ -199,6 +212,9 @@ export function findDayLabel(tokens) {
       (tokens[index - 1].value === 'for' && DAY_NOUNS.has(value));
     const label = mayStartLabel && readDayLabel(tokens, index);
     if (label) return { ...label, startIndex: index };
+    if (index > 0 && endsTitleWithDate(tokens, index)) {
+      return { weekdays: [], keys: [], isDated: true, startIndex: index, endIndex: tokens.length };
+    }
     if ((type === 'number' && tokens[index + 1]?.type !== 'open') || REFERRING_WORDS.has(value))
       return null;
   }

@@ -2,6 +2,8 @@ import { createWordSet, hasWordIn } from '../wordSet.js';
 import { isContentWord, isQuantity } from './terms.js';
 import { ADVICE_WORDS, GROUP_WORDS, HISTORY_WORDS, SET_LABEL_WORDS } from './vocabulary.js';
 
+const MAX_BRACKETED_WORDS = 7;
+
 // A number just before one of these describes how to move: "3 sec down", "10% incline".
 const CUE_WORDS = createWordSet(`
   pause pauses squeeze eccentric eccentrics negative lower lowering descent down up out concentric
@@ -17,12 +19,24 @@ function isCueNumber(term, next, name) {
         (term.unit !== 'reps' && /^(heavier|lighter|box|deficit|target)$/.test(next.value));
 }
 
+/** Returns the index at which a long comment in brackets follows the sets, or Infinity. */
+function findBracketedComment(terms) {
+  const openIndex = terms.findLastIndex(({ value }) => value === '(');
+  const isComment =
+    openIndex > 0 &&
+    terms.at(-1).type === 'close' &&
+    terms.slice(openIndex).filter(isContentWord).length > MAX_BRACKETED_WORDS &&
+    terms.slice(0, openIndex).some(isQuantity);
+  return isComment ? openIndex : Infinity;
+}
+
 /**
  * Rates each quantity of a clause by its surroundings. It is `strong` in a plain prescription,
  * `weak` among other words, where it may fill a gap but causes no doubt, and `prose` in advice.
  */
 export function markEvidence(terms, name) {
   const nameTerms = name?.terms ?? [];
+  const commentIndex = findBracketedComment(terms);
   let evidence = 'strong';
   terms.forEach((term, index) => {
     const next = terms[index + 1];
@@ -51,6 +65,7 @@ export function markEvidence(terms, name) {
         CUE_WORDS.has(next?.value) ||
         next?.value === 'hold' ||
         CUE_WORDS.has(terms[index - 1]?.value);
+      if (index > commentIndex && term.label !== 'rest') term.evidence = 'prose';
       if (isCueNumber(term, next, name) && terms[index - 1]?.type !== 'times')
         term.evidence = 'prose';
     } else if (term.type === 'word' && (ADVICE_WORDS.has(term.value) || term.value === 'or')) {

@@ -29,7 +29,7 @@ function prescribesWork(statement) {
   // "Block 1 workout 7" and "Pull (158 lb)" are titles.
   const needsMeasure = statement.isUnconfirmed || statement.headingRank;
   return needsMeasure
-    ? hasScheme(terms) || terms.some((term) => isVolume(term) && term.unit)
+    ? hasScheme(terms) || terms.some((term) => isVolume(term) && term.unit && term.spelling !== ':')
     : terms.some(isValue);
 }
 
@@ -124,7 +124,7 @@ function splitAtScheduleLabels(tokens) {
   let labelEndIndex = findDayLabel(tokens)?.endIndex ?? 0;
   return splitOutsideBrackets(tokens, (token, index) => {
     const previous = tokens[index - 1];
-    if (index <= labelEndIndex || token.type !== 'word') return false;
+    if (index <= labelEndIndex || token.type !== 'word' || previous.value === 'or') return false;
     const followsSeparator = /^[;.,!|/]$/.test(previous.value);
     if (
       !followsSeparator &&

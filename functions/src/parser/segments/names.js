@@ -1,4 +1,4 @@
-import { createWordSet, hasWordIn } from '../wordSet.js';
+import { createWordSet } from '../wordSet.js';
 import { rankHeading } from './headings.js';
 import { recognizeExercise } from './recognition.js';
 import { isContentWord, isQuantity, isWord, sliceText, trimTerms } from './terms.js';
@@ -15,14 +15,19 @@ import {
 } from './vocabulary.js';
 
 const MAX_VARIANT_WORDS = 5;
-const MIN_NUMBER_IN_NAME = 90;
+const MIN_NUMBER_IN_NAME = 45;
 const EDGE_WORDS = createWordSet('or from into per by top_set back_off work_up superset between');
 
-const isProse = ({ value }) => PROSE_WORDS.has(value) || ADVICE_WORDS.has(value);
-const isEdge = ({ value }) =>
-  EDGE_WORDS.has(value) || (FILLER_WORDS.has(value) && !NAME_FILLER_WORDS.has(value));
+const isProse = ({ value, isCompound }) =>
+  !isCompound && (PROSE_WORDS.has(value) || ADVICE_WORDS.has(value));
+const isEdge = ({ value, isCompound }) =>
+  !isCompound &&
+  (EDGE_WORDS.has(value) || (FILLER_WORDS.has(value) && !NAME_FILLER_WORDS.has(value)));
 const isStructural = ({ value }) =>
   SET_LABEL_WORDS.has(value) || GROUP_WORDS.has(value) || SHARED_SCOPE_WORDS.has(value);
+
+const mayFollowName = (word) =>
+  !isProse(word) || /^(progression|drop|stop|under)$/.test(word.value);
 
 /** Returns the runs of consecutive words outside brackets. */
 function listWordRuns(terms) {
@@ -79,7 +84,9 @@ export function extractName(wholeRun, text) {
   let [firstIndex, lastIndex] = core ?? [seedIndex, seedIndex];
   if (firstIndex < 0) return null;
   while (firstIndex > 0 && !isProse(run[firstIndex - 1])) firstIndex -= 1;
-  while (lastIndex + 1 < run.length && !isProse(run[lastIndex + 1])) lastIndex += 1;
+  while (lastIndex + 1 < run.length && mayFollowName(run[lastIndex + 1])) lastIndex += 1;
+  const endsInPurpose = /^(warm up|cool down|finisher)$/.test(run[lastIndex].value);
+  if (endsInPurpose && core?.[1] === lastIndex - 1) lastIndex -= 1;
   if (run[firstIndex].value === 'hold' && firstIndex < lastIndex) firstIndex += 1;
   const words = trimTerms(run.slice(firstIndex, lastIndex + 1), isEdge);
   const isNameWord = (word) =>
@@ -108,7 +115,9 @@ export function includeVariant(name, terms) {
   while (isWord(terms[endIndex]) || (opener.type === 'open' && terms[endIndex]?.value === ','))
     endIndex += 1;
   const words = terms.slice(openIndex + 1, endIndex);
-  const isVariant = words.length <= MAX_VARIANT_WORDS && hasWordIn(words, VARIANT_WORDS);
+  const variantCount = words.filter(({ value }) => VARIANT_WORDS.has(value)).length;
+  const isVariant =
+    words.length <= MAX_VARIANT_WORDS && variantCount > 0 && 3 * variantCount >= words.length;
   if (opener.type === 'open') {
     if (terms[endIndex]?.type !== 'close') return name;
     endIndex += 1;
@@ -125,7 +134,10 @@ function isLabel(name, laterName, terms) {
   if (rankHeading(name.terms) !== null)
     return name.certainty === 'unknown' || !isQuantity(between[0]);
   if (name.certainty !== 'unknown') return false;
-  return !between.some(isQuantity) || (between[0].value === ':' && isQuantity(between.at(-1)));
+  if (!between.some(isQuantity)) return true;
+  // "Finisher: 50 burpees" and "Round it off with 3 sets of dips".
+  const leadsToValues = between[0].value === ':' || between[0].value === 'with';
+  return (leadsToValues && isQuantity(between.at(-1))) || between.at(-1).value === 'of';
 }
 
 /**

@@ -91,7 +91,11 @@ export function judgeSegment(segment) {
   if (adviceWords.length > 0 && (name.certainty === 'unknown' || !terms.some(isVolume)))
     return 'remark';
   if (name.certainty === 'unknown') return judgeUnknownName(segment, leadIn);
-  if (isAdvice) return hasScheme(terms) && adviceWords[0].value === 'if' ? 'unsure' : 'remark';
+  if (isAdvice)
+    return hasScheme(terms) &&
+      !/^(alternative|sub|scale|e\.g|example|note|tip)/.test(adviceWords[0].value)
+      ? 'unsure'
+      : 'remark';
   if (hasScheme(terms)) return leadIn.length > 2 * MAX_LEAD_IN_WORDS ? 'unsure' : 'exercise';
 
   const firstValue = terms.find(isValue);
@@ -123,7 +127,12 @@ export function judgeSegment(segment) {
     terms.filter(isWord).length > MAX_VAGUE_WORDS &&
     hasWordIn(leadIn, PROSE_WORDS) &&
     terms.some(({ value }) => value === 'i');
-  if (isStory) return 'remark';
+  const isInOtherSentence =
+    leadIn.length > 0 &&
+    terms.some(
+      (term) => /^[.!?]$/.test(term.value) && term.start > from.start && term.start < to.start,
+    );
+  if (isStory || isInOtherSentence) return 'remark';
   const isChatty = leadIn.some(({ value }) => PROSE_WORDS.has(value)) || gapWords.length > 0;
   if (isSentence || (isChatty && !(name.entry && terms.some(isVolume)))) return 'remark';
   return 'exercise';

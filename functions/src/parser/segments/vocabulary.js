@@ -22,7 +22,7 @@ export const ADVICE_WORDS = createWordSet(`
   add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
   progression stop leave leaving within under previous previously prev yesterday ago
   training_max pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
-  alternatively sub substitute swap scale scaled instead e.g. example means equals takes lasts
+  alternatively sub substitute swap replace scale scaled instead e.g. example means equals takes lasts
 `);
 
 /** Words that place numbers in the past or the future: "you got 3x8", "once you hit 3x12". */
@@ -35,7 +35,7 @@ export const PROSE_WORDS = createWordSet(`
   i i'm i've i'd im we we're you you're you've u ur your my our me us he she they it it's its
   this that that's thats these those there here here's what which who how why
   is are be been am has have having do does did doing done don't dont not no but so then also just
-  let's lets please pls want wanted decided usually need try make sure keep keeping stay remember forget focus focusing aim
+  let's lets please pls accumulate want wanted decided usually need try make sure keep keeping stay remember forget focus focusing aim
   start starts started starting finish finishing finished end ended begin began perform complete include
   give get go going went warmed moved
   today tomorrow tmrw tonight now next first finally again after before during while
@@ -61,7 +61,7 @@ export const VARIANT_WORDS = createWordSet(`
   barbell bb dumbbell dumbbells dumbell db dbs kettlebell kb cable cables machine smith band banded
   bands bar ez rope plate ring rings trx bodyweight weighted assisted seated standing lying kneeling
   incline decline flat grip wide close narrow neutral underhand overhand reverse single sumo
-  conventional paused deficit alternating unilateral
+  one bent upright conventional paused deficit alternating unilateral
 `);
 
 /** Words that say which sets of one exercise are meant. */

@@ -1,5 +1,7 @@
 import { createWordSet } from '../wordSet.js';
 
+const MIN_BARE_REST_SECONDS = 30;
+
 const PREFIX_LABELS = new Map(
   Object.entries({
     sets: 'sets series',
@@ -53,8 +55,10 @@ function findLabelledIndex(terms, index) {
   while (target < terms.length && target - index < 6 && isGap(terms[target])) target += 1;
   if (!fitsLabel(terms[target], label)) return -1;
   const isBare = terms[target].unit === null;
-  const needsUnit = label === 'interval' || terms[index].value === 'r';
-  const startsScheme = terms[target + 1]?.type === 'times' && label !== 'load';
+  const needsUnit =
+    label === 'interval' ||
+    (terms[index].value === 'r' && terms[target].amount.min < MIN_BARE_REST_SECONDS);
+  const startsScheme = terms[target + 1]?.type === 'times' && label !== 'load' && label !== 'rpe';
   return isBare && (needsUnit || startsScheme) ? -1 : target;
 }
 

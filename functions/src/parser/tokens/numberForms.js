@@ -46,6 +46,9 @@ function readCommaNumber(tokens, index) {
 /** "1/2 mile" is a number, while "1/2 kneeling", "1 1/4 squat" and "90/90" belong to a name. */
 function readFraction(tokens, index) {
   const wholeCount = tokens[index].value === '1' && tokens[index + 1]?.type === 'number' ? 1 : 0;
+  if (index === 0 && /^90[-/]90s$/.test(joinTight(tokens, index, 4)))
+    return ['word', 'ninety-nineties', 4];
+  if (index === 0 && joinTight(tokens, index, 3) === '90-90') return ['word', '90/90', 3];
   if (tokens[index + wholeCount + 1]?.value !== '/') return null;
   const text = joinTight(tokens, index + wholeCount, 3);
   const next = tokens[index + wholeCount + 3];
@@ -72,6 +75,7 @@ function readTempo(tokens, index) {
   const isLabelled = previous === 'tempo' || (next === 'tempo' && !/^\dx\d+$/.test(text));
   const isCode =
     /^[1-6][0-3](?:[1-3][0-3]|x0)$/.test(text) ||
+    (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text) && /[0x]/.test(text)) ||
     (previous === '@' && /^[1-5][0-3]x[12]$/.test(text));
   return isLabelled || isCode ? ['tempo', text.toUpperCase(), count] : null;
 }
@@ -114,6 +118,11 @@ function readDescriptiveNumber(tokens, index) {
   // "Incline" also ends names such as "DB incline", so there it must follow another number.
   const isInclineSetting =
     previous?.value === 'incline' && tokens.findIndex(({ type }) => type === 'number') < index;
+  const isBenchAngle =
+    /^(in|de)cline$/.test(previous?.value) &&
+    /^(15|30|45|60)$/.test(value) &&
+    /^(db|dumbbell|bb|barbell|bench|press|smith)$/.test(next?.value);
+  if (isBenchAngle) return ['word', value, 1];
   const isPoundSign = previous?.value === '#' && tokens[index].isSpaced;
   const isLabelled = DESCRIPTIVE_LABELS.has(previous?.value) && !isPoundSign;
   const isSetting = isInclineSetting || SETTING_LABELS.has(previous?.value);

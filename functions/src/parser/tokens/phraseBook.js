@@ -12,7 +12,7 @@ export const PHRASE_BOOK = [
   [
     'marker',
     'perSide',
-    split(`e / s, e / l, e / a, e . s, p / s, es, l / r, r / l, l & r, r & l, l + r, e side,
+    split(`/ s, p / l, e / s, e / l, e / a, e . s, p / s, es, l / r, r / l, l & r, r & l, l + r, e side,
       either side, left and right, right and left, left & right, left / right`),
   ],
   ['marker', 'each', split('each, ea, / ea, / each, / e')],
@@ -31,8 +31,8 @@ export const PHRASE_BOOK = [
       ...combine(['to', 'till', 'til', 'until'], 'failure fail fatigue exhaustion'),
       ...combine(['max', 'maximum', 'max .'], 'reps rep repetitions time hold'),
       ...split(`failure, amap, to technical failure, to burnout, burn out, rep out, as many as possible, as many reps as possible,
-        as many as you can, as many as u can, as many reps as you can, as long as possible,
-        as long as you can, as many as poss`),
+        as many as you can, as many as u can, as many as i can, as many reps as you can, as long as possible,
+        however many you can, as long as you can, as many as poss`),
     ],
   ],
   [

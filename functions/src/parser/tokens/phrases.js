@@ -36,9 +36,19 @@ function isHyphen(token, index, tokens) {
   return tokens[index - 1]?.type === 'word' && next?.type === 'word' && !next.isSpaced;
 }
 
+/** Drops the hyphens between words, and marks those words as parts of a compound. */
+function dropHyphens(tokens) {
+  return tokens.filter((token, index) => {
+    if (!isHyphen(token, index, tokens)) return true;
+    tokens[index - 1].isCompound = true;
+    tokens[index + 1].isCompound = true;
+    return false;
+  });
+}
+
 /** Merges each phrase of the phrase book into one term, whatever its hyphens. */
 export function mergePhrases(allTokens) {
-  const tokens = allTokens.filter((token, index) => !isHyphen(token, index, allTokens));
+  const tokens = dropHyphens(allTokens);
   const terms = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const match = matchLongestPhrase(tokens, index);

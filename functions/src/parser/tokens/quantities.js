@@ -38,7 +38,7 @@ function findQualifiedUnit(tokens, index) {
     return { unitInfo: { ...UNITS.get('sets'), qualifier: tokens[index].value }, index };
   }
   const isQualified =
-    (unit === 'sets' || unit === 'reps') &&
+    /^(sets?|reps)$/.test(unit) &&
     !/^(for|of|and|or|between|all|the|to)$/.test(tokens[index].value);
   return isQualified
     ? { unitInfo: { ...UNITS.get(unit), qualifier: tokens[index].value }, index: index + 1 }
@@ -109,7 +109,8 @@ function isRange(tokens, index, low, high) {
     dash?.value === '-' && dash.isSpaced === link.isSpaced && isNumeric(number);
   const after = tokens[high.lastIndex + 1];
   const followsTimes = tokens[index - 1]?.type === 'times';
-  if (continuesList(tokens[index - 1], tokens[index - 2]) && tokens[index - 3]?.type !== 'times') {
+  const isColumnAfterSets = tokens[index - 3]?.type === 'times' && highUnit.unit !== null;
+  if (continuesList(tokens[index - 1], tokens[index - 2]) && !isColumnAfterSets) {
     return false;
   }
   if (!highUnit.unit && continuesList(after, tokens[high.lastIndex + 2])) {

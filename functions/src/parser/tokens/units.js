@@ -10,6 +10,7 @@ const UNIT_ROWS = [
   ['repMax', 1, 'rm'],
   ['kg', 1, "kg kgs kilo kilos kilogram kilograms kg's кг"],
   ['lb', 1, "lb lbs pound pounds # lb's ibs"],
+  ['kg', 16, 'pood poods'],
   ['dumbbells', 1, "'s"],
   ['percent', 1, '% percent'],
   ['seconds', 1, `s sec secs second seconds seg sek " ''`],
