@@ -8,7 +8,7 @@ import FlagCard from './FlagCard';
 import NoteRow from './NoteRow';
 import SlotRow from './SlotRow';
 
-function renderContent({ row, preferredUnit, getStrips, onOpen, onResolve, onOwnerChange }) {
+function renderContent({ preferredUnit, getStrips, onOpen, onResolve, onOwnerChange, ...row }) {
   const { type, owner, flag } = row;
   const handleOpen = () => onOpen(row);
   switch (type) {
@@ -34,10 +34,13 @@ function renderContent({ row, preferredUnit, getStrips, onOpen, onResolve, onOwn
   }
 }
 
-/** One row of `listReviewRows`. The rows of a day together draw one card. */
+/**
+ * One row of `listReviewRows`, whose fields are separate props so that an unchanged row is not
+ * rendered again. The rows of a day together draw one card.
+ */
 function ReviewRow(props) {
   const styles = useStyles();
-  const { type, isInDay, isDayEnd } = props.row;
+  const { type, isInDay, isDayEnd } = props;
   return (
     <View
       style={[isInDay && styles.day, type === 'day' && styles.dayStart, isDayEnd && styles.dayEnd]}

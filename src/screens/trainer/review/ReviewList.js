@@ -76,7 +76,7 @@ export default function ReviewList({ program, flags, onRename, ...rowProps }) {
         <FlatList
           key={weekIndex}
           data={weekRows}
-          renderItem={({ item }) => <ReviewRow row={item} {...rowProps} />}
+          renderItem={({ item: { key, ...row } }) => <ReviewRow {...row} {...rowProps} />}
           ListHeaderComponent={<ReviewTitleRow program={program} onRename={onRename} />}
           ListHeaderComponentStyle={styles.title}
           contentContainerStyle={styles.rows}

@@ -86,7 +86,6 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
         <IconButton icon="calendar-outline" label="Start date and client" onPress={openSheet} />
         <Button
           label={sendLabel}
-          icon="paper-plane"
           isLoading={send.isPending}
           disabled={!canSend}
           onPress={link ? handleSend : openSheet}
