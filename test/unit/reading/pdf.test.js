@@ -39,6 +39,14 @@ describe('a PDF table', () => {
     assert.deepEqual(await readPages(page), ['Rear Foot Elevated Split Squat 3x8']);
   });
 
+  test('keeps a section name apart from the exercise below it', async () => {
+    const page = [
+      ...layOutRows([HEADER, ['Dumbbell Bench Press', 3, 8], ['Core']], { columnLefts }),
+      ...layOutRows([['Crunch', 2, 15]], { columnLefts, top: 172 }),
+    ];
+    assert.deepEqual(await readPages(page), ['Dumbbell Bench Press 3x8', 'Core', 'Crunch 2x15']);
+  });
+
   test('starts a day at the first row of its merged cell', async () => {
     const rows = [
       ['Day', 'Exercise', 'Sets', 'Reps'],

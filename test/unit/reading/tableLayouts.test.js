@@ -109,6 +109,10 @@ const LAYOUTS = {
     ['Day|Exercise|Sets|Reps', 'Mon|Squat|3|5', 'Day|Exercise|Sets|Reps', 'Mon|Row|3|8'],
     ['Mon', 'Squat 3x5', 'Row 3x8'],
   ],
+  'labels that lost the width of their merged cells': [
+    ['|Set 1|Set 2', 'Exercise|kg|Reps|kg|Reps', 'Squat|80|8|90|6'],
+    ['Squat 1x8 @ 80kg, 1x6 @ 90kg'],
+  ],
   'no header': [
     ['Monday|Squat|3|5|100kg', '|Row|3x8'],
     ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],

@@ -11,12 +11,16 @@ const MAX_TABLE_WIDTH = 65;
 
 const splitCells = (lines) => lines.join('\n').replace(/\t$/, '').split('\t');
 
+const isTitleRow = (cells) =>
+  cells.filter(Boolean).length > 1 && !cells.some((cell) => /^\d/.test(cell));
+
 /** The extractor leaves the row ends of a wide table as empty cells. Returns null for one row. */
 function splitAtEmptyCells(cells) {
   const fitsWidth = (width) =>
     cells.length % width === 0 &&
     cells.every((cell, index) => (index + 1) % width > 0 || cell === '') &&
-    cells.slice(0, width).filter((cell) => /^\D/.test(cell)).length > width / 2 &&
+    isTitleRow(cells.slice(0, width)) &&
+    cells.slice(width, 2 * width).join() !== cells.slice(0, width).join() &&
     cells.slice(width).some(Boolean);
   const width = listRange(3, MAX_TABLE_WIDTH).find(fitsWidth);
   return width ? splitBefore(cells, (_, index) => index % width === 0) : null;

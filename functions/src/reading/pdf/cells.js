@@ -1,18 +1,39 @@
 import { splitBefore } from '../arrays.js';
 import { isScheduleLabel } from '../outline/labels.js';
 import { isHeaderRow } from '../table/index.js';
-import { groupIntoLines, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
-import { joinCellLines, splitParagraphs } from './wrappedLines.js';
+import {
+  groupIntoLines,
+  isSameBaseline,
+  listTexts,
+  measureOverlap,
+  sortLeftToRight,
+} from './boxes.js';
+import { hasWrapped, joinCellLines, splitParagraphs } from './wrappedLines.js';
 
 // A cell is a box that may span several lines: `y` is its first baseline and `bottom` its last.
 
 const MAX_LEADING_EM = 1.65;
 const ROW_TOLERANCE_EM = 0.45;
 
-/** Returns the boxes on lines that hold the numbers of a row. Two such lines are two rows. */
-function findAnchoredBoxes(lines) {
-  const isCount = (box) => /^\d+(?:$| ?[x×–-] ?\d)/.test(box.text);
-  return new Set(lines.filter((line) => line.slice(1).some(isCount)).flat());
+/**
+ * Returns a test for whether two stacked boxes lie in different rows of a table. They do if both
+ * share a line with a set or rep count, unless they are one merged cell, drawn ahead of its rows.
+ */
+function createRowBreakTest(lines, headerBoxes) {
+  const isCount = (box) => /^\d+(?:$| ?[x×–-] ?\d| sets)/.test(box.text);
+  const countByBox = new Map(
+    lines.flatMap((line) => {
+      const count = line.slice(1).find(isCount);
+      return count ? line.map((box) => [box, count]) : [];
+    }),
+  );
+  const counts = [...new Set(countByBox.values())];
+  const isColumnMajor = counts.some((count, index) => count.order === counts[index - 1]?.order + 1);
+  return (above, box) => {
+    if (!countByBox.has(box)) return false;
+    if (!countByBox.has(above)) return headerBoxes.has(above);
+    return isColumnMajor || countByBox.get(above).order < box.order;
+  };
 }
 
 function createCell(boxes) {
@@ -29,8 +50,8 @@ function createCell(boxes) {
 /** Producers draw the lines of a cell one after another, before they move to the next cell. */
 function stackIntoCells(boxes) {
   const lines = groupIntoLines(boxes);
-  const anchoredBoxes = findAnchoredBoxes(lines);
   const headerBoxes = new Set(lines.filter((line) => isHeaderRow(listTexts(line))).flat());
+  const isRowBreak = createRowBreakTest(lines, headerBoxes);
   const loneBoxes = new Set(lines.filter((line) => line.length === 1).flat());
   const startsCell = (box, _, stack) => {
     const above = stack.at(-1);
@@ -39,9 +60,7 @@ function stackIntoCells(boxes) {
       leadingEm > 0.5 && leadingEm <= MAX_LEADING_EM && measureOverlap(box, above) > 0;
     const isSameStyle = box.font === above.font && Math.abs(box.size - above.size) < 0.5;
     const isTitle = loneBoxes.has(stack[0]) && (!isSameStyle || isScheduleLabel(above.text));
-    const isOtherRow =
-      anchoredBoxes.has(box) &&
-      stack.some((each) => anchoredBoxes.has(each) || headerBoxes.has(each));
+    const isOtherRow = stack.some((stackedBox) => isRowBreak(stackedBox, box));
     const opensHeader = headerBoxes.has(box) && lines.some(([first]) => first === box);
     return !isBelow || isTitle || isOtherRow || opensHeader;
   };
@@ -51,6 +70,27 @@ function stackIntoCells(boxes) {
   ).map(createCell);
 }
 
+function isTopAligned(row) {
+  const singleLineCells = row.filter((cell) => cell.boxes.length === 1);
+  const hasMixedHeights = singleLineCells.length > 0 && singleLineCells.length < row.length;
+  return hasMixedHeights && row.every((cell) => isSameBaseline(cell, row[0]));
+}
+
+/** A section name is drawn just before the exercise below it, like the first line of that name. */
+function detachSectionName(row, rows) {
+  const [first, ...others] = row;
+  const rowTop = others.toSorted((a, b) => a.y - b.y)[0];
+  const nameStart = first.boxes.findIndex((box) => isSameBaseline(box, rowTop));
+  if (nameStart < 1) return [row];
+  const columnWidth = Math.max(...rows.map(([cell]) => cell.right - cell.left));
+  const [above, below] = first.boxes.slice(nameStart - 1);
+  if (!rows.some(isTopAligned) && hasWrapped(above, below, columnWidth)) return [row];
+  return [
+    [createCell(first.boxes.slice(0, nameStart))],
+    [createCell(first.boxes.slice(nameStart)), ...others],
+  ];
+}
+
 /** Groups the `boxes` of a region into rows of cells. A paragraph is a row of one cell. */
 export function groupIntoRows(boxes) {
   const cells = stackIntoCells(boxes).sort((a, b) => a.y - b.y || a.left - b.left);
@@ -58,8 +98,10 @@ export function groupIntoRows(boxes) {
     row.every((other) => cell.y > other.bottom + ROW_TOLERANCE_EM * cell.size) ||
     row.some((other) => measureOverlap(cell, other) > 0 && cell.y > other.bottom + cell.size / 2);
   const columnWidth = Math.max(...boxes.map((box) => box.right - box.left));
-  return splitBefore(cells, startsRow).flatMap((row) => {
-    if (row.length > 1) return [sortLeftToRight(row)];
+  const rows = splitBefore(cells, startsRow).map(sortLeftToRight);
+  const tableRows = rows.filter((row) => row.length > 1);
+  return rows.flatMap((row) => {
+    if (row.length > 1) return detachSectionName(row, tableRows);
     return splitParagraphs(row[0].boxes, columnWidth).map((paragraph) => [createCell(paragraph)]);
   });
 }

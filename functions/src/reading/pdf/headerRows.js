@@ -1,11 +1,9 @@
 import { splitBefore } from '../arrays.js';
-import { isScheduleLabel } from '../outline/labels.js';
-import { getHeaderRole, isExerciseHeader, isHeaderRow } from '../table/columns.js';
+import { isExerciseHeader, isHeaderRow } from '../table/columns.js';
+import { isGroupLabel } from '../table/stackedHeaders.js';
 import { listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 
-function isSpanningLabel({ text }) {
-  return isScheduleLabel(text) || getHeaderRole(text) === 'setValue';
-}
+const isSpanningLabel = (cell) => isGroupLabel(cell.text);
 
 export function isTableHeader(row) {
   const hasValues = row.some(({ text }) => /^\d/.test(text));

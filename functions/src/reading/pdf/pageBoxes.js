@@ -67,15 +67,19 @@ export async function readPageBoxes(page) {
   const itemBoxes = items.map(({ str, transform, width, fontName }) => {
     const [left, y] = viewport.convertToViewportPoint(transform[4], transform[5]);
     const size = Math.hypot(transform[2], transform[3]);
-    return { text: str.trim(), left, right: left + width, y, size, font: fontName };
+    return {
+      text: removeLetterSpacing(str.trim()),
+      left,
+      right: left + width,
+      y,
+      size,
+      font: fontName,
+    };
   });
   const boxes = [];
   for (const box of await splitAtCellBreaks(page, itemBoxes)) {
     const text = box.text.replace(SYMBOL_GLYPHS, '').trim();
     if (text) appendBox(boxes, { ...box, text, order: boxes.length });
   }
-  return {
-    boxes: boxes.map((box) => ({ ...box, text: removeLetterSpacing(box.text) })),
-    height: viewport.height,
-  };
+  return { boxes, height: viewport.height };
 }

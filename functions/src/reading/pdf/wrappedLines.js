@@ -8,14 +8,19 @@ const NAME_FRAGMENT = /^[^\d.:!?]{1,32}$/;
 
 const getWidth = (box) => box.right - box.left;
 
+/** Tells whether the first word of `box` had no room at the end of the line `above`. */
+export function hasWrapped(above, box, columnWidth) {
+  const firstWordWidth = (getWidth(box) * (box.text.split(' ')[0].length + 1)) / box.text.length;
+  return getWidth(above) + firstWordWidth + box.size >= columnWidth;
+}
+
 function continuesLine(above, box, columnWidth) {
   if (isScheduleLabel(box.text) || isScheduleLabel(above.text)) return false;
   const namesExercise = /^\p{L}{2}/u.test(box.text) && /\d ?[x×*] ?\w/i.test(box.text);
   if (namesExercise && hasPrescription(above.text)) return false;
   if (UNFINISHED_ENDING.test(above.text) || box.text.startsWith('@')) return true;
 
-  const firstWordWidth = (getWidth(box) * (box.text.split(' ')[0].length + 1)) / box.text.length;
-  if (getWidth(above) + firstWordWidth + box.size < columnWidth) return false;
+  if (!hasWrapped(above, box, columnWidth)) return false;
   const isSplitName = NAME_FRAGMENT.test(above.text) && /^\p{L}/u.test(box.text);
   return CONTINUING_START.test(box.text) || isSplitName;
 }

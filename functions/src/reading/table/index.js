@@ -9,7 +9,7 @@ import { pivotExerciseColumns } from './pivot.js';
 import { readBody } from './readBody.js';
 import { createLine, createRows, getFilledCells, padRows } from './rows.js';
 import { joinSplitLabels } from './splitLabels.js';
-import { mergeStackedHeaders } from './stackedHeaders.js';
+import { mergeStackedHeaders, realignGroupLabels } from './stackedHeaders.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
 export { isHeaderRow };
@@ -34,6 +34,17 @@ function dropRepeatedHeaders(rows) {
   });
 }
 
+// Together these reduce every layout to tables with one header row, read from top to bottom.
+const NORMALIZING_STEPS = [
+  (rows) => rows.map(joinSplitLabels),
+  (rows) => rows.map((row, index) => realignGroupLabels(row, rows[index + 1])),
+  convertMaxesToNotes,
+  (rows) => padRows(unfoldPanels(rows)),
+  mergeStackedHeaders,
+  (rows) => padRows(pivotExerciseColumns(rows)),
+  dropRepeatedHeaders,
+];
+
 function readSection(rows, loadUnit) {
   if (!isHeaderRow(rows[0].cells)) return rows.flatMap(readFreeRow);
   const [headerRow, ...bodyRows] = mergeFieldRows(rows);
@@ -48,9 +59,7 @@ function readSection(rows, loadUnit) {
  * and `doubt`, where present, tells the trainer what to check.
  */
 export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
-  const sourceRows = convertMaxesToNotes(createRows(grid).map(joinSplitLabels));
-  const stackedRows = mergeStackedHeaders(padRows(unfoldPanels(sourceRows)));
-  const rows = dropRepeatedHeaders(padRows(pivotExerciseColumns(stackedRows)));
+  const rows = NORMALIZING_STEPS.reduce((result, applyStep) => applyStep(result), createRows(grid));
   const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
   return groupLinesByWeek(sections.flatMap((section) => readSection(section, loadUnit)));
 }

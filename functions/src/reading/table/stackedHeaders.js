@@ -1,10 +1,30 @@
+import { isScheduleLabel } from '../outline/labels.js';
 import { getHeaderRole, isHeaderRow } from './columns.js';
-import { getFilledCells } from './rows.js';
+import { findColumnIndexes, getFilledCells } from './rows.js';
 
 const SPANNING_HEADER = /^(?:sets?|reps|target|planned|prescribed|actual|completed|done|log)$/i;
 
 function spansColumns(cell) {
   return SPANNING_HEADER.test(cell) || getHeaderRole(cell) === 'setValue';
+}
+
+/** Tells whether `text` may head a repeated group of columns, as "Week 1" and "Set 1" do. */
+export function isGroupLabel(text) {
+  return isScheduleLabel(text) || getHeaderRole(text) === 'setValue';
+}
+
+/** Moves group labels back over their columns, where the source lost the width of merged cells. */
+export function realignGroupLabels(row, headerRow) {
+  const labelIndexes = findColumnIndexes(row, isGroupLabel);
+  if (labelIndexes.length < 2 || !isHeaderRow(headerRow?.cells ?? [])) return row;
+  const starts = getFilledCells(headerRow)
+    .map((title) => findColumnIndexes(headerRow, (cell) => cell === title))
+    .find((indexes) => indexes.length === labelIndexes.length);
+  if (!starts || starts[1] - starts[0] <= labelIndexes[1] - labelIndexes[0]) return row;
+  const cells = row.cells.map((cell) => (isGroupLabel(cell) ? '' : cell));
+  if (starts.some((start) => cells[start])) return row;
+  starts.forEach((start, index) => cells.splice(start, 1, row.cells[labelIndexes[index]]));
+  return { ...row, cells };
 }
 
 function isStackedHeader(upper, lower) {

@@ -27,7 +27,7 @@ export function splitPerSetValues(text) {
 function normalizeNumbers(text, role) {
   const hasDecimalComma = !['reps', 'sets'].includes(role) && !/\d,\d+,\d/.test(text);
   return (hasDecimalComma ? text.replace(/(?<![x×]\d*)(\d),(\d{1,2})(?!\d)/g, '$1.$2') : text)
-    .replace(/^['~≈] ?/, '')
+    .replace(/^['~≈@x×] ?(?=\d)| [@x×]$/g, '')
     .replace(/(\d)\.0{1,2}(?!\d)/g, '$1')
     .replace(/(\d) ?(?:[-–—−]|to) ?(?=\d)/g, '$1-');
 }
@@ -103,10 +103,8 @@ const READERS = {
   load: readLoad,
   percent: (text) => ({ percent: readLoad(text, '%').load }),
   intensity: readEffort,
-  rpe: (text, unit) => {
-    const rating = text.replace(/^@ ?/, '');
-    return isNumeric(rating) && !unit ? { effort: `RPE ${rating}` } : readEffort(rating, unit);
-  },
+  rpe: (text, unit) =>
+    isNumeric(text) && !unit ? { effort: `RPE ${text}` } : readEffort(text, unit),
   rir: (text) => ({ reserve: isNumeric(text) ? `RIR ${text}` : text }),
   tempo: (text) => ({ tempo: text }),
   rest: readRest,
