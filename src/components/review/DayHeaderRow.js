@@ -1,16 +1,15 @@
 import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Tag from '../common/Tag';
-import Touchable from '../common/Touchable';
+import TouchableRow from './TouchableRow';
 
 export default function DayHeaderRow({ day, onPress }) {
   const weekdayName = WEEKDAY_NAMES[day.weekday - 1];
   return (
-    <Touchable accessibilityHint="Edits the day" onPress={onPress} style={styles.row}>
+    <TouchableRow accessibilityHint="Edits the day" onPress={onPress} style={styles.row}>
       <Row wrap style={styles.labels}>
         <AppText variant="heading" tone="primary">
           {day.name}
@@ -19,17 +18,10 @@ export default function DayHeaderRow({ day, onPress }) {
         {day.isRest && <Tag label="Rest day" icon="moon" tone="info" />}
       </Row>
       <Icon name="create-outline" size={18} tone="secondary" />
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.sm,
-  },
   labels: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../../constants/theme';
 import Column from '../common/Column';
 import Tag from '../common/Tag';
-import Touchable from '../common/Touchable';
 import SlotSummary from '../program/SlotSummary';
+import TouchableRow from './TouchableRow';
 
 const KIND_LABELS = { weighted: 'Weighted', bodyweight: 'Bodyweight', timed: 'Timed' };
 const STATE_LABELS = { accepted: 'Accepted', edited: 'Edited' };
@@ -12,7 +11,9 @@ const STATE_LABELS = { accepted: 'Accepted', edited: 'Edited' };
 export default function SlotRow({ slot, preferredUnit, onPress }) {
   const stateLabel = STATE_LABELS[slot.reviewState];
   return (
-    <Touchable
+    <TouchableRow
+      align="flex-start"
+      wrap
       accessibilityHint="Shows the original text and edits the exercise"
       onPress={onPress}
       style={styles.row}
@@ -24,17 +25,10 @@ export default function SlotRow({ slot, preferredUnit, onPress }) {
         <Tag label={KIND_LABELS[slot.kind]} tone="secondary" />
         {stateLabel && <Tag label={stateLabel} tone="success" icon="checkmark" />}
       </Column>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    minHeight: SIZES.touchTarget,
-    padding: SPACING.sm,
-  },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

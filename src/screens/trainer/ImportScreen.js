@@ -5,13 +5,11 @@ import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import ConfirmDialog from '../../components/common/ConfirmDialog';
 import ErrorNotice from '../../components/common/ErrorNotice';
-import IconButton from '../../components/common/IconButton';
 import ListRow from '../../components/common/ListRow';
 import Notice from '../../components/common/Notice';
 import Screen, { getContentStyle } from '../../components/common/Screen';
-import AddMenuSheet from '../../components/import/AddMenuSheet';
+import AddMenuButton from '../../components/import/AddMenuButton';
 import ImportToolbar from '../../components/import/ImportToolbar';
-import PhotoSourceSheet from '../../components/import/PhotoSourceSheet';
 import ProgramTextBox from '../../components/import/ProgramTextBox';
 import ReadingFailureNotice from '../../components/import/ReadingFailureNotice';
 import ReadingProgressCard from '../../components/import/ReadingProgressCard';
@@ -34,12 +32,11 @@ export default function ImportScreen({ navigation, route }) {
   const reader = useSourceReader(addReading);
   const parse = useParse();
   const boxRef = useRef(null);
-  const [overlayName, setOverlayName] = useState(null);
+  const [isClearing, setIsClearing] = useState(false);
   const [editRefusal, setEditRefusal] = useState(null);
 
   const isReading = reader.sourceName !== null;
   const doubtCount = listActiveDoubts(draft).length;
-  const closeOverlay = () => setOverlayName(null);
   const openReview = () => navigation.navigate('Review', linkId && { linkId });
 
   function handleTextChange(text) {
@@ -58,7 +55,7 @@ export default function ImportScreen({ navigation, route }) {
   }
 
   function handleClear() {
-    closeOverlay();
+    setIsClearing(false);
     handleTextChange('');
     clearImport();
   }
@@ -83,11 +80,13 @@ export default function ImportScreen({ navigation, route }) {
         isReading={isReading}
         onOpenReview={openReview}
       >
-        <IconButton
-          icon="add"
-          label="Add a photo, file or day"
+        <AddMenuButton
+          isOnline={isOnline}
           disabled={isReading || parse.isPending}
-          onPress={() => setOverlayName('add')}
+          maxPageCount={MAX_PAGE_COUNT}
+          onPhoto={reader.readPhotos}
+          onFile={reader.readFile}
+          onAddDay={handleAddDay}
         />
       </ParseBar>
     </>
@@ -123,33 +122,17 @@ export default function ImportScreen({ navigation, route }) {
           isEmpty={draft.text === ''}
           onUnitChange={setUnit}
           onExample={() => handleTextChange(EXAMPLE_PROGRAM)}
-          onClear={() => setOverlayName('clear')}
+          onClear={() => setIsClearing(true)}
         />
       </ScrollView>
-      {overlayName === 'add' && (
-        <AddMenuSheet
-          isOnline={isOnline}
-          onPhoto={() => setOverlayName('photo')}
-          onFile={reader.readFile}
-          onAddDay={handleAddDay}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlayName === 'photo' && (
-        <PhotoSourceSheet
-          maxPageCount={MAX_PAGE_COUNT}
-          onChoose={reader.readPhotos}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlayName === 'clear' && (
+      {isClearing && (
         <ConfirmDialog
           title="Clear this import?"
           message={`This removes the text${review ? ' and its review' : ''} from this device.`}
           confirmLabel="Clear"
           isDestructive
           onConfirm={handleClear}
-          onCancel={closeOverlay}
+          onCancel={() => setIsClearing(false)}
         />
       )}
     </Screen>
