@@ -1,3 +1,4 @@
+import { formatProgramSize, summarizeProgram } from '@chalkpost/domain/editing/library';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import IconButton from '../common/IconButton';
@@ -9,6 +10,9 @@ export default function ProgramHeading({ program, onPressEdit }) {
       <Column gap="xs" flex={1}>
         <AppText variant="title" role="heading" aria-level={2}>
           {program.title}
+        </AppText>
+        <AppText variant="small" tone="secondary">
+          {formatProgramSize(summarizeProgram(program))}
         </AppText>
         {program.notes ? (
           <AppText variant="small" tone="secondary" numberOfLines={3}>

@@ -12,9 +12,7 @@ export default function WeekCard({ program, week, weekIndex, onEdit, onOpen }) {
   const weekCount = program.weeks.length;
   return (
     <Card gap="xs">
-      <SectionTitle
-        title={weekCount === 1 ? 'Every week' : `Week ${weekIndex + 1} of ${weekCount}`}
-      >
+      <SectionTitle title={weekCount === 1 ? 'Every week' : `Week ${weekIndex + 1}`}>
         <Row gap="none">
           <Button
             label="Repeat"

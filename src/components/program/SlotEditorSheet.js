@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import Button from '../common/Button';
 import FormField from '../common/FormField';
-import FormSheet from '../common/FormSheet';
 import Row from '../common/Row';
 import ExerciseNameField from './ExerciseNameField';
 import FormChips from './FormChips';
@@ -13,6 +12,7 @@ import GridField from './GridField';
 import SlotOptionsSection, { hasSlotOptions } from './SlotOptionsSection';
 import { selectTargetFields, TARGET_FIELDS } from './targetFields';
 import TargetsSection from './TargetsSection';
+import TrackedFormSheet from './TrackedFormSheet';
 import UnitChips from './UnitChips';
 
 const KIND_OPTIONS = [
@@ -46,10 +46,12 @@ export default function SlotEditorSheet({
     createFormOptions(slot, getDisplayUnit(preferredUnit, slot.loadUnit ?? defaultUnit)),
   );
   const form = useForm(formOptions);
-  const { control, formState, getValues, setValue, setFocus, handleSubmit } = form;
+  const { control, getValues, setValue, setFocus, handleSubmit } = form;
   const [kindFields, setKindFields] = useState(() => selectTargetFields(formOptions.defaultValues));
   const [isExpanded, setIsExpanded] = useState(false);
-  const submitForm = handleSubmit((content) => onSave(content, formState.isDirty));
+  const hasChanges = () =>
+    JSON.stringify(getValues()) !== JSON.stringify(formOptions.defaultValues);
+  const submitForm = handleSubmit((content) => onSave(content, hasChanges()));
 
   function handleKindChange(kind) {
     setKindFields(selectTargetFields({ kind, targets: getValues('targets') }));
@@ -67,10 +69,10 @@ export default function SlotEditorSheet({
   }
 
   return (
-    <FormSheet
+    <TrackedFormSheet
       title={slot.name ? 'Edit exercise' : 'Add exercise'}
       submitLabel="Done"
-      isDirty={formState.isDirty}
+      control={control}
       error={error}
       onSubmit={submitForm}
       onClose={onClose}
@@ -118,6 +120,6 @@ export default function SlotEditorSheet({
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </FormSheet>
+    </TrackedFormSheet>
   );
 }

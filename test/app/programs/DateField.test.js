@@ -8,23 +8,9 @@ import { ThemeContext } from '../../../src/context/ThemeContext';
 
 jest.mock('../../../src/components/common/Icon', () => () => null);
 
-/** Each returns the picker's `shownDate`, and `pickDate(dateObject)`. */
-const openPicker = Platform.select({
-  ios() {
-    const picker = screen.getByLabelText('Start date');
-    return {
-      shownDate: new Date(picker.props.date),
-      pickDate: (dateObject) =>
-        fireEvent(picker, 'change', { nativeEvent: { timestamp: dateObject.getTime() } }),
-    };
-  },
-  android() {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
-    fireEvent.press(screen.getByRole('button', { name: /Start date/ }));
-    const [{ value, onValueChange }] = open.mock.lastCall;
-    return { shownDate: value, pickDate: (dateObject) => onValueChange({}, dateObject) };
-  },
-});
+afterEach(() => jest.restoreAllMocks());
+
+const LATE_EVENING = new Date(2027, 0, 11, 23, 30);
 
 function renderField(onChange) {
   render(
@@ -40,14 +26,27 @@ function renderField(onChange) {
   );
 }
 
-test('the picker opens on the current date', () => {
+test('the iOS picker shows the current date', () => {
   renderField(jest.fn());
-  expect(toDateString(openPicker().shownDate)).toBe('2027-01-08');
+  const { date } = screen.getByLabelText('Start date').props;
+  expect(toDateString(new Date(date))).toBe('2027-01-08');
 });
 
-test('a time late in the day is reported as its local date', () => {
+test('the iOS picker reports the local date', () => {
   const onChange = jest.fn();
   renderField(onChange);
-  openPicker().pickDate(new Date(2027, 0, 11, 23, 30));
+  const nativeEvent = { timestamp: LATE_EVENING.getTime() };
+  fireEvent(screen.getByLabelText('Start date'), 'change', { nativeEvent });
+  expect(onChange).toHaveBeenCalledWith('2027-01-11');
+});
+
+test('the Android dialog reports the local date', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(({ onValueChange }) => onValueChange({}, LATE_EVENING));
+  const onChange = jest.fn();
+  renderField(onChange);
+  fireEvent.press(screen.getByRole('button', { name: /Start date/ }));
   expect(onChange).toHaveBeenCalledWith('2027-01-11');
 });
