@@ -95,6 +95,11 @@ describe('a PDF page', () => {
     assert.deepEqual(await readPages(layOutRows(['M O N D AY', 'Dip 3x8'])), ['MONDAY', 'Dip 3x8']);
   });
 
+  test('gets a warning where its text overlaps', async () => {
+    const page = [...layOutRows(['Back Squat 3x5']), ...layOutRows(['Bench Press 3x8'])];
+    assert.equal((await readPages(page)).at(-1), 'Note: some text overlaps on page 1');
+  });
+
   test('joins a wrapped line', async () => {
     const page = [
       {

@@ -4,7 +4,7 @@ import { convertGrids } from '../formats/grid.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
 import { createUnreadableError, DAMAGED_CAUSE, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
-import { joinTexts } from './boxes.js';
+import { hasOverprintedText, joinTexts } from './boxes.js';
 import { groupIntoRows } from './cells.js';
 import { withDocument } from './document.js';
 import { assertInflatedSize } from './inflation.js';
@@ -44,7 +44,13 @@ function convertTextPages(pages) {
     }));
     return splitIntoRegions(shiftedBoxes).flatMap(groupIntoRows);
   });
-  return convertGrids(buildGrids(rows)).flat();
+  const warnings = pages
+    .filter((page) => hasOverprintedText(page.boxes))
+    .map(({ number }) => ({
+      text: `Note: some text overlaps on page ${number}`,
+      doubt: 'Check the exercises from this page against the file.',
+    }));
+  return [...convertGrids(buildGrids(rows)).flat(), ...warnings];
 }
 
 /** Keeps each header and footer once, as a note under the title. */
