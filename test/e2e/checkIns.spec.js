@@ -1,4 +1,5 @@
 import { addDays, getWeekday } from '@chalkpost/domain/dates';
+import { refreshSummary } from '../../dev/functions/refreshSummary.js';
 import { seedCheckIn, seedTemplate } from '../../dev/seed/checkIns.js';
 import { renderPhoto } from '../../dev/seed/photos.js';
 import { addFirstPhoto, readClientDocuments } from './support/checkIns.js';
@@ -66,6 +67,7 @@ test.describe('check-ins', { tag: '@between' }, () => {
     const questions = [QUESTION];
     await seedCheckIn(client, addDays(today, -7), { questions, answers: ['Sore'], weightKg: 80 });
     await seedCheckIn(client, today, { questions, answers: ['Much better'], weightKg: 79.2 });
+    await refreshSummary(client.linkId);
     const page = await openApp(trainer, { path: '/clients' });
     await getText(page, 'Check-in waiting').click();
     await page.getByRole('tab', { name: /^Habits & Check-ins/ }).click();

@@ -58,6 +58,8 @@ test.describe('habits', { tag: '@between' }, () => {
     const trainerPage = await openApp(trainer, { path: `/clients/${client.linkId}/habits` });
     const habit = page.getByRole('checkbox', { name: /^Stretch/ });
     await expect(trainerPage.getByRole('img', { name: /^Stretch: 3 of 4 days/ })).toBeVisible();
+    // The streak tile reads "0+" until the stored entries have loaded.
+    await expect(getText(page, /^0$/)).toBeVisible();
     await page.getByRole('radio', { name: 'Yesterday' }).click();
     await habit.click();
     await expect(habit).toContainText('4 day streak');

@@ -13,6 +13,13 @@ async function countStoredDaysByType(client) {
   return dayCounts;
 }
 
+function setVisibility(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
 test.describe('health sharing', { tag: '@between' }, () => {
   test('check 10: a client who denied health access shows "Not shared"', async ({
     openApp,
@@ -42,6 +49,18 @@ test.describe('health sharing', { tag: '@between' }, () => {
     await getButton(page, 'Back').click();
     await openTab(page, 'Progress');
     await expect(page.getByRole('img', { name: /^Bodyweight: from/ })).toBeVisible();
+  });
+
+  test('returning to the foreground syncs again', async ({ openApp, client, today }) => {
+    await seedHealth(client, ['steps'], today, today);
+    const page = await openApp(client, { path: '/health-sharing' });
+    await expect(getText(page, 'Shared up to')).toBeVisible();
+    await chooseDevSetting(page, 'Deny access');
+
+    await setVisibility(page, 'hidden');
+    await setVisibility(page, 'visible');
+
+    await expect(getText(page, 'No recent data')).toBeVisible();
   });
 
   test('withdrawing a type deletes it and removes its chart', async ({

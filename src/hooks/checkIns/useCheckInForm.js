@@ -85,8 +85,9 @@ export function useCheckInForm(week, onSubmitted) {
       });
       await draftPhotos.enqueueUploads();
       await setStoredDraft(null);
+      return checkIn;
     },
-    onSuccess: onSubmitted,
+    onSuccess: (checkIn) => onSubmitted(checkIn),
   });
 
   const submitForm = handleSubmit((values) => submission.mutate(values));

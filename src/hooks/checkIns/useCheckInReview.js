@@ -1,5 +1,6 @@
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
+import { buildReadCursorsQuery } from '../../services/queries/chat';
 import { buildCheckInsQuery, buildTemplateQuery } from '../../services/queries/tracking';
 import { useLiveQuery } from '../common/useLiveQuery';
 
@@ -19,7 +20,8 @@ export function useMarkCheckInReviewed(link) {
   return useMutation({
     mutationFn({ submittedAt }) {
       const cursor = { readAt: Date.now(), checkInCursor: submittedAt };
-      return database.write(`links/${link.id}/reads/${link.trainerId}`, cursor, { merge: true });
+      const path = `${buildReadCursorsQuery(link.id).path}/${link.trainerId}`;
+      return database.write(path, cursor, { merge: true });
     },
   });
 }

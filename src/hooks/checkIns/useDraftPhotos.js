@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { pickImages } from '../../services/ImageService';
 import { deletePendingPhoto, savePendingPhoto } from '../../services/PendingPhotoService';
 import { useAccount } from '../auth/useAccount';
-import { useOutbox } from '../common/useOutbox';
+import { useOutbox, useOutboxItems } from '../common/useOutbox';
 import { useStoredState } from '../common/useStoredState';
 
 const NO_PHOTOS = [];
@@ -12,6 +12,9 @@ export function useDraftPhotos() {
   const { id: userId, linkId } = useAccount();
   const outbox = useOutbox();
   const [storedPhotos, setStoredPhotos] = useStoredState('checkInDraftPhotos', NO_PHOTOS);
+  // A submission that was interrupted leaves photos in the draft that are already queued.
+  const queuedIds = useOutboxItems(({ kind }) => kind === 'photo').map(({ payload }) => payload.id);
+  const unqueuedPhotos = storedPhotos.filter(({ id }) => !queuedIds.includes(id));
 
   const addition = useMutation({
     async mutationFn({ source, limit }) {
@@ -29,13 +32,13 @@ export function useDraftPhotos() {
 
   async function enqueueUploads() {
     const now = Date.now();
-    for (const [index, photo] of storedPhotos.entries()) {
+    for (const [index, photo] of unqueuedPhotos.entries()) {
       const payload = { ...photo, linkId, takenAt: now + index };
       await outbox.enqueue({ kind: 'photo', id: photo.id, payload, label: 'Progress photo' });
     }
     await setStoredPhotos(null);
   }
 
-  const photos = storedPhotos.map((photo) => ({ ...photo, syncState: 'draft' }));
+  const photos = unqueuedPhotos.map((photo) => ({ ...photo, syncState: 'draft' }));
   return { photos, addition, removePhoto, enqueueUploads };
 }

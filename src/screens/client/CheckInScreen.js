@@ -13,7 +13,7 @@ export default function CheckInScreen({ navigation }) {
   const { queries, week } = useCheckInWeek();
   // The form fixes its weight unit when it opens, so it waits for the profile.
   const profileQuery = useProfileQuery();
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submittedCheckIn, setSubmittedCheckIn] = useState(null);
 
   if (!week || profileQuery.data === undefined) {
     return (
@@ -26,14 +26,14 @@ export default function CheckInScreen({ navigation }) {
       </Screen>
     );
   }
-  if (isSubmitted && week.checkIn) {
+  if (submittedCheckIn) {
     return (
       <CheckInConfirmation
-        checkIn={week.checkIn}
-        onEdit={() => setIsSubmitted(false)}
+        checkIn={submittedCheckIn}
+        onEdit={() => setSubmittedCheckIn(null)}
         onDone={navigation.goBack}
       />
     );
   }
-  return <CheckInForm key={week.weekStart} week={week} onSubmitted={() => setIsSubmitted(true)} />;
+  return <CheckInForm key={week.weekStart} week={week} onSubmitted={setSubmittedCheckIn} />;
 }

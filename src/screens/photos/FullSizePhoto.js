@@ -6,7 +6,7 @@ import ErrorNotice from '../../components/common/ErrorNotice';
 import { RADIUS } from '../../constants/theme';
 import { useFullSizeUriQuery, useThumbnailUri } from '../../hooks/photos/usePhotoUri';
 
-const MAX_WINDOW_FRACTION = 0.62;
+const MAX_WINDOW_FRACTION = 0.75;
 
 /** Shows the thumbnail until the full-size image has loaded. */
 export default function FullSizePhoto({ photo, caption }) {

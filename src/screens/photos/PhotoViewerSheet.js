@@ -22,7 +22,7 @@ export default function PhotoViewerSheet({ photos, timeZone, footer, onClose }) 
   return (
     <BottomSheet
       title={isComparison ? describeInterval(dates) : 'Progress photo'}
-      maxWidth={isComparison ? SIZES.wideBreakpoint : SIZES.form}
+      maxWidth={isComparison ? SIZES.wideBreakpoint : SIZES.content}
       footer={footer}
       onClose={onClose}
     >

@@ -46,7 +46,7 @@ export default function CheckInConfirmation({ checkIn, onEdit, onDone }) {
       <EmptyState
         {...describeDelivery(item, link ? getFirstName(link.trainerName) : 'your trainer')}
       />
-      <CheckInPhotoGrid photos={photos} timeZone={timeZone} />
+      <CheckInPhotoGrid photos={photos} timeZone={timeZone} justify="center" />
     </Screen>
   );
 }
