@@ -10,7 +10,7 @@ import ProgramHeading from './ProgramHeading';
 import WeekCard from './WeekCard';
 import WeekTabs from './WeekTabs';
 
-/** One week of a program. On a wide screen its days stand beside the overview and `children`. */
+/** One week of a program. On a wide screen it stands beside the overview and `children`. */
 export default function WeekView({ children, ...editorProps }) {
   const { program, week, weekIndex, createId, onEdit, onOpen, onSelectWeek } = editorProps;
   const isWide = useIsWide();
@@ -30,7 +30,6 @@ export default function WeekView({ children, ...editorProps }) {
         onSelect={onSelectWeek}
         onAdd={handleAddWeek}
       />
-      {week && <WeekCard {...editorProps} />}
     </Column>
   );
 
@@ -44,7 +43,12 @@ export default function WeekView({ children, ...editorProps }) {
       <FlatList
         data={week?.days}
         renderItem={({ item }) => <DayCard day={item} {...editorProps} />}
-        ListHeaderComponent={isWide ? null : overview}
+        ListHeaderComponent={
+          <Column gap="md">
+            {!isWide && overview}
+            {week && <WeekCard {...editorProps} />}
+          </Column>
+        }
         ListFooterComponent={
           week && (
             <Button label="Add day" icon="add" variant="tonal" onPress={() => onOpen('day')} />
