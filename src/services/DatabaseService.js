@@ -32,7 +32,11 @@ function toStoredFields({ id, ...fields }) {
 
 /** Every method talks to the server, and rejects with a RefusalError or a ConnectionError. */
 export function createDatabaseService({ auth, firestore }) {
+  let reconnection = null;
+
   async function sendWithValidToken(sendRequest) {
+    // A read fails at once while the network is disabled.
+    await reconnection;
     try {
       return await sendRequest();
     } catch (error) {
@@ -106,9 +110,8 @@ export function createDatabaseService({ auth, firestore }) {
     },
 
     /** Skips Firestore's reconnect backoff, which can exceed a minute. */
-    async reconnect() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+    reconnect() {
+      reconnection = disableNetwork(firestore).then(() => enableNetwork(firestore));
     },
   };
 }
