@@ -58,7 +58,7 @@ test.describe('progress photos', { tag: '@between' }, () => {
     await getButton(page, 'Compare two').click();
     await expect(thumbnails).toHaveCount(12);
     await thumbnails.first().click();
-    await getButton(page, 'Show earlier photos').click();
+    await getButton(page, 'Show older photos').click();
     await expect(thumbnails).toHaveCount(14);
     await thumbnails.last().click();
 

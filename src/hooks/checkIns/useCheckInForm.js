@@ -83,7 +83,7 @@ export function useCheckInForm(week, onSubmitted) {
         payload: checkIn,
         label: describeCheckIn(checkIn),
       });
-      await draftPhotos.enqueueUploads();
+      await draftPhotos.enqueueUploads(Date.now());
       await setStoredDraft(null);
       return checkIn;
     },

@@ -30,8 +30,7 @@ export function useDraftPhotos() {
     await deletePendingPhoto(userId, photoId);
   }
 
-  async function enqueueUploads() {
-    const now = Date.now();
+  async function enqueueUploads(now) {
     for (const [index, photo] of unqueuedPhotos.entries()) {
       const payload = { ...photo, linkId, takenAt: now + index };
       await outbox.enqueue({ kind: 'photo', id: photo.id, payload, label: 'Progress photo' });

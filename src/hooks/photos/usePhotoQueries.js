@@ -13,7 +13,7 @@ function usePhotoItems() {
   return useOutboxItems(({ kind }) => kind === 'photo');
 }
 
-/** A client's photos, newest first. The first page is live; `loadEarlier` reads further ones. */
+/** A client's photos, newest first. The first page is live; older ones are read on request. */
 export function usePhotoPages(clientId, linkId) {
   const items = usePhotoItems();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -30,10 +30,13 @@ export function usePhotoPages(clientId, linkId) {
   return {
     firstPageQuery,
     photos: applyPhotoItems([...firstPage, ...earlierPhotos], items),
-    hasEarlier: pagesQuery.data ? pagesQuery.hasNextPage : firstPage.length === FIRST_PAGE_SIZE,
-    isLoadingEarlier: pagesQuery.fetchStatus !== 'idle',
-    earlierError: pagesQuery.error,
-    loadEarlier: () => (isExpanded ? pagesQuery.fetchNextPage() : setIsExpanded(true)),
+    olderPagesQuery: {
+      error: pagesQuery.error,
+      isFetching: pagesQuery.isFetching,
+      isPaused: pagesQuery.isPaused,
+      hasNextPage: pagesQuery.data ? pagesQuery.hasNextPage : firstPage.length === FIRST_PAGE_SIZE,
+      fetchNextPage: () => (isExpanded ? pagesQuery.fetchNextPage() : setIsExpanded(true)),
+    },
   };
 }
 

@@ -2,9 +2,8 @@ import { formatDate } from '@chalkpost/domain/dates';
 import { groupPhotosByDate } from '@chalkpost/domain/tracking/photos';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import Button from '../../components/common/Button';
 import Column from '../../components/common/Column';
-import ErrorNotice from '../../components/common/ErrorNotice';
+import PagingFooter from '../../components/common/PagingFooter';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import { getContentStyle } from '../../components/common/Screen';
 import SectionTitle from '../../components/common/SectionTitle';
@@ -19,7 +18,7 @@ import PhotoViewerSheet from './PhotoViewerSheet';
 /** A client's photos by date. The client passes a null `linkId`, and can delete them. */
 export default function PhotoGallery({ clientId, linkId, timeZone, emptyState }) {
   const isOwner = useUserId() === clientId;
-  const { photos, firstPageQuery, ...pages } = usePhotoPages(clientId, linkId);
+  const { photos, firstPageQuery, olderPagesQuery } = usePhotoPages(clientId, linkId);
   const [isComparing, setIsComparing] = useState(false);
   const [selectedIds, setSelectedIds] = useState([]);
   const selectedPhotos = photos.filter(({ id }) => selectedIds.includes(id));
@@ -62,19 +61,7 @@ export default function PhotoGallery({ clientId, linkId, timeZone, emptyState })
   // Queued photos are listed even if the stored ones have not loaded.
   const listFooter = (
     <QueryBoundary queries={[firstPageQuery]}>
-      {() => (
-        <Column>
-          <ErrorNotice error={pages.earlierError} />
-          {pages.hasEarlier && (
-            <Button
-              label="Show earlier photos"
-              variant="tonal"
-              isLoading={pages.isLoadingEarlier}
-              onPress={pages.loadEarlier}
-            />
-          )}
-        </Column>
-      )}
+      {() => <PagingFooter query={olderPagesQuery} pluralNoun="photos" />}
     </QueryBoundary>
   );
 

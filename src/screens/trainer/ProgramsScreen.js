@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
+import PagingFooter from '../../components/common/PagingFooter';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import TextField from '../../components/common/TextField';
 import CardGrid from '../../components/library/CardGrid';
-import LibraryFooter from '../../components/library/LibraryFooter';
 import { useLibrarySearch } from '../../hooks/programs/useLibrarySearch';
 import { useProgramClients } from '../../hooks/programs/useProgramClients';
 import { openTab } from '../../utils/navigation';
@@ -68,7 +68,7 @@ export default function ProgramsScreen({ navigation }) {
         renderCard={renderCard}
         ListHeaderComponent={searchField}
         ListEmptyComponent={query.hasNextPage ? null : noMatchState}
-        ListFooterComponent={<LibraryFooter query={query} />}
+        ListFooterComponent={<PagingFooter query={query} pluralNoun="programs" />}
         onEndReached={() => canLoadMore && query.fetchNextPage()}
         onEndReachedThreshold={0.2}
         refreshing={query.isRefetching}
