@@ -1,5 +1,4 @@
 // A "date" is a `YYYY-MM-DD` string; a "time" is milliseconds since the epoch.
-import { TZDateMini } from '@date-fns/tz/date/mini';
 import { addDays as addCalendarDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -30,8 +29,22 @@ export function toDateObject(date) {
   return parseISO(date);
 }
 
+const formattersByZone = new Map();
+
+// @date-fns/tz needs Intl polyfills on Hermes; a plain date format does not.
+function getZoneFormatter(timeZone) {
+  if (!formattersByZone.has(timeZone)) {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    formattersByZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return formattersByZone.get(timeZone);
+}
+
+/** An older phone may not know another user's `timeZone`; the date is then the phone's own. */
 export function getDateInZone(time, timeZone) {
-  return toDateString(new TZDateMini(time, timeZone));
+  if (!isValidTimeZone(timeZone)) return toDateString(time);
+  const [month, day, year] = getZoneFormatter(timeZone).format(time).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function addDays(date, dayCount) {
@@ -73,5 +86,10 @@ export function formatRelativeDate(date, today) {
 }
 
 export function isValidTimeZone(timeZone) {
-  return !Number.isNaN(new TZDateMini(0, timeZone).getFullYear());
+  try {
+    getZoneFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
 }
