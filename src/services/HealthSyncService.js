@@ -38,3 +38,10 @@ export async function syncHealthType(
   }
   return Object.keys(dailyValues).sort().at(-1) ?? null;
 }
+
+/** Includes the months stored under earlier links, which have no consent screen any more. */
+export async function deleteHealthMonths(type, { database, userId }) {
+  const monthsQuery = buildHealthMonthsQuery(userId, null, type);
+  const months = await database.read(monthsQuery);
+  await Promise.all(months.map(({ id }) => database.remove(`${monthsQuery.path}/${id}`)));
+}

@@ -26,6 +26,11 @@ export function useSaveTemplate(linkId) {
   });
 }
 
+export function useRemoveTemplate(linkId) {
+  const { database } = useServices();
+  return useMutation({ mutationFn: () => database.remove(buildTemplateQuery(linkId).path) });
+}
+
 /** Returns a mutation that takes link ids. It is safe to repeat. `template` may be null. */
 export function useCopySetup(habits, template) {
   const { database } = useServices();

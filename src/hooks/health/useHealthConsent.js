@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { HEALTH_TYPE_DETAILS } from '../../constants/healthTypes';
 import { useServices } from '../../context/ServicesContext';
 import { createId } from '../../services/DeviceService';
+import { deleteHealthMonths } from '../../services/HealthSyncService';
 import { buildConsentQuery } from '../../services/queries/tracking';
 import { useAccount } from '../auth/useAccount';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -70,6 +71,15 @@ export function useShareHealthTypes() {
 export function useWithdrawHealthType() {
   const enqueueChange = useEnqueueConsentChange();
   return useMutation({ mutationFn: (type) => enqueueChange([type], false) });
+}
+
+export function useDeleteHealthData() {
+  const { database } = useServices();
+  const { id: userId } = useAccount();
+  const deleteType = (type) => deleteHealthMonths(type, { database, userId });
+  return useMutation({
+    mutationFn: () => Promise.all(Object.keys(HEALTH_TYPE_DETAILS).map(deleteType)),
+  });
 }
 
 export function useOpenHealthSettings() {

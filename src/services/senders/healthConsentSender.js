@@ -1,13 +1,7 @@
 import { consentChangeSchema } from '@chalkpost/domain/schemas/trackingPayloads';
 import { applyConsentChange } from '@chalkpost/domain/tracking/consent';
-import { buildConsentQuery, buildHealthMonthsQuery } from '../queries/tracking';
-
-/** Includes the months stored under earlier links, which have no consent screen any more. */
-async function deleteHealthMonths(type, { database, userId }) {
-  const monthsQuery = buildHealthMonthsQuery(userId, null, type);
-  const months = await database.read(monthsQuery);
-  await Promise.all(months.map(({ id }) => database.remove(`${monthsQuery.path}/${id}`)));
-}
+import { deleteHealthMonths } from '../HealthSyncService';
+import { buildConsentQuery } from '../queries/tracking';
 
 export const healthConsentSender = {
   isValidPayload: (payload) => consentChangeSchema.safeParse(payload).success,

@@ -12,27 +12,26 @@ export default function TrainerSection() {
   const trainerName = useClientLinkQuery().data?.trainerName ?? 'your trainer';
   const [isLeaving, setIsLeaving] = useState(false);
 
-  if (!linkId) {
-    return (
-      <SettingsGroup title="Your trainer">
+  return (
+    <SettingsGroup title="Your trainer">
+      <ListRow
+        icon="heart-outline"
+        title="Health sharing"
+        subtitle={
+          linkId ? `Choose what ${trainerName} sees, or ask for access again` : 'Not shared'
+        }
+        onPress={() => navigation.navigate('HealthSharing')}
+      />
+      {linkId ? (
+        <ListRow icon="exit-outline" title="Leave my trainer" onPress={() => setIsLeaving(true)} />
+      ) : (
         <ListRow
           icon="key-outline"
           title="Join a trainer"
           subtitle="Enter an invite code"
           onPress={() => navigation.navigate('JoinTrainer')}
         />
-      </SettingsGroup>
-    );
-  }
-  return (
-    <SettingsGroup title="Your trainer">
-      <ListRow
-        icon="heart-outline"
-        title="Health sharing"
-        subtitle={`Choose what ${trainerName} sees, or ask for access again`}
-        onPress={() => navigation.navigate('HealthSharing')}
-      />
-      <ListRow icon="exit-outline" title="Leave my trainer" onPress={() => setIsLeaving(true)} />
+      )}
       {isLeaving && (
         <EndLinkDialog
           linkId={linkId}

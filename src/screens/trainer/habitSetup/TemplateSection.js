@@ -11,6 +11,7 @@ import ListRow from '../../../components/common/ListRow';
 import Row from '../../../components/common/Row';
 import SectionTitle from '../../../components/common/SectionTitle';
 import { useSaveTemplate } from '../../../hooks/habits/useHabitSetup';
+import StopCheckInsButton from './StopCheckInsButton';
 import TemplateSheet from './TemplateSheet';
 
 /** `template` is null until the trainer has saved one; the defaults are then on offer. */
@@ -48,7 +49,9 @@ export default function TemplateSection({ linkId, template }) {
           </Row>
         ))}
       </Card>
-      {!template && (
+      {template ? (
+        <StopCheckInsButton linkId={linkId} />
+      ) : (
         <>
           <ErrorNotice error={saving.error} />
           <Button
