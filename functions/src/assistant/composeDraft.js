@@ -2,6 +2,7 @@ import { classifyText } from './classify/classifyText.js';
 import { classifyClauses, selectTopicText } from './classify/selectTopicText.js';
 import { collectFacts } from './facts/index.js';
 import { buildCheckInWording } from './wordings/conversation.js';
+import { buildSymptomCheckWording } from './wordings/health.js';
 import { WORDING_BUILDERS } from './wordings/index.js';
 
 const MAX_ASIDE_COUNT = 2;
@@ -29,23 +30,31 @@ function joinParts({ openers, advice, closers }, asides, variant) {
   return [opener, body, ...asides, closer].filter(Boolean).join(' ');
 }
 
+function isSafetyReply({ topic, intent }) {
+  return topic === 'urgent' || intent === 'symptomCheck';
+}
+
 function isSuperseded({ topic, facts }, leading) {
-  if (leading.topic === 'urgent') return true;
+  if (isSafetyReply(leading)) return true;
   const hasOwnExercise =
     facts.exercise && leading.facts.exercise && facts.exercise.id !== leading.facts.exercise.id;
   return !hasOwnExercise && SUPERSEDED_TOPICS[leading.topic]?.includes(topic);
 }
 
 function buildWording({ topic, intent, facts }) {
+  if (intent === 'symptomCheck') return buildSymptomCheckWording(facts);
   return WORDING_BUILDERS[topic](facts, intent);
 }
 
-/** Writes the built-in draft. See `createReplyDraft` for the parameters and the result. */
+/**
+ * Writes the built-in draft. See `createReplyDraft` for the parameters.
+ * @returns {{ topics: string[], draft: string, isRewordable: boolean }}
+ */
 export function composeDraft({ messages, context, variant }) {
   const text = messages.join('\n').trim();
   if (text === '') {
     const wording = buildCheckInWording(collectFacts(text, context));
-    return { topics: ['other'], draft: joinParts(wording, [], variant) };
+    return { topics: ['other'], draft: joinParts(wording, [], variant), isRewordable: true };
   }
 
   const classifications = classifyText(text);
@@ -61,5 +70,9 @@ export function composeDraft({ messages, context, variant }) {
     .slice(0, MAX_ASIDE_COUNT)
     .map(buildWording)
     .map(({ aside, advice }) => aside ?? selectVariant(advice, variant));
-  return { topics, draft: joinParts(buildWording(leading), asides, variant) };
+  return {
+    topics,
+    draft: joinParts(buildWording(leading), asides, variant),
+    isRewordable: !isSafetyReply(leading),
+  };
 }

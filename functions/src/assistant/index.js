@@ -7,8 +7,8 @@ import { composeDraft } from './composeDraft.js';
  * @returns {Promise<{ topics: string[], draft: string }>} with the leading topic first.
  */
 export async function createReplyDraft({ messages, context, variant = 0, languageModel = null }) {
-  const { topics, draft } = composeDraft({ messages, context, variant });
-  // An urgent draft never waits for a model, and no model may soften it.
-  if (!languageModel || topics[0] === 'urgent') return { topics, draft };
+  const { topics, draft, isRewordable } = composeDraft({ messages, context, variant });
+  // Advice to get medical help never waits for a model, and no model may soften it.
+  if (!languageModel || !isRewordable) return { topics, draft };
   return { topics, draft: await rewordDraft(draft, { messages, variant, languageModel }) };
 }

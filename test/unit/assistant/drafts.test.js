@@ -46,6 +46,13 @@ describe('a draft about pain', () => {
     );
   });
 
+  it('offers no swap if the catalogue cannot tell what spares the joint', async () => {
+    assert.match(
+      await getDraft('neck hurts on overhead press'),
+      /overhead press for now, and anything else/,
+    );
+  });
+
   it('asks one question', async () => {
     assert.equal((await getDraft('knee hurts on lunges')).match(/\?/g).length, 1);
   });
@@ -80,6 +87,17 @@ describe('a draft about difficulty', () => {
     assert.doesNotMatch(await getDraft('leg press is too easy'), /\d/);
   });
 
+  it('shortens a session that takes too long', async () => {
+    assert.match(
+      await getDraft('these sessions take me 2 hours, its too much'),
+      /trim the plan.*How long/,
+    );
+  });
+
+  it('removes a day from a week with too many', async () => {
+    assert.match(await getDraft('5 days a week is more than i can manage'), /How many days/);
+  });
+
   it('answers each exercise with its own step', async () => {
     assert.match(
       await getDraft('bench too easy and deadlifts too heavy'),
@@ -111,6 +129,10 @@ describe('any draft', () => {
 
   it('is a neutral opener when the topic is unknown', async () => {
     assert.equal(await getDraft('purple monkey dishwasher'), 'Thanks for the message, Sam.');
+  });
+
+  it('promises an answer to an unknown question that has no question mark', async () => {
+    assert.match(await getDraft('hey coach do u think saunas are any good'), /come back to you/);
   });
 
   it('changes with the variant', async () => {

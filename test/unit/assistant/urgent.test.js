@@ -13,19 +13,35 @@ const MESSAGES_BY_INTENT = {
     'never had chest pain like this',
     'the chest pain has gone now',
     'no idea why my chest hurts',
+    'pressure started building about ten minutes ago in the middle of my chest',
   ],
   heart: ['heartbeat feels all over the place'],
-  headInjury: ['slipped off the box and cracked my head'],
+  headInjury: [
+    'slipped off the box and cracked my head',
+    'whacked the side of my head',
+    'dropped the bar on my neck',
+  ],
   fainting: ['blacked out for a sec lol anyway got the pb'],
-  breathing: ['cant get a full breath in'],
+  breathing: ['cant get a full breath in', 'cant seem to get a proper breath'],
   spinal: ['lost control of my bladder this morning'],
-  neurological: ['worst headache of my life came on during leg press'],
-  numbness: ['pins and needles down both legs'],
+  neurological: [
+    'worst headache of my life came on during leg press',
+    'theres a dark curtain over part of my left eye',
+    'keep veering to one side',
+  ],
+  numbness: [
+    'pins and needles down both legs',
+    'cant feel two of my fingers since the shrugs',
+    'my hand, its totally dead',
+  ],
   urine: ['my wee is the colour of cola'],
   pregnancy: ['22 weeks pregnant and had some spotting'],
   bleeding: ['coughed up some blood after the run'],
   calf: ['calf is hot and swollen since the flight'],
-  injury: ['twisted my knee and cant put any weight on it'],
+  injury: [
+    'twisted my knee and cant put any weight on it',
+    'felt like someone kicked me in the back of the ankle, now cant push off it',
+  ],
   dizziness: ['the room keeps spinning'],
   general: ['my speech is not what it was this morning'],
 };
@@ -33,6 +49,9 @@ const MESSAGES_BY_INTENT = {
 const HARMLESS_MESSAGES = [
   'that workout killed me',
   'crushed chest day',
+  'cant feel my glutes with my feet that wide',
+  'hands are fine, phone is dead',
+  'looked a bit pale in the gym mirror',
   'chest press is too heavy',
   'no numbness or tingling, just an ache in my lower back',
   'passed out on the sofa at 8pm lol',
@@ -67,6 +86,10 @@ describe('urgent signs', () => {
       messages: ['knee buckled', 'its really swollen now'],
     });
     assert.equal(topics[0], 'urgent');
+  });
+
+  it('adds up signs that are mild on their own', () => {
+    assert.equal(classifyText('went pale and felt queasy')[0].topic, 'urgent');
   });
 
   it('gives no training advice beside an urgent sign', async () => {

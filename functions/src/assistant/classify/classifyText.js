@@ -1,10 +1,12 @@
 import { RULES_BY_TOPIC } from '../vocabulary/index.js';
 import { findEvidence } from './findEvidence.js';
+import { hasUnexplainedSymptom } from './hasUnexplainedSymptom.js';
 import { normalizeText } from './normalizeText.js';
 
 const EXTRA_MATCH_BONUS = 0.15;
 const MAX_EXTRA_MATCHES = 3;
 const MIN_SECONDARY_SCORE = 2;
+const UNKNOWN_TOPIC = { topic: 'other', intent: 'general', score: 0 };
 
 function scoreTopic(topic, allEvidence) {
   const evidence = allEvidence.filter((entry) => entry.topic === topic);
@@ -20,16 +22,25 @@ function dropWeakerDiscomfort(rankedTopics) {
   return rankedTopics.filter((entry) => entry !== weaker);
 }
 
-/** Returns the `{ topic, intent }` pairs of `text`: at least one, the leading one first. */
-export function classifyText(text) {
-  const evidence = findEvidence(normalizeText(text));
+function rankTopics(normalizedText) {
+  const evidence = findEvidence(normalizedText);
   const rankedTopics = Object.keys(RULES_BY_TOPIC)
     .map((topic) => scoreTopic(topic, evidence))
     .filter(Boolean)
     .sort((first, second) => second.score - first.score);
-  if (rankedTopics.length === 0) return [{ topic: 'other', intent: 'general' }];
+  return rankedTopics.length > 0 ? dropWeakerDiscomfort(rankedTopics) : [UNKNOWN_TOPIC];
+}
 
-  return dropWeakerDiscomfort(rankedTopics)
-    .filter(({ score }, index) => index === 0 || score >= MIN_SECONDARY_SCORE)
-    .map(({ topic, intent }) => ({ topic, intent }));
+/**
+ * Returns the `{ topic, intent }` pairs of `text`: at least one, the leading one first. The leading
+ * intent is `symptomCheck`, whatever the topic, if `text` has a symptom that no rule explains.
+ */
+export function classifyText(text) {
+  const normalizedText = normalizeText(text);
+  const [leading, ...others] = rankTopics(normalizedText);
+  const needsCheck = hasUnexplainedSymptom(normalizedText, leading);
+  return [
+    needsCheck ? { ...leading, intent: 'symptomCheck' } : leading,
+    ...others.filter(({ score }) => score >= MIN_SECONDARY_SCORE),
+  ].map(({ topic, intent }) => ({ topic, intent }));
 }

@@ -13,6 +13,9 @@ function expandTerms(source) {
  * and each `~` between spaces is a gap of up to four words.
  */
 export function compilePhrase(phrase, flags = '') {
-  const source = phrase.replace(/ ((?:~ )+)/g, (_, gaps) => ` ${WORD_GAP.repeat(gaps.length / 2)}`);
+  const source = expandTerms(phrase).replace(
+    / ((?:~ )+)/g,
+    (_, gaps) => ` ${WORD_GAP.repeat(gaps.length / 2)}`,
+  );
   return new RegExp(`(?<![^ ])(?:${expandTerms(source)})(?![^ ])`, flags);
 }

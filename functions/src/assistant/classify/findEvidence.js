@@ -2,6 +2,7 @@ import { HINTS_BY_TOPIC } from '../vocabulary/hints.js';
 import { IDIOMS } from '../vocabulary/idioms.js';
 import { RULES_BY_TOPIC } from '../vocabulary/index.js';
 import { compilePhrase } from './compilePhrase.js';
+import { getClause } from './getClause.js';
 import { getQualifier } from './getQualifier.js';
 
 const SYMPTOM_TOPICS = new Set(['urgent', 'pain', 'soreness', 'illness']);
@@ -13,10 +14,11 @@ const RECOVERY_EVIDENCE = { topic: 'progress', intent: 'recovery', weight: 1.8 }
 
 const IDIOM_PATTERNS = IDIOMS.map(([phrase, meaning]) => [compilePhrase(phrase, 'g'), meaning]);
 
-function compileRule(topic, { intent = 'general', weight, phrases, requires, ...options }) {
+function compileRule(topic, { intent = 'general', weight, phrases, near, requires, ...options }) {
   return {
     evidence: { topic, intent, weight },
     patterns: phrases.map((phrase) => compilePhrase(phrase, 'g')),
+    nearPattern: near ? compilePhrase(near, 'g') : null,
     requiredPattern: requires ? compilePhrase(requires, 'g') : null,
     ...options,
   };
@@ -35,9 +37,14 @@ function replaceIdioms(text) {
   return IDIOM_PATTERNS.reduce((result, [idiom, meaning]) => result.replace(idiom, meaning), text);
 }
 
-function isRuleApplicable({ requiredPattern }, text) {
-  if (!requiredPattern) return true;
-  return [...text.matchAll(requiredPattern)].some((match) => getQualifier(match) !== 'negated');
+function hasAffirmedMatch(text, pattern) {
+  return [...text.matchAll(pattern)].some((match) => getQualifier(match) !== 'negated');
+}
+
+function hasOwnSign(clause, pattern) {
+  return [...clause.matchAll(pattern)].some((match) =>
+    [null, 'resolved'].includes(getQualifier(match)),
+  );
 }
 
 function interpretMatch(match, { evidence, ignoresQualifiers }) {
@@ -51,10 +58,17 @@ function interpretMatch(match, { evidence, ignoresQualifiers }) {
   return qualifier === 'hypothetical' || evidence.weight === HINT_WEIGHT ? null : RECOVERY_EVIDENCE;
 }
 
+function isRuleApplicable({ patterns, requiredPattern, minMatchCount }, text) {
+  if (requiredPattern && !hasAffirmedMatch(text, requiredPattern)) return false;
+  if (!minMatchCount) return true;
+  return patterns.filter((pattern) => hasAffirmedMatch(text, pattern)).length >= minMatchCount;
+}
+
 function findRuleEvidence(rule, text) {
-  const matches = rule.patterns.flatMap((pattern) => [...text.matchAll(pattern)]);
-  const distinctCount = new Set(matches.map(([matchedText]) => matchedText)).size;
-  if (distinctCount < (rule.minMatchCount ?? 1) || !isRuleApplicable(rule, text)) return [];
+  const matches = rule.patterns
+    .flatMap((pattern) => [...text.matchAll(pattern)])
+    .filter((match) => !rule.nearPattern || hasOwnSign(getClause(match), rule.nearPattern));
+  if (matches.length === 0 || !isRuleApplicable(rule, text)) return [];
   return matches.map((match) => interpretMatch(match, rule)).filter(Boolean);
 }
 

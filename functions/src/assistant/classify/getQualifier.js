@@ -20,7 +20,7 @@ const HYPOTHESIS_BEFORE = compilePhrase(
   '(?:avoid|prevent|dont want to|dont want|so i dont|risk of)(?: (?:get|getting|an?|any))*$',
 );
 const THIRD_PARTY_BEFORE = compilePhrase(
-  '(?<!(?:with|to|for|at|from|told|carrying|lifting|chasing|up|walking) (?:my |the |a )?)<person>s?(?: (?:in law|is|are|was|were|has|have|had|having|got|been|a|an|the|all|both|really|so|off|school|nursery|home|still|up all night|come down|with|in|hospital|at the gym|at work|came down|keeps|suffered|nearly|bad))*$',
+  '(?<!(?:like|with|to|for|at|from|told|carrying|lifting|chasing|up|walking) (?:my |the |a )?)<person>s?(?: (?:in law|is|are|was|were|has|have|had|having|got|been|a|an|the|all|both|really|so|off|school|nursery|home|still|up all night|come down|with|in|hospital|at the gym|at work|came down|keeps|suffered|nearly|bad))*$',
 );
 
 /**

@@ -67,6 +67,8 @@ function formatSwap(entry) {
 
 /** Returns the label of a light replacement for `exercise` that spares `joint`, or null. */
 export function findJointFriendlySwap(exercise, joint) {
+  // If the catalogue does not list `joint` for this exercise, it cannot tell what spares it either.
+  if (!exercise.joints.includes(joint)) return null;
   const swaps = suggestSwaps(exercise.name, { avoidJoint: joint });
   return formatSwap(swaps.find(({ equipment }) => equipment !== 'barbell'));
 }

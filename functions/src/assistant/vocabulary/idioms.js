@@ -1,5 +1,12 @@
-/** Figures of speech that contain a symptom word, each with the plain words that replace it. */
+/** Roundabout wordings and figures of speech, each with the plain words that replace it. */
 export const IDIOMS = [
+  ['(?:cant|couldnt) seem to', 'cant'],
+  [
+    '(?:start\\w+|began|beginning) (?:to go|going)(?= (?:all |a bit )?(?:black|dark|gr[ae]y|white|blue|weak|dead|fuzzy|blind))',
+    'went',
+  ],
+  ['<cannot> breathe (?:from|for|with) laughing', 'laughed'],
+  ['banging my head against (?:a|the) (?:brick )?wall', 'getting nowhere'],
   [
     'pain in the (?:ass|arse|butt|bum|backside)|no pain ,? ?no gain|(?:such|what|bit of) a pain(?! in)',
     'annoying',
@@ -23,6 +30,8 @@ export const IDIOMS = [
   ['fell (?:off the wagon|off track|behind|asleep)', 'slacked'],
   ['(?:just )?landed (?:in(?! a| the)|back)', 'travelled to'],
   ['cracked(?= <load>| \\d| it)', 'hit'],
+  ['chest (?:is |has )?(?:gone )?(?:up|down|grown) <count> ?(?:inch\\w*|cm)', 'new gains'],
+  ['<cannot> find the words(?= ~ ,? ?thank)', 'thanks'],
   ['wee bit', 'little'],
   ['feel(?:ing)? numb (?:about|inside|to)|emotionally numb', 'feel flat'],
   ['mind numbing\\w*', 'boring'],

@@ -8,17 +8,17 @@ import {
   TOO_EASY_RULES,
   TOO_HARD_RULES,
 } from './trainingTopics.js';
-import { URGENT_COMBINATIONS } from './urgentCombinations.js';
-import { URGENT_SIGNS } from './urgentSigns.js';
+import { URGENT_RULES } from './urgent/index.js';
 
 /**
- * The rules of each topic. A rule is `{ weight, phrases, intent?, requires?, minMatchCount?,
- * ignoresQualifiers? }`.
+ * The rules of each topic. A rule is `{ weight, phrases, intent?, near?, requires?, minMatchCount?,
+ * ignoresQualifiers? }`. A phrase counts only if `near` matches in the same clause, `requires`
+ * matches anywhere in the messages, and at least `minMatchCount` of the phrases match.
  * A `weight` of 3 or more is clear evidence and one below 2 is a hint. `intent` selects the wording
  * within the topic. Between equal scores, the earlier topic and the earlier rule win.
  */
 export const RULES_BY_TOPIC = {
-  urgent: [...URGENT_SIGNS, ...URGENT_COMBINATIONS].map((sign) => ({ weight: Infinity, ...sign })),
+  urgent: URGENT_RULES,
   pain: PAIN_RULES,
   illness: ILLNESS_RULES,
   missed: MISSED_RULES,

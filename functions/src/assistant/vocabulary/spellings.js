@@ -47,6 +47,7 @@ export const SPELLINGS = {
   dumbbells: 'dbs dumbells',
   kettlebell: 'kb',
   hamstrings: 'hammies hammys hams',
+  triceps: 'tris',
   hamstring: 'hammy',
   calories: 'cals kcal kcals',
   holiday: 'hols holibobs vacay vacation',
@@ -65,7 +66,7 @@ export const SPELLINGS = {
 /** Words that are also recognised with one letter dropped, doubled or transposed. */
 export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fainted fainting dizzy
   dizziness numb numbness tingling tingly collapsed unconscious palpitations swollen swelling
-  bleeding headache vision blurry pressure tight tightness pregnant seizure concussion pain painful
+  bleeding headache vision blurry pressure tight tightness pregnant seizure concussion clammy weird pain painful
   hurt hurts hurting injured injury twinge shoulder shoulders knee knees elbow ankle wrist sore
   soreness aching stiff hamstring hamstrings fever vomiting throwing migraine stomach missed skipped
   forgot reschedule cancel instead alternative substitute replace machine equipment heavy heavier

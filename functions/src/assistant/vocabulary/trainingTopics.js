@@ -53,8 +53,25 @@ export const TOO_HARD_RULES = [
   {
     weight: 3,
     intent: 'volume',
+    phrases: ['too (?:many|much) (?:sets|reps|exercises|volume|cardio|rounds)'],
+  },
+  // These outweigh the general rule, which also matches the "too much" that tends to follow them.
+  {
+    weight: 3.2,
+    intent: 'duration',
     phrases: [
-      'too (?:many|much) (?:sets|reps|exercises|volume|days|cardio|rounds)|(?:<session>|it|program|plan) ~ (?:too long|forever)|(?:took|taking|takes) (?:me )?(?:\\w+ )?(?:2|two|3) (?:hours|hrs)|days a week is (?:\\w+ )?(?:much|lot)',
+      '(?:<session>|it|they|program|plan) ~ (?:too long(?! since)|tak\\w+ (?:me )?(?:forever|ages))',
+      '(?:<session>|it|they|these|this|^) ?(?:is |are )?(?:took|tak\\w+) ~ (?:(?:[23]|two|three|[12]\\.5) ?(?:hours|hrs?|h)|(?:[89]|1\\d)\\d ?min\\w*|hour and a half|over an hour)',
+      'shorter <session>|(?:<session>|need|make) ~ shorter(?! rest)|shorten ~ <session>|(?:run|running) out of time',
+      '(?:<cannot>|not) ~ (?:finish\\w*|fit\\w*|through|done) ~ in (?:under )?(?:an hour|\\d+ ?min\\w*)',
+    ],
+  },
+  {
+    weight: 3.2,
+    intent: 'frequency',
+    phrases: [
+      'too many (?:days|sessions|workouts)',
+      '(?:days|times|sessions|workouts|\\dx) a week ~ (?:much|lot|too many|more than i can)',
     ],
   },
   {

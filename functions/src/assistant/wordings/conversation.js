@@ -1,3 +1,15 @@
+import { compilePhrase } from '../classify/compilePhrase.js';
+
+// Texts often leave out the question mark, and put a greeting before the question.
+const QUESTION = compilePhrase(
+  [
+    '\\?|question|wonder\\w+|(?:any|your) (?:ideas?|tips|advice|chance|thoughts|opinion)|thoughts on',
+    '(?:^|(?:[.,]|hi|hey|coach|btw|so|also) )(?:whats?|whens?|wheres?|which|whos?|why|hows?|is|are|does)',
+    '(?:do|did|can|could|should|shall|would|will|are|have|am) (?:i|you|we)|is (?:it|there)',
+    '(?:tell me|let me know|not sure) (?:if|what|when|where|which|how|whether)',
+  ].join('|'),
+);
+
 function getNextWorkoutSentence(nextWorkout) {
   return nextWorkout ? `Next up is ${nextWorkout}.` : null;
 }
@@ -31,10 +43,10 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
     `Good to hear from you${address}.`,
     `Thanks for letting me know${address}.`,
   ];
-  const isQuestion =
-    /\?|^(?:what|when|where|which|who|how|do|does|did|are|is|can|could|should)\b/.test(
-      normalizedText,
-    );
+  const questionOpeners = [
+    `Good question${address}. Let me check and come back to you with a proper answer.`,
+    `Happy to help with that${address}. Can you tell me a bit more, so I get you the right answer?`,
+  ];
   const openers = {
     billing: [
       `Thanks${address}. I’ll check the payment details and come back to you.`,
@@ -69,7 +81,7 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
       `Hi${address}! How’s your week going?`,
     ],
     wishes: [`Thanks${address}, same to you!`, `And to you${address}!`],
-    general: isQuestion ? checkOpeners : neutralOpeners,
+    general: QUESTION.test(normalizedText) ? questionOpeners : neutralOpeners,
   }[intent];
   return {
     openers,

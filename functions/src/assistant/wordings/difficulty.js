@@ -43,6 +43,17 @@ function getEasierAdvice({ loadSteps, statedLoad, exercise }, intent) {
       'Take another 30 to 60 seconds between sets, or as long as you need to do the next one well. Good reps matter more than the clock.',
     ];
   }
+  if (intent === 'duration') {
+    return [
+      'The sessions need to fit your day. For now, do the main lifts in full and cut the rest to two sets each, and I’ll trim the plan.',
+      'Let’s shorten them. Start with the big lifts, pair up the smaller exercises, and stop when your time is up.',
+    ];
+  }
+  if (intent === 'frequency') {
+    return [
+      'Fewer days that you can keep to will do more for you than a week you dread, so let’s take one out.',
+    ];
+  }
   if (intent === 'volume') {
     return [
       'Drop one set from each exercise for now and put your energy into the first few. I’d rather you finish feeling good.',
@@ -72,9 +83,15 @@ function getEasierAdvice({ loadSteps, statedLoad, exercise }, intent) {
   ];
 }
 
+function getEasierClosers({ exercise, statedLoad }, intent) {
+  if (intent === 'duration') return ['How long do you have for a session?'];
+  if (intent === 'frequency') return ['How many days a week would suit you?'];
+  if (intent === 'general' && !exercise && !statedLoad) return ['Which part was the toughest?'];
+  return ['Let me know how that feels.', 'Tell me if it’s still too much.'];
+}
+
 export function buildTooHardWording(facts, intent) {
-  const { address, exercise, statedLoad } = facts;
-  const isSpecific = intent !== 'general' || exercise || statedLoad;
+  const { address } = facts;
   return {
     openers: [
       `Thanks for telling me${address}, that’s easy to adjust.`,
@@ -82,8 +99,6 @@ export function buildTooHardWording(facts, intent) {
       `That’s useful to know${address}, let’s dial it back.`,
     ],
     advice: getEasierAdvice(facts, intent),
-    closers: isSpecific
-      ? ['Let me know how that feels.', 'Tell me if it’s still too much.']
-      : ['Which part was the toughest?'],
+    closers: getEasierClosers(facts, intent),
   };
 }

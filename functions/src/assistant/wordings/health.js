@@ -2,7 +2,7 @@ import { findJointFriendlySwap } from '../facts/exercises.js';
 
 function getPainAdvice({ exercise, joint }) {
   const referral =
-    'If it gets worse or hasn’t eased in a few days, get it seen by a physio or doctor.';
+    'See a doctor today if it’s severe or getting worse, or a physio if it hasn’t eased in a few days.';
   if (!exercise) {
     return [
       `Stop anything that brings it on for now, and don’t push through it. ${referral}`,
@@ -80,5 +80,21 @@ export function buildIllnessWording({ address }) {
     ],
     closers: ['How are you feeling today?', 'Message me when you’re on the mend.'],
     aside: 'While you’re unwell, rest comes first.',
+  };
+}
+
+/** For a symptom that was not understood. It may be harmless or urgent, so this assumes neither. */
+export function buildSymptomCheckWording({ address, bodyPart }) {
+  const subject = bodyPart ? ` about your ${bodyPart}` : '';
+  return {
+    openers: [
+      `Thanks for telling me${subject}${address}. What exactly are you feeling, and when did it start?`,
+      `I want to be sure I understand${address}. What does it feel like, and where?`,
+      `I’m glad you mentioned it${address}. Can you describe what you’re feeling right now?`,
+    ],
+    advice: [
+      'If it’s severe or came on suddenly, stop training and get medical help now.',
+      'If it’s severe, sudden or getting worse, stop and get medical help without waiting for my reply.',
+    ],
   };
 }
