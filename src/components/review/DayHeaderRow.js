@@ -9,7 +9,7 @@ import TouchableRow from './TouchableRow';
 export default function DayHeaderRow({ day, onPress }) {
   const weekdayName = WEEKDAY_NAMES[day.weekday - 1];
   return (
-    <TouchableRow accessibilityHint="Edits the day" onPress={onPress} style={styles.row}>
+    <TouchableRow accessibilityHint="Edits the day" onPress={onPress}>
       <Row wrap style={styles.labels}>
         <AppText variant="heading" tone="primary">
           {day.name}

@@ -4,7 +4,7 @@ import TouchableRow from './TouchableRow';
 
 export default function NoteRow({ text, isOnSlot, onPress }) {
   return (
-    <TouchableRow aria-label={`Note: ${text}`} onPress={onPress} style={styles.row}>
+    <TouchableRow aria-label={`Note: ${text}`} onPress={onPress}>
       <Icon
         name={isOnSlot ? 'return-down-forward' : 'chatbox-ellipses-outline'}
         size={16}

@@ -16,7 +16,6 @@ export default function SlotRow({ slot, preferredUnit, onPress }) {
       wrap
       accessibilityHint="Shows the original text and edits the exercise"
       onPress={onPress}
-      style={styles.row}
     >
       <Column style={styles.summary}>
         <SlotSummary slot={{ ...slot, notes: null }} preferredUnit={preferredUnit} />
