@@ -10,8 +10,10 @@ const MIN_RELATIVE_PROBABILITY = 0.0003;
 /** Lets a view that missed a character count against a text without vetoing it. */
 const FLOOR_PROBABILITY = 0.00001;
 
-/** The recognizer often omits spaces, so one may be assumed between letters or between digits. */
-const OMITTED_SPACE_PROBABILITY = 0.1;
+/** The recognizer often omits spaces, above all between numbers, so one may be assumed. */
+function getOmittedSpaceProbability(nextCharacter) {
+  return nextCharacter >= 'a' && nextCharacter <= 'z' ? 0.03 : 0.1;
+}
 
 /** Returns the text of the likeliest path, with no language model. */
 export function decodeGreedily(frames) {
@@ -19,6 +21,18 @@ export function decodeGreedily(frames) {
     .map((frame) => findMaximum([...frame], ([, probability]) => probability)?.[0] ?? '')
     .filter((character, index, characters) => character !== characters[index - 1])
     .join('');
+}
+
+/** Sums, in each frame, the probabilities of characters that have the same `getKey(character)`. */
+export function poolCharacters(frames, getKey) {
+  return frames.map((frame) => {
+    const pooled = new Map();
+    for (const [character, probability] of frame) {
+      const key = getKey(character);
+      pooled.set(key, (pooled.get(key) ?? 0) + probability);
+    }
+    return pooled;
+  });
 }
 
 function extendBeam(beam, frame) {
@@ -41,7 +55,11 @@ function extendBeam(beam, frame) {
       if (isRepeat) addPaths(text, 'onCharacter', onCharacter * probability);
       addPaths(isRepeat && character === ' ' ? text : text + character, 'onCharacter', extension);
       if (/[a-z]{2}|\d{2}/.test(lastCharacter + character)) {
-        addPaths(`${text} ${character}`, 'onCharacter', extension * OMITTED_SPACE_PROBABILITY);
+        addPaths(
+          `${text} ${character}`,
+          'onCharacter',
+          extension * getOmittedSpaceProbability(character),
+        );
       }
     }
   }
@@ -85,7 +103,7 @@ export function getLogLikelihood(frames, text) {
       if (count === 0) continue;
       let mass = getEntryMass(count - 1, character) + (character === ' ' ? 0 : onCharacter[count]);
       if (text[count - 2] === ' ') {
-        mass += getEntryMass(count - 2, character) * OMITTED_SPACE_PROBABILITY;
+        mass += getEntryMass(count - 2, character) * getOmittedSpaceProbability(character);
       }
       onCharacter[count] = mass * getProbability(character);
     }

@@ -1,23 +1,20 @@
 import { listDistinct } from '../../arrays.js';
 import { getSum } from '../statistics.js';
-import { decodeGreedily, getLogLikelihood, searchTexts } from './ctc.js';
+import { decodeGreedily, getLogLikelihood, poolCharacters, searchTexts } from './ctc.js';
 import { findDoubt, findMalformedText } from './doubts.js';
 import { formatText } from './formatText.js';
 import { scoreLine, scorePrefix } from './languageModel.js';
 import { addLookAlikes } from './lookAlikes.js';
 
-const MIN_CRISP_PROBABILITY = 0.97;
+const MIN_CRISP_PROBABILITY = 0.92;
+
+function convertToLowerCase(frames) {
+  return poolCharacters(frames, (character) => character.toLowerCase());
+}
 
 /** Returns whether the recognizer was sure of every character, as it is with print. */
 function isCrisp(frames, rawText) {
-  const unspacedFrames = frames.map((frame) => {
-    const unspaced = new Map();
-    for (const [character, probability] of frame) {
-      const key = character.trim().toLowerCase();
-      unspaced.set(key, (unspaced.get(key) ?? 0) + probability);
-    }
-    return unspaced;
-  });
+  const unspacedFrames = poolCharacters(frames, (character) => character.trim().toLowerCase());
   const unspacedText = rawText.toLowerCase().replaceAll(' ', '');
   return Math.exp(getLogLikelihood(unspacedFrames, unspacedText)) >= MIN_CRISP_PROBABILITY;
 }
@@ -49,10 +46,15 @@ export function decodeLine(views) {
     .find((text) => /[a-z\d@+-]/i.test(text));
   if (!rawText) return { text: '', doubt: null, isCrisp: false };
 
-  // Print is taken at its word unless that breaks the grammar, as "1OOkg" does.
-  if (isCrisp(views[0], rawText)) {
-    const literal = decodeViews(views, rawText);
-    if (!literal.doubt && !findMalformedText(literal.text)) return { ...literal, isCrisp: true };
-  }
-  return { ...decodeViews(views.map(addLookAlikes), rawText), isCrisp: false };
+  const decodeWithLookAlikes = () => ({
+    ...decodeViews(views.map(addLookAlikes), rawText),
+    isCrisp: false,
+  });
+  if (!isCrisp(views[0], rawText)) return decodeWithLookAlikes();
+
+  // Print is taken literally, unless it breaks the grammar and look-alikes mend it, as in "1OOkg".
+  const literal = decodeViews(views.map(convertToLowerCase), rawText);
+  if (!findMalformedText(literal.text)) return { ...literal, isCrisp: true };
+  const repaired = decodeWithLookAlikes();
+  return findMalformedText(repaired.text) ? { ...literal, isCrisp: false } : repaired;
 }

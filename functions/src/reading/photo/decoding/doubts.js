@@ -1,13 +1,15 @@
 import { findExerciseMentions } from '@chalkpost/domain/exercises';
+import { hasPrescription } from '../../outline/labels.js';
 import { createCheckReason, HARD_TO_READ } from '../reasons.js';
 import { findMaximum, getSum } from '../statistics.js';
-import { getTokenCost, isNumber, isWord, tokenize } from './languageModel.js';
+import { getTokenCost, isNumber, isWord, LABEL_COST, tokenize } from './languageModel.js';
 import { getLexicon } from './lexicon.js';
 import { IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
 
 /** Share of the posterior that readings with other numbers may hold before a line is flagged. */
 const MAX_RIVAL_SHARE = 0.15;
 const MAX_SINGLE_VIEW_RIVAL_SHARE = 0.05;
+const MAX_QUOTED_WORD_COUNT = 3;
 const MIN_LOG_LIKELIHOOD_PER_CHARACTER = -0.4;
 
 /** Returns each number of `text` with the initial of its unit, so "60 lb" equals "60lbs". */
@@ -36,7 +38,10 @@ function findRival(candidates) {
   const viewWinners = best.logLikelihoods.map((_, viewIndex) =>
     findMaximum(candidates, (item) => item.logPrior + item.logLikelihoods[viewIndex]),
   );
-  return viewWinners.find((winner) => rivals.includes(winner));
+  // The prior may repair a malformed reading, but may not quietly overrule a well-formed one.
+  const literal = findMaximum(candidates, (item) => getSum(item.logLikelihoods));
+  const contenders = findMalformedText(literal.text) ? viewWinners : [...viewWinners, literal];
+  return contenders.find((contender) => rivals.includes(contender));
 }
 
 /** Returns why the first of the ranked `candidates` may be misread, or null. */
@@ -60,7 +65,8 @@ function isMalformed(token, index, tokens) {
   if (token === 'x' || token === '@') return !isNumber(next) && !getLexicon().wordCosts.has(next);
   const isLabel = index === 0 && token.length === 1;
   const isBesideNumber = (isNumber(previous) && index > 1) || (isNumber(next) && token.length < 3);
-  const isStrayLetter = isWord(token) && token.length === 1 && getTokenCost(tokens, index) > 0;
+  const isStrayLetter =
+    isWord(token) && token.length === 1 && getTokenCost(tokens, index) > LABEL_COST;
   return (
     isBesideNumber && !isLabel && (isStrayLetter || getTokenCost(tokens, index) >= IMPLAUSIBLE_COST)
   );
@@ -73,9 +79,11 @@ export function findMalformedText(text) {
   return wordsByToken[tokenize(text.toLowerCase()).findIndex(isMalformed)] ?? null;
 }
 
-/** Returns an unknown word of a line that has numbers but names no known exercise, or null. */
+/** Returns the suspect words of a line that has numbers but names no known exercise, or null. */
 export function findUnknownName(text) {
   if (!/\d/.test(text) || findExerciseMentions(text).length > 0) return null;
-  const words = text.match(/[a-z]{2,}/gi) ?? [];
-  return words.find((word) => !getLexicon().wordCosts.has(word.toLowerCase())) ?? null;
+  const words = (text.match(/[a-z]{2,}/gi) ?? []).filter((word) => !isUnit(word.toLowerCase()));
+  const isKnown = (word) => getLexicon().wordCosts.has(word.toLowerCase());
+  const suspects = hasPrescription(text) ? words : words.filter((word) => !isKnown(word));
+  return suspects.slice(0, MAX_QUOTED_WORD_COUNT).join(' ') || null;
 }

@@ -1,3 +1,5 @@
+import { isUnit } from './numberCosts.js';
+
 const MIN_CAPITALS_SHARE = 0.7;
 const REGULAR_CASING = /^(?:[A-Z]+s?|[A-Z]?[a-z]+)$/;
 
@@ -12,6 +14,7 @@ export function formatText(text, rawText) {
     .replace(/([a-z]{2})(\d)/g, '$1 $2')
     .replace(/(\d)(?: x|x )(\d)/g, '$1x$2')
     .replace(/^(\d{1,2}[.)]|-)(?=[a-z])/, '$1 ')
+    .replace(/(?<=\d)[a-wyz][a-z]{2,}/g, (word) => (isUnit(word) ? word : ` ${word}`))
     .replace(/ ?@ ?/g, ' @ ')
     .trim();
   const isInCapitals = isWrittenInCapitals(rawText);

@@ -2,27 +2,34 @@ import { getSum } from '../statistics.js';
 import { getLexicon } from './lexicon.js';
 import { getNumberCost, IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
 
-const LABEL_COST = 1;
+export const LABEL_COST = 1;
 const SHORT_WORD_COST = 1;
 const SINGLE_LETTER_COST = 4;
 const UNKNOWN_LETTER_COST = 0.4;
 const PUNCTUATION_COST = 2;
+const SETS_BY_REPS = /(?<!\d)\d ?x ?\d/;
+const SETS_BY_REPS_BONUS = 1;
+const NUMBER_SUFFIX = /^(st|nd|rd|th|am|pm)$/;
+const ORDER_LABEL = /^([a-h] [1-4.)]|\d [a-d]) ([.):-]|[a-z]{2})/;
 const LABELLED_WORD = /^(day|week|block|phase|workout|session|plan)$/;
 
 /** Spellings whose tokens are each plausible but which are typical of a misreading. */
 const PATTERN_COSTS = [
   [/(?<=[a-z]{2})\d/g, 1], // "dip5"
+  [/^\d[a-wyz]{3}/g, 1.5], // "5low"
   [/(?<=\d)(?: x|x )\d/g, 1], // "5 x20"
-  [/(?<=\d)[a-wyz]+\d/g, 3], // "65k9"
+  [/(?<=\d)(?:[a-wyz]+| [a-wyz])\d/g, 3], // "65k9", "4x10 s5kg"
+  [/^day(?![a-z]| ?\d| [a-e]\b)/g, 2.5], // "day - pull"
   [/(?<=\d ?)(?:k\b|#)/g, 2.5], // "40k"
   [/(?<=[a-z] )(?:kg|lb|sec)s?\b/g, 3], // "4s sec"
   [/\((?!.*\))/g, 3], // "(30kg"
+  [/(?<=\S)\||\|(?=\S)/g, 3], // "|0kg"
   [/[-.,:]$/g, 1],
 ];
 
 /** Splits lower-case `text` into words, numbers and single symbols. */
 export function tokenize(text) {
-  return text.match(/[a-z]+|\d+(?:[.,]\d{1,2}(?![\d,]))?|\S/g) ?? [];
+  return text.match(/[a-z]+|\d+(?:\.\d{1,2}(?!\d)|,\d{1,2}(?= ?kg))?|\S/g) ?? [];
 }
 
 export function isNumber(token = '') {
@@ -39,11 +46,16 @@ function getWordCost(tokens, index) {
   if (word === 'x' && !next) return IMPLAUSIBLE_COST;
   if (isNumber(previous) && isUnit(word)) return 0;
   if (pairs.has(`${previous === '-' ? tokens[index - 2] : previous} ${word}`)) return 0;
-  if (word === 'x' && isNumber(next)) return PUNCTUATION_COST;
+  if (word === 'x' && isNumber(next)) return isUnit(previous) ? 0 : PUNCTUATION_COST;
+  if (isNumber(previous) && NUMBER_SUFFIX.test(word)) return PUNCTUATION_COST;
   if (word.length === 1) {
     const startsName = pairs.has(`${word} ${next === '-' ? tokens[index + 2] : next}`);
-    const isOrderLabel = index === 0 && /^[a-h][1-4.)]$/.test(word + next);
-    const isLabel = startsName || isOrderLabel || (LABELLED_WORD.test(previous) && word <= 'e');
+    const isOrderLabel = index <= 1 && ORDER_LABEL.test(tokens.slice(0, 3).join(' '));
+    const isPerSide = [tokens.slice(index, index + 3), tokens.slice(index - 2, index + 1)].some(
+      (part) => part.join('') === 'e/s',
+    );
+    const isLabel =
+      startsName || isOrderLabel || isPerSide || (LABELLED_WORD.test(previous) && word <= 'e');
     return isLabel ? LABEL_COST : SINGLE_LETTER_COST;
   }
   if (wordCosts.has(word)) return wordCosts.get(word) + (word.length === 2 ? SHORT_WORD_COST : 0);
@@ -55,9 +67,9 @@ function getSymbolCost(tokens, index) {
   if (symbol === '@' && isNumber(next)) return 0;
   if (isListMarker(tokens, index) || (isNumber(previous) && isUnit(symbol))) return 0;
   if (symbol === '@' && !next) return IMPLAUSIBLE_COST;
-  const isJoiningNumbers = /[:/]/.test(symbol) && isNumber(previous) && isNumber(next);
+  const isJoiningNumbers = /[:/,*]/.test(symbol) && isNumber(previous) && isNumber(next);
   if (symbol === '-' || isJoiningNumbers) return PUNCTUATION_COST / 4;
-  return /[.,:;/()+&@'!?=]/.test(symbol) ? PUNCTUATION_COST : IMPLAUSIBLE_COST;
+  return /[.,:;/()[\]+&@'"!=*~|]/.test(symbol) ? PUNCTUATION_COST : IMPLAUSIBLE_COST;
 }
 
 /** Returns how unexpected the token at `index` is in a workout program, as a negative log prior. */
@@ -72,7 +84,9 @@ export function scoreLine(text) {
   const patternCosts = PATTERN_COSTS.map(
     ([pattern, cost]) => cost * (text.match(pattern)?.length ?? 0),
   );
-  return -getSum(patternCosts) - getSum(tokens.map((_, index) => getTokenCost(tokens, index)));
+  const tokenCosts = tokens.map((_, index) => getTokenCost(tokens, index));
+  const bonus = SETS_BY_REPS.test(text) ? SETS_BY_REPS_BONUS : 0;
+  return bonus - getSum(patternCosts) - getSum(tokenCosts);
 }
 
 /** Returns the log prior of the start of a line, leaving out tokens whose role is still open. */

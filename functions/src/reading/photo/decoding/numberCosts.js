@@ -3,11 +3,12 @@
 
 const LOAD_UNIT = /^(kgs?|lbs?|kilos?|pounds?|#)$/;
 const SECONDS_UNIT = /^(s|secs?|seconds?)$/;
-const MEASURE_UNIT = /^(m|mins?|minutes?|k|km|miles?|cals?|%)$/;
+const MEASURE_UNIT = /^(m|mins?|minutes?|k|km|miles?|yds?|hrs?|cals?|%)$/;
 const SET_WORD = /^(x|sets?|rounds?|rds)$/;
 const REP_WORD = /^(reps?|rm)$/;
 const ORDINAL_WORD = /^(day|weeks?|wk|block|phase|rpe|rir|[a-ew])$/;
-const CLOCK_SECONDS = /^[0-5]\d$/;
+const TEMPO = /^[1-5][0-3]{3}$/;
+const CLOCK_TIME = /^\d{1,2} : [0-5]\d($| [^\dx])/;
 const COMMON_REPS = new Set([3, 4, 5, 6, 8, 10, 12, 15, 20]);
 
 /** From this cost up, a token is more likely misread than written that way. */
@@ -23,6 +24,10 @@ export function isUnit(token = '') {
 /** Returns whether the token at `index` is the stop or bracket of "1. Squat" or "1) Squat". */
 export function isListMarker(tokens, index) {
   return index === 1 && /^\d+[.)][a-z]/.test(tokens.slice(0, 3).join(''));
+}
+
+function isClockTime(tokens, startIndex) {
+  return startIndex >= 0 && CLOCK_TIME.test(tokens.slice(startIndex, startIndex + 4).join(' '));
 }
 
 function getLoadCost(value) {
@@ -47,8 +52,13 @@ function getRepCost(value) {
   return value <= 30 ? 2.5 : 6;
 }
 
+function getBareCost(value) {
+  return Math.min(getRepCost(value), getLoadCost(value));
+}
+
 function getMeasureCost(value) {
-  if (value % 5 === 0) return value <= 100 || value % 30 === 0 || value % 50 === 0 ? 0 : 5;
+  if (value > 100) return value <= 10_000 && (value % 30 === 0 || value % 50 === 0) ? 0 : 6;
+  if (value % 5 === 0) return 0;
   return value <= 12 ? 1.5 : 3.5;
 }
 
@@ -65,14 +75,16 @@ export function getNumberCost(tokens, index) {
   const earlierValue = Number(tokens[index - 2]);
 
   if (previous === 'tempo') return 1;
-  if (previous === ':' && earlierValue >= 0 && CLOCK_SECONDS.test(token)) return 0;
-  if (next === ':' && value < 60 && CLOCK_SECONDS.test(tokens[index + 2])) return 0;
+  if (isClockTime(tokens, index) || isClockTime(tokens, index - 2)) return 0;
+  if (token === '0' && (previous === '-' || next === '-')) return 2;
   if (/^0\d*$/.test(token)) return 8;
   // "5x55kg" is valid, but is more often "5x5 5kg" with its space omitted.
   if (LOAD_UNIT.test(next)) return getLoadCost(value) + (previous === 'x' ? 3 : 0);
   if (SECONDS_UNIT.test(next)) return getSecondsCost(value, previous);
   if (MEASURE_UNIT.test(next)) return getMeasureCost(value);
+  if (previous !== 'x' && TEMPO.test(token)) return 4;
   if (previous === '@') return getLoadCost(value);
+  if (previous === 'x' && tokens[index - 3] === 'x') return getBareCost(value);
   if (previous === 'x' || previous === 'of' || REP_WORD.test(next)) return getRepCost(value);
   if (SET_WORD.test(next)) return getSetCost(value);
   if (previous === '-' && tokens[index - 3] === 'x' && next !== '-') {
@@ -81,5 +93,5 @@ export function getNumberCost(tokens, index) {
   }
   if (previous === '-' && earlierValue > 0) return getRepCost(value);
   if (value <= 12 && (ORDINAL_WORD.test(previous) || isListMarker(tokens, index + 1))) return 0;
-  return (index === 0 ? 1 : 2.5) + Math.min(getRepCost(value), getLoadCost(value));
+  return (/^[:,/|(]?$/.test(previous) ? 1 : 2.5) + getBareCost(value);
 }

@@ -2,6 +2,7 @@ import { isScheduleLabel } from '../../outline/labels.js';
 import { convertTableToLines } from '../../table/index.js';
 import { findMalformedText, findUnknownName } from '../decoding/doubts.js';
 import { createCheckReason, HARD_TO_READ, MISALIGNED_ROW, SCREEN_TEXT } from '../reasons.js';
+import { getMedian } from '../statistics.js';
 import { orderRows } from './columns.js';
 import { getRowOffset, getRowText } from './rows.js';
 import { findScreenText } from './screenText.js';
@@ -10,15 +11,25 @@ import { createGrid } from './tableGrid.js';
 const UNREADABLE_TEXT = '[unreadable]';
 const BLANK_LINE = { text: '', doubt: null, segments: [] };
 
-/** A rounder mark in which nothing was read is a speck or a punched hole, not a line. */
-const MIN_LINE_ASPECT_RATIO = 2;
+// In line heights. A small, isolated mark in which nothing was read is a speck or a punched hole.
+const MIN_WORD_LENGTH = 1.2;
+const MAX_MARK_GAP = 2;
+
 const MAX_SURE_ROW_OFFSET = 0.4;
 
-function markUnreadable(segment) {
+function isBeside(first, second) {
+  const gap = Math.max(first.left - second.right, second.left - first.right);
+  return gap < MAX_MARK_GAP * second.height && getRowOffset(first, second) < MAX_SURE_ROW_OFFSET;
+}
+
+function markUnreadable(segment, _, segments) {
   if (segment.text) return [segment];
   const { width, height } = segment.box;
-  const isLine = Math.max(width / height, height / width) >= MIN_LINE_ASPECT_RATIO;
-  return isLine ? [{ ...segment, text: UNREADABLE_TEXT, doubt: HARD_TO_READ }] : [];
+  const lineHeight = getMedian(segments.map((other) => other.height));
+  const isWriting =
+    Math.max(width, height) >= MIN_WORD_LENGTH * lineHeight ||
+    segments.some((other) => other.text && isBeside(segment, other));
+  return isWriting ? [{ ...segment, text: UNREADABLE_TEXT, doubt: HARD_TO_READ }] : [];
 }
 
 function findRowDoubt(row) {

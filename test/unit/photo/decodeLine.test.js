@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { decodeLine } from '../../../functions/src/reading/photo/decoding/decodeLine.js';
+import { findMalformedText } from '../../../functions/src/reading/photo/decoding/doubts.js';
+import { createFrames } from './frames.js';
+
+const decodeParts = (...parts) => decodeLine([createFrames(...parts)]);
+
+for (const [rawText, expected] of [
+  ['Squat 3x5 1OOkg', 'Squat 3x5 100kg'],
+  ['Leg curl 3xl2 4Okg', 'Leg curl 3x12 40kg'],
+  ['Row 4x8 1351bs', 'Row 4x8 135lbs'],
+  ['Frontsquat3x1235kg', 'Front squat 3x12 35kg'],
+]) {
+  test(`repairs "${rawText}"`, () => {
+    assert.equal(decodeParts(rawText).text, expected);
+  });
+}
+
+for (const text of ['A1. Kroc row 3x8-12 @ RPE 8', 'Bench 10,8,6', 'Ask Siobhan about Block B']) {
+  test(`leaves clearly printed "${text}" as it is`, () => {
+    assert.deepEqual(decodeParts(text), { text, doubt: null, isCrisp: true });
+  });
+}
+
+test('never changes the numbers of a clearly printed prescription', () => {
+  const count = (max) => fc.integer({ min: 1, max });
+  const property = fc.property(count(10), count(30), count(300), (sets, reps, load) => {
+    const text = `Deadlift ${sets}x${reps} ${load}kg`;
+    assert.equal(decodeParts(text).text, text);
+  });
+  fc.assert(property, { seed: 4, numRuns: 100 });
+});
+
+test('settles an unclear letter by the exercise catalogue', () => {
+  assert.equal(decodeParts('Hammer c', { a: 0.8, u: 0.2 }, 'rl 3x10').text, 'Hammer curl 3x10');
+});
+
+test('does not flag a line for a letter that the catalogue settles', () => {
+  assert.equal(decodeParts('Hammer c', { a: 0.8, u: 0.2 }, 'rl 3x10').doubt, null);
+});
+
+test('names the number that has an unclear digit', () => {
+  const { doubt } = decodeParts('Squat 4x6 ', { 8: 0.6, 3: 0.4 }, '5kg');
+  assert.equal(doubt, 'Check "85" against the photo');
+});
+
+test('flags a digit that may have been skipped', () => {
+  const { doubt } = decodeParts('Deadlift 5x3 ', { '': 0.8, 1: 0.2 }, '30kg');
+  assert.equal(doubt, 'Check "30" against the photo');
+});
+
+test('flags a number that two views read differently', () => {
+  const views = [
+    createFrames('Squat 4x6 90kg'),
+    createFrames('Squat 4x6 ', { 4: 0.9, 9: 0.1 }, '0kg'),
+  ];
+  assert.equal(decodeLine(views).doubt, 'Check "90" against the photo');
+});
+
+test('reads no text from blank frames', () => {
+  assert.equal(decodeParts({ '': 0.99, 1: 0.01 }).text, '');
+});
+
+for (const [text, expected] of [
+  ['Dips 3x', '3x'],
+  ['Press 3x8 @', '@'],
+  ['Pec deck 3x8250lb', '3x8250lb'],
+  ['Pull ups 5x2-15', '5x2-15'],
+  ['Row 3x10 35b', '35b'],
+  ['Pull ups 3 x max', null],
+  ['Squat 3x8-10 @ 62.5kg', null],
+]) {
+  test(`the malformed part of "${text}" is ${expected}`, () => {
+    assert.equal(findMalformedText(text), expected);
+  });
+}
