@@ -113,6 +113,10 @@ const LAYOUTS = {
     ['|Set 1|Set 2', 'Exercise|kg|Reps|kg|Reps', 'Squat|80|8|90|6'],
     ['Squat 1x8 @ 80kg, 1x6 @ 90kg'],
   ],
+  'a figure that could pass for a missing load as a separate note': [
+    ['Exercise|Sets|Reps|Volume', 'Dip|3|8|300'],
+    ['Dip 3x8', 'Note: Volume: 300'],
+  ],
   'no header': [
     ['Monday|Squat|3|5|100kg', '|Row|3x8'],
     ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],

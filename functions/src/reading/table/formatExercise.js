@@ -2,6 +2,7 @@ import { listDistinct, splitBefore } from '../arrays.js';
 import { createLine } from './rows.js';
 import { appendUnit, MAX_AMBIGUOUS_LOAD, splitPerSetValues } from './values.js';
 
+const LABELLED_FIGURE = /: [\d.,]+ ?(?:kgs?|lbs?)$|: [\d.,]{2,}$/i;
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 
 /** A bare number under "Week 1" or "Set 1" is the reps, or the load if the reps are known. */
@@ -108,9 +109,17 @@ export function formatExercise(records, loadUnit) {
   const details = [...collapseEqualSets(groups).map(formatSetGroup), tempo, rest].filter(Boolean);
   const laterSetNotes = [...otherTempos, ...otherRests].map((text) => `later sets: ${text}`);
   const notes = listDistinct([...records.flatMap((record) => record.notes), ...laterSetNotes]);
-  const noteText = notes.join('; ').replaceAll('(', '[').replaceAll(')', ']');
+  // Beside an exercise with no load, a figure such as "Volume: 300" would read as its load.
+  const isLoadMissing = listValues('load').length === 0;
+  const figures = notes.filter((note) => isLoadMissing && LABELLED_FIGURE.test(note));
+  const noteText = notes
+    .filter((note) => !figures.includes(note))
+    .join('; ')
+    .replaceAll('(', '[')
+    .replaceAll(')', ']');
   const text = [formatName(records[0]), details.join(', '), noteText && `(${noteText})`];
   const [doubt] = listDistinct([...records.flatMap((r) => r.doubts), ...listValues('doubt')]);
   const rows = records.map((record) => record.row);
-  return createLine(text.filter(Boolean).join(' '), rows, doubt);
+  const line = createLine(text.filter(Boolean).join(' '), rows, doubt);
+  return figures.length > 0 ? [line, createLine(`Note: ${figures.join('; ')}`, rows)] : [line];
 }

@@ -47,7 +47,7 @@ export function readBody(rows, columns, loadUnit) {
   const lines = [];
   let records = [];
   const closeExercise = () => {
-    if (records.length > 0) lines.push(formatExercise(records, loadUnit));
+    if (records.length > 0) lines.push(...formatExercise(records, loadUnit));
     records = [];
   };
   const addLines = (newLines) => {
