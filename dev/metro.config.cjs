@@ -1,4 +1,8 @@
-const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const releaseConfig = require('../metro.config.cjs');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [resolve(__dirname, '..')] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [releaseConfig.projectRoot];
+config.resolver.blockList = releaseConfig.resolver.blockList;
+
+module.exports = config;

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useUserScope } from '../../context/UserScopeContext';
 import { getLocaleUnit } from '../../services/DeviceService';
@@ -30,5 +31,6 @@ export function usePreferredUnit() {
 
 /** Returns the unit for a weight that has none written, such as bodyweight. */
 export function useDefaultUnit() {
-  return usePreferredUnit() ?? getLocaleUnit();
+  const [localeUnit] = useState(getLocaleUnit);
+  return usePreferredUnit() ?? localeUnit;
 }

@@ -7,12 +7,14 @@ import { getDeviceStorage } from '../../store/startApp';
 import { writeEntry } from '../../store/storedEntries';
 import { setStoredValue } from '../../store/storedStateSlice';
 
-function useScopedState({ scope, storage, key, defaultValue }) {
+function useScopedValue(scope, key, defaultValue) {
+  return useSelector((state) => state.storedState[scope][key]) ?? defaultValue;
+}
+
+function useScopedSetter({ scope, storage, key, defaultValue }) {
   const store = useStore();
   const showToast = useToast();
-  const value = useSelector((state) => state.storedState[scope][key]) ?? defaultValue;
-
-  const setValue = useCallback(
+  return useCallback(
     async (update) => {
       const currentValue = store.getState().storedState[scope][key] ?? defaultValue;
       const nextValue = typeof update === 'function' ? update(currentValue) : update;
@@ -26,7 +28,12 @@ function useScopedState({ scope, storage, key, defaultValue }) {
     },
     [store, scope, storage, key, defaultValue, showToast],
   );
-  return [value, setValue];
+}
+
+/** The setter of useStoredState alone, for a caller that must not re-render with the value. */
+export function useSetStoredState(key, defaultValue = null) {
+  const { stateStorage } = useUserScope();
+  return useScopedSetter({ scope: 'user', storage: stateStorage, key, defaultValue });
 }
 
 /**
@@ -34,13 +41,13 @@ function useScopedState({ scope, storage, key, defaultValue }) {
  * Setting null removes the entry. Pass a constant as `defaultValue`.
  */
 export function useStoredState(key, defaultValue = null) {
-  const { stateStorage } = useUserScope();
-  return useScopedState({ scope: 'user', storage: stateStorage, key, defaultValue });
+  return [useScopedValue('user', key, defaultValue), useSetStoredState(key, defaultValue)];
 }
 
 /** Like useStoredState, for a value that belongs to the device and not to a user. */
 export function useDeviceState(key, defaultValue = null) {
   const services = useServices();
   const storage = useMemo(() => getDeviceStorage(services), [services]);
-  return useScopedState({ scope: 'device', storage, key, defaultValue });
+  const setValue = useScopedSetter({ scope: 'device', storage, key, defaultValue });
+  return [useScopedValue('device', key, defaultValue), setValue];
 }
