@@ -39,12 +39,14 @@ function listLoadedSlots(week, exerciseKey) {
 export function hasReducedTarget(slot, week, weeks) {
   const exerciseKey = getExerciseKey(slot.name);
   const occurrenceIndex = listLoadedSlots(week, exerciseKey).findIndex(({ id }) => id === slot.id);
+  if (occurrenceIndex < 0) return false;
+
   const weekIndex = weeks.findIndex(({ id }) => id === week.id);
-  const normalSlots = [...weeks.slice(0, weekIndex).reverse(), ...weeks.slice(weekIndex + 1)]
-    .filter(({ isDeload }) => !isDeload)
-    .map((normalWeek) => listLoadedSlots(normalWeek, exerciseKey))
-    .find((slots) => slots.length > 0);
-  if (occurrenceIndex < 0 || !normalSlots) return false;
+  const normalWeek = [...weeks.slice(0, weekIndex).reverse(), ...weeks.slice(weekIndex + 1)].find(
+    (other) => !other.isDeload && listLoadedSlots(other, exerciseKey).length > 0,
+  );
+  if (!normalWeek) return false;
+  const normalSlots = listLoadedSlots(normalWeek, exerciseKey);
   return getTopLoadKg(slot) < getTopLoadKg(normalSlots[occurrenceIndex] ?? normalSlots.at(-1));
 }
 

@@ -72,12 +72,13 @@ export function listLoggedSets(session) {
 
 /** Lists the exercises of a session in order, each with `slotId` and its logged `sets`. */
 export function listSessionExercises(session) {
-  const loggedSets = listLoggedSets(session).sort((left, right) => left.setIndex - right.setIndex);
+  const setsBySlotId = new Map(Object.keys(session.exercises).map((slotId) => [slotId, []]));
+  for (const set of listLoggedSets(session)) setsBySlotId.get(set.slotId)?.push(set);
   return Object.entries(session.exercises)
     .map(([slotId, exercise]) => ({
       ...exercise,
       slotId,
-      sets: loggedSets.filter((set) => set.slotId === slotId),
+      sets: setsBySlotId.get(slotId).sort((left, right) => left.setIndex - right.setIndex),
     }))
     .sort((left, right) => left.order - right.order);
 }

@@ -1,13 +1,10 @@
-// A "draft" is `{ values, isEdited }` for one row. Each function returns drafts by set key.
-import { getSetKey } from '../sessions.js';
+// A "draft" is `{ values, isEdited }` for one row. Each function returns drafts by set index.
 import { listRemainingRows } from './exercisePlans.js';
 import { mapSetFields } from './setValues.js';
 import { getTargetValues } from './targets.js';
 
-function createDrafts(plan, rows, getDraft) {
-  return Object.fromEntries(
-    rows.map((row) => [getSetKey(plan.slotId, row.setIndex), getDraft(row)]),
-  );
+function createDrafts(rows, getDraft) {
+  return Object.fromEntries(rows.map((row) => [row.setIndex, getDraft(row)]));
 }
 
 /**
@@ -20,28 +17,24 @@ export function getEditDrafts(plan, setIndex, values) {
     (row) =>
       row.setIndex > setIndex && !row.isEdited && row.values.loadKg === previousValues.loadKg,
   );
-  const carriedDrafts = createDrafts(plan, followingRows, (row) => ({
+  const carriedDrafts = createDrafts(followingRows, (row) => ({
     isEdited: false,
     values: mapSetFields((field) =>
       row.values[field] === previousValues[field] ? values[field] : row.values[field],
     ),
   }));
-  return { ...carriedDrafts, [getSetKey(plan.slotId, setIndex)]: { values, isEdited: true } };
+  return { ...carriedDrafts, [setIndex]: { values, isEdited: true } };
 }
 
 /** Gives every row that is not logged the values of its target. */
 export function getTargetDrafts(plan) {
-  return createDrafts(plan, listRemainingRows(plan), ({ target, values }) => ({
+  return createDrafts(listRemainingRows(plan), ({ target, values }) => ({
     isEdited: false,
     values: mapSetFields((field) => getTargetValues(target)[field] ?? values[field]),
   }));
 }
 
 /** An added set starts as a copy of the row above it. */
-export function getAddedSetDrafts({ slotId, rows }) {
-  return { [getSetKey(slotId, rows.length)]: { values: rows.at(-1).values, isEdited: false } };
-}
-
-export function getClearedDrafts(plan) {
-  return createDrafts(plan, plan.rows, () => null);
+export function getAddedSetDrafts({ rows }) {
+  return { [rows.length]: { values: rows.at(-1).values, isEdited: false } };
 }

@@ -1,11 +1,6 @@
 // An "exercise plan" is a session's exercise plus all that its card on the Workout screen shows.
-import { getPrescribedSetCount, getSetKey } from '../sessions.js';
-import {
-  getPrefill,
-  indexPerformances,
-  listExerciseOccurrences,
-  listPrimaryFields,
-} from './prefill.js';
+import { getPrescribedSetCount } from '../sessions.js';
+import { getPrefill, listExerciseOccurrences, listPrimaryFields } from './prefill.js';
 import { getExerciseUnit } from './sessionUnits.js';
 import { pickSetValues, SET_FIELDS } from './setValues.js';
 import {
@@ -15,11 +10,11 @@ import {
   getWrittenTarget,
 } from './targets.js';
 
-function buildRow({ session, exercise, setIndex, performances, drafts, unit }) {
-  const target = getEffectiveTarget({ session, exercise, setIndex, unit });
-  const prefill = getPrefill({ session, exercise, setIndex, performances, unit });
+function buildRow({ deload, exercise, setIndex, performances, drafts, unit }) {
+  const target = getEffectiveTarget({ deload, exercise, setIndex, unit });
+  const prefill = getPrefill({ deload, exercise, setIndex, performances, unit });
   const loggedSet = exercise.sets.find((set) => set.setIndex === setIndex);
-  const draft = drafts[getSetKey(exercise.slotId, setIndex)];
+  const draft = drafts?.[setIndex];
   const values = loggedSet ? pickSetValues(loggedSet) : (draft?.values ?? prefill);
   const primaryFields = listPrimaryFields(exercise.kind, target);
   return {
@@ -44,37 +39,43 @@ function hasTargetChanged(exercise, lastPerformance, rows) {
   );
 }
 
-function buildPlan({ session, exercise, performances, drafts, unit }) {
+export function buildExercisePlan({ deload, exercise, performances, drafts, unit }) {
   // Another device may have logged a set that this one has not added.
   const rowCount = Math.max(exercise.setCount, (exercise.sets.at(-1)?.setIndex ?? -1) + 1);
   const rows = Array.from({ length: rowCount }, (_, setIndex) =>
-    buildRow({ session, exercise, setIndex, performances, drafts, unit }),
+    buildRow({ deload, exercise, setIndex, performances, drafts, unit }),
   );
   const [last] = performances;
-  const isTargetInForce = !exercise.swappedFrom && (!session.isDeload || exercise.isTargetReduced);
+  const isTargetInForce = !exercise.swappedFrom && (!deload.isDeload || exercise.isTargetReduced);
   return {
     ...exercise,
     unit,
     rows,
-    prescribedSetCount: getPrescribedSetCount(exercise.target, session),
+    prescribedSetCount: getPrescribedSetCount(exercise.target, deload),
     lastTime: last ? { date: last.date, sets: last.sets } : null,
     isTargetNew: Boolean(isTargetInForce && last && hasTargetChanged(exercise, last, rows)),
     canApplyTarget: Boolean(isTargetInForce && rows.some((row) => !row.isPrefillOnTarget)),
   };
 }
 
-/** `history` is newest first. `drafts` maps set keys to the edits of rows that are not logged. */
-export function buildExercisePlans({ session, units, history = [], drafts = {} }) {
-  const performancesByKey = indexPerformances(history, session.id);
-  return listExerciseOccurrences(session).map((exercise) =>
-    buildPlan({
-      session,
-      exercise,
-      drafts,
-      performances: performancesByKey.get(exercise.occurrenceKey) ?? [],
-      unit: getExerciseUnit(session, exercise, units),
-    }),
-  );
+/**
+ * Lists the argument of buildExercisePlan for each exercise. It holds nothing of the others, so a
+ * caller can reuse a plan while its argument is unchanged. `draftsBySlotId` holds unlogged edits.
+ */
+export function listPlanInputs({ session, units, performancesByKey, draftsBySlotId }) {
+  const { isDeload, deloadFactor } = session;
+  return listExerciseOccurrences(session).map((exercise) => ({
+    exercise,
+    deload: { isDeload, deloadFactor },
+    drafts: draftsBySlotId?.[exercise.slotId] ?? null,
+    performances: performancesByKey?.get(exercise.occurrenceKey) ?? [],
+    unit: getExerciseUnit(session, exercise, units),
+  }));
+}
+
+/** Takes the options of listPlanInputs. */
+export function buildExercisePlans(options) {
+  return listPlanInputs(options).map(buildExercisePlan);
 }
 
 export function listRemainingRows(plan) {

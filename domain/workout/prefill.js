@@ -12,14 +12,17 @@ export function listExerciseOccurrences(session) {
   });
 }
 
+export function listPrefillSessions(sessions, openSessionId) {
+  return sessions.filter(({ id, isDeload }) => !isDeload && id !== openSessionId);
+}
+
 /**
  * Maps each occurrence key to its logged exercises, each with `date`. `history` and the results
- * are newest first. Deload sessions and the session `openSessionId` are left out.
+ * are newest first.
  */
-export function indexPerformances(history, openSessionId) {
+export function indexPerformances(history) {
   const performancesByKey = new Map();
   for (const session of history) {
-    if (session.isDeload || session.id === openSessionId) continue;
     for (const exercise of listExerciseOccurrences(session)) {
       if (exercise.sets.length === 0) continue;
       const performances = performancesByKey.get(exercise.occurrenceKey) ?? [];
@@ -49,8 +52,8 @@ export function listPrimaryFields(kind, target) {
 }
 
 /** Returns the latest log in `performances` for `setIndex`, or else the target, after any deload. */
-export function getPrefill({ session, exercise, setIndex, performances, unit }) {
-  const target = getEffectiveTarget({ session, exercise, setIndex, unit });
+export function getPrefill({ deload, exercise, setIndex, performances, unit }) {
+  const target = getEffectiveTarget({ deload, exercise, setIndex, unit });
   const targetValues = getTargetValues(target);
   const lastSet = performances.flatMap(({ sets }) => sets).find((set) => set.setIndex === setIndex);
   if (!lastSet) return targetValues;
@@ -60,6 +63,6 @@ export function getPrefill({ session, exercise, setIndex, performances, unit }) 
   const values = mapSetFields((field) =>
     carriedFields.includes(field) ? (lastSet[field] ?? targetValues[field]) : null,
   );
-  if (!session.isDeload || lastSet.loadKg === null) return values;
-  return { ...values, loadKg: getDeloadLoadKg(lastSet.loadKg, session.deloadFactor, unit) };
+  if (!deload.isDeload || lastSet.loadKg === null) return values;
+  return { ...values, loadKg: getDeloadLoadKg(lastSet.loadKg, deload.deloadFactor, unit) };
 }

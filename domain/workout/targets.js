@@ -25,11 +25,11 @@ export function getWrittenTarget(exercise, setIndex) {
   return exercise.swappedFrom ? adaptToSwap(target, exercise) : target;
 }
 
-/** Returns the written target with the deload of `session` applied. */
-export function getEffectiveTarget({ session, exercise, setIndex, unit }) {
+/** Returns the written target with `deload`, which is `{ isDeload, deloadFactor }`, applied. */
+export function getEffectiveTarget({ deload, exercise, setIndex, unit }) {
   const target = getWrittenTarget(exercise, setIndex);
-  if (!session.isDeload || exercise.isTargetReduced || target.loadKg == null) return target;
-  return { ...target, loadKg: getDeloadLoadKg(target.loadKg, session.deloadFactor, unit) };
+  if (!deload.isDeload || exercise.isTargetReduced || target.loadKg == null) return target;
+  return { ...target, loadKg: getDeloadLoadKg(target.loadKg, deload.deloadFactor, unit) };
 }
 
 export function getTargetValues(target) {

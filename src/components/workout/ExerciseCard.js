@@ -1,14 +1,12 @@
 import { RANGES } from '@chalkpost/domain/limits';
-import { isBarbellLift } from '@chalkpost/domain/workout/plates';
 import { formatSetLogs } from '@chalkpost/domain/workout/totals';
 import { memo } from 'react';
-import { isDeepEqual } from '../../utils/isDeepEqual';
 import AppText from '../common/AppText';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import CommentText from './CommentText';
+import ExerciseActions from './ExerciseActions';
 import ExerciseBrief from './ExerciseBrief';
 import ExerciseTags from './ExerciseTags';
 import SetRow from './SetRow';
@@ -17,19 +15,6 @@ import TargetOffer from './TargetOffer';
 /** `actions` must keep its identity, so that a tick renders only its own card and row. */
 function ExerciseCard({ plan, isCurrent, actions }) {
   const { slotId, name, target, rows, unit, isSkipped, swappedFrom } = plan;
-
-  function renderAction(label, icon, action) {
-    return (
-      <Button
-        label={label}
-        aria-label={`${label}, ${name}`}
-        icon={icon}
-        variant="text"
-        isCompact
-        onPress={() => action(slotId)}
-      />
-    );
-  }
 
   return (
     <Card borderTone={isCurrent ? 'fill' : 'border'}>
@@ -68,13 +53,13 @@ function ExerciseCard({ plan, isCurrent, actions }) {
               actions={actions}
             />
           ))}
-          <Row gap="none" justify="space-between" wrap>
-            {rows.length < RANGES.sets.max && renderAction('Add set', 'add', actions.addSet)}
-            {isBarbellLift(name) && renderAction('Plates', 'barbell-outline', actions.openPlates)}
-            {target.demoUrl &&
-              !swappedFrom &&
-              renderAction('Demo', 'play-circle-outline', actions.openDemo)}
-          </Row>
+          <ExerciseActions
+            slotId={slotId}
+            name={name}
+            canAddSet={rows.length < RANGES.sets.max}
+            hasDemo={Boolean(target.demoUrl) && !swappedFrom}
+            actions={actions}
+          />
         </>
       )}
       <CommentText comment={plan.comment} />
@@ -82,4 +67,4 @@ function ExerciseCard({ plan, isCurrent, actions }) {
   );
 }
 
-export default memo(ExerciseCard, isDeepEqual);
+export default memo(ExerciseCard);

@@ -1,8 +1,6 @@
 import { findCurrentSlotId, groupIntoBlocks } from '@chalkpost/domain/workout/sequence';
 import { useState } from 'react';
-import { View } from 'react-native';
-import ExerciseCard from './ExerciseCard';
-import SupersetGroup from './SupersetGroup';
+import ExerciseBlock from './ExerciseBlock';
 
 /**
  * A card for each exercise, with supersets grouped and the current exercise outlined. If the list
@@ -11,33 +9,23 @@ import SupersetGroup from './SupersetGroup';
 export default function ExerciseList({ plans, actions, onLocateResumePoint }) {
   const blocks = groupIntoBlocks(plans);
   const currentSlotId = findCurrentSlotId(blocks);
-  const [resumeIndex, setResumeIndex] = useState(() =>
-    blocks.findIndex((block) => block.some(({ slotId }) => slotId === currentSlotId)),
+  const currentIndex = blocks.findIndex((block) =>
+    block.some(({ slotId }) => slotId === currentSlotId),
   );
+  const [resumeIndex, setResumeIndex] = useState(currentIndex > 0 ? currentIndex : null);
 
   function handleResumeLayout({ nativeEvent: { layout } }) {
-    setResumeIndex(0);
+    setResumeIndex(null);
     onLocateResumePoint(layout.y);
   }
 
-  return blocks.map((block, index) => {
-    const cards = block.map((plan) => (
-      <ExerciseCard
-        key={plan.slotId}
-        plan={plan}
-        isCurrent={plan.slotId === currentSlotId}
-        actions={actions}
-      />
-    ));
-    const isResumePoint = index > 0 && index === resumeIndex;
-    return (
-      <View key={block[0].slotId} onLayout={isResumePoint ? handleResumeLayout : undefined}>
-        {block.length > 1 ? (
-          <SupersetGroup label={block[0].target.group}>{cards}</SupersetGroup>
-        ) : (
-          cards
-        )}
-      </View>
-    );
-  });
+  return blocks.map((block, index) => (
+    <ExerciseBlock
+      key={block[0].slotId}
+      block={block}
+      currentSlotId={index === currentIndex ? currentSlotId : null}
+      actions={actions}
+      onLayout={index === resumeIndex ? handleResumeLayout : null}
+    />
+  ));
 }

@@ -4,8 +4,8 @@ import AppText from '../common/AppText';
 import BottomSheet from '../common/BottomSheet';
 import CheckRow from '../common/CheckRow';
 import Column from '../common/Column';
+import PagingFooter from '../common/PagingFooter';
 import TextField from '../common/TextField';
-import PagerFooter from './PagerFooter';
 
 /** Chooses among logged `exercises`. `pager` reads older workouts, which may add more. */
 export default function ExercisePickerSheet({
@@ -43,7 +43,7 @@ export default function ExercisePickerSheet({
           />
         ))}
       </Column>
-      <PagerFooter label="Look in older workouts" pager={pager} />
+      <PagingFooter query={pager} pluralNoun="exercises" />
     </BottomSheet>
   );
 }

@@ -54,21 +54,22 @@ export function useSessionQuery(sessionId) {
   return replaceData(query, session ?? query.data);
 }
 
-/** Returns the `query` of a list whose newest sessions are live, and its `pager` for older ones. */
+/** Returns the `query` of a list whose newest sessions are live, and a `pager` for PagingFooter. */
 export function useSessionHistory(link) {
   const recent = useRecentSessionsQuery(link);
   const [isPaging, setIsPaging] = useState(false);
   const source = buildSessionPagesQuery(...useSessionScope(link));
-  const pages = usePagedQuery(isPaging ? source : null, { networkMode: 'always' });
+  const pages = usePagedQuery(isPaging ? source : null);
   const sessions = useKnownSessions(link, pages.data);
   const isLoaded = recent.query.data !== undefined || sessions.length > 0;
   return {
     query: replaceData(recent.query, isLoaded ? sessions : undefined),
     pager: {
-      hasMore: pages.data ? pages.hasNextPage : !recent.isComplete,
-      isLoading: pages.isFetching,
+      hasNextPage: pages.data ? pages.hasNextPage : !recent.isComplete,
+      isFetching: pages.isFetching,
+      isPaused: pages.isPaused,
       error: pages.error,
-      loadMore: () => (isPaging ? pages.fetchNextPage() : setIsPaging(true)),
+      fetchNextPage: () => (isPaging ? pages.fetchNextPage() : setIsPaging(true)),
     },
   };
 }

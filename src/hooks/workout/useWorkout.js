@@ -5,37 +5,29 @@ import {
 } from '@chalkpost/domain/workout/changes';
 import {
   getAddedSetDrafts,
-  getClearedDrafts,
   getEditDrafts,
   getTargetDrafts,
 } from '@chalkpost/domain/workout/drafts';
-import { buildExercisePlans } from '@chalkpost/domain/workout/exercisePlans';
 import { getRestSeconds } from '@chalkpost/domain/workout/sequence';
-import { useMemo } from 'react';
 import { playCompletionHaptic, playTickHaptic } from '../../services/HapticsService';
 import { useStoredState } from '../common/useStoredState';
+import { useExercisePlans } from './useExercisePlans';
 import { useSessionWriter } from './useLocalSessions';
-import { usePrefillHistory } from './usePrefillHistory';
 import { useSessionCorrections } from './useSessionCorrections';
-import { useUnits } from './useUnits';
-import { useWorkoutTimer } from './useWorkoutTimer';
+import { useTimerControls } from './useWorkoutTimer';
 
 const NO_DRAFTS = {};
 
 /** The exercise plans of the open `session` and its edits. An edit rejects if storage is full. */
 export function useWorkout(session) {
-  const units = useUnits();
-  const history = usePrefillHistory(Object.values(session.exercises).map(({ key }) => key));
   const [drafts, setDrafts] = useStoredState(`workoutDrafts:${session.id}`, NO_DRAFTS);
   const { saveChange, unchangedSessionId, discardUnchangedSession } = useSessionWriter();
   const { saveSet } = useSessionCorrections(session);
-  const { startTimer, stopTimer } = useWorkoutTimer(session.id);
-  const plans = useMemo(
-    () => buildExercisePlans({ session, units, history, drafts }),
-    [session, units, history, drafts],
-  );
+  const { startTimer, stopTimer } = useTimerControls(session.id);
+  const plans = useExercisePlans(session, drafts);
 
-  const mergeDrafts = (nextDrafts) => setDrafts((current) => ({ ...current, ...nextDrafts }));
+  const mergeDrafts = ({ slotId }, nextDrafts) =>
+    setDrafts((current) => ({ ...current, [slotId]: { ...current[slotId], ...nextDrafts } }));
   const updateExercise = ({ slotId }, fields) =>
     saveChange(createExerciseChange(session, slotId, fields, Date.now()));
 
@@ -48,7 +40,7 @@ export function useWorkout(session) {
     plans,
     isUnchanged: unchangedSessionId === session.id,
     updateExercise,
-    applyTarget: (plan) => mergeDrafts(getTargetDrafts(plan)),
+    applyTarget: (plan) => mergeDrafts(plan, getTargetDrafts(plan)),
 
     startHold({ slotId, rows }, setIndex) {
       startTimer(rows[setIndex].values.seconds, { hold: { slotId, setIndex } });
@@ -57,30 +49,30 @@ export function useWorkout(session) {
     /** `values` replace the row's. `endedAt` is when the rest starts, if that was before now. */
     async logSet(plan, setIndex, { values, endedAt } = {}) {
       await saveSet(plan, { setIndex, values: values ?? plan.rows[setIndex].values });
-      if (values) mergeDrafts(getEditDrafts(plan, setIndex, values));
+      if (values) mergeDrafts(plan, getEditDrafts(plan, setIndex, values));
       playTickHaptic();
       startTimer(getRestSeconds(plans, plan, setIndex), { startedAt: endedAt });
     },
 
     async unlogSet(plan, setIndex) {
       const { values } = plan.rows[setIndex];
-      mergeDrafts(getEditDrafts(plan, setIndex, values));
+      mergeDrafts(plan, getEditDrafts(plan, setIndex, values));
       await saveSet(plan, { setIndex, values, isRemoved: true });
     },
 
     async editSet(plan, setIndex, values) {
       if (plan.rows[setIndex].isLogged) await saveSet(plan, { setIndex, values });
-      mergeDrafts(getEditDrafts(plan, setIndex, values));
+      mergeDrafts(plan, getEditDrafts(plan, setIndex, values));
     },
 
     async addSet(plan) {
-      mergeDrafts(getAddedSetDrafts(plan));
+      mergeDrafts(plan, getAddedSetDrafts(plan));
       await updateExercise(plan, { setCount: plan.rows.length + 1 });
     },
 
     async swapExercise(plan, name) {
       await saveChange(createSwapChange(session, plan.slotId, name, Date.now()));
-      mergeDrafts(getClearedDrafts(plan));
+      setDrafts((current) => ({ ...current, [plan.slotId]: null }));
     },
 
     async finishWorkout() {

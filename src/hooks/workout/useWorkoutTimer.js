@@ -4,29 +4,43 @@ import { playCompletionHaptic } from '../../services/HapticsService';
 import { scheduleTimerAlert } from '../../services/TimerAlertService';
 import { useStoredState } from '../common/useStoredState';
 
-/** The one rest or hold timer of the session `sessionId`, which is kept on the device. */
-export function useWorkoutTimer(sessionId) {
-  const announce = useAnnouncer();
-  const [storedTimer, setStoredTimer] = useStoredState('workoutTimer');
-  const timer = storedTimer?.sessionId === sessionId ? storedTimer : null;
+const STORAGE_KEY = 'workoutTimer';
 
-  function setTimer(nextTimer) {
-    setStoredTimer(nextTimer && { ...nextTimer, sessionId });
-    scheduleTimerAlert(nextTimer).catch((error) =>
+/** Controls the timer of the session `sessionId` without rendering when it changes. */
+export function useTimerControls(sessionId) {
+  const [, setStoredTimer] = useStoredState(STORAGE_KEY);
+
+  function setTimer(timer) {
+    setStoredTimer(timer && { ...timer, sessionId });
+    scheduleTimerAlert(timer).catch((error) =>
       console.warn('Scheduling the timer alert failed', error),
     );
   }
 
   return {
-    timer,
+    setTimer,
     stopTimer: () => setTimer(null),
-    addSeconds: (seconds) => setTimer(extendTimer(timer, seconds)),
 
     /** A timer that would already have ended only stops the previous one. */
     startTimer(seconds, { hold = null, startedAt = Date.now() } = {}) {
-      const nextTimer = createTimer(seconds, startedAt, hold);
-      setTimer(nextTimer.endsAt > Date.now() ? nextTimer : null);
+      const timer = createTimer(seconds, startedAt, hold);
+      setTimer(timer.endsAt > Date.now() ? timer : null);
     },
+  };
+}
+
+/** The one rest or hold timer of the session `sessionId`, which is kept on the device. */
+export function useWorkoutTimer(sessionId) {
+  const announce = useAnnouncer();
+  const { setTimer, startTimer, stopTimer } = useTimerControls(sessionId);
+  const [storedTimer, setStoredTimer] = useStoredState(STORAGE_KEY);
+  const timer = storedTimer?.sessionId === sessionId ? storedTimer : null;
+
+  return {
+    timer,
+    startTimer,
+    stopTimer,
+    addSeconds: (seconds) => setTimer(extendTimer(timer, seconds)),
 
     completeTimer() {
       setStoredTimer(null);

@@ -14,6 +14,9 @@ const patchSchema = entrySchema.extend({
 
 /** The payloads are patches of one session (domain/workout/changes.js). */
 export const sessionSender = {
+  // Lets a tick paint before its upload takes the JavaScript thread.
+  delayMs: 100,
+
   isValidPayload: (payload) => patchSchema.safeParse(payload).success,
 
   async send(patches, { database, userId }) {

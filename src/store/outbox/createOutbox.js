@@ -79,7 +79,9 @@ export async function createOutbox({
           'Free up some storage and try again.',
         );
       }
-      flush();
+      const { delayMs } = senders[kind];
+      if (delayMs) setTimeout(flush, delayMs);
+      else flush();
     },
 
     async retry(key) {

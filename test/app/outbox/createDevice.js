@@ -53,10 +53,12 @@ export async function createDevice(database, { senders } = {}) {
       ...device.items.filter(({ kind }) => kind === 'session').map(({ payload }) => payload),
     ]);
 
-  device.logSet = (options) =>
-    device.outbox.enqueue(
+  device.logSet = async (options) => {
+    await device.outbox.enqueue(
       createSessionItem(buildSetChange(device.getSession(), { now: device.now, ...options })),
     );
+    device.outbox.flush();
+  };
 
   device.listStates = () => device.items.map(({ syncState }) => syncState);
 

@@ -4,6 +4,7 @@ import { createSession } from '@chalkpost/domain/sessions';
 import { createFinishChange, createSetChange } from '@chalkpost/domain/workout/changes';
 import { buildExercisePlans } from '@chalkpost/domain/workout/exercisePlans';
 import { mergeSessionList, mergeSessionVersions } from '@chalkpost/domain/workout/merge';
+import { indexPerformances, listPrefillSessions } from '@chalkpost/domain/workout/prefill';
 
 export const MONDAY = '2026-03-02';
 export const UNITS = { preferredUnit: null, defaultUnit: 'kg' };
@@ -85,8 +86,17 @@ export function buildSets(...loads) {
   return loads.map((loadKg) => ({ reps: 5, loadKg }));
 }
 
+/** `drafts` are those of the first exercise. */
 export function buildPlans(session, { history = [], drafts, units = UNITS } = {}) {
-  return buildExercisePlans({ session, history: mergeSessionList(history), drafts, units });
+  const performancesByKey = indexPerformances(
+    listPrefillSessions(mergeSessionList(history), session.id),
+  );
+  return buildExercisePlans({
+    session,
+    units,
+    performancesByKey,
+    draftsBySlotId: { slot0: drafts },
+  });
 }
 
 export function listLoads(plan) {

@@ -25,7 +25,7 @@ export default function ExerciseProgress({ link, today }) {
   function renderCharts(sessions) {
     const exercises = listLoggedExercises(sessions, units);
     const exercise = exercises.find(({ key }) => key === selectedKey) ?? exercises[0];
-    if (!exercise && !pager.hasMore) {
+    if (!exercise && !pager.hasNextPage) {
       return (
         <EmptyState
           icon="stats-chart-outline"

@@ -1,8 +1,8 @@
 import { FlatList } from 'react-native';
 import EmptyState from '../../../components/common/EmptyState';
+import PagingFooter from '../../../components/common/PagingFooter';
 import QueryBoundary from '../../../components/common/QueryBoundary';
 import { getContentStyle } from '../../../components/common/Screen';
-import PagerFooter from '../../../components/workout/PagerFooter';
 import { useSessionHistory } from '../../../hooks/workout/useSessionQueries';
 
 /** The paged list of `renderSession(session, index)`. `link` is given by a coach. */
@@ -16,7 +16,7 @@ export default function SessionList({ link, header, emptyMessage, renderSession 
           renderItem={({ item, index }) => renderSession(item, index)}
           contentContainerStyle={getContentStyle()}
           ListHeaderComponent={sessions.length > 0 ? header : null}
-          ListFooterComponent={<PagerFooter label="Show older workouts" pager={pager} />}
+          ListFooterComponent={<PagingFooter query={pager} pluralNoun="workouts" />}
           ListEmptyComponent={
             <EmptyState icon="barbell-outline" title="No workouts yet" message={emptyMessage} />
           }

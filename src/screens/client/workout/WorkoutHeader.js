@@ -1,5 +1,6 @@
 import { formatCount } from '@chalkpost/domain/format';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import IconButton from '../../../components/common/IconButton';
 import ScreenHeader from '../../../components/common/ScreenHeader';
 import { useSyncStatus } from '../../../hooks/common/useSyncStatus';
@@ -27,7 +28,7 @@ function describeSync({ isOnline, waitingCount, refusedCount }, waitingSetCount)
 }
 
 /** Shows the sync state in the header, whose height does not change with the connection. */
-export default function WorkoutHeader({ title }) {
+function WorkoutHeader({ title }) {
   const navigation = useNavigation();
   const status = useSyncStatus();
   const { text, icon, tone } = describeSync(status, useWaitingSetCount(status.waitingCount > 0));
@@ -47,3 +48,5 @@ export default function WorkoutHeader({ title }) {
     />
   );
 }
+
+export default memo(WorkoutHeader);
