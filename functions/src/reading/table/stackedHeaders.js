@@ -15,13 +15,13 @@ export function isGroupLabel(text) {
 
 /** Moves group labels back over their columns, where the source lost the width of merged cells. */
 export function realignGroupLabels(row, headerRow) {
-  const labelIndexes = findColumnIndexes(row, isGroupLabel);
+  const labelIndexes = findColumnIndexes(row, (cell) => isGroupLabel(cell) || spansColumns(cell));
   if (labelIndexes.length < 2 || !isHeaderRow(headerRow?.cells ?? [])) return row;
   const starts = getFilledCells(headerRow)
     .map((title) => findColumnIndexes(headerRow, (cell) => cell === title))
     .find((indexes) => indexes.length === labelIndexes.length);
   if (!starts || starts[1] - starts[0] <= labelIndexes[1] - labelIndexes[0]) return row;
-  const cells = row.cells.map((cell) => (isGroupLabel(cell) ? '' : cell));
+  const cells = row.cells.map((cell, index) => (labelIndexes.includes(index) ? '' : cell));
   if (starts.some((start) => cells[start])) return row;
   starts.forEach((start, index) => cells.splice(start, 1, row.cells[labelIndexes[index]]));
   return { ...row, cells };
