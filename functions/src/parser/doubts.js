@@ -35,6 +35,9 @@ export const DOUBTS = {
   ),
   lineTooLong: createFailure('This line is too long to read. Split it into shorter lines.'),
   tooManyWeeks: createFailure(`A program can have at most ${MAX_WEEK_COUNT} weeks.`),
+  pastLimits: createFailure(
+    `This is past the ${MAX_WEEK_COUNT} weeks, or the size, that a program can have.`,
+  ),
   tooManySlots: createFailure(`A day can have at most ${MAX_SLOTS_PER_DAY} exercises.`),
   programTooLarge: createFailure('Repeating this would make the program too large to store.'),
   notesTooLong: createFailure('These notes are too long to keep in one place.'),

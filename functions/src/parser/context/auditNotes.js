@@ -1,39 +1,39 @@
 import { DOUBTS } from '../doubts.js';
 import { recognizeExercise } from '../segments/recognition.js';
-import { hasScheme, isValue, isVolume, sliceText } from '../segments/terms.js';
-import { ADVICE_WORDS } from '../segments/vocabulary.js';
-import { hasWordIn } from '../wordSet.js';
+import { toUnclear } from '../statements.js';
+import { hasScheme, isValue, isVolume, sliceText } from '../terms.js';
+import { ADVICE_WORDS, METADATA_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
 
 const NEARBY_TERM_COUNT = 4;
 const MAX_AUDITED_TERMS = 40;
 
-/** Tells whether `terms` put a count right beside a known exercise: "… 10 lunges", "curls 3x10". */
+function isCounted({ offset, matchedText, pattern }, terms) {
+  const start = terms[0].start + offset;
+  const before = terms.filter((term) => term.end <= start);
+  const after = terms.filter((term) => term.start >= start + matchedText.length);
+  if (hasAnyOf(before, ADVICE_WORDS)) return false;
+  if (hasScheme(before.slice(-NEARBY_TERM_COUNT)) || hasScheme(after.slice(0, NEARBY_TERM_COUNT)))
+    return true;
+  return isVolume(before.at(-1)) && pattern !== 'stretch' && !hasAnyOf(before, METADATA_WORDS);
+}
+
+/** Tells whether a statement puts a count right beside a known exercise: "… 10 lunges". */
 function countsAnExercise({ terms, line }) {
   if (!terms?.some(isValue) || terms.length > MAX_AUDITED_TERMS) return false;
-  return recognizeExercise(sliceText(line.text, terms)).mentions.some(
-    ({ offset, matchedText, pattern }) => {
-      const start = terms[0].start + offset;
-      const before = terms.filter((term) => term.end <= start);
-      const after = terms.filter((term) => term.start >= start + matchedText.length);
-      const isCounted = isVolume(before.at(-1)) && pattern !== 'stretch';
-      const hasSets =
-        hasScheme(before.slice(-NEARBY_TERM_COUNT)) || hasScheme(after.slice(0, NEARBY_TERM_COUNT));
-      return (isCounted || hasSets) && !hasWordIn(before, ADVICE_WORDS);
-    },
+  return recognizeExercise(sliceText(line.text, terms)).mentions.some((mention) =>
+    isCounted(mention, terms),
   );
 }
 
 /** The last safeguard: flags a note that seems to prescribe an exercise after all. */
 export function auditNotes(statements) {
-  let isRestDay = false;
+  let isUnderRestDay = false;
   return statements.map((statement) => {
-    const { type, line, isGeneral } = statement;
-    if (type !== 'note') isRestDay = type === 'restDay' || Boolean(statement.isRest);
+    const { type, isRest = false } = statement;
+    if (type !== 'note') isUnderRestDay = type === 'restDay' || isRest;
     const isSuspect =
-      (type === 'note' || type === 'heading') &&
-      !isGeneral &&
-      !isRestDay &&
-      countsAnExercise(statement);
-    return isSuspect ? { type: 'unclear', line, doubt: DOUBTS.maybeComment } : statement;
+      (type === 'note' || type === 'heading') && !isUnderRestDay && countsAnExercise(statement);
+    return isSuspect ? toUnclear(statement, DOUBTS.maybeComment) : statement;
   });
 }

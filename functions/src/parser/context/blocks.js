@@ -1,170 +1,87 @@
 import { DOUBTS } from '../doubts.js';
-import { isTimeCap, opensBlock } from '../segments/blockPrefix.js';
-import { hasScheme, isSetCount, isValue } from '../segments/terms.js';
-import { GROUP_WORDS, SHARED_SCOPE_WORDS } from '../segments/vocabulary.js';
-import { hasWordIn } from '../wordSet.js';
-import {
-  hasOwnSets,
-  hasVolume,
-  isExercise,
-  isNameOnly,
-  isNestedUnder,
-  toNote,
-} from './statements.js';
+import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
+import { isExercise, toNote, toUnclear } from '../statements.js';
+import { createTerm, hasScheme, isValue } from '../terms.js';
+import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
+import { findMembers, listMembersBefore, listUnprescribed } from './blockMembers.js';
 
-const SUPERSET_SIZE = 2;
-const isAside = ({ type }) =>
-  type === 'note' || type === 'rest' || type === 'unclear' || type === 'columns';
+const MAX_STACKED_BLOCK_LINES = 3;
 
-function listMembersAfter(statements, index) {
-  const block = statements[index];
-  const isGroup = hasWordIn(block.terms, GROUP_WORDS);
-  const members = [];
-  for (let position = index + 1; position < statements.length; position += 1) {
-    const statement = statements[position];
-    const { line } = statement;
-    const [first] = members;
-    const leavesList =
-      first &&
-      line !== first.line &&
-      isNestedUnder(first.line, block.line) &&
-      !isNestedUnder(line, block.line);
-    if ((block.isInline && line !== block.line) || leavesList) break;
-    if (
-      first &&
-      line.followsBlank &&
-      line !== members.at(-1).line &&
-      !(first.line.followsBlank && members.at(-1).line.followsBlank)
-    )
-      break;
-    if (isAside(statement) || (statement.type === 'heading' && !first)) continue;
-    if (!isExercise(statement)) break;
-    if (hasOwnSets(statement) && hasVolume(statement) && !block.isInline) {
-      const isFull =
-        members.length >= SUPERSET_SIZE &&
-        /superset/i.test(block.line.text) &&
-        !isNestedUnder(line, block.line) &&
-        !block.isInline;
-      if (!isGroup || isFull || (first && !hasOwnSets(first))) break;
-    }
-    members.push(statement);
-  }
-  return members;
+/** "Min 3: rest" after the last member is no exercise, but it takes a turn in an EMOM. */
+function countTurns(members, following) {
+  const lastMinute = Number(/^min(?:ute)?\.? ?(\d)/i.exec(following?.line.text ?? '')?.[1] ?? 0);
+  return Math.max(members.length, lastMinute);
 }
 
-function listMembersBefore(statements, index) {
-  const members = [];
-  for (let position = index - 1; position >= 0; position -= 1) {
-    const statement = statements[position];
-    if (isAside(statement)) continue;
-    if (
-      !isExercise(statement) ||
-      hasOwnSets(statement) ||
-      statement.block?.isInterval ||
-      statement.block?.terms.some(isSetCount)
-    )
-      break;
-    members.unshift(statement);
-    if (statement.line.followsBlank && statements[position - 1]?.line !== statement.line) break;
-  }
-  return members;
-}
-
-/** "4 rounds:" heads a list, while "repeat 3 times" follows one. */
-function findMembers(statements, index) {
-  const { line, isInline } = statements[index];
-  const after = listMembersAfter(statements, index);
-  const before = isInline ? [] : listMembersBefore(statements, index);
-  if (after.length === 0 || before.length === 0) return after.length > 0 ? after : before;
-  const pointsBack =
-    /\b(repeat|that|above|through)\b/i.test(line.text) ||
-    (after[0].line.followsBlank && !line.followsBlank);
-  const pointsAhead =
-    /(:|\bof)$|following|below|^then/i.test(line.text) ||
-    (line.followsBlank && !after[0].line.followsBlank);
-  return pointsBack && !pointsAhead ? before : after;
-}
-
-/** "Min 3: rest" is no exercise, but it takes a turn in an EMOM. */
-function countNumberedMinutes(statements, members) {
-  const next = statements[statements.indexOf(members.at(-1)) + 1];
-  return Number(/^min(?:ute)?\.? ?(\d)/i.exec(next?.line.text)?.[1] ?? 0);
-}
-
-function assignBlock(statement, members, statements) {
+/** Creates the block of `members`, which keeps what an earlier line said about the same list. */
+function createBlock(statement, members, following) {
   const { line } = statement;
-  const earlierBlock = members[0].block;
-  const terms = [
-    ...(earlierBlock?.terms ?? []),
-    { type: 'separator', value: '.' },
-    ...statement.terms,
-  ];
-  const block = {
+  const earlier = members[0].block;
+  const fullStop = createTerm('separator', '.', statement.terms[0]);
+  const terms = earlier ? [...earlier.terms, fullStop, ...statement.terms] : statement.terms;
+  const takesTurns =
+    /alternat/i.test(line.text) ||
+    members.some((member) => /^(?:min|odd|even)/i.test(member.line.text));
+  return {
     line,
     terms,
-    statements: [...(earlierBlock?.statements ?? []), statement],
+    statements: [...(earlier?.statements ?? []), statement],
     firstMember: members[0],
-    memberCount: Math.max(members.length, countNumberedMinutes(statements, members)),
     isGroup: members.length > 1 && (statement.terms.some(opensBlock) || !hasScheme(terms)),
     isTimeCapped: terms.some(isTimeCap),
-    isInterval: terms.some(({ value, label }) => value === 'emom' || label === 'interval'),
-    takesTurns:
-      /alternat/i.test(line.text) ||
-      members.some((member) => /^(min|odd|even)/i.test(member.line.text)),
+    isInterval: terms.some(isInterval),
+    turnCount: takesTurns ? countTurns(members, following) : 1,
   };
-  members.forEach((member) => (member.block = block));
+}
+
+/** Several block lines in a row ("Circuit", "3 rounds", "30s each") head the same list. */
+function findListIndex(statements, index) {
+  let lastIndex = index;
+  const continuesBlock = (statement) => statement?.type === 'block' && !statement.line.followsBlank;
+  while (lastIndex - index < MAX_STACKED_BLOCK_LINES && continuesBlock(statements[lastIndex + 1]))
+    lastIndex += 1;
+  const endsEarlierList =
+    lastIndex > index &&
+    !statements[index].line.followsBlank &&
+    listMembersBefore(statements, index).length > 0;
+  return endsEarlierList ? index : lastIndex;
 }
 
 /** "All exercises 3x10" above the days serves every exercise that gives no numbers of its own. */
-function listUnprescribed(statements, index) {
-  const members = [];
-  for (
-    let position = index + 1;
-    position < statements.length && statements[position].type !== 'block';
-    position += 1
-  ) {
-    if (isNameOnly(statements[position])) members.push(statements[position]);
-  }
-  return members;
+function listMembers(statements, index, isAboveDays) {
+  const { terms } = statements[index];
+  const isProgramWide =
+    isAboveDays &&
+    hasScheme(terms) &&
+    (hasAnyOf(terms, SHARED_SCOPE_WORDS) || !isExercise(statements[index + 1]));
+  const members = isProgramWide ? listUnprescribed(statements, index) : [];
+  return members.length > 0 ? members : findMembers(statements, findListIndex(statements, index));
+}
+
+/** With no members, "Abs 3 sets" is an exercise after all, and "Core circuit x3" is vague. */
+function convertEmptyBlock(statement) {
+  const { terms, fallback } = statement;
+  if (!fallback || hasAnyOf(terms, SHARED_SCOPE_WORDS)) return toNote(statement);
+  if (hasScheme(terms) || terms.some(({ unit }) => unit === 'sets')) return fallback;
+  return terms.some(opensBlock) && terms.some(isValue)
+    ? toUnclear(statement, DOUBTS.vague)
+    : toNote(statement);
 }
 
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */
 export function assignBlocks(statements) {
-  let hasSeenDay = false;
-  return statements.flatMap((statement, index) => {
-    hasSeenDay ||= statement.type === 'day';
-    if (statement.type !== 'block') return statement;
-    let listIndex = index;
-    while (
-      statements[listIndex + 1]?.type === 'block' &&
-      listIndex - index < 3 &&
-      !statements[listIndex + 1].line.followsBlank
-    )
-      listIndex += 1;
-    const isProgramWide =
-      !hasSeenDay &&
-      hasScheme(statement.terms) &&
-      (hasWordIn(statement.terms, SHARED_SCOPE_WORDS) || !isExercise(statements[index + 1]));
-    const endsList =
-      listIndex > index &&
-      listMembersBefore(statements, index).length > 0 &&
-      !statement.line.followsBlank;
-    let members = isProgramWide ? listUnprescribed(statements, index) : [];
-    if (members.length === 0) members = findMembers(statements, endsList ? index : listIndex);
-    if (members.length > 0) {
-      assignBlock(statement, members, statements.slice(index, index + members.length + 2));
-      return [];
+  const result = [];
+  let isAboveDays = true;
+  statements.forEach((statement, index) => {
+    isAboveDays &&= statement.type !== 'day';
+    const members = statement.type === 'block' ? listMembers(statements, index, isAboveDays) : [];
+    if (members.length === 0) {
+      result.push(statement.type === 'block' ? convertEmptyBlock(statement) : statement);
+      return;
     }
-    if (
-      statement.fallback &&
-      (hasScheme(statement.terms) || statement.terms.some(({ unit }) => unit === 'sets')) &&
-      !hasWordIn(statement.terms, SHARED_SCOPE_WORDS)
-    )
-      return statement.fallback;
-    const isUnspecified =
-      statement.fallback && statement.terms.some(opensBlock) && statement.terms.some(isValue);
-    return isUnspecified
-      ? { type: 'unclear', line: statement.line, doubt: DOUBTS.vague }
-      : toNote(statement);
+    const block = createBlock(statement, members, statements[index + members.length + 1]);
+    for (const member of members) member.block = block;
   });
+  return result;
 }

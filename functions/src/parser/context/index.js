@@ -1,11 +1,11 @@
 import { auditNotes } from './auditNotes.js';
-import { markTitles } from './titles.js';
 import { assignBlocks } from './blocks.js';
 import { attachContinuations } from './continuations.js';
 import { markNoteSections } from './noteSections.js';
 import { markNumberedTitles } from './numberedTitles.js';
 import { resolveRoles } from './roles.js';
 import { shareValuesWithinLines } from './sharedValues.js';
+import { markTitles } from './titles.js';
 
 const PASSES = [
   markNumberedTitles,
@@ -18,7 +18,7 @@ const PASSES = [
   auditNotes,
 ];
 
-/** Stage 4: relates each statement to the lines around it. */
+/** Stage 4: relates each statement to the lines around it. No `values` statement is left. */
 export function applyContext(statements) {
   return PASSES.reduce((current, applyPass) => applyPass(current), statements);
 }

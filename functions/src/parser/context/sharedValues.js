@@ -1,24 +1,22 @@
 import { splitBefore } from '../../reading/arrays.js';
 import { DOUBTS } from '../doubts.js';
-import { hasScheme, isSetCount, isValue } from '../segments/terms.js';
-import { hasOwnSets, hasVolume, isExercise, isNameOnly } from './statements.js';
+import { hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
+import { hasScheme, isSetCount, isTimes, isValue } from '../terms.js';
 
 function shareTerms(exercises, terms, isGroup) {
-  const block = { line: exercises[0].line, terms, statements: [], isGroup, isShared: true };
-  exercises.forEach((exercise) => (exercise.block = block));
+  const block = { line: exercises[0].line, terms, statements: [], isGroup, isWithinLine: true };
+  for (const exercise of exercises) exercise.block = block;
 }
 
 /** "10 push ups, 20 squats, 3 rounds": the rounds at the end serve the whole line. */
 function shareTrailingRounds(exercises) {
-  const { terms } = exercises.at(-1).parts[0];
-  const lastIndex = terms.findLastIndex((term) => isValue(term) && !term.label);
+  if (exercises.slice(0, -1).some(hasOwnSets)) return;
+  const [{ terms }] = exercises.at(-1).parts;
+  const index = terms.findLastIndex((term) => isValue(term) && !term.label);
   const isMultiplier =
-    terms[lastIndex - 1]?.type === 'times' &&
-    !isValue(terms[lastIndex - 2]) &&
-    terms.findIndex(isValue) < lastIndex;
-  if (!(isSetCount(terms[lastIndex]) || isMultiplier) || exercises.slice(0, -1).some(hasOwnSets))
-    return;
-  shareTerms(exercises, terms.slice(isMultiplier ? lastIndex - 1 : lastIndex, lastIndex + 1), true);
+    isTimes(terms[index - 1]) && !isValue(terms[index - 2]) && terms.findIndex(isValue) < index;
+  if (isMultiplier) shareTerms(exercises, terms.slice(index - 1, index + 1), true);
+  else if (isSetCount(terms[index])) shareTerms(exercises, [terms[index]], true);
 }
 
 /** "3 sets of 10 push ups, 15 squats": the sets at the start serve the whole line. */
@@ -30,28 +28,32 @@ function shareLeadingSets([first, ...others]) {
     others.some(hasOwnSets)
   )
     return;
-  const members = others.filter(({ name }) => name.entry?.pattern !== 'cardio');
-  shareTerms([first, ...members], [setCount], true);
+  shareTerms(
+    [first, ...others.filter(({ name }) => name.entry?.pattern !== 'cardio')],
+    [setCount],
+    true,
+  );
 }
 
 /** "Press + pulldown, 3x10 each": one prescription serves the names beside it. */
 function sharePrescription(exercises) {
   const donor = [exercises.at(-1), exercises[0]].find(hasVolume);
-  if (!donor || exercises.some((exercise) => exercise !== donor && !isNameOnly(exercise))) return;
-  const { line, terms } = donor.parts[0];
+  const receivers = exercises.filter((exercise) => exercise !== donor);
+  if (!donor || !receivers.every(isNameOnly)) return;
+  const [{ line, terms }] = donor.parts;
   const valueIndex = terms.findIndex(isValue);
   const precedesName = valueIndex < terms.indexOf(donor.name.terms[0]);
-  const isEach = /\b(?:each|all|both|super ?set)\b/i.test(line.text);
-  if (precedesName !== (donor === exercises[0]) || !(isEach || hasScheme(terms))) return;
+  const isAtEdgeOfLine = precedesName === (donor === exercises[0]);
+  const saysEach = /\b(?:each|all|both|super ?set)\b/i.test(line.text);
+  if (!isAtEdgeOfLine || !(saysEach || hasScheme(terms) || (donor.isPaired && !precedesName)))
+    return;
   shareTerms(
     exercises,
     terms.slice(valueIndex).filter((term) => !donor.name.terms.includes(term)),
     false,
   );
-  if (isEach || donor.isPaired) return;
-  exercises
-    .filter((exercise) => exercise !== donor)
-    .forEach(({ doubts }) => doubts.push(DOUBTS.sharedNumbers));
+  if (saysEach || exercises.at(-1).isPaired) return;
+  for (const { doubts } of receivers) doubts.push(DOUBTS.sharedNumbers);
 }
 
 /** Spreads numbers that are written once over the exercises of the same line. */

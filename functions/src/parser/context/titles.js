@@ -1,64 +1,79 @@
-import { HEADING_RANKS } from '../segments/headings.js';
-import { isContentWord, isWord } from '../segments/terms.js';
-import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../segments/vocabulary.js';
-import { hasWordIn } from '../wordSet.js';
+import { HEADING_RANKS } from '../headers/headings.js';
 import {
-  getStatementText,
   hasVolume,
   isExercise,
   isNameOnly,
   isNestedUnder,
-} from './statements.js';
+  toHeading,
+  toNote,
+} from '../statements.js';
+import { isContentWord, isWord } from '../terms.js';
+import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
 
 const MAX_TITLE_WORDS = 5;
 
-function isSetOff({ line }, next, isFirst) {
-  if (line.headingStyle || line.text.endsWith(':'))
-    return line.headingStyle !== next.line.headingStyle || !line.headingStyle;
-  return line.listStyle === '' && (line.followsBlank || isFirst) && !next.line.followsBlank;
-}
+const isStyled = (line) => line.headingStyle !== null || line.text.endsWith(':');
+const isUnprescribed = (statement) =>
+  isNameOnly(statement) &&
+  !statement.block &&
+  !statement.weeklyVariants &&
+  statement.parts.length === 1;
 
 /** "## Deadlift" above a list of exercises is its title, not an exercise that lacks sets. */
-function isExerciseTitle(statement, next) {
-  const { line } = statement;
-  const isStyled = line.headingStyle !== null || line.text.endsWith(':');
-  const isSameLift = statement.name.entry && statement.name.entry.id === next.name.entry?.id;
-  return isNestedUnder(next.line, line)
-    ? isStyled || isSameLift || line.listStyle === ''
-    : isStyled && line.headingStyle !== next.line.headingStyle;
+function isExerciseTitle({ line, name }, next, startsParagraph) {
+  if (!isNestedUnder(next.line, line))
+    return isStyled(line) && line.headingStyle !== next.line.headingStyle;
+  const isSameLift = name.entry !== null && name.entry.id === next.name.entry?.id;
+  return isStyled(line) || isSameLift || (line.listStyle === '' && startsParagraph);
 }
 
-function isUnknownTitle(statement, next, isFirst) {
-  const words = statement.terms?.filter(isWord) ?? [];
-  const isPhrase =
-    words.some(isContentWord) && words.length <= MAX_TITLE_WORDS && !/[.!?,]$/.test(statement.text);
-  const isRemark = [PROSE_WORDS, ADVICE_WORDS, NON_EXERCISE_WORDS].some((wordSet) =>
-    hasWordIn(words, wordSet),
+function isUnknownTitle({ line, text, terms = [] }, next, startsParagraph) {
+  const words = terms.filter(isWord);
+  if (terms.some(({ label }) => label)) return false;
+  if (!words.some(isContentWord) || words.length > MAX_TITLE_WORDS || /[.!?,]$|http/.test(text))
+    return false;
+  if ([PROSE_WORDS, ADVICE_WORDS, NON_EXERCISE_WORDS].some((wordSet) => hasAnyOf(words, wordSet)))
+    return false;
+  if (isStyled(line))
+    return line.headingStyle === null || line.headingStyle !== next.line.headingStyle;
+  return line.listStyle === '' && startsParagraph && !next.line.followsBlank;
+}
+
+function isTitle(statements, index) {
+  const [previous, statement, next] = [
+    statements[index - 1],
+    statements[index],
+    statements[index + 1],
+  ];
+  const { line } = statement;
+  if (!isExercise(next) || next.line === line || previous?.line === line || !hasVolume(next))
+    return false;
+  const startsParagraph = index === 0 || line.followsBlank;
+  if (statement.type === 'note') return isUnknownTitle(statement, next, startsParagraph);
+  return isUnprescribed(statement) && isExerciseTitle(statement, next, startsParagraph);
+}
+
+/** "Bench press → https://…" after the bench press was prescribed is its video. */
+function linksEarlierExercise(statement, prescribedEntries) {
+  return (
+    statement.parts[0].terms.at(-1).type === 'link' &&
+    isUnprescribed(statement) &&
+    prescribedEntries.has(statement.name.entry?.id)
   );
-  return isPhrase && !isRemark && isSetOff(statement, next, isFirst);
 }
 
 /** Turns a short line that heads a list of exercises into a heading, whatever its words. */
 export function markTitles(statements) {
+  const prescribedEntries = new Set();
   return statements.map((statement, index) => {
-    const next = statements[index + 1];
-    const isAlone = statements[index - 1]?.line !== statement.line && next?.line !== statement.line;
-    if (!isAlone || !isExercise(next) || !hasVolume(next)) return statement;
-    const isTitle = isNameOnly(statement)
-      ? !statement.block &&
-        !statement.weeklyVariants &&
-        statement.parts.length === 1 &&
-        isExerciseTitle(statement, next)
-      : statement.type === 'note' &&
-        !statement.isGeneral &&
-        isUnknownTitle(statement, next, index === 0);
-    return isTitle
-      ? {
-          type: 'heading',
-          line: statement.line,
-          text: getStatementText(statement),
-          rank: HEADING_RANKS.title,
-        }
-      : statement;
+    if (isExercise(statement)) {
+      if (linksEarlierExercise(statement, prescribedEntries)) return toNote(statement);
+      if (statement.name.entry) prescribedEntries.add(statement.name.entry.id);
+    }
+    const rank = ['', 'ordinal'].includes(statement.line.listStyle)
+      ? HEADING_RANKS.title
+      : HEADING_RANKS.section;
+    return isTitle(statements, index) ? toHeading(statement, rank) : statement;
   });
 }

@@ -1,29 +1,33 @@
+import { formatGroupLabel } from '@chalkpost/domain/editing/supersets';
 import { splitBefore } from '../../reading/arrays.js';
 
-const LETTER_COUNT = 26;
+const SUPERSET_LINE_PATTERN = /^(?:super ?set(?:ted)? (?:with|w\/)|ss|s\/s):?$/i;
 
-function isGroupedWith(exercise, previous) {
-  const { line, block, isPaired } = exercise;
-  if (isPaired || previous.parts.at(-1).terms.at(-1).value === 'superset with') return true;
-  if (/^(?:super ?set(?:ted)? (?:with|w\/)|ss|s\/s):?$/i.test(previous.notes.at(-1)?.text))
-    return true;
-  if (block?.isGroup && block === previous.block) return true;
-  return line.groupLabel !== null && line.groupLabel === previous.line.groupLabel;
+/** "Superset with" may end the previous exercise's line or stand on a line between the two. */
+function announcesPartner({ parts, notes }) {
+  return (
+    parts.at(-1).terms.at(-1).value === 'superset with' ||
+    notes.some(({ text }) => SUPERSET_LINE_PATTERN.test(text))
+  );
 }
 
-function formatGroupLabel(index) {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % LETTER_COUNT));
-  return letter.repeat(1 + Math.floor(index / LETTER_COUNT));
+function isGroupedWith({ line, block, isPaired }, previous) {
+  if (isPaired || announcesPartner(previous) || (block?.isGroup && block === previous.block))
+    return true;
+  return line.groupLabel !== null && line.groupLabel === previous.line.groupLabel;
 }
 
 /** Returns, for each of a day's exercises, the letter of its superset or circuit, or null. */
 export function labelGroups(exercises) {
+  const labels = [];
   let groupCount = 0;
-  return splitBefore(
+  for (const members of splitBefore(
     exercises,
     (exercise, index) => !isGroupedWith(exercise, exercises[index - 1]),
-  ).flatMap((members) => {
-    const label = members.length > 1 ? formatGroupLabel(groupCount++) : null;
-    return members.map(() => label);
-  });
+  )) {
+    const label = members.length > 1 ? formatGroupLabel(groupCount) : null;
+    if (label) groupCount += 1;
+    labels.push(...members.map(() => label));
+  }
+  return labels;
 }

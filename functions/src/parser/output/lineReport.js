@@ -1,5 +1,6 @@
 const ROLE_PRIORITIES = { blank: 0, note: 1, header: 2, slot: 3, flagged: 4 };
 
+export const HEADER_TYPES = new Set(['week', 'day', 'heading', 'restDay', 'reference', 'columns']);
 export const PROGRAM_LOCATION = { weekIndex: null, dayIndex: null };
 
 function createEntry(number, role, { weekIndex, dayIndex }, doubt) {
@@ -40,12 +41,12 @@ export function createLineReport(lineCount) {
   /** Flags a statement whose words reached no slot, name or note, so that Review can keep them. */
   function recordUnread({ line, text }, { weekIndex, dayIndex }, doubt) {
     record(line.numbers, 'flagged', { weekIndex, dayIndex }, doubt);
-    const words = text ?? line.text;
     entries[line.number - 1].unreadParts.push({
       weekIndex,
       dayIndex,
       reason: doubt.reason,
-      ...(words && { text: words }),
+      lineNumbers: [...line.numbers],
+      ...(text && { text }),
     });
   }
 

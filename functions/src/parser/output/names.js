@@ -9,7 +9,11 @@ const CHAT_PATTERN =
 
 const TITLE_PATTERN = /\b(?:plan|program(?:me)?|routine|workout|split|block|phase|session)\b/i;
 
-const trimTitle = (title) => title.replace(/^\(([^()]*)\)$/, '$1').replace(/[\s:–—-]+$/, '');
+const trimTitle = (title) =>
+  title
+    .replace(/^day: (?=\S)/i, '')
+    .replace(/^\(([^()]*)\)$/, '$1')
+    .replace(/[\s:–—-]+$/, '');
 
 function getLabel({ source, weekday, key }, position) {
   const isOnlyWeekday = source.keys.length === 0 && !source.header?.isDated;

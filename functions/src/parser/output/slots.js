@@ -1,101 +1,80 @@
-import { MAX_EXERCISE_NAME_LENGTH, RANGES } from '@chalkpost/domain/limits';
-import { slotContentSchema } from '@chalkpost/domain/schemas/program';
-import { getStatementText } from '../context/statements.js';
-import { createRangeDoubt } from '../doubts.js';
+import { webUrlSchema } from '@chalkpost/domain/schemas/program';
 import { getLineNumberAt } from '../lines/joinWrappedLines.js';
-import { isContentWord, sliceText } from '../segments/terms.js';
-import { GROUP_WORDS } from '../segments/vocabulary.js';
+import { getStatementText } from '../statements.js';
+import { isContentWord, sliceText } from '../terms.js';
+import { GROUP_WORDS } from '../vocabulary.js';
 
 const CONFIDENCE_BY_CERTAINTY = { known: 0.98, likely: 0.92, unknown: 0.8 };
-const RANGES_BY_FIELD = Object.entries({
-  sets: RANGES.sets,
-  repsMin: RANGES.reps,
-  repsMax: RANGES.reps,
-  loadKg: RANGES.loadKg,
-  seconds: RANGES.seconds,
-  distanceM: RANGES.distanceM,
-  percentOfMax: RANGES.percentOfMax,
-  rpe: RANGES.rpe,
-  rir: RANGES.rir,
-  restSeconds: RANGES.restSeconds,
-});
 
-function isWithinRanges(values) {
-  const areCountsWhole = [values.sets, values.repsMin, values.repsMax].every((count) =>
-    Number.isInteger(count ?? 0),
-  );
+function areAllEqual([first, ...others]) {
+  const fields = Object.keys(first);
+  return others.every((target) => fields.every((field) => target[field] === first[field]));
+}
+
+function listLineNumbers(statements) {
+  const numbers = new Set();
+  for (const { line } of statements) line.numbers.forEach((number) => numbers.add(number));
+  return [...numbers].sort((first, second) => first - second);
+}
+
+function saysMoreThanRounds(term) {
+  const isRemark = isContentWord(term) && !GROUP_WORDS.has(term.value);
   return (
-    areCountsWhole &&
-    RANGES_BY_FIELD.every(
-      ([field, { min, max }]) => (values[field] ?? min) >= min && (values[field] ?? min) <= max,
-    )
+    isRemark || term.label === 'cap' || term.value === 'time' || term.amount?.max > term.amount?.min
   );
 }
 
-/** The schema words the problem; the cheap test before it keeps the schema off the usual path. */
-function listRangeDoubts(slot) {
-  const isValid =
-    slot.name.length <= MAX_EXERCISE_NAME_LENGTH &&
-    [slot, ...(slot.setTargets ?? [])].every(isWithinRanges);
-  const issue = isValid ? null : slotContentSchema.safeParse(slot).error?.issues[0];
-  return issue ? [createRangeDoubt(issue.message)] : [];
+/** The words of a block ("for time", "EMOM 10 min") are kept on its first member. */
+export function listBlockNotes(exercise) {
+  const { block } = exercise;
+  if (block?.firstMember !== exercise) return [];
+  const isNoteworthy = ({ terms }) =>
+    block.isInterval || block.isTimeCapped || terms.some(saysMoreThanRounds);
+  return block.statements.filter(isNoteworthy).map(getStatementText);
 }
 
-const areEqualTargets = (first, second) =>
-  Object.keys(first).every((field) => first[field] === second[field]);
-
-/** The words of a block ("for time", "EMOM 10 min") say more than the sets that it gives. */
-function listBlockNotes(block) {
-  const saysMore = ({ terms }) =>
-    block.isInterval ||
-    block.isTimeCapped ||
-    terms.some(
-      (term) =>
-        (isContentWord(term) && !GROUP_WORDS.has(term.value)) ||
-        term.label === 'cap' ||
-        term.value === 'time' ||
-        term.amount?.max > term.amount?.min,
-    );
-  return block.statements.filter(saysMore).map(getStatementText);
+/** A link on an exercise's line, or in a note right below it, is its demonstration video. */
+function findDemoUrl(exercise, { link }) {
+  const url =
+    link ?? exercise.notes.map(({ text }) => /https?:\/\/\S+/i.exec(text)?.[0]).find(Boolean);
+  return url && webUrlSchema.safeParse(url).success ? url : null;
 }
 
-/** Returns `{ slot, notes, doubts, ownLineNumbers }` for an exercise and its prescription. */
+/** Builds the slot of an exercise, as yet without its group, its notes and its doubts. */
 export function buildSlot(exercise, prescription, sourceLines) {
   const { name, line, parts, block } = exercise;
   const { targets, setCount } = prescription;
-  const listNumbers = (statements) => statements.flatMap((statement) => statement.line.numbers);
-  const ownLineNumbers = [...new Set(listNumbers(parts))];
-  const slot = {
+  const [firstTarget] = targets;
+  const ownLineNumbers = listLineNumbers(parts);
+  return {
     name: name.text ?? sliceText(line.text, name.terms),
     kind: prescription.kind,
     sets: setCount,
-    ...targets[0],
-    setTargets:
-      targets.length === setCount && !targets.every((target) => areEqualTargets(target, targets[0]))
-        ? targets
-        : null,
+    repsMin: firstTarget.repsMin,
+    repsMax: firstTarget.repsMax,
+    loadKg: firstTarget.loadKg,
     loadUnit: prescription.loadUnit,
+    seconds: firstTarget.seconds,
+    distanceM: firstTarget.distanceM,
+    percentOfMax: firstTarget.percentOfMax,
+    rpe: firstTarget.rpe,
+    toFailure: firstTarget.toFailure,
+    setTargets:
+      targets.length === setCount && !areAllEqual(targets)
+        ? targets.map((target) => ({ ...target }))
+        : null,
     restSeconds: prescription.restSeconds,
     rir: prescription.rir,
     tempo: prescription.tempo,
     perSide: prescription.perSide,
     group: null,
     notes: null,
+    demoUrl: findDemoUrl(exercise, prescription),
     line: getLineNumberAt(line, name.terms[0].start),
-    lineNumbers: [...new Set([...ownLineNumbers, ...listNumbers(block?.statements ?? [])])].sort(
-      (first, second) => first - second,
-    ),
+    lineNumbers: block ? listLineNumbers([...parts, ...block.statements]) : ownLineNumbers,
     sourceLine: ownLineNumbers.map((number) => sourceLines[number - 1]).join('\n'),
     confidence: CONFIDENCE_BY_CERTAINTY[name.certainty],
     reviewState: 'ok',
-  };
-  return {
-    slot,
-    ownLineNumbers,
-    notes: [
-      ...(block?.firstMember === exercise ? listBlockNotes(block) : []),
-      ...prescription.notes,
-    ],
-    doubts: [...listRangeDoubts(slot), ...exercise.doubts, ...prescription.doubts],
+    reasons: [],
   };
 }

@@ -1,45 +1,61 @@
 import { DOUBTS } from '../doubts.js';
-import { getAmount } from './items.js';
+import { getAmount, getVolumeItem, isList, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
 
-const hasIntensity = ({ load, percent, rpe }) => Boolean(load ?? percent ?? rpe);
+const hasLoad = ({ load }) => load !== null && getAmount(load) > 0;
+
+/** "+5kg", "20kg each side" and "-10%" are relative to a load that is not given. */
+function isRelative({ load, percent }, traits) {
+  if (percent && getAmount(percent) < MIN_LIKELY_PERCENT) return true;
+  if (load?.link === 'plus') return traits.isBarbell;
+  const takesPlates =
+    (traits.isBarbell || traits.isMachine) && traits.pattern !== 'olympic' && !traits.isUnilateral;
+  return takesPlates && load?.nextValue === 'perSide';
+}
+
+function lacksLoad({ reps, load, percent, rpe }) {
+  return !(load ?? percent ?? rpe) && reps !== null && getAmount(reps) !== null;
+}
+
+/** A number by itself before further sets on the same line is unlikely to be a set. */
+function isStrayNumber(group, nextGroup) {
+  const { reps } = group;
+  if (!nextGroup || !reps || listGroupItems(group).length > 1) return false;
+  const isBare =
+    !reps.unit && !reps.link && !reps.label && !isList(reps) && reps.previousValue !== 'top set';
+  return isBare && !listGroupItems(nextGroup).some((item) => item.startsLine);
+}
+
+/** "DB lunge 35s" with no sets may name the dumbbells rather than a time. */
+function mayNameDumbbells({ seconds, sets, load }, traits) {
+  return (
+    traits.isDumbbell &&
+    traits.isWeighted &&
+    traits.pattern !== 'carry' &&
+    seconds?.spelling === 's' &&
+    !seconds.isBeforeName &&
+    !sets &&
+    !load
+  );
+}
 
 /** Returns the doubts that show only when all the groups of an exercise are seen together. */
 export function auditGroups(groups, traits) {
-  const doubts = [];
-  if (groups.some(({ reps }) => reps) && groups.some(({ seconds, meters }) => seconds ?? meters)) {
-    doubts.push(DOUBTS.mixedVolumes);
-  }
-  if (traits.isAssisted && groups.some(({ load }) => load && getAmount(load) > 0)) {
-    doubts.push(DOUBTS.assistance);
-  }
-  // "+5kg", "20kg each side" and "-10%" are relative to a load that is not given.
-  const isRelativeLoad = ({ load }) =>
-    load &&
-    ((load.link === 'plus' && traits.isBarbell) ||
-      (load.nextValue === 'perSide' &&
-        (traits.isBarbell || traits.isMachine) &&
-        !traits.isOlympic &&
-        !traits.isUnilateral));
-  const isRelativePercent = ({ percent }) => percent && getAmount(percent) < MIN_LIKELY_PERCENT;
-  if (groups.some(isRelativeLoad) || groups.some(isRelativePercent))
-    doubts.push(DOUBTS.relativeLoad);
-  const lacksLoad = (group) => !hasIntensity(group) && group.reps && getAmount(group.reps) !== null;
-  if (traits.isWeighted && groups.some(({ load }) => load) && groups.some(lacksLoad)) {
-    doubts.push(DOUBTS.partialLoad);
-  }
-  const isLoneNumber = (group) =>
-    Object.keys(group).length === 1 &&
-    group.reps?.amounts.length === 1 &&
-    !group.reps.unit &&
-    !group.reps.link &&
-    !group.reps.label;
-  const isStray = (group, index) =>
-    isLoneNumber(group) &&
-    group.reps.previousValue !== 'top set' &&
-    groups[index + 1] &&
-    !Object.values(groups[index + 1]).some((item) => item?.startsLine);
-  if (groups.some(isStray)) doubts.push(DOUBTS.setsOrReps);
-  return doubts;
+  const incomplete = groups.find((group) => !getVolumeItem(group));
+  return [
+    incomplete &&
+      (listGroupItems(incomplete).length > 0 ? DOUBTS.missingReps : DOUBTS.missingPrescription),
+    groups.some(({ reps }) => reps) &&
+      groups.some(({ seconds, meters }) => seconds ?? meters) &&
+      DOUBTS.mixedVolumes,
+    traits.isAssisted && groups.some(hasLoad) && DOUBTS.assistance,
+    groups.some((group) => isRelative(group, traits)) && DOUBTS.relativeLoad,
+    traits.isWeighted &&
+      groups.some(({ load }) => load) &&
+      groups.some(lacksLoad) &&
+      DOUBTS.partialLoad,
+    groups.some((group, index) => isStrayNumber(group, groups[index + 1])) && DOUBTS.setsOrReps,
+    mayNameDumbbells(groups[0], traits) && DOUBTS.loadOrTime,
+  ].filter(Boolean);
 }

@@ -1,38 +1,40 @@
 import { DOUBTS } from '../doubts.js';
-import { hasVolume } from './groups.js';
-import { getAmount } from './items.js';
+import { getAmount, getVolumeItem, GROUP_ROLES, isList } from './roles.js';
 
 const SECONDS_PER_MINUTE = 60;
 
-const createCount = (count) => ({ amounts: [{ min: count, max: count }] });
+/** The bare number of "EMOM 10" is minutes. */
 const toSeconds = (item) =>
   getAmount(item) * (item.unit === 'seconds' ? item.factor : SECONDS_PER_MINUTE);
 
 /** An EMOM of 10 minutes is 10 sets, shared among the members if they take turns. */
 function countIntervals(block, { groups: [group], items }) {
   if (group.sets) return getAmount(group.sets);
-  const duration = group.seconds ?? group.reps ?? group.meters;
+  const duration = getVolumeItem(group);
   if (!duration) return null;
   const interval = items.find(({ role }) => role === 'interval');
-  const count = toSeconds(duration) / (interval ? toSeconds(interval) : SECONDS_PER_MINUTE);
-  return count / (block.takesTurns ? block.memberCount : 1);
+  return (
+    toSeconds(duration) / (interval ? toSeconds(interval) : SECONDS_PER_MINUTE) / block.turnCount
+  );
 }
 
 /** Fills the gaps of an exercise's `groups` from the block that it belongs to. Returns doubts. */
-export function applyBlockDefaults(groups, block, blockDraft) {
-  const [group] = groups;
-  const [blockGroup] = blockDraft.groups;
-  if (groups.length > 1) return [];
+export function applyBlockDefaults(groups, block, blockReading) {
+  const [group, ...otherGroups] = groups;
+  const [blockGroup] = blockReading.groups;
+  if (otherGroups.length > 0) return [];
   if (block.isTimeCapped) return group.sets ? [] : [DOUBTS.openRounds];
   if (block.isInterval) {
-    const count = countIntervals(block, blockDraft);
-    if (group.sets || group.reps?.amounts.length > 1) return [];
+    if (group.sets || (group.reps && isList(group.reps))) return [];
+    const count = countIntervals(block, blockReading);
     if (!Number.isInteger(count)) return [DOUBTS.openRounds];
-    group.sets = createCount(count);
+    group.sets = { amounts: [{ min: count, max: count }] };
     return [];
   }
-  if (!hasVolume(group)) Object.assign(group, { ...blockGroup, ...group });
-  const listsSets = group.reps?.amounts.length > 2;
-  if (blockGroup.sets && !listsSets) group.sets ??= blockGroup.sets;
+  if (!getVolumeItem(group)) {
+    for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
+  } else if (!(group.reps?.amounts.length > 2)) {
+    group.sets ??= blockGroup.sets;
+  }
   return [];
 }

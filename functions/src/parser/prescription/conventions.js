@@ -1,19 +1,33 @@
-import { getAmount } from './items.js';
+import { RANGES } from '@chalkpost/domain/limits';
+import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
 
+/** Names the habit that a product shows beyond doubt, or returns null. */
 function classifyProduct(first, second, third) {
   const [left, middle] = [getAmount(first), getAmount(second)];
-  const startsWithLoad = first.role === 'load' || (!first.role && left > 30);
+  const startsWithLoad = first.role === 'load' || (!first.role && left > MAX_LIKELY_REPS);
   if (second.role) return null;
-  if (third?.isChained && startsWithLoad) {
-    const right = getAmount(third);
-    if (third.role || middle > 6 === right > 6) return null;
-    return middle > 6 ? 'repsAfterLoad' : 'setsAfterLoad';
+  if (startsWithLoad && third?.isChained) {
+    const [isMiddleHigh, isLastHigh] = [middle, getAmount(third)].map(
+      (count) => count > MAX_USUAL_SETS,
+    );
+    if (third.role || isMiddleHigh === isLastHigh) return null;
+    return isMiddleHigh ? 'repsAfterLoad' : 'setsAfterLoad';
   }
   if (startsWithLoad) return 'loadFirst';
   if (first.role) return null;
-  if (left <= 6 && middle > left) return 'setsFirst';
-  if (left >= 6 && middle <= 5 && middle > 1) return left >= 10 ? 'highRepsFirst' : 'repsFirst';
-  return null;
+  if (left <= MAX_USUAL_SETS && middle > left) return 'setsFirst';
+  if (left < MAX_USUAL_SETS || middle >= MAX_USUAL_SETS || middle <= 1) return null;
+  return left >= MAX_LIKELY_SETS ? 'highRepsFirst' : 'lowRepsFirst';
+}
+
+function classifyItem(items, index, traits) {
+  const [item, next] = [items[index], items[index + 1]];
+  if (item.link === 'at' && !item.role) {
+    if (getAmount(item) > RANGES.rpe.max) return 'loadAfterAt';
+    return traits.isBarbell ? 'effortAfterAt' : null;
+  }
+  const startsProduct = !item.isChained && next?.isChained && next.link === 'times';
+  return startsProduct ? classifyProduct(item, next, items[index + 2]) : null;
 }
 
 /**
@@ -22,27 +36,23 @@ function classifyProduct(first, second, third) {
  */
 export function detectConventions(drafts) {
   const counts = new Map();
-  const count = (habit) => counts.get(habit) ?? 0;
-  const record = (habit) => counts.set(habit, count(habit) + 1);
+  const getCount = (habit) => counts.get(habit) ?? 0;
   for (const { items, traits } of drafts) {
-    items.forEach((item, index) => {
-      if (!item.isChained && items[index + 1]?.link === 'times' && items[index + 1].isChained) {
-        record(classifyProduct(item, items[index + 1], items[index + 2]));
-      }
-      if (item.link !== 'at' || item.role) return;
-      if (getAmount(item) > 10) record('loadAfterAt');
-      else if (traits.isBarbell) record('effortAfterAt');
+    items.forEach((_, index) => {
+      const habit = classifyItem(items, index, traits);
+      counts.set(habit, getCount(habit) + 1);
     });
   }
-  const repsFirstCount = count('highRepsFirst') + count('repsFirst');
+  const outweighsSetsFirst = (count) => count > 2 * getCount('setsFirst');
+  const repsFirstCount = getCount('highRepsFirst') + getCount('lowRepsFirst');
   return {
     isRepsFirst:
-      count('highRepsFirst') > 0 && repsFirstCount > 1 && repsFirstCount > 2 * count('setsFirst'),
-    isLoadFirst: count('loadFirst') > 2 * count('setsFirst'),
-    isSetsAfterLoad: count('setsAfterLoad') > count('repsAfterLoad'),
-    isRepsAfterLoad: count('repsAfterLoad') > count('setsAfterLoad'),
-    ratesEffortWithAt: count('effortAfterAt') > 0,
+      getCount('highRepsFirst') > 0 && repsFirstCount > 1 && outweighsSetsFirst(repsFirstCount),
+    isLoadFirst: outweighsSetsFirst(getCount('loadFirst')),
+    isSetsAfterLoad: getCount('setsAfterLoad') > getCount('repsAfterLoad'),
+    isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),
+    ratesEffortWithAt: getCount('effortAfterAt') > 0,
+    loadsWithAt: getCount('loadAfterAt') > 0,
     isMostlyWeighted: drafts.filter(({ traits }) => traits.isWeighted).length > drafts.length / 3,
-    loadsWithAt: count('loadAfterAt') > 0,
   };
 }

@@ -1,127 +1,110 @@
-import { isValue } from '../segments/terms.js';
-import { createWordSet } from '../wordSet.js';
+import { getDepthAfter, isTimes, isValue } from '../terms.js';
+import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+import { getAmount, MAX_LIKELY_REPS } from './roles.js';
 
-export const MAX_USUAL_SETS = 6;
-export const MAX_LIKELY_SETS = 10;
-export const MAX_LIKELY_REPS = 30;
-
-const LINKS = new Map(
-  Object.entries({
-    times: 'x ×',
-    at: '@ at',
-    of: 'of',
-    for: 'for',
-    with: 'with w holding using pair',
-    plus: '+',
-  }).flatMap(([link, words]) => words.split(' ').map((word) => [word, link])),
-);
+const LINKS = createWordMap({
+  times: 'x',
+  at: '@ at',
+  of: 'of',
+  for: 'for',
+  with: 'with w holding using pair',
+  plus: '+',
+});
 const CHAIN_LINKS = createWordSet('times of for');
 const JOINERS = createWordSet(', / - + > ; | and');
 const TRANSPARENT_VALUES = createWordSet('perSide each perHand e the a ~ about around');
-const UNLOADED_MARKERS = createWordSet('bodyweight emptyBar');
+const MIN_LOAD_TO_REPS_RATIO = 3;
+const NO_LOAD = { min: 0, max: 0, toFailure: false };
 
-export const getAmount = (item) => item.amounts[0].min;
-
-/** Describes `gap`, the terms between the previous value and this one. */
-function describeGap(allTerms, hasPrevious) {
-  const gap = allTerms.filter(
-    (term, index) => !(term.value === ',' && allTerms[index + 1]?.value === 'and'),
-  );
-  const last = gap.at(-1);
-  const isPairOf = last?.value === 'of' && gap.at(-2)?.value === 'pair';
-  const link = isPairOf ? 'with' : (LINKS.get(last?.value) ?? null);
-  const isAdjacent = hasPrevious && gap.length === 1;
-  let joiner = hasPrevious && gap.length === 0 ? ' ' : null;
-  if (isAdjacent && JOINERS.has(last.value)) joiner = last.value;
-  return {
-    link,
-    joiner,
-    isChained: isAdjacent && CHAIN_LINKS.has(link),
-    opensBracket: isAdjacent && last.type === 'open',
-  };
+/** "BW" and "bar" stand in for a load, except in "BW+10kg". */
+function isUnloadedMarker(terms, index) {
+  if (terms[index].type !== 'marker' || !isOneOf(terms[index], 'bodyweight emptyBar')) return false;
+  return terms[index + 1]?.value !== '+' && terms[index - 1]?.value !== 'or';
 }
 
-/** "135/5", "135-5" and "135(5)" are a load and its reps, like "135x5". */
-function isRepsOfLoad(item, previous) {
-  const isAttached =
-    item.opensBracket || (item.isTight && (item.joiner === '/' || item.joiner === '-'));
-  if (!isAttached || item.unit || previous.unit || previous.isChained || previous.label)
-    return false;
-  const [smaller, larger] = [getAmount(previous), getAmount(item)].sort(
-    (first, second) => first - second,
-  );
-  return (
-    larger > MAX_LIKELY_REPS &&
-    larger > 3 * smaller &&
-    !(item.opensBracket && getAmount(item) === larger) &&
-    !(previous.joiner === item.joiner && previous.isTight)
-  );
+/** Returns what joins two values that may form a list: a separator, ' ' for nothing, or null. */
+function getJoiner(gap) {
+  if (gap.length === 0) return ' ';
+  const isSingle =
+    gap.length === 1 || (gap.length === 2 && gap[0].value === ',' && gap[1].value === 'and');
+  return isSingle && isOneOf(gap.at(-1), JOINERS) ? gap.at(-1).value : null;
 }
 
-/** The first number of "60 (3x8)" is a load. */
-function precedesBracketedScheme(terms, index, link) {
-  return (
-    terms[index].unit === null &&
-    !link &&
-    terms[index + 1]?.type === 'open' &&
-    isValue(terms[index + 2]) &&
-    terms[index + 3]?.type === 'times' &&
-    terms[index].amount.min !== terms[index + 2].amount.min * terms[index + 4]?.amount?.min
-  );
+function getLink(gap) {
+  const link = LINKS.get(gap.at(-1)?.value) ?? null;
+  return link === 'of' && gap.at(-2)?.value === 'pair' ? 'with' : link;
 }
 
-function createItem(terms, index, gap, hasPrevious) {
-  const term = terms[index];
-  const next = terms[index + 1];
-  const { link, joiner, isChained, opensBracket } = describeGap(gap, hasPrevious);
-  const isLastSetMarker = ({ value }) => value === 'lastSet';
+/** The first number of "60 (3x8)" is a load, unless it is their total, as in "100 (10x10)". */
+function precedesBracketedScheme(terms, index) {
+  if (terms[index].unit !== null || terms[index + 1]?.type !== 'open') return false;
+  const [{ amount }, , sets, sign, reps] = terms.slice(index, index + 5);
+  return isValue(sets) && isTimes(sign) && amount?.min !== sets.amount.min * reps?.amount?.min;
+}
+
+/** `gap` is the terms between the previous value of the line and the one at `index`. */
+function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }) {
+  const [term, next] = [terms[index], terms[index + 1]];
+  const link = getLink(gap);
+  const followsDirectly = !startsLine && gap.length === 1;
   return {
     terms: [term],
-    amounts: [term.amount ?? { min: 0, max: 0 }],
+    amounts: [term.amount ?? NO_LOAD],
     unit: term.type === 'marker' ? term.value : term.unit,
-    factor: term.factor ?? 1,
-    spelling: term.spelling ?? null,
-    label: term.label ?? (precedesBracketedScheme(terms, index, link) ? 'load' : null),
-    qualifier: term.qualifier ?? null,
+    factor: term.factor,
+    spelling: term.spelling,
+    qualifier: term.qualifier,
+    label: term.label ?? (!link && precedesBracketedScheme(terms, index) ? 'load' : null),
+    role: null,
     link,
-    joiner,
-    isChained,
-    opensBracket,
+    joiner: startsLine ? null : getJoiner(gap),
     listJoiner: null,
     previousValue: gap.at(-1)?.value,
     nextValue: next?.value,
-    startsLine: !hasPrevious,
+    startsLine,
+    isBracketed,
+    isBeforeName,
+    /** It continues a product such as "3x10" or "3 sets of 10". */
+    isChained: followsDirectly && CHAIN_LINKS.has(link),
+    /** It is followed by an "x" that leads to no number: "3x squats". */
+    isMultiplier: isTimes(next) && !isValue(terms[index + 2]),
+    opensBracket: followsDirectly && gap[0].type === 'open',
     isTight: !term.isSpaced,
     isWeak: term.evidence === 'weak',
-    isCue: Boolean(term.isCue),
-    followsWords: Boolean(term.followsWords),
-    isMultiplier: next?.type === 'times' && !isValue(terms[index + 2]),
+    isCue: term.isCue,
+    followsWords: term.followsWords,
     isLastSet:
       term.amount?.min === null &&
-      (gap.some(isLastSetMarker) || terms.slice(index + 1, index + 4).some(isLastSetMarker)),
-    isBracketed: false,
-    isBeforeName: false,
-    role: null,
+      hasAnyOf([...gap, ...terms.slice(index + 1, index + 4)], 'lastSet'),
   };
 }
 
-function listPartItems(terms, name) {
+/** "135/5", "5/135" and "135(5)" are a load and its reps, like "135x5". */
+function pairsLoadWithReps(previous, item) {
+  const isAttached =
+    item.opensBracket || (item.isTight && (item.joiner === '/' || item.joiner === '-'));
+  if (!isAttached || item.unit || previous.unit || previous.label || previous.isChained)
+    return false;
+  if (previous.isTight && previous.joiner === item.joiner) return false;
+  const [first, second] = [getAmount(previous), getAmount(item)];
+  const isLoadOf = (load, reps) => load > MAX_LIKELY_REPS && load > MIN_LOAD_TO_REPS_RATIO * reps;
+  return isLoadOf(first, second) || (!item.opensBracket && isLoadOf(second, first));
+}
+
+function listLineItems(terms, name) {
   const items = [];
-  const nameIndex = terms.indexOf(name?.terms[0]);
+  const nameIndex = name ? terms.indexOf(name.terms[0]) : -1;
   let gap = [];
   let depth = 0;
   terms.forEach((term, index) => {
-    const isUnloaded =
-      term.type === 'marker' &&
-      UNLOADED_MARKERS.has(term.value) &&
-      terms[index + 1]?.value !== '+' &&
-      terms[index - 1]?.value !== 'or';
-    if (term.type === 'open') depth += 1;
-    if (term.type === 'close') depth = Math.max(depth - 1, 0);
-    if (isValue(term) || isUnloaded) {
-      const item = createItem(terms, index, gap, items.length > 0);
-      Object.assign(item, { isBracketed: depth > 0, isBeforeName: index < nameIndex });
-      if (items.length > 0 && isRepsOfLoad(item, items.at(-1)))
+    depth = getDepthAfter(term, depth);
+    if (isValue(term) || isUnloadedMarker(terms, index)) {
+      const item = createItem(terms, index, gap, {
+        startsLine: items.length === 0,
+        isBracketed: depth > 0,
+        isBeforeName: index < nameIndex,
+      });
+      if (!item.startsLine && pairsLoadWithReps(items.at(-1), item))
         Object.assign(item, { link: 'times', joiner: null, isChained: true });
       items.push(item);
       gap = [];
@@ -140,5 +123,7 @@ function listPartItems(terms, name) {
 
 /** Lists the values of an exercise's lines, each with its relation to the value before it. */
 export function listItems(parts, name) {
-  return parts.flatMap(({ terms }) => listPartItems(terms, name));
+  const items = [];
+  for (const { terms } of parts) items.push(...listLineItems(terms, name));
+  return items;
 }

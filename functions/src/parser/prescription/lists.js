@@ -1,51 +1,61 @@
-import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './items.js';
+import { isIntensity } from '../terms.js';
+import { createWordSet } from '../wordSet.js';
+import { getAmount, isRange, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
 
-const MAX_NEIGHBOUR_RATIO = 2.5;
-const LOAD_UNITS = new Set(['kg', 'lb', 'percent']);
+// How many times larger than its neighbour an item of one list may be.
+const MAX_ALIKE_RATIO = 2.5;
+const MAX_PAIR_RATIO = 2;
+const MAX_CLOSE_RATIO = 1.7;
+const MIN_REPS_TO_SETS_RATIO = 1.5;
+
+const UNLISTED_UNITS = createWordSet('sets rounds times bodyweight');
+const MEASURE_UNITS = createWordSet('seconds meters m');
 
 function getRatio(first, second) {
-  const [low, high] = [getAmount(first), getAmount(second)].sort((a, b) => a - b);
-  return low === null || high === null ? 1 : high / low;
+  const [left, right] = [getAmount(first), getAmount(second)];
+  return left === null || right === null ? 1 : Math.max(left, right) / Math.min(left, right);
 }
 
 function areAlike(first, second) {
   const areReps = Math.max(getAmount(first), getAmount(second)) <= MAX_LIKELY_REPS;
-  return areReps || getRatio(first, second) <= MAX_NEIGHBOUR_RATIO;
+  return areReps || getRatio(first, second) <= MAX_ALIKE_RATIO;
+}
+
+/** "12, 10, 8, 12kg" is three sets with one load: a falling run of reps does not rise into it. */
+function continuesLoads(run, item) {
+  const [first, last] = [getAmount(run[0]), getAmount(run.at(-1))];
+  const keepsTrend = last > first || getAmount(item) <= last || first > MAX_LIKELY_REPS;
+  return keepsTrend && getRatio(run.at(-1), item) < MAX_CLOSE_RATIO;
 }
 
 /** In "40/50/60kg" the unit serves the whole list; in "3x10, 12kg" it starts a new value. */
-function mayEndListWithUnit(run, item) {
+function endsListWithUnit(run, item) {
   if (item.unit === 'reps') return getAmount(item) !== null || item.joiner !== ' ';
-  if (!LOAD_UNITS.has(item.unit) && !['seconds', 'meters', 'm'].includes(item.unit)) return false;
-  if (item.joiner === ' ' || (run[0].isChained && run.length === 1)) return false;
-  if (run[0].link === 'at' || !LOAD_UNITS.has(item.unit)) return run.length > 1 || item.isTight;
-  if (run.length === 1) return item.isTight;
-  const isRising = (first, second) => getAmount(second) > getAmount(first);
+  if (!isIntensity(item) && !MEASURE_UNITS.has(item.unit)) return false;
+  if (run.length === 1) return item.isTight && !run[0].isChained;
   return (
-    getRatio(run.at(-1), item) < 1.7 &&
-    (isRising(run[0], run.at(-1)) ||
-      !isRising(run.at(-1), item) ||
-      getAmount(run[0]) > MAX_LIKELY_REPS)
+    item.joiner !== ' ' && (run[0].link === 'at' || !isIntensity(item) || continuesLoads(run, item))
+  );
+}
+
+/** The second 3 of "3x10, 3x8" and the 10 of "12@180, 10@230" start further sets. */
+function startsNextGroup(run, item, following) {
+  if (following?.link === 'at' && run[0].link === 'at') return true;
+  if (!following?.isChained && !item.isMultiplier) return false;
+  return (
+    run[0].link !== null ||
+    (!item.isTight &&
+      (run.length === 1 || !areAlike(run.at(-1), item) || getAmount(item) <= MAX_USUAL_SETS))
   );
 }
 
 function continuesRun(run, item, following) {
   const [first, second] = run;
   const last = run.at(-1);
-  if (!item.joiner || item.label || ['sets', 'rounds', 'times', 'bodyweight'].includes(first.unit))
+  if (!item.joiner || item.label || getAmount(item) === 0 || UNLISTED_UNITS.has(first.unit))
     return false;
   if (second && item.joiner !== second.joiner && item.joiner !== 'and') return false;
-  // "3x10, 3x8" and "12@180, 10@230" are separate groups of sets.
-  const startsProduct = following?.isChained || item.isMultiplier;
-  if (
-    startsProduct &&
-    (first.link ||
-      (!item.isTight && (run.length === 1 || getRatio(last, item) > MAX_NEIGHBOUR_RATIO)))
-  )
-    return false;
-  if (following?.link === 'at' && first.link === 'at') return false;
-  if (getAmount(item) === 0) return false;
-  if (item.joiner === '+' && (!item.isTight || item.unit)) return false;
+  if (startsNextGroup(run, item, following)) return false;
   if (last.unit)
     return (
       item.unit === last.unit &&
@@ -53,70 +63,72 @@ function continuesRun(run, item, following) {
       item.joiner !== ' ' &&
       !following?.isChained
     );
-  if (item.unit) return mayEndListWithUnit(run, item);
-  const changesSpacing = second && item.isTight !== second.isTight;
-  if (changesSpacing) return getRatio(last, item) < 1.7;
+  if (item.unit) return endsListWithUnit(run, item);
+  if (second && item.isTight !== second.isTight) return getRatio(last, item) < MAX_CLOSE_RATIO;
   return (item.isTight && !first.label) || areAlike(last, item);
 }
 
+/** Spaces, bars and spaced dashes part columns as often as they part the items of a list. */
+function isColumnLike({ joiner, isTight }) {
+  return joiner === ' ' || joiner === '|' || (joiner !== ',' && joiner !== '>' && !isTight);
+}
+
+/** "Squat 3 10 60" and "3/8/60" give sets, reps and a load. */
+function startsWithSets([first, second, third, fourth]) {
+  const isFollowedByReps =
+    getAmount(second) > getAmount(first) * MIN_REPS_TO_SETS_RATIO || isRange(second);
+  if (fourth || getAmount(first) > MAX_USUAL_SETS || !isFollowedByReps) return false;
+  return !third || !second.isTight || getAmount(third) > MAX_LIKELY_REPS;
+}
+
 /** Two numbers in a row are more often two values ("3x10, 135") than a list. */
-function isList(run, previous) {
-  const { joiner, isTight } = run[1];
-  const setCount = run[0].isChained || previous?.unit === 'sets' ? getAmount(previous) : null;
-  const isColumnLike =
-    joiner === ' ' || joiner === '|' || (joiner !== ',' && joiner !== '>' && !isTight);
-  const startsWithSets =
-    !previous &&
-    getAmount(run[0]) <= MAX_USUAL_SETS &&
-    run.length <= 3 &&
-    (getAmount(run[1]) > getAmount(run[0]) * 1.5 || run[1].amounts[0].max > getAmount(run[1]));
-  if (
-    startsWithSets &&
-    (isColumnLike || !isTight || run.length === 2 || getAmount(run[2]) > MAX_LIKELY_REPS)
-  )
-    return false;
+function formsList(run, previous) {
+  const [first, second] = run;
+  if (!previous && startsWithSets(run)) return false;
+  const followsSets =
+    first.isChained && getAmount(previous) <= MAX_LIKELY_SETS && !isIntensity(previous);
   if (run.length > 2)
-    return !(
-      isColumnLike &&
-      run[0].isChained &&
-      setCount !== run.length &&
-      setCount <= MAX_LIKELY_SETS
-    );
-  if (run[0].isChained && setCount <= MAX_LIKELY_SETS && !LOAD_UNITS.has(previous.unit)) {
-    const isClose = getRatio(run[0], run[1]) <= 2;
-    return isClose && !isColumnLike && (setCount === 2 || (isTight && joiner !== ','));
-  }
-  return !isColumnLike && areAlike(run[0], run[1]);
+    return !(followsSets && isColumnLike(second) && getAmount(previous) !== run.length);
+  if (isColumnLike(second)) return false;
+  if (!followsSets) return areAlike(first, second);
+  return (
+    getRatio(first, second) <= MAX_PAIR_RATIO &&
+    (getAmount(previous) === 2 || (second.isTight && second.joiner !== ','))
+  );
+}
+
+function mergeRun(run) {
+  const { unit, factor, spelling, nextValue, isMultiplier } = run.at(-1);
+  const terms = run.map((item) => item.terms[0]);
+  const amounts = run.map((item) => item.amounts[0]);
+  return Object.assign(run[0], {
+    terms,
+    amounts,
+    unit,
+    factor,
+    spelling,
+    nextValue,
+    isMultiplier,
+    listJoiner: run[1].joiner,
+  });
 }
 
 /** Merges "12/10/8", "15, 15, 12" and "40-50-60kg" into one item with several amounts. */
 export function mergeLists(items) {
   const merged = [];
-  for (let index = 0; index < items.length; index += 1) {
+  let index = 0;
+  while (index < items.length) {
     const run = [items[index]];
-    while (
-      index + run.length < items.length &&
-      continuesRun(run, items[index + run.length], items[index + run.length + 1])
-    ) {
-      run.push(items[index + run.length]);
-    }
-    if (run.length === 1 || !isList(run, merged.at(-1))) {
-      merged.push(items[index]);
-      continue;
-    }
-    const { unit, factor, spelling, nextValue, isMultiplier } = run.at(-1);
-    merged.push({
-      ...run[0],
-      unit,
-      factor,
-      spelling,
-      nextValue,
-      isMultiplier,
-      terms: run.flatMap((item) => item.terms),
-      amounts: run.flatMap((item) => item.amounts),
-      listJoiner: run[1].joiner,
-    });
-    index += run.length - 1;
+    let endIndex = index + 1;
+    for (
+      ;
+      endIndex < items.length && continuesRun(run, items[endIndex], items[endIndex + 1]);
+      endIndex += 1
+    )
+      run.push(items[endIndex]);
+    const isMerged = run.length > 1 && formsList(run, merged.at(-1));
+    merged.push(isMerged ? mergeRun(run) : items[index]);
+    index = isMerged ? endIndex : index + 1;
   }
   return merged;
 }

@@ -1,62 +1,78 @@
 import { splitBefore } from '../../reading/arrays.js';
-import { isContentWord, isQuantity, sliceText, trimTerms } from '../segments/terms.js';
+import { isContentWord, isQuantity, sliceText, trimTerms } from '../terms.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
+import { isRange } from './roles.js';
 
-const EDGE_TYPES = new Set(['separator', 'times', 'at', 'ordinal']);
-const isEdge = ({ type, value }) => EDGE_TYPES.has(type) || value === 'and' || value === 'of';
+const EDGE_TYPES = createWordSet('separator times at ordinal');
+const NOTEWORTHY_TYPES = createWordSet('quantity marker link setting');
+const NOTED_ROLES = createWordSet('remark unexplained interval');
+const NOTED_UNITS = createWordSet('count repMax emptyBar');
 
-/** An item whose exact wording is more than its value: "60-70 lbs", "10 cal", "5RM". */
-function keepsWording({ role, unit, amounts, qualifier }) {
-  if (qualifier || unit === 'emptyBar') return true;
-  if (role === 'remark' || role === 'unexplained' || role === 'interval') return true;
-  if (role === 'reps') return unit === 'count' || unit === 'repMax';
-  return role !== 'implied' && amounts.some(({ min, max }) => max > min);
+const isEdge = (term) => EDGE_TYPES.has(term.type) || isOneOf(term, 'and of');
+const isNoteworthy = (term) =>
+  term !== null && (isContentWord(term) || NOTEWORTHY_TYPES.has(term.type));
+
+/** Tells whether an item's wording says more than its value: "60-70 lbs", "10 cal", "5RM". */
+function keepsWording(item) {
+  if (item.role === 'implied') return false;
+  return (
+    NOTED_ROLES.has(item.role) ||
+    NOTED_UNITS.has(item.unit) ||
+    item.qualifier !== null ||
+    (item.role !== 'reps' && isRange(item))
+  );
 }
 
-function trimNote(terms) {
-  const trimmed = trimTerms(terms, isEdge);
-  const count = (type) => trimmed.filter((term) => term.type === type).length;
-  const [first, last] = [trimmed[0]?.type, trimmed.at(-1)?.type];
-  if (first === 'open' && last === 'close' && count('open') === 1)
-    return trimNote(trimmed.slice(1, -1));
-  if (first === 'close' || (first === 'open' && count('open') > count('close')))
-    return trimNote(trimmed.slice(1));
-  if (last === 'open' || (last === 'close' && count('close') > count('open')))
-    return trimNote(trimmed.slice(0, -1));
-  return trimmed;
+/** A range of sets makes sense only with its reps: "3-4x8". */
+function completesSetRange(item, previous) {
+  return item.isChained && previous.role === 'sets' && !previous.unit && isRange(previous);
+}
+
+function trimNote(allTerms) {
+  const terms = trimTerms(allTerms, isEdge);
+  const count = (type) => terms.filter((term) => term.type === type).length;
+  const [firstType, lastType, surplus] = [
+    terms[0]?.type,
+    terms.at(-1)?.type,
+    count('open') - count('close'),
+  ];
+  if (firstType === 'open' && lastType === 'close' && count('open') === 1)
+    return trimNote(terms.slice(1, -1));
+  if (firstType === 'close' || (firstType === 'open' && surplus > 0))
+    return trimNote(terms.slice(1));
+  if (lastType === 'open' || (lastType === 'close' && surplus < 0))
+    return trimNote(terms.slice(0, -1));
+  return terms;
+}
+
+/** Tells whether the term at `index` went into a field of the slot other than its sets. */
+function isFieldMarker(terms, index, usedTerms, items) {
+  const { type, value } = terms[index];
+  if (value === 'tempo')
+    return terms.slice(Math.max(index - 1, 0), index + 3).some((term) => term.type === 'tempo');
+  if (value === 'lastSet') return items.some(({ role }) => role === 'lastSetToFailure');
+  if (value !== 'perSide' && value !== 'each') return type === 'tempo';
+  const previous = terms[index - 1];
+  return usedTerms.has(previous) || !(isContentWord(previous) || isQuantity(previous));
 }
 
 /** Returns the trainer's words in `parts` that neither the name nor a value accounts for. */
 export function collectNotes(parts, name, items) {
-  const usedTerms = new Set(name?.terms);
+  const usedTerms = new Set(name.terms);
   items.forEach((item, index) => {
-    // A range of sets makes sense only with its reps: "3-4x8".
-    const followsSetRange =
-      item.isChained &&
-      items[index - 1].role === 'sets' &&
-      !items[index - 1].unit &&
-      keepsWording(items[index - 1]);
-    if (!keepsWording(item) && !followsSetRange) item.terms.forEach((term) => usedTerms.add(term));
+    if (keepsWording(item) || completesSetRange(item, items[index - 1])) return;
+    for (const term of item.terms) usedTerms.add(term);
   });
-  const hasLastSet = items.some(({ role }) => role === 'lastSetToFailure');
-  return parts.flatMap(({ line, terms }) => {
-    const isUsed = (term, index) => {
-      if (usedTerms.has(term) || term.type === 'tempo') return true;
-      if (term.value === 'tempo')
-        return [-1, 1, 2].some((offset) => terms[index + offset]?.type === 'tempo');
-      if (term.value === 'lastSet') return hasLastSet;
-      return (
-        /^(perSide|each)$/.test(term.value) &&
-        (index === 0 || usedTerms.has(terms[index - 1]) || !isContentWord(terms[index - 1])) &&
-        !(isQuantity(terms[index - 1]) && !usedTerms.has(terms[index - 1]))
-      );
-    };
-    const isNoteworthy = (term) =>
-      isContentWord(term) || isQuantity(term) || /^(marker|link|setting)$/.test(term.type);
-    const unusedTerms = terms.map((term, index) => (isUsed(term, index) ? null : term));
-    if (!unusedTerms.some((term) => term && isNoteworthy(term))) return [];
-    return splitBefore(unusedTerms, (term) => term === null)
-      .map((run) => trimNote(run.filter(Boolean)))
-      .filter((run) => run.some(isNoteworthy))
-      .map((run) => sliceText(line.text, run));
-  });
+  const notes = [];
+  for (const { line, terms } of parts) {
+    const leftovers = terms.map((term, index) =>
+      usedTerms.has(term) || isFieldMarker(terms, index, usedTerms, items) ? null : term,
+    );
+    if (!leftovers.some(isNoteworthy)) continue;
+    const runs = splitBefore(leftovers, (term) => term === null).filter((run) =>
+      run.some(isNoteworthy),
+    );
+    notes.push(...runs.map((run) => sliceText(line.text, trimNote(run.filter(Boolean)))));
+  }
+  return notes;
 }

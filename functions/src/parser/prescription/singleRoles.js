@@ -1,154 +1,151 @@
+// Reads a bare number that is in no product.
 import { RANGES } from '@chalkpost/domain/limits';
 import { DOUBTS } from '../doubts.js';
-import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './items.js';
-import { isLoadRole, isVolumeRole } from './writtenRoles.js';
+import {
+  createReading,
+  getAmount,
+  getVolumeItem,
+  isList,
+  isLoadRole,
+  isVolumeRole,
+  MAX_LIKELY_REPS,
+  MAX_LIKELY_SETS,
+  MAX_USUAL_SETS,
+} from './roles.js';
 
 const MIN_LIKELY_RPE = 5;
-
-const read = (role, doubt = null) => ({ roles: [role], doubt });
+const MIN_LIKELY_LOAD = 5;
+const MAX_LIST_NUMBER = 15;
 
 /** "@8" is an RPE where 8 could not be the load. */
 function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
+  if (traits.isCardio || item.isMultiplier) return createReading('remark');
   const isRating = item.amounts.every(
     ({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max,
   );
-  if (traits.isCardio || item.isMultiplier) return read('remark');
-  if (!isRating) return read('load');
+  if (!isRating) return createReading('load');
   if (group.load || group.percent || traits.isBarbell || (hasOtherLoad && !item.isBeforeName))
-    return read('rpe');
+    return createReading('rpe');
   if (conventions.ratesEffortWithAt)
-    return read('rpe', conventions.loadsWithAt ? DOUBTS.loadOrEffort : null);
-  return read('load', traits.isDumbbell || conventions.loadsWithAt ? null : DOUBTS.loadOrEffort);
+    return createReading('rpe', conventions.loadsWithAt ? DOUBTS.loadOrEffort : null);
+  return createReading(
+    'load',
+    traits.isDumbbell || conventions.loadsWithAt ? null : DOUBTS.loadOrEffort,
+  );
 }
 
 /** "x3" or "3x": the sets if something else gives the reps, and otherwise the reps. */
-function readMultiplier(
-  item,
-  { group, traits, hasOtherVolume, hasOtherSets, hasOtherLoad, hasLoggedSets },
-) {
+function getMultiplierRole(item, context) {
+  const { group, traits, hasOtherVolume, hasOtherSets, hasOtherLoad, hasLoggedSets } = context;
   const amount = getAmount(item);
-  if (item.amounts.length > 1 || (hasLoggedSets && !group.reps && !item.isMultiplier))
-    return read('reps');
-  if (
-    group.reps?.link === 'times' &&
-    !group.reps.isChained &&
-    !item.isBracketed &&
-    item.joiner !== ' '
-  )
-    return read('reps');
-  if (!traits.isNamed) return read(amount <= MAX_LIKELY_SETS ? 'sets' : 'reps');
-  const followsProduct = group.reps && !group.sets && (item.isBracketed || !item.startsLine);
-  if ((hasOtherVolume && !hasOtherSets) || followsProduct) {
-    return read(amount > RANGES.sets.max && traits.isWeighted && !hasOtherLoad ? 'load' : 'sets');
-  }
-  return read(
-    item.isMultiplier && !item.isBeforeName && amount <= 5 && !hasOtherSets && !hasOtherLoad
-      ? 'sets'
-      : 'reps',
-  );
+  const isUnloadedSetOfLog = hasLoggedSets && !group.reps && !item.isMultiplier;
+  const repeatsReps = group.reps?.link === 'times' && !group.reps.isChained && !item.isBracketed;
+  if (isList(item) || isUnloadedSetOfLog || repeatsReps) return 'reps';
+  if (!traits.isNamed) return amount <= MAX_LIKELY_SETS ? 'sets' : 'reps';
+  const followsReps = group.reps && !group.sets && (item.isBracketed || !item.startsLine);
+  if (followsReps || (hasOtherVolume && !hasOtherSets))
+    return amount > RANGES.sets.max && traits.isWeighted && !hasOtherLoad ? 'load' : 'sets';
+  // "Lat pulldown 3x" lacks its reps.
+  const isUnfinished = item.isMultiplier && !item.isBeforeName && amount < MAX_USUAL_SETS;
+  return isUnfinished && !hasOtherSets && !hasOtherLoad ? 'sets' : 'reps';
 }
 
-function readBeforeAnyVolume(
-  item,
-  { group, traits, conventions, nextChain, hasOtherSets, hasOtherLoad },
-) {
+/** The first number of "3 Row 3x8", "top set 5, then 3x8" or "Bench 135 3x5". */
+function getRoleBeforeProduct(item, [next, afterNext], { traits, hasOtherLoad }) {
+  if (isLoadRole(next.role) || isLoadRole(afterNext.role) || next.link === 'at') return null;
+  const isSmall = getAmount(item) <= MAX_LIST_NUMBER;
+  if (item.isBeforeName && isSmall && !isList(item)) return 'implied';
+  if (item.previousValue === 'top set' || next.previousValue === 'then') return 'reps';
+  return !hasOtherLoad && (!isSmall || traits.isWeighted) ? 'load' : null;
+}
+
+/** The first number of "Bench 3 10", "Bench 135 10, 8" or "Curl (15) 12/10". */
+function getRoleBeforeVolume(item, next, { group, traits, hasOtherSets, hasOtherLoad }) {
+  if (item.isBeforeName || next.link || next.isWeak || (next.role && !isVolumeRole(next.role)))
+    return null;
   const amount = getAmount(item);
-  const isSingle = item.amounts.length === 1;
-  const [next] = nextChain ?? [];
-  if (next && !next.startsLine && (item.isWeak || (item.isBracketed && group.load)))
-    return read('remark');
-  if (
-    nextChain?.length > 1 &&
-    !isLoadRole(next.role) &&
-    next.link !== 'at' &&
-    !isLoadRole(nextChain[1].role)
-  ) {
-    if (item.isBeforeName && amount <= 15 && isSingle) return read('implied');
-    if (item.previousValue === 'top set' || next.previousValue === 'then') return read('reps');
-    if (!hasOtherLoad && (amount > 15 || traits.isWeighted)) return read('load');
-  }
-  const precedesReps =
-    next &&
-    !next.startsLine &&
-    !next.link &&
-    !next.isWeak &&
-    (next.role === 'reps' || (!next.role && getAmount(next) <= MAX_LIKELY_REPS));
-  if (
-    precedesReps &&
-    !item.isBeforeName &&
-    !hasOtherLoad &&
-    !group.load &&
-    (amount > MAX_LIKELY_REPS || (item.isBracketed && amount > MAX_USUAL_SETS && !next.joiner))
-  )
-    return read('load');
-  const precedesVolume =
-    nextChain?.length === 1 &&
-    !next.link &&
-    !next.isWeak &&
-    next.isBracketed === item.isBracketed &&
-    (!next.role || isVolumeRole(next.role));
-  if (precedesVolume && isSingle && !item.isBeforeName) {
-    const staysOnLine = !next.startsLine || amount <= 5;
-    if (amount <= MAX_USUAL_SETS && !hasOtherSets && !group.sets && staysOnLine)
-      return read('sets');
-    if (
-      !hasOtherLoad &&
-      !group.load &&
-      traits.isWeighted &&
-      !next.startsLine &&
-      (amount > MAX_LIKELY_REPS || next.role === 'reps' || next.amounts.length > 1)
-    )
-      return read('load');
-  }
-  const isHeavy =
-    amount > (conventions.isLoadFirst ? MAX_LIKELY_SETS : MAX_LIKELY_REPS) &&
-    isSingle &&
+  const isAlongside = !isList(item) && next.isBracketed === item.isBracketed;
+  const maxSets = next.startsLine ? MAX_USUAL_SETS - 1 : MAX_USUAL_SETS;
+  if (isAlongside && amount <= maxSets && !hasOtherSets && !group.sets) return 'sets';
+  if (next.startsLine || hasOtherLoad || group.load) return null;
+  const precedesReps = next.role === 'reps' || (!next.role && getAmount(next) <= MAX_LIKELY_REPS);
+  if (precedesReps && (amount > MAX_LIKELY_REPS || (item.isBracketed && !next.joiner)))
+    return 'load';
+  return isAlongside &&
     traits.isWeighted &&
-    !item.isBeforeName &&
-    !hasOtherSets;
-  return read(
-    (isHeavy || !Number.isInteger(amount)) && !hasOtherLoad && !group.load ? 'load' : 'reps',
+    (amount > MAX_LIKELY_REPS || next.role === 'reps' || isList(next))
+    ? 'load'
+    : null;
+}
+
+/** "Curl 35" is more likely a load that lacks its reps, above all in a log. */
+function isLoneLoad(item, { group, traits, conventions, hasOtherSets, hasOtherLoad }) {
+  if (hasOtherLoad || group.load) return false;
+  if (!Number.isInteger(getAmount(item))) return true;
+  const mayBeLoaded =
+    traits.isWeighted || (traits.pattern === 'lunge' && getAmount(item) > 2 * MAX_LIKELY_REPS);
+  const isHigh = getAmount(item) > (conventions.isLoadFirst ? MAX_LIKELY_SETS : MAX_LIKELY_REPS);
+  return mayBeLoaded && isHigh && !isList(item) && !item.isBeforeName && !hasOtherSets;
+}
+
+function getRoleOfFirstNumber(item, context) {
+  const { group, nextChain = [] } = context;
+  const [next] = nextChain;
+  if (next && !next.startsLine && (item.isWeak || (item.isBracketed && group.load)))
+    return 'remark';
+  const role =
+    next &&
+    (nextChain.length > 1
+      ? getRoleBeforeProduct(item, nextChain, context)
+      : getRoleBeforeVolume(item, next, context));
+  return role ?? (isLoneLoad(item, context) ? 'load' : 'reps');
+}
+
+/** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
+function restatesReps(item, { reps }) {
+  const isHalf = reps !== null && getAmount(reps) === 2 * getAmount(item);
+  return (
+    item.nextValue === 'total' ||
+    (isHalf && (item.nextValue === 'perSide' || item.nextValue === 'each'))
   );
 }
 
-function readAfterVolume(item, { group, traits, nextChain, hasOtherSets }) {
-  const [next] = nextChain ?? [];
-  const precedesLoad = next && !next.startsLine && (next.link === 'at' || isLoadRole(next.role));
-  if (item.followsWords || (item.isWeak && (group.load || item.isBracketed || item.joiner !== ' ')))
-    return read('remark');
-  if ((group.load || group.percent || group.rpe) && precedesLoad) return read('reps');
-  if (item.startsLine && group.reps?.startsLine && !group.sets) return read('reps');
-  if (group.load) return read(next && !next.startsLine && !next.link ? 'load' : 'unexplained');
-  if (item.isBeforeName) return read(hasOtherSets ? 'unexplained' : 'reps');
-
-  // "3x20 (10 each side)" restates the reps.
+function mayBeLoad(item, traits) {
   if (
-    /^(perSide|each)$/.test(item.nextValue) &&
-    group.reps &&
-    getAmount(group.reps) === 2 * getAmount(item)
+    traits.isCardio ||
+    traits.isHold ||
+    traits.isBodyweight ||
+    item.link === 'of' ||
+    item.link === 'for'
   )
-    return read('remark');
-  if (item.nextValue === 'total') return read('remark');
-  if (item.link === 'of' || item.link === 'for') return read('unexplained');
-  const restatesReps =
-    item.amounts.length > 1 &&
-    (getAmount(item) <= 4 || (item.isBracketed && getAmount(item) <= 15));
-  return read(
-    traits.isCardio || traits.isHold || traits.isBodyweight || restatesReps
-      ? 'unexplained'
-      : 'load',
+    return false;
+  return (
+    !isList(item) || getAmount(item) >= (item.isBracketed ? MAX_LIST_NUMBER + 1 : MIN_LIKELY_LOAD)
   );
 }
 
-/** Decides the role of a bare number that is in no product. Returns `{ roles, doubt }`. */
-export function readSingle(item, context) {
-  if (item.role) return { roles: [], doubt: null };
-  if (item.link === 'at') return readAfterAt(item, context);
-  if (item.link === 'with' || (item.link === 'plus' && !item.isBeforeName))
-    return read(item.isWeak ? 'remark' : 'load');
-  if (item.link === 'times' || item.isMultiplier) return readMultiplier(item, context);
-  const { reps, seconds, meters } = context.group;
-  return reps || seconds || meters
-    ? readAfterVolume(item, context)
-    : readBeforeAnyVolume(item, context);
+function getRoleAfterVolume(item, { group, traits, nextChain }) {
+  const next = nextChain?.[0].startsLine ? undefined : nextChain?.[0];
+  if (item.followsWords || (item.isWeak && (group.load || item.isBracketed || item.joiner !== ' ')))
+    return 'remark';
+  const precedesIntensity = next?.link === 'at' || isLoadRole(next?.role);
+  if (precedesIntensity && (group.load || group.percent || group.rpe)) return 'reps';
+  if (item.startsLine && group.reps?.startsLine && !group.sets) return 'reps';
+  if (group.load) return next && !next.link ? 'load' : 'unexplained';
+  if (item.isBeforeName) return group.sets ? 'unexplained' : 'reps';
+  if (restatesReps(item, group)) return 'remark';
+  return mayBeLoad(item, traits) ? 'load' : 'unexplained';
+}
+
+export function readSingle([item], context) {
+  const { link, isMultiplier, isBeforeName, isWeak } = item;
+  if (link === 'at') return readAfterAt(item, context);
+  if (link === 'with' || (link === 'plus' && !isBeforeName))
+    return createReading(isWeak ? 'remark' : 'load');
+  if (link === 'times' || isMultiplier) return createReading(getMultiplierRole(item, context));
+  return createReading(
+    getVolumeItem(context.group)
+      ? getRoleAfterVolume(item, context)
+      : getRoleOfFirstNumber(item, context),
+  );
 }

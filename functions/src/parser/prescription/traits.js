@@ -1,5 +1,6 @@
-import { VARIANT_WORDS } from '../segments/vocabulary.js';
-import { createWordSet, hasWordIn } from '../wordSet.js';
+import { isWord } from '../terms.js';
+import { VARIANT_WORDS } from '../vocabulary.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells kb kettlebell');
 const LOADED_WORDS = createWordSet(`
@@ -12,7 +13,6 @@ const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns
   pushdown pushdowns shrug shrugs clean snatch jerk carry
 `);
-
 const UNLOADED_MOVEMENT_WORDS = createWordSet(`
   ab abs core up ups stretch stretches circles rolls jumps hops bounds kicks taps touches crawl drill
   drills pose twists rotations swings skips reaches rocks breathing cars mobility
@@ -20,51 +20,54 @@ const UNLOADED_MOVEMENT_WORDS = createWordSet(`
 const UNILATERAL_WORDS = createWordSet(
   'single one 1arm 1leg side split sl sa unilateral alternating',
 );
+const OFTEN_LOADED_PATTERNS = createWordSet('lunge calf bridge hinge');
+const DISTANCE_FIRST_IDS = createWordSet('swim sprint hill-sprint shuttle-run stride');
+
+const NO_NAME = { terms: [], certainty: 'unknown', entry: null };
+
+/** "Seated rowing" and "T-bar rowing" are lifts, though "rowing" alone is the machine. */
+function isRowingLift({ entry, terms }) {
+  return (
+    entry?.id === 'rowing-machine' &&
+    terms.at(-1).value === 'rowing' &&
+    hasAnyOf(terms, VARIANT_WORDS)
+  );
+}
+
+function isHold({ entry, terms }, isExactEntry) {
+  if (isOneOf(terms.at(-1), 'hold holds')) return true;
+  const isHeldEntry = entry?.kind === 'timed' && entry.pattern !== 'cardio';
+  return isHeldEntry && (isExactEntry || isOneOf(terms.at(-1), 'plank planks stretch sit hang'));
+}
 
 /** Describes what the numbers of an exercise are likely to mean, from its name. */
-export function describeExercise(name) {
-  const entry = name?.entry;
-  const words = name?.terms ?? [];
-  const isVariant = name?.certainty !== 'known' || words.some(({ type }) => type !== 'word');
-  const namesDumbbells = hasWordIn(words, DUMBBELL_WORDS);
-  const namesLoad = namesDumbbells || hasWordIn(words, LOADED_WORDS);
-  const isLoadedByDefault = entry
+export function describeExercise(exerciseName) {
+  const name = exerciseName ?? NO_NAME;
+  const { entry, terms } = name;
+  const isExactEntry = name.certainty === 'known' && terms.every(isWord);
+  const namesDumbbells = hasAnyOf(terms, DUMBBELL_WORDS);
+  const namesLoad = namesDumbbells || hasAnyOf(terms, LOADED_WORDS) || isRowingLift(name);
+  const namesNoLoad = hasAnyOf(terms, UNLOADED_WORDS);
+  const isUsuallyLoaded = entry
     ? entry.kind === 'weighted'
-    : hasWordIn(words, LOADED_MOVEMENT_WORDS);
-  // "Seated rowing" and "T-bar rowing" are lifts.
-  const isRowingLift =
-    entry?.id === 'rowing-machine' &&
-    words.at(-1).value === 'rowing' &&
-    hasWordIn(words, VARIANT_WORDS);
-  const isCardio = entry?.pattern === 'cardio' && !isRowingLift;
+    : hasAnyOf(terms, LOADED_MOVEMENT_WORDS);
   return {
-    isWeighted: isVariant
-      ? namesLoad || isRowingLift || (isLoadedByDefault && !hasWordIn(words, UNLOADED_WORDS))
-      : isLoadedByDefault,
+    pattern: entry?.pattern ?? null,
+    isNamed: name !== NO_NAME,
+    isWeighted: isExactEntry ? isUsuallyLoaded : namesLoad || (isUsuallyLoaded && !namesNoLoad),
+    /** It is rarely loaded, so a stray number is unlikely to be a load. */
     isBodyweight:
-      entry?.kind === 'bodyweight' &&
-      !namesLoad &&
-      !/^(lunge|calf|bridge|hinge)$/.test(entry.pattern),
+      entry?.kind === 'bodyweight' && !namesLoad && !OFTEN_LOADED_PATTERNS.has(entry.pattern),
+    /** Nothing in the name tells whether it is loaded. */
+    isUnknown: !entry && !namesLoad && !namesNoLoad && !hasAnyOf(terms, UNLOADED_MOVEMENT_WORDS),
     isBarbell: entry?.equipment === 'barbell' && !namesDumbbells,
-    isOlympic: entry?.pattern === 'olympic',
     isMachine: entry?.equipment === 'machine',
     isDumbbell: namesDumbbells || entry?.equipment === 'dumbbell' || entry?.pattern === 'lunge',
-    isCardio,
-    isUnknown:
-      !entry &&
-      !namesLoad &&
-      !hasWordIn(words, UNLOADED_WORDS) &&
-      !hasWordIn(words, UNLOADED_MOVEMENT_WORDS),
-    isStretch: entry?.pattern === 'stretch',
-    isAssisted: words.some(({ value }) => value === 'assisted'),
-    isUnilateral: entry?.pattern === 'lunge' || hasWordIn(words, UNILATERAL_WORDS),
-    isNamed: Boolean(name),
-    isHold:
-      (entry?.kind === 'timed' &&
-        !isCardio &&
-        (!isVariant || /^(planks?|stretch|sit|hang)$/.test(words.at(-1).value))) ||
-      /^holds?$/.test(words.at(-1)?.value),
-    isMeasuredInMinutes: entry?.kind === 'timed' && !/swim|sprint|shuttle|stride/.test(entry.id),
-    usesBox: words.some(({ value }) => /^(box|step|deficit|block|hurdle)$/.test(value)),
+    isCardio: entry?.pattern === 'cardio' && !isRowingLift(name),
+    isHold: isHold(name, isExactEntry),
+    isMeasuredInMinutes: entry?.kind === 'timed' && !DISTANCE_FIRST_IDS.has(entry.id),
+    isAssisted: hasAnyOf(terms, 'assisted'),
+    isUnilateral: entry?.pattern === 'lunge' || hasAnyOf(terms, UNILATERAL_WORDS),
+    usesBox: hasAnyOf(terms, 'box step deficit block hurdle'),
   };
 }

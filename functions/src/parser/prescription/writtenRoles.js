@@ -1,136 +1,140 @@
-import { getAmount } from './items.js';
+import { RANGES } from '@chalkpost/domain/limits';
+import { createWordMap, createWordSet } from '../wordSet.js';
+import { getAmount, isVolumeRole, MAX_USUAL_SETS } from './roles.js';
 
 const MAX_MINUTES = 90;
+const MAX_MINUTES_PER_SET = 5;
 const MAX_REST_MINUTES = 15;
-const MAX_STEPS_AS_REPS = 100;
+const MAX_KILOMETERS_OF_A_LIFT = 10;
+const MAX_SQUEEZE_SECONDS = 5;
+const MIN_FEET = 25;
+const MIN_REPS_AFTER_DUMBBELLS = 5;
+const POOL_LENGTH_METERS = 50;
 
-const ROLES_BY_LABEL = {
-  sets: 'sets',
-  rounds: 'sets',
+const ROLES_BY_LABEL = createWordMap({
+  sets: 'sets rounds',
   reps: 'reps',
   load: 'load',
   rest: 'rest',
-  duration: 'seconds',
-  distance: 'meters',
+  seconds: 'duration',
+  meters: 'distance',
   rpe: 'rpe',
   rir: 'rir',
   interval: 'interval',
-  cap: 'remark',
-};
-const ROLES_BY_UNIT = {
-  sets: 'sets',
-  rounds: 'sets',
-  times: 'sets',
-  reps: 'reps',
-  count: 'reps',
-  repMax: 'reps',
-  kg: 'load',
-  lb: 'load',
-  bodyweight: 'load',
-  emptyBar: 'load',
-  dumbbells: 'load',
+  remark: 'cap',
+});
+const ROLES_BY_UNIT = createWordMap({
+  sets: 'sets rounds times',
+  reps: 'reps count repMax',
+  load: 'kg lb bodyweight emptyBar dumbbells',
   percent: 'percent',
   seconds: 'seconds',
   meters: 'meters',
-};
+});
+const SIDE_WORK_QUALIFIERS = createWordSet('warm_up drop ramp feeder extra more');
+const INCREMENT_WORDS = createWordSet('per each every a or / next when if weekly');
 
 /** "50s" is a pair of dumbbells in "with the 50s", "50s x 10" and "50s each hand". */
 function isDumbbellPair(item, next, traits) {
-  if (item.spelling !== 's' || item.label || traits.isHold || traits.isCardio) return false;
+  if (item.label || traits.isHold || traits.isCardio) return false;
   if (item.link === 'with' || item.nextValue === 'perHand') return !item.isCue;
-  const isMultiplied = next && !next.unit && !item.isChained && getAmount(next) >= 5;
-  return traits.isDumbbell && (item.link === 'at' || isMultiplied);
+  const precedesReps =
+    next?.unit === null && !item.isChained && getAmount(next) >= MIN_REPS_AFTER_DUMBBELLS;
+  return traits.isDumbbell && (item.link === 'at' || precedesReps);
 }
 
 /** "20m" is minutes in "20m walk" and "rest 2m", and metres in "3x20m" and "400m run". */
 function isMinutes(item, traits) {
   if (item.label) return item.label !== 'distance';
-  const limit = item.isChained ? 5 : MAX_MINUTES;
-  return traits.isMeasuredInMinutes && getAmount(item) <= limit && getAmount(item) !== 50;
-}
-
-function resolveUnit(item, next, traits) {
-  if (item.spelling === 's' && next?.spelling === 'r') return { unit: 'sets' };
-  if (isDumbbellPair(item, next, traits)) return { unit: 'dumbbells' };
-  if (item.unit === 'm')
-    return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
-  if (item.unit === 'k') {
-    return traits.isWeighted && getAmount(item) > 10
-      ? { unit: 'kg' }
-      : { unit: 'meters', factor: 1000 };
-  }
-  if (
-    item.spelling === "'" &&
-    !item.label &&
-    !traits.isMeasuredInMinutes &&
-    getAmount(item) >= 25
-  ) {
-    return { unit: 'meters', factor: 0.3048 };
-  }
-  return null;
-}
-
-function isRemark(item, traits) {
-  const isBoxHeight =
-    /^("|'')$/.test(item.spelling) && traits.usesBox && !item.label && !item.isChained;
-  const isInches = item.nextValue === 'in' && !item.unit && traits.usesBox && !item.isChained;
-  const isStepCount =
-    item.nextValue === 'steps' || (item.unit === 'count' && getAmount(item) > MAX_STEPS_AS_REPS);
-  const isPace =
-    traits.isCardio && ((item.spelling === ':' && item.link === 'at') || item.unit === 'percent');
-  const isRecoveryDistance =
-    item.label === 'rest' && item.spelling === 'm' && getAmount(item) > MAX_REST_MINUTES;
-  const isSideWork =
-    /^(warm up|drop|ramp|feeder|extra|more)$/.test(item.qualifier) ||
-    (item.isBracketed && item.previousValue === 'warm up');
-  const isIncrement =
-    item.link === 'plus' && /^(per|each|every|a|or|\/|next|when|if|weekly)$/.test(item.nextValue);
-  const isBodyweightAsLoad =
-    item.unit === 'bodyweight' && traits.isBarbell && (item.link === 'at' || item.link === 'times');
+  const amount = getAmount(item);
   return (
-    isIncrement ||
-    isBodyweightAsLoad ||
-    isRecoveryDistance ||
-    isSideWork ||
-    isBoxHeight ||
-    isInches ||
-    isStepCount ||
-    isPace ||
-    item.nextValue === 'kph'
+    traits.isMeasuredInMinutes &&
+    amount <= (item.isChained ? MAX_MINUTES_PER_SET : MAX_MINUTES) &&
+    amount !== POOL_LENGTH_METERS
   );
+}
+
+/** Returns the `{ unit, factor }` that a one-character unit stands for here, or null. */
+function resolveShortUnit(item, next, traits) {
+  switch (item.spelling) {
+    case 's':
+      if (next?.spelling === 'r') return { unit: 'sets' };
+      return isDumbbellPair(item, next, traits) ? { unit: 'dumbbells' } : null;
+    case 'm':
+      return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
+    case 'k':
+      return traits.isWeighted && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT
+        ? { unit: 'kg' }
+        : { unit: 'meters', factor: 1000 };
+    case "'":
+      return !item.label && !traits.isMeasuredInMinutes && getAmount(item) >= MIN_FEET
+        ? { unit: 'meters', factor: 0.3048 }
+        : null;
+    default:
+      return null;
+  }
+}
+
+function isBoxHeight(item, traits) {
+  const isInches =
+    item.spelling === '"' || item.spelling === "''" || (item.nextValue === 'in' && !item.unit);
+  return traits.usesBox && isInches && !item.label && !item.isChained;
+}
+
+function isPace(item, traits) {
+  if (item.nextValue === 'kph') return true;
+  return (
+    traits.isCardio && ((item.spelling === ':' && item.link === 'at') || item.unit === 'percent')
+  );
+}
+
+// Values with a unit that a slot has no field for.
+const REMARK_TESTS = [
+  isBoxHeight,
+  isPace,
+  // "10,000 steps"
+  (item) =>
+    item.nextValue === 'steps' || (item.unit === 'count' && getAmount(item) > RANGES.reps.max),
+  // "400m recovery"
+  (item) => item.label === 'rest' && item.spelling === 'm' && getAmount(item) > MAX_REST_MINUTES,
+  // "2 warm-up sets", "(warm up 2x5)"
+  (item) =>
+    SIDE_WORK_QUALIFIERS.has(item.qualifier) ||
+    (item.isBracketed && item.previousValue === 'warm up'),
+  // "+2.5kg a week"
+  (item) => item.link === 'plus' && INCREMENT_WORDS.has(item.nextValue),
+  // "Squat @ bodyweight" is a barbell as heavy as the client.
+  (item, traits) =>
+    item.unit === 'bodyweight' && traits.isBarbell && (item.link === 'at' || item.link === 'times'),
+];
+
+function getWrittenRole(item, previous, traits) {
+  if (item.unit === 'repMax' && previous?.unit === 'percent')
+    return getAmount(item) === 1 ? 'implied' : 'remark';
+  if (
+    (item.isChained && previous.role === 'remark') ||
+    REMARK_TESTS.some((isRemark) => isRemark(item, traits))
+  )
+    return 'remark';
+  return ROLES_BY_LABEL.get(item.label) ?? ROLES_BY_UNIT.get(item.unit) ?? null;
+}
+
+function mayBeVolume(item) {
+  const isSqueeze =
+    item.isCue ||
+    (item.label === 'duration' && getAmount(item) * item.factor <= MAX_SQUEEZE_SECONDS);
+  return item.role === null || (isVolumeRole(item.role) && !isSqueeze);
 }
 
 /** Gives a role to each item whose label or unit states it. */
 export function assignWrittenRoles(items, traits) {
   items.forEach((item, index) => {
-    Object.assign(item, resolveUnit(item, items[index + 1], traits));
-    const isPercentBase = item.unit === 'repMax' && items[index - 1]?.unit === 'percent';
-    if (isPercentBase && getAmount(item) === 1) item.role = 'implied';
-    else if (
-      isPercentBase ||
-      isRemark(item, traits) ||
-      (item.isChained && items[index - 1].role === 'remark')
-    )
-      item.role = 'remark';
-    else item.role = ROLES_BY_LABEL[item.label] ?? ROLES_BY_UNIT[item.unit] ?? null;
+    const shortUnit = resolveShortUnit(item, items[index + 1], traits);
+    if (shortUnit) Object.assign(item, shortUnit);
+    item.role = getWrittenRole(item, index > 0 ? items[index - 1] : undefined, traits);
   });
-  // "10 times" is the reps unless something else is.
-  const counted = items.find(({ unit }) => unit === 'times');
-  const isRepeated = items.some(
-    (item) =>
-      item.role === null ||
-      (isVolumeRole(item.role) &&
-        !item.isCue &&
-        !(item.label === 'duration' && getAmount(item) * item.factor <= 5)),
-  );
-  if (counted && !isRepeated && (getAmount(counted) > 6 || items.length > 1) && traits.isNamed)
-    counted.role = 'reps';
-}
-
-export function isVolumeRole(role) {
-  return role === 'reps' || role === 'seconds' || role === 'meters';
-}
-
-export function isLoadRole(role) {
-  return role === 'load' || role === 'percent';
+  // "Repeat 10 times" gives the reps unless something else does.
+  const count = traits.isNamed && items.find(({ unit }) => unit === 'times');
+  if (count && !items.some(mayBeVolume) && (getAmount(count) > MAX_USUAL_SETS || items.length > 1))
+    count.role = 'reps';
 }

@@ -1,75 +1,94 @@
 import { DOUBTS } from '../doubts.js';
+import { toUnclear } from '../statements.js';
+import { createWordSet } from '../wordSet.js';
+
+const GENERIC_TITLE_WORDS = createWordSet('day workout session body and');
 
 const hasWork = (day) => day.exercises.length > 0;
-const isOpen = (day) => !hasWork(day) && !day.isRest && day.unclear.length === 0;
+const isUnfilled = (day) => !hasWork(day) && !day.isRest && day.unclear.length === 0;
 
 /** Reduces a workout's title to what identifies it: "Push Day (chest)" and "push" are one. */
 function toTitleKey(title) {
-  const words =
-    title
-      .toLowerCase()
-      .split(/[(:]| [-–—] /)[0]
-      .match(/[\p{L}\d]+/gu) ?? [];
+  const words = title
+    .toLowerCase()
+    .split(/[(:]| [-–—] /)[0]
+    .split(/[\s&+/,]+/);
   return words
-    .filter((word) => !/^(day|workout|session|body|and)$/.test(word))
+    .filter((word) => word && !GENERIC_TITLE_WORDS.has(word))
     .map((word) => word.replace(/s$/, ''))
     .join(' ');
 }
 
-function listIdentities(day) {
+function listIdentities({ weekdays, keys, titles }) {
   return [
-    ...day.weekdays.map((weekday) => `weekday ${weekday}`),
-    ...day.keys.map((key) => `key ${key}`),
-    ...day.titles.map((title) => `title ${toTitleKey(title)}`),
+    ...weekdays.map((weekday) => `weekday ${weekday}`),
+    ...keys.map((key) => `key ${key}`),
+    ...titles.map((title) => `title ${toTitleKey(title)}`),
   ];
 }
 
-function listTargets({ weekdays, keys, words }) {
-  return listIdentities({ weekdays, keys, titles: words.length > 0 ? [words.join(' ')] : [] });
+function findSource(day, sourcesByIdentity, previousSource) {
+  const { reference } = day;
+  const identities = listIdentities(
+    reference
+      ? { ...reference, titles: reference.words.length > 0 ? [reference.words.join(' ')] : [] }
+      : day,
+  );
+  if (reference && identities.length === 0) return previousSource;
+  return identities.map((identity) => sourcesByIdentity.get(identity)).find(Boolean);
+}
+
+/** Tells whether `day` is the place of `source` in an overview, as opposed to a repeat of it. */
+function placesSource(day, source, week) {
+  if (day.reference && source.weekdays.length + source.keys.length > 0) return false;
+  return (
+    source.weekdays.length === 0 ||
+    (day.weekdays.includes(source.weekdays[0]) && week.days.includes(source))
+  );
+}
+
+function fillDay(day, source, isPlace) {
+  day.exercises = source.exercises;
+  if (isPlace) {
+    day.notes.push(...source.notes);
+    day.unclear.push(...source.unclear);
+    if (source.titles.length > 0) day.titles = source.titles;
+  }
+  if (day.reference?.hasChanges) day.unclear.push(toUnclear(day.header, DOUBTS.changedCopy));
 }
 
 /**
  * Fills the days that only point to a workout: "Fri: same as Monday", or "Mon: Push" in a weekly
  * overview above or below the workouts. A workout that an overview has placed is then removed.
  */
-export function resolveDayReferences(outline) {
-  const days = outline.weeks.flatMap((week) => week.days);
-  const sources = new Map();
-  const register = (day) => listIdentities(day).forEach((identity) => sources.set(identity, day));
-  const findSource = (identities) =>
-    identities.map((identity) => sources.get(identity)).find(Boolean);
-  days.filter(hasWork).reverse().forEach(register);
-
-  let previous = null;
-  for (const day of days) {
-    if (hasWork(day)) {
-      register(day);
-      previous = day;
-    }
-    if (!isOpen(day)) continue;
-    const targets = day.reference ? listTargets(day.reference) : listIdentities(day);
-    const source = day.reference && targets.length === 0 ? previous : findSource(targets);
-    if (!source) {
-      day.unclear.push({
-        line: day.header.line,
-        doubt: day.reference ? DOUBTS.unknownReference : DOUBTS.emptyDay,
-      });
-      continue;
-    }
-    day.exercises = source.exercises;
-    if (day.reference?.hasChanges)
-      day.unclear.push({ line: day.header.line, doubt: DOUBTS.changedCopy });
-    if (day.reference && source.weekdays.length + source.keys.length > 0) continue;
-    const isSameWeek = outline.weeks.some(
-      (week) => week.days.includes(day) && week.days.includes(source),
-    );
-    if (source.weekdays.length === 0 || (isSameWeek && day.weekdays.includes(source.weekdays[0]))) {
-      source.isPlaced = true;
-      day.notes.push(...source.notes);
-      day.unclear = source.unclear;
-      day.sharedRest = source.sharedRest;
-      day.titles = source.titles.length > 0 ? source.titles : day.titles;
+export function resolveDayReferences(weeks) {
+  if (!weeks.some((week) => week.days.some(isUnfilled))) return;
+  const sourcesByIdentity = new Map();
+  const register = (day) =>
+    listIdentities(day).forEach((identity) => sourcesByIdentity.set(identity, day));
+  // A reference means the latest such day above it, or else the first one below.
+  weeks
+    .flatMap((week) => week.days.filter(hasWork))
+    .reverse()
+    .forEach(register);
+  const placedSources = new Set();
+  let previousSource = null;
+  for (const week of weeks) {
+    for (const day of week.days) {
+      if (hasWork(day)) {
+        register(day);
+        previousSource = day;
+      }
+      if (!isUnfilled(day)) continue;
+      const source = findSource(day, sourcesByIdentity, previousSource);
+      const isPlace = Boolean(source) && placesSource(day, source, week);
+      if (isPlace) placedSources.add(source);
+      if (source) fillDay(day, source, isPlace);
+      else
+        day.unclear.push(
+          toUnclear(day.header, day.reference ? DOUBTS.unknownReference : DOUBTS.emptyDay),
+        );
     }
   }
-  outline.weeks.forEach((week) => (week.days = week.days.filter((day) => !day.isPlaced)));
+  for (const week of weeks) week.days = week.days.filter((day) => !placedSources.has(day));
 }

@@ -1,86 +1,81 @@
-import { findNextIndex, isExercise, isNameOnly, toNote } from '../context/statements.js';
-import { HEADING_RANKS } from '../segments/headings.js';
+import { HEADING_RANKS } from '../headers/headings.js';
+import { findNextIndex, isNameOnly, toNote } from '../statements.js';
+import { createWordSet } from '../wordSet.js';
 
 const MAX_MESSAGE_LENGTH = 100;
+const MAX_TITLE_LINES = 2;
+const WORK_TYPES = createWordSet('exercise unclear reference');
+const DAY_CONTENT_TYPES = new Set([...WORK_TYPES, 'heading', 'columns']);
 
-const isWork = ({ type }) => type === 'exercise' || type === 'unclear' || type === 'reference';
-
-/** For each statement, tells whether work follows it before the next statement of `boundaryType`. */
-function markFollowedBy(statements, isContent, boundaryTypes) {
-  const isFollowed = [];
-  let hasContent = false;
-  for (let index = statements.length - 1; index >= 0; index -= 1) {
-    isFollowed[index] = hasContent;
-    hasContent = boundaryTypes.includes(statements[index].type)
-      ? false
-      : hasContent || isContent(statements[index]);
+/** Returns the week statements that have a day or work below them, before the next week. */
+function findFilledWeeks(statements) {
+  const filledWeeks = new Set();
+  let week = null;
+  for (const statement of statements) {
+    if (statement.type === 'week') week = statement;
+    else if (week && (statement.type === 'day' || WORK_TYPES.has(statement.type)))
+      filledWeeks.add(week);
   }
-  return isFollowed;
+  return filledWeeks;
 }
 
 /** A sentence that mentions a day ("Friday was great") opens none unless exercises follow it. */
 function isPassingMention(statements, index) {
-  const { isChatty, isRest, isDated, leadIn, reference, weekdays, keys } = statements[index];
-  const [previous, { line }] = [statements[index - 1], statements[index]];
-  const endsParagraph =
-    previous?.line === line &&
-    (previous.type === 'note' || previous.isChatty) &&
-    line.text.length > MAX_MESSAGE_LENGTH;
-  if (isRest || reference?.isLabelled) return endsParagraph;
-  const isDateOnly = isDated && weekdays.length + keys.length === 0;
+  const [previous, day] = [statements[index - 1], statements[index]];
+  const { line, leadIn, isChatty, weekdays } = day;
+  if (day.isRest || day.reference?.isLabelled) {
+    return (
+      previous?.line === line &&
+      (previous.type === 'note' || previous.isChatty) &&
+      line.text.length > MAX_MESSAGE_LENGTH
+    );
+  }
+  const isDateOnly = weekdays.length + day.keys.length === 0;
   if (!isChatty && leadIn === '' && !isDateOnly) return false;
-  const next =
-    statements[
-      leadIn === '' || statements[index + 1]?.line === line
-        ? findNextIndex(statements, index)
-        : index + 1
-    ];
   const repeatsHeader =
-    previous?.type === 'day' &&
-    !previous.isRest &&
-    !previous.isChatty &&
     isChatty &&
-    previous.weekdays[0] === weekdays[0];
-  return (
-    repeatsHeader || !next || !(isWork(next) || next.type === 'heading' || next.type === 'columns')
-  );
+    previous?.type === 'day' &&
+    !previous.isChatty &&
+    previous.weekdays[0] === weekdays[0] &&
+    previous.keys[0] === day.keys[0];
+  const maySkipNotes = leadIn === '' || statements[index + 1]?.line === line;
+  const next = statements[maySkipNotes ? findNextIndex(statements, index) : index + 1];
+  return repeatsHeader || !DAY_CONTENT_TYPES.has(next?.type);
 }
 
-/** Turns the day and week labels that open nothing into notes, and names above the first day too. */
+function opensWeek(week, next, { filledWeeks, hasEarlierWeek, isInsideDay }) {
+  if (!filledWeeks.has(week)) {
+    // "Week 4: deload" or "Week 2: same as week 1" repeats an earlier week.
+    return hasEarlierWeek && week.weekNumbers.length > 0 && Boolean(week.reference ?? week.deload);
+  }
+  // "Strength (week 3)" inside a day titles a section; "Weeks 1-2: go easy on …" is advice.
+  const titlesSection = week.mayBeSection && isInsideDay && !hasEarlierWeek && next.type !== 'day';
+  return !titlesSection && !(week.isSentence && filledWeeks.size === 1);
+}
+
+/** Turns the day and week labels that open nothing into notes, and a name above the days too. */
 export function demoteEmptyHeaders(statements) {
-  const weekHasContent = markFollowedBy(
-    statements,
-    (statement) => isWork(statement) || statement.type === 'day',
-    ['week'],
-  );
+  const filledWeeks = findFilledWeeks(statements);
   const firstDayIndex = statements.findIndex(
     ({ type, rank }) => type === 'day' || rank === HEADING_RANKS.workout,
   );
-  let definedWeekCount = 0;
+  let hasEarlierWeek = false;
   return statements.map((statement, index) => {
     if (statement.type === 'day')
       return isPassingMention(statements, index) ? toNote(statement) : statement;
-    if (isExercise(statement)) {
+    if (statement.type !== 'week') {
       const isTitle =
-        index < firstDayIndex &&
-        index < 2 &&
+        index < Math.min(firstDayIndex, MAX_TITLE_LINES) &&
         isNameOnly(statement) &&
-        !statement.block &&
-        !statement.weeklyVariants;
-      return isTitle ? toNote(statement) : statement;
+        statement.parts.length === 1;
+      return isTitle && !statement.block && !statement.weeklyVariants
+        ? toNote(statement)
+        : statement;
     }
-    if (statement.type !== 'week') return statement;
-    // "Strength (week 3)" inside a day is the title of a section.
-    const isInsideDay = firstDayIndex >= 0 && firstDayIndex < index && definedWeekCount === 0;
-    if (statement.hasTitle && isInsideDay && isExercise(statements[index + 1]))
-      return toNote(statement);
-    const repeatsEarlierWeek =
-      definedWeekCount > 0 &&
-      statement.weekNumbers.length > 0 &&
-      (statement.reference || statement.deload);
-    if (weekHasContent[index]) definedWeekCount += 1;
-    return weekHasContent[index] || repeatsEarlierWeek
-      ? statement
-      : { ...toNote(statement), isGeneral: true };
+    const isInsideDay = firstDayIndex >= 0 && firstDayIndex < index;
+    if (!opensWeek(statement, statements[index + 1], { filledWeeks, hasEarlierWeek, isInsideDay }))
+      return { ...toNote(statement), isGeneral: true };
+    hasEarlierWeek = true;
+    return statement;
   });
 }

@@ -1,18 +1,23 @@
 import { resolveDayReferences } from './dayReferences.js';
+import { expandWeeks } from './expandWeeks.js';
 import { demoteEmptyHeaders } from './headers.js';
 import { buildOutline } from './outline.js';
-import { expandWeeks } from './weeks.js';
 
-/** Stage 5: returns `{ weeks, notes, unclear }`, with every repeated day and week written out. */
-export function buildSchedule(statements) {
-  const outline = buildOutline(demoteEmptyHeaders(statements));
+/** "Rest 90s between all sets" is the default of each exercise of its day, week or program. */
+function shareRestTimes(outline) {
   for (const week of outline.weeks) {
     for (const day of week.days) {
       const sharedRest = day.sharedRest ?? week.sharedRest ?? outline.sharedRest;
-      day.exercises.forEach((exercise) => (exercise.sharedRest = sharedRest));
+      for (const exercise of day.exercises) exercise.sharedRest = sharedRest;
     }
   }
-  resolveDayReferences(outline);
-  const weeks = expandWeeks(outline);
-  return { weeks, notes: outline.notes, unclear: outline.unclear };
+}
+
+/** Stage 5: sorts the statements into weeks and days, with every repeated one written out. */
+export function buildSchedule(statements) {
+  const outline = buildOutline(demoteEmptyHeaders(statements));
+  shareRestTimes(outline);
+  resolveDayReferences(outline.weeks);
+  const { weeks, isTruncated } = expandWeeks(outline);
+  return { weeks, isTruncated, notes: outline.notes, unclear: outline.unclear };
 }

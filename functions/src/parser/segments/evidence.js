@@ -1,33 +1,76 @@
-import { createWordSet, hasWordIn } from '../wordSet.js';
-import { isContentWord, isQuantity } from './terms.js';
-import { ADVICE_WORDS, GROUP_WORDS, HISTORY_WORDS, SET_LABEL_WORDS } from './vocabulary.js';
+import {
+  countContentWords,
+  getDepthAfter,
+  isContentWord,
+  isQuantity,
+  isSeparator,
+  isTimes,
+  isWord,
+} from '../terms.js';
+import { ADVICE_WORDS, GROUP_WORDS, HISTORY_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_BRACKETED_WORDS = 7;
-
-// A number just before one of these describes how to move: "3 sec down", "10% incline".
+// A number beside one of these describes how to move: "3 sec down", "10% incline".
 const CUE_WORDS = createWordSet(`
   pause pauses squeeze eccentric eccentrics negative lower lowering descent down up out concentric
-  incline grade gradient effort pace speed intensity box deficit step blocks target heavier lighter
+  incline grade gradient effort pace speed box deficit step blocks target heavier lighter
   from short before after apart
 `);
 
-function isCueNumber(term, next, name) {
-  if (term.label || !next || !CUE_WORDS.has(next.value) || next === name?.terms[0]) return false;
-  return term.unit === 'percent'
-    ? next.value !== 'intensity'
-    : next.value === 'pace' ||
-        (term.unit !== 'reps' && /^(heavier|lighter|box|deficit|target)$/.test(next.value));
-}
-
-/** Returns the index at which a long comment in brackets follows the sets, or Infinity. */
-function findBracketedComment(terms) {
+/** Returns the index at which a long comment in brackets follows the numbers, or Infinity. */
+function findBracketedComment(terms, firstQuantityIndex) {
+  if (terms.at(-1).type !== 'close') return Infinity;
   const openIndex = terms.findLastIndex(({ value }) => value === '(');
   const isComment =
-    openIndex > 0 &&
-    terms.at(-1).type === 'close' &&
-    terms.slice(openIndex).filter(isContentWord).length > MAX_BRACKETED_WORDS &&
-    terms.slice(0, openIndex).some(isQuantity);
+    openIndex > firstQuantityIndex &&
+    countContentWords(terms.slice(openIndex)) > MAX_BRACKETED_WORDS;
   return isComment ? openIndex : Infinity;
+}
+
+/** "10% incline", "2:05 pace" and "5kg heavier" are never a load or a time. */
+function isCueAmount(quantity, next) {
+  if (quantity.label || quantity.unit === 'reps') return false;
+  return isOneOf(
+    next,
+    quantity.unit === 'percent' ? CUE_WORDS : 'pace heavier lighter box deficit target',
+  );
+}
+
+function rateQuantity(terms, index, { evidence, nameTerms, commentIndex }) {
+  const [previous, quantity, next] = [terms[index - 1], terms[index], terms[index + 1]];
+  const precedesWords = isContentWord(next) && next !== nameTerms[0] && !isTimes(previous);
+  const isInComment = index > commentIndex && quantity.label !== 'rest';
+  quantity.followsWords = evidence === 'weak';
+  quantity.isCue =
+    isOneOf(next, CUE_WORDS) || isOneOf(next, 'hold holds') || isOneOf(previous, CUE_WORDS);
+  if (isInComment || (precedesWords && isCueAmount(quantity, next))) quantity.evidence = 'prose';
+  else if (evidence === 'strong' && precedesWords && previous?.type !== 'at')
+    quantity.evidence = 'weak';
+  else quantity.evidence = evidence;
+}
+
+/** Punctuation ends advice, unless it is the colon of a label or stands inside a number. */
+function getEvidenceAfterPunctuation(terms, index, { evidence, depth, firstQuantityIndex }) {
+  const term = terms[index];
+  if (term.value !== ':') {
+    const isInsideNumber =
+      isSeparator(term) && !term.isSpaced && terms[index + 1]?.isSpaced === false;
+    return evidence === 'prose' && isInsideNumber ? evidence : 'strong';
+  }
+  // After the sets, "(Volume: 300)" and "Daily: 1" have labels that the parser does not know.
+  const isUnknownLabel = index > firstQuantityIndex && !isOneOf(terms[index - 1], SET_LABEL_WORDS);
+  if (isUnknownLabel && depth > 0 && !isQuantity(terms[index - 1])) return 'prose';
+  return evidence === 'prose' || isUnknownLabel ? evidence : 'strong';
+}
+
+function getEvidenceAfterWord(word, { evidence, nameTerms }) {
+  if (ADVICE_WORDS.has(word.value) || word.value === 'or') {
+    return word.start < nameTerms[0]?.start ? evidence : 'prose';
+  }
+  const isRemark =
+    isContentWord(word) && !SET_LABEL_WORDS.has(word.value) && !GROUP_WORDS.has(word.value);
+  return evidence === 'strong' && isRemark ? 'weak' : evidence;
 }
 
 /**
@@ -35,45 +78,37 @@ function findBracketedComment(terms) {
  * `weak` among other words, where it may fill a gap but causes no doubt, and `prose` in advice.
  */
 export function markEvidence(terms, name) {
-  const nameTerms = name?.terms ?? [];
-  const commentIndex = findBracketedComment(terms);
-  let evidence = 'strong';
+  const firstQuantityIndex = terms.findIndex(isQuantity);
+  if (firstQuantityIndex < 0) return;
+  const commentIndex = findBracketedComment(terms, firstQuantityIndex);
+  const state = {
+    evidence: 'strong',
+    depth: 0,
+    nameTerms: name?.terms ?? [],
+    firstQuantityIndex,
+    commentIndex,
+  };
   terms.forEach((term, index) => {
-    const next = terms[index + 1];
-    if (nameTerms.includes(term)) {
+    state.depth = getDepthAfter(term, state.depth);
+    if (state.nameTerms.includes(term)) {
       if (isQuantity(term)) term.evidence = 'prose';
-      evidence = 'strong';
-    } else if (term.type === 'open' || term.type === 'close' || term.type === 'separator') {
-      // After a value, "Level: 3" is a setting that the parser does not know.
-      const isUnknownLabel =
-        evidence === 'weak' && term.value === ':' && terms.findIndex(isQuantity) < index;
-      const continuesAdvice =
-        (evidence === 'prose' || isUnknownLabel) &&
-        (term.value === ':' || (term.type === 'separator' && !term.isSpaced && !next?.isSpaced));
-      if (!continuesAdvice) evidence = 'strong';
+      state.evidence = 'strong';
     } else if (isQuantity(term)) {
-      const isChained = terms[index - 1]?.type === 'times' || terms[index - 1]?.type === 'at';
-      // The only sets and reps after a name are its own, whatever words come between.
-      const isFirstProduct =
-        name && next?.type === 'times' && terms.findIndex(isQuantity) === index;
-      if (isFirstProduct && evidence === 'prose' && !hasWordIn(terms, HISTORY_WORDS))
-        evidence = 'weak';
-      const precedesWords = isContentWord(next) && next !== nameTerms[0] && !isChained;
-      term.evidence = evidence === 'strong' && precedesWords ? 'weak' : evidence;
-      term.followsWords = evidence === 'weak';
-      term.isCue =
-        CUE_WORDS.has(next?.value) ||
-        next?.value === 'hold' ||
-        CUE_WORDS.has(terms[index - 1]?.value);
-      if (index > commentIndex && term.label !== 'rest') term.evidence = 'prose';
-      if (isCueNumber(term, next, name) && terms[index - 1]?.type !== 'times')
-        term.evidence = 'prose';
-    } else if (term.type === 'word' && (ADVICE_WORDS.has(term.value) || term.value === 'or')) {
-      const precedesName = nameTerms.length > 0 && term.start < nameTerms[0].start;
-      if (!precedesName) evidence = 'prose';
-    } else if (isContentWord(term) && evidence === 'strong') {
-      const isStructural = SET_LABEL_WORDS.has(term.value) || GROUP_WORDS.has(term.value);
-      if (!isStructural) evidence = 'weak';
+      // The first sets and reps after a name are its own, whatever words come between.
+      const isOwnScheme = name && index === firstQuantityIndex && isTimes(terms[index + 1]);
+      if (isOwnScheme && state.evidence === 'prose' && !hasAnyOf(terms, HISTORY_WORDS))
+        state.evidence = 'weak';
+      const isQualifiedLabel =
+        state.depth > 0 &&
+        index > firstQuantityIndex &&
+        /^(?:load|reps|sets)$/.test(term.label) &&
+        isContentWord(terms[index - 1]);
+      if (isQualifiedLabel) state.evidence = 'prose';
+      rateQuantity(terms, index, state);
+    } else if (isWord(term)) {
+      state.evidence = getEvidenceAfterWord(term, state);
+    } else if (isSeparator(term) || term.type === 'open' || term.type === 'close') {
+      state.evidence = getEvidenceAfterPunctuation(terms, index, state);
     }
   });
 }

@@ -1,5 +1,6 @@
+import { createTerm, isQuantity, isWord } from '../terms.js';
+import { isOneOf } from '../wordSet.js';
 import { applyLabels } from './labels.js';
-import { createTerm } from './lexer.js';
 import { resolveNumberForms } from './numberForms.js';
 import { convertNumberWords } from './numberWords.js';
 import { mergePhrases } from './phrases.js';
@@ -19,32 +20,26 @@ const PASSES = [
 
 /** "Bar x 10" is a set with the empty bar, unless "bar" ends a name such as "toes to bar". */
 function isEmptyBar(previous, next) {
-  const isCounted = next?.type === 'times' || next?.value === 'for';
-  return isCounted && !/^(to|ez|trap|hex|t|v|straight|the|on|curl|up)$/.test(previous?.value);
+  return isOneOf(next, 'x for') && !isOneOf(previous, 'to ez trap hex t v straight the on curl up');
 }
 
 /** Settles the terms whose meaning depends on their neighbours. */
 function resolveByNeighbours(term, index, terms) {
-  const previous = terms[index - 1];
+  const previous = index > 0 ? terms[index - 1] : undefined;
   const next = terms[index + 1];
-  const isBetween = (type) => previous?.type === type && next?.type === type;
   switch (term.value) {
     case 'by':
-      return isBetween('quantity') ? createTerm('times', 'x', term) : term;
+      return isQuantity(previous) && isQuantity(next) ? createTerm('times', 'x', term) : term;
+    case 'x':
+      return isQuantity(previous) || isQuantity(next) ? term : createTerm('word', 'x', term);
     case 'bar':
       return isEmptyBar(previous, next) ? createTerm('marker', 'emptyBar', term) : term;
     case 'bodyweight':
-      return next?.type === 'word' && !/^(only|for|or|and|to)$/.test(next.value)
+      return isWord(next) && !isOneOf(next, 'only for or and to')
         ? createTerm('word', term.value, term)
         : term;
     case 'each':
-      return next?.type === 'word' && previous?.type !== 'quantity'
-        ? createTerm('word', term.value, term)
-        : term;
-    case 'x':
-      return previous?.type === 'quantity' || next?.type === 'quantity'
-        ? term
-        : createTerm('word', term.value, term);
+      return isWord(next) && !isQuantity(previous) ? createTerm('word', term.value, term) : term;
     default:
       return term;
   }

@@ -1,110 +1,134 @@
-import { createWordSet } from '../wordSet.js';
+import { isQuantity, isTimes, isWord } from '../terms.js';
+import { createWordMap, createWordSet, isOneOf } from '../wordSet.js';
 
+const MAX_GAP_TERMS = 5;
 const MIN_BARE_REST_SECONDS = 30;
 
-const PREFIX_LABELS = new Map(
-  Object.entries({
-    sets: 'sets series',
-    rounds: 'rounds',
-    reps: 'reps repetitions rep',
-    load: 'weight load wt weights',
-    rest: 'rest break recovery recover r descanso',
-    duration: 'time duration hold',
-    distance: 'distance',
-    rpe: 'rpe',
-    rir: 'rir',
-    interval: 'every',
-    cap: 'cap',
-  }).flatMap(([label, words]) => words.split(' ').map((word) => [word, label])),
-);
+const PREFIX_LABELS = createWordMap({
+  sets: 'sets series',
+  rounds: 'rounds',
+  reps: 'reps repetitions rep',
+  load: 'weight load wt weights',
+  rest: 'rest break recovery recover r descanso',
+  duration: 'time duration hold',
+  distance: 'distance',
+  rpe: 'rpe',
+  rir: 'rir',
+  interval: 'every',
+  cap: 'cap',
+});
 
-const ACCEPTED_UNITS = {
+const TIME_UNITS = ['seconds', 'm'];
+const UNITS_BY_LABEL = {
   sets: ['sets'],
   rounds: ['rounds'],
   reps: ['reps'],
   load: ['kg', 'lb', 'k'],
-  rest: ['seconds', 'm'],
-  duration: ['seconds', 'm'],
   distance: ['meters', 'm', 'k'],
-  interval: ['seconds', 'm'],
-  cap: ['seconds', 'm'],
+  rest: TIME_UNITS,
+  duration: TIME_UNITS,
+  interval: TIME_UNITS,
+  cap: TIME_UNITS,
 };
 
 const PREFIX_GAP = createWordSet(': = - ~ @ ( for of about around approx at least only up to is');
 const REST_SCOPE = createWordSet(`
   between after each every the set sets round rounds exercise exercises reps superset circuits
 `);
-const REST_SUFFIXES = createWordSet('rest off break breaks recovery between');
-const RESERVE_WORDS = createWordSet('reserve tank');
 
 function fitsLabel(quantity, label) {
-  if (quantity?.type !== 'quantity' || quantity.label || quantity.amount.min === null) return false;
-  return quantity.unit === null || Boolean(ACCEPTED_UNITS[label]?.includes(quantity.unit));
+  if (!isQuantity(quantity) || quantity.label || quantity.amount.min === null) return false;
+  return quantity.unit === null || Boolean(UNITS_BY_LABEL[label]?.includes(quantity.unit));
+}
+
+/** A number without a unit takes a label unless it starts a scheme, as in "Quad sets 3x10". */
+function mayLabelBareNumber(word, label, quantity, next) {
+  if (label === 'interval') return false;
+  if (word.value === 'r' && quantity.amount.min < MIN_BARE_REST_SECONDS) return false;
+  return !isTimes(next) || label === 'load' || label === 'rpe';
 }
 
 /** Returns the index of the quantity that the word at `index` labels, or -1. */
 function findLabelledIndex(terms, index) {
-  const label = terms[index]?.type === 'word' && PREFIX_LABELS.get(terms[index].value);
-  if (!label) return -1;
+  const word = terms[index];
+  const label = isWord(word) && PREFIX_LABELS.get(word.value);
   // "Hollow hold 30s" and "Active recovery 30 min" use the word as part of a name.
-  const endsName =
-    /^(hold|recovery|r)$/.test(terms[index].value) && terms[index - 1]?.type === 'word';
-  if (endsName) return -1;
-  let target = index + 1;
-  const isGap = ({ value }) => PREFIX_GAP.has(value) || (label === 'rest' && REST_SCOPE.has(value));
-  while (target < terms.length && target - index < 6 && isGap(terms[target])) target += 1;
-  if (!fitsLabel(terms[target], label)) return -1;
-  const isBare = terms[target].unit === null;
-  const needsUnit =
-    label === 'interval' ||
-    (terms[index].value === 'r' && terms[target].amount.min < MIN_BARE_REST_SECONDS);
-  const startsScheme = terms[target + 1]?.type === 'times' && label !== 'load' && label !== 'rpe';
-  return isBare && (needsUnit || startsScheme) ? -1 : target;
+  if (!label || (isOneOf(word, 'hold recovery r') && isWord(terms[index - 1]))) return -1;
+  const isGap = (term) =>
+    isOneOf(term, PREFIX_GAP) || (label === 'rest' && isOneOf(term, REST_SCOPE));
+  let targetIndex = index + 1;
+  while (targetIndex - index <= MAX_GAP_TERMS && isGap(terms[targetIndex])) targetIndex += 1;
+  const quantity = terms[targetIndex];
+  if (!fitsLabel(quantity, label)) return -1;
+  return quantity.unit || mayLabelBareNumber(word, label, quantity, terms[targetIndex + 1])
+    ? targetIndex
+    : -1;
 }
 
-/** Reads a label after its quantity ("90s rest", "2 RIR") as `{ label, lastIndex }`, or null. */
-function readSuffixLabel(terms, index) {
-  const quantity = terms[index];
-  let lastIndex = index + (/^(of|walk|jog)$/.test(terms[index + 1]?.value) ? 2 : 1);
-  const word = terms[lastIndex]?.value;
-  if (word === 'in' || word === 'left') {
-    const offset = terms.slice(index, index + 5).findIndex((term) => RESERVE_WORDS.has(term.value));
-    return offset > 0 ? { label: 'rir', lastIndex: index + offset } : null;
+/** Returns the index at which "between sets" and the like end after `index`. */
+function skipRestScope(terms, index) {
+  let lastIndex = index;
+  while (isOneOf(terms[lastIndex + 1], REST_SCOPE) && findLabelledIndex(terms, lastIndex + 1) < 0)
+    lastIndex += 1;
+  return lastIndex;
+}
+
+/** Reads a label before its quantity: "rest 90s", "RPE 8", "Sets: 3". */
+function readPrefixLabel(terms, index) {
+  const quantityIndex = findLabelledIndex(terms, index);
+  if (quantityIndex < 0) return null;
+  const label = PREFIX_LABELS.get(terms[index].value);
+  return {
+    label,
+    quantityIndex,
+    lastIndex: label === 'rest' ? skipRestScope(terms, quantityIndex) : quantityIndex,
+  };
+}
+
+function isRestSuffix(terms, index) {
+  if (terms[index]?.value === 'recovery')
+    return !isOneOf(terms[index + 1], 'run ride jog walk swim');
+  return isOneOf(terms[index], 'rest off break breaks between');
+}
+
+/** Reads a label after its quantity: "90s rest", "2 RIR", "2 reps in reserve". */
+function readSuffixLabel(terms, quantityIndex) {
+  const quantity = terms[quantityIndex];
+  const index = quantityIndex + (isOneOf(terms[quantityIndex + 1], 'of walk jog') ? 2 : 1);
+  const word = terms[index];
+  if (!isWord(word) || isTimes(terms[quantityIndex - 1])) return null;
+  if (isOneOf(word, 'in left')) {
+    const offset = terms.slice(index, index + 4).findIndex((term) => isOneOf(term, 'reserve tank'));
+    return offset > 0 ? { label: 'rir', quantityIndex, lastIndex: index + offset } : null;
   }
-  if (terms[index - 1]?.type === 'times') return null;
-  const labelledIndex = findLabelledIndex(terms, lastIndex);
-  if (labelledIndex >= 0 && terms[lastIndex + 1].value !== '-') return null;
-  if (/^(rpe|rir|cap)$/.test(word) && fitsLabel(quantity, word)) return { label: word, lastIndex };
-  if (!REST_SUFFIXES.has(word) || !quantity.unit || !fitsLabel(quantity, 'rest')) return null;
-  if (word === 'recovery' && /^(run|ride|jog|walk|swim)$/.test(terms[lastIndex + 1]?.value))
-    return null;
-  while (REST_SCOPE.has(terms[lastIndex + 1]?.value)) lastIndex += 1;
-  return { label: 'rest', lastIndex };
+  if (findLabelledIndex(terms, index) >= 0 && terms[index + 1].value !== '-') return null;
+  if (isOneOf(word, 'rpe rir cap'))
+    return fitsLabel(quantity, word.value)
+      ? { label: word.value, quantityIndex, lastIndex: index }
+      : null;
+  const isRest = quantity.unit && isRestSuffix(terms, index) && fitsLabel(quantity, 'rest');
+  return isRest ? { label: 'rest', quantityIndex, lastIndex: skipRestScope(terms, index) } : null;
 }
 
 /** Merges labels such as "rest", "RPE" and "Sets:" into the quantity that they describe. */
 export function applyLabels(terms) {
   const labelled = [];
   for (let index = 0; index < terms.length; index += 1) {
-    const term = terms[index];
-    const targetIndex = findLabelledIndex(terms, index);
-    const suffix = term.type === 'quantity' ? readSuffixLabel(terms, index) : null;
-    if (targetIndex >= 0) {
-      const label = PREFIX_LABELS.get(term.value);
-      index = targetIndex;
-      while (
-        label === 'rest' &&
-        REST_SCOPE.has(terms[index + 1]?.value) &&
-        findLabelledIndex(terms, index + 1) < 0
-      ) {
-        index += 1;
-      }
-      labelled.push({ ...terms[targetIndex], label, start: term.start, end: terms[index].end });
-    } else if (suffix) {
-      index = suffix.lastIndex;
-      labelled.push({ ...term, label: suffix.label, end: terms[index].end });
+    const match = isQuantity(terms[index])
+      ? readSuffixLabel(terms, index)
+      : readPrefixLabel(terms, index);
+    if (match) {
+      const { label, quantityIndex, lastIndex } = match;
+      labelled.push(
+        Object.assign(terms[quantityIndex], {
+          label,
+          start: terms[index].start,
+          end: terms[lastIndex].end,
+        }),
+      );
+      index = lastIndex;
     } else {
-      labelled.push(term);
+      labelled.push(terms[index]);
     }
   }
   return labelled;

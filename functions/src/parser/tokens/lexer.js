@@ -1,4 +1,5 @@
 import moo from 'moo';
+import { createTerm } from '../terms.js';
 
 const LETTER = '[a-zß-öø-\\u1fff\\u3040-\\ud7ff]';
 
@@ -8,7 +9,7 @@ const lexer = moo.compile({
   clock: /(?:\d\d?:[0-5]\d|\d\d?|(?<![a-wyz\d)])):[0-5]\d(?![\dkl]|\.\d)/,
   number: /\d+(?:\.\d+)?|(?<![\w.])\.\d+/,
   // "x" multiplies unless it begins a word, as in "X-band walk".
-  times: /×|(?<=\d)x|x(?![a-z]|-[a-z])|x(?=max|amrap|fail)/,
+  times: { match: /×|(?<=\d)x|x(?![a-z]|-[a-z])|x(?=max|amrap|fail)/, value: () => 'x' },
   word: [
     // The "kg" of "60kgx5", but not the "bo" of "box3x5".
     /[a-z]+?(?<!ma|bo|he|tr|fle|ple|si|pro)(?=x ?\d)/,
@@ -19,18 +20,12 @@ const lexer = moo.compile({
   close: [')', ']', '}'],
   symbol: ['%', '#', '°', '"', "''", "'", '&'],
   separator: [
-    { match: /[-=]+>|→/, value: () => '>' },
+    { match: /[-=]{1,3}>|→/, value: () => '>' },
     { match: /[-–—]+/, value: () => '-' },
     { match: /\.{2,}/, value: () => '…' },
     { match: /[^]/, lineBreaks: true },
   ],
 });
-
-/** Creates a term that covers the source text from `firstToken` to `lastToken`. */
-export function createTerm(type, value, firstToken, lastToken = firstToken) {
-  const { start, isSpaced } = firstToken;
-  return { type, value, start, end: lastToken.end, isSpaced };
-}
 
 /** Splits a line into lower-case tokens, each with its offsets and whether a space precedes it. */
 export function tokenize(text) {
@@ -38,11 +33,21 @@ export function tokenize(text) {
   let isSpaced = true;
   lexer.reset(text.toLowerCase());
   for (let token = lexer.next(); token; token = lexer.next()) {
-    const { type, value, offset } = token;
-    if (type !== 'space') {
-      tokens.push({ type, value, start: offset, end: offset + token.text.length, isSpaced });
-    }
+    const { type, value, offset: start } = token;
+    if (type !== 'space')
+      tokens.push(createTerm(type, value, { start, end: start + token.text.length, isSpaced }));
     isSpaced = type === 'space';
   }
   return tokens;
+}
+
+/** Joins the values of `count` tokens from `index` if no space parts them, or returns ''. */
+export function joinTight(tokens, index, count) {
+  let text = tokens[index].value;
+  for (let offset = 1; offset < count; offset += 1) {
+    const token = tokens[index + offset];
+    if (!token || token.isSpaced) return '';
+    text += token.value;
+  }
+  return text;
 }

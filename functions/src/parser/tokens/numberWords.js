@@ -1,4 +1,5 @@
-import { createTerm } from './lexer.js';
+import { createTerm, isTimes, isWord } from '../terms.js';
+import { isOneOf } from '../wordSet.js';
 import { UNITS } from './units.js';
 
 const SMALL_NUMBERS = `one two three four five six seven eight nine ten eleven twelve thirteen
@@ -10,40 +11,43 @@ export const NUMBER_WORDS = new Map([
   ...TENS.map((word, index) => [word, (index + 2) * 10]),
 ]);
 
+const isLargeUnit = (token) => UNITS.get(token?.value)?.factor > 1;
+
 function readSpelledNumber(tokens, startIndex) {
   let total = NUMBER_WORDS.get(tokens[startIndex].value);
   let lastIndex = startIndex;
   for (;;) {
-    const skipCount = total % 100 === 0 && tokens[lastIndex + 1]?.value === 'and' ? 2 : 1;
-    const next = NUMBER_WORDS.get(tokens[lastIndex + skipCount]?.value);
+    const step = total % 100 === 0 && tokens[lastIndex + 1]?.value === 'and' ? 2 : 1;
+    const next = NUMBER_WORDS.get(tokens[lastIndex + step]?.value);
     if (next === 100 && total < 10) total *= 100;
     else if (total % 100 === 0 && next < 100) total += next;
     else if (total >= 20 && total % 10 === 0 && next < 10) total += next;
     else return { amount: total, lastIndex };
-    lastIndex += skipCount;
+    lastIndex += step;
   }
 }
 
-/** "One" and "a" count only beside a unit or a multiplier: "one set", but not "last one". */
+/** "One set" counts, while "last one", "one arm row" and "two hand swing" do not. */
+function isCounting(tokens, index) {
+  const [previous, { value }, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (isOneOf(previous, 'first last other next')) return false;
+  if (value === 'one')
+    return UNITS.has(next?.value) || isOneOf(next, 'hundred x by') || isTimes(previous);
+  return value !== 'two' || !/^(?:hand|arm|leg|db|dumbbell|kb|kettlebell)/.test(next?.value);
+}
+
 function readNumberWord(tokens, index) {
   const { value } = tokens[index];
-  const next = tokens[index + 1]?.value;
   if (value === 'half') {
-    const lastIndex = next === 'a' || next === 'an' ? index + 1 : index;
-    return UNITS.get(tokens[lastIndex + 1]?.value)?.factor > 1 ? { amount: 0.5, lastIndex } : null;
+    const lastIndex = isOneOf(tokens[index + 1], 'a an') ? index + 1 : index;
+    return isLargeUnit(tokens[lastIndex + 1]) ? { amount: 0.5, lastIndex } : null;
   }
   if (value === 'a' || value === 'an') {
-    return UNITS.get(next)?.factor > 1 ? { amount: 1, lastIndex: index } : null;
+    return isLargeUnit(tokens[index + 1]) ? { amount: 1, lastIndex: index } : null;
   }
-  if (
-    !NUMBER_WORDS.has(value) ||
-    (value === 'two' && /^(hand|arm|leg|db|dumbbell|kb|kettlebell)/.test(next))
-  )
-    return null;
-  if (/^(first|last|other|next)$/.test(tokens[index - 1]?.value)) return null;
-  const isCounted = UNITS.has(next) || ['hundred', 'x', 'by'].includes(next);
-  if (value === 'one' && !isCounted && tokens[index - 1]?.type !== 'times') return null;
-  return readSpelledNumber(tokens, index);
+  return NUMBER_WORDS.has(value) && isCounting(tokens, index)
+    ? readSpelledNumber(tokens, index)
+    : null;
 }
 
 /** Replaces spelled-out numbers with number tokens. */
@@ -51,7 +55,7 @@ export function convertNumberWords(tokens) {
   const converted = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    const match = token.type === 'word' ? readNumberWord(tokens, index) : null;
+    const match = isWord(token) ? readNumberWord(tokens, index) : null;
     if (match) {
       converted.push(createTerm('number', String(match.amount), token, tokens[match.lastIndex]));
       index = match.lastIndex;

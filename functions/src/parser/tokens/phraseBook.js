@@ -65,6 +65,8 @@ export const PHRASE_BOOK = [
   ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
   ['word', 'rest pause', split('rest pause, rest / pause')],
   ['word', 'dead stop', split('dead stop')],
+  ['word', 'assisted', split('weight assisted')],
+  ['word', 'in and out', split('in and out, in and outs, in & out, in & outs')],
   ['word', 'touch and go', split('touch and go, touch n go, touch & go')],
   ['word', 'rm', split('rep max, reps max')],
   ['word', 'training max', split('training max, working max, tm, true max')],

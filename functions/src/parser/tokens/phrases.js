@@ -1,14 +1,15 @@
-import { createTerm } from './lexer.js';
+import { createTerm, isWord } from '../terms.js';
 import { PHRASE_BOOK } from './phraseBook.js';
 import { UNITS } from './units.js';
 
 function buildPhraseTrie() {
-  const root = { children: new Map() };
+  const createNode = () => ({ children: new Map(), phrase: null });
+  const root = createNode();
   for (const [type, value, spellings] of PHRASE_BOOK) {
     for (const spelling of spellings) {
       let node = root;
       for (const tokenValue of spelling.split(' ')) {
-        if (!node.children.has(tokenValue)) node.children.set(tokenValue, { children: new Map() });
+        if (!node.children.has(tokenValue)) node.children.set(tokenValue, createNode());
         node = node.children.get(tokenValue);
       }
       node.phrase = { type, value };
@@ -30,20 +31,27 @@ function matchLongestPhrase(tokens, startIndex) {
   return match;
 }
 
-function isHyphen(token, index, tokens) {
-  if (token.value !== '-' || token.isSpaced) return false;
-  const next = tokens[index + 1];
-  return tokens[index - 1]?.type === 'word' && next?.type === 'word' && !next.isSpaced;
+function isHyphen(tokens, index) {
+  const { value, isSpaced } = tokens[index];
+  if (value !== '-' || isSpaced) return false;
+  return isWord(tokens[index - 1]) && isWord(tokens[index + 1]) && !tokens[index + 1].isSpaced;
 }
 
 /** Drops the hyphens between words, and marks those words as parts of a compound. */
 function dropHyphens(tokens) {
-  return tokens.filter((token, index) => {
-    if (!isHyphen(token, index, tokens)) return true;
+  return tokens.filter((_, index) => {
+    if (!isHyphen(tokens, index)) return true;
     tokens[index - 1].isCompound = true;
     tokens[index + 1].isCompound = true;
     return false;
   });
+}
+
+/** The slash of "3x8 / leg press" or "knee/leg raise" starts a name; that of "3x8/leg" does not. */
+function isSlashBeforeName(tokens, index, lastIndex) {
+  if (tokens[index].value !== '/' || !isWord(tokens[lastIndex + 1])) return false;
+  const previous = tokens[index - 1];
+  return tokens[index].isSpaced || (isWord(previous) && !UNITS.has(previous.value));
 }
 
 /** Merges each phrase of the phrase book into one term, whatever its hyphens. */
@@ -52,14 +60,7 @@ export function mergePhrases(allTokens) {
   const terms = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const match = matchLongestPhrase(tokens, index);
-    // The slash of "3x8 / leg press" separates exercises; that of "3x8/leg" does not.
-    const followsName = tokens[index - 1]?.type === 'word' && !UNITS.has(tokens[index - 1].value);
-    const startsNextName =
-      match &&
-      tokens[index].value === '/' &&
-      (tokens[index].isSpaced || followsName) &&
-      tokens[match.lastIndex + 1]?.type === 'word';
-    if (match && !startsNextName) {
+    if (match && !isSlashBeforeName(tokens, index, match.lastIndex)) {
       const { type, value } = match.phrase;
       terms.push(createTerm(type, value, tokens[index], tokens[match.lastIndex]));
       index = match.lastIndex;

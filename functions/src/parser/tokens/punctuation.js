@@ -1,30 +1,38 @@
-import { createWordSet } from '../wordSet.js';
-import { createTerm } from './lexer.js';
+import { createTerm, isNumber, isWord } from '../terms.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
 
 const MAX_BRACKETED_WORDS = 3;
+const MAX_LEADING_AMOUNT_TOKENS = 4;
 const ABBREVIATIONS = createWordSet(`
-  alt std lat ext inc incl dec decl ham tri bi db bb kb med rev ab st wt conv rom bulg mil sec secs min mins lb lbs ft ea w
+  alt std lat ext inc incl dec decl ham tri bi db bb kb med rev ab st wt conv rom bulg mil
+  sec secs min mins lb lbs ft ea w
 `);
 
 /** The dot of "Alt. DB curls" or "2 min. rest" ends no sentence. */
 function isAbbreviationDot(token, index, tokens) {
-  if (token.value !== '.' || token.isSpaced || !ABBREVIATIONS.has(tokens[index - 1]?.value))
+  if (token.value !== '.' || token.isSpaced || !isOneOf(tokens[index - 1], ABBREVIATIONS))
     return false;
-  const isUnit = tokens[index - 2]?.type === 'number';
-  return (
-    !isUnit || index <= 4 || /^(rest|hold|x|perSide|each|of|on|off)$/.test(tokens[index + 1]?.value)
-  );
+  const endsUnit = isNumber(tokens[index - 2]) && index > MAX_LEADING_AMOUNT_TOKENS;
+  return !endsUnit || isOneOf(tokens[index + 1], 'rest hold x perSide each of on off');
 }
 
 /** Returns the index that closes brackets in mid-name, as in "Ring (RTO) push ups", or -1. */
 function findMidNameClose(tokens, index) {
-  if (tokens[index].type !== 'open' || tokens[index - 1]?.type !== 'word') return -1;
+  if (tokens[index].type !== 'open' || !isWord(tokens[index - 1])) return -1;
   let closeIndex = index + 1;
-  while (tokens[closeIndex]?.type === 'word' && closeIndex - index <= MAX_BRACKETED_WORDS)
-    closeIndex += 1;
+  while (isWord(tokens[closeIndex]) && closeIndex - index <= MAX_BRACKETED_WORDS) closeIndex += 1;
   const next = tokens[closeIndex + 1];
-  const continuesName = next?.type === 'word' && !/^(for|with|at|to|and|or)$/.test(next.value);
+  const continuesName = isWord(next) && !isOneOf(next, 'for with at to and or');
   return tokens[closeIndex]?.type === 'close' && continuesName ? closeIndex : -1;
+}
+
+/** Before any number, "/" and "+" between words read as "or" and "plus". */
+function readConjunction(tokens, index, followsNumber) {
+  const { value, isSpaced } = tokens[index];
+  if ((value !== '/' && value !== '+') || !isWord(tokens[index - 1]) || !isWord(tokens[index + 1]))
+    return null;
+  if (value === '/') return followsNumber && isSpaced ? null : 'or';
+  return followsNumber ? null : 'plus';
 }
 
 /** Absorbs the punctuation that stands inside a name, so that it does not split the name. */
@@ -34,18 +42,14 @@ export function absorbNamePunctuation(allTokens) {
   let followsNumber = false;
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    const joinsWords = tokens[index - 1]?.type === 'word' && tokens[index + 1]?.type === 'word';
     const closeIndex = followsNumber ? -1 : findMidNameClose(tokens, index);
-    followsNumber ||= token.type === 'number';
+    const conjunction = readConjunction(tokens, index, followsNumber);
+    followsNumber ||= isNumber(token);
     if (closeIndex >= 0) {
       terms.push(createTerm('word', 'brackets', token, tokens[closeIndex]));
       index = closeIndex;
-    } else if (joinsWords && token.value === '/' && !(followsNumber && token.isSpaced)) {
-      terms.push(createTerm('word', 'or', token));
-    } else if (joinsWords && token.value === '+' && !followsNumber) {
-      terms.push({ ...createTerm('word', 'and', token), isPairing: true });
     } else {
-      terms.push(token);
+      terms.push(conjunction ? createTerm('word', conjunction, token) : token);
     }
   }
   return terms;

@@ -49,5 +49,3 @@ export const DESCRIPTIVE_LABELS = createWordSet(`
   zone z figure trap
   week wk day phase block cycle month part option variation version number age #
 `);
-
-export const FREQUENCY_WORDS = createWordSet('week wk day daily weekly month');

@@ -1,4 +1,4 @@
-import { createWordSet } from '../wordSet.js';
+import { createWordSet } from './wordSet.js';
 
 /** Words that only hold a prescription together. Alone, they are not worth a note. */
 export const FILLER_WORDS = createWordSet(`
@@ -67,7 +67,7 @@ export const VARIANT_WORDS = createWordSet(`
 /** Words that say which sets of one exercise are meant. */
 export const SET_LABEL_WORDS = createWordSet(`
   top_set back_off drop_set work_up warm_up top working last final second third heavy light
-  moderate medium easy hard pace ramp ramping pyramid across straight main volume target
+  moderate medium easy hard pace ramp ramping pyramid across straight main
 `);
 
 /** Things that a trainer counts but that are not exercises. */
@@ -85,7 +85,8 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
   all everything exercises movements moves stations following below above these
 `);
 
-/** Words that point at exercises without naming them. */
-export const VAGUE_WORDS = createWordSet(`
-  thing things thingy stuff bits usual whatever whichever something tbd tbc tba
+/** Labels of facts about a program: "Format: two 25-minute routines". */
+export const METADATA_WORDS = createWordSet(`
+  structure format order range overview summary schedule split guideline profile focus why how title
+  description tags labels date duration frequency equipment level goal goals
 `);

@@ -1,19 +1,19 @@
+import { isNumber, isTimes, isWord } from '../terms.js';
 import { NUMBER_WORDS } from '../tokens/numberWords.js';
 import { UNITS } from '../tokens/units.js';
-import { createWordSet } from '../wordSet.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
 
 const RANGE_LINKS = createWordSet('- to through thru');
 const LIST_LINKS = createWordSet(', / & + and');
 
 /** Reads the number of a week or day. A number that starts a prescription ("3x5") is none. */
 export function readOrdinal(tokens, index, isFirst) {
-  const token = tokens[index];
-  const next = tokens[index + 1];
-  const number = token?.type === 'number' ? Number(token.value) : NUMBER_WORDS.get(token?.value);
-  if (!Number.isInteger(number) || next?.type === 'times' || UNITS.has(next?.value)) return null;
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  const number = isNumber(token) ? Number(token.value) : NUMBER_WORDS.get(token?.value);
+  if (!Number.isSafeInteger(number) || isTimes(next) || UNITS.has(next?.value)) return null;
   // In "Day 1 - 20 squats", the second number counts reps.
   const countsWords =
-    !isFirst && token.isSpaced && next?.type === 'word' && /^[-,]$/.test(tokens[index - 1].value);
+    !isFirst && token.isSpaced && isWord(next) && isOneOf(tokens[index - 1], '- ,');
   return countsWords ? null : number;
 }
 
@@ -27,12 +27,13 @@ export function readRanges(tokens, startIndex, readItem) {
   const ranges = [{ first, last: first }];
   let endIndex = startIndex + 1;
   for (;;) {
-    const link = tokens[endIndex]?.value;
-    const linkLength = link === ',' && LIST_LINKS.has(tokens[endIndex + 1]?.value) ? 2 : 1;
-    const isLinked = RANGE_LINKS.has(link) || LIST_LINKS.has(link);
-    const item = isLinked ? readItem(tokens, endIndex + linkLength, false) : null;
+    const link = tokens[endIndex];
+    const isRange = isOneOf(link, RANGE_LINKS);
+    const linkLength = link?.value === ',' && isOneOf(tokens[endIndex + 1], LIST_LINKS) ? 2 : 1;
+    const item =
+      isRange || isOneOf(link, LIST_LINKS) ? readItem(tokens, endIndex + linkLength, false) : null;
     if (item === null) return { ranges, endIndex };
-    if (RANGE_LINKS.has(link)) ranges.at(-1).last = item;
+    if (isRange) ranges.at(-1).last = item;
     else ranges.push({ first: item, last: item });
     endIndex += linkLength + 1;
   }

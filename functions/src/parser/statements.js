@@ -1,9 +1,8 @@
-import { hasScheme, isSetCount, isValue, isVolume, sliceText } from '../segments/terms.js';
+import { hasScheme, isSetCount, isVolume, sliceText } from './terms.js';
 
 const MAX_SKIPPED_NOTES = 4;
 
 export const isExercise = (statement) => statement?.type === 'exercise';
-export const isNote = (statement) => statement?.type === 'note';
 
 /** Tells whether a statement is a line of numbers that includes reps, a time or a distance. */
 export function isVolumeLine(statement) {
@@ -15,9 +14,7 @@ export function hasVolume(exercise) {
 }
 
 export function hasOwnSets(exercise) {
-  return exercise.parts.some(
-    ({ terms }) => hasScheme(terms) || terms.some((term) => isValue(term) && isSetCount(term)),
-  );
+  return exercise.parts.some(({ terms }) => hasScheme(terms) || terms.some(isSetCount));
 }
 
 export function isNameOnly(statement) {
@@ -27,7 +24,8 @@ export function isNameOnly(statement) {
 /** Returns the index of the first statement after `index` that is not a note, within a few. */
 export function findNextIndex(statements, index) {
   let nextIndex = index + 1;
-  while (isNote(statements[nextIndex]) && nextIndex - index <= MAX_SKIPPED_NOTES) nextIndex += 1;
+  while (statements[nextIndex]?.type === 'note' && nextIndex - index <= MAX_SKIPPED_NOTES)
+    nextIndex += 1;
   return nextIndex;
 }
 
@@ -41,14 +39,24 @@ export function toNote(statement) {
   return { type: 'note', line: statement.line, text: getStatementText(statement) };
 }
 
+export function toHeading(statement, rank) {
+  return {
+    type: 'heading',
+    line: statement.line,
+    text: getStatementText(statement),
+    terms: [],
+    rank,
+  };
+}
+
+export function toUnclear(statement, doubt) {
+  return { type: 'unclear', line: statement.line, text: getStatementText(statement), doubt };
+}
+
 /** Tells whether `line` is set off from `parentLine` as one of its sub-items. */
 export function isNestedUnder(line, parentLine) {
   if (line === parentLine || line.headingStyle) return false;
-  const isDeeperList = line.listStyle !== '' && line.listStyle !== parentLine.listStyle;
-  return (
-    line.indent > parentLine.indent ||
-    (isDeeperList &&
-      line.indent === parentLine.indent &&
-      (parentLine.listStyle === '' || parentLine.listStyle === 'ordinal'))
-  );
+  if (line.indent !== parentLine.indent) return line.indent > parentLine.indent;
+  const mayHaveSubItems = parentLine.listStyle === '' || parentLine.listStyle === 'ordinal';
+  return mayHaveSubItems && line.listStyle !== '' && line.listStyle !== parentLine.listStyle;
 }

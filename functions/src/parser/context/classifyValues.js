@@ -1,0 +1,111 @@
+// A line of numbers without a name is one of:
+//   continuation  more of the open exercise above it
+//   prefix        the sets of the name below it
+//   block         numbers for a list of exercises
+//   rest          a rest time for the whole day or program
+//   orphan        sets that belong to nothing, which are flagged
+//   note          a remark
+import { opensBlock } from '../segments/instructions.js';
+import { findNextIndex, hasOwnSets, hasVolume, isNameOnly, isNestedUnder } from '../statements.js';
+import { hasScheme, isContentWord, isIntensity, isValue, isVolume, isWeight } from '../terms.js';
+import { GROUP_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
+import {
+  givesCount,
+  givesOnlyRest,
+  givesSessionLength,
+  givesVolume,
+  isWordy,
+  labelsFurtherSets,
+  lacksSets,
+  logsSet,
+  speaksOfSeveralExercises,
+} from './valueFacts.js';
+
+const givesLoad = (terms) => terms.some((term) => term.type === 'at' || isIntensity(term));
+
+function describeSurroundings(statements, index, open) {
+  const nextIndex = findNextIndex(statements, index);
+  const next = statements[nextIndex];
+  const nextLacksSets = lacksSets(statements, nextIndex);
+  const followsNameList = isNameOnly(statements[index - 1]) && isNameOnly(statements[index - 2]);
+  return {
+    open,
+    next,
+    nextLacksSets,
+    followsNameList,
+    headsList: nextLacksSets && !next.line.followsBlank,
+    isAwaited:
+      open !== null &&
+      !hasVolume(open) &&
+      !(followsNameList && statements[index].line.followsBlank),
+    isStacked: open !== null && open.parts.length > 1,
+  };
+}
+
+function classifyRest({ terms, line }, { open, isStacked }) {
+  const isGeneral =
+    speaksOfSeveralExercises(terms) ||
+    isWordy(terms) ||
+    /round|circuit|exercises/i.test(line.text) ||
+    (/between/i.test(line.text) && !isStacked);
+  return open && !isGeneral && !line.followsBlank ? 'continuation' : 'rest';
+}
+
+function continuesSets({ terms, line }, exercise) {
+  if (exercise.followsValues) return false;
+  const [{ terms: firstTerms }] = exercise.parts;
+  if (!firstTerms.some(isVolume) || labelsFurtherSets(terms) || logsSet(terms)) return true;
+  return (
+    isNestedUnder(line, exercise.line) ||
+    (!line.followsBlank && givesLoad(terms) && givesLoad(firstTerms))
+  );
+}
+
+function looksLikeSets(terms) {
+  const isMeasured = terms.some((term) => isWeight(term) || term.unit === 'reps');
+  return hasScheme(terms)
+    ? !isWordy(terms)
+    : isMeasured && terms.filter(isValue).length > 1 && !terms.some(isContentWord);
+}
+
+function classifyVolume(statement, { open, next, nextLacksSets, headsList }) {
+  const { terms, line } = statement;
+  const startsNameList = line.followsBlank && headsList && isNameOnly(next);
+  if (open && !startsNameList && continuesSets(statement, open)) return 'continuation';
+  if (givesSessionLength(terms)) return 'note';
+  if (isNameOnly(next) && nextLacksSets) return 'block';
+  if (isNameOnly(next) && (!open || open.followsValues) && !next.line.followsBlank) return 'prefix';
+  return looksLikeSets(terms) ? 'orphan' : 'note';
+}
+
+/** "370 x 5 (happy with these)" logs a set, whatever its remark says. */
+function startsWithOwnSets(terms, { isStacked, isAwaited, followsNameList, headsList }) {
+  const expectsSets = isStacked || (isAwaited && !followsNameList);
+  return expectsSets && !headsList && isValue(terms[0]) && hasScheme(terms);
+}
+
+/** Classifies the `values` statement at `index`. `open` is the exercise above it, or null. */
+export function classifyValues(statements, index, open) {
+  const statement = statements[index];
+  const { terms, isInline, isTentative } = statement;
+  if (isInline) return 'block';
+  const surroundings = describeSurroundings(statements, index, open);
+  const { isAwaited, followsNameList, headsList, isStacked } = surroundings;
+  const isBlock = terms.some(opensBlock);
+  if (isTentative) return isAwaited && !followsNameList ? 'continuation' : 'note';
+  if (!isBlock && givesOnlyRest(terms)) return classifyRest(statement, surroundings);
+  const isAboutList = speaksOfSeveralExercises(terms) || hasAnyOf(terms, GROUP_WORDS);
+  if (isAboutList && !startsWithOwnSets(terms, surroundings)) return 'block';
+  if (isBlock && headsList && statement.line.followsBlank) return 'block';
+  if (isAwaited)
+    return followsNameList && (isBlock || hasAnyOf(terms, 'each')) ? 'block' : 'continuation';
+  if (isBlock) return open && hasOwnSets(open) && !headsList ? 'note' : 'block';
+  if (givesVolume(terms))
+    return followsNameList ? 'block' : classifyVolume(statement, surroundings);
+  if (givesCount(terms))
+    return isStacked && !hasOwnSets(open) && !headsList ? 'continuation' : 'block';
+  return open && !isWordy(terms) && !terms.some(({ evidence }) => evidence === 'weak')
+    ? 'continuation'
+    : 'note';
+}

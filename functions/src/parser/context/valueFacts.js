@@ -1,0 +1,89 @@
+// What a line of numbers without a name says by itself.
+import { RANGES } from '@chalkpost/domain/limits';
+import { findNextIndex, hasOwnSets, hasVolume, isExercise, isVolumeLine } from '../statements.js';
+import {
+  countContentWords,
+  hasScheme,
+  isIntensity,
+  isSetCount,
+  isTimes,
+  isValue,
+  isVolume,
+} from '../terms.js';
+import { SET_LABEL_WORDS, SHARED_SCOPE_WORDS } from '../vocabulary.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
+
+const MAX_ROUND_COUNT = 10;
+const MAX_PLAIN_WORDS = 2;
+const MIN_SESSION_SECONDS = 300;
+
+/** "x3" or "3x" with no other number counts rounds. */
+function isBareMultiplier(terms) {
+  const [value, ...otherValues] = terms.filter((term) => isValue(term) && !term.label);
+  return (
+    otherValues.length === 0 &&
+    value?.unit === null &&
+    value.amount.max <= MAX_ROUND_COUNT &&
+    terms.some(isTimes)
+  );
+}
+
+export function givesVolume(terms) {
+  const hasPlainVolume = terms.some((term) => isVolume(term) && term.evidence === 'strong');
+  return !isBareMultiplier(terms) && (hasPlainVolume || hasScheme(terms));
+}
+
+export const givesCount = (terms) => terms.some(isSetCount) || isBareMultiplier(terms);
+export const isWordy = (terms) => countContentWords(terms) > MAX_PLAIN_WORDS;
+
+export function givesOnlyRest(terms) {
+  const values = terms.filter(isValue);
+  return values.length > 0 && values.every(({ label }) => label === 'rest');
+}
+
+/** "All of these", "each exercise". */
+export function speaksOfSeveralExercises(terms) {
+  const isEachExercise = (term, index) =>
+    isOneOf(term, 'each every per') &&
+    isOneOf(terms[index + 1], 'exercise move movement station lift');
+  return hasAnyOf(terms, SHARED_SCOPE_WORDS) || terms.some(isEachExercise);
+}
+
+/** "45 minutes" above a list is the length of the workout, not of each exercise. */
+export function givesSessionLength(terms) {
+  return terms.some(
+    (term) =>
+      isValue(term) &&
+      term.unit === 'seconds' &&
+      term.amount.min * term.factor >= MIN_SESSION_SECONDS,
+  );
+}
+
+/** "Back-off: 3x5", "Set 2: …", "then 2x8". */
+export function labelsFurtherSets(terms) {
+  return (
+    hasAnyOf(terms, SET_LABEL_WORDS) ||
+    hasAnyOf(terms, 'then + lastSet') ||
+    terms.some(({ type, label }) => type === 'ordinal' || label === 'duration')
+  );
+}
+
+/** "100x5" or "5 x 100kg". */
+export function logsSet(terms) {
+  return terms.some((term, index) => {
+    if (isIntensity(term)) return isTimes(terms[index - 1]) || isTimes(terms[index + 1]);
+    return isValue(term) && term.amount.min > RANGES.sets.max && isTimes(terms[index + 1]);
+  });
+}
+
+/** Tells whether the exercise at `index` has no sets, on its line or on the lines below it. */
+export function lacksSets(statements, index) {
+  const statement = statements[index];
+  if (!isExercise(statement) || hasOwnSets(statement)) return false;
+  const next = statements[findNextIndex(statements, index)];
+  return (
+    hasVolume(statement) ||
+    next?.type !== 'values' ||
+    !(isVolumeLine(next) || next.terms.some(isSetCount))
+  );
+}

@@ -1,0 +1,98 @@
+import { isNumber, isSeparator, isWord } from '../terms.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
+import { measureDate } from './dates.js';
+import { HEADING_RANKS, rankHeading } from './headings.js';
+import { DAY_NOUNS, readNumberedDays } from './numberedDays.js';
+import { readWeekdays, WEEKDAYS } from './weekdays.js';
+
+const MAX_LEAD_IN_TOKENS = 8;
+const MAX_PUNCTUATION_TOKENS = 3;
+const MAX_TITLE_TOKENS = 4;
+// After one of these, a day is being talked about rather than introduced.
+const REFERRING_WORDS = createWordSet(`
+  if last since from as than until till by is was repeat see like after before job done did missed
+  except
+`);
+
+const isPunctuation = (token) =>
+  isSeparator(token) || token?.type === 'open' || token?.type === 'close';
+
+function skipPunctuation(tokens, startIndex) {
+  let index = startIndex;
+  while (index - startIndex < MAX_PUNCTUATION_TOKENS && isPunctuation(tokens[index])) index += 1;
+  return index;
+}
+
+/** "3/14" or "14.3." starts a day if it stands alone, or before a weekday or a workout's title. */
+function startsWithShortDate(tokens) {
+  const length = isOneOf(tokens[1], '/ . st nd rd th') ? measureDate(tokens, 0, true) : 0;
+  if (length === 0 || length > 3) return false;
+  const rest = tokens.slice(skipPunctuation(tokens, length));
+  if (rest.length === 0 || WEEKDAYS.has(rest[0].value)) return true;
+  return rest.length <= MAX_TITLE_TOKENS && rankHeading(rest) !== null;
+}
+
+function readDate(tokens, index, allowsShort) {
+  const length = measureDate(
+    tokens,
+    index,
+    allowsShort || (index === 0 && startsWithShortDate(tokens)),
+  );
+  return length > 0 ? { isDated: true, endIndex: index + length } : null;
+}
+
+/**
+ * Reads the labels of a day from `startIndex`: weekdays, a day number and a date, in any order.
+ * Returns `{ weekdays, keys, isDated, startIndex, endIndex }` or null.
+ */
+export function readDayLabel(tokens, startIndex) {
+  const label = { weekdays: [], keys: [], isDated: false, startIndex, endIndex: startIndex };
+  for (let index = startIndex; ; index = skipPunctuation(tokens, label.endIndex)) {
+    const part =
+      (label.weekdays.length === 0 && readWeekdays(tokens, index)) ||
+      (label.keys.length === 0 && readNumberedDays(tokens, index)) ||
+      (!label.isDated && readDate(tokens, index, index > startIndex));
+    if (!part) break;
+    Object.assign(label, part);
+  }
+  if (label.endIndex === startIndex) return null;
+  if (tokens[label.endIndex]?.type === 'close') label.endIndex += 1;
+  return label;
+}
+
+/** "Legs - March 3" or "gym 3/10". */
+function endsTitleWithDate(tokens, index) {
+  const length = measureDate(tokens, index, true);
+  if (length < 2 || skipPunctuation(tokens, index + length) < tokens.length) return false;
+  if (measureDate(tokens, index) > 0 || isOneOf(tokens[0], 'gym workout session training'))
+    return true;
+  return rankHeading(tokens.slice(0, index)) === HEADING_RANKS.workout;
+}
+
+function mayStartLabel(tokens, index) {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (
+    WEEKDAYS.has(token.value) ||
+    (previous.type === 'open' && tokens[index + 1]?.value === '/' && isWord(token))
+  )
+    return true;
+  return (
+    (token.value === 'day' && !isWord(previous)) ||
+    (previous.value === 'for' && DAY_NOUNS.has(token.value))
+  );
+}
+
+/** Finds the day that a line introduces, after at most a few words: "Oh and for Sunday". */
+export function findDayLabel(tokens) {
+  const limit = Math.min(tokens.length, MAX_LEAD_IN_TOKENS);
+  for (let index = 0; index < limit; index += 1) {
+    const label = (index === 0 || mayStartLabel(tokens, index)) && readDayLabel(tokens, index);
+    if (label) return label;
+    if (index > 0 && endsTitleWithDate(tokens, index)) {
+      return { weekdays: [], keys: [], isDated: true, startIndex: index, endIndex: tokens.length };
+    }
+    const startsPrescription = isNumber(tokens[index]) && tokens[index + 1]?.type !== 'open';
+    if (startsPrescription || REFERRING_WORDS.has(tokens[index].value)) return null;
+  }
+  return null;
+}

@@ -1,0 +1,60 @@
+import { listRange } from '../../reading/arrays.js';
+import { isNumber, isTimes, isWord } from '../terms.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
+import { HEADING_RANKS, rankHeading } from './headings.js';
+import { readOrdinal, readRanges } from './ordinals.js';
+import { DAYS_PER_WEEK } from './weekdays.js';
+
+export const DAY_NOUNS = createWordSet(
+  'day days d session workout training routine wo dia día tag jour',
+);
+
+const LETTER_KEY_PATTERN = /^(?:[a-g]|i{1,3}|iv|vi?|\d\.\d)$/;
+const MAX_NAME_TOKENS = 5;
+
+function startsFurtherExercise(token, index, tokens) {
+  if (!isOneOf(token, ', ;') || !isNumber(tokens[index - 1]) || !isWord(tokens[index + 1]))
+    return false;
+  return tokens.slice(index + 2, index + 2 + MAX_NAME_TOKENS).some(isTimes);
+}
+
+/** "A" is a workout alone on its line, before a title, or before several exercises. */
+function isLetterLabel(tokens) {
+  if (!isOneOf(tokens[0], 'a b c d') || (tokens.length > 1 && !isOneOf(tokens[1], ': ( -')))
+    return false;
+  const rest = tokens.slice(2);
+  if (rest.some(isNumber)) return rest.some(startsFurtherExercise);
+  return rest.length === 0 || rankHeading(rest) > HEADING_RANKS.section;
+}
+
+function readDayNumbers(tokens, index) {
+  const list = readRanges(tokens, index, readOrdinal);
+  if (!list) return null;
+  const numbers = list.ranges.flatMap(({ first, last }) =>
+    listRange(first, Math.min(last, first + DAYS_PER_WEEK) + 1),
+  );
+  const isPlausible = numbers.length > 0 && numbers.length <= DAYS_PER_WEEK;
+  return isPlausible
+    ? { keys: numbers.map(String), endIndex: list.endIndex }
+    : { keys: [String(list.ranges[0].first)], endIndex: index + 1 };
+}
+
+/**
+ * Reads "Day 1", "Days 1 & 3", "Workout A" or "2nd session" at `index` as `{ keys, endIndex }`,
+ * or null. The keys identify the days for later references.
+ */
+export function readNumberedDays(tokens, index) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (isNumber(token)) {
+    const isOrdinal = isOneOf(next, 'st nd rd th') && isOneOf(tokens[index + 2], DAY_NOUNS);
+    return isOrdinal ? { keys: [token.value], endIndex: index + 3 } : null;
+  }
+  if (index === 0 && isLetterLabel(tokens)) return { keys: [token.value], endIndex: 1 };
+  if (!isOneOf(token, DAY_NOUNS)) return null;
+  const hasSign = next?.value === '#' || (next?.value === '-' && !tokens[index + 2]?.isSpaced);
+  const keyIndex = index + (hasSign ? 2 : 1);
+  const key = tokens[keyIndex]?.value ?? '';
+  return LETTER_KEY_PATTERN.test(key)
+    ? { keys: [key], endIndex: keyIndex + 1 }
+    : readDayNumbers(tokens, keyIndex);
+}

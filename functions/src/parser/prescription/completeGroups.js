@@ -1,0 +1,74 @@
+// Fills in what a trainer leaves unsaid because any coach would know it.
+import { DOUBTS } from '../doubts.js';
+import { getAmount, isRange } from './roles.js';
+
+const MIN_LIKELY_HOLD_SECONDS = 15;
+const MIN_LIKELY_STRETCH_REPS = 4;
+const MIN_LIKELY_METERS = 100;
+
+/** A load written once, before or after all the groups of a line, serves each of them. */
+function shareLoad(groups) {
+  const [loaded, ...otherLoaded] = groups.filter((group) => group.load ?? group.percent);
+  if (groups.length === 1 || otherLoaded.length > 0 || !loaded?.load || !loaded.reps) return;
+  const { load, reps, sets } = loaded;
+  // In "100x5" the load belongs to that one set.
+  if (reps.isChained && !sets) return;
+  const isOneLine = groups.slice(1).every((group) => !(group.sets ?? group.reps)?.startsLine);
+  const isLeading = loaded === groups[0] && load.startsLine;
+  const isTrailing =
+    loaded === groups.at(-1) && !load.isChained && isOneLine && !groups.some(({ rpe }) => rpe);
+  if (isLeading || isTrailing) for (const group of groups) group.load = load;
+}
+
+/** Two numbers for other than two sets are a range ("3x8/10") or the two sides ("3x10/10"). */
+function collapseRepPair(group, traits) {
+  const { reps, sets } = group;
+  if (reps?.amounts.length !== 2 || reps.listJoiner === ',' || isRange(reps)) return;
+  const [first, second] = reps.amounts.map(({ min }) => min);
+  const cannotListSets = sets ? getAmount(sets) !== 2 : reps.isBeforeName;
+  const isPerSide =
+    first === second && reps.listJoiner !== '-' && (cannotListSets || traits.isUnilateral);
+  const isRepRange =
+    sets && cannotListSets && reps.listJoiner !== '+' && first !== null && second !== null;
+  if (!isPerSide && !isRepRange) return;
+  const amount = { min: Math.min(first, second), max: Math.max(first, second), toFailure: false };
+  group.reps = { ...reps, amounts: [amount], isPerSide };
+}
+
+/** "Plank 3x30" is seconds and "Run 6x400" is metres. Returns a doubt if the size does not tell. */
+function applyImpliedUnit(group, traits) {
+  const { reps } = group;
+  if (!reps || reps.unit || reps.label || !(traits.isHold || traits.isCardio)) return null;
+  const amount = getAmount(reps);
+  if (traits.isHold && amount >= MIN_LIKELY_HOLD_SECONDS && !reps.isBeforeName) {
+    Object.assign(group, { seconds: reps, reps: null });
+    return null;
+  }
+  if (traits.isCardio && amount >= MIN_LIKELY_METERS) {
+    Object.assign(group, { meters: reps, reps: null });
+    return null;
+  }
+  const isDynamicStretch = traits.pattern === 'stretch' && amount >= MIN_LIKELY_STRETCH_REPS;
+  return traits.isMeasuredInMinutes && !isDynamicStretch ? DOUBTS.missingTimeUnit : null;
+}
+
+/** "95/65 lb" offers a heavier and a lighter load. Keeps the first and returns a doubt. */
+function chooseLoadOption(group) {
+  const { load, reps, sets } = group;
+  if (load?.amounts.length !== 2 || load.listJoiner !== '/') return null;
+  if (reps?.amounts.length === 2 || (sets && getAmount(sets) === 2)) return null;
+  group.load = { ...load, amounts: load.amounts.slice(0, 1) };
+  load.role = 'remark';
+  return DOUBTS.loadOptions;
+}
+
+/** Completes `groups` in place, and returns the doubts about that. */
+export function completeGroups(groups, traits) {
+  const doubts = [];
+  shareLoad(groups);
+  for (const group of groups) {
+    collapseRepPair(group, traits);
+    doubts.push(applyImpliedUnit(group, traits), chooseLoadOption(group));
+  }
+  return doubts.filter(Boolean);
+}

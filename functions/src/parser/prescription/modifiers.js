@@ -1,0 +1,82 @@
+// The facts that hold for all the sets of an exercise.
+import { createUnexplainedDoubt, DOUBTS } from '../doubts.js';
+import { isQuantity, isTimes, isWeight, sliceText } from '../terms.js';
+import { isOneOf } from '../wordSet.js';
+import { getAmount } from './roles.js';
+
+const MAX_BARE_REST_MINUTES = 5;
+
+export function findRestSeconds(items) {
+  const item = items.find(({ role }) => role === 'rest');
+  if (!item) return null;
+  const isBareMinutes = !item.unit && getAmount(item) <= MAX_BARE_REST_MINUTES;
+  return Math.round(getAmount(item) * (isBareMinutes ? 60 : item.factor));
+}
+
+export function markFailureSets(targets, items) {
+  if (items.some(({ role }) => role === 'lastSetToFailure')) targets.at(-1).toFailure = true;
+  if (items.some(({ role }) => role === 'toFailure'))
+    for (const target of targets) target.toFailure = true;
+}
+
+export function chooseKind(targets, groups, traits, conventions) {
+  if (targets.some((target) => target.seconds !== null)) return 'timed';
+  if (targets.some((target) => target.loadKg !== null || target.percentOfMax !== null))
+    return 'weighted';
+  if (groups.some(({ load }) => load?.unit === 'bodyweight')) return 'bodyweight';
+  const [{ distanceM, repsMin }] = targets;
+  // "500m row" is the rowing machine, not the barbell lift.
+  if (
+    (repsMin === null && (traits.isCardio || traits.isHold)) ||
+    (distanceM !== null && traits.isBarbell)
+  )
+    return 'timed';
+  return traits.isWeighted || (traits.isUnknown && conventions.isMostlyWeighted)
+    ? 'weighted'
+    : 'bodyweight';
+}
+
+/** "3x10 each" is per side, while "3 sets, 1 minute each" and "10kg each" are not. */
+export function isPerSide({ parts, block }, items, traits) {
+  const eachMeansSide =
+    !block?.isWithinLine && (traits.isUnilateral || !items.some(({ unit }) => unit === 'sets'));
+  const marksSide = (term, index, terms) => {
+    if (term.value === 'perSide')
+      return !items.some((item) => item.role === 'remark' && item.terms.includes(terms[index - 1]));
+    if (!eachMeansSide || !isOneOf(term, 'each e')) return false;
+    return (
+      isQuantity(terms[index - 1]) &&
+      !isWeight(terms[index - 1]) &&
+      !isOneOf(terms[index - 2], 'at @')
+    );
+  };
+  return parts.some(({ terms }) => terms.some(marksSide));
+}
+
+/** Returns the source text of the first term of `type` in `parts`, or null. */
+export function findTermText(parts, type) {
+  for (const { line, terms } of parts) {
+    const term = terms.find((candidate) => candidate.type === type);
+    if (term) return sliceText(line.text, [term]);
+  }
+  return null;
+}
+
+/** "3x?" and "100kg?" leave a value open, unlike the question "Can you do squats 3x10?". */
+function questionsValue(term, index, terms) {
+  return (
+    term.value === '?' &&
+    (isTimes(terms[index - 1]) || isTimes(terms[index + 1]) || isWeight(terms[index - 1]))
+  );
+}
+
+/** Every number must be explained. Returns a doubt for each one that is not. */
+export function listOpenQuestions(parts, items) {
+  const doubts = parts.some(({ terms }) => terms.some(questionsValue)) ? [DOUBTS.questionMark] : [];
+  for (const { role, terms } of items) {
+    if (role !== 'unexplained') continue;
+    const { line } = parts.find((part) => part.terms.includes(terms[0]));
+    doubts.push(createUnexplainedDoubt(sliceText(line.text, terms)));
+  }
+  return doubts;
+}

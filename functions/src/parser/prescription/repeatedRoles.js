@@ -1,0 +1,64 @@
+// Reinterprets a lone value that would otherwise repeat what the sets already have.
+import { DOUBTS } from '../doubts.js';
+import { isLoggedSet } from './chains.js';
+import { createReading, getAmount, getVolumeItem, isVolumeRole } from './roles.js';
+
+const LIKELY_REST_SECONDS = { min: 30, max: 300, step: 15 };
+const MAX_CUE_SECONDS = 9;
+const SECONDS_PER_MINUTE = 60;
+
+/** "3x10 to failure", "3x8, last set AMRAP", "3x10, not to failure". */
+function readExtraFailure(item, group) {
+  if (item.isLastSet) return createReading('lastSetToFailure');
+  const isPlain = !item.isWeak && !item.isBracketed && item.joiner === ' ';
+  return createReading(isPlain && group.reps ? 'toFailure' : 'remark');
+}
+
+/** A further time is a rest ("3x10, 90s"), dumbbells ("3x10 25s") or a cue ("3x10, hold 2s"). */
+function readExtraDuration(item, group, traits) {
+  if (item.isCue || item.isWeak || item.label) return createReading('remark');
+  const seconds = getAmount(item) * item.factor;
+  const { min, max, step } = LIKELY_REST_SECONDS;
+  const mayBeRest = seconds >= min && seconds <= max && seconds % step === 0;
+  const lacksLoad = traits.isDumbbell && !group.load && !group.seconds && !group.meters;
+  if (lacksLoad && item.spelling === 's' && seconds > MAX_CUE_SECONDS) {
+    if (!mayBeRest || !group.reps) return createReading('load');
+    if (seconds < SECONDS_PER_MINUTE && item.joiner === ' ')
+      return createReading('load', DOUBTS.loadOrTime);
+  }
+  if (mayBeRest && group.sets && !group.meters && item.link !== 'at') return createReading('rest');
+  return createReading(
+    group.meters || seconds <= MAX_CUE_SECONDS || item.isBracketed ? 'remark' : 'unexplained',
+  );
+}
+
+/** The "(50)" of "(45) 1x8, (50) 2x8" belongs to the sets after it. */
+function leadsNextGroup({ role }, nextChain) {
+  return (
+    role === 'load' && nextChain?.length > 1 && !nextChain[0].startsLine && !isLoggedSet(nextChain)
+  );
+}
+
+/** Returns a new reading of `item`, or null if its role stands. */
+export function settleRepeatedRole(
+  item,
+  { group, traits, nextChain, hasOtherVolume, hasOtherReps },
+) {
+  const { role, startsLine } = item;
+  const hasVolume = getVolumeItem(group) !== null;
+  const isFailure = role === 'reps' && getAmount(item) === null;
+  if (
+    isFailure &&
+    (hasVolume || hasOtherReps) &&
+    (!startsLine || item.isBeforeName || item.isLastSet)
+  )
+    return readExtraFailure(item, group);
+  if (item.unit === 'repMax' && hasOtherVolume) return createReading('remark');
+  const isExtraDuration = role === 'seconds' && (hasVolume || (hasOtherReps && !traits.isHold));
+  if (isExtraDuration && !(startsLine && group.seconds))
+    return readExtraDuration(item, group, traits);
+  const isTaken = Boolean(group[role]) || (isVolumeRole(role) && hasVolume);
+  const isAside =
+    (item.isWeak || item.isBracketed) && !(hasVolume && leadsNextGroup(item, nextChain));
+  return isTaken && isAside ? createReading('remark') : null;
+}

@@ -1,0 +1,39 @@
+// An item is one value of a prescription, or a list of values. Its role is one of:
+//   sets, reps, seconds, meters, load, percent, rpe   a field of a group of like sets
+//   rest, rir, interval, toFailure, lastSetToFailure  a fact about the whole exercise
+//   implied       it adds nothing, like the 2 of a pair of dumbbells
+//   remark        it stays in the notes
+//   unexplained   it stays in the notes, and its line is flagged
+
+export const MAX_USUAL_SETS = 6;
+export const MAX_LIKELY_SETS = 10;
+export const MAX_LIKELY_REPS = 30;
+
+export const GROUP_ROLES = ['sets', 'reps', 'seconds', 'meters', 'load', 'percent', 'rpe'];
+
+export const getAmount = (item) => item.amounts[0].min;
+export const isList = (item) => item.amounts.length > 1;
+export const isRange = (item) => item.amounts.some(({ min, max }) => max > min);
+export const isVolumeRole = (role) => role === 'reps' || role === 'seconds' || role === 'meters';
+export const isLoadRole = (role) => role === 'load' || role === 'percent';
+
+/** A group is a run of like sets. It holds the item that fills each of the group roles. */
+export function createGroup() {
+  return {
+    sets: null,
+    reps: null,
+    seconds: null,
+    meters: null,
+    load: null,
+    percent: null,
+    rpe: null,
+  };
+}
+
+export const getVolumeItem = (group) => group.reps ?? group.seconds ?? group.meters;
+export const listGroupItems = (group) => Object.values(group).filter(Boolean);
+
+/** Creates the reading of a chain from the space-separated `roles` of its items. */
+export function createReading(roles, doubt = null) {
+  return { roles: roles.split(' '), doubt };
+}

@@ -1,0 +1,96 @@
+// Reads a product of three or more values, such as "100x5x3" or "3 x 8 x 40lb".
+import { DOUBTS } from '../doubts.js';
+import { exceedsSetCount } from './pairRoles.js';
+import {
+  createReading,
+  getAmount,
+  isList,
+  isLoadRole,
+  isRange,
+  isVolumeRole,
+  MAX_LIKELY_REPS,
+  MAX_LIKELY_SETS,
+  MAX_USUAL_SETS,
+} from './roles.js';
+
+const MAX_PYRAMID_REPS = 15;
+const MIN_USUAL_REPS = 5;
+
+/** After a load the custom is reps, then sets ("100x5x3"), unless the sizes say otherwise. */
+function readCountsAfterLoad([load, first, second], conventions) {
+  const [left, right] = [getAmount(first), getAmount(second)];
+  if (left > MAX_LIKELY_SETS) return createReading('load reps sets');
+  const isSchemeOfItsOwn =
+    first.link === 'for' || (!first.isTight && second.isTight) || isRange(second) || isList(second);
+  if (isSchemeOfItsOwn || (conventions.isSetsAfterLoad && left <= MAX_USUAL_SETS))
+    return createReading('load sets reps');
+  // Weightlifters, who work in percentages, keep to the custom even for "70% x 2 x 5".
+  if (load.role === 'percent' || left >= right || right < MIN_USUAL_REPS)
+    return createReading('load reps sets');
+  if (right > MAX_USUAL_SETS) return createReading('load sets reps');
+  return conventions.isRepsAfterLoad
+    ? createReading('load reps sets')
+    : createReading('load sets reps', DOUBTS.setsOrReps);
+}
+
+function findLoadIndex(chain) {
+  const clearIndex = chain.findIndex(
+    (item) => isLoadRole(item.role) || (!item.role && !Number.isInteger(getAmount(item))),
+  );
+  if (clearIndex >= 0) return clearIndex;
+  const bareAmounts = chain.map((item) => (item.role ? -1 : getAmount(item)));
+  const largest = Math.max(...bareAmounts);
+  if (largest > MAX_LIKELY_REPS || chain.some(({ role }) => role))
+    return bareAmounts.lastIndexOf(largest);
+  return bareAmounts[0] <= MAX_USUAL_SETS ? 2 : 0;
+}
+
+function areRepsFirst([first, second], loadIndex, conventions) {
+  if (first.role || second.role) return isVolumeRole(first.role) || second.role === 'sets';
+  const [left, right] = [getAmount(first), getAmount(second)];
+  return (
+    right <= MAX_USUAL_SETS &&
+    left > right &&
+    (left > MAX_LIKELY_SETS || loadIndex === 1 || conventions.isRepsFirst)
+  );
+}
+
+/** "12x10x8" lists the reps of three sets. */
+function isPyramid(chain) {
+  const [first, second, third] = chain.map(getAmount);
+  return (
+    !chain.some(({ role }) => role) &&
+    first <= MAX_PYRAMID_REPS &&
+    first > second &&
+    second > third &&
+    third > MIN_USUAL_REPS
+  );
+}
+
+function readTriple(chain, conventions) {
+  if (isPyramid(chain)) return createReading('reps reps reps');
+  if (chain[2].role === 'seconds' && !chain.some(({ role }) => isLoadRole(role)))
+    return createReading('sets reps');
+  const loadIndex = findLoadIndex(chain);
+  const counts = chain.filter((_, index) => index !== loadIndex);
+  if (loadIndex === 0 && !counts.some(({ role }) => role))
+    return readCountsAfterLoad(chain, conventions);
+  const roles = areRepsFirst(counts, loadIndex, conventions) ? ['reps', 'sets'] : ['sets', 'reps'];
+  return createReading(roles.toSpliced(loadIndex, 0, 'load').join(' '));
+}
+
+/** Returns the reading of a longer chain, of which at least one value has no role yet. */
+export function readLongChain(chain, { conventions }) {
+  const [first, ...others] = chain;
+  // "2 x 7.5kg x 10 reps x 3 sets" starts with a pair of dumbbells.
+  const startsWithPair =
+    getAmount(first) === 2 &&
+    others[0].role === 'load' &&
+    others.every(({ role }) => role) &&
+    others.some(({ role }) => role === 'sets');
+  if (startsWithPair) return createReading('implied');
+  if (chain.length === 3) return readTriple(chain, conventions);
+  const startsWithLoad = first.role === 'load' || getAmount(first) > MAX_LIKELY_REPS;
+  const roles = [exceedsSetCount(first) ? 'load' : 'reps', ...others.map(() => 'reps')];
+  return createReading(roles.join(' '), startsWithLoad ? null : DOUBTS.setsOrReps);
+}

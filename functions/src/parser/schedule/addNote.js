@@ -1,0 +1,40 @@
+import { getStatementText, isExercise, isNestedUnder } from '../statements.js';
+
+const CUE_PATTERN =
+  /\b(?:keep|slow|squeeze|pause|brace|elbows?|knees?|heels?|hips?|chest|back|grip|form|tempo|control|reps?|sets?|bar|band|video|https?|tip|purpose)\b/i;
+
+function isAboutExercise({ type, line, isGeneral }, exercise, next) {
+  if (type !== 'note' || isGeneral || line.followsBlank) return false;
+  return isExercise(next) || isNestedUnder(line, exercise.line) || CUE_PATTERN.test(line.text);
+}
+
+function chooseOwner({ outline, week, day, noteOwner }, statements, index, isClosing) {
+  const [previous, statement, next] = [
+    statements[index - 1],
+    statements[index],
+    statements[index + 1],
+  ];
+  const { type, line, isGeneral } = statement;
+  if (!day) return week?.header ? week : outline;
+  const startsParagraph = line.followsBlank || isGeneral;
+  if (type === 'note' && previous?.type === 'note' && !startsParagraph) return noteOwner;
+  if (isClosing && startsParagraph) return outline;
+  return previous === day.exercises.at(-1) && isAboutExercise(statement, previous, next)
+    ? previous
+    : day;
+}
+
+/**
+ * Attaches the statement at `index` as a note to the exercise, day, week or program that it is
+ * about. `isClosing` says that only notes follow it.
+ */
+export function addNote(state, statements, index, isClosing) {
+  const statement = statements[index];
+  state.noteOwner = chooseOwner(state, statements, index, isClosing);
+  state.noteOwner.notes.push({
+    type: 'note',
+    line: statement.line,
+    text: getStatementText(statement),
+  });
+  if (statement.type === 'rest') state.noteOwner.sharedRest ??= statement;
+}

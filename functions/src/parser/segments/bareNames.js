@@ -1,0 +1,61 @@
+// Tests for lines that have words but no numbers.
+import { countContentWords, isContentWord, isWord } from '../terms.js';
+import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+
+const MAX_BARE_NAME_WORDS = 7;
+const MAX_VARIANT_NAME_WORDS = 5;
+const MAX_UNKNOWN_NAME_WORDS = 4;
+const MAX_VAGUE_WORDS = 16;
+
+const VAGUE_WORDS = createWordSet(
+  'thing things thingy stuff bits usual whatever whichever something tbd tbc tba',
+);
+const VAGUE_PAIRS = createWordSet(`
+  some_kind some_sort as_before as_last like_last from_last like_before as_always i_sent i_showed
+  we_did we_discussed we_talked the_pdf see_pdf see_attached your_choice you_know will_confirm
+`);
+const REASSURING_WORDS = createWordSet(`
+  if swap keep good great nice well feel feels hurt hurts let eat first is are was most
+`);
+
+const listLeadIn = ({ terms, name }) => terms.slice(0, terms.indexOf(name.terms[0]));
+
+/** Tells whether `terms` point to work without spelling it out: "the thing from last week". */
+export function isVague(terms) {
+  const words = terms.filter(isWord);
+  if (words.length > MAX_VAGUE_WORDS || hasAnyOf(words, REASSURING_WORDS)) return false;
+  return words.some(
+    ({ value }, index) =>
+      VAGUE_WORDS.has(value) || VAGUE_PAIRS.has(`${value} ${words[index + 1]?.value}`),
+  );
+}
+
+/** Tells whether a segment is only a name, perhaps with a remark after a dash or in brackets. */
+export function isBareName(segment) {
+  const { terms, name } = segment;
+  const leadIn = listLeadIn(segment);
+  if ([PROSE_WORDS, ADVICE_WORDS, 'or'].some((words) => hasAnyOf(leadIn, words))) return false;
+  const next = terms
+    .slice(leadIn.length + name.terms.length)
+    .find((term) => !isWord(term) || isContentWord(term));
+  return !isContentWord(next) && countContentWords(name.terms) <= MAX_BARE_NAME_WORDS;
+}
+
+/** A name that ends in other words ("Push through your heels") is more likely a cue. */
+export function looksLikeExercise({ terms, certainty, entry }) {
+  if (certainty !== 'likely') return certainty === 'known';
+  if (hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  const endsInMovement = isOneOf(terms.at(-1), MOVEMENT_WORDS) || terms.at(-1).type === 'close';
+  return entry
+    ? endsInMovement || terms.length <= MAX_VARIANT_NAME_WORDS
+    : endsInMovement && terms.length <= MAX_UNKNOWN_NAME_WORDS;
+}
+
+/** Tells whether a sentence asks for its exercise: "finish with some curls". */
+export function asksForExercise(segment) {
+  const leadIn = listLeadIn(segment);
+  if (!segment.name.entry || countContentWords(leadIn) > 1 || hasAnyOf(leadIn, ADVICE_WORDS))
+    return false;
+  return hasAnyOf(leadIn, 'some finish then also plus few maybe optional');
+}

@@ -1,0 +1,89 @@
+// A name is `{ terms, certainty, entry }`. Its certainty is `known` (in the catalogue), `likely`
+// (holds a known movement) or `unknown`, and `entry` is the closest catalogue entry or null.
+import { isContentWord, sliceText, trimTerms } from '../terms.js';
+import {
+  ADVICE_WORDS,
+  FILLER_WORDS,
+  GROUP_WORDS,
+  MOVEMENT_WORDS,
+  NAME_FILLER_WORDS,
+  PROSE_WORDS,
+  SET_LABEL_WORDS,
+  SHARED_SCOPE_WORDS,
+} from '../vocabulary.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
+import { recognizeExercise } from './recognition.js';
+
+const NON_NAME_WORDS = new Set([...PROSE_WORDS, ...ADVICE_WORDS]);
+const STRUCTURAL_WORDS = new Set([...SET_LABEL_WORDS, ...GROUP_WORDS, ...SHARED_SCOPE_WORDS]);
+// These may stand inside a name, but neither begin nor end one.
+const EDGE_WORDS = new Set([
+  ...createWordSet('or from into per by top_set back_off work_up superset between'),
+  ...[...FILLER_WORDS].filter((word) => !NAME_FILLER_WORDS.has(word)),
+]);
+
+const endsName = ({ value, isCompound }) => !isCompound && NON_NAME_WORDS.has(value);
+const isEdge = ({ value, isCompound }) => !isCompound && EDGE_WORDS.has(value);
+const mayFollowName = (word) => !endsName(word) || isOneOf(word, 'progression drop stop under');
+
+function isNamingWord(word) {
+  const isStructural = STRUCTURAL_WORDS.has(word.value) && word.value !== 'warm up';
+  return isContentWord(word) && !isStructural && !/^(?:\d|x$)/.test(word.value);
+}
+
+/** The last movement before any preposition decides: "bench dips", "dips on bench". */
+function chooseHeadMention(mentions, nameText) {
+  const prepositionOffset = nameText.search(/ (?:on|with|off|from|in|or|using) |\//i);
+  const isLeading = ({ offset }) => prepositionOffset < 0 || offset < prepositionOffset;
+  return mentions.findLast(isLeading) ?? mentions[0] ?? null;
+}
+
+export function createName(terms, text, certainty) {
+  const nameText = sliceText(text, terms);
+  const { entry, mentions } = recognizeExercise(nameText);
+  return entry
+    ? { terms, certainty: 'known', entry }
+    : { terms, certainty, entry: chooseHeadMention(mentions, nameText) };
+}
+
+/** Returns the first and last index of the words of `run` that show it to be an exercise. */
+function findCore(run, text) {
+  const [mention] = recognizeExercise(sliceText(text, run)).mentions;
+  if (!mention) {
+    const index = run.findIndex((word) => MOVEMENT_WORDS.has(word.value));
+    return index < 0 ? null : [index, index];
+  }
+  const start = run[0].start + mention.offset;
+  const end = start + mention.matchedText.length;
+  return [run.findIndex((word) => word.end > start), run.findLastIndex((word) => word.start < end)];
+}
+
+/** Widens the span of `run` over the neighbouring words that can belong to a name. */
+function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
+  let [firstIndex, lastIndex] = [coreFirstIndex, coreLastIndex];
+  while (firstIndex > 0 && !endsName(run[firstIndex - 1])) firstIndex -= 1;
+  while (lastIndex + 1 < run.length && mayFollowName(run[lastIndex + 1])) lastIndex += 1;
+  // "Hold a plank" and "bike warm up" name the plank and the bike.
+  if (run[firstIndex].value === 'hold' && firstIndex < lastIndex) firstIndex += 1;
+  const endsInPurpose =
+    isExercise &&
+    lastIndex === coreLastIndex + 1 &&
+    isOneOf(run[lastIndex], 'warm_up cool_down finisher');
+  return run.slice(firstIndex, endsInPurpose ? lastIndex : lastIndex + 1);
+}
+
+/** Cuts the name out of a run of words: "then do some goblet squats nice and slow". */
+export function extractName(wholeRun, text) {
+  const run = trimTerms(wholeRun, isEdge);
+  if (!run.some(isContentWord)) return null;
+  const mayStartWithEdge = run.length < wholeRun.length && !isOneOf(wholeRun[0], 'and plus');
+  for (const terms of mayStartWithEdge ? [wholeRun, run] : [run]) {
+    const { entry } = recognizeExercise(sliceText(text, terms));
+    if (entry) return { terms, certainty: 'known', entry };
+  }
+  const core = findCore(run, text);
+  const seedIndex = run.findIndex((word) => isContentWord(word) && !endsName(word));
+  if (!core && seedIndex < 0) return null;
+  const words = trimTerms(growSpan(run, core ?? [seedIndex, seedIndex], core !== null), isEdge);
+  return words.some(isNamingWord) ? createName(words, text, core ? 'likely' : 'unknown') : null;
+}

@@ -1,0 +1,113 @@
+import {
+  countContentWords,
+  hasScheme,
+  isContentWord,
+  isQuantity,
+  isSetCount,
+  isValue,
+  isVolume,
+  isWord,
+} from '../terms.js';
+import {
+  ADVICE_WORDS,
+  HISTORY_WORDS,
+  NON_EXERCISE_WORDS,
+  PROSE_WORDS,
+  SET_LABEL_WORDS,
+} from '../vocabulary.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+
+const MAX_LEAD_IN_WORDS = 4;
+const MAX_SHORT_NAME_WORDS = 4;
+const MAX_NAME_WORDS = 8;
+const MAX_PLAIN_LINE_WORDS = 16;
+
+// These can introduce an exercise as well as advice: "also add curls 3x10".
+const SOFT_ADVICE_WORDS = createWordSet(
+  "add hit can will we'll you'll should could would swap instead",
+);
+const EXAMPLE_WORDS = createWordSet(`
+  alternative alternatives alternatively sub substitute scale scaled e.g. example note notes tip tips
+`);
+
+const isSentenceEnd = (term) => isOneOf(term, '. ! ?');
+const isProseWord = (term) => isContentWord(term) && PROSE_WORDS.has(term.value);
+const countOtherWords = ({ terms, name }) =>
+  countContentWords(terms) - countContentWords(name.terms);
+
+/** Returns the words of the sentence that come before both the name and the numbers. */
+function listLeadIn({ terms, name }) {
+  const before = terms.slice(
+    0,
+    terms.findIndex((term) => term === name.terms[0] || isQuantity(term)),
+  );
+  const isLeadInWord = (term) =>
+    isContentWord(term) && (term.value === 'last' || !SET_LABEL_WORDS.has(term.value));
+  return before.slice(before.findLastIndex(isSentenceEnd) + 1).filter(isLeadInWord);
+}
+
+function listTermsBetweenNameAndValue({ terms, name }, value) {
+  const [from, to] =
+    value.start < name.terms[0].start ? [value, name.terms[0]] : [name.terms.at(-1), value];
+  return terms.filter((term) => term.start > from.start && term.start < to.start);
+}
+
+function judgeUnknownName(segment, leadIn) {
+  const { terms, name } = segment;
+  if (hasAnyOf(name.terms, NON_EXERCISE_WORDS)) return 'remark';
+  const isPlain = leadIn.length === 0 && countContentWords(name.terms) <= MAX_NAME_WORDS;
+  if (hasScheme(terms)) return isPlain ? 'exercise' : 'unsure';
+  const isBrief =
+    name.terms.length <= MAX_SHORT_NAME_WORDS && countOtherWords(segment) <= MAX_LEAD_IN_WORDS;
+  const hasPlainVolume = terms.some(
+    (term) =>
+      isVolume(term) && (term.evidence === 'strong' || (term.unit && term === terms.at(-1))),
+  );
+  return isPlain && isBrief && hasPlainVolume && !terms.some(isProseWord)
+    ? 'unconfirmed'
+    : 'remark';
+}
+
+/** Without sets and reps, a name and a number are an exercise only if little prose parts them. */
+function isTalkAboutExercise(segment, leadIn) {
+  const { terms, name } = segment;
+  const value = terms.find(isValue);
+  const gap = listTermsBetweenNameAndValue(segment, value);
+  const proseCount = gap.filter(isProseWord).length;
+  if (leadIn.length > MAX_LEAD_IN_WORDS || name.terms.length > MAX_NAME_WORDS || proseCount > 1)
+    return true;
+  if (leadIn.length > 0 && gap.some(isSentenceEnd)) return true;
+  if (!value.unit && countContentWords(gap) > MAX_LEAD_IN_WORDS) return true;
+
+  const isWordy = countOtherWords(segment) > MAX_LEAD_IN_WORDS;
+  if (
+    isWordy &&
+    !terms.some(
+      (term) => (isVolume(term) && (name.entry || !term.followsWords)) || isSetCount(term),
+    )
+  )
+    return true;
+  const isChatty = leadIn.some(isProseWord);
+  if (isChatty && hasAnyOf(terms, 'i') && terms.filter(isWord).length > MAX_PLAIN_LINE_WORDS)
+    return true;
+  return (isChatty || proseCount > 0) && !(name.entry && terms.some(isVolume));
+}
+
+/**
+ * Judges a segment that has a name and numbers. Returns `exercise`, `remark`, `unsure` (flag it)
+ * or `unconfirmed` (an exercise only if it stands among exercises).
+ */
+export function judgeSegment(segment) {
+  const { terms, name } = segment;
+  const leadIn = listLeadIn(segment);
+  const adviceWords = leadIn.filter(({ value }) => ADVICE_WORDS.has(value));
+  const isAdvice = adviceWords.some(({ value }) => !SOFT_ADVICE_WORDS.has(value));
+  if (hasAnyOf(leadIn, HISTORY_WORDS) && (isAdvice || leadIn.length > 1)) return 'remark';
+  if (adviceWords.length > 0 && (name.certainty === 'unknown' || !terms.some(isVolume)))
+    return 'remark';
+  if (name.certainty === 'unknown') return judgeUnknownName(segment, leadIn);
+  if (isAdvice)
+    return hasScheme(terms) && !isOneOf(adviceWords[0], EXAMPLE_WORDS) ? 'unsure' : 'remark';
+  if (hasScheme(terms)) return leadIn.length > 2 * MAX_LEAD_IN_WORDS ? 'unsure' : 'exercise';
+  return isTalkAboutExercise(segment, leadIn) ? 'remark' : 'exercise';
+}

@@ -1,0 +1,62 @@
+import { hasScheme, isContentWord, isQuantity, isValue, isVolume } from '../terms.js';
+import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { CUE_MOVEMENT_WORDS } from './clauses.js';
+
+const MAX_LEAD_IN_WORDS = 3;
+
+const isCardio = ({ entry }) => entry?.pattern === 'cardio';
+const endsInMovement = ({ certainty, terms }) =>
+  certainty === 'known' || isOneOf(terms.at(-1), MOVEMENT_WORDS);
+const isNameFirst = ({ terms, name }) => !(terms.find(isValue)?.start < name.terms[0].start);
+
+/** An unknown name needs sets and reps of its own, written the way the line's first exercise is. */
+function isNextUnknownExercise(clause, valueTerms, segment) {
+  const { terms } = clause.name;
+  if (terms[0].value === 'warm up' || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  return (
+    hasScheme(valueTerms) &&
+    segment.terms.some(isVolume) &&
+    isNameFirst(clause) === isNameFirst(segment)
+  );
+}
+
+/** The jog of "6x400m, 200m jog" is the rest between the runs. */
+function isRecovery({ terms, name }, segment) {
+  if (!isCardio(name)) return false;
+  const followsIntervals =
+    isCardio(segment.name) && hasScheme(segment.terms) && ['walk', 'jog'].includes(name.entry.id);
+  return followsIntervals || hasAnyOf(terms, 'between recovery recoveries back rest');
+}
+
+function isCue({ certainty, terms }, isAlone) {
+  return (
+    CUE_MOVEMENT_WORDS.has(terms[0].value) &&
+    (certainty !== 'known' || (isAlone && terms.length === 1))
+  );
+}
+
+/** Decides whether a later clause is another exercise, or a remark on that of `segment`. */
+export function isNextExercise(clause, nextClause, segment) {
+  const { terms, name } = clause;
+  const otherWords = terms.filter((term) => isContentWord(term) && !name.terms.includes(term));
+  const leadIn = otherWords.filter((word) => word.start < name.terms[0].start);
+  if (hasAnyOf(leadIn, ADVICE_WORDS) || hasAnyOf(leadIn, 'or')) return false;
+  if (name.terms.every(({ value }) => VARIANT_WORDS.has(value)) && !hasScheme(terms)) return false;
+
+  // In "…; cable row, 3x12", the numbers of a name that stands alone are in the next clause.
+  const isAlone = otherWords.length === 0 && !terms.some(isQuantity);
+  const valueTerms = isAlone && nextClause && !nextClause.name ? nextClause.terms : terms;
+  if (name.certainty === 'unknown')
+    return leadIn.length === 0 && isNextUnknownExercise(clause, valueTerms, segment);
+  if (hasScheme(valueTerms))
+    return Boolean(name.entry) || !CUE_MOVEMENT_WORDS.has(name.terms[0].value);
+  if (leadIn.length > MAX_LEAD_IN_WORDS || isCue(name, isAlone) || isRecovery(clause, segment))
+    return false;
+  if (terms.some(isVolume))
+    return (
+      Boolean(name.entry) ||
+      (endsInMovement(name) && !isOneOf(name.terms.at(-1), CUE_MOVEMENT_WORDS))
+    );
+  return isAlone && Boolean(name.entry) && endsInMovement(name) && !isOneOf(terms[0], '. / !');
+}

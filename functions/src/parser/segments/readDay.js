@@ -1,0 +1,78 @@
+import { findDayLabel } from '../headers/dayLabel.js';
+import { readReference } from '../headers/references.js';
+import { describesRest } from '../headers/restDay.js';
+import { hasScheme, isSeparator, isValue, isVolume, sliceText, trimTerms } from '../terms.js';
+import { readTerms } from '../tokens/index.js';
+import { ADVICE_WORDS, PROSE_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
+import { readBody } from './body.js';
+import { readImpliedRun } from './impliedRun.js';
+
+const isChatty = (tokens) => hasAnyOf(tokens, PROSE_WORDS) || hasAnyOf(tokens, ADVICE_WORDS);
+const isMeasure = (term) => isVolume(term) && term.unit !== null && term.spelling !== ':';
+
+/** Tells whether a statement after a label is work, as opposed to a title such as "Pull (158 lb)". */
+export function prescribesWork(statement) {
+  if (statement.type === 'values') return !statement.isTentative;
+  if (statement.type !== 'exercise') return false;
+  const { terms } = statement.parts[0];
+  const mayBeTitle = statement.isUnconfirmed || statement.headingRank !== null;
+  return mayBeTitle ? hasScheme(terms) || terms.some(isMeasure) : terms.some(isValue);
+}
+
+/** The weekdays of "Day 1 - Upper (Mon, Thu)" stand after its title. */
+function findWeekdaysAfterTitle(tokens) {
+  const label = findDayLabel(tokens);
+  const endsLine =
+    label?.endIndex === tokens.length && !isChatty(tokens) && !hasAnyOf(tokens, 'of or');
+  return endsLine ? label.weekdays : [];
+}
+
+function createDay(tokens, label, rest, line) {
+  const leadIn = tokens.slice(0, label.startIndex);
+  return {
+    type: 'day',
+    line,
+    text: sliceText(line.text, tokens),
+    weekdays: label.weekdays,
+    keys: label.keys,
+    isDated: label.isDated,
+    label: sliceText(line.text, tokens.slice(label.startIndex, label.endIndex)),
+    leadIn: sliceText(
+      line.text,
+      trimTerms(leadIn, (token) => isSeparator(token) || token.type === 'open'),
+    ),
+    subtitle: sliceText(line.text, rest),
+    isChatty: isChatty(leadIn),
+    isRest: describesRest(rest.length > 0 ? rest : leadIn),
+    reference: readReference(rest),
+    /** The exercise that the subtitle names, in case its numbers follow on the next line. */
+    fallback: null,
+    /** The same tokens as values, since "10/8" below a name is reps rather than a date. */
+    asValues:
+      tokens.length === 3 && tokens[1].value === '/' && label.isDated
+        ? { type: 'values', line, terms: readTerms(tokens) }
+        : null,
+  };
+}
+
+/** Reads a day's `label` and whatever follows it in `tokens` into statements. */
+export function readDay(tokens, label, line) {
+  const rest = trimTerms(
+    tokens.slice(label.endIndex),
+    (token) => isSeparator(token) && token.value !== '+',
+  );
+  const day = createDay(tokens, label, rest, line);
+  if (rest.length === 0 || day.isRest || day.reference?.isLabelled) return [day];
+  const terms = readTerms(rest);
+  const impliedRun = readImpliedRun(terms, line);
+  const body = impliedRun ? [impliedRun] : readBody(terms, line);
+  const [first] = body;
+  if (body.some(prescribesWork) || (first?.type === 'unclear' && !day.reference)) {
+    return [Object.assign(day, { subtitle: '', reference: null }), ...body];
+  }
+  if (day.weekdays.length === 0) day.weekdays = findWeekdaysAfterTitle(rest);
+  day.isChatty ||= isChatty(rest);
+  day.fallback = first?.type === 'exercise' ? first : (first?.fallback ?? null);
+  return [day];
+}

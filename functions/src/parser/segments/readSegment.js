@@ -1,0 +1,118 @@
+import { DOUBTS } from '../doubts.js';
+import { rankHeading } from '../headers/headings.js';
+import { countContentWords, hasScheme, isContentWord, isValue, isVolume } from '../terms.js';
+import { PROSE_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
+import { asksForExercise, isBareName, isVague, looksLikeExercise } from './bareNames.js';
+import { markEvidence } from './evidence.js';
+import { isInstruction, opensBlock } from './instructions.js';
+import { judgeSegment } from './judgeSegment.js';
+
+const MAX_DESCRIBED_NAME_TERMS = 32;
+const MAX_PLAIN_WORDS = 7;
+
+/** Creates an exercise statement. The context stage fills in the fields after `headingRank`. */
+export function createExercise({ terms, name, isPaired = false }, line, doubts = []) {
+  return {
+    type: 'exercise',
+    line,
+    name,
+    parts: [{ line, terms }],
+    doubts,
+    isPaired,
+    /** Its name is unknown, so only its neighbours can show that it is an exercise. */
+    isUnconfirmed: false,
+    /** It starts with numbers, so its words may be a remark on the exercise above. */
+    mayBeValues: false,
+    /** Set if its name, such as "Cardio", could also head a section. */
+    headingRank: null,
+    followsValues: false,
+    block: null,
+    sharedRest: null,
+    weeklyVariants: null,
+    notes: [],
+  };
+}
+
+/** Reads terms without a name as a statement of values, or returns null if they are only talk. */
+export function readValues(terms, line) {
+  markEvidence(terms, null);
+  const isNumeric = (term) => isValue(term) || term.type === 'tempo';
+  const firstIndex = terms.findIndex((term) => isNumeric(term) || term.type === 'marker');
+  const isChatty = terms
+    .slice(0, firstIndex)
+    .some((term) => isContentWord(term) && PROSE_WORDS.has(term.value));
+  const isOnlyMarkers = firstIndex >= 0 && !terms.some(isContentWord);
+  const holdsValues = (terms.some(isNumeric) && !isChatty) || isOnlyMarkers || isInstruction(terms);
+  return holdsValues ? { type: 'values', line, terms } : null;
+}
+
+/** "Warm up 2x10" labels sets of the exercise above; "Warm up 5 min" is an exercise itself. */
+function labelsSets({ terms, name }) {
+  return (
+    name.terms.length === 1 &&
+    name.terms[0].value === 'warm up' &&
+    !terms.some(({ unit }) => unit === 'seconds')
+  );
+}
+
+/** In "Finisher x 3 rounds", what looked like a name is the title of an instruction. */
+function isTitledInstruction({ terms, name }, headingRank) {
+  const mayBeTitle = !name.entry || headingRank !== null || name.terms.at(-1).value === 'circuit';
+  return (
+    mayBeTitle && (name.certainty === 'unknown' || terms.some(opensBlock)) && isInstruction(terms)
+  );
+}
+
+function readUnprescribed(segment, line) {
+  const { terms, name } = segment;
+  const isNamed =
+    terms.length <= MAX_DESCRIBED_NAME_TERMS && isBareName(segment) && looksLikeExercise(name);
+  return (isNamed || asksForExercise(segment)) && !isVague(terms)
+    ? createExercise(segment, line)
+    : null;
+}
+
+function readPrescribed(segment, line, headingRank) {
+  const { terms, name } = segment;
+  const verdict = judgeSegment(segment);
+  const valueIndex = terms.findIndex(isValue);
+  const startsWithValue = valueIndex < terms.findIndex(isContentWord);
+  if (verdict === 'remark') {
+    if (name.certainty === 'known' && isBareName(segment))
+      return createExercise(segment, line, [DOUBTS.maybeComment]);
+    const mayContinueExercise = startsWithValue && terms.some(isVolume) && !name.entry;
+    return mayContinueExercise ? { type: 'values', line, terms, isTentative: true } : null;
+  }
+  const exercise = createExercise(segment, line, verdict === 'unsure' ? [DOUBTS.maybeComment] : []);
+  exercise.isUnconfirmed = verdict === 'unconfirmed';
+  exercise.mayBeValues =
+    startsWithValue && (!name.entry || countContentWords(terms) > MAX_PLAIN_WORDS);
+  exercise.headingRank = headingRank;
+  return exercise;
+}
+
+/** "Tighten your thigh and lift it for 5 seconds" describes a movement without naming one. */
+function isDescription({ terms, name }) {
+  return !name.entry && hasAnyOf(terms.slice(0, terms.findIndex(isValue)), PROSE_WORDS);
+}
+
+/** Returns the exercise or values that a segment holds, or null if it is only words. */
+export function readSegment(segment, line) {
+  const { terms, name } = segment;
+  if (!name || labelsSets(segment)) return readValues(terms, line);
+  const headingRank = rankHeading(name.terms);
+  if (isTitledInstruction(segment, headingRank)) {
+    markEvidence(terms, null);
+    return {
+      type: 'values',
+      line,
+      terms,
+      fallback: isBareName(segment) ? createExercise(segment, line) : null,
+    };
+  }
+  if (!terms.some(isValue)) return readUnprescribed(segment, line);
+  return isDescription(segment) && !hasScheme(terms)
+    ? null
+    : readPrescribed(segment, line, headingRank);
+}

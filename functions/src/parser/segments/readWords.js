@@ -1,0 +1,71 @@
+import { DOUBTS } from '../doubts.js';
+import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
+import { countContentWords, isQuantity, isTimes, isValue, sliceText } from '../terms.js';
+import { METADATA_WORDS } from '../vocabulary.js';
+import { isOneOf } from '../wordSet.js';
+import { isBareName, isVague } from './bareNames.js';
+import { MAX_INSTRUCTION_WORDS, opensBlock } from './instructions.js';
+import { createExercise } from './readSegment.js';
+
+const MAX_TITLE_TERMS = 16;
+const MAX_HEADING_NUMBER = 4;
+const MAX_LABEL_TERMS = 3;
+
+/** "Goal: 10 pull ups" and "Format: two 25-minute routines" prescribe nothing. */
+function isLabelledRemark(terms) {
+  const colonIndex = terms.findIndex(({ value }) => value === ':');
+  if (colonIndex < 1 || colonIndex > MAX_LABEL_TERMS || terms.slice(0, colonIndex).some(isQuantity))
+    return false;
+  return (
+    (colonIndex <= 2 && isOneOf(terms[colonIndex - 1], METADATA_WORDS)) ||
+    rankHeading(terms) === HEADING_RANKS.notes
+  );
+}
+
+/** "Upper body 2" is a heading, though it has a number and might pass for a name. */
+function isHeadingLine(terms, name) {
+  const isNumbering = (term) =>
+    !isQuantity(term) || (!term.unit && term.amount.max <= MAX_HEADING_NUMBER);
+  if (!terms.every(isNumbering) || terms.some(isTimes) || terms.some(opensBlock)) return false;
+  const startsWithExercise =
+    name?.entry && name.terms[0] === terms[0] && rankHeading(name.terms) === null;
+  return (!startsWithExercise || terms.at(-1).value === 'day') && rankHeading(terms) !== null;
+}
+
+/** Tells whether a line is a heading or a remark whatever its segments say. */
+export function isOnlyWords(terms, name) {
+  return isLabelledRemark(terms) || isHeadingLine(terms, name);
+}
+
+/** Returns the exercise that a line of words becomes if numbers turn out to follow it, or null. */
+function createFallback(terms, segment, line) {
+  const { name } = segment;
+  const startsWithExercise =
+    name?.entry && name.terms[0] === terms[0] && terms.length <= MAX_TITLE_TERMS;
+  return startsWithExercise || (name && isBareName(segment))
+    ? createExercise({ terms, name }, line)
+    : null;
+}
+
+/** Reads a line without a prescription as a vague instruction, a heading or a note. */
+export function readWords(terms, firstSegment, line) {
+  const text = sliceText(line.text, terms);
+  if (isVague(terms)) return { type: 'unclear', line, text, doubt: DOUBTS.vague };
+  const rank = countContentWords(terms) > MAX_INSTRUCTION_WORDS ? null : rankHeading(terms);
+  return {
+    type: rank === null ? 'note' : 'heading',
+    line,
+    text,
+    terms,
+    rank,
+    fallback: createFallback(terms, firstSegment, line),
+  };
+}
+
+/** Returns a statement for the vague end of "curls 3x12, then the usual abs", or null. */
+export function readVagueEnding(terms, line) {
+  const index = terms.findLastIndex((term) => isOneOf(term, 'then plus +'));
+  const ending = index < 0 ? [] : terms.slice(index);
+  if (ending.some(isValue) || !isVague(ending)) return null;
+  return { type: 'unclear', line, text: sliceText(line.text, ending), doubt: DOUBTS.vague };
+}

@@ -1,0 +1,69 @@
+import { hasScheme, isVolume, isWord } from '../terms.js';
+import { VARIANT_WORDS } from '../vocabulary.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { splitIntoClauses } from './clauses.js';
+import { markEvidence } from './evidence.js';
+import { includeVariant } from './findName.js';
+import { isNextExercise } from './nextExercise.js';
+
+/** "Rings, support hold 30s" has a comma inside its name. */
+function continuesName(segment, { terms, name }) {
+  const isOnlyVariant =
+    segment.terms.length <= 2 &&
+    segment.terms.every(isWord) &&
+    hasAnyOf(segment.terms, VARIANT_WORDS);
+  return (
+    isOnlyVariant &&
+    segment.name?.certainty !== 'known' &&
+    terms[0].value === ',' &&
+    name.terms[0] === terms[1]
+  );
+}
+
+/** Chat before the first exercise ("Hey Sam, squats 3x5") must not become its name. */
+function isChatBeforeName(segment, clause) {
+  return (
+    segment.name.certainty === 'unknown' &&
+    clause.name.certainty !== 'unknown' &&
+    !hasScheme(segment.terms)
+  );
+}
+
+function startsSegment(clause, nextClause, segment) {
+  if (!clause.name || continuesName(segment, clause)) return false;
+  if (!segment.name) return Boolean(clause.name.entry) && isOneOf(clause.terms[0], '. ! ?');
+  return isChatBeforeName(segment, clause) || isNextExercise(clause, nextClause, segment);
+}
+
+/** Returns the name that `clause` gives to the segment that it joins, or null. */
+function findLateName(segment, clause) {
+  const { terms, name } = clause;
+  if (!name) return null;
+  if (continuesName(segment, clause))
+    return { ...name, terms: [...segment.terms, terms[0], ...name.terms] };
+  const bringsVolume = !segment.name && terms.some(isVolume) && !segment.terms.some(isVolume);
+  return (!segment.name && name.entry) || bringsVolume ? name : null;
+}
+
+/**
+ * Splits a line's terms into segments that each name at most one exercise:
+ * `{ terms, name, isPaired }`, where `isPaired` marks a superset with the segment before.
+ */
+export function splitIntoSegments(allTerms, text) {
+  const segments = [];
+  splitIntoClauses(allTerms, text).forEach((clause, index, clauses) => {
+    const { terms, name } = clause;
+    const segment = segments.at(-1);
+    if (!segment || startsSegment(clause, clauses[index + 1], segment)) {
+      markEvidence(terms, name);
+      segments.push({ terms, name, isPaired: isOneOf(terms[0], '+ plus superset_with') });
+      return;
+    }
+    const lateName = findLateName(segment, clause);
+    markEvidence(terms, lateName);
+    segment.name = lateName ?? segment.name;
+    segment.terms.push(...terms);
+  });
+  for (const segment of segments) segment.name &&= includeVariant(segment.name, segment.terms);
+  return segments;
+}

@@ -1,0 +1,98 @@
+import { FILLER_WORDS } from './vocabulary.js';
+
+const VOLUME_UNITS = new Set([null, 'reps', 'count', 'repMax', 'seconds', 'meters', 'm', 'k']);
+const VOLUME_LABELS = new Set([null, 'reps', 'duration', 'distance']);
+const SET_UNITS = new Set(['sets', 'rounds', 'times']);
+
+/**
+ * Creates a term that covers a line's text from `first` to `last`. Tokens, words and quantities
+ * all have this one shape, which keeps the passes over them fast.
+ */
+export function createTerm(type, value, first, last = first) {
+  return {
+    type,
+    value,
+    start: first.start,
+    end: last.end,
+    isSpaced: first.isSpaced,
+    isCompound: false,
+    // The fields below describe a quantity. `amount` is `{ min, max, toFailure }`.
+    amount: null,
+    unit: null,
+    factor: 1,
+    spelling: null,
+    qualifier: null,
+    label: null,
+    evidence: 'strong',
+    followsWords: false,
+    isCue: false,
+  };
+}
+
+export const isWord = (term) => term?.type === 'word';
+export const isNumber = (term) => term?.type === 'number';
+export const isTimes = (term) => term?.type === 'times';
+export const isSeparator = (term) => term?.type === 'separator';
+export const isQuantity = (term) => term?.type === 'quantity';
+export const isContentWord = (term) => isWord(term) && !FILLER_WORDS.has(term.value);
+export const isWeight = (term) => term?.unit === 'kg' || term?.unit === 'lb';
+export const isIntensity = (term) => isWeight(term) || term?.unit === 'percent';
+
+/** A quantity that may prescribe something, as opposed to a number within a remark. */
+export const isValue = (term) => isQuantity(term) && term.evidence !== 'prose';
+
+export function isSetCount(term) {
+  return isValue(term) && (SET_UNITS.has(term.unit) || SET_UNITS.has(term.label));
+}
+
+/** A value that may be reps, a time or a distance. */
+export function isVolume(term) {
+  return isValue(term) && VOLUME_UNITS.has(term.unit) && VOLUME_LABELS.has(term.label);
+}
+
+function isProductSign(term, index, terms) {
+  return term.type === 'times' && isValue(terms[index - 1]) && isValue(terms[index + 1]);
+}
+
+/** Tells whether `terms` hold a product such as "3x10", or a set count together with a volume. */
+export function hasScheme(terms) {
+  return terms.some(isProductSign) || (terms.some(isSetCount) && terms.some(isVolume));
+}
+
+export function countContentWords(terms) {
+  return terms.reduce((count, term) => count + (isContentWord(term) ? 1 : 0), 0);
+}
+
+/** Returns the source text of `terms`, which are consecutive terms of `text`. */
+export function sliceText(text, terms) {
+  return terms.length > 0 ? text.slice(terms[0].start, terms.at(-1).end) : '';
+}
+
+/** Drops the terms for which `isEdge` holds from both ends of `terms`. */
+export function trimTerms(terms, isEdge) {
+  const isKept = (term) => !isEdge(term);
+  const startIndex = terms.findIndex(isKept);
+  return startIndex < 0 ? [] : terms.slice(startIndex, terms.findLastIndex(isKept) + 1);
+}
+
+/** Splits `terms` before each term outside brackets for which `startsPart(index, part)` holds. */
+export function splitOutsideBrackets(terms, startsPart) {
+  const parts = [];
+  let part = null;
+  let depth = 0;
+  terms.forEach((term, index) => {
+    if (part === null || (depth === 0 && startsPart(index, part))) {
+      part = [];
+      parts.push(part);
+    }
+    part.push(term);
+    depth = getDepthAfter(term, depth);
+  });
+  return parts;
+}
+
+/** Returns the depth of brackets after `term`, given the `depth` before it. */
+export function getDepthAfter({ type }, depth) {
+  if (type === 'open') return depth + 1;
+  return type === 'close' ? Math.max(depth - 1, 0) : depth;
+}

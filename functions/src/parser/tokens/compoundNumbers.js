@@ -1,0 +1,79 @@
+// Each reader looks at the number at `index`, and returns `{ type, value, length }` or null.
+import { isNumber, isTimes, isWord } from '../terms.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
+import { joinTight } from './lexer.js';
+import { DESCRIPTIVE_UNITS, UNITS } from './units.js';
+
+const FRACTIONS = createWordSet('1/2 1/4 3/4 1/3');
+const THOUSANDS_PATTERN = /^[12]?\d,\d00$/;
+const MAX_TEMPO_TOKENS = 8;
+const MAX_PAIRED_REPS = 12;
+
+function isDecimalComma(tokens, index) {
+  const [whole, , fraction, next] = tokens.slice(index, index + 4);
+  const isMeasured = !['sets', 'reps', undefined].includes(UNITS.get(next?.value)?.unit);
+  if (isMeasured) return fraction.value.length === 1 || isOneOf(fraction, '25 50 75');
+  const isRepPair = isTimes(tokens[index - 1]) && Number(whole.value) <= MAX_PAIRED_REPS;
+  return isOneOf(fraction, '5 25 75') && !isRepPair && whole.value !== fraction.value;
+}
+
+/** "42,5 kg" and "8,000", as opposed to the list "5,5,4". */
+export function readCommaNumber(tokens, index) {
+  const continuesList = (position) =>
+    tokens[position]?.value === ',' &&
+    isNumber(tokens[position + 1]) &&
+    !tokens[position + 1].isSpaced;
+  const text = continuesList(index + 1) && joinTight(tokens, index, 3);
+  if (!text) return null;
+  if (THOUSANDS_PATTERN.test(text))
+    return { type: 'number', value: text.replace(',', ''), length: 3 };
+  if (continuesList(index - 1) || continuesList(index + 3) || !isDecimalComma(tokens, index))
+    return null;
+  return { type: 'number', value: text.replace(',', '.'), length: 3 };
+}
+
+/** "1/2 mile" is a number, while "1/2 kneeling", "1 1/4 squat" and "24/20 inch" are words. */
+export function readFraction(tokens, index) {
+  const wholeCount = tokens[index].value === '1' && isNumber(tokens[index + 1]) ? 1 : 0;
+  if (tokens[index + wholeCount + 1]?.value !== '/' || tokens[index - 1]?.value === '/')
+    return null;
+  const length = wholeCount + 3;
+  const value = joinTight(tokens, index + wholeCount, 3);
+  const next = tokens[index + length];
+  if (wholeCount === 0 && isOneOf(next, DESCRIPTIVE_UNITS))
+    return { type: 'word', value, length: length + 1 };
+  if (!FRACTIONS.has(value) || !isWord(next)) return null;
+  if (!UNITS.has(next.value)) return { type: 'word', value, length };
+  const [numerator, denominator] = value.split('/');
+  return { type: 'number', value: String(wholeCount + numerator / denominator), length };
+}
+
+function measureTempo(tokens, index) {
+  let length = 1;
+  const isPart = (token) =>
+    token && !token.isSpaced && (isNumber(token) || isOneOf(token, 'x : / . -'));
+  while (length < MAX_TEMPO_TOKENS && isPart(tokens[index + length])) length += 1;
+  return tokens[index + length - 1].type === 'separator' ? length - 1 : length;
+}
+
+/** Without the word "tempo", a code needs a form that no reps or load would have. */
+function isTempoCode(text, previous) {
+  if (/^[1-6][0-3](?:[1-3][0-3]|x0)$/.test(text)) return true;
+  if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
+  return previous?.value === '@' && /^[1-5][0-3]x[12]$/.test(text);
+}
+
+/** "3010", "@ 31X1" and "tempo 3-1-X-0". */
+export function readTempo(tokens, index) {
+  const length = measureTempo(tokens, index);
+  const text = joinTight(tokens, index, length);
+  const next = tokens[index + length];
+  if (!/^\d(?:[:/.-]?[\dx]){2,3}$/.test(text) || UNITS.has(next?.value) || isTimes(next))
+    return null;
+  const previous = tokens[tokens[index - 1]?.value === ':' ? index - 2 : index - 1];
+  const isLabelled =
+    previous?.value === 'tempo' || (next?.value === 'tempo' && !/^\dx\d+$/.test(text));
+  return isLabelled || isTempoCode(text, previous)
+    ? { type: 'tempo', value: text.toUpperCase(), length }
+    : null;
+}

@@ -1,0 +1,100 @@
+// Numbers that describe rather than prescribe. Each reader looks at the number at `index`, and
+// returns `{ type, value, length }` or null. `includesLabel` makes the word before it part of it.
+import { isNumber, isTimes } from '../terms.js';
+import { isOneOf } from '../wordSet.js';
+import { joinTight } from './lexer.js';
+import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
+
+const MAX_PLATE_COUNT = 4;
+
+/** Returns 3 if a range such as "2-3" starts at `index`, and otherwise 1. */
+function measureRange(tokens, index) {
+  const dash = tokens[index + 1];
+  return dash?.value === '-' && !dash.isSpaced && isNumber(tokens[index + 2]) ? 3 : 1;
+}
+
+/** "90/90 hip switch", "5/3/1 squat", "21s". */
+export function readNumericName(tokens, index) {
+  const { value } = tokens[index];
+  const matchName = (length, pattern) =>
+    pattern.test(joinTight(tokens, index, length)) && {
+      type: 'word',
+      value: 'numeric name',
+      length,
+    };
+  if (value === '21') return matchName(2, /^21s$/) || null;
+  if (value === '5' && index === 0) return matchName(5, /^5\/3\/1$/) || null;
+  if (value !== '90' || tokens[index - 1]?.value === '/' || tokens[index + 3]?.value === '/')
+    return null;
+  return (
+    (index === 0 && (matchName(4, /^90[-/]90s$/) || matchName(3, /^90-90$/))) ||
+    matchName(3, /^90\/90$/) ||
+    null
+  );
+}
+
+/** "3x a week", "2 times daily". */
+export function readFrequency(tokens, index) {
+  const offset = measureRange(tokens, index);
+  if (!isOneOf(tokens[index + offset], 'x times')) return null;
+  const length = offset + (isOneOf(tokens[index + offset + 1], 'a per / each') ? 3 : 2);
+  const isFrequency = isOneOf(tokens[index + length - 1], 'week wk day daily weekly month');
+  return isFrequency ? { type: 'word', value: 'frequency', length } : null;
+}
+
+/** The "1" of "Set 1:" or "Min 1 -" numbers a line. */
+export function readLineOrdinal(tokens, index) {
+  const [label, next] = [tokens[index - 1], tokens[index + 1]];
+  if (!isOneOf(label, 'set sets round min minute exercise station circuit superset')) return null;
+  if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
+  const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);
+  if (startsProduct || (label.value === 'sets' && next?.value !== ':')) return null;
+  const type = isOneOf(label, 'circuit superset') ? 'word' : 'ordinal';
+  return { type, value: label.value, length: 1, includesLabel: true };
+}
+
+function isDescribedBy(number, word, isHyphenated) {
+  if (word.value === 'plate') return Number(number) <= MAX_PLATE_COUNT;
+  if (number === '1.5' && isOneOf(word, 'rep reps')) return true;
+  const mayCountLimbs = number === '1' || (number === '2' && isHyphenated);
+  return (
+    DESCRIPTIVE_UNITS.has(word.value) || (mayCountLimbs && /^(?:arm|leg|hand)/.test(word.value))
+  );
+}
+
+/** A number that belongs to the word after it: "1-arm row", "45°", "8 weeks". */
+export function readNumberBeforeWord(tokens, index) {
+  const rangeLength = measureRange(tokens, index);
+  const isHyphenated =
+    rangeLength === 1 && tokens[index + 1]?.value === '-' && !tokens[index + 1].isSpaced;
+  const offset = isHyphenated ? 2 : rangeLength;
+  const [{ value }, word] = [tokens[index], tokens[index + offset]];
+  if (!word || isTimes(tokens[index - 1]) || !isDescribedBy(value, word, isHyphenated)) return null;
+  return { type: 'word', value: value + word.value, length: offset + 1 };
+}
+
+function isBenchAngle(tokens, index) {
+  return (
+    isOneOf(tokens[index - 1], 'incline decline') &&
+    isOneOf(tokens[index], '15 30 45 60') &&
+    isOneOf(tokens[index + 1], 'db dumbbell bb barbell bench press smith')
+  );
+}
+
+/** A number that belongs to the word before it: "level 6", "Figure 4". */
+export function readNumberAfterWord(tokens, index) {
+  const hasColon = tokens[index - 1]?.value === ':';
+  const label = tokens[index - (hasColon ? 2 : 1)];
+  const length = measureRange(tokens, index);
+  const [{ value, isSpaced }, next] = [tokens[index], tokens[index + length]];
+  if (!label || isTimes(next) || (UNITS.has(next?.value) && next.value !== '%')) return null;
+  if (isBenchAngle(tokens, index)) return { type: 'word', value, length };
+  // "Incline" also ends names such as "DB incline", so as a setting it must follow a number.
+  const isSetting =
+    SETTING_LABELS.has(label.value) ||
+    (label.value === 'incline' && tokens.findIndex(isNumber) < index);
+  if (isSetting && !hasColon)
+    return { type: 'setting', value: label.value, length, includesLabel: true };
+  const isLabelled = DESCRIPTIVE_LABELS.has(label.value) && !(label.value === '#' && isSpaced);
+  return isSetting || isLabelled ? { type: 'word', value, length } : null;
+}

@@ -1,0 +1,51 @@
+import { isIntensity, isTimes, isWeight, isWord } from '../terms.js';
+import { isOneOf } from '../wordSet.js';
+import { isNumeric, readMeasure } from './measures.js';
+import { UNITS } from './units.js';
+
+// How many times larger than its start a range's end may be.
+const MAX_SPACED_RATIO = 2.5;
+const MAX_TIME_RATIO = 3;
+const MAX_REPS_RATIO = 5;
+
+/** Tells whether the dash between `low` and `high` is one of several, as in "10-8-6". */
+function isWithinDashList(tokens, index, low, high) {
+  const { isSpaced } = tokens[low.lastIndex + 1];
+  const isLinked = (dash, number) =>
+    dash?.value === '-' && dash.isSpaced === isSpaced && isNumeric(number);
+  if (isLinked(tokens[index - 1], tokens[index - 2])) {
+    // "3x8-60-70kg" has a range of loads.
+    return !(isTimes(tokens[index - 3]) && high.unitInfo.unit);
+  }
+  const [dash, number, unit] = tokens.slice(high.lastIndex + 1, high.lastIndex + 4);
+  // "3x8-12-60kg" has a range of reps.
+  const endsInLoad = isTimes(tokens[index - 1]) && isWeight(UNITS.get(unit?.value));
+  return !high.unitInfo.unit && isLinked(dash, number) && !endsInLoad;
+}
+
+/** Tells "3x8-12" from the columns of "4 x 15 - 16kg" and "3 x 10 - 135". */
+function isDashRange(tokens, index, low, high, ratio) {
+  const { isSpaced } = tokens[low.lastIndex + 1];
+  const next = tokens[high.lastIndex + 1];
+  const startsAsReps = !low.unitInfo.unit && isOneOf(tokens[index - 1], 'x of');
+  if (!startsAsReps) return !isSpaced || (ratio <= MAX_SPACED_RATIO && !isTimes(next));
+  if (isIntensity(high.unitInfo)) return false;
+  if (high.unitInfo.unit === 'seconds')
+    return ratio <= MAX_TIME_RATIO && !(isSpaced && next?.value === 'rest');
+  return ratio <= (isSpaced ? MAX_SPACED_RATIO : MAX_REPS_RATIO);
+}
+
+/** Returns the measure that ends the range which `low` starts at `index`, or null. */
+export function readRangeEnd(tokens, index, low) {
+  const link = tokens[low.lastIndex + 1];
+  if (!isOneOf(link, '- ~ to or') || !isNumeric(tokens[low.lastIndex + 2])) return null;
+  const high = readMeasure(tokens, low.lastIndex + 2);
+  const { unit, factor } = low.unitInfo;
+  if (unit && unit !== high.unitInfo.unit) return null;
+  const ratio = (high.number / low.number) * (unit ? high.unitInfo.factor / factor : 1);
+  if (!(ratio > 1)) return null;
+  if (isWord(link)) return high;
+  return !isWithinDashList(tokens, index, low, high) && isDashRange(tokens, index, low, high, ratio)
+    ? high
+    : null;
+}
