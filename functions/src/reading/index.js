@@ -17,7 +17,8 @@ const READER_LOADERS = {
 
 /**
  * Reads a file into text for the Import box. `uncertainLines` is `[{ number, reason }]`, with
- * 1-based line numbers in `text`. Rejects with an `unreadable-file` refusal that names the cause.
+ * 1-based line numbers in `text`; a line from a picture also has the photo reader's strip.
+ * Rejects with an `unreadable-file` refusal that names the cause.
  */
 export async function extractFileText({ bytes, fileName }) {
   if (bytes.length === 0) throw createUnreadableError('The file is empty.');
@@ -31,8 +32,8 @@ export async function extractFileText({ bytes, fileName }) {
   if (lines.length > MAX_IMPORT_LINES || text.length > MAX_IMPORT_CHARACTERS) {
     throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
   }
-  const uncertainLines = lines.flatMap(({ doubt }, index) =>
-    doubt ? [{ number: index + 1, reason: doubt }] : [],
+  const uncertainLines = lines.flatMap(({ doubt, evidence }, index) =>
+    doubt ? [{ number: index + 1, reason: doubt, ...evidence }] : [],
   );
   return { text, uncertainLines };
 }

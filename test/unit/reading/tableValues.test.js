@@ -11,6 +11,7 @@ const CLEAR_ROWS = [
   ['snake_case headers', 'exercise_name|sets|reps|rest_seconds', 'Row|3|8|90', 'Row 3x8, rest 90s'],
   ['German headers', 'Übung|Sätze|Wdh.|Gewicht (kg)', 'Row|3|8|40', 'Row 3x8 @ 40kg'],
   ['a whole prescription in a cell', 'Lift|Sets x Reps', 'Row|4x6 @ 70kg', 'Row 4x6 @ 70kg'],
+  ['a load after a comma', 'Lift|Dose', 'Row|3 x 10, 10-20 lb', 'Row 3x10, 10-20 lb'],
   ['reps before sets', 'Lift|Reps x Sets', 'Row|12 x 3', 'Row 3x12'],
   ['minimum and maximum reps', 'Lift|Sets|Min Reps|Max Reps', 'Row|3|8|12', 'Row 3x8-12'],
   ['a percentage stored as a fraction', 'Lift|Sets|Reps|%1RM', 'Row|5|3|0.825', 'Row 5x3 @ 82.5%'],

@@ -2,6 +2,9 @@ import { readPhotoText } from '../photo/index.js';
 
 export async function readLines(bytes) {
   const { text, uncertainLines } = await readPhotoText(bytes);
-  const reasons = new Map(uncertainLines.map(({ number, reason }) => [number, reason]));
-  return text.split('\n').map((line, index) => ({ text: line, doubt: reasons.get(index + 1) }));
+  const lines = text.split('\n').map((line) => ({ text: line }));
+  for (const { number, reason, ...evidence } of uncertainLines) {
+    Object.assign(lines[number - 1], { doubt: reason, evidence });
+  }
+  return lines;
 }

@@ -3,6 +3,7 @@ import { createLine } from './rows.js';
 import { appendUnit, MAX_AMBIGUOUS_LOAD, splitPerSetValues } from './values.js';
 
 const LABELLED_FIGURE = /: [\d.,]+ ?(?:kgs?|lbs?)$|: [\d.,]{2,}$/i;
+const LOAD_UNIT = /kg|lb|%/i;
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 
 /** A bare number under "Week 1" or "Set 1" is the reps, or the load if the reps are known. */
@@ -39,7 +40,9 @@ function resolveScheme({ scheme, ...fields }) {
 function expandValueLists(fields) {
   const lists = ['reps', 'load', 'percent']
     .map((key) => [key, splitPerSetValues(fields[key] ?? '')])
-    .filter(([, values]) => values.length > 1);
+    .filter(
+      ([key, values]) => values.length > 1 && !(key === 'reps' && LOAD_UNIT.test(fields.reps)),
+    );
   const setCount = Number(fields.sets ?? lists[0]?.[1].length);
   if (lists.length === 0) return [fields];
   if (lists.some(([, values]) => values.length !== setCount)) {
