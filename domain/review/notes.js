@@ -1,3 +1,4 @@
+import { MAX_EXERCISE_NAME_LENGTH } from '../limits.js';
 import { listDays } from '../programs.js';
 import { listNoteLines, listSlotLineNumbers } from './owners.js';
 import { splitLines } from './sourceLines.js';
@@ -38,4 +39,10 @@ export function describeNote(program, owner, text) {
       .filter((copy) => listNoteLines(copy).includes(text))
       .map(({ id }) => id),
   };
+}
+
+/** Returns the initial values of an exercise made from `text`. What can't be a name is a note. */
+export function createInitialSlot(text) {
+  const fitsName = text.length <= MAX_EXERCISE_NAME_LENGTH && !text.includes('\n');
+  return fitsName ? { name: text } : { notes: text };
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { hasUnresolvedFlags, validateProgram } from '@chalkpost/domain/programs';
 import { replayActions } from '@chalkpost/domain/review/actions';
 import { canAcceptGuess, findGuess } from '@chalkpost/domain/review/flags';
+import { createInitialSlot } from '@chalkpost/domain/review/notes';
 import { listOwners } from '@chalkpost/domain/review/owners';
 import { listReviewRows } from '@chalkpost/domain/review/rows';
 import fc from 'fast-check';
@@ -38,15 +39,11 @@ const lineArbitrary = fc.record({
 
 function createAction({ program }, flag, type) {
   const guess = findGuess(program, flag);
-  const editedSlot = {
-    ...LUNGE_CONTENT,
-    name: guess?.name ?? flag.text,
-    notes: guess?.notes ?? null,
-  };
+  const { name = LUNGE_CONTENT.name, notes = null } = guess ?? createInitialSlot(flag.text);
   return {
     type: type === 'accept' && !canAcceptGuess(guess) ? 'edit' : type,
     flagId: flag.id,
-    changes: flag.kind === 'header' ? {} : editedSlot,
+    changes: flag.kind === 'header' ? {} : { ...LUNGE_CONTENT, name, notes },
   };
 }
 

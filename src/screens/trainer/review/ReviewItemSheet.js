@@ -1,4 +1,4 @@
-import { describeNote, listCopies } from '@chalkpost/domain/review/notes';
+import { createInitialSlot, describeNote, listCopies } from '@chalkpost/domain/review/notes';
 import Notice from '../../../components/common/Notice';
 import DetailsSheet from '../../../components/editor/DetailsSheet';
 import DayEditorSheet from '../../../components/program/DayEditorSheet';
@@ -59,7 +59,7 @@ export default function ReviewItemSheet({
       onClose();
     };
     return (
-      <NoteSheet slot={{ name: note.text }} onRemove={handleRemove} {...sheetProps}>
+      <NoteSheet slot={createInitialSlot(note.text)} onRemove={handleRemove} {...sheetProps}>
         {renderSource(note.sourceLine, note.lineNumbers, note.ownerIds.length)}
       </NoteSheet>
     );
@@ -72,7 +72,7 @@ export default function ReviewItemSheet({
 
   if (flag && flag.kind !== 'header') {
     return (
-      <SlotEditorSheet slot={row.guess ?? { name: flag.text }} {...sheetProps}>
+      <SlotEditorSheet slot={row.guess ?? createInitialSlot(flag.text)} {...sheetProps}>
         {source}
       </SlotEditorSheet>
     );
