@@ -31,3 +31,8 @@ test('beam search ranks by the prior where the frames are close', () => {
   const scorePrefix = (text) => (text === 'b' ? 0 : -2);
   assert.equal(searchTexts(createFrames({ a: 0.6, b: 0.4 }), scorePrefix)[0], 'b');
 });
+
+test('beam search survives a long run of characters outside ASCII', () => {
+  const frames = [...createFrames('5'), ...Array.from({ length: 200 }, () => createFrame({}))];
+  assert.equal(searchTexts(frames, () => 0)[0], '5');
+});

@@ -6,8 +6,11 @@ import { recognizeText } from './vision/recognizeText.js';
 
 // The recognizer emits a frame every 8 pixels, so narrow handwriting reads better stretched. The
 // second view differs in every setting, so that the two seldom make the same mistake.
-const FIRST_VIEW = { stretch: 1.35, heightScale: 1, isEnhanced: true };
-const SECOND_VIEW = { stretch: 1.15, heightScale: 1.15, isEnhanced: false };
+const VIEWS = [
+  { stretch: 1.35, heightScale: 1, isEnhanced: true },
+  { stretch: 1.15, heightScale: 1.15, isEnhanced: false },
+  { stretch: 2, heightScale: 1, isEnhanced: true },
+];
 
 function isCutOff(box, { width, height }) {
   // A box extends a little past its ink, which may be outside the photo without loss.
@@ -16,12 +19,18 @@ function isCutOff(box, { width, height }) {
   );
 }
 
-/** Adds `text`, `doubt` and `isCrisp` to `segment`, taking a second view of it if in doubt. */
+function needsAnotherView({ text, doubt }, viewCount) {
+  return !text || (viewCount === 1 && Boolean(doubt ?? findMalformedText(text)));
+}
+
+/** Adds `text`, `doubt` and `isCrisp` to `segment`, taking further views of it if in doubt. */
 export async function readSegment(bitmap, segment) {
-  const firstFrames = await recognizeText(bitmap, segment.box, FIRST_VIEW);
-  let reading = decodeLine([firstFrames]);
-  if (!reading.text || reading.doubt || findMalformedText(reading.text)) {
-    reading = decodeLine([firstFrames, await recognizeText(bitmap, segment.box, SECOND_VIEW)]);
+  const viewFrames = [];
+  let reading;
+  for (const view of VIEWS) {
+    viewFrames.push(await recognizeText(bitmap, segment.box, view));
+    reading = decodeLine(viewFrames);
+    if (!needsAnotherView(reading, viewFrames.length)) break;
   }
   return { ...segment, ...reading, doubt: isCutOff(segment.box, bitmap) ? CUT_OFF : reading.doubt };
 }

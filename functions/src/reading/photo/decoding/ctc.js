@@ -1,8 +1,9 @@
 // Connectionist temporal classification. A frame maps characters to probabilities, with '' for the
 // blank. A text is read by dropping repeats and then blanks, so many paths give the same text.
+import { splitBefore } from '../../arrays.js';
 import { findMaximum } from '../statistics.js';
 
-const BEAM_WIDTH = 20;
+const BEAM_WIDTH = 32;
 
 /** A path is pruned once it is this much less likely than the best one. */
 const MIN_RELATIVE_PROBABILITY = 0.0003;
@@ -15,11 +16,20 @@ function getOmittedSpaceProbability(nextCharacter) {
   return nextCharacter >= 'a' && nextCharacter <= 'z' ? 0.03 : 0.1;
 }
 
+/** Returns the characters of the likeliest path, each as `[character, peakProbability]`. */
+export function listLikeliestCharacters(frames) {
+  const findLikeliest = (entries) =>
+    findMaximum(entries, ([, probability]) => probability) ?? ['', 0];
+  const path = frames.map((frame) => findLikeliest([...frame]));
+  return splitBefore(path, ([character], index) => character !== path[index - 1][0])
+    .map(findLikeliest)
+    .filter(([character]) => character);
+}
+
 /** Returns the text of the likeliest path, with no language model. */
 export function decodeGreedily(frames) {
-  return frames
-    .map((frame) => findMaximum([...frame], ([, probability]) => probability)?.[0] ?? '')
-    .filter((character, index, characters) => character !== characters[index - 1])
+  return listLikeliestCharacters(frames)
+    .map(([character]) => character)
     .join('');
 }
 
@@ -76,11 +86,17 @@ export function searchTexts(frames, scorePrefix) {
 
   let beam = [{ text: '', onBlank: 1, onCharacter: 0, relativeScore: 1 }];
   for (const frame of frames) {
-    beam = extendBeam(beam, frame)
-      .map((prefix) => ({ prefix, score: getScore(prefix) }))
-      .sort((first, second) => second.score - first.score)
-      .slice(0, BEAM_WIDTH)
-      .map(({ prefix, score }, _, [best]) => ({ ...prefix, relativeScore: score / best.score }));
+    const ranked = extendBeam(beam, frame)
+      .map((prefix) => ({ ...prefix, score: getScore(prefix) }))
+      .sort((first, second) => second.score - first.score);
+    // Rescaling by the best prefix keeps a long, unlikely line from underflowing.
+    const scale = ranked[0].onBlank + ranked[0].onCharacter;
+    beam = ranked.slice(0, BEAM_WIDTH).map(({ text, onBlank, onCharacter, score }) => ({
+      text,
+      onBlank: onBlank / scale,
+      onCharacter: onCharacter / scale,
+      relativeScore: score / ranked[0].score,
+    }));
   }
   return beam.map(({ text }) => text.trim());
 }

@@ -31,11 +31,6 @@ function rankCandidates(views) {
     .sort((first, second) => second.score - first.score);
 }
 
-function decodeViews(views, rawText) {
-  const candidates = rankCandidates(views);
-  return { text: formatText(candidates[0].text, rawText), doubt: findDoubt(candidates) };
-}
-
 /**
  * Decodes one line from the CTC frames of one or more `views` of it. Returns `{ text, doubt,
  * isCrisp }`, where `doubt` is a reason for the trainer to check the line, or null.
@@ -46,15 +41,16 @@ export function decodeLine(views) {
     .find((text) => /[a-z\d@+-]/i.test(text));
   if (!rawText) return { text: '', doubt: null, isCrisp: false };
 
-  const decodeWithLookAlikes = () => ({
-    ...decodeViews(views.map(addLookAlikes), rawText),
-    isCrisp: false,
-  });
-  if (!isCrisp(views[0], rawText)) return decodeWithLookAlikes();
+  const decode = (prepareFrames) => {
+    const candidates = rankCandidates(views.map(prepareFrames));
+    const text = formatText(candidates[0].text, rawText);
+    return { text, doubt: findDoubt(candidates, views), isCrisp: false };
+  };
+  if (!isCrisp(views[0], rawText)) return decode(addLookAlikes);
 
   // Print is taken literally, unless it breaks the grammar and look-alikes mend it, as in "1OOkg".
-  const literal = decodeViews(views.map(convertToLowerCase), rawText);
+  const literal = decode(convertToLowerCase);
   if (!findMalformedText(literal.text)) return { ...literal, isCrisp: true };
-  const repaired = decodeWithLookAlikes();
-  return findMalformedText(repaired.text) ? { ...literal, isCrisp: false } : repaired;
+  const repaired = decode(addLookAlikes);
+  return findMalformedText(repaired.text) ? literal : repaired;
 }

@@ -1,14 +1,16 @@
-import { findExerciseMentions } from '@chalkpost/domain/exercises';
+import { findExercise, findExerciseMentions } from '@chalkpost/domain/exercises';
 import { hasPrescription } from '../../outline/labels.js';
-import { createCheckReason, HARD_TO_READ } from '../reasons.js';
+import { createCheckReason, FAINT_NUMBER, HARD_TO_READ } from '../reasons.js';
 import { findMaximum, getSum } from '../statistics.js';
+import { listLikeliestCharacters } from './ctc.js';
 import { getTokenCost, isNumber, isWord, LABEL_COST, tokenize } from './languageModel.js';
 import { getLexicon } from './lexicon.js';
 import { IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
 
-/** Share of the posterior that readings with other numbers may hold before a line is flagged. */
-const MAX_RIVAL_SHARE = 0.15;
-const MAX_SINGLE_VIEW_RIVAL_SHARE = 0.05;
+// `maxRivalShare` is the share of the posterior that readings with other numbers may hold. One
+// view is judged strictly, because its doubt only leads to a second view.
+const SINGLE_VIEW_LIMITS = { maxRivalShare: 0.05, minDigitProbability: 0.85 };
+const MULTI_VIEW_LIMITS = { maxRivalShare: 0.15, minDigitProbability: 0.6 };
 const MAX_QUOTED_WORD_COUNT = 3;
 const MIN_LOG_LIKELIHOOD_PER_CHARACTER = -0.4;
 
@@ -27,12 +29,12 @@ function getSignature({ text }) {
 }
 
 /** Returns a likely enough candidate whose numbers differ from the best one's, if there is one. */
-function findRival(candidates) {
+function findRival(candidates, maxShare) {
   const [best] = candidates;
   const signature = getSignature(best);
   const rivals = candidates.filter((candidate) => getSignature(candidate) !== signature);
   const getMass = (group) => getSum(group.map(({ score }) => Math.exp(score - best.score)));
-  const maxShare = best.logLikelihoods.length > 1 ? MAX_RIVAL_SHARE : MAX_SINGLE_VIEW_RIVAL_SHARE;
+
   if (getMass(rivals) > maxShare * getMass(candidates)) return rivals[0];
 
   const viewWinners = best.logLikelihoods.map((_, viewIndex) =>
@@ -45,13 +47,19 @@ function findRival(candidates) {
 }
 
 /** Returns why the first of the ranked `candidates` may be misread, or null. */
-export function findDoubt(candidates) {
+export function findDoubt(candidates, views) {
+  const limits = views.length > 1 ? MULTI_VIEW_LIMITS : SINGLE_VIEW_LIMITS;
   const [{ text, logLikelihoods }] = candidates;
   if (Math.max(...logLikelihoods) < MIN_LOG_LIKELIHOOD_PER_CHARACTER * (text.length + 4)) {
     return HARD_TO_READ;
   }
-  const rival = findRival(candidates);
-  if (!rival) return null;
+  const rival = findRival(candidates, limits.maxRivalShare);
+  if (!rival) {
+    const isFaint = ([character, probability]) =>
+      isNumber(character) && probability < limits.minDigitProbability;
+    const hasFaintDigit = views.every((frames) => listLikeliestCharacters(frames).some(isFaint));
+    return hasFaintDigit && /\d/.test(text) ? FAINT_NUMBER : null;
+  }
   const rivalQuantities = listQuantities(rival.text);
   const disputed = listQuantities(text).find(
     ({ key }, index) => key !== rivalQuantities[index]?.key,
@@ -83,6 +91,7 @@ export function findMalformedText(text) {
 export function findUnknownName(text) {
   if (!/\d/.test(text) || findExerciseMentions(text).length > 0) return null;
   const words = (text.match(/[a-z]{2,}/gi) ?? []).filter((word) => !isUnit(word.toLowerCase()));
+  if (findExercise(words.join(' '))) return null;
   const isKnown = (word) => getLexicon().wordCosts.has(word.toLowerCase());
   const suspects = hasPrescription(text) ? words : words.filter((word) => !isKnown(word));
   return suspects.slice(0, MAX_QUOTED_WORD_COUNT).join(' ') || null;

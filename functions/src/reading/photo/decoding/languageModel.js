@@ -16,7 +16,7 @@ const LABELLED_WORD = /^(day|week|block|phase|workout|session|plan)$/;
 /** Spellings whose tokens are each plausible but which are typical of a misreading. */
 const PATTERN_COSTS = [
   [/(?<=[a-z]{2})\d/g, 1], // "dip5"
-  [/^\d[a-wyz]{3}/g, 1.5], // "5low"
+  [/\b\d(?!kg|lb|se[ct]|min|rep|rds|cal)[a-wyz]{3}/g, 3], // "5low"
   [/(?<=\d)(?: x|x )\d/g, 1], // "5 x20"
   [/(?<=\d)(?:[a-wyz]+| [a-wyz])\d/g, 3], // "65k9", "4x10 s5kg"
   [/^day(?![a-z]| ?\d| [a-e]\b)/g, 2.5], // "day - pull"

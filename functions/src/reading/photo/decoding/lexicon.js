@@ -22,7 +22,7 @@ const NOTE_WORDS =
   same more less only keep slow slowly fast way control controlled brace tight tucked straight form
   focus squeeze breathe elbow knee heel feet add use try stop start finish work build feel good
   great can possible needed optional bottom range depth pain let me know how hi hey here thanks
-  coach both just like make lot now when total repetition`);
+  coach coaching cue working target both just like make lot now when total repetition`);
 
 // Costs are negative log priors. A word is cheaper the more exercise names contain it.
 const COMMON_WORD_COST = 1;

@@ -32,14 +32,20 @@ function markUnreadable(segment, _, segments) {
   return isWriting ? [{ ...segment, text: UNREADABLE_TEXT, doubt: HARD_TO_READ }] : [];
 }
 
+function isPrinted(segments) {
+  return segments.every((segment) => segment.isCrisp);
+}
+
+function findNameDoubt(text, segments) {
+  const unknownName = isPrinted(segments) ? null : findUnknownName(text);
+  return unknownName && createCheckReason(unknownName);
+}
+
 function findRowDoubt(row) {
   const doubtful = row.find((segment) => segment.doubt);
   if (doubtful) return doubtful.doubt;
-  if (!row.every((segment) => segment.isCrisp)) {
-    const text = getRowText(row);
-    const suspectText = findMalformedText(text) ?? findUnknownName(text);
-    if (suspectText) return createCheckReason(suspectText);
-  }
+  const malformedText = isPrinted(row) ? null : findMalformedText(getRowText(row));
+  if (malformedText) return createCheckReason(malformedText);
   const offsets = row.slice(1).map((segment, index) => getRowOffset(row[index], segment));
   return offsets.some((offset) => offset > MAX_SURE_ROW_OFFSET) ? MISALIGNED_ROW : null;
 }
@@ -47,11 +53,15 @@ function findRowDoubt(row) {
 function composeProgramLines(segments) {
   const grid = createGrid(orderRows(segments));
   const rowDoubts = grid.map(({ rows, doubt }) => rows.map(findRowDoubt).find(Boolean) ?? doubt);
-  return convertTableToLines(grid.map(({ cells }) => cells)).map(({ text, rowIndexes, doubt }) => ({
-    text,
-    doubt: rowIndexes.map((index) => rowDoubts[index]).find(Boolean) ?? doubt ?? null,
-    segments: rowIndexes.flatMap((index) => grid[index].rows.flat()),
-  }));
+  return convertTableToLines(grid.map(({ cells }) => cells)).map(({ text, rowIndexes, doubt }) => {
+    const lineSegments = rowIndexes.flatMap((index) => grid[index].rows.flat());
+    const rowDoubt = rowIndexes.map((index) => rowDoubts[index]).find(Boolean);
+    return {
+      text,
+      doubt: rowDoubt ?? doubt ?? findNameDoubt(text, lineSegments),
+      segments: lineSegments,
+    };
+  });
 }
 
 /** Screen text is gathered on one flagged line, in case some of it belongs to the program. */

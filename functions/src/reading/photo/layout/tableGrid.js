@@ -1,4 +1,4 @@
-import { findExercise } from '@chalkpost/domain/exercises';
+import { findExercise, findExerciseMentions } from '@chalkpost/domain/exercises';
 import { splitBefore } from '../../arrays.js';
 import { isScheduleLabel } from '../../outline/labels.js';
 import { isHeaderRow } from '../../table/index.js';
@@ -46,7 +46,7 @@ function alignCells(segments, headerRow) {
 }
 
 function hasMissingNumber(cells, headerRow, bodyCells) {
-  const needsNoLoad = cells.some((text) => /bodyweight|timed/.test(findExercise(text)?.kind));
+  const needsNoLoad = /bodyweight|timed/.test(findExerciseMentions(cells.join(' '))[0]?.kind);
   return headerRow.some((header, index) => {
     const numberCount = bodyCells.filter((other) => /^\d/.test(other[index])).length;
     const isNumeric = numberCount >= MIN_NUMERIC_SHARE * (bodyCells.length - 1) && numberCount > 0;
