@@ -1,13 +1,20 @@
 import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS } from '../headers/headings.js';
-import { hasOwnSets, hasVolume, isExercise, toNote } from '../statements.js';
+import { findNextIndex, hasOwnSets, hasVolume, isExercise, toNote } from '../statements.js';
+import { createWordSet } from '../wordSet.js';
 
-function endsSection({ type, line, isChatty }, headingLine, previousLine) {
+const WORK_TYPES = createWordSet('day heading columns exercise');
+
+function endsSection(statements, index, headingLine) {
+  const { type, line, isChatty } = statements[index];
   if (headingLine.listStyle && line.listStyle && line.indent <= headingLine.indent) return true;
-  if (type === 'heading' || type === 'week') return line.listStyle === '';
+  // Under "Progression", a week with only numbers or words after it is part of the advice.
+  const headsWork = WORK_TYPES.has(statements[findNextIndex(statements, index)]?.type);
+  if (type === 'heading' || type === 'week')
+    return line.listStyle === '' && (type === 'heading' || headsWork || line.followsBlank);
   if (type === 'day') return !isChatty;
   if (headingLine.headingStyle) return line.headingStyle === headingLine.headingStyle;
-  return line.followsBlank && previousLine !== headingLine;
+  return line.followsBlank && statements[index - 1].line !== headingLine;
 }
 
 /** A general note is about the program or the day, never about the exercise above it. */
@@ -16,8 +23,7 @@ const toGeneralNote = (statement) => ({ ...toNote(statement), isGeneral: true })
 function convertMember(statement) {
   if (statement.type === 'columns' || statement.line.doubt) return statement;
   if (statement.type === 'unclear' && statement.doubt !== DOUBTS.vague) return statement;
-  const isClearExercise =
-    isExercise(statement) && statement.name.entry && hasOwnSets(statement) && hasVolume(statement);
+  const isClearExercise = isExercise(statement) && hasOwnSets(statement) && hasVolume(statement);
   return isClearExercise
     ? { ...statement, doubts: [DOUBTS.maybeComment] }
     : toGeneralNote(statement);
@@ -28,12 +34,11 @@ export function markNoteSections(statements) {
   let headingLine = null;
   return statements.map((statement, index) => {
     if (statement.type === 'heading' && statement.rank === HEADING_RANKS.notes) {
-      const hasOwnContent = /: ?\S/.test(statement.text);
+      const hasOwnContent = /(?::| [-–—]) ?\S/.test(statement.text);
       if (!hasOwnContent) headingLine = statement.line;
       return headingLine ? toGeneralNote(statement) : toNote(statement);
     }
-    if (headingLine && endsSection(statement, headingLine, statements[index - 1].line))
-      headingLine = null;
+    if (headingLine && endsSection(statements, index, headingLine)) headingLine = null;
     return headingLine ? convertMember(statement) : statement;
   });
 }

@@ -28,6 +28,11 @@ const NEUTRAL_WORDS = createWordSet(`
   safety kb db bodyweight pump horizontal vertical rear pre post today's todays my
 `);
 
+// "Works glutes and hamstrings" describes the exercise above it.
+const DESCRIBING_WORDS = createWordSet(
+  'works targets target targeting hits muscles squeeze brace engage',
+);
+
 const HEADING_WORDS = new Set([
   ...WORKOUT_WORDS,
   ...MUSCLE_WORDS,
@@ -74,7 +79,7 @@ export function rankHeading(allTerms) {
     isOneOf(allTerms[0], 'rest intensity tempo avoid')
   )
     return HEADING_RANKS.notes;
-  if (!hasAnyOf(allTerms, HEADING_WORDS)) return null;
+  if (!hasAnyOf(allTerms, HEADING_WORDS) || isOneOf(allTerms[0], DESCRIBING_WORDS)) return null;
   const subtitleIndex = allTerms.findIndex(startsSubtitle);
   const terms = subtitleIndex < 0 ? allTerms : allTerms.slice(0, subtitleIndex);
   const words = terms.filter(isWord);

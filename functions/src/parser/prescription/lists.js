@@ -91,6 +91,7 @@ function formsList(run, previous) {
     return !(followsSets && isColumnLike(second) && getAmount(previous) !== run.length);
   if (isColumnLike(second)) return false;
   if (!followsSets) return areAlike(first, second);
+  if (second.isTight && second.joiner === '-' && getAmount(second) < getAmount(first)) return true;
   return (
     getRatio(first, second) <= MAX_PAIR_RATIO &&
     (getAmount(previous) === 2 || (second.isTight && second.joiner !== ','))

@@ -27,7 +27,8 @@ function readCountsAfterLoad([load, first, second], conventions) {
   // Weightlifters, who work in percentages, keep to the custom even for "70% x 2 x 5".
   if (load.role === 'percent' || left >= right || right < MIN_USUAL_REPS)
     return createReading('load reps sets');
-  if (right > MAX_USUAL_SETS) return createReading('load sets reps');
+  if (right > MAX_USUAL_SETS)
+    return createReading('load sets reps', left > MAX_USUAL_SETS ? DOUBTS.setsOrReps : null);
   return conventions.isRepsAfterLoad
     ? createReading('load reps sets')
     : createReading('load sets reps', DOUBTS.setsOrReps);

@@ -24,11 +24,11 @@ function isPassingMention(statements, index) {
   const [previous, day] = [statements[index - 1], statements[index]];
   const { line, leadIn, isChatty, weekdays } = day;
   if (day.isRest || day.reference?.isLabelled) {
-    return (
-      previous?.line === line &&
-      (previous.type === 'note' || previous.isChatty) &&
-      line.text.length > MAX_MESSAGE_LENGTH
-    );
+    if (previous?.line !== line) return false;
+    const followsTalk = previous.type === 'note' || previous.isChatty;
+    const followsOverview =
+      Boolean(previous.leadIn) && !previous.isRest && previous.keys.length > 1;
+    return followsOverview || (followsTalk && line.text.length > MAX_MESSAGE_LENGTH);
   }
   const isDateOnly = weekdays.length + day.keys.length === 0;
   if (!isChatty && leadIn === '' && !isDateOnly) return false;

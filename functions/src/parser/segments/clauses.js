@@ -90,6 +90,11 @@ function startsClause(terms, index, clause, text) {
     const isInsideList = isQuantity(previous) && isQuantity(next) && !next.isSpaced;
     return CLAUSE_SEPARATORS.has(term.value) && !isInsideList;
   }
+  if (term.value === 'superset' && isContentWord(next)) {
+    return Boolean(
+      findName(clause, text)?.entry && extractName(listWordsFrom(terms, index + 1), text)?.entry,
+    );
+  }
   if (isOneOf(term, 'and plus')) return isSeparatingAnd(terms, index, clause, text);
   return startsUnseparatedExercise(terms, index, clause, text);
 }

@@ -11,6 +11,7 @@ import {
 import {
   ADVICE_WORDS,
   HISTORY_WORDS,
+  MOVEMENT_WORDS,
   NON_EXERCISE_WORDS,
   PROSE_WORDS,
   SET_LABEL_WORDS,
@@ -77,6 +78,12 @@ function isTalkAboutExercise(segment, leadIn) {
   if (leadIn.length > MAX_LEAD_IN_WORDS || name.terms.length > MAX_NAME_WORDS || proseCount > 1)
     return true;
   if (leadIn.length > 0 && gap.some(isSentenceEnd)) return true;
+  // "Grab a bench for the next two" mentions its exercise as a thing.
+  const isMentionedAsThing =
+    name.certainty !== 'known' &&
+    isOneOf(name.terms.at(-2), 'a the') &&
+    !hasAnyOf(name.terms.slice(0, -2), MOVEMENT_WORDS);
+  if (isMentionedAsThing && terms.some(isSentenceEnd)) return true;
   if (!value.unit && countContentWords(gap) > MAX_LEAD_IN_WORDS) return true;
 
   const isWordy = countOtherWords(segment) > MAX_LEAD_IN_WORDS;

@@ -42,6 +42,7 @@ export function isNextExercise(clause, nextClause, segment) {
   const otherWords = terms.filter((term) => isContentWord(term) && !name.terms.includes(term));
   const leadIn = otherWords.filter((word) => word.start < name.terms[0].start);
   if (hasAnyOf(leadIn, ADVICE_WORDS) || hasAnyOf(leadIn, 'or')) return false;
+  if (terms[1]?.value === 'with' && !segment.terms.some(isValue)) return false;
   if (name.terms.every(({ value }) => VARIANT_WORDS.has(value)) && !hasScheme(terms)) return false;
 
   // In "…; cable row, 3x12", the numbers of a name that stands alone are in the next clause.
