@@ -30,3 +30,8 @@ export async function runWithoutTriggers(seed) {
     await sendHubCommand('enableBackgroundTriggers');
   }
 }
+
+/** Reloads the functions and replaces their processes, as a deployment does. */
+export function restartFunctions() {
+  return sendHubCommand('enableBackgroundTriggers');
+}
