@@ -19,7 +19,7 @@ import { startApp } from './src/store/startApp';
 function AppContent() {
   const { colors } = useTheme();
   return (
-    <RootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <RootView testID="app" style={{ flex: 1, backgroundColor: colors.background }}>
       <ErrorBoundary FallbackComponent={CrashState}>
         <ToastProvider>
           <UserScopeProvider fallback={<LoadingState />}>

@@ -71,7 +71,7 @@ export function getStreak(habit, today, firstKnownDate) {
 }
 
 export function formatStreakCount({ count, isLowerBound }) {
-  return isLowerBound ? `${count}+` : `${count}`;
+  return isLowerBound && count > 0 ? `${count}+` : `${count}`;
 }
 
 function getPeriodStatus(habit, periodStart, today) {

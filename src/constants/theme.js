@@ -70,6 +70,14 @@ export const TYPOGRAPHY = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 };
 
+export const MAX_FONT_SCALE = 2;
+
+/** As in the phones' own text styles, large type grows less than body text. */
+export const MAX_FONT_SCALE_BY_VARIANT = { display: 1.15, headline: 1.4, title: 1.5, heading: 1.8 };
+
+/** For the bars that do not scroll, which would otherwise fill a small screen. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 /** Returns a `#RRGGBB` colour at 12% opacity. */
 export function getTint(color) {
   return `${color}1F`;

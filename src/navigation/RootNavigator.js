@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import QueryBoundary from '../components/common/QueryBoundary';
 import { createNavigationTheme } from '../config/libraryThemes';
@@ -18,7 +19,7 @@ import { getRoleRoutes } from './routes';
 import TabNavigator from './TabNavigator';
 
 // Already the default on phones. On the web it takes inactive screens out of the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator();
 

@@ -23,10 +23,12 @@ export default function InboxRow({ link, today, isSelected, onPress }) {
       <Row gap="md">
         <Avatar name={link.clientName} />
         <Column gap="xs" flex={1}>
-          <Row justify="space-between" wrap>
-            <AppText variant="strong" numberOfLines={1}>
-              {link.clientName}
-            </AppText>
+          <Row>
+            <Column flex={1}>
+              <AppText variant="strong" numberOfLines={1}>
+                {link.clientName}
+              </AppText>
+            </Column>
             {lastMessage && (
               <AppText variant="caption" tone="secondary">
                 {formatSentAt(lastMessage.sentAt, today)}

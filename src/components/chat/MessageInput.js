@@ -1,5 +1,5 @@
 import { Platform, TextInput } from 'react-native';
-import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 
 /** Grows with its text. On a hardware keyboard, Ctrl+Enter or Cmd+Enter calls `onSubmit`. */
@@ -16,6 +16,7 @@ export default function MessageInput({ value, onChangeText, onSubmit }) {
       aria-label="Message"
       placeholder="Message"
       placeholderTextColor={colors.secondary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       multiline
       value={value}
       onChangeText={onChangeText}

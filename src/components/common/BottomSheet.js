@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsWide } from '../../context/ThemeContext';
 import AppText from './AppText';
@@ -6,6 +6,7 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
+import SheetScrollView from './SheetScrollView';
 
 /** A sheet for input, centred on wide screens. Mount it to open it. `footer` stays in view. */
 export default function BottomSheet({ title, onClose, footer, children, ...modalProps }) {
@@ -13,14 +14,18 @@ export default function BottomSheet({ title, onClose, footer, children, ...modal
   return (
     <Overlay label={title} isCentered={isWide} maxWidth={560} onClose={onClose} {...modalProps}>
       <Row justify="space-between" style={styles.header}>
-        <AppText variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+        <AppText
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" label="Close" variant="plain" tone="text" onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
       {footer ? <Column style={styles.footer}>{footer}</Column> : null}
     </Overlay>
   );
@@ -28,6 +33,7 @@ export default function BottomSheet({ title, onClose, footer, children, ...modal
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.sm, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
   footer: { padding: SPACING.md, paddingTop: SPACING.sm },
 });

@@ -5,6 +5,14 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+function getAppearance(colors, { variant, tone, disabled }) {
+  const labelTone = disabled ? 'outline' : tone;
+  if (variant === 'text') return { labelTone, backgroundColor: colors.transparent };
+  if (disabled) return { labelTone: 'secondary', backgroundColor: colors.divider };
+  if (variant === 'tonal') return { labelTone, backgroundColor: getTint(colors[tone]) };
+  return { labelTone: 'onFill', backgroundColor: tone === 'primary' ? colors.fill : colors[tone] };
+}
+
 /**
  * A pill button whose label wraps at large text sizes. `variant` is 'filled', 'tonal' or 'text',
  * and `tone` a key of the palette. `onPress` is called with no arguments.
@@ -22,17 +30,13 @@ export default function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const labelTone = variant === 'filled' ? 'onFill' : tone;
-  const backgroundColor = {
-    filled: tone === 'primary' ? colors.fill : colors[tone],
-    tonal: getTint(colors[tone]),
-    text: colors.transparent,
-  }[variant];
+  const { labelTone, backgroundColor } = getAppearance(colors, { variant, tone, disabled });
 
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={disabled || isLoading}
+      isDimmed={false}
       aria-busy={isLoading}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
       {...touchableProps}

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import Chip from './Chip';
 import Row from './Row';
@@ -10,6 +11,7 @@ const SCROLL_LEAD = 96;
 /**
  * A single choice among `options`, each `{ value, label, icon, badgeCount }`. `label` names the
  * group. The chips wrap, or scroll sideways with `isScrollable`. `role` is 'radiogroup' or 'tablist'.
+ * With `isEdgeToEdge` they also scroll through the screen's side padding.
  */
 export default function ChipGroup({
   label,
@@ -18,6 +20,7 @@ export default function ChipGroup({
   onChange,
   role = 'radiogroup',
   isScrollable = false,
+  isEdgeToEdge = false,
 }) {
   const { isMotionReduced } = useTheme();
   const scrollRef = useRef(null);
@@ -56,7 +59,8 @@ export default function ChipGroup({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, isEdgeToEdge && styles.edgeToEdge]}
+      contentContainerStyle={isEdgeToEdge && styles.edgeToEdgeContent}
     >
       {chips}
     </ScrollView>
@@ -65,4 +69,6 @@ export default function ChipGroup({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
+  edgeToEdge: { marginHorizontal: -SPACING.md },
+  edgeToEdgeContent: { paddingHorizontal: SPACING.md },
 });

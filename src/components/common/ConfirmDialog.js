@@ -21,7 +21,11 @@ export default function ConfirmDialog({
 }) {
   return (
     <Overlay label={title} isCentered maxWidth={420} onClose={onCancel}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <AppText variant="heading" role="heading" aria-level={2}>
           {title}
         </AppText>

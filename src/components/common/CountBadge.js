@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import AppText from './AppText';
 
@@ -9,7 +9,12 @@ export default function CountBadge({ count }) {
   if (!count) return null;
   return (
     <View style={styles.badge}>
-      <AppText variant="caption" tone="onFill" align="center">
+      <AppText
+        variant="caption"
+        tone="onFill"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {count > 99 ? '99+' : count}
       </AppText>
     </View>

@@ -4,10 +4,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
-import Column from './Column';
+import Row from './Row';
+import ScreenTitle from './ScreenTitle';
 
 function getGreeting(now) {
   const hour = new Date(now).getHours();
@@ -28,24 +29,22 @@ export default function GreetingHeader({ name, subtitle, now, children }) {
       style={[styles.header, { paddingTop: insets.top + SPACING.md }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <Column gap="xs" flex={1}>
-        <AppText variant="title" tone="onGradient" role="heading" maxFontSizeMultiplier={1.4}>
-          {name ? `${getGreeting(now)}, ${getFirstName(name)}` : getGreeting(now)}
-        </AppText>
-        <AppText variant="small" tone="onGradient" maxFontSizeMultiplier={1.4}>
+      <ScreenTitle variant="title" tone="onGradient" numberOfLines={2}>
+        {name ? `${getGreeting(now)}, ${getFirstName(name)}` : getGreeting(now)}
+      </ScreenTitle>
+      <Row justify="space-between">
+        <AppText variant="small" tone="onGradient" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {subtitle}
         </AppText>
-      </Column>
-      {children}
+        {children}
+      </Row>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     padding: SPACING.md,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,

@@ -14,14 +14,15 @@ export default function IconButton({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const shownVariant = touchableProps.disabled && variant === 'filled' ? 'surface' : variant;
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[shownVariant], style]}
       {...touchableProps}
     >
-      <Icon name={icon} size={22} tone={variant === 'filled' ? 'onFill' : tone} />
+      <Icon name={icon} size={22} tone={shownVariant === 'filled' ? 'onFill' : tone} />
     </Touchable>
   );
 }

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+/** From this text size the title needs the width of the decorative icon. */
+const LARGE_FONT_SCALE = 1.6;
 
 /** A row with an `icon` or a `leading` element. With `onPress` it is a button with a chevron. */
 export default function ListRow({
@@ -16,12 +19,13 @@ export default function ListRow({
   trailing,
   ...containerProps
 }) {
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   const chevron = isPressable && <Icon name="chevron-forward" size={18} tone="secondary" />;
   return (
     <Container style={styles.row} {...containerProps}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!hasLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Column gap="none" flex={1}>
         <AppText variant="strong" tone={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -1,14 +1,42 @@
-import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStylesHook, useTheme } from '../../context/ThemeContext';
-import { KeyboardAvoidingView } from './keyboardViews';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useTheme } from '../../context/ThemeContext';
+import { useFocusRestoration } from './focus';
+import OverlayPanel from './OverlayPanel';
+
+/** The `setIsCovered` of the enclosing Overlay, or null outside one. */
+const ParentOverlayContext = createContext(null);
 
 /** A modal panel. Escape, Android's back button and a tap outside it call `onClose`. */
 export default function Overlay({ label, isCentered, maxWidth, onClose, children, ...modalProps }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { isMotionReduced } = useTheme();
+  const setIsParentCovered = useContext(ParentOverlayContext);
+  const [isCovered, setIsCovered] = useState(false);
+  useFocusRestoration();
+
+  // When nested Modals unmount together, iOS dismisses only the inner one and the outer one blocks
+  // the app. A nested panel is therefore drawn inside its parent's Modal.
+  const sharesParentModal = Platform.OS === 'ios' && setIsParentCovered !== null;
+  useEffect(() => {
+    if (!sharesParentModal) return undefined;
+    Keyboard.dismiss();
+    setIsParentCovered(true);
+    return () => setIsParentCovered(false);
+  }, [sharesParentModal, setIsParentCovered]);
+
+  const panel = (
+    <OverlayPanel
+      isCentered={isCentered}
+      isCovered={isCovered}
+      maxWidth={maxWidth}
+      onClose={onClose}
+    >
+      <ParentOverlayContext value={setIsCovered}>{children}</ParentOverlayContext>
+    </OverlayPanel>
+  );
+  if (sharesParentModal) return <Portal>{panel}</Portal>;
+
   return (
     <Modal
       transparent
@@ -19,49 +47,7 @@ export default function Overlay({ label, isCentered, maxWidth, onClose, children
       onRequestClose={onClose}
       {...modalProps}
     >
-      <View
-        style={styles.backdrop}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.position,
-          isCentered && styles.centeredPosition,
-          { paddingTop: insets.top + SPACING.lg },
-        ]}
-      >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            { maxWidth },
-            isCentered ? styles.centeredPanel : { paddingBottom: insets.bottom },
-          ]}
-        >
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      <Portal.Host>{panel}</Portal.Host>
     </Modal>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-  position: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
-  centeredPosition: { justifyContent: 'center', paddingHorizontal: SPACING.md },
-  panel: {
-    flexShrink: 1,
-    width: '100%',
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
-  centeredPanel: { borderRadius: RADIUS.sheet, marginBottom: SPACING.lg },
-}));

@@ -69,6 +69,7 @@ export default function Screen({
             ref={scrollRef}
             bottomOffset={footerHeight + SPACING.xl}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={getContentStyle(maxWidth)}
             style={styles.body}
           >

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES, SPACING } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
+import ScreenTitle from './ScreenTitle';
 
 export default function ScreenHeader({ title, subtitle, onBack, actions }) {
   const insets = useSafeAreaInsets();
@@ -14,12 +15,18 @@ export default function ScreenHeader({ title, subtitle, onBack, actions }) {
       </Row>
       <View style={styles.titles}>
         {title ? (
-          <AppText variant="heading" align="center" role="heading" numberOfLines={2}>
+          <ScreenTitle variant="heading" align="center" numberOfLines={2}>
             {title}
-          </AppText>
+          </ScreenTitle>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" tone="secondary" align="center" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            tone="secondary"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -1,5 +1,5 @@
 import { TextInput } from 'react-native-paper';
-import { RADIUS, SIZES } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZES } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Column from './Column';
@@ -25,6 +25,7 @@ export default function TextField({
       )}
       <TextInput
         mode="outlined"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         aria-invalid={Boolean(error)}
         error={Boolean(error)}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import AlertRegion from './AlertRegion';
 import AppText from './AppText';
@@ -9,9 +9,9 @@ import Touchable from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-const HEADER_CLEARANCE = 64;
+const HEADER_BUTTON_CLEARANCE = SPACING.md + SIZES.touchTarget + SPACING.xs;
 
-/** Shows below the header, where neither the keyboard nor a screen's main action is. */
+/** Covers the header's title, so that it hides no control and the keyboard cannot hide it. */
 export default function Toast({ toast, onDismiss }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -28,14 +28,24 @@ export default function Toast({ toast, onDismiss }) {
   }
 
   return (
-    <View style={[styles.position, { top: insets.top + HEADER_CLEARANCE }]}>
+    <View style={[styles.position, { top: insets.top + SPACING.xs }]}>
       <AlertRegion spokenText={text} style={styles.toast}>
-        <AppText variant="small" tone="background" style={styles.text}>
+        <AppText
+          variant="small"
+          tone="background"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.text}
+        >
           {text}
         </AppText>
         {action && (
           <Touchable onPress={handleAction} style={styles.action}>
-            <AppText variant="label" tone="background" style={styles.actionLabel}>
+            <AppText
+              variant="label"
+              tone="background"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </AppText>
           </Touchable>
@@ -48,15 +58,15 @@ export default function Toast({ toast, onDismiss }) {
 const useStyles = createStylesHook((colors) => ({
   position: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: HEADER_BUTTON_CLEARANCE,
+    right: HEADER_BUTTON_CLEARANCE,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     width: '100%',
     maxWidth: SIZES.form,
     minHeight: SIZES.button,

@@ -1,9 +1,14 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
 /** The base of every custom control: a role, a pressed state and keyboard activation. */
-export default function Touchable({ role = 'button', style, ...pressableProps }) {
-  const { disabled, onPress } = pressableProps;
-
+export default function Touchable({
+  role = 'button',
+  disabled,
+  isDimmed = disabled,
+  onPress,
+  style,
+  ...pressableProps
+}) {
   // react-native-web handles Space only for the button role.
   function handleKeyDown(event) {
     if (event.key !== ' ' || role === 'button' || disabled) return;
@@ -13,9 +18,12 @@ export default function Touchable({ role = 'button', style, ...pressableProps })
 
   return (
     <Pressable
-      role={role}
+      // iOS has no tab trait, so VoiceOver would read a tab as plain text.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
+      disabled={disabled}
+      onPress={onPress}
       onKeyDown={handleKeyDown}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
       {...pressableProps}
     />
   );
@@ -23,5 +31,5 @@ export default function Touchable({ role = 'button', style, ...pressableProps })
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  dimmed: { opacity: 0.4 },
 });

@@ -22,16 +22,16 @@ export default function HabitStats({ habits, today }) {
       stats={[
         {
           value: `${doneTodayCount}/${habits.length}`,
-          label: 'done today',
+          label: 'Done today',
           icon: 'checkmark-circle',
         },
         {
           value: formatStreakCount(longestStreak),
-          label: 'day streak',
+          label: 'Day streak',
           icon: 'flame',
           tone: 'warning',
         },
-        { value: weekText, label: 'this week', icon: 'calendar', tone: 'success' },
+        { value: weekText, label: 'This week', icon: 'calendar', tone: 'success' },
       ]}
     />
   );

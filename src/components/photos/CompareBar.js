@@ -1,17 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import AlertRegion from '../common/AlertRegion';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
 export default function CompareBar({ isComparing, selectedCount, onStart, onCancel }) {
+  const prompt = selectedCount === 0 ? 'Choose two photos' : 'Choose one more';
   return (
     <Row justify="space-between" style={styles.bar}>
       {isComparing ? (
         <>
-          <AppText variant="strong" aria-live="polite">
-            {selectedCount === 0 ? 'Choose two photos' : 'Choose one more'}
-          </AppText>
+          <AlertRegion role="status" spokenText={prompt} style={styles.flexible}>
+            <AppText variant="strong">{prompt}</AppText>
+          </AlertRegion>
           <Button label="Cancel" variant="tonal" onPress={onCancel} />
         </>
       ) : (
@@ -19,7 +21,7 @@ export default function CompareBar({ isComparing, selectedCount, onStart, onCanc
           label="Compare two"
           icon="git-compare-outline"
           onPress={onStart}
-          style={styles.start}
+          style={styles.flexible}
         />
       )}
     </Row>
@@ -34,5 +36,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  start: { flex: 1 },
+  flexible: { flex: 1 },
 });

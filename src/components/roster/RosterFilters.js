@@ -20,6 +20,7 @@ export default function RosterFilters({ filter, isWrapping, onChange }) {
         placeholder="Search clients"
         inputMode="search"
         autoCorrect={false}
+        clearButtonMode="while-editing"
         value={filter.searchText}
         onChangeText={(searchText) => onChange({ ...filter, searchText })}
       />
@@ -28,6 +29,7 @@ export default function RosterFilters({ filter, isWrapping, onChange }) {
         options={STATUS_OPTIONS}
         value={filter.status}
         isScrollable={!isWrapping}
+        isEdgeToEdge
         onChange={(status) => onChange({ ...filter, status })}
       />
     </Column>

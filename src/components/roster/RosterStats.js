@@ -8,12 +8,12 @@ export default function RosterStats({ clients }) {
     <StatTiles
       stats={[
         {
-          label: 'trained today',
+          label: 'Trained today',
           value: countStatus('trainedToday'),
           ...STATUS_STYLES.trainedToday,
         },
-        { label: 'behind', value: countStatus('behind'), ...STATUS_STYLES.behind },
-        { label: 'unread', value: unreadCount, icon: 'chatbubble' },
+        { label: 'Behind', value: countStatus('behind'), ...STATUS_STYLES.behind },
+        { label: 'Unread', value: unreadCount, icon: 'chatbubble' },
       ]}
     />
   );

@@ -7,6 +7,7 @@ import Column from '../../components/common/Column';
 import Logo from '../../components/common/Logo';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
+import ScreenTitle from '../../components/common/ScreenTitle';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
 import { useSignIn } from '../../hooks/auth/useSignIn';
@@ -24,9 +25,7 @@ export default function WelcomeScreen({ navigation }) {
     <Screen maxWidth={SIZES.form}>
       <Column align="center" style={styles.brand}>
         <Logo size={88} />
-        <AppText variant="headline" role="heading">
-          Chalkpost
-        </AppText>
+        <ScreenTitle variant="headline">Chalkpost</ScreenTitle>
         <AppText tone="secondary" align="center">
           Write a program the way you&apos;d text it. Log it set by set, with or without signal.
         </AppText>

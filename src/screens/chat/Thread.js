@@ -57,6 +57,9 @@ export default function Thread({ link }) {
           onEndReached={loadOlder}
           onEndReachedThreshold={0.3}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          // With the Android default, the text of a reattached row cannot be selected.
+          removeClippedSubviews={false}
           contentContainerStyle={[getContentStyle(), styles.messages]}
         />
       ) : (

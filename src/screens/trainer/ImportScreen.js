@@ -99,7 +99,11 @@ export default function ImportScreen({ navigation, route }) {
       footer={footer}
       isScrollable={false}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={getContentStyle()}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={getContentStyle()}
+      >
         {review && (
           <ListRow
             icon="list-outline"

@@ -16,9 +16,17 @@ import ProgramActionSheet from './programs/ProgramActionSheet';
 export default function ProgramsScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
+  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const [selection, setSelection] = useState(null);
   const { query, matches, canLoadMore } = useLibrarySearch(searchText);
   const listClients = useProgramClients();
+
+  // The refresh control pushes the list down, so a background refetch must not show it.
+  async function handlePullRefresh() {
+    setIsPullRefreshing(true);
+    await query.refetch();
+    setIsPullRefreshing(false);
+  }
 
   function renderCard(summary) {
     return (
@@ -71,8 +79,8 @@ export default function ProgramsScreen({ navigation }) {
         ListFooterComponent={<PagingFooter query={query} pluralNoun="programs" />}
         onEndReached={() => canLoadMore && query.fetchNextPage()}
         onEndReachedThreshold={0.2}
-        refreshing={query.isRefetching}
-        onRefresh={query.refetch}
+        refreshing={isPullRefreshing && query.isRefetching}
+        onRefresh={handlePullRefresh}
       />
     );
   }

@@ -49,6 +49,7 @@ export default function ClientTabs({ link, tabName }) {
           options={TABS.map((tab) => ({ ...tab, badgeCount: badgeCounts[tab.value] }))}
           value={value}
           isScrollable
+          isEdgeToEdge
           onChange={(tab) => navigation.setParams({ tab })}
         />
       </View>

@@ -51,7 +51,7 @@ export default function ReviewContent({ review, linkId, navigation }) {
 
   const undoButton = (
     <IconButton
-      icon="arrow-undo"
+      icon="arrow-undo-outline"
       label="Undo"
       disabled={review.actions.length === 0}
       onPress={handleUndo}

@@ -67,6 +67,7 @@ export default function ReviewList({ program, flags, onRename, ...rowProps }) {
               label="Weeks"
               role="tablist"
               isScrollable
+              isEdgeToEdge
               options={listWeekOptions(program.weeks, rows)}
               value={weekIndex}
               onChange={setWeekIndex}
