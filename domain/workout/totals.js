@@ -2,6 +2,7 @@ import { formatSetLog } from '../format.js';
 import { listLoggedSets } from '../sessions.js';
 import { getVolumeKg } from './metrics.js';
 
+const NO_BREAK_SPACE = '\u00a0';
 const IN_PROGRESS_MS = 12 * 3_600_000;
 
 /** `minutes` is null for an unfinished session. */
@@ -32,7 +33,7 @@ export function findResumableSession(sessions, now) {
 
 /** Formats `sets` as "3 sets of 5 × 100 kg" if they are equal, and otherwise as a list. */
 export function formatSetLogs(sets, unit) {
-  const texts = sets.map((set) => formatSetLog(set, unit));
+  const texts = sets.map((set) => formatSetLog(set, unit).replaceAll(' ', NO_BREAK_SPACE));
   const isUniform = texts.length > 1 && new Set(texts).size === 1;
   return isUniform ? `${texts.length} sets of ${texts[0]}` : texts.join(', ');
 }

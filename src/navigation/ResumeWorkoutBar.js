@@ -3,12 +3,13 @@ import { listLoggedSets } from '@chalkpost/domain/sessions';
 import { formatClock, getRemainingSeconds } from '@chalkpost/domain/workout/timer';
 import { findResumableSession } from '@chalkpost/domain/workout/totals';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/common/AppText';
 import Column from '../components/common/Column';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
-import { SPACING } from '../constants/theme';
-import { createStylesHook } from '../context/ThemeContext';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../constants/theme';
+import { createStylesHook, useIsWide } from '../context/ThemeContext';
 import { useNow } from '../hooks/common/useNow';
 import { useKnownSessions } from '../hooks/workout/useSessionQueries';
 import { useWorkoutTimer } from '../hooks/workout/useWorkoutTimer';
@@ -28,21 +29,29 @@ function RemainingTime({ sessionId }) {
 export default function ResumeWorkoutBar() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  // A wide screen has no tab bar below this one.
+  const paddingBottom = SPACING.sm + (useIsWide() ? insets.bottom : 0);
   const isFocused = useIsFocused();
   const session = findResumableSession(useKnownSessions(), useNow());
   if (!session) return null;
 
   return (
     <Touchable
-      style={styles.bar}
+      style={[styles.bar, { paddingBottom }]}
       onPress={() => navigation.navigate('Workout', { sessionId: session.id })}
     >
       <Icon name="play-circle" size={32} tone="onFill" />
       <Column gap="none" flex={1}>
-        <AppText variant="strong" tone="onFill">
+        <AppText variant="strong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tone="onFill">
           Resume workout
         </AppText>
-        <AppText variant="small" tone="onFill" numberOfLines={1}>
+        <AppText
+          variant="small"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          tone="onFill"
+          numberOfLines={1}
+        >
           {session.dayName} · {formatCount(listLoggedSets(session).length, 'set')} logged
         </AppText>
       </Column>

@@ -47,7 +47,7 @@ export default function LoggedSetRow({ plan, row, onPress }) {
 }
 
 export const logStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 28 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
   button: { minHeight: SIZES.touchTarget },
   number: { minWidth: 24, flexShrink: 0 },
   cell: { flex: 1 },

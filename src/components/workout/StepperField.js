@@ -1,7 +1,7 @@
 import { stepSetInput } from '@chalkpost/domain/workout/setValues';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALE_BY_VARIANT, TYPOGRAPHY } from '../../constants/theme';
 import { useAnnouncer } from '../../context/ToastContext';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
@@ -50,6 +50,7 @@ export default function StepperField({ control, name, label, unit, onSubmit }) {
           error={error?.message}
           inputMode={name === 'loadKg' || name === 'distanceM' ? 'decimal' : 'numeric'}
           selectTextOnFocus
+          maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT.title}
           onChangeText={onChange}
           onBlur={onBlur}
           onSubmitEditing={onSubmit}

@@ -15,7 +15,6 @@ export default function TimerBar({ label, seconds, fraction = 0, children }) {
           <AppText
             variant="headline"
             tone={fraction > 0 ? 'primary' : 'secondary'}
-            maxFontSizeMultiplier={1.4}
             style={styles.clock}
           >
             {formatClock(seconds)}

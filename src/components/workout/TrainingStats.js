@@ -8,7 +8,7 @@ function describeLastWorkout({ completions, today }, timeZone) {
   const date = getLastTrainedDate(completions, timeZone);
   if (date === null) return { value: '–', label: 'Last trained' };
   if (date >= today) return { value: 'Today', label: 'Last trained' };
-  return { value: formatCount(countDaysBetween(date, today), 'day'), label: 'Since training' };
+  return { value: formatCount(countDaysBetween(date, today), 'day'), label: 'Since last' };
 }
 
 export default function TrainingStats({ calendar, timeZone }) {
@@ -16,7 +16,11 @@ export default function TrainingStats({ calendar, timeZone }) {
   const doneCount = workouts.filter(({ mark }) => mark === 'done').length;
   const { weekCount, isLowerBound } = getWeekStreak(calendar);
   const stats = [
-    { value: `${doneCount} of ${workouts.length}`, label: 'Done this week', icon: 'barbell' },
+    {
+      value: workouts.length > 0 ? `${doneCount} of ${workouts.length}` : '–',
+      label: 'This week',
+      icon: 'barbell',
+    },
     {
       value: isLowerBound ? `${weekCount}+` : weekCount,
       label: 'Week streak',

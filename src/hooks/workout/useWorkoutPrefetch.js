@@ -8,7 +8,7 @@ import { useLiveQueries } from '../common/useLiveQuery';
 import { usePrefillHistory } from './usePrefillHistory';
 
 /** Keeps Today and Workout within 40 document reads. */
-const MAX_LOOKUP_COUNT = 18;
+const MAX_LOOKUP_COUNT = 14;
 
 function combineAssignments(queries) {
   return queries.map(({ data }) => data).filter(Boolean);

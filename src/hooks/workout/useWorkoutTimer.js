@@ -2,13 +2,13 @@ import { createTimer, extendTimer } from '@chalkpost/domain/workout/timer';
 import { useAnnouncer } from '../../context/ToastContext';
 import { playCompletionHaptic } from '../../services/HapticsService';
 import { scheduleTimerAlert } from '../../services/TimerAlertService';
-import { useStoredState } from '../common/useStoredState';
+import { useSetStoredState, useStoredState } from '../common/useStoredState';
 
 const STORAGE_KEY = 'workoutTimer';
 
 /** Controls the timer of the session `sessionId` without rendering when it changes. */
 export function useTimerControls(sessionId) {
-  const [, setStoredTimer] = useStoredState(STORAGE_KEY);
+  const setStoredTimer = useSetStoredState(STORAGE_KEY);
 
   function setTimer(timer) {
     setStoredTimer(timer && { ...timer, sessionId });

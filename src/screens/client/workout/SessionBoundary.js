@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import EmptyState from '../../../components/common/EmptyState';
 import QueryBoundary from '../../../components/common/QueryBoundary';
 import Screen from '../../../components/common/Screen';
@@ -8,8 +8,11 @@ import { openTab } from '../../../utils/navigation';
 /** Renders the screen `children(session)`, or one that says why the session is unavailable. */
 export default function SessionBoundary({ sessionId, children }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const query = useSessionQuery(sessionId);
   if (query.data) return children(query.data);
+  // A discarded session disappears while its screen is still sliding out.
+  if (!isFocused) return <Screen />;
   return (
     <Screen title="Workout">
       <QueryBoundary queries={[query]}>
