@@ -67,7 +67,7 @@ export const VARIANT_WORDS = createWordSet(`
 /** Words that say which sets of one exercise are meant. */
 export const SET_LABEL_WORDS = createWordSet(`
   top_set back_off drop_set work_up warm_up top working last final second third heavy light
-  moderate medium easy hard pace ramp ramping pyramid across straight main
+  moderate medium easy hard pace ramp ramping pyramid ladder across straight main
 `);
 
 /** Things that a trainer counts but that are not exercises. */

@@ -1,7 +1,7 @@
 import { DOUBTS } from '../doubts.js';
 import { recognizeExercise } from '../segments/recognition.js';
 import { toUnclear } from '../statements.js';
-import { hasScheme, isValue, isVolume, sliceText } from '../terms.js';
+import { hasScheme, isTimes, isValue, isVolume, sliceText } from '../terms.js';
 import { ADVICE_WORDS, METADATA_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
@@ -13,6 +13,8 @@ function isCounted({ offset, matchedText, pattern }, terms) {
   const before = terms.filter((term) => term.end <= start);
   const after = terms.filter((term) => term.start >= start + matchedText.length);
   if (hasAnyOf(before, ADVICE_WORDS)) return false;
+  const isMultiplied = (term, index) => isTimes(term) && isValue(after[index + 1]);
+  if (before.length === 0 && after.some(isMultiplied)) return true;
   if (hasScheme(before.slice(-NEARBY_TERM_COUNT)) || hasScheme(after.slice(0, NEARBY_TERM_COUNT)))
     return true;
   return isVolume(before.at(-1)) && pattern !== 'stretch' && !hasAnyOf(before, METADATA_WORDS);

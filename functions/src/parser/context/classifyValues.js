@@ -5,7 +5,7 @@
 //   rest          a rest time for the whole day or program
 //   orphan        sets that belong to nothing, which are flagged
 //   note          a remark
-import { opensBlock } from '../segments/instructions.js';
+import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
 import { findNextIndex, hasOwnSets, hasVolume, isNameOnly, isNestedUnder } from '../statements.js';
 import { hasScheme, isContentWord, isIntensity, isValue, isVolume, isWeight } from '../terms.js';
 import { GROUP_WORDS } from '../vocabulary.js';
@@ -19,7 +19,6 @@ import {
   labelsFurtherSets,
   lacksSets,
   logsSet,
-  speaksOfSeveralExercises,
 } from './valueFacts.js';
 
 const givesLoad = (terms) => terms.some((term) => term.type === 'at' || isIntensity(term));

@@ -10,8 +10,8 @@ import {
   isValue,
   isVolume,
 } from '../terms.js';
-import { SET_LABEL_WORDS, SHARED_SCOPE_WORDS } from '../vocabulary.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { SET_LABEL_WORDS } from '../vocabulary.js';
+import { hasAnyOf } from '../wordSet.js';
 
 const MAX_ROUND_COUNT = 10;
 const MAX_PLAIN_WORDS = 2;
@@ -39,14 +39,6 @@ export const isWordy = (terms) => countContentWords(terms) > MAX_PLAIN_WORDS;
 export function givesOnlyRest(terms) {
   const values = terms.filter(isValue);
   return values.length > 0 && values.every(({ label }) => label === 'rest');
-}
-
-/** "All of these", "each exercise". */
-export function speaksOfSeveralExercises(terms) {
-  const isEachExercise = (term, index) =>
-    isOneOf(term, 'each every per') &&
-    isOneOf(terms[index + 1], 'exercise move movement station lift');
-  return hasAnyOf(terms, SHARED_SCOPE_WORDS) || terms.some(isEachExercise);
 }
 
 /** "45 minutes" above a list is the length of the workout, not of each exercise. */

@@ -1,5 +1,5 @@
 import { isNumber, isSeparator, isWord } from '../terms.js';
-import { createWordSet, isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { measureDate } from './dates.js';
 import { HEADING_RANKS, rankHeading } from './headings.js';
 import { DAY_NOUNS, readNumberedDays } from './numberedDays.js';
@@ -64,6 +64,7 @@ export function readDayLabel(tokens, startIndex) {
 function endsTitleWithDate(tokens, index) {
   const length = measureDate(tokens, index, true);
   if (length < 2 || skipPunctuation(tokens, index + length) < tokens.length) return false;
+  if (hasAnyOf(tokens, 'start starts starting begins ends review updated created')) return false;
   if (measureDate(tokens, index) > 0 || isOneOf(tokens[0], 'gym workout session training'))
     return true;
   return rankHeading(tokens.slice(0, index)) === HEADING_RANKS.workout;

@@ -1,4 +1,5 @@
 import { RANGES } from '@chalkpost/domain/limits';
+import { isWord } from '../terms.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_TOKENS = 5;
@@ -6,7 +7,11 @@ const MAX_LEAD_IN_TOKENS = 5;
 function isDeloadWord({ value }, index, tokens) {
   if (value === 'de') return tokens[index + 2]?.value === 'load';
   return (
-    value === 'deload' || (value === 'week' && isOneOf(tokens[index - 1], 'recovery light unload'))
+    value === 'deload' ||
+    (value === 'week' && isOneOf(tokens[index - 1], 'recovery light unload backoff')) ||
+    (value === 'back' &&
+      hasAnyOf(tokens.slice(index, index + 3), 'off') &&
+      tokens.slice(index).findLast(isWord).value === 'week')
   );
 }
 

@@ -1,5 +1,5 @@
 import { isNumber, isSeparator, isWord } from '../terms.js';
-import { createWordSet, hasAnyOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { readDayLabel } from './dayLabel.js';
 import { readWeekLabel } from './weekLabel.js';
 
@@ -22,15 +22,17 @@ export function readReference(tokens) {
   const leadIn = tokens.slice(0, index);
   if (!hasAnyOf(leadIn, REFERENCE_WORDS)) return null;
   const label = readWeekLabel(tokens, index) ?? readDayLabel(tokens, index);
+  const isLastWeek = tokens[index]?.value === 'last' && isOneOf(tokens[index + 1], 'week wk');
   const extraTokens = tokens
-    .slice(label?.endIndex ?? index)
+    .slice(label?.endIndex ?? index + (isLastWeek ? 2 : 0))
     .filter((token) => isNumber(token) || (isWord(token) && !isNeutral(token)));
-  const isIdentified = label !== null || hasAnyOf(leadIn, 'above ditto');
+  const isIdentified = label !== null || isLastWeek || hasAnyOf(leadIn, 'above ditto');
   return {
     weekdays: label?.weekdays ?? [],
     keys: label?.keys ?? [],
     weekNumbers: label?.weekNumbers ?? [],
     isLabelled: label !== null,
+    isLastWeek,
     words: isIdentified ? [] : extraTokens.map(({ value }) => value),
     hasChanges: isIdentified && extraTokens.length > 0,
   };

@@ -5,6 +5,7 @@ import { createWordSet, isOneOf } from '../wordSet.js';
 import { readOrdinal, readRanges } from './ordinals.js';
 
 const MAX_LEAD_IN_TOKENS = 10;
+const MAX_INITIAL_INDEX = 5;
 const WEEK_NOUNS = createWordSet('week weeks wk wks w semana woche semaine');
 const WEEK_LETTERS = ['a', 'b', 'c', 'd'];
 // Before "week 3", these make it a remark about another time or part of a prescription.
@@ -44,7 +45,9 @@ export function readWeekLabel(tokens, startIndex) {
 export function findWeekLabel(tokens) {
   const limit = Math.min(tokens.length, MAX_LEAD_IN_TOKENS);
   for (let index = 0; index < limit && !REFERRING_WORDS.has(tokens[index].value); index += 1) {
-    const label = readWeekLabel(tokens, index);
+    // Late in a line, "W35" is a weight.
+    const label =
+      (index < MAX_INITIAL_INDEX || tokens[index].value !== 'w') && readWeekLabel(tokens, index);
     if (label) return label;
   }
   return null;

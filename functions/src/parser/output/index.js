@@ -1,8 +1,8 @@
 import { DOUBTS } from '../doubts.js';
 import { writeDay } from './days.js';
 import { createLineReport, HEADER_TYPES, PROGRAM_LOCATION } from './lineReport.js';
-import { findTitle } from './names.js';
 import { joinNotes, reportUnclear } from './notes.js';
+import { findTitle } from './title.js';
 
 function writeWeek({ deload, notes, days }, weekIndex, context) {
   return {
@@ -43,7 +43,7 @@ export function writeProgram(reading) {
     sourceLines,
   };
   const weeks = schedule.weeks.map((week, weekIndex) => writeWeek(week, weekIndex, context));
-  const { title, titleNote } = findTitle(schedule.notes, lines[0]);
+  const { title, titleNote } = findTitle(schedule, lines[0]);
   if (titleNote) context.report.record(titleNote.line.numbers, 'header');
   const notes = joinNotes(
     [],

@@ -56,6 +56,15 @@ function isFieldMarker(terms, index, usedTerms, items) {
   return usedTerms.has(previous) || !(isContentWord(previous) || isQuantity(previous));
 }
 
+/** A bare "3-4" would not say what it counts. */
+function formatNote(terms, line, items) {
+  const item = terms.length === 1 && items.find(({ terms: [first] }) => first === terms[0]);
+  return (
+    sliceText(line.text, terms) +
+    (item?.role === 'sets' && !item.unit && !item.label ? ' sets' : '')
+  );
+}
+
 /** Returns the trainer's words in `parts` that neither the name nor a value accounts for. */
 export function collectNotes(parts, name, items) {
   const usedTerms = new Set(name.terms);
@@ -72,7 +81,7 @@ export function collectNotes(parts, name, items) {
     const runs = splitBefore(leftovers, (term) => term === null).filter((run) =>
       run.some(isNoteworthy),
     );
-    notes.push(...runs.map((run) => sliceText(line.text, trimNote(run.filter(Boolean)))));
+    notes.push(...runs.map((run) => formatNote(trimNote(run.filter(Boolean)), line, items)));
   }
   return notes;
 }

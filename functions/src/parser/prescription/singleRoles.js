@@ -15,6 +15,7 @@ import {
 
 const MIN_LIKELY_RPE = 5;
 const MIN_LIKELY_LOAD = 5;
+const MIN_LIKELY_REPS = 5;
 const MAX_LIST_NUMBER = 15;
 
 /** "@8" is an RPE where 8 could not be the load. */
@@ -45,8 +46,11 @@ function getMultiplierRole(item, context) {
   const followsReps = group.reps && !group.sets && (item.isBracketed || !item.startsLine);
   if (followsReps || (hasOtherVolume && !hasOtherSets))
     return amount > RANGES.sets.max && traits.isWeighted && !hasOtherLoad ? 'load' : 'sets';
-  // "Lat pulldown 3x" lacks its reps.
-  const isUnfinished = item.isMultiplier && !item.isBeforeName && amount < MAX_USUAL_SETS;
+  // "Lat pulldown 3x" and "curls x3" lack their reps.
+  const isTooFewReps =
+    !item.isMultiplier && amount < MIN_LIKELY_REPS && traits.isWeighted && !traits.suitsLowReps;
+  const isUnfinished =
+    !item.isBeforeName && (isTooFewReps || (item.isMultiplier && amount < MAX_USUAL_SETS));
   return isUnfinished && !hasOtherSets && !hasOtherLoad ? 'sets' : 'reps';
 }
 

@@ -21,6 +21,7 @@ const UNILATERAL_WORDS = createWordSet(
   'single one 1arm 1leg side split sl sa unilateral alternating',
 );
 const OFTEN_LOADED_PATTERNS = createWordSet('lunge calf bridge hinge');
+const LOW_REP_EQUIPMENT = createWordSet('barbell kettlebell');
 const DISTANCE_FIRST_IDS = createWordSet('swim sprint hill-sprint shuttle-run stride');
 
 const NO_NAME = { terms: [], certainty: 'unknown', entry: null };
@@ -61,6 +62,7 @@ export function describeExercise(exerciseName) {
     /** Nothing in the name tells whether it is loaded. */
     isUnknown: !entry && !namesLoad && !namesNoLoad && !hasAnyOf(terms, UNLOADED_MOVEMENT_WORDS),
     isBarbell: entry?.equipment === 'barbell' && !namesDumbbells,
+    suitsLowReps: LOW_REP_EQUIPMENT.has(entry?.equipment) && entry.joints.length > 2,
     isMachine: entry?.equipment === 'machine',
     isDumbbell: namesDumbbells || entry?.equipment === 'dumbbell' || entry?.pattern === 'lunge',
     isCardio: entry?.pattern === 'cardio' && !isRowingLift(name),

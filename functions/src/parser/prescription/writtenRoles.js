@@ -121,8 +121,8 @@ function getWrittenRole(item, previous, traits) {
 
 function mayBeVolume(item) {
   const isSqueeze =
-    item.isCue ||
-    (item.label === 'duration' && getAmount(item) * item.factor <= MAX_SQUEEZE_SECONDS);
+    (item.isCue || item.label === 'duration') &&
+    getAmount(item) * item.factor <= MAX_SQUEEZE_SECONDS;
   return item.role === null || (isVolumeRole(item.role) && !isSqueeze);
 }
 

@@ -55,9 +55,14 @@ function startsDayAsTitle(day, { line }) {
 }
 
 /** Under "Monday", a heading is a section, unless the days so far only gave an overview. */
-function startsDayAfterLabel({ day, week }, { rank, text }) {
-  if (!isEmptyDay(day))
-    return !day.hasSections && rank === HEADING_RANKS.workout && /\bday\b/i.test(text);
+function startsDayAfterLabel({ day, week }, { rank, text, line }) {
+  if (!isEmptyDay(day)) {
+    const followsBareDate = day.weekdays.length + day.keys.length === 0 && line.followsBlank;
+    return (
+      rank === HEADING_RANKS.workout &&
+      (followsBareDate || (!day.hasSections && /\bday\b/i.test(text)))
+    );
+  }
   const earlierDays = week.days.slice(-3, -1);
   return (
     day.titles.length > 0 &&

@@ -24,6 +24,13 @@ function chooseOwner({ outline, week, day, noteOwner }, statements, index, isClo
     : day;
 }
 
+/** "Rest 2 min between rounds" serves only the circuit above it. */
+function listRestOwners({ day, noteOwner }, { line }) {
+  const block = day?.exercises.at(-1)?.block;
+  if (!block || !/round|circuit/i.test(line.text)) return [noteOwner];
+  return day.exercises.filter((exercise) => exercise.block === block);
+}
+
 /**
  * Attaches the statement at `index` as a note to the exercise, day, week or program that it is
  * about. `isClosing` says that only notes follow it.
@@ -36,5 +43,6 @@ export function addNote(state, statements, index, isClosing) {
     line: statement.line,
     text: getStatementText(statement),
   });
-  if (statement.type === 'rest') state.noteOwner.sharedRest ??= statement;
+  if (statement.type !== 'rest') return;
+  for (const owner of listRestOwners(state, statement)) owner.sharedRest ??= statement;
 }

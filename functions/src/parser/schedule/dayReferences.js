@@ -28,7 +28,8 @@ function listIdentities({ weekdays, keys, titles }) {
 }
 
 function findSource(day, sourcesByIdentity, previousSource) {
-  const { reference } = day;
+  // "Same as last week" points to the day with this day's own label.
+  const reference = day.reference?.isLastWeek ? null : day.reference;
   const identities = listIdentities(
     reference
       ? { ...reference, titles: reference.words.length > 0 ? [reference.words.join(' ')] : [] }

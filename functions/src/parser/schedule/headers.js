@@ -31,7 +31,7 @@ function isPassingMention(statements, index) {
     return followsOverview || (followsTalk && line.text.length > MAX_MESSAGE_LENGTH);
   }
   const isDateOnly = weekdays.length + day.keys.length === 0;
-  if (!isChatty && leadIn === '' && !isDateOnly) return false;
+  if ((!isChatty || day.reference?.isLastWeek) && leadIn === '' && !isDateOnly) return false;
   const repeatsHeader =
     isChatty &&
     previous?.type === 'day' &&

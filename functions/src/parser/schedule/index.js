@@ -8,7 +8,7 @@ function shareRestTimes(outline) {
   for (const week of outline.weeks) {
     for (const day of week.days) {
       const sharedRest = day.sharedRest ?? week.sharedRest ?? outline.sharedRest;
-      for (const exercise of day.exercises) exercise.sharedRest = sharedRest;
+      for (const exercise of day.exercises) exercise.sharedRest ??= sharedRest;
     }
   }
 }

@@ -1,5 +1,6 @@
 import { HEADING_RANKS } from '../headers/headings.js';
 import { findNextIndex, isExercise, isNameOnly, toNote } from '../statements.js';
+import { FILLER_WORDS } from '../vocabulary.js';
 import { addHeading, surveyHeadings } from './addHeading.js';
 import { addNote } from './addNote.js';
 import { closeSection, createOutlineState, isEmptyDay, openDay, openWeek } from './outlineState.js';
@@ -57,7 +58,7 @@ function addDay(state, header) {
       reference,
     });
   }
-  const words = [leadIn, subtitle].filter(Boolean);
+  const words = [FILLER_WORDS.has(leadIn.toLowerCase()) ? '' : leadIn, subtitle].filter(Boolean);
   if (words.length === 0 || reference?.isLabelled || PLAIN_REST_PATTERN.test(subtitle)) return;
   if (isChatty || isRest)
     state.day.notes.push({ type: 'day', line: header.line, text: leadIn ? header.text : subtitle });

@@ -43,6 +43,14 @@ export function opensBlock(term, index, terms) {
   );
 }
 
+/** "All of these", "each exercise". */
+export function speaksOfSeveralExercises(terms) {
+  const isEachExercise = (term, index) =>
+    isOneOf(term, 'each every per') &&
+    isOneOf(terms[index + 1], 'exercise move movement station lift');
+  return hasAnyOf(terms, SHARED_SCOPE_WORDS) || terms.some(isEachExercise);
+}
+
 export function isInstruction(terms) {
   const wordCount = countContentWords(terms);
   const quantityIndex = terms.findIndex(isQuantity);
@@ -50,8 +58,13 @@ export function isInstruction(terms) {
   const isAdvice = leadIn.some(
     (word) => ADVICE_WORDS.has(word.value) && !isOneOf(word, 'goal will should'),
   );
-  if (isAdvice || wordCount > MAX_INSTRUCTION_WORDS) return false;
-  if (terms.some(opensBlock) || hasAnyOf(terms, SHARED_SCOPE_WORDS))
+  if (
+    isAdvice ||
+    hasAnyOf(leadIn, "i'm used usually normally") ||
+    wordCount > MAX_INSTRUCTION_WORDS
+  )
+    return false;
+  if (terms.some(opensBlock) || speaksOfSeveralExercises(terms))
     return quantityIndex >= 0 || wordCount <= MAX_LEAD_IN_WORDS;
   if (
     quantityIndex < 0 ||

@@ -60,7 +60,7 @@ function measureTempo(tokens, index) {
 function isTempoCode(text, previous) {
   if (/^[1-6][0-3](?:[1-3][0-3]|x0)$/.test(text)) return true;
   if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
-  return previous?.value === '@' && /^[1-5][0-3]x[12]$/.test(text);
+  return isOneOf(previous, '@ ;') && /^[1-5][0-3]x[12]$/.test(text);
 }
 
 /** "3010", "@ 31X1" and "tempo 3-1-X-0". */

@@ -11,6 +11,8 @@ const lexer = moo.compile({
   // "x" multiplies unless it begins a word, as in "X-band walk".
   times: { match: /×|(?<=\d)x|x(?![a-z]|-[a-z])|x(?=max|amrap|fail)/, value: () => 'x' },
   word: [
+    // CrossFit's "T2B", "K2E" and "S2OH".
+    /[tc]2b|k2[ec]|[sg]2oh?/,
     // The "kg" of "60kgx5", but not the "bo" of "box3x5".
     /[a-z]+?(?<!ma|bo|he|tr|fle|ple|si|pro)(?=x ?\d)/,
     new RegExp(`${LETTER}+(?:'${LETTER}+)?`),

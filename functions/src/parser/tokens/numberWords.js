@@ -11,6 +11,14 @@ export const NUMBER_WORDS = new Map([
   ...TENS.map((word, index) => [word, (index + 2) * 10]),
 ]);
 
+// "The twenties" are a pair of dumbbells.
+const PLURAL_NUMBER_WORDS = new Map(
+  [...NUMBER_WORDS].map(([word, amount]) => [
+    `${word.replace(/y$/, 'ie').replace(/x$/, 'xe')}s`,
+    amount,
+  ]),
+);
+
 const isLargeUnit = (token) => UNITS.get(token?.value)?.factor > 1;
 
 function readSpelledNumber(tokens, startIndex) {
@@ -59,6 +67,9 @@ export function convertNumberWords(tokens) {
     if (match) {
       converted.push(createTerm('number', String(match.amount), token, tokens[match.lastIndex]));
       index = match.lastIndex;
+    } else if (PLURAL_NUMBER_WORDS.has(token.value) && tokens[index - 1]?.value === 'the') {
+      const amount = String(PLURAL_NUMBER_WORDS.get(token.value));
+      converted.push(createTerm('number', amount, token), createTerm('word', "'s", token));
     } else if (token.value === 'twice') {
       converted.push(createTerm('number', '2', token), createTerm('word', 'times', token));
     } else {

@@ -32,7 +32,7 @@ export const PHRASE_BOOK = [
       ...combine(['max', 'maximum', 'max .'], 'reps rep repetitions time hold'),
       ...split(`failure, amap, to technical failure, to burnout, burn out, rep out, as many as possible, as many reps as possible,
         as many as you can, as many as u can, as many as i can, as many reps as you can, as long as possible,
-        however many you can, as long as you can, as many as poss`),
+        however many you can, as long as you can, as many as poss, as long as poss, as long as u can`),
     ],
   ],
   [
@@ -49,6 +49,7 @@ export const PHRASE_BOOK = [
     ],
   ],
   ['separator', 'then', split('then, and then, followed by, after that, and finally')],
+  ['word', 'finish', combine(['finish', 'finished', 'finishing', 'start', 'started'], 'off')],
   ['word', 'with', split('w /')],
   ['word', 'without', split('w / o')],
   ['word', 'and', split('&')],

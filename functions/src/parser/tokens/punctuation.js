@@ -1,5 +1,5 @@
 import { createTerm, isNumber, isWord } from '../terms.js';
-import { createWordSet, isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_BRACKETED_WORDS = 3;
 const MAX_LEADING_AMOUNT_TOKENS = 4;
@@ -31,7 +31,8 @@ function readConjunction(tokens, index, followsNumber) {
   const { value, isSpaced } = tokens[index];
   if ((value !== '/' && value !== '+') || !isWord(tokens[index - 1]) || !isWord(tokens[index + 1]))
     return null;
-  if (value === '/') return followsNumber && isSpaced ? null : 'or';
+  if (value === '/' && !hasAnyOf(tokens, 'superset'))
+    return followsNumber && isSpaced ? null : 'or';
   return followsNumber ? null : 'plus';
 }
 
