@@ -50,3 +50,9 @@ test('columns a small gap apart stay separate', () => {
   const boxes = ROW_INDEXES.flatMap((index) => [0, 220].map((x) => createBox(x, 60 * index)));
   assert.equal(mergeWords(projectOntoPage(boxes, 0)).length, boxes.length);
 });
+
+test('a fragment inside a word does not split its line', () => {
+  const fragment = { ...createBox(130, 0), width: 30, height: 10 };
+  const boxes = [createBox(0, 0), createBox(210, 4), fragment];
+  assert.equal(mergeWords(projectOntoPage(boxes, 0)).length, 1);
+});

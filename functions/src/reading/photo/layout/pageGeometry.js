@@ -1,6 +1,6 @@
 // Page coordinates are the photo's with rotation and perspective undone, so that a row of writing
 // has one `middle` and a column has one `left`.
-import { containsPoint, encloseBoxes, rotatePoint } from '../geometry.js';
+import { encloseBoxes, rotatePoint } from '../geometry.js';
 import { findMaximum, getMedian, getSum } from '../statistics.js';
 
 /** Boxes further than this many radians from the page's direction don't define its rows. */
@@ -18,13 +18,6 @@ function isAlongAxis(box, angle) {
 export function getLineHeight(boxes) {
   const lineBoxes = boxes.filter((box) => box.isDirected);
   return getMedian((lineBoxes.length > 0 ? lineBoxes : boxes).map((box) => box.height));
-}
-
-function isInsideAnother(box, boxes) {
-  return boxes.some(
-    (other) =>
-      other.width > 2 * box.width && other.height > 1.5 * box.height && containsPoint(other, box),
-  );
 }
 
 /** The detector draws too tight a box around a lone digit. */
@@ -97,8 +90,7 @@ export function projectOntoPage(boxes, pageAngle) {
   const getRowSlope = fitRowSlope(boxes, pageAngle, lineHeight);
   const centreX = getMedian(boxes.map((box) => rotatePoint(box, -pageAngle).x));
 
-  const outerBoxes = boxes.filter((box) => box.isDirected || !isInsideAnother(box, boxes));
-  const segments = outerBoxes.map((detectedBox) => {
+  const segments = boxes.map((detectedBox) => {
     const { x, y } = rotatePoint(detectedBox, -pageAngle);
     const deviation = isAlongAxis(detectedBox, pageAngle)
       ? getAxisDeviation(detectedBox.angle, pageAngle)

@@ -3,6 +3,7 @@ import { getMedian } from '../statistics.js';
 
 // Distances are in line heights.
 const MAX_ROW_OFFSET = 0.55;
+const MAX_FRAGMENT_OFFSET = 0.3;
 const MAX_WORD_GAP = 1.2;
 const MAX_MARGIN_OFFSET = 0.5;
 
@@ -71,10 +72,20 @@ function isColumnStart(segment, segments) {
   return alignedSegments.length >= 3;
 }
 
+/** Part of a character that was boxed twice is read with the segment that surrounds it. */
+function isFragment(segment, segments) {
+  return segments.some(
+    (other) =>
+      other.left < segment.left &&
+      other.right > segment.right &&
+      getRowOffset(segment, other) < MAX_FRAGMENT_OFFSET,
+  );
+}
+
 /** Joins words that the detector boxed separately, but not across the start of a column. */
 export function mergeWords(segments) {
   const phrases = [];
-  for (const row of groupIntoRows(segments)) {
+  for (const row of groupIntoRows(segments.filter((segment) => !isFragment(segment, segments)))) {
     row.forEach((segment, index) => {
       const gap = index === 0 ? Infinity : (segment.left - row[index - 1].right) / segment.height;
       const isContinuation = gap < 0 || (gap < MAX_WORD_GAP && !isColumnStart(segment, segments));
