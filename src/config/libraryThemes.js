@@ -1,10 +1,11 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot resolve MD3DarkTheme, so importing it would bundle all of Paper.
+import { DefaultTheme as baseTheme, configureFonts } from 'react-native-paper';
 
 export function createPaperTheme(colors, isDark) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,
@@ -16,9 +17,8 @@ export function createPaperTheme(colors, isDark) {
       onSurface: colors.text,
       surfaceVariant: colors.divider,
       onSurfaceVariant: colors.secondary,
-      inverseSurface: colors.text,
-      inverseOnSurface: colors.background,
-      inversePrimary: colors.background,
+      surfaceDisabled: colors.divider,
+      onSurfaceDisabled: colors.secondary,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.danger,

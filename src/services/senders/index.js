@@ -12,6 +12,7 @@ import { sessionSender } from './sessionSender';
  *   must be idempotent. A ConnectionError is retried; any other error refuses the item.
  * - `getMaxAttempts(payload)` (optional) refuses an item after that many failures while online.
  * - `isValidPayload(payload)` (optional) marks a stored item as damaged if it returns false.
+ * - `delayMs` (optional) postpones the upload of a new item.
  * - `discard(payload, context)` (optional) releases the resources of a discarded item.
  */
 export const SENDERS = {
