@@ -87,14 +87,14 @@ export function searchTexts(frames, scorePrefix) {
   let beam = [{ text: '', onBlank: 1, onCharacter: 0, relativeScore: 1 }];
   for (const frame of frames) {
     const ranked = extendBeam(beam, frame)
-      .map((prefix) => ({ ...prefix, score: getScore(prefix) }))
+      .map((prefix) => ({ prefix, score: getScore(prefix) }))
       .sort((first, second) => second.score - first.score);
     // Rescaling by the best prefix keeps a long, unlikely line from underflowing.
-    const scale = ranked[0].onBlank + ranked[0].onCharacter;
-    beam = ranked.slice(0, BEAM_WIDTH).map(({ text, onBlank, onCharacter, score }) => ({
-      text,
-      onBlank: onBlank / scale,
-      onCharacter: onCharacter / scale,
+    const scale = ranked[0].prefix.onBlank + ranked[0].prefix.onCharacter;
+    beam = ranked.slice(0, BEAM_WIDTH).map(({ prefix, score }) => ({
+      text: prefix.text,
+      onBlank: prefix.onBlank / scale,
+      onCharacter: prefix.onCharacter / scale,
       relativeScore: score / ranked[0].score,
     }));
   }
