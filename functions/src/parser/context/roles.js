@@ -1,9 +1,10 @@
 import { describesRest } from '../headers/restDay.js';
 import { opensBlock } from '../segments/instructions.js';
+import { recognizeExercise } from '../segments/recognition.js';
 import { isExercise, isNameOnly, isVolumeLine } from '../statements.js';
 import { countContentWords } from '../terms.js';
 import { tokenize } from '../tokens/lexer.js';
-import { NON_EXERCISE_WORDS } from '../vocabulary.js';
+import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import { resolveExercise } from './exerciseRole.js';
 
@@ -18,9 +19,19 @@ function isFollowedByOwnValues(statements, index) {
   return (isVolumeLine(next) || isVolumeLine(second)) && !(isNameOnly(second) && isNameOnly(third));
 }
 
+/** "Lunges down the hall" asks for lunges. The plural tells it from a cue such as "Squat low". */
+function startsWithExercise({ terms, text }) {
+  const [mention] = recognizeExercise(text).mentions;
+  const isTalk = hasAnyOf(terms, PROSE_WORDS) || hasAnyOf(terms, ADVICE_WORDS);
+  return mention?.offset === 0 && /[^s]s$/i.test(mention.matchedText) && !isTalk;
+}
+
 /** An unknown name with no numbers is still an exercise if it is an item in a list of them. */
-function isListedAmongExercises({ type, line, terms }, previous, next) {
-  if (type !== 'note' || countContentWords(terms) > MAX_UNKNOWN_NAME_WORDS) return false;
+function isListedAmongExercises(statement, previous, next) {
+  const { type, line, terms } = statement;
+  if (type !== 'note') return false;
+  if (startsWithExercise(statement) && isExercise(previous) && !line.followsBlank) return true;
+  if (countContentWords(terms) > MAX_UNKNOWN_NAME_WORDS) return false;
   if (hasAnyOf(terms, NON_EXERCISE_WORDS) || hasAnyOf(terms, '= :') || terms.at(-1).type === 'link')
     return false;
   if (isExercise(previous) && line.indent > previous.line.indent) return false;

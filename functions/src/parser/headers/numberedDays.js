@@ -10,6 +10,7 @@ export const DAY_NOUNS = createWordSet(
 );
 
 const LETTER_KEY_PATTERN = /^(?:[a-g]|i{1,3}|iv|vi?|\d\.\d)$/;
+const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 const MAX_NAME_TOKENS = 5;
 
 function startsFurtherExercise(token, index, tokens) {
@@ -49,11 +50,16 @@ export function readNumberedDays(tokens, index) {
     const isOrdinal = isOneOf(next, 'st nd rd th') && isOneOf(tokens[index + 2], DAY_NOUNS);
     return isOrdinal ? { keys: [token.value], endIndex: index + 3 } : null;
   }
+  const position = ORDINAL_WORDS.indexOf(token?.value) + 1;
+  if (position > 0 && isOneOf(next, 'day session workout'))
+    return { keys: [String(position)], endIndex: index + 2 };
   if (index === 0 && isLetterLabel(tokens)) return { keys: [token.value], endIndex: 1 };
   if (!isOneOf(token, DAY_NOUNS)) return null;
   const hasSign = next?.value === '#' || (next?.value === '-' && !tokens[index + 2]?.isSpaced);
   const keyIndex = index + (hasSign ? 2 : 1);
   const key = tokens[keyIndex]?.value ?? '';
+  if (key === 'a' && isOneOf(tokens[keyIndex + 1], 'bit lot few little friend day week'))
+    return null;
   return LETTER_KEY_PATTERN.test(key)
     ? { keys: [key], endIndex: keyIndex + 1 }
     : readDayNumbers(tokens, keyIndex);

@@ -1,19 +1,18 @@
 import Papa from 'papaparse';
 import { isHeaderRow } from '../../reading/table/index.js';
 
+// How many headings or blank lines may stand between two rows of one table.
 const MAX_GAP_LINES = 3;
 const RULE_PATTERN = /^[\s|:+=-]+$/;
 const COLUMN_NAME_PATTERN = /\b(?:exercises?|movement|sets|reps)\b/i;
 const PRESCRIPTION_PATTERN = /\d ?(?:[x×]|sets|reps)|: ?\d/i;
 
 function createCsvFormat(delimiter) {
-  return { delimiter, maxGap: 0, splitCells: (text) => Papa.parse(text, { delimiter }).data[0] };
+  return { delimiter, splitCells: (text) => Papa.parse(text, { delimiter }).data[0] };
 }
 
-// `maxGap` is how many headings or blank lines may stand between two rows of one table.
 const PIPE_FORMAT = {
   delimiter: '|',
-  maxGap: 0,
   splitCells: (text) =>
     text
       .trim()
@@ -22,12 +21,12 @@ const PIPE_FORMAT = {
 };
 const TAB_FORMAT = {
   delimiter: '\t',
-  maxGap: MAX_GAP_LINES,
+  isWhitespace: true,
   splitCells: (text) => text.split('\t'),
 };
 const ALIGNED_FORMAT = {
   delimiter: '  ',
-  maxGap: MAX_GAP_LINES,
+  isWhitespace: true,
   splitCells: (text) => text.trim().split(/ {2,}/),
 };
 const FORMATS = [
@@ -50,7 +49,7 @@ function readCells(line, format) {
 
 function isRow(line, format) {
   if (!line.plainText.includes(format.delimiter)) return false;
-  return format.maxGap === 0 || readCells(line, format).filter(Boolean).length > 1;
+  return !format.isWhitespace || readCells(line, format).filter(Boolean).length > 1;
 }
 
 /** A table starts at a row of column names. Rows without one are read like any other line. */
@@ -63,19 +62,38 @@ function startsTable(lines, index, format) {
   return mayNameColumns && isHeaderRow(readCells(line, format));
 }
 
+/** After a heading or a blank line, a row of a delimited table must match its column count. */
+function resumesTable(lines, index, format, columnCount) {
+  if (format.isWhitespace) return true;
+  const cells = readCells(lines[index], format);
+  return (
+    cells.length === columnCount &&
+    cells.some((cell) => /^\d+$/.test(cell)) &&
+    !startsTable(lines, index, format)
+  );
+}
+
+function findEndIndex(lines, startIndex, format) {
+  const columnCount = readCells(lines[startIndex], format).length;
+  let endIndex = startIndex + 1;
+  for (
+    let index = endIndex;
+    index < lines.length && index - endIndex <= MAX_GAP_LINES;
+    index += 1
+  ) {
+    if (!isRow(lines[index], format) && !isRule(lines[index])) continue;
+    if (index > endIndex && !resumesTable(lines, index, format, columnCount)) break;
+    endIndex = index + 1;
+  }
+  return endIndex;
+}
+
 /** Returns `{ rows, endIndex }` for a table that starts at `startIndex`, or null. */
 export function findDelimitedTable(lines, startIndex) {
   const format =
     !lines[startIndex].isBlank && FORMATS.find((candidate) => isRow(lines[startIndex], candidate));
   if (!format || !startsTable(lines, startIndex, format)) return null;
-  let endIndex = startIndex + 1;
-  for (
-    let index = endIndex;
-    index < lines.length && index - endIndex <= format.maxGap;
-    index += 1
-  ) {
-    if (isRow(lines[index], format) || isRule(lines[index])) endIndex = index + 1;
-  }
+  const endIndex = findEndIndex(lines, startIndex, format);
   const rows = lines
     .slice(startIndex, endIndex)
     .map((line) => ({ cells: line.isBlank ? [] : readCells(line, format), lines: [line] }));

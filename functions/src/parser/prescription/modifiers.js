@@ -37,9 +37,10 @@ export function chooseKind(targets, groups, traits, conventions) {
 }
 
 /** "3x10 each" is per side, while "3 sets, 1 minute each" and "10kg each" are not. */
-export function isPerSide({ parts, block }, items, traits) {
+export function isPerSide({ parts, block, isPaired }, items, traits) {
   const eachMeansSide =
-    !block?.isWithinLine && (traits.isUnilateral || !items.some(({ unit }) => unit === 'sets'));
+    !(block?.isWithinLine || (block && isPaired)) &&
+    (traits.isUnilateral || !items.some(({ unit }) => unit === 'sets'));
   const marksSide = (term, index, terms) => {
     if (term.value === 'perSide')
       return !items.some((item) => item.role === 'remark' && item.terms.includes(terms[index - 1]));

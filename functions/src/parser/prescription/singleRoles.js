@@ -25,8 +25,12 @@ function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
     ({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max,
   );
   if (!isRating) return createReading('load');
-  if (group.load || group.percent || traits.isBarbell || (hasOtherLoad && !item.isBeforeName))
+  if (group.load || group.percent || (hasOtherLoad && !item.isBeforeName))
     return createReading('rpe');
+  if (traits.isBarbell) {
+    const mayBeLightLoad = conventions.loadsWithAt && getAmount(item) === MIN_LIKELY_RPE;
+    return createReading('rpe', mayBeLightLoad ? DOUBTS.loadOrEffort : null);
+  }
   if (conventions.ratesEffortWithAt)
     return createReading('rpe', conventions.loadsWithAt ? DOUBTS.loadOrEffort : null);
   return createReading(
@@ -95,7 +99,11 @@ function isLoneLoad(item, { group, traits, conventions, hasOtherSets, hasOtherLo
 function getRoleOfFirstNumber(item, context) {
   const { group, nextChain = [] } = context;
   const [next] = nextChain;
-  if (next && !next.startsLine && (item.isWeak || (item.isBracketed && group.load)))
+  if (
+    next &&
+    !next.startsLine &&
+    (item.isWeak || (item.isBracketed && group.load && next.role !== 'load'))
+  )
     return 'remark';
   const role =
     next &&

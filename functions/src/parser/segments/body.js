@@ -11,6 +11,10 @@ const MAX_PREFIX_COUNT = 3;
 
 const countExercises = (statements) => statements.filter(({ type }) => type === 'exercise').length;
 
+function createNote({ terms }, line) {
+  return { type: 'note', line, text: sliceText(line.text, terms), terms };
+}
+
 /** Splits the heading off "Push: bench 4x8, dips 3x10". */
 function readAfterHeading(terms, name, line, depth) {
   const endIndex = terms.findIndex((term) => isOneOf(term, ': -'));
@@ -75,10 +79,7 @@ export function readBody(terms, line, depth = 0) {
     (reading, index) => reading && (index === 0 || segments[index].terms.some(isValue)),
   );
   if (!hasWork) return [readWords(terms, segments[0], line)];
-  const statements = readings.map(
-    (reading, index) =>
-      reading ?? { type: 'note', line, text: sliceText(line.text, segments[index].terms) },
-  );
+  const statements = readings.map((reading, index) => reading ?? createNote(segments[index], line));
   const vagueEnding = readVagueEnding(terms, line);
   return vagueEnding ? [...statements, vagueEnding] : statements;
 }

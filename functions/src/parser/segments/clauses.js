@@ -15,7 +15,7 @@ import { recognizeExercise } from './recognition.js';
 
 const MAX_RUN_WORDS = 8;
 const MAX_UNSEPARATED_CLAUSE_TERMS = 30;
-const CLAUSE_SEPARATORS = createWordSet(', ; . ! ? / + > • · then superset_with');
+const CLAUSE_SEPARATORS = createWordSet(', ; . ! ? / | + > • · then superset_with');
 
 /** Movement words that more often begin a cue than a name: "hold for 2s", "push the floor". */
 export const CUE_MOVEMENT_WORDS = createWordSet(

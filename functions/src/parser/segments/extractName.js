@@ -63,8 +63,13 @@ function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
   let [firstIndex, lastIndex] = [coreFirstIndex, coreLastIndex];
   while (firstIndex > 0 && !endsName(run[firstIndex - 1])) firstIndex -= 1;
   while (lastIndex + 1 < run.length && mayFollowName(run[lastIndex + 1])) lastIndex += 1;
-  // "Hold a plank" and "bike warm up" name the plank and the bike.
-  if (run[firstIndex].value === 'hold' && firstIndex < lastIndex) firstIndex += 1;
+  // "Hold a plank", "warm up on the bike" and "bike warm up" name the plank and the bike.
+  const startsWithPurpose =
+    firstIndex < coreFirstIndex &&
+    isOneOf(run[firstIndex], 'warm_up cool_down') &&
+    isOneOf(run[firstIndex + 1], 'on with');
+  if (startsWithPurpose || (run[firstIndex].value === 'hold' && firstIndex < lastIndex))
+    firstIndex += 1;
   const endsInPurpose =
     isExercise &&
     lastIndex === coreLastIndex + 1 &&

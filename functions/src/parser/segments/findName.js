@@ -1,12 +1,15 @@
 import { rankHeading } from '../headers/headings.js';
 import { getDepthAfter, isQuantity, isWord } from '../terms.js';
 import { ADVICE_WORDS, PROSE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { createName, extractName } from './extractName.js';
 
 const MAX_VARIANT_WORDS = 5;
 const MAX_WORDS_PER_VARIANT_WORD = 3;
 const MIN_NUMBER_IN_NAME = 45;
+const ROLE_WORDS = createWordSet(
+  'main primary secondary accessory accessories assistance supplemental finisher strength skill',
+);
 
 /** Returns the runs of consecutive words outside brackets. */
 function listWordRuns(terms) {
@@ -27,6 +30,14 @@ function introducesName(name, laterName, terms) {
     terms.indexOf(name.terms.at(-1)) + 1,
     terms.indexOf(laterName.terms[0]),
   );
+  if (laterName.certainty === 'unknown') {
+    return (
+      between.length === 1 &&
+      between[0].value === ':' &&
+      name.certainty === 'unknown' &&
+      isOneOf(name.terms[0], ROLE_WORDS)
+    );
+  }
   if (rankHeading(name.terms) !== null)
     return name.certainty === 'unknown' || !isQuantity(between[0]);
   if (name.certainty !== 'unknown') return false;
@@ -48,8 +59,7 @@ export function findName(terms, text) {
   let chosen = null;
   for (const run of listWordRuns(terms)) {
     const name = extractName(run, text);
-    if (name && (!chosen || (name.certainty !== 'unknown' && introducesName(chosen, name, terms))))
-      chosen = name;
+    if (name && (!chosen || introducesName(chosen, name, terms))) chosen = name;
   }
   return chosen && includeLeadingNumber(chosen, terms, text);
 }

@@ -58,6 +58,7 @@ function judgeUnknownName(segment, leadIn) {
   if (hasAnyOf(name.terms, NON_EXERCISE_WORDS)) return 'remark';
   const isPlain = leadIn.length === 0 && countContentWords(name.terms) <= MAX_NAME_WORDS;
   if (hasScheme(terms)) return isPlain ? 'exercise' : 'unsure';
+  if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace')) return 'remark';
   const isBrief =
     name.terms.length <= MAX_SHORT_NAME_WORDS && countOtherWords(segment) <= MAX_LEAD_IN_WORDS;
   const hasPlainVolume = terms.some(
@@ -78,12 +79,13 @@ function isTalkAboutExercise(segment, leadIn) {
   if (leadIn.length > MAX_LEAD_IN_WORDS || name.terms.length > MAX_NAME_WORDS || proseCount > 1)
     return true;
   if (leadIn.length > 0 && gap.some(isSentenceEnd)) return true;
+  const articleIndex = name.terms.findIndex((term) => isOneOf(term, 'a the'));
   // "Grab a bench for the next two" mentions its exercise as a thing.
   const isMentionedAsThing =
     name.certainty !== 'known' &&
-    isOneOf(name.terms.at(-2), 'a the') &&
-    !hasAnyOf(name.terms.slice(0, -2), MOVEMENT_WORDS);
-  if (isMentionedAsThing && terms.some(isSentenceEnd)) return true;
+    articleIndex > 0 &&
+    !hasAnyOf(name.terms.slice(0, articleIndex), MOVEMENT_WORDS);
+  if (isMentionedAsThing && name.entry?.kind !== 'timed' && terms.some(isSentenceEnd)) return true;
   if (!value.unit && countContentWords(gap) > MAX_LEAD_IN_WORDS) return true;
 
   const isWordy = countOtherWords(segment) > MAX_LEAD_IN_WORDS;

@@ -32,6 +32,8 @@ function resolveByNeighbours(term, index, terms) {
       return isQuantity(previous) && isQuantity(next) ? createTerm('times', 'x', term) : term;
     case 'x':
       return isQuantity(previous) || isQuantity(next) ? term : createTerm('word', 'x', term);
+    case 'into':
+      return isQuantity(previous) ? createTerm('separator', 'superset with', term) : term;
     case 'bar':
       return isEmptyBar(previous, next) ? createTerm('marker', 'emptyBar', term) : term;
     case 'bodyweight':

@@ -1,5 +1,5 @@
 import { isQuantity, isTimes, isWord } from '../terms.js';
-import { createWordMap, createWordSet, isOneOf } from '../wordSet.js';
+import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_GAP_TERMS = 5;
 const MIN_BARE_REST_SECONDS = 30;
@@ -106,7 +106,8 @@ function readSuffixLabel(terms, quantityIndex) {
     return fitsLabel(quantity, word.value)
       ? { label: word.value, quantityIndex, lastIndex: index }
       : null;
-  const isRest = quantity.unit && isRestSuffix(terms, index) && fitsLabel(quantity, 'rest');
+  const isTime = quantity.unit || (word.value === 'off' && hasAnyOf(terms.slice(0, index), 'on'));
+  const isRest = isTime && isRestSuffix(terms, index) && fitsLabel(quantity, 'rest');
   return isRest ? { label: 'rest', quantityIndex, lastIndex: skipRestScope(terms, index) } : null;
 }
 

@@ -8,6 +8,8 @@ const MAX_SPACED_RATIO = 2.5;
 const MAX_TIME_RATIO = 3;
 const MAX_REPS_RATIO = 5;
 
+const MAX_RANGED_SETS = 6;
+
 /** Tells whether the dash between `low` and `high` is one of several, as in "10-8-6". */
 function isWithinDashList(tokens, index, low, high) {
   const { isSpaced } = tokens[low.lastIndex + 1];
@@ -28,7 +30,9 @@ function isDashRange(tokens, index, low, high, ratio) {
   const { isSpaced } = tokens[low.lastIndex + 1];
   const next = tokens[high.lastIndex + 1];
   const startsAsReps = !low.unitInfo.unit && isOneOf(tokens[index - 1], 'x of');
-  if (!startsAsReps) return !isSpaced || (ratio <= MAX_SPACED_RATIO && !isTimes(next));
+  const isSetRange = !low.unitInfo.unit && high.number <= MAX_RANGED_SETS;
+  if (!startsAsReps)
+    return !isSpaced || (ratio <= MAX_SPACED_RATIO && (isSetRange || !isTimes(next)));
   if (isIntensity(high.unitInfo)) return false;
   if (high.unitInfo.unit === 'seconds')
     return ratio <= MAX_TIME_RATIO && !(isSpaced && next?.value === 'rest');
