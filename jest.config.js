@@ -1,5 +1,5 @@
 const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native',
+  '(jest-)?react-native(?!-paper/)',
   '@react-native',
   '@?expo',
   '@react-navigation',
@@ -21,6 +21,8 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/test/app', '<rootDir>/src'],
     testMatch,
     setupFiles: ['<rootDir>/test/app/support/mockNativeModules.js'],
+    // Paper's prebuilt CommonJS needs no transform, unlike the source that its entry point names.
+    moduleNameMapper: { '^react-native-paper$': 'react-native-paper/lib/commonjs' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
@@ -30,7 +32,7 @@ export default {
   testTimeout: 60_000,
   // Screens render under both presets; platform-independent tests run once.
   projects: [
-    createProject('ios', ['<rootDir>/test/app/**/*.test.js']),
-    createProject('android', ['<rootDir>/test/app/screens/**/*.test.js']),
+    createProject('ios', ['<rootDir>/test/app/**/*.test.js', '!**/*.android.test.js']),
+    createProject('android', ['<rootDir>/test/app/screens/**/*.test.js', '!**/*.ios.test.js']),
   ],
 };

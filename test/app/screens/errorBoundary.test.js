@@ -1,0 +1,50 @@
+import { act, screen } from '@testing-library/react-native';
+import Avatar from '../../../src/components/common/Avatar';
+import {
+  hasText,
+  pressButtons,
+  pressElement,
+  renderApp,
+  setUpAppTests,
+  settleApp,
+  typeText,
+} from '../support/renderApp';
+
+jest.mock('../../../src/components/common/Avatar');
+
+setUpAppTests();
+
+/** Opens Settings, whose Avatar throws, and then reopens the app from the error boundary. */
+async function crashAndReopen() {
+  console.error.mockImplementationOnce(() => {});
+  Avatar.mockImplementation(() => {
+    throw new Error('Simulated render failure');
+  });
+  await pressElement(screen.getByLabelText('Settings'));
+  expect(hasText('Something went wrong')).toBe(true);
+  await pressButtons('Reopen Chalkpost');
+}
+
+test('a queued message is still sent after a crash', async () => {
+  const { network, database } = (await renderApp('client', 'chat')).services;
+  await act(() => network.setValue(false));
+  await typeText('Message', 'Running late');
+  await pressButtons('Send');
+
+  await crashAndReopen();
+  await act(() => network.setValue(true));
+  await settleApp();
+
+  expect([...database.documents.values()]).toContainEqual(
+    expect.objectContaining({ body: 'Running late' }),
+  );
+});
+
+test('typed text is still in the composer after a crash', async () => {
+  await renderApp('client', 'chat');
+  await typeText('Message', 'Running late');
+
+  await crashAndReopen();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Running late');
+});
