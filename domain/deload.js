@@ -26,10 +26,21 @@ function getTopLoadKg(slot) {
   return Math.max(...getSetTargets(slot).map(({ loadKg }) => loadKg ?? 0));
 }
 
-function listLoadedSlots(week, exerciseKey) {
-  return week.days
-    .flatMap((day) => day.slots)
-    .filter((slot) => getTopLoadKg(slot) > 0 && getExerciseKey(slot.name) === exerciseKey);
+function indexLoadedSlots(days) {
+  const slotsByKey = new Map();
+  for (const slot of days.flatMap((day) => day.slots)) {
+    const key = getExerciseKey(slot.name);
+    if (getTopLoadKg(slot) > 0) slotsByKey.set(key, [...(slotsByKey.get(key) ?? []), slot]);
+  }
+  return slotsByKey;
+}
+
+// Every slot of a deload week searches the same weeks. An edit replaces `days`, and so its index.
+const slotIndexesByDays = new WeakMap();
+
+function listLoadedSlots({ days }, exerciseKey) {
+  if (!slotIndexesByDays.has(days)) slotIndexesByDays.set(days, indexLoadedSlots(days));
+  return slotIndexesByDays.get(days).get(exerciseKey) ?? [];
 }
 
 /**
