@@ -51,6 +51,7 @@ export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 };
 export const SIZES = {
   touchTarget: 44,
   button: 48,
+  wideButton: 280,
   form: 480,
   content: 760,
   wideContent: 1200,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import SyncBanner from '../components/common/SyncBanner';
 import { ScreenBannerContext } from '../context/ScreenBannerContext';
 import { useSyncAnnouncements } from '../hooks/common/useSyncAnnouncements';
@@ -6,7 +6,10 @@ import { useSyncStatus } from '../hooks/common/useSyncStatus';
 
 function ConnectedSyncBanner() {
   const navigation = useNavigation();
-  return <SyncBanner status={useSyncStatus()} onPress={() => navigation.navigate('NotSynced')} />;
+  const route = useRoute();
+  const status = useSyncStatus();
+  if (route.name === 'NotSynced') return null;
+  return <SyncBanner status={status} onPress={() => navigation.navigate('NotSynced')} />;
 }
 
 const BANNER = <ConnectedSyncBanner />;

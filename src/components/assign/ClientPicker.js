@@ -1,5 +1,6 @@
 import { matchesQuery } from '@chalkpost/domain/search';
 import { useState } from 'react';
+import { SIZES } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Button from '../common/Button';
@@ -36,7 +37,7 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
 
   return (
     <Column>
-      <SectionTitle title="Clients">
+      <SectionTitle title="Clients" minHeight={SIZES.touchTarget}>
         {matches.length > 1 && (
           <Button
             label={areAllSelected ? 'Select none' : `Select all ${matches.length}`}

@@ -1,11 +1,9 @@
 import { formatDate } from '@chalkpost/domain/dates';
 import { getFirstName } from '@chalkpost/domain/format';
-import { StyleSheet } from 'react-native';
 import { SIZES } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Column from '../common/Column';
-import Row from '../common/Row';
 import SectionTitle from '../common/SectionTitle';
 import SwitchRow from '../common/SwitchRow';
 import StartDatePicker from '../program/StartDatePicker';
@@ -23,9 +21,7 @@ export default function StartDateSection({ form }) {
   const needsDate = keptCount === 0 || keptCount < form.selectedRecipients.length;
   return (
     <Column>
-      <Row style={styles.title}>
-        <SectionTitle title="Start date" />
-      </Row>
+      <SectionTitle title="Start date" minHeight={SIZES.touchTarget} />
       {liveRecipients.length > 0 && (
         <Card>
           <SwitchRow
@@ -47,8 +43,3 @@ export default function StartDateSection({ form }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // As high as the title of the client list beside it, which holds a button.
-  title: { minHeight: SIZES.touchTarget },
-});

@@ -2,9 +2,9 @@ import AppText from './AppText';
 import Row from './Row';
 
 /** `children` are actions that stand at the end of the line. */
-export default function SectionTitle({ title, children }) {
+export default function SectionTitle({ title, minHeight, children }) {
   return (
-    <Row justify="space-between" wrap>
+    <Row justify="space-between" wrap style={{ minHeight }}>
       <AppText variant="heading" role="heading" aria-level={2}>
         {title}
       </AppText>

@@ -1,6 +1,6 @@
 import { formatCount } from '@chalkpost/domain/format';
 import { StyleSheet } from 'react-native';
-import { getTint, SIZES, SPACING } from '../../constants/theme';
+import { getTint, MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -29,7 +29,7 @@ export default function SyncBanner({ status, onPress }) {
       style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}
     >
       <Icon name={icon} size={16} tone={tone} />
-      <AppText variant="label" tone={tone}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tone={tone}>
         {text}
       </AppText>
     </Touchable>
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
 });

@@ -60,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     left: HEADER_BUTTON_CLEARANCE,
     right: HEADER_BUTTON_CLEARANCE,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   toast: {
@@ -75,7 +75,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
   },
-  text: { flex: 1, paddingVertical: SPACING.sm, pointerEvents: 'none' },
+  text: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm, pointerEvents: 'none' },
   action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 }));

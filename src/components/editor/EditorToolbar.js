@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SIZES } from '../../constants/theme';
 import { useAnnouncer } from '../../context/ToastContext';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
@@ -46,5 +47,5 @@ export default function EditorToolbar({ history, isReordering, onToggleReorderin
 }
 
 const styles = StyleSheet.create({
-  mainAction: { flexGrow: 1, maxWidth: 280, marginLeft: 'auto' },
+  mainAction: { flexGrow: 1, maxWidth: SIZES.wideButton, marginLeft: 'auto' },
 });

@@ -21,7 +21,7 @@ export default function HabitStats({ habits, today }) {
     <StatTiles
       stats={[
         {
-          value: `${doneTodayCount}/${habits.length}`,
+          value: `${doneTodayCount} of ${habits.length}`,
           label: 'Done today',
           icon: 'checkmark-circle',
         },

@@ -1,5 +1,6 @@
 import { formatRelativeDate } from '@chalkpost/domain/dates';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 
@@ -29,5 +30,5 @@ export default function AdherenceRow({ client }) {
 }
 
 const styles = StyleSheet.create({
-  stat: { minWidth: '29%' },
+  stat: { minWidth: '29%', paddingRight: SPACING.sm },
 });

@@ -13,14 +13,14 @@ export default function WorkoutSummaryScreen({ navigation, route }) {
   return (
     <SessionBoundary sessionId={route.params.sessionId}>
       {(session) => (
-        <Screen title="Summary" footer={footer}>
+        <Screen title="Summary" subtitle={formatDate(session.date, 'EEEE d MMMM')} footer={footer}>
           <Column align="center" gap="xs">
             <IconTile icon="checkmark-done" tone="success" size={72} />
             <AppText variant="title" align="center" role="heading" aria-level={2}>
               Workout complete
             </AppText>
             <AppText tone="secondary" align="center">
-              {session.dayName} · {formatDate(session.date)}
+              {session.dayName}
             </AppText>
           </Column>
           <SessionReport session={session} />

@@ -1,5 +1,6 @@
 import { formatCount, getFirstName } from '@chalkpost/domain/format';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import ClientPicker from '../../../components/assign/ClientPicker';
 import PreviewSection from '../../../components/assign/PreviewSection';
 import SendResultsSheet from '../../../components/assign/SendResultsSheet';
@@ -56,6 +57,7 @@ export default function AssignView({ program, links, initialLinkId }) {
         disabled={form.selectedRecipients.length === 0}
         isLoading={sender.isSending}
         onPress={() => sender.send(form.selectedRecipients, handleResults)}
+        style={isWide && styles.wideButton}
       />
     </>
   );
@@ -94,3 +96,7 @@ export default function AssignView({ program, links, initialLinkId }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  wideButton: { alignSelf: 'flex-end', minWidth: SIZES.wideButton },
+});

@@ -11,6 +11,7 @@ import Row from '../../../components/common/Row';
 import StartDateChips from '../../../components/program/StartDateChips';
 import StartDatePicker from '../../../components/program/StartDatePicker';
 import SendSheet from '../../../components/review/SendSheet';
+import { SIZES } from '../../../constants/theme';
 import { useIsWide } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
@@ -89,7 +90,7 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
           isLoading={send.isPending}
           disabled={!canSend}
           onPress={link ? handleSend : openSheet}
-          style={styles.button}
+          style={isWide ? styles.wideButton : styles.button}
         />
       </Row>
       {isChoosing && (
@@ -110,4 +111,5 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
+  wideButton: { flexBasis: SIZES.wideButton, flexShrink: 1, marginLeft: 'auto' },
 });
