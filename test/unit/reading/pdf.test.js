@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { extractFileText } from '../../../functions/src/reading/index.js';
 import { buildPdf, layOutRows } from '../../fixtures/files/buildPdf.js';
 import { extractLines, readFixture } from './helpers.js';
 
@@ -45,6 +46,15 @@ describe('a PDF table', () => {
       ...layOutRows([['Crunch', 2, 15]], { columnLefts, top: 172 }),
     ];
     assert.deepEqual(await readPages(page), ['Dumbbell Bench Press 3x8', 'Core', 'Crunch 2x15']);
+  });
+
+  test('reads numbered columns under a spanning header', async () => {
+    const rows = [
+      ['', 'Reps'],
+      ['Exercise', 1, 2],
+      ['Dip', 12, 10],
+    ];
+    assert.deepEqual(await readPages(layOutRows(rows, { columnLefts })), ['Dip 1x12, 1x10']);
   });
 
   test('starts a day at the first row of its merged cell', async () => {
@@ -95,9 +105,13 @@ describe('a PDF page', () => {
     assert.deepEqual(await readPages(layOutRows(['M O N D AY', 'Dip 3x8'])), ['MONDAY', 'Dip 3x8']);
   });
 
-  test('gets a warning where its text overlaps', async () => {
+  test('flags the lines of a table whose text overlaps', async () => {
     const page = [...layOutRows(['Back Squat 3x5']), ...layOutRows(['Bench Press 3x8'])];
-    assert.equal((await readPages(page)).at(-1), 'Note: some text overlaps on page 1');
+    const { uncertainLines } = await extractFileText({
+      bytes: buildPdf([page]),
+      fileName: 'plan.pdf',
+    });
+    assert.match(uncertainLines[0].reason, /Text overlaps/);
   });
 
   test('joins a wrapped line', async () => {

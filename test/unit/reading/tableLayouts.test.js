@@ -117,6 +117,22 @@ const LAYOUTS = {
     ['Exercise|Sets|Reps|Volume', 'Dip|3|8|300'],
     ['Dip 3x8', 'Note: Volume: 300'],
   ],
+  'week numbers below a merged header': [
+    ['Exercise|Sets|Reps|Week|', '|||1|2', 'Squat|3|5|80kg|85kg'],
+    ['Week 1', 'Squat 3x5 @ 80kg', 'Week 2', 'Squat 3x5 @ 85kg'],
+  ],
+  'weeks numbered in words': [
+    ['Exercise|Week One|Week Two', 'Squat|3x8|4x6'],
+    ['Week One', 'Squat 3x8', 'Week Two', 'Squat 4x6'],
+  ],
+  'side-by-side headings that name a week and a day': [
+    ['Week 1 - Push|Week 2 - Push', 'Dip 3x8|Dip 4x8', 'Week 1 - Pull|Week 2 - Pull', 'Row 3x9|Row 4x9'],
+    ['Week 1 - Push', 'Dip 3x8', 'Week 1 - Pull', 'Row 3x9', 'Week 2 - Push', 'Dip 4x8', 'Week 2 - Pull', 'Row 4x9'],
+  ],
+  'warm-up and work sets under a two-row header': [
+    ['Exercise|Warm-up||Work sets||', '|Sets|Reps|Sets|Reps|lb', 'Squat|2|8|3|5|185'],
+    ['Squat 3x5 @ 185lb (Warm-up Sets: 2; Warm-up Reps: 8)'],
+  ],
   'no header': [
     ['Monday|Squat|3|5|100kg', '|Row|3x8'],
     ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],

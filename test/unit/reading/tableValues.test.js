@@ -25,6 +25,14 @@ const CLEAR_ROWS = [
   ['an unknown column as a note', 'Lift|Sets|Reps|Seat', 'Row|3|8|4', 'Row 3x8 (Seat: 4)'],
   ['a header that only mentions its role', 'Lift|Sets|Reps|Dumbbell weight', 'Row|3|8|20', 'Row 3x8 @ 20'],
   ['a load with its percentage', 'Lift|Sets|Reps|Load (% 1RM)|kg', 'Row|3|8|70|50', 'Row 3x8 @ 50kg (70%)'],
+  ['headers worded as questions', 'What to do|How many reps|How many sets|How heavy', 'Row|8|3|40', 'Row 3x8 @ 40'],
+  ['top and back-off sets', 'Lift|Top set|Back-off sets', 'Squat|1x3 @ 120kg|3x5 @ 100kg', 'Squat 1x3 @ 120kg, 3x5 @ 100kg'],
+  ['a rep scheme with a load for each set', 'Lift|Rep scheme|kg', 'Row|10, 8, 6|40/45/50', 'Row 1x10 @ 40kg, 1x8 @ 45kg, 1x6 @ 50kg'],
+  ['a prescription beside empty log columns', 'Lift|Prescribed|Weight|Reps', 'Row|3x8||___', 'Row 3x8'],
+  ['a load in both units', 'Lift|Sets|Reps|kg|lbs', 'Row|3|8|50|110', 'Row 3x8 @ 50kg (lbs: 110)'],
+  ['a cue below the name', 'Lift|Sets|Reps', 'Back Squat\nPause at the bottom|3|5', 'Back Squat 3x5 (Pause at the bottom)'],
+  ['names under an unknown header', 'Area|Ex.|Sets|Reps', 'Upper back|Face Pull|3|8', 'Face Pull 3x8 (Area: Upper back)'],
+  ['names beside a movement pattern', 'Movement|Exercise|Sets|Reps', 'Horizontal pull|Face Pull|3|8', 'Face Pull 3x8 (Movement: Horizontal pull)'],
   ['a superset label', '#|Lift|Sets|Reps', 'A1|Row|3|8', 'A1. Row 3x8'],
 ];
 

@@ -13,7 +13,7 @@ import { readSheetGrid } from './sheetGrid.js';
 
 const DEFAULT_SHEET_NAME = /^(?:sheet|table|tabelle|feuil|hoja|foglio|blad) ?\d*$/i;
 const REFERENCE_SHEET_NAME =
-  /max|\b(?:1 ?rms?|prs?)\b|note|info|intro|instruction|read ?me|start|overview|guide|setup|input/i;
+  /max|\b(?:1 ?rms?|prs?)\b|note|info|intro|instruction|read ?me|start|overview|guide|setup|input|glossary/i;
 
 function holdsWorkouts({ name, lines }) {
   const texts = lines.map((line) => line.text);

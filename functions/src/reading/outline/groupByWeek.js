@@ -51,6 +51,16 @@ function coversDistinctDays(passes) {
   );
 }
 
+/** The sections of a week share one heading, unless each says more, as "Week 1 - Push" does. */
+function joinSections(sections) {
+  const headings = sections.map((section) => section.heading);
+  const [fullestHeading] = headings.toSorted((a, b) => b.text.length - a.text.length);
+  const getDetail = ({ text }) => text.replace(/^\D*\d*/, '').toLowerCase();
+  return headings.every((heading) => getDetail(fullestHeading).includes(getDetail(heading)))
+    ? [fullestHeading, ...sections.flatMap((section) => section.body)]
+    : sections.flatMap(({ heading, body }) => [heading, ...body]);
+}
+
 /**
  * Reorders a document that runs day by day (Monday: weeks 1-4, Thursday: weeks 1-4) to run week
  * by week, repeating each day's heading in every week. Other documents keep their order.
@@ -71,12 +81,5 @@ export function groupLinesByWeek(lines) {
     passes.length > 1
       ? [...groupBy(sections, (section) => section.key).values()]
       : splitBefore(sections, ({ key }, index) => key !== sections[index - 1].key);
-  return [
-    ...omitLeadIns(preamble),
-    ...weeks.flatMap((week) => {
-      const headings = week.map((section) => section.heading);
-      const [fullestHeading] = headings.toSorted((a, b) => b.text.length - a.text.length);
-      return [fullestHeading, ...week.flatMap((section) => section.body)];
-    }),
-  ];
+  return [...omitLeadIns(preamble), ...weeks.flatMap(joinSections)];
 }

@@ -32,14 +32,3 @@ export function listTexts(boxes) {
 export function joinTexts(boxes) {
   return listTexts(boxes).join(' ');
 }
-
-/** A printed sheet whose rows are too low draws the overflow of one cell across another. */
-export function hasOverprintedText(boxes) {
-  const overprints = (box, previous) =>
-    previous?.size === box.size &&
-    previous.text !== box.text &&
-    measureOverlap(box, previous) > 2 * box.size;
-  return groupIntoLines(boxes).some((line) =>
-    line.some((box, index) => overprints(box, line[index - 1])),
-  );
-}

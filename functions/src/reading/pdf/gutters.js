@@ -4,8 +4,9 @@ import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from '../ta
 import { listTexts } from './boxes.js';
 
 const MAX_GUTTER_CANDIDATES = 100;
-const STARTS_WITH_NAME = /^(?:[^\p{L}\d]+|\w{1,2}[.)] )?\p{L}{2}/u;
+const STARTS_WITH_NAME = /^(?!(?:rest|tempo|rpe):? \d)(?:[^\p{L}\d]+|\w{1,2}[.)] )?\p{L}{2}/iu;
 
+const getLeftEdge = (box) => Math.floor(box.left) - 1;
 const isExerciseLine = (text) => STARTS_WITH_NAME.test(text) && hasPrescription(text);
 
 function holdsNames(texts) {
@@ -26,9 +27,11 @@ function separatesPrograms(lines, x) {
     ([left, right]) => isHeaderRow([...left, ...right]) || left.some(isExerciseHeader),
   );
   if (headerLines.length > 0) {
-    const opensAlike = ([left, right]) =>
-      getHeaderRole(left[0]) === getHeaderRole(right[0]) && !isValueRole(getHeaderRole(right[0]));
-    return headerLines.every((sides) => sides.every(isHeaderRow) && opensAlike(sides));
+    const opensAlike = ([left, right]) => getHeaderRole(left[0]) === getHeaderRole(right[0]);
+    const headsTwoTables = (sides) =>
+      (sides.every(isHeaderRow) || sides.every((texts) => texts.some(isExerciseHeader))) &&
+      !isValueRole(getHeaderRole(sides[1][0]));
+    return headerLines.every(opensAlike) && headerLines.some(headsTwoTables);
   }
   const sideTexts = [0, 1].map((side) =>
     halves.map((sides) => sides[side].join(' ')).filter(Boolean),
@@ -62,7 +65,7 @@ export function findGutter(lines) {
   const starts = lines
     .flat()
     .filter((box) => STARTS_WITH_NAME.test(box.text) || /^(?:#|\w{1,2}[.)])$/.test(box.text));
-  const candidates = listDistinct(starts.map((box) => Math.floor(box.left) - 1));
+  const candidates = listDistinct(starts.map(getLeftEdge));
   const gutters = candidates
     .sort((a, b) => a - b)
     .slice(1, MAX_GUTTER_CANDIDATES)
@@ -71,7 +74,8 @@ export function findGutter(lines) {
       const runs = splitBefore(lines, (line, index) => crosses(line) || crosses(lines[index - 1]));
       return runs.filter((run) => run.length > 1).map((run) => ({ x, lines: run }));
     });
+  const labelEdges = new Set(starts.filter((box) => isScheduleLabel(box.text)).map(getLeftEdge));
   return gutters
-    .sort((a, b) => b.lines.length - a.lines.length)
+    .sort((a, b) => b.lines.length - a.lines.length || labelEdges.has(b.x) - labelEdges.has(a.x))
     .find((gutter) => separatesPrograms(gutter.lines, gutter.x));
 }

@@ -1,36 +1,55 @@
 import { splitBefore } from '../arrays.js';
-import { isExerciseHeader, isHeaderRow } from '../table/columns.js';
+import { getHeaderRole, isExerciseHeader, isHeaderRow } from '../table/columns.js';
 import { isGroupLabel } from '../table/stackedHeaders.js';
 import { listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 
-const isSpanningLabel = (cell) => isGroupLabel(cell.text);
-
 export function isTableHeader(row) {
-  const hasValues = row.some(({ text }) => /^\d/.test(text));
-  return isHeaderRow(listTexts(row)) || (!hasValues && row.filter(isSpanningLabel).length > 1);
+  const texts = listTexts(row);
+  const hasValues = texts.some((text) => /^\d+(?!\d|st|nd|rd|th)/.test(text));
+  return (
+    row[0].isSpanning || isHeaderRow(texts) || (!hasValues && texts.filter(isGroupLabel).length > 1)
+  );
 }
 
 /** Moves labels such as "Week 1", centred over several columns, to the first of them. */
-function alignSpanningLabels(labels, header) {
-  const findRepeats = (title) => header.filter((cell) => cell.text === title.text);
-  const starts = header.map(findRepeats).find((repeats) => repeats.length === labels.length);
-  return starts ? labels.map(({ text }, index) => ({ ...starts[index], text })) : labels;
+function alignSpanningLabels(labels, titles) {
+  const findRepeats = (title) => titles.filter((cell) => cell.text === title.text);
+  const opensGroups = (repeats) =>
+    repeats.length === labels.length && (labels.length > 1 || repeats[0].text === '1');
+  const starts = titles.map(findRepeats).find(opensGroups) ?? labels;
+  return labels.map(({ text }, index) => ({ ...starts[index], text, isSpanning: true }));
+}
+
+function restackHeader(block) {
+  const lowestRow = block.at(-1);
+  const isAboveTitle = (cell) =>
+    lowestRow.length > 1 &&
+    !lowestRow.includes(cell) &&
+    (lowestRow.some((title) => measureOverlap(cell, title) > 0) ||
+      (cell.left > lowestRow[0].left && cell.right < lowestRow.at(-1).right));
+  const isLabel = (cell) =>
+    (isGroupLabel(cell.text) && cell.right > lowestRow[0].left) || isAboveTitle(cell);
+  const cells = sortLeftToRight(block.flat());
+  const labels = cells.filter(isLabel);
+  const titles = cells.filter((cell) => !isLabel(cell));
+  const fitsOneRow = (row) =>
+    row.slice(1).every((cell, index) => measureOverlap(cell, row[index]) <= 0);
+  const isStacked = labels.length > 0 && titles.length > 1 && [labels, titles].every(fitsOneRow);
+  return isStacked && !listTexts(labels).some(isExerciseHeader)
+    ? [alignSpanningLabels(labels, titles), titles]
+    : block;
 }
 
 /** Rebuilds each multi-row header as a row of spanning labels above a row of column titles. */
 export function normalizeHeaderRows(rows) {
-  const isHeaderPart = (row) => isTableHeader(row) || listTexts(row).some(isExerciseHeader);
-  const blocks = splitBefore(
-    rows,
-    (row, index) => !isHeaderPart(row) || !isHeaderPart(rows[index - 1]),
-  );
-  return blocks.flatMap((block) => {
-    const labels = sortLeftToRight(block.flat().filter(isSpanningLabel));
-    const titles = sortLeftToRight(block.flat().filter((cell) => !isSpanningLabel(cell)));
-    const fitsOneRow = titles
-      .slice(1)
-      .every((title, index) => measureOverlap(title, titles[index]) <= 0);
-    const isStacked = block.length > 1 && labels.length > 1 && titles.length > 1 && fitsOneRow;
-    return isStacked ? [alignSpanningLabels(labels, titles), titles] : block;
-  });
+  const isHeaderPart = (index) => {
+    const texts = listTexts(rows[index]);
+    const headsNumbers =
+      texts.length === 1 &&
+      getHeaderRole(texts[0]) !== 'other' &&
+      listTexts(rows[index + 1] ?? []).includes('1');
+    return isTableHeader(rows[index]) || texts.some(isExerciseHeader) || headsNumbers;
+  };
+  const blocks = splitBefore(rows, (_, index) => !isHeaderPart(index) || !isHeaderPart(index - 1));
+  return blocks.flatMap((block) => (block.length > 1 ? restackHeader(block) : block));
 }

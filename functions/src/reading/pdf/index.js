@@ -4,15 +4,16 @@ import { convertGrids } from '../formats/grid.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
 import { createUnreadableError, DAMAGED_CAUSE, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
-import { hasOverprintedText, joinTexts } from './boxes.js';
+import { joinTexts } from './boxes.js';
 import { groupIntoRows } from './cells.js';
 import { withDocument } from './document.js';
 import { assertInflatedSize } from './inflation.js';
 import { removeRunningText } from './margins.js';
+import { flagOverprintedLines } from './overprint.js';
 import { MAX_ITEMS_PER_PAGE, readPageBoxes } from './pageBoxes.js';
 import { splitIntoRegions } from './pageColumns.js';
 import { readScannedPages } from './scannedPages.js';
-import { buildGrids } from './tableGrid.js';
+import { buildTables } from './tableGrid.js';
 
 const MAX_PAGE_COUNT = 300;
 // Repeated headers are dropped later, so the pages may hold more than an import does.
@@ -44,13 +45,10 @@ function convertTextPages(pages) {
     }));
     return splitIntoRegions(shiftedBoxes).flatMap(groupIntoRows);
   });
-  const warnings = pages
-    .filter((page) => hasOverprintedText(page.boxes))
-    .map(({ number }) => ({
-      text: `Note: some text overlaps on page ${number}`,
-      doubt: 'Check the exercises from this page against the file.',
-    }));
-  return [...convertGrids(buildGrids(rows)).flat(), ...warnings];
+  const tables = buildTables(rows);
+  return convertGrids(tables.map((table) => table.grid)).flatMap((lines, index) =>
+    flagOverprintedLines(lines, tables[index].boxes),
+  );
 }
 
 /** Keeps each header and footer once, as a note under the title. */

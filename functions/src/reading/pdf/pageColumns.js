@@ -7,9 +7,10 @@ import { findGutter, splitLine } from './gutters.js';
 const LEVEL_TOLERANCE_POINTS = 4;
 
 function splitIntoSections(lines) {
-  const isHeading = (line, index) =>
-    isScheduleLabel(line[0].text) ||
-    (line.length === 1 && !/\d/.test(line[0].text) && line[0].font !== lines[index - 1][0].font);
+  const hasLabel = (line) => isScheduleLabel(line[0].text);
+  const changesFont = (line, index) =>
+    line.length === 1 && !/\d/.test(line[0].text) && line[0].font !== lines[index - 1][0].font;
+  const isHeading = lines.some(hasLabel) ? hasLabel : changesFont;
   return splitBefore(lines, isHeading).map((sectionLines) => ({
     top: sectionLines[0][0].y,
     label: joinTexts(sectionLines[0]),

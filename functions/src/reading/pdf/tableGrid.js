@@ -1,5 +1,6 @@
 import { splitBefore } from '../arrays.js';
 import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
+import { isConnector } from '../table/rows.js';
 import { joinTexts, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 import { isTableHeader, normalizeHeaderRows } from './headerRows.js';
 import { raiseMergedLabels } from './mergedLabels.js';
@@ -26,7 +27,8 @@ function findColumns(header, bodyRows) {
   });
   for (const cluster of clusters) {
     const span = { left: cluster[0].left, right: Math.max(...cluster.map((cell) => cell.right)) };
-    const isFree = (column) => column && !cluster.some((cell) => column.rows.has(cell.row));
+    const isFree = (column) =>
+      column && !cluster.some((cell) => column.rows.has(cell.row) || isConnector(cell.text));
     const overlapped = columns.filter((column) => measureOverlap(span, column) > 0);
     if (overlapped.length > 1) continue;
     const nextColumn = columns.find((column) => column.left >= span.right);
@@ -90,9 +92,12 @@ function alignTable(rows) {
   return placedRows.map((row, index) => (index < tableEnd ? row : [row.flat()]).map(joinTexts));
 }
 
-/** Aligns the cells of `positionedRows` to the header above them. Returns a grid for each table. */
-export function buildGrids(positionedRows) {
+/** Aligns `positionedRows` to the header above them. Returns `[{ grid, boxes }]`. */
+export function buildTables(positionedRows) {
   const rows = normalizeHeaderRows(positionedRows);
   const startsTable = (row, index) => isTableHeader(row) && !isTableHeader(rows[index - 1]);
-  return splitBefore(rows, startsTable).map(alignTable);
+  return splitBefore(rows, startsTable).map((tableRows) => ({
+    grid: alignTable(tableRows),
+    boxes: tableRows.flat().flatMap((cell) => cell.boxes),
+  }));
 }

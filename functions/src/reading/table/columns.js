@@ -20,7 +20,7 @@ const ROLE_BY_UNIT = {
   '%': 'percent',
 };
 const QUALIFIERS =
-  /\b(?:target|goal|planned|prescribed|suggested|recommended|starting|start|working|work(?= sets)|(?:number|no) of|of|in|(?:per|between|each) sets?|range|approx|mm ss)\b/g;
+  /\b(?:target|goal|planned|prescribed|suggested|recommended|starting|start|working|work(?= sets)|(?:number|no) of|how many|of|in|(?:per|between|each) sets?|range|approx|mm ss|[01] 10)\b/g;
 
 // The first match wins. Each pattern is tested against the whole header, less units and qualifiers.
 const ROLE_PATTERNS = Object.entries({
@@ -29,33 +29,49 @@ const ROLE_PATTERNS = Object.entries({
   date: 'date',
   title: 'focus|split|session|routine|(?:day|workout|session) (?:name|title|type|focus)',
   exercise:
-    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|exercise|movement|activity))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|oefening',
-  name: 'name|workouts?|training|what',
-  order: 'order|no|nr|n|num|s no|sr no|seq|ex|label|station|exercise (?:no|order|number)',
+    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|exercise|movement|activity))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|exercicios?|oefening',
+  name: 'name|workouts?|training|what(?: to do)?',
+  order: 'order|no|nr|n|num|s no|sr no|seq|ex|label|station|(?:ex|exercise) (?:no|order|number)',
   group: 'super ?sets?|ss|group|pair(?:ing)?|circuit',
   setNumber: 'set (?:no|number|order|index)',
   scheme:
-    'sets? ?(?:x|and|by)? ?rep(?:etition)?s?(?: (?:x |or )?(?:time|duration|load|weight))?|(?:set |rep |set rep )?scheme|prescription|protocol|dose|dosage|rx',
+    'sets? ?(?:x|and|by)? ?rep(?:etition)?s?(?: (?:x |or )?(?:time|duration|load|weight))?|(?:set |rep |set rep )?scheme|s ?x ?r|prescription|protocol|dose|dosage|rx',
   reversedScheme: 'reps? ?x? ?sets?',
   loadByReps: '(?:weight|load|wt) ?x? ?reps?|x reps',
   sets: 's|(?:total )?sets?|rounds?|satze|series?',
   repsMin: 'min reps?|reps? (?:min|low|from)',
   repsMax: 'max reps?|reps? (?:max|high|to)',
-  reps: 'r|rep(?:etition)?s?(?: (?:or )?(?:time|duration|hold|distance))*|(?:time|duration) (?:or )?reps|wdh|wiederholungen|repeticiones|ripetizioni',
+  reps: 'r|rep(?:etition)?s?(?: (?:or )?(?:time|duration|hold|distance))*|(?:time|duration) (?:or )?reps|qty|quantity|count|amount|herhalingen|repeticoes|wdh|wiederholungen|repeticiones|ripetizioni',
   repsPerSide: 'reps? (?:per |each )?(?:side|leg|arm)',
   load: 'w|(?:weights?|load(?:ing)?|wt|wgt|resistance)(?: (?:weight|load|intensity|resistance|band|rpe))?|gewicht|peso|carga|charge|poids|carico',
   intensity: 'intensity|effort|rpe (?:1 ?rm|load|rir)|intensity load',
-  rpe: '(?:intensity |effort )?rpe(?: 1 10)?',
+  rpe: '(?:intensity |effort )?rpe',
   rir: 'rir|reps reserve',
   tempo: 'tempo|cadence',
-  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|pause|descanso|repos|recupero',
-  duration: 'time|duration|hold(?: time)?|work(?: time)?',
+  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|off|rust|pause|descanso|repos|recupero',
+  duration: 'time|duration|on|hold(?: time)?|work(?: time)?',
   distance: 'distance|dist',
   unit: '(?:weight |load )?units?',
   notes:
     '(?:\\w+ ){0,2}(?:notes?|comments?|cues?|tips?|instructions?|remarks?)|description|details',
 }).map(([role, source]) => [role, new RegExp(`^(?:${source})$`)]);
 
+// Where no header names a role outright, one that mentions it ("Dumbbell weight") takes it.
+const ROLE_KEYWORDS = Object.entries({
+  exercise: /exercise|movement/i,
+  rpe: /\brpe\b/i,
+  rir: /\brir\b/i,
+  rest: /\b(?:rest|recovery|break)\b/i,
+  tempo: /\btempo\b/i,
+  load: /\b(?:weights?|wt|load|kgs?|lbs?|how heavy)\b/i,
+  reps: /\brep(?:etition)?s?\b|^(?:target|goal)$/i,
+  sets: /\b(?:sets|rounds)\b/i,
+  duration: /\b(?:duration|hold|seconds|how long)\b/i,
+});
+const REFERENCE_HEADER =
+  /actual|done|complete|achieve|logged|prev|last (?:w|time|ses)|warm|total|volume|tonnage|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:pr|pb|id|best|seat|pin|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
+
+const SET_GROUP_LABEL = /\b(?:top (?:set|single)|back[ -]?(?:off|down)s?(?: sets?)?)\b/;
 const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;
 const NUMBERED_SET_FIELD = /^(reps?|weight|load|wt|kg|lbs?) ?(\d{1,2})\b/;
 
@@ -95,7 +111,10 @@ function classifyField(text) {
   return { role: matchRole(text).role ?? role ?? unitRole ?? 'other', unit };
 }
 
-/** Returns `{ role, unit, setNumber }` for a header cell; an unknown header has role `other`. */
+/**
+ * Returns `{ role, unit, setKey }` for a header cell; an unknown header has role `other`.
+ * Columns that describe the same set ("Set 1") or run of sets ("Back-off") share a `setKey`.
+ */
 export function classifyHeader(header) {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return { role: 'other', unit: '' };
   const text = header
@@ -111,13 +130,21 @@ export function classifyHeader(header) {
   const numberedField = NUMBERED_SET_FIELD.exec(text);
   if (numberedField) {
     const field = classifyField(text.replace(NUMBERED_SET_FIELD, '$1'));
-    return { ...field, setNumber: Number(numberedField[2]) };
+    return { ...field, setKey: numberedField[2] };
+  }
+  const [groupLabel] = SET_GROUP_LABEL.exec(text) ?? [];
+  if (groupLabel) {
+    const remainder = text.replace(groupLabel, '').trim();
+    return {
+      ...classifyField(remainder || 'sets'),
+      setKey: groupLabel.startsWith('top') ? 'top' : 'backOff',
+    };
   }
   const setLabel = SET_LABEL.exec(text);
   if (!setLabel) return classifyField(text);
   const remainder = text.replace(SET_LABEL, '').trim();
   const field = remainder ? classifyField(remainder) : { role: 'setValue', unit: '' };
-  return { ...field, setNumber: Number(setLabel[1] ?? setLabel[2]) };
+  return { ...field, setKey: setLabel[1] ?? setLabel[2] };
 }
 
 // Layout detection asks about the same few cells many times.
@@ -128,6 +155,16 @@ export function getHeaderRole(header) {
   if (roleCache.size > MAX_CACHED_ROLES) roleCache.clear();
   if (!roleCache.has(header)) roleCache.set(header, classifyHeader(header).role);
   return roleCache.get(header);
+}
+
+/** Such a column records results, maxes or settings, and prescribes nothing. */
+export function isReferenceHeader(header) {
+  return REFERENCE_HEADER.test(header);
+}
+
+export function findMentionedRole(header) {
+  if (header.length > MAX_HEADER_LENGTH || isReferenceHeader(header)) return undefined;
+  return ROLE_KEYWORDS.find(([, keyword]) => keyword.test(header))?.[0];
 }
 
 export function isExerciseHeader(header) {
@@ -144,6 +181,9 @@ export function isHeaderRow(cells) {
   const roles = new Set(filledCells.map(getHeaderRole));
   const valueRoleCount = [...roles].filter(isValueRole).length;
   const hasNameColumn = roles.has('exercise') || roles.has('name');
-  const hasScheduleColumn = roles.has('day') || roles.has('week');
-  return valueRoleCount >= 2 || (hasNameColumn && (valueRoleCount > 0 || hasScheduleColumn));
+  const hasDetailColumn =
+    valueRoleCount > 0 || numbers.length > 0 || roles.has('day') || roles.has('week');
+  if (valueRoleCount >= 2 || (hasNameColumn && hasDetailColumn)) return true;
+  const mentionedRoles = filledCells.filter((cell) => !/\d/.test(cell)).map(findMentionedRole);
+  return ['exercise', 'sets', 'reps'].filter((role) => mentionedRoles.includes(role)).length >= 2;
 }

@@ -1,22 +1,13 @@
 import { hasPrescription, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { classifyHeader } from './columns.js';
-import { getFilledCells } from './rows.js';
+import { classifyHeader, findMentionedRole, isReferenceHeader } from './columns.js';
+import { findExerciseColumn } from './exerciseColumn.js';
+import { getFilledCells, isPlaceholder } from './rows.js';
 
 const ORDER_VALUE = /^(?:[a-z]\d?|\d{1,2}[a-z]?)[.)]?$/i;
 const UNIT_VALUE = /^(?:kgs?|lbs?|secs?|mins?|reps)$/i;
-// Where no header names a role outright, one that mentions it ("Dumbbell weight") takes it.
-const ROLE_KEYWORDS = {
-  exercise: /exercise|movement/i,
-  rpe: /\brpe\b/i,
-  rir: /\brir\b/i,
-  rest: /\brest\b/i,
-  load: /\b(?:weights?|load|kgs?|lbs?)\b/i,
-  reps: /\brep(?:etition)?s?\b|^(?:target|goal)$/i,
-  sets: /\bsets\b/i,
-  duration: /\b(?:duration|hold|seconds)\b/i,
-};
-const NOT_PRESCRIBED =
-  /actual|done|complete|achieve|logged|prev|last w|warm|total|volume|body|max|rm\b|alt|sub/i;
+// Several columns may take these roles. One of them is read, and the others become notes.
+const REPEATABLE_ROLES = ['exercise', 'rpe', 'rir', 'rest'];
+const WEIGHT_VALUE = /^(?:[\d.,]+ ?(?:kgs?|lbs?)|bw|body ?weight)$/i;
 
 function holdsMostly(column, matchesValue) {
   return column.values.filter(matchesValue).length > column.values.length / 2;
@@ -33,6 +24,8 @@ function inferRoleFromValues(column) {
     if (values.every(countsUp)) return 'setNumber';
   }
   if (role === 'sets' && matchesMostly(column, /^[a-z]\d?$/i)) return 'order';
+  if (role === 'order' && matchesMostly(column, /^\P{N}{4}/u)) return 'other';
+  if (role === 'exercise' && matchesMostly(column, ORDER_VALUE)) return 'order';
   if (role !== 'other') return role;
   if (holdsMostly(column, isWeekLabel)) return 'week';
   if (holdsMostly(column, isDayLabel)) return 'day';
@@ -42,35 +35,34 @@ function inferRoleFromValues(column) {
   return isUnlabelledFirst && matchesMostly(column, ORDER_VALUE) ? 'order' : role;
 }
 
+/** Under any name, weights are the load, and small counts just before the reps are the sets. */
+function findEvidentRole({ label, values, index }, columns) {
+  if (values.length < 2 || isReferenceHeader(label)) return undefined;
+  if (values.every((value) => WEIGHT_VALUE.test(value))) return 'load';
+  const countsUp = values[0] === '1' && values[1] === '2';
+  const holdsSetCounts = !countsUp && values.every((value) => /^[1-6]$/.test(value));
+  return holdsSetCounts && columns[index + 1]?.role === 'reps' ? 'sets' : undefined;
+}
+
 function assignMissingRoles(columns) {
-  const hasRole = (...roles) => columns.some((column) => roles.includes(column.role));
+  const hasRole = (...roles) =>
+    columns.some(({ role, values }) => roles.includes(role) && values.length > 0);
   const isScheme = (value) => /^\d/.test(value) && hasPrescription(value);
   for (const column of columns) {
     if (!['other', 'notes'].includes(column.role)) continue;
     if (!hasRole('scheme', 'reps', 'setValue') && holdsMostly(column, isScheme)) {
       column.role = 'scheme';
-    } else if (column.role === 'other' && !NOT_PRESCRIBED.test(column.label)) {
-      const role = Object.keys(ROLE_KEYWORDS).find((key) => ROLE_KEYWORDS[key].test(column.label));
-      if (role && !hasRole(role)) column.role = role;
+    } else if (column.role === 'other') {
+      const role = findMentionedRole(column.label) ?? findEvidentRole(column, columns);
+
+      if (role && (!hasRole(role) || REPEATABLE_ROLES.includes(role))) column.role = role;
     }
   }
 }
 
-function findExerciseColumn(columns) {
-  const candidates = columns.filter(
-    (column) =>
-      ['other', 'title', 'group'].includes(column.role) && matchesMostly(column, /\p{L}{2}/u),
-  );
-  return (
-    columns.find((column) => column.role === 'exercise' && !matchesMostly(column, ORDER_VALUE)) ??
-    columns.findLast((column) => column.role === 'name') ??
-    candidates.toSorted((a, b) => countDistinctValues(b) - countDistinctValues(a))[0]
-  );
-}
-
 function resolveNamingRole(column, exerciseColumn) {
   if (column === exerciseColumn) return 'exercise';
-  if (column.role === 'exercise') return matchesMostly(column, ORDER_VALUE) ? 'order' : 'other';
+  if (column.role === 'exercise') return 'other';
   if (column.role === 'name') return /^name$/i.test(column.label) ? 'other' : 'title';
   const namesDays =
     column.role === 'other' &&
@@ -85,7 +77,7 @@ export function describeColumns(headerRow, bodyRows) {
   const dataRows = bodyRows.filter((row) => getFilledCells(row).length > 1);
   const columns = headerRow.cells.map((cell, index) => {
     const label = cell.replaceAll('\n', ' ');
-    const values = dataRows.map((row) => row.cells[index]).filter(Boolean);
+    const values = dataRows.map((row) => row.cells[index]).filter((value) => !isPlaceholder(value));
     const column = { ...classifyHeader(label), index, label, values };
     return { ...column, role: inferRoleFromValues(column), isUnknown: column.role === 'other' };
   });
@@ -104,7 +96,7 @@ export function listInlineHeadings(columns) {
   const exerciseIndex = columns.findIndex((column) => column.role === 'exercise');
   const isHeading = ({ label, role, values }) =>
     isScheduleLabel(label) ||
-    (!ROLE_KEYWORDS.exercise.test(label) && (role === 'exercise' || values.length === 0));
+    (findMentionedRole(label) !== 'exercise' && (role === 'exercise' || values.length === 0));
   return columns
     .filter((column) => column.isUnknown && column.label && column.index <= exerciseIndex)
     .filter(isHeading)

@@ -31,7 +31,8 @@ function resolveScheme({ scheme, ...fields }) {
   if (!scheme) return fields;
   const [, sets, reps] = SCHEME.exec(scheme) ?? /^(\d) ?\/ ?([\d-]+)$/.exec(scheme) ?? [];
   if (sets && !fields.sets && !fields.reps) return { ...fields, sets, reps };
-  if (fields.sets && !fields.reps && !/\d ?[x×]/.test(scheme)) return { ...fields, reps: scheme };
+  const isRepTarget = fields.sets ? !/\d ?[x×]/.test(scheme) : splitPerSetValues(scheme).length > 2;
+  if (isRepTarget && !fields.reps) return { ...fields, reps: scheme };
   const doubt = fields.reps ? `This row also says ${scheme}. Check which applies.` : undefined;
   return { ...fields, scheme, doubt };
 }
@@ -60,9 +61,10 @@ function listSetGroups(record, loadUnit) {
   if (record.perSetFields.length === 0) return expandValueLists(resolveBareValue(fields, loadUnit));
   const isMiscounted = fields.sets && Number(fields.sets) !== record.perSetFields.length;
   const doubt = isMiscounted ? `The Sets column says ${fields.sets}. Check the sets.` : undefined;
-  return record.perSetFields.map((setFields) =>
-    resolveBareValue({ ...fields, ...setFields, sets: '1', doubt }, loadUnit),
-  );
+  return record.perSetFields.map(resolveScheme).map((setFields) => {
+    const sets = setFields.scheme ? undefined : '1';
+    return resolveBareValue({ ...fields, sets, ...setFields, doubt }, loadUnit);
+  });
 }
 
 function formatVolume({ sets, reps, repsMax, measure, scheme }) {
@@ -112,9 +114,9 @@ export function formatExercise(records, loadUnit) {
   const details = [...collapseEqualSets(groups).map(formatSetGroup), tempo, rest].filter(Boolean);
   const laterSetNotes = [...otherTempos, ...otherRests].map((text) => `later sets: ${text}`);
   const notes = listDistinct([...records.flatMap((record) => record.notes), ...laterSetNotes]);
-  // Beside an exercise with no load, a figure such as "Volume: 300" would read as its load.
-  const isLoadMissing = listValues('load').length === 0;
-  const figures = notes.filter((note) => isLoadMissing && LABELLED_FIGURE.test(note));
+  // Unless the load has a unit, a figure such as "Volume: 300" beside it could pass for the load.
+  const hasClearLoad = listValues('load').some((load) => LOAD_UNIT.test(load));
+  const figures = notes.filter((note) => !hasClearLoad && LABELLED_FIGURE.test(note));
   const noteText = notes
     .filter((note) => !figures.includes(note))
     .join('; ')

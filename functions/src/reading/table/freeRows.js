@@ -1,7 +1,8 @@
 import { splitBefore } from '../arrays.js';
 import { hasPrescription, isDayLabel, isScheduleLabel } from '../outline/labels.js';
+import { auditJoinedCells, BARE_NUMBER, UNKNOWN_COLUMNS_DOUBT } from './audit.js';
 import { restoreRangeFromDate } from './dateRanges.js';
-import { createLine, isPlaceholder } from './rows.js';
+import { createLine, findColumnIndexes, isPlaceholder } from './rows.js';
 
 const SET_COUNT = /^(?:[1-9]|10)$/;
 const MAX_OBVIOUS_SET_COUNT = 6;
@@ -22,7 +23,7 @@ function readUnlabelledValues(cells) {
   const isAmbiguous = Number(sets) > MAX_OBVIOUS_SET_COUNT || extras.some((c) => /^\d/.test(c));
   return {
     text: `${name} ${sets}x${reps.text}${load}${extras.length > 0 ? ` (${extras.join('; ')})` : ''}`,
-    doubt: isAmbiguous ? 'This table has no column names. Check each number.' : reps.doubt,
+    doubt: isAmbiguous ? UNKNOWN_COLUMNS_DOUBT : reps.doubt,
   };
 }
 
@@ -30,7 +31,8 @@ function joinCells([first, ...others]) {
   const isOrdinal = /^\d{1,2}$/.test(first) && others.some(isWholeExercise);
   const cells = [isOrdinal ? `${first}.` : first, ...others];
   const isHeading = cells.length > 1 && isScheduleLabel(cells[0]);
-  return readUnlabelledValues(cells) ?? { text: cells.join(isHeading ? ' - ' : ' ') };
+  const text = cells.join(isHeading ? ' - ' : ' ');
+  return readUnlabelledValues(cells) ?? { text, doubt: auditJoinedCells(cells) };
 }
 
 /** Converts a row that has no header to go by. */
@@ -52,4 +54,24 @@ export function readFreeRow(row) {
     const { text, doubt } = joinCells(lineParts.map((part) => part.text));
     return createLine(text, [row], doubt);
   });
+}
+
+/**
+ * Converts `rows` that precede any known header. The customary order can't be trusted in any of
+ * them under an unknown header, or once one row contradicts it.
+ */
+export function readFreeRows(rows) {
+  const numberIndexes = rows.map((row) => findColumnIndexes(row, (cell) => BARE_NUMBER.test(cell)));
+  const isUnknownHeader = ({ cells }, rowIndex) =>
+    numberIndexes[rowIndex + 1]?.length > 1 &&
+    numberIndexes[rowIndex + 1].every((index) => /^\p{L}/u.test(cells[index]));
+  const linesByRow = rows.map(readFreeRow);
+  const isGuess =
+    rows.some(isUnknownHeader) ||
+    linesByRow.flat().some((line) => line.doubt === UNKNOWN_COLUMNS_DOUBT);
+  return linesByRow.flatMap((lines, rowIndex) =>
+    isGuess && numberIndexes[rowIndex].length > 1
+      ? lines.with(-1, { ...lines.at(-1), doubt: UNKNOWN_COLUMNS_DOUBT })
+      : lines,
+  );
 }

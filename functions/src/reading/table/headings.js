@@ -4,7 +4,7 @@ import { isDayLabel, isRestLabel } from '../outline/labels.js';
 const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
 function formatWeek(cell) {
-  return /^\d/.test(cell) ? `Week ${cell}` : cell.replace(/^w ?(?=\d)/i, 'Week ');
+  return /^\d(?!.*week)/i.test(cell) ? `Week ${cell}` : cell.replace(/^w ?(?=\d)/i, 'Week ');
 }
 
 function formatDay(cell) {

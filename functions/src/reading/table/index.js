@@ -3,12 +3,12 @@ import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { findUnit, isHeaderRow } from './columns.js';
 import { describeColumns, listInlineHeadings } from './describeColumns.js';
 import { mergeFieldRows } from './fieldRows.js';
-import { readFreeRow } from './freeRows.js';
+import { readFreeRows } from './freeRows.js';
 import { convertMaxesToNotes } from './maxes.js';
 import { pivotExerciseColumns } from './pivot.js';
 import { readBody } from './readBody.js';
 import { createLine, createRows, getFilledCells, padRows } from './rows.js';
-import { joinSplitLabels } from './splitLabels.js';
+import { joinSplitLabels, joinStackedLabels } from './splitLabels.js';
 import { mergeStackedHeaders, realignGroupLabels } from './stackedHeaders.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
@@ -36,7 +36,7 @@ function dropRepeatedHeaders(rows) {
 
 // Together these reduce every layout to tables with one header row, read from top to bottom.
 const NORMALIZING_STEPS = [
-  (rows) => rows.map(joinSplitLabels),
+  (rows) => joinStackedLabels(rows.map(joinSplitLabels)),
   (rows) => rows.map((row, index) => realignGroupLabels(row, rows[index + 1])),
   convertMaxesToNotes,
   (rows) => padRows(unfoldPanels(rows)),
@@ -46,7 +46,7 @@ const NORMALIZING_STEPS = [
 ];
 
 function readSection(rows, loadUnit) {
-  if (!isHeaderRow(rows[0].cells)) return rows.flatMap(readFreeRow);
+  if (!isHeaderRow(rows[0].cells)) return readFreeRows(rows);
   const [headerRow, ...bodyRows] = mergeFieldRows(rows);
   const columns = describeColumns(headerRow, bodyRows);
   const headings = listInlineHeadings(columns).map((text) => createLine(text, [headerRow]));

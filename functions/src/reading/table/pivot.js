@@ -67,7 +67,9 @@ function unpivotRows([headerRow, ...bodyRows], exerciseIndexes) {
 /** Rewrites tables that hold an exercise in each column to hold one in each row. */
 export function pivotExerciseColumns(rows) {
   const isSingleCell = (row) => getFilledCells(row).length === 1;
-  const tables = splitBefore(rows, (row, i) => isSingleCell(row) || isSingleCell(rows[i - 1]));
+  const startsTable = (row, index) =>
+    isSingleCell(row) || isSingleCell(rows[index - 1]) || isExerciseHeader(row.cells[0]);
+  const tables = splitBefore(rows, startsTable);
   return tables.flatMap((table) => {
     if (table.length < 2) return table;
     if (hasHeadersInFirstColumn(table)) return transposeRows(table);

@@ -1,14 +1,15 @@
 import { groupBy } from '../arrays.js';
 import { isRestLabel } from '../outline/labels.js';
+import { auditNoteCell, auditSurplusCell, auditUnnamedRow, mentionsExercise } from './audit.js';
 import { findUnit, isValueRole } from './columns.js';
-import { isPlaceholder } from './rows.js';
+import { isConnector, isPlaceholder } from './rows.js';
 import { appendUnit, readValueCell } from './values.js';
 
 const MAX_VALUE_LENGTH = 80;
 const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]?$|=[A-Z($'\d])/;
-const CONNECTOR = /^[x×@]$/i;
 const TRAILING_LINK = / \((https?:\S+)\)$/;
 const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail/i;
+const CUE = /^\p{Lu}\S* \S+ \S/u;
 const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise'];
 
 /** Such a cell places or names the exercise. Any other cell is a value or a note. */
@@ -42,7 +43,7 @@ function readFields(entries, record, loadUnit) {
     }
     if (!isPrescriptionCell(column, cell)) {
       record.notes.push(formatNote(column, cell));
-      if (!column.label && /^\d/.test(cell)) record.doubts.push(`"${cell}" has no column name.`);
+      record.doubts.push(auditNoteCell(column, cell));
       continue;
     }
     const takesLoadUnit = ['load', 'setValue', 'loadByReps', 'scheme'].includes(column.role);
@@ -50,16 +51,21 @@ function readFields(entries, record, loadUnit) {
     const { doubt, ...values } = readValueCell(cell, column.role, unit);
     if (Object.keys(values).some((key) => fields[key])) {
       record.notes.push(formatNote(column, cell));
-      const isRepeated = entries.filter((entry) => entry.column.label === column.label).length > 1;
-      if (isRepeated || column.role === 'scheme') {
-        record.doubts.push(`This row also says ${cell}. Check which applies.`);
-      }
+      record.doubts.push(auditSurplusCell(cell, values, fields));
       continue;
     }
     Object.assign(fields, values);
     record.doubts.push(doubt);
   }
   return fields;
+}
+
+/** Splits a name cell into the name and any cue that is typed on the lines below it. */
+function splitOffCue(cell) {
+  const [firstLine, ...otherLines] = cell.split('\n');
+  const cue = otherLines.join(' ');
+  const isCue = CUE.test(cue) && mentionsExercise(firstLine) && !mentionsExercise(cue);
+  return isCue ? [firstLine, cue] : [cell];
 }
 
 /**
@@ -69,11 +75,13 @@ function readFields(entries, record, loadUnit) {
 export function readRecord(row, columns, defaultLoadUnit) {
   const record = { row, notes: [], doubts: [] };
   const entries = [];
-  const links = [];
+  const asides = [];
   for (const column of columns) {
-    const [cell, link] = row.cells[column.index].replaceAll('\n', ' ').split(TRAILING_LINK);
-    if (link) links.push(link);
-    if (isPlaceholder(cell) || (!column.label && CONNECTOR.test(cell))) continue;
+    const source = row.cells[column.index];
+    const [text, cue] = column.role === 'exercise' ? splitOffCue(source) : [source];
+    const [cell, link] = text.replaceAll('\n', ' ').split(TRAILING_LINK);
+    asides.push(...[cue, link].filter(Boolean));
+    if (isPlaceholder(cell) || (!column.label && isConnector(cell))) continue;
     if (isStructuralCell(column, cell) && !record[column.role]) record[column.role] = cell;
     else if (isRestLabel(cell) && !record.exercise) record.exercise = cell;
     else entries.push({ column, cell });
@@ -82,7 +90,7 @@ export function readRecord(row, columns, defaultLoadUnit) {
   const rowUnit = findUnit(record.unit ?? '');
   const isLoadUnit = ['kg', 'lb', '%'].includes(rowUnit);
   const loadUnit = isLoadUnit ? rowUnit : defaultLoadUnit;
-  const entriesBySet = groupBy(entries, ({ column }) => column.setNumber);
+  const entriesBySet = groupBy(entries, ({ column }) => column.setKey);
   record.fields = readFields(entriesBySet.get(undefined) ?? [], record, loadUnit);
   if (record.fields.reps && !isLoadUnit)
     record.fields.reps = appendUnit(record.fields.reps, rowUnit);
@@ -90,7 +98,11 @@ export function readRecord(row, columns, defaultLoadUnit) {
   record.perSetFields = [...entriesBySet.values()]
     .map((setEntries) => readFields(setEntries, record, loadUnit))
     .filter((fields) => Object.keys(fields).length > 0);
-  record.notes.push(...links);
+  if (!record.exercise && hasValues(record)) {
+    const strayEntries = entries.filter(({ column }) => column.role !== 'notes');
+    record.doubts.push(auditUnnamedRow(strayEntries.map(({ cell }) => cell)));
+  }
+  record.notes.push(...asides);
   return record;
 }
 

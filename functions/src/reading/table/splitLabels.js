@@ -1,5 +1,6 @@
+import { splitBefore } from '../arrays.js';
 import { isDayLabel } from '../outline/labels.js';
-import { getFilledCells } from './rows.js';
+import { findNumberedHeader, getFilledCells } from './rows.js';
 
 const LABEL_KEY = /^(week|day):?$/i;
 const isCount = (cell) => /^\d{1,2}$/.test(cell);
@@ -18,4 +19,17 @@ export function joinSplitLabels(row) {
     return `${key.replace(':', '')} ${cell}`;
   });
   return { ...row, cells };
+}
+
+/** Rewrites "Week", merged above "1 | 2 | 3", as one row with a label for each week. */
+export function joinStackedLabels(rows) {
+  const getKey = (upper, lower) => /^(week|day)s?$/i.exec(findNumberedHeader(upper, lower))?.[1];
+  return splitBefore(rows, (row, index) => !getKey(rows[index - 1], row)).map(([upper, lower]) => {
+    if (!lower) return upper;
+    const key = getKey(upper, lower);
+    const cells = lower.cells.map((cell, i) =>
+      isCount(cell) ? `${key} ${cell}` : cell || upper.cells[i],
+    );
+    return { ...upper, cells };
+  });
 }

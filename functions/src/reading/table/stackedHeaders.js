@@ -1,11 +1,15 @@
 import { isScheduleLabel } from '../outline/labels.js';
-import { getHeaderRole, isHeaderRow } from './columns.js';
-import { findColumnIndexes, getFilledCells } from './rows.js';
+import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
+import { findColumnIndexes, findNumberedHeader, getFilledCells } from './rows.js';
 
-const SPANNING_HEADER = /^(?:sets?|reps|target|planned|prescribed|actual|completed|done|log)$/i;
+const PRESCRIBED_HEADER = /^(?:target|goal|plan(?:ned)?|prescri(?:bed|ption)|work(?:ing)? sets?)$/i;
+const SPANNING_HEADER =
+  /^(?:sets?|reps|actual|completed|done|log|results?|(?:warm[ -]?up|top|back[ -]?off)(?: sets?)?)$/i;
 
 function spansColumns(cell) {
-  return SPANNING_HEADER.test(cell) || getHeaderRole(cell) === 'setValue';
+  return (
+    PRESCRIBED_HEADER.test(cell) || SPANNING_HEADER.test(cell) || getHeaderRole(cell) === 'setValue'
+  );
 }
 
 /** Tells whether `text` may head a repeated group of columns, as "Week 1" and "Set 1" do. */
@@ -28,15 +32,18 @@ export function realignGroupLabels(row, headerRow) {
 }
 
 function isStackedHeader(upper, lower) {
-  const lowerCells = getFilledCells(lower);
-  const isSetNumbering =
-    lowerCells.length > 1 && lowerCells.every((cell, i) => cell === `${i + 1}`);
-  if (isSetNumbering) return upper.cells.some((cell) => /^sets?$/i.test(cell));
-  const isUnitRow = lowerCells.every((cell) => /^\(?(?:kgs?|lbs?|secs?|s|mins?|%)\)?$/i.test(cell));
+  if (isValueRole(getHeaderRole(findNumberedHeader(upper, lower)))) return true;
+  const isUnitRow = getFilledCells(lower).every((cell) =>
+    /^\(?(?:kgs?|lbs?|secs?|s|mins?|%)\)?$/i.test(cell),
+  );
   if (!isUnitRow && !isHeaderRow(lower.cells)) return false;
   const hasValues = upper.cells.some((cell) => /^\d+(?!st|nd|rd|th)/.test(cell));
+  // Over the names, "Warm-up" is the heading of a section and spans no columns.
+  const firstValueIndex = lower.cells.findIndex((cell) => isValueRole(getHeaderRole(cell)));
   const completesLower = (cell, index) =>
-    spansColumns(cell) || (getHeaderRole(cell) === 'exercise' && !lower.cells[index]);
+    isExerciseHeader(cell)
+      ? ['', cell].includes(lower.cells[index])
+      : spansColumns(cell) && (isUnitRow || index >= firstValueIndex);
   return !hasValues && upper.cells.some(completesLower);
 }
 
@@ -44,10 +51,13 @@ function combineHeaderRows(upper, lower) {
   let spanningHeader = '';
   const cells = lower.cells.map((lowerCell, index) => {
     const upperCell = upper.cells[index];
-    if (upperCell) spanningHeader = spansColumns(upperCell) ? upperCell : '';
+    if (upperCell) spanningHeader = spansColumns(upperCell) || lowerCell === '1' ? upperCell : '';
     if (!lowerCell || lowerCell === upperCell) return upperCell;
-    if (/^\d+$/.test(lowerCell)) return `Set ${lowerCell}`;
-    const isSpanned = !['notes', 'exercise'].includes(getHeaderRole(lowerCell));
+    if (/^\d+$/.test(lowerCell))
+      return `Set ${lowerCell} ${spanningHeader.replace(/^sets?$/i, '')}`.trim();
+    const isSpanned =
+      !PRESCRIBED_HEADER.test(spanningHeader) &&
+      !['notes', 'exercise'].includes(getHeaderRole(lowerCell));
     return isSpanned ? `${upperCell || spanningHeader} ${lowerCell}`.trim() : lowerCell;
   });
   const headings = upper.cells.map((cell, index) => (cells[index].includes(cell) ? '' : cell));
