@@ -4,7 +4,7 @@ import { createWordSet } from './wordSet.js';
 export const FILLER_WORDS = createWordSet(`
   a an the of for with w at and on to in is it this that them these your my some one
   do did doing perform performed complete go let's lets please pls also plus finally next first now
-  start started finish finished end using use hold holding pair about around approx approximately roughly ish
+  start started finish finished end using use hold holding pair about around approx approximately roughly ish typically ideally
   just only total sets set reps rep times weight weights load work repeat ok okay so oh exercise e
   db dbs dumbbell dumbbells dumbell dumbells kb kbs kettlebell kettlebells bell plate ball bar barbell
 `);

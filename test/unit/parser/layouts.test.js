@@ -32,6 +32,7 @@ describe('tables', () => {
   testReadings({
     'Exercise\tSets\tReps\tWeight\nSquat\t3\t5\t100': expectedFields,
     'Exercise,Reps,Sets,Kg\nSquat,5,3,100': expectedFields,
+    'Exercise,Reps,Sets,Kg\nMonday\nSquat,5,3,100': expectedFields,
     '| Exercise | Load | Sets | Reps |\n|---|---|---|---|\n| Squat | 100 | 3 | 5 |': expectedFields,
   });
 });
@@ -69,6 +70,18 @@ describe('supersets and circuits', () => {
   test('"repeat" below a list points back to it', () => {
     const slots = parseSlots('10 push ups', '15 squats', 'Repeat 3 times');
     assert.deepEqual(pluckField(slots, 'sets'), [3, 3]);
+  });
+
+  test('a rest between rounds serves only its circuit', () => {
+    const slots = parseSlots(
+      '3 rounds',
+      '10 dips',
+      '15 squats',
+      'Rest 1 min between rounds',
+      '',
+      'Row 3x8',
+    );
+    assert.deepEqual(pluckField(slots, 'restSeconds'), [60, 60, null]);
   });
 
   test('a time cap is kept as a note, not read as a set to failure', () => {

@@ -10,11 +10,21 @@ test('every line gets a role', () => {
   assert.deepEqual(pluckField(lines, 'role'), ['header', 'slot', 'note', 'blank', 'flagged']);
 });
 
-describe('notes', () => {
-  test('a short first line is the title', () => {
+describe('the title', () => {
+  test('is a short first line', () => {
     assert.equal(parseLines('Spring block', '', 'Mon', 'Squat 3x5').title, 'Spring block');
   });
 
+  test('falls back to the titles of the days', () => {
+    assert.equal(parseLines('Push', 'Bench 3x5', 'Pull', 'Row 3x8').title, 'Push / Pull');
+  });
+
+  test('counts the days that have no titles', () => {
+    assert.equal(parseLines('Mon: bench 3x5', 'Thu: row 3x8').title, '2-day program');
+  });
+});
+
+describe('notes', () => {
   test('a greeting is a note of the program', () => {
     const { notes, lines } = parseLines('Hey Sam, here is your plan!', 'Mon', 'Squat 3x5');
     assert.equal(notes, 'Hey Sam, here is your plan!');
@@ -42,6 +52,8 @@ describe('flags', () => {
   const doubtsByText = {
     'Face pulls': DOUBTS.missingPrescription,
     'Face pulls 3 sets': DOUBTS.missingReps,
+    'Face pulls x3': DOUBTS.missingReps,
+    'Pull ups 3x5 with 15kg assistance': DOUBTS.assistance,
     '3x10 @ 40kg': DOUBTS.missingName,
     'that shoulder thing from last week': DOUBTS.vague,
     'Leg press 3x10 120kg?': DOUBTS.questionMark,

@@ -9,6 +9,8 @@ describe('sets and reps', () => {
   testReadings({
     'Squat 3x5': { name: 'Squat', sets: 3, repsMin: 5, repsMax: 5 },
     'Squat 3 × 8–12': { sets: 3, repsMin: 8, repsMax: 12 },
+    'Squat 3-4 6-8': { sets: 3, repsMax: 8, notes: '3-4 sets' },
+    'Squat 2 - 3 x 10': { sets: 2, loadKg: null },
     'Squat 3*5': { sets: 3, repsMin: 5 },
     '4x6 front squat': { name: 'front squat', sets: 4, repsMin: 6 },
     'Leg curl: 3 sets of 10 to 12': { sets: 3, repsMin: 10, repsMax: 12 },
@@ -54,6 +56,7 @@ describe('time and distance', () => {
     'Wall sit 2 x 1:30': { sets: 2, seconds: 90 },
     '20 min bike': { sets: 1, seconds: 1200 },
     'Row 5x500m': { sets: 5, distanceM: 500 },
+    'Calf stretch 30 sec hold, repeat 3 times': { sets: 3, seconds: 30 },
     'Run 5k': { distanceM: 5000 },
     "Farmer's carry 3x40m 24kg": { distanceM: 40, loadKg: 24 },
   });
@@ -97,6 +100,8 @@ describe('numbers that prescribe nothing', () => {
     '90/90 hip switch 2x8': { name: '90/90 hip switch', sets: 2, repsMin: 8 },
     'RDL 3x8, 3 sec down': { repsMin: 8, seconds: null, notes: '3 sec down' },
     'RDL 3x8 60kg (was 55kg last time)': { loadKg: 60 },
+    'Plank 3x30s, build up to 60s': { sets: 3, seconds: 30, notes: 'build up to 60s' },
+    'Bench 3x8 (-10% from top set)': { percentOfMax: null, notes: '-10% from top set' },
     'Curl 3x8 (Volume: 300)': { loadKg: null, notes: 'Volume: 300' },
     'Treadmill 15 min at 8% incline': { seconds: 900, percentOfMax: null },
   });

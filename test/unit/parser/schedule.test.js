@@ -65,6 +65,11 @@ describe('weeks', () => {
     );
   });
 
+  test('"same as last week" copies the same weekday', () => {
+    const lines = ['Week 1', 'Mon: squat 3x5', 'Fri: row 3x8', 'Week 2', 'Mon: same as last week'];
+    assert.deepEqual(pluckField(parseDays(...lines)[2].slots, 'name'), ['squat']);
+  });
+
   test('"Day 8" starts the second week', () => {
     const lines = Array.from({ length: 8 }, (_, index) => `Day ${index + 1}: squat 3x5`);
     assert.deepEqual(

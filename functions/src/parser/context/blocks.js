@@ -22,7 +22,7 @@ function createBlock(statement, members, following) {
   const terms = earlier ? [...earlier.terms, fullStop, ...statement.terms] : statement.terms;
   const takesTurns =
     /alternat/i.test(line.text) ||
-    members.some((member) => /^(?:min|odd|even)/i.test(member.line.text));
+    members.some((member) => /^(?:min|odd|even|\d:\s)/i.test(member.line.text));
   return {
     line,
     terms,

@@ -25,7 +25,7 @@ const NOTES_WORDS = createWordSet(`
 const NEUTRAL_WORDS = createWordSet(`
   and n or plus the of a b c d i ii iii work lift heavy light medium volume focus focused dominant total
   emphasis chain dynamic static general specific key current progressive important personal form
-  safety kb db bodyweight pump horizontal vertical rear pre post today's todays my
+  safety kb db bodyweight pump horizontal vertical rear pre post today's todays my me de max effort speed
 `);
 
 // "Works glutes and hamstrings" describes the exercise above it.

@@ -3,7 +3,10 @@ import { getAmount, getVolumeItem, isList, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
 
-const hasLoad = ({ load }) => load !== null && getAmount(load) > 0;
+function mayBeAssistance({ load }, traits) {
+  if (load === null || !(getAmount(load) > 0)) return false;
+  return traits.isAssisted || /^assist/.test(load.nextValue) || /^assist/.test(load.previousValue);
+}
 
 /** "+5kg", "20kg each side" and "-10%" are relative to a load that is not given. */
 function isRelative({ load, percent }, traits) {
@@ -49,7 +52,7 @@ export function auditGroups(groups, traits) {
     groups.some(({ reps }) => reps) &&
       groups.some(({ seconds, meters }) => seconds ?? meters) &&
       DOUBTS.mixedVolumes,
-    traits.isAssisted && groups.some(hasLoad) && DOUBTS.assistance,
+    groups.some((group) => mayBeAssistance(group, traits)) && DOUBTS.assistance,
     groups.some((group) => isRelative(group, traits)) && DOUBTS.relativeLoad,
     traits.isWeighted &&
       groups.some(({ load }) => load) &&

@@ -13,6 +13,7 @@ function shareLoad(groups) {
   const { load, reps, sets } = loaded;
   // In "100x5" the load belongs to that one set.
   if (reps.isChained && !sets) return;
+  if (['work up', 'then'].includes((sets ?? reps).previousValue)) return;
   const isOneLine = groups.slice(1).every((group) => !(group.sets ?? group.reps)?.startsLine);
   const isLeading = loaded === groups[0] && load.startsLine;
   const isTrailing =

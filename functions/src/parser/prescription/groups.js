@@ -13,10 +13,13 @@ import {
 import { readSingle } from './singleRoles.js';
 import { readLongChain } from './tripleRoles.js';
 
+const MAX_ADDED_SETS = 4;
+
 /** The product of "@ 100 x 3" or "BW+25 x 6" starts with a load. */
-function startsWithLinkedLoad(chain) {
+function startsWithLinkedLoad(chain, group) {
   const [{ role, link, joiner }] = chain;
-  const isLinked = link === 'at' || link === 'with' || (link === 'plus' && joiner !== '+');
+  const addsSets = joiner === '+' || (group.sets !== null && getAmount(chain[0]) <= MAX_ADDED_SETS);
+  const isLinked = link === 'at' || link === 'with' || (link === 'plus' && !addsSets);
   return chain.length > 1 && !role && isLinked && !isCountedLoad(chain);
 }
 
@@ -48,7 +51,7 @@ function assignRoles(chain, context) {
     for (const item of chain) item.role = first.isBracketed ? 'remark' : 'unexplained';
     return null;
   }
-  if (startsWithLinkedLoad(chain)) first.role = 'load';
+  if (startsWithLinkedLoad(chain, context.group)) first.role = 'load';
   const readChain = [readSingle, readPair][chain.length - 1] ?? readLongChain;
   const reading = chain.every(({ role }) => role) ? null : readChain(chain, context);
   reading?.roles.forEach((role, index) => {

@@ -89,7 +89,9 @@ function formsList(run, previous) {
     first.isChained && getAmount(previous) <= MAX_LIKELY_SETS && !isIntensity(previous);
   if (run.length > 2)
     return !(followsSets && isColumnLike(second) && getAmount(previous) !== run.length);
-  if (isColumnLike(second)) return false;
+  // "4x5 +10" adds a load.
+  const isAddedLoad = second.joiner === '+' && second.terms[0].start - first.terms[0].end > 1;
+  if (isColumnLike(second) || isAddedLoad) return false;
   if (!followsSets) return areAlike(first, second);
   if (second.isTight && second.joiner === '-' && getAmount(second) < getAmount(first)) return true;
   return (

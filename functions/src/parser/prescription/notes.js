@@ -56,8 +56,10 @@ function isFieldMarker(terms, index, usedTerms, items) {
   return usedTerms.has(previous) || !(isContentWord(previous) || isQuantity(previous));
 }
 
-/** A bare "3-4" would not say what it counts. */
+/** Restores what trimming took from a note's meaning: the "sets" of "3-4", the sign of "-10%". */
 function formatNote(terms, line, items) {
+  const isNegative = isQuantity(terms[0]) && /[\s(]-$/.test(line.text.slice(0, terms[0].start));
+  if (isNegative) return `-${sliceText(line.text, terms)}`;
   const item = terms.length === 1 && items.find(({ terms: [first] }) => first === terms[0]);
   return (
     sliceText(line.text, terms) +

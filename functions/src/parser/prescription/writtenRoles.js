@@ -111,7 +111,14 @@ const REMARK_TESTS = [
 function getWrittenRole(item, previous, traits) {
   if (item.unit === 'repMax' && previous?.unit === 'percent')
     return getAmount(item) === 1 ? 'implied' : 'remark';
+  // "Plank 3x30s, build up to 60s" sets a goal, where a loaded lift would add a heavier set.
+  const isGoal =
+    Boolean(previous?.isChained) &&
+    item.previousValue === 'work up' &&
+    !traits.isBarbell &&
+    !(traits.isWeighted && (item.unit || getAmount(item) > MAX_USUAL_SETS));
   if (
+    isGoal ||
     (item.isChained && previous.role === 'remark') ||
     REMARK_TESTS.some((isRemark) => isRemark(item, traits))
   )

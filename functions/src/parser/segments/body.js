@@ -1,9 +1,12 @@
+import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
-import { createTerm, isValue, isVolume, sliceText } from '../terms.js';
+import { toUnclear } from '../statements.js';
+import { createTerm, isQuantity, isValue, isVolume, sliceText } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
+import { isVague } from './bareNames.js';
 import { isInstruction, measureBlockPrefix, opensBlock } from './instructions.js';
 import { readSegment, readValues } from './readSegment.js';
-import { isOnlyWords, readVagueEnding, readWords } from './readWords.js';
+import { isOnlyWords, readWords } from './readWords.js';
 import { splitIntoSegments } from './segments.js';
 
 // Bounds the recursion on a line that repeats a prefix.
@@ -64,9 +67,23 @@ function readPrefixedList(terms, name, line, depth) {
   return withValues || readAfterBlockPrefix(terms, name, line, depth);
 }
 
+/** Splits the vague end off "curls 3x12, then the usual abs". */
+function readBeforeVagueEnding(terms, line, depth) {
+  const index = depth === 0 ? terms.findLastIndex((term) => isOneOf(term, 'then plus +')) : -1;
+  const ending = index > 0 && terms.slice(index);
+  if (!ending || ending.some(isQuantity) || !terms.some(isQuantity) || !isVague(ending))
+    return null;
+  return [
+    ...readBody(terms.slice(0, index), line, depth + 1),
+    toUnclear({ line, terms: ending }, DOUBTS.vague),
+  ];
+}
+
 /** Reads the part of a line that follows any week or day label into statements. */
 export function readBody(terms, line, depth = 0) {
   if (terms.length === 0) return [];
+  const withVagueEnding = readBeforeVagueEnding(terms, line, depth);
+  if (withVagueEnding) return withVagueEnding;
   const segments = splitIntoSegments(terms, line.text);
   const { name } = segments.find((segment) => segment.name?.entry) ?? segments[0];
   if (isOnlyWords(terms, name)) return [readWords(terms, segments[0], line)];
@@ -79,7 +96,5 @@ export function readBody(terms, line, depth = 0) {
     (reading, index) => reading && (index === 0 || segments[index].terms.some(isValue)),
   );
   if (!hasWork) return [readWords(terms, segments[0], line)];
-  const statements = readings.map((reading, index) => reading ?? createNote(segments[index], line));
-  const vagueEnding = readVagueEnding(terms, line);
-  return vagueEnding ? [...statements, vagueEnding] : statements;
+  return readings.map((reading, index) => reading ?? createNote(segments[index], line));
 }

@@ -1,6 +1,6 @@
 import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
-import { countContentWords, isQuantity, isTimes, isValue, sliceText } from '../terms.js';
+import { countContentWords, isQuantity, isTimes, sliceText } from '../terms.js';
 import { METADATA_WORDS } from '../vocabulary.js';
 import { isOneOf } from '../wordSet.js';
 import { isBareName, isVague } from './bareNames.js';
@@ -61,12 +61,4 @@ export function readWords(terms, firstSegment, line) {
     rank,
     fallback: createFallback(terms, firstSegment, line),
   };
-}
-
-/** Returns a statement for the vague end of "curls 3x12, then the usual abs", or null. */
-export function readVagueEnding(terms, line) {
-  const index = terms.findLastIndex((term) => isOneOf(term, 'then plus +'));
-  const ending = index < 0 ? [] : terms.slice(index);
-  if (ending.some(isValue) || !isVague(ending)) return null;
-  return { type: 'unclear', line, text: sliceText(line.text, ending), doubt: DOUBTS.vague };
 }

@@ -72,7 +72,9 @@ export function readTempo(tokens, index) {
     return null;
   const previous = tokens[tokens[index - 1]?.value === ':' ? index - 2 : index - 1];
   const isLabelled =
-    previous?.value === 'tempo' || (next?.value === 'tempo' && !/^\dx\d+$/.test(text));
+    previous?.value === 'tempo' ||
+    (previous?.type === 'open' && tokens[0].value === 'tempo' && /^[1-6][0-3]{2}$/.test(text)) ||
+    (next?.value === 'tempo' && !/^\dx\d+$/.test(text));
   return isLabelled || isTempoCode(text, previous)
     ? { type: 'tempo', value: text.toUpperCase(), length }
     : null;

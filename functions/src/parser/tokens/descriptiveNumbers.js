@@ -1,6 +1,6 @@
 // Numbers that describe rather than prescribe. Each reader looks at the number at `index`, and
 // returns `{ type, value, length }` or null. `includesLabel` makes the word before it part of it.
-import { isNumber, isTimes } from '../terms.js';
+import { isNumber, isTimes, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { joinTight } from './lexer.js';
 import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
@@ -42,9 +42,16 @@ export function readFrequency(tokens, index) {
   return isFrequency ? { type: 'word', value: 'frequency', length } : null;
 }
 
-/** The "1" of "Set 1:" or "Min 1 -" numbers a line. */
+/** The "1" of "Set 1:", "Min 1 -" or "1: 12 wall balls" numbers a line. */
 export function readLineOrdinal(tokens, index) {
   const [label, next] = [tokens[index - 1], tokens[index + 1]];
+  const isBareOrdinal =
+    index === 0 &&
+    tokens[0].value.length === 1 &&
+    next?.value === ':' &&
+    isWord(tokens.at(-1)) &&
+    !UNITS.has(tokens.at(-1).value);
+  if (isBareOrdinal) return { type: 'ordinal', value: 'item', length: 1 };
   if (!isOneOf(label, 'set sets round min minute exercise station circuit superset')) return null;
   if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
   const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);

@@ -6,6 +6,8 @@ function combine(prefixes, suffixes) {
 
 const split = (phrases) => phrases.split(/,\s+/);
 
+const WORK_UP_PHRASES = combine(['work', 'worked', 'working', 'build', 'building', 'ramp'], 'up');
+
 /** Rows of [term type, term value, spellings]. A spelling is its tokens, separated by spaces. */
 export const PHRASE_BOOK = [
   ['marker', 'perSide', combine(['each', 'ea', 'ea .', 'per', '/', '/ each', 'both', 'a'], SIDES)],
@@ -59,7 +61,7 @@ export const PHRASE_BOOK = [
   ['word', 'back off', split('back off, back offs, backoff, backoffs, backdown, backdowns')],
   ['word', 'top set', split('top set, top sets, work set, work sets, working set, heavy set')],
   ['word', 'drop set', split('drop set, drop sets, dropset, dropsets')],
-  ['word', 'work up', combine(['work', 'worked', 'working', 'build', 'ramp'], 'up')],
+  ['word', 'work up', [...WORK_UP_PHRASES, ...combine(WORK_UP_PHRASES, 'to')]],
   ['word', 'superset', split('super set, supersets, super sets, tri set, triset, giant set')],
   ['word', 'sets', split('working sets, straight sets, total sets, hard sets, heavy sets')],
   ['word', 'reps', split('total reps')],

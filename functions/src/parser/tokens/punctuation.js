@@ -31,6 +31,8 @@ function readConjunction(tokens, index, followsNumber) {
   const { value, isSpaced } = tokens[index];
   if ((value !== '/' && value !== '+') || !isWord(tokens[index - 1]) || !isWord(tokens[index + 1]))
     return null;
+  if (isOneOf(tokens[index - 1], 'sets reps') && isOneOf(tokens[index + 1], 'sets reps'))
+    return 'and';
   if (value === '/' && !hasAnyOf(tokens, 'superset'))
     return followsNumber && isSpaced ? null : 'or';
   return followsNumber ? null : 'plus';
