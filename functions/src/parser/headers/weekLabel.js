@@ -35,7 +35,8 @@ export function readWeekLabel(tokens, startIndex) {
       isLettered: true,
     };
   }
-  const list = readRanges(tokens, startIndex + (next.value === '#' ? 2 : 1), readOrdinal);
+  const hasSign = next.value === '#' || (next.value === '.' && isOneOf(noun, 'wk wks'));
+  const list = readRanges(tokens, startIndex + (hasSign ? 2 : 1), readOrdinal);
   return (
     list && { weekNumbers: expandWeekRanges(list.ranges), startIndex, endIndex: list.endIndex }
   );
