@@ -133,6 +133,14 @@ const LAYOUTS = {
     ['Exercise|Warm-up||Work sets||', '|Sets|Reps|Sets|Reps|lb', 'Squat|2|8|3|5|185'],
     ['Squat 3x5 @ 185lb (Warm-up Sets: 2; Warm-up Reps: 8)'],
   ],
+  'a row a set, each labelled with its number': [
+    ['Slot|Exercise|Set|Reps', '1|Dip|Set 1|8', '|Dip|Set 2|6', '2|Row|Set 1|9'],
+    ['Dip 1x8, 1x6', 'Row 1x9'],
+  ],
+  'minimum and maximum reps under one merged header': [
+    ['Exercise|Sets|Reps|', '||Min|Max', 'Dip|3|8|12'],
+    ['Dip 3x8-12'],
+  ],
   'no header': [
     ['Monday|Squat|3|5|100kg', '|Row|3x8'],
     ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],

@@ -7,7 +7,9 @@ const WEEKDAY_PATTERNS = [
   'sat(?:urday)?',
   'sun(?:day)?(?! salut)',
 ].map((source) => new RegExp(`^${source}\\b`, 'i'));
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+export const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(
+  ' ',
+);
 const NUMBERED_DAY = new RegExp(
   `^(?:(?:training )?day|session|workout|training)(?: ?#?(\\d{1,2})| ([a-g]|${NUMBER_WORDS.join('|')}))\\b`,
   'i',

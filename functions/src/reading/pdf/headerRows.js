@@ -1,6 +1,6 @@
 import { splitBefore } from '../arrays.js';
 import { getHeaderRole, isExerciseHeader, isHeaderRow } from '../table/columns.js';
-import { isGroupLabel } from '../table/stackedHeaders.js';
+import { isGroupLabel, spansColumns } from '../table/stackedHeaders.js';
 import { listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 
 export function isTableHeader(row) {
@@ -20,6 +20,7 @@ function alignSpanningLabels(labels, titles) {
   return labels.map(({ text }, index) => ({ ...starts[index], text, isSpanning: true }));
 }
 
+/** A title that is merged over several header rows may be drawn in any of them. */
 function restackHeader(block) {
   const lowestRow = block.at(-1);
   const isAboveTitle = (cell) =>
@@ -40,16 +41,17 @@ function restackHeader(block) {
     : block;
 }
 
+function isHeaderPart(row, nextRow = []) {
+  const [texts, nextTexts] = [row, nextRow].map(listTexts);
+  if (isTableHeader(row) || texts.some(isExerciseHeader)) return true;
+  return texts.length === 1
+    ? getHeaderRole(texts[0]) !== 'other' && nextTexts.includes('1')
+    : texts.filter(spansColumns).length > 1 && nextTexts.some(isExerciseHeader);
+}
+
 /** Rebuilds each multi-row header as a row of spanning labels above a row of column titles. */
 export function normalizeHeaderRows(rows) {
-  const isHeaderPart = (index) => {
-    const texts = listTexts(rows[index]);
-    const headsNumbers =
-      texts.length === 1 &&
-      getHeaderRole(texts[0]) !== 'other' &&
-      listTexts(rows[index + 1] ?? []).includes('1');
-    return isTableHeader(rows[index]) || texts.some(isExerciseHeader) || headsNumbers;
-  };
-  const blocks = splitBefore(rows, (_, index) => !isHeaderPart(index) || !isHeaderPart(index - 1));
+  const isPart = rows.map((row, index) => isHeaderPart(row, rows[index + 1]));
+  const blocks = splitBefore(rows, (_, index) => !isPart[index] || !isPart[index - 1]);
   return blocks.flatMap((block) => (block.length > 1 ? restackHeader(block) : block));
 }

@@ -1,3 +1,5 @@
+import { NUMBER_WORDS } from '../outline/labels.js';
+
 const MAX_HEADER_LENGTH = 48;
 const MAX_CACHED_ROLES = 2000;
 
@@ -69,7 +71,7 @@ const ROLE_KEYWORDS = Object.entries({
   duration: /\b(?:duration|hold|seconds|how long)\b/i,
 });
 const REFERENCE_HEADER =
-  /actual|done|complete|achieve|logged|prev|last (?:w|time|ses)|warm|total|volume|tonnage|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:pr|pb|id|best|seat|pin|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
+  /actual|done|complete|achieve|logged|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|volume|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
 
 const SET_GROUP_LABEL = /\b(?:top (?:set|single)|back[ -]?(?:off|down)s?(?: sets?)?)\b/;
 const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;
@@ -122,6 +124,7 @@ export function classifyHeader(header) {
     .replace(/\p{M}|['’]s\b/gu, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(/(?<=set )[a-z]+/, (word) => NUMBER_WORDS.indexOf(word) + 1 || word)
     .replace(/[×*]/g, ' x ')
     .replace(/#(?! ?\d)/g, ' no ')
     .replace(/^ no (?=sets|reps)/, '')

@@ -16,13 +16,26 @@ function holdsMostly(column, matchesValue) {
 const matchesMostly = (column, pattern) => holdsMostly(column, (value) => pattern.test(value));
 const countDistinctValues = (column) => new Set(column.values).size;
 
-function inferRoleFromValues(column) {
+/** Tells whether `values` number the rows: "1", "2", "3", then "1" again. */
+function countsUp(values) {
+  const followsPrevious = (value, index) =>
+    !(Number(value) > 1) || Number(value) === Number(values[index - 1]) + 1;
+  return values.includes('2') && values.every(followsPrevious);
+}
+
+function holdsSetNumbers(column) {
   const { role, label, values } = column;
-  if (role === 'sets' && /^(?:set|round)$/i.test(label) && values.includes('2')) {
-    const countsUp = (value, index) =>
-      !(Number(value) > 1) || Number(value) === Number(values[index - 1]) + 1;
-    if (values.every(countsUp)) return 'setNumber';
-  }
+  if (role !== 'exercise' && matchesMostly(column, /^set \d+$/i)) return true;
+  if (role !== 'sets') return false;
+  // Under "Sets", a single run of 1, 2, 3 may be the set counts of three exercises.
+  const hasSeveralRuns = values.filter((value) => value === '3').length > 1;
+  const isNumbered = (/^(?:set|round)$/i.test(label) || hasSeveralRuns) && countsUp(values);
+  return isNumbered || matchesMostly(column, /^\d(?:st|nd|rd|th)$/i);
+}
+
+function inferRoleFromValues(column) {
+  const { role, label } = column;
+  if (holdsSetNumbers(column)) return 'setNumber';
   if (role === 'sets' && matchesMostly(column, /^[a-z]\d?$/i)) return 'order';
   if (role === 'order' && matchesMostly(column, /^\P{N}{4}/u)) return 'other';
   if (role === 'exercise' && matchesMostly(column, ORDER_VALUE)) return 'order';
@@ -35,13 +48,12 @@ function inferRoleFromValues(column) {
   return isUnlabelledFirst && matchesMostly(column, ORDER_VALUE) ? 'order' : role;
 }
 
-/** Under any name, weights are the load, and small counts just before the reps are the sets. */
-function findEvidentRole({ label, values, index }, columns) {
-  if (values.length < 2 || isReferenceHeader(label)) return undefined;
-  if (values.every((value) => WEIGHT_VALUE.test(value))) return 'load';
-  const countsUp = values[0] === '1' && values[1] === '2';
-  const holdsSetCounts = !countsUp && values.every((value) => /^[1-6]$/.test(value));
-  return holdsSetCounts && columns[index + 1]?.role === 'reps' ? 'sets' : undefined;
+function holdsLoads(column) {
+  return (
+    column.values.length > 1 &&
+    !isReferenceHeader(column.label) &&
+    matchesMostly(column, WEIGHT_VALUE)
+  );
 }
 
 function assignMissingRoles(columns) {
@@ -53,7 +65,7 @@ function assignMissingRoles(columns) {
     if (!hasRole('scheme', 'reps', 'setValue') && holdsMostly(column, isScheme)) {
       column.role = 'scheme';
     } else if (column.role === 'other') {
-      const role = findMentionedRole(column.label) ?? findEvidentRole(column, columns);
+      const role = findMentionedRole(column.label) ?? (holdsLoads(column) && 'load');
 
       if (role && (!hasRole(role) || REPEATABLE_ROLES.includes(role))) column.role = role;
     }
@@ -64,9 +76,10 @@ function resolveNamingRole(column, exerciseColumn) {
   if (column === exerciseColumn) return 'exercise';
   if (column.role === 'exercise') return 'other';
   if (column.role === 'name') return /^name$/i.test(column.label) ? 'other' : 'title';
+  const precedesNames = column.role === 'other' && column.index < exerciseColumn?.index;
+  if (precedesNames && countsUp(column.values)) return 'order';
   const namesDays =
-    column.role === 'other' &&
-    column.index < exerciseColumn?.index &&
+    precedesNames &&
     (!column.label || isWeekLabel(column.label)) &&
     countDistinctValues(column) <= exerciseColumn.values.length / 2;
   return namesDays ? 'title' : column.role;

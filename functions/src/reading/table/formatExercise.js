@@ -1,4 +1,5 @@
 import { listDistinct, splitBefore } from '../arrays.js';
+import { auditSetCounts } from './audit.js';
 import { createLine } from './rows.js';
 import { appendUnit, MAX_AMBIGUOUS_LOAD, splitPerSetValues } from './values.js';
 
@@ -123,7 +124,11 @@ export function formatExercise(records, loadUnit) {
     .replaceAll('(', '[')
     .replaceAll(')', ']');
   const text = [formatName(records[0]), details.join(', '), noteText && `(${noteText})`];
-  const [doubt] = listDistinct([...records.flatMap((r) => r.doubts), ...listValues('doubt')]);
+  const [doubt] = listDistinct([
+    ...records.flatMap((r) => r.doubts),
+    ...listValues('doubt'),
+    auditSetCounts(records),
+  ]);
   const rows = records.map((record) => record.row);
   const line = createLine(text.filter(Boolean).join(' '), rows, doubt);
   return figures.length > 0 ? [line, createLine(`Note: ${figures.join('; ')}`, rows)] : [line];

@@ -4,6 +4,7 @@ import { readFreeRow } from './freeRows.js';
 import { createHeadingTracker } from './headings.js';
 import { hasValues, readRecord, splitStackedRow } from './records.js';
 import { createLine, getFilledCells, isPlaceholder } from './rows.js';
+import { isNumeric } from './values.js';
 
 const MAX_LABEL_LENGTH = 24;
 const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|reps|volume))?:?$/i;
@@ -40,6 +41,13 @@ function labelSupersetMember(record, previous) {
   record.order = isNumbered ? 'abcdefghi'[record.memberIndex] : `${record.memberIndex + 1}`;
 }
 
+/** The members of a superset often have their set count written once, beside the first. */
+function inheritSetCount({ exercise, fields, doubts }, previous) {
+  if (!exercise || fields.sets || !previous?.fields.sets || !isNumeric(fields.reps)) return;
+  fields.sets = previous.fields.sets;
+  doubts.push('The sets were blank, so they were copied from the row above.');
+}
+
 /** Converts the rows under one header into headings and a line an exercise. */
 export function readBody(rows, columns, loadUnit) {
   const listNewHeadings = createHeadingTracker();
@@ -73,6 +81,7 @@ export function readBody(rows, columns, loadUnit) {
       records.push(record);
     } else if (hasValues(record) || (record.exercise && !isRestHeading)) {
       labelSupersetMember(record, records[0]);
+      inheritSetCount(record, records[0]);
       // A table with no exercise column belongs to the exercise named above it.
       if (!record.exercise && hasExerciseColumn) record.doubts.push('This row names no exercise.');
       closeExercise();

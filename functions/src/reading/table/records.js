@@ -1,6 +1,12 @@
 import { groupBy } from '../arrays.js';
 import { isRestLabel } from '../outline/labels.js';
-import { auditNoteCell, auditSurplusCell, auditUnnamedRow, mentionsExercise } from './audit.js';
+import {
+  auditFields,
+  auditNoteCell,
+  auditSurplusCell,
+  auditUnnamedRow,
+  mentionsExercise,
+} from './audit.js';
 import { findUnit, isValueRole } from './columns.js';
 import { isConnector, isPlaceholder } from './rows.js';
 import { appendUnit, readValueCell } from './values.js';
@@ -102,6 +108,7 @@ export function readRecord(row, columns, defaultLoadUnit) {
     const strayEntries = entries.filter(({ column }) => column.role !== 'notes');
     record.doubts.push(auditUnnamedRow(strayEntries.map(({ cell }) => cell)));
   }
+  record.doubts.push(auditFields(record));
   record.notes.push(...asides);
   return record;
 }

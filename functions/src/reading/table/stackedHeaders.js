@@ -2,11 +2,13 @@ import { isScheduleLabel } from '../outline/labels.js';
 import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
 import { findColumnIndexes, findNumberedHeader, getFilledCells } from './rows.js';
 
-const PRESCRIBED_HEADER = /^(?:target|goal|plan(?:ned)?|prescri(?:bed|ption)|work(?:ing)? sets?)$/i;
+const PRESCRIBED_HEADER =
+  /^(?:target|goal|today|this week|volume|intensity|plan(?:ned)?|prescri(?:bed|ption)|work(?:ing)? sets?)$/i;
+const HEADER_SUFFIX = /^\(?(?:kgs?|lbs?|secs?|s|mins?|max|%)\)?$/i;
 const SPANNING_HEADER =
-  /^(?:sets?|reps|actual|completed|done|log|results?|(?:warm[ -]?up|top|back[ -]?off)(?: sets?)?)$/i;
+  /^(?:sets?|reps|previous|last (?:week|time)|actual|completed|done|log|results?|(?:warm[ -]?up|top|back[ -]?off)(?: sets?)?)$/i;
 
-function spansColumns(cell) {
+export function spansColumns(cell) {
   return (
     PRESCRIBED_HEADER.test(cell) || SPANNING_HEADER.test(cell) || getHeaderRole(cell) === 'setValue'
   );
@@ -21,6 +23,9 @@ export function isGroupLabel(text) {
 export function realignGroupLabels(row, headerRow) {
   const labelIndexes = findColumnIndexes(row, (cell) => isGroupLabel(cell) || spansColumns(cell));
   if (labelIndexes.length < 2 || !isHeaderRow(headerRow?.cells ?? [])) return row;
+  // Groups such as "Previous" and "Today" may differ in their columns, so a gap is taken as real.
+  const isAdjacent = labelIndexes[1] === labelIndexes[0] + 1;
+  if (!isAdjacent && !isGroupLabel(row.cells[labelIndexes[0]])) return row;
   const starts = getFilledCells(headerRow)
     .map((title) => findColumnIndexes(headerRow, (cell) => cell === title))
     .find((indexes) => indexes.length === labelIndexes.length);
@@ -33,17 +38,17 @@ export function realignGroupLabels(row, headerRow) {
 
 function isStackedHeader(upper, lower) {
   if (isValueRole(getHeaderRole(findNumberedHeader(upper, lower)))) return true;
-  const isUnitRow = getFilledCells(lower).every((cell) =>
-    /^\(?(?:kgs?|lbs?|secs?|s|mins?|%)\)?$/i.test(cell),
+  const isSuffixRow = lower.cells.every(
+    (cell, index) => !cell || cell === upper.cells[index] || HEADER_SUFFIX.test(cell),
   );
-  if (!isUnitRow && !isHeaderRow(lower.cells)) return false;
+  if (!isSuffixRow && !isHeaderRow(lower.cells)) return false;
   const hasValues = upper.cells.some((cell) => /^\d+(?!st|nd|rd|th)/.test(cell));
   // Over the names, "Warm-up" is the heading of a section and spans no columns.
   const firstValueIndex = lower.cells.findIndex((cell) => isValueRole(getHeaderRole(cell)));
   const completesLower = (cell, index) =>
     isExerciseHeader(cell)
       ? ['', cell].includes(lower.cells[index])
-      : spansColumns(cell) && (isUnitRow || index >= firstValueIndex);
+      : spansColumns(cell) && (isSuffixRow || index >= firstValueIndex);
   return !hasValues && upper.cells.some(completesLower);
 }
 
@@ -56,7 +61,7 @@ function combineHeaderRows(upper, lower) {
     if (/^\d+$/.test(lowerCell))
       return `Set ${lowerCell} ${spanningHeader.replace(/^sets?$/i, '')}`.trim();
     const isSpanned =
-      !PRESCRIBED_HEADER.test(spanningHeader) &&
+      !(PRESCRIBED_HEADER.test(spanningHeader) && isHeaderRow(lower.cells)) &&
       !['notes', 'exercise'].includes(getHeaderRole(lowerCell));
     return isSpanned ? `${upperCell || spanningHeader} ${lowerCell}`.trim() : lowerCell;
   });

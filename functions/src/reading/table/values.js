@@ -68,6 +68,8 @@ function readLoad(text, unit) {
   if (Number(text) === 0) return {};
   const amount = Number(text);
   if (unit === '%' && amount <= 1.1) return { load: `${Number((amount * 100).toFixed(1))}%` };
+  if (!unit && amount < 1 && amount > 0)
+    return { load: text, doubt: `Is ${text} a weight or a percentage?` };
   const isBareList = splitPerSetValues(text).every(isNumeric);
   return { load: isBareList ? `${text}${unit}` : text };
 }
