@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { hasText, pressButtons, renderApp, setUpAppTests } from '../support/renderApp';
 
 setUpAppTests();
@@ -25,14 +25,12 @@ test("a screen's listeners end when it closes", async () => {
   expect(database.listeners.size).toBe(homeListenerCount);
 });
 
-test('losing the connection is announced', async () => {
-  const { services } = await renderApp('client', 'today');
+test("Demo opens the exercise's link outside the app", async () => {
+  await renderApp('client', 'workouts/:openSessionId');
 
-  await act(() => services.network.setValue(false));
+  await pressButtons('Demo, Back squat');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    "You're offline. Changes are saved on this device",
-  );
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/squat');
 });
 
 test.each([

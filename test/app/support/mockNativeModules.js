@@ -15,7 +15,10 @@ jest.mock('@react-native-community/datetimepicker', () =>
     ? { DateTimePickerAndroid: {} }
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => ({
+  cancelScheduledNotificationAsync: async () => {},
+  getPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],

@@ -33,6 +33,7 @@ export function setUpAppTests() {
 
   afterEach(() => {
     jest.clearAllTimers();
+    jest.clearAllMocks();
     expect(consoleMessages).toEqual([]);
   });
 }

@@ -2,7 +2,7 @@ import { fillPath, toNamePattern } from '../../support/screens/screenCases.js';
 import { getText } from '../support/locators.js';
 
 /** Follows `path` as a history entry, which saves loading the app again. */
-export function openPath(page, path) {
+function openPath(page, path) {
   return page.evaluate((url) => {
     window.history.pushState(null, '', url);
     window.dispatchEvent(new PopStateEvent('popstate'));

@@ -1,7 +1,7 @@
 import { getWeekday } from '@chalkpost/domain/dates';
 import { validateProgram } from '@chalkpost/domain/programs';
 
-export const PROGRAM_TITLE = 'Autumn strength and hypertrophy block for returning lifters';
+const PROGRAM_TITLE = 'Autumn strength and hypertrophy block for returning lifters';
 
 const WEIGHTED = { kind: 'weighted', loadUnit: 'kg', sets: 2 };
 const SLOTS = [
