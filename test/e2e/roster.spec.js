@@ -88,7 +88,7 @@ test.describe('roster', { tag: '@desk' }, () => {
     await expect(getClientCard(page, otherClient)).toBeVisible();
     await expect(getClientCard(page, client)).toBeHidden();
 
-    await getField(page, 'Search clients').fill('sam');
+    await page.getByRole('searchbox', { name: 'Search clients' }).fill('sam');
     await expect(getText(page, 'Nobody matches')).toBeVisible();
   });
 
