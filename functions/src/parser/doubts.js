@@ -11,6 +11,11 @@ export const DOUBTS = {
   loadOrTime: createGuess('Check whether the number with an “s” is dumbbells or seconds.'),
   loadOrEffort: createGuess('Check whether the number after “@” is a load or an RPE.'),
   missingTimeUnit: createGuess('Check whether this is reps, seconds or minutes.'),
+  loneNumber: createGuess('Check whether this number is the sets, the reps or the load.'),
+  furtherSets: createGuess('Check how many sets these numbers add up to.'),
+  nearbyNumbers: createGuess(
+    'Check whether the numbers in the note beside it are for this exercise.',
+  ),
   mixedVolumes: createGuess('This has both reps and a time or distance. Check each set.'),
   partialLoad: createGuess('Only some of these sets have a load. Check each set.'),
   relativeLoad: createGuess('This may not be the whole load. Check the total.'),

@@ -1,4 +1,5 @@
-import { hasScheme, isSetCount, isVolume, sliceText } from './terms.js';
+import { hasScheme, isSetCount, isVolume, sliceText, takeUntil } from './terms.js';
+import { ADVICE_WORDS } from './vocabulary.js';
 
 const MAX_SKIPPED_NOTES = 4;
 
@@ -35,8 +36,16 @@ export function getStatementText(statement) {
   );
 }
 
-export function toNote(statement) {
-  return { type: 'note', line: statement.line, text: getStatementText(statement) };
+/** A note with a `doubt` is flagged, but unlike an `unclear` statement it fills no day. */
+export function toNote(statement, doubt = statement.type === 'unclear' ? null : statement.doubt) {
+  const { line, terms, parts } = statement;
+  const sourceTerms = terms ?? parts?.[0].terms;
+  return { type: 'note', line, text: getStatementText(statement), sourceTerms, doubt };
+}
+
+/** Returns the terms of a note up to a word such as "if" or "add", which explains the others. */
+export function listTermsBeforeAdvice({ terms = [], sourceTerms = terms }) {
+  return takeUntil(sourceTerms, ({ value }) => ADVICE_WORDS.has(value));
 }
 
 export function toHeading(statement, rank) {
@@ -51,6 +60,16 @@ export function toHeading(statement, rank) {
 
 export function toUnclear(statement, doubt) {
   return { type: 'unclear', line: statement.line, text: getStatementText(statement), doubt };
+}
+
+/** Tells whether `line` continues the list or paragraph of `previousLine`. */
+export function isSibling(line, previousLine) {
+  return (
+    (line === previousLine || !line.followsBlank) &&
+    line.listStyle === previousLine.listStyle &&
+    line.indent === previousLine.indent &&
+    line.headingStyle === previousLine.headingStyle
+  );
 }
 
 /** Tells whether `line` is set off from `parentLine` as one of its sub-items. */

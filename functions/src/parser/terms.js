@@ -75,6 +75,11 @@ export function trimTerms(terms, isEdge) {
   return startIndex < 0 ? [] : terms.slice(startIndex, terms.findLastIndex(isKept) + 1);
 }
 
+export function takeUntil(terms, isEnd) {
+  const endIndex = terms.findIndex(isEnd);
+  return endIndex < 0 ? terms : terms.slice(0, endIndex);
+}
+
 /** Splits `terms` before each term outside brackets for which `startsPart(index, part)` holds. */
 export function splitOutsideBrackets(terms, startsPart) {
   const parts = [];

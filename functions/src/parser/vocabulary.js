@@ -61,7 +61,7 @@ export const VARIANT_WORDS = createWordSet(`
   barbell bb dumbbell dumbbells dumbell db dbs kettlebell kb cable cables machine smith band banded
   bands bar ez rope plate ring rings trx bodyweight weighted assisted seated standing lying kneeling
   incline decline flat grip wide close narrow neutral underhand overhand reverse single sumo
-  one bent upright conventional paused deficit alternating unilateral
+  front forward backward backwards overhead one bent upright conventional paused deficit alternating unilateral
 `);
 
 /** Words that say which sets of one exercise are meant. */
@@ -75,7 +75,7 @@ export const NON_EXERCISE_WORDS = createWordSet(`
   calories kcal protein carbs fat fats water sleep slept meal meals creatine drink eat diet nutrition
   age height duration frequency length estimated est date level difficulty equipment intensity score
   result results tonnage mood energy pain price cost payment page version author bpm heart fasting
-  session sessions program programme plan routine time tempo rest
+  session sessions program programme plan routine time tempo rest rounds
 `);
 
 export const GROUP_WORDS = createWordSet('superset circuit circuits complex tabata');
@@ -88,5 +88,5 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
 /** Labels of facts about a program: "Format: two 25-minute routines". */
 export const METADATA_WORDS = createWordSet(`
   structure format order range overview summary schedule split guideline profile focus why how title
-  description tags labels date duration frequency equipment level goal goals
+  description tags labels date duration frequency equipment level goal goals bodyweight
 `);

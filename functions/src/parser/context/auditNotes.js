@@ -1,41 +1,83 @@
 import { DOUBTS } from '../doubts.js';
+import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { recognizeExercise } from '../segments/recognition.js';
-import { toUnclear } from '../statements.js';
-import { hasScheme, isTimes, isValue, isVolume, sliceText } from '../terms.js';
-import { ADVICE_WORDS, METADATA_WORDS } from '../vocabulary.js';
-import { hasAnyOf } from '../wordSet.js';
+import {
+  findNextIndex,
+  isExercise,
+  isNestedUnder,
+  isSibling,
+  listTermsBeforeAdvice,
+} from '../statements.js';
+import { countContentWords, hasScheme, isVolume, isWord, sliceText, takeUntil } from '../terms.js';
+import { ADVICE_WORDS, METADATA_WORDS, MOVEMENT_WORDS, PROSE_WORDS } from '../vocabulary.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 
-const NEARBY_TERM_COUNT = 4;
-const MAX_AUDITED_TERMS = 40;
+const NEARBY_TERM_COUNT = 5;
+const MAX_AUDITED_TERMS = 60;
+const MAX_LIST_ITEM_WORDS = 6;
 
-function isCounted({ offset, matchedText, pattern }, terms) {
+function isCounted({ offset, matchedText }, terms) {
   const start = terms[0].start + offset;
-  const before = terms.filter((term) => term.end <= start);
+  const before = terms.filter((term) => term.end <= start).slice(-NEARBY_TERM_COUNT);
   const after = terms.filter((term) => term.start >= start + matchedText.length);
-  if (hasAnyOf(before, ADVICE_WORDS)) return false;
-  const isMultiplied = (term, index) => isTimes(term) && isValue(after[index + 1]);
-  if (before.length === 0 && after.some(isMultiplied)) return true;
-  if (hasScheme(before.slice(-NEARBY_TERM_COUNT)) || hasScheme(after.slice(0, NEARBY_TERM_COUNT)))
-    return true;
-  return isVolume(before.at(-1)) && pattern !== 'stretch' && !hasAnyOf(before, METADATA_WORDS);
+  const nearby = before.length === 0 ? after : [...before, ...after.slice(0, NEARBY_TERM_COUNT)];
+  return nearby.some((term) => isVolume(term) && !term.isCue);
 }
 
-/** Tells whether a statement puts a count right beside a known exercise: "… 10 lunges". */
-function countsAnExercise({ terms, line }) {
-  if (!terms?.some(isValue) || terms.length > MAX_AUDITED_TERMS) return false;
-  return recognizeExercise(sliceText(line.text, terms)).mentions.some((mention) =>
-    isCounted(mention, terms),
-  );
+/** "Calves: any machine" names work, while "chest up" is a cue. */
+function startsWithBodyPart([first, second]) {
+  return isOneOf(first, BODY_PART_WORDS) && (!second || isOneOf(second, ': - till til until work'));
 }
 
-/** The last safeguard: flags a note that seems to prescribe an exercise after all. */
+/** "Bonus: curls, face pulls" and "Chest stretches" are items of a list, not sentences. */
+function listsExercises(terms, mentions) {
+  const item = takeUntil(terms, ({ type }) => type === 'open');
+  if (hasAnyOf(item, PROSE_WORDS) || isOneOf(item.at(-1), '. ! ? :')) return false;
+  const isShort = countContentWords(item) <= MAX_LIST_ITEM_WORDS * Math.max(mentions.length / 2, 1);
+  const lastWord = item.findLast(isWord);
+  const endsInMovements = isOneOf(lastWord, MOVEMENT_WORDS) && lastWord.value.endsWith('s');
+  return isShort && (mentions.length > 1 || endsInMovements);
+}
+
+/** `exercise` is the last one of the same day, or null. */
+function auditNote(note, exercise) {
+  const { line } = note;
+  const terms = listTermsBeforeAdvice(note);
+  if (terms.length === 0 || terms.length > MAX_AUDITED_TERMS) return null;
+  if (isOneOf(terms[0], METADATA_WORDS)) return null;
+  const { mentions } = recognizeExercise(sliceText(line.text, terms));
+  if (mentions.some((mention) => isCounted(mention, terms))) return DOUBTS.maybeComment;
+  if (!exercise || note.isGeneral || note.type === 'heading') return null;
+  if (hasScheme(terms) && !line.followsBlank) return DOUBTS.maybeComment;
+  const isCue = isNestedUnder(line, exercise.line) || line === exercise.line;
+  return !isCue && (startsWithBodyPart(terms) || listsExercises(terms, mentions))
+    ? DOUBTS.vague
+    : null;
+}
+
+/** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
+function auditHeading(statements, index, exercise) {
+  const { line, rank, terms } = statements[index];
+  if (!exercise || rank > HEADING_RANKS.muscle || !isSibling(line, exercise.line)) return null;
+  const next = statements[findNextIndex(statements, index)];
+  const headsNothing = !isExercise(next) && next?.type !== 'columns' && next?.type !== 'heading';
+  const isListItem = line.listStyle !== '' && isExercise(next) && isSibling(next.line, line);
+  const givesAdvice = startsWithBodyPart(terms) && hasAnyOf(terms, ADVICE_WORDS);
+  return headsNothing || (isListItem && next.line !== line) || givesAdvice ? DOUBTS.vague : null;
+}
+
+/** Gives a `doubt` to each note or heading that may prescribe work after all. */
 export function auditNotes(statements) {
   let isUnderRestDay = false;
-  return statements.map((statement) => {
+  let exercise = null;
+  return statements.map((statement, index) => {
     const { type, isRest = false } = statement;
     if (type !== 'note') isUnderRestDay = type === 'restDay' || isRest;
-    const isSuspect =
-      (type === 'note' || type === 'heading') && !isUnderRestDay && countsAnExercise(statement);
-    return isSuspect ? toUnclear(statement, DOUBTS.maybeComment) : statement;
+    if (type === 'exercise' || type === 'day') exercise = type === 'day' ? null : statement;
+    if ((type !== 'note' && type !== 'heading') || isUnderRestDay) return statement;
+    const doubt =
+      auditNote(statement, exercise) ??
+      (type === 'heading' && auditHeading(statements, index, exercise));
+    return doubt ? { ...statement, doubt } : statement;
   });
 }

@@ -4,6 +4,7 @@ import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 
 const SUPERSET_SIZE = 2;
+const SEQUEL_PATTERN = /^(?:then|after|finish|end with|cash.?out|buy.?out)|cool.?down/i;
 const ASIDE_TYPES = createWordSet('note rest unclear columns');
 
 /** A list ends where its indentation does, or at a blank line unless all its items have one. */
@@ -12,6 +13,8 @@ function leavesList(line, block, members) {
   const [first, last] = [members[0], members.at(-1)];
   if (!first || line === last.line) return false;
   if (isNestedUnder(first.line, block.line) && !isNestedUnder(line, block.line)) return true;
+  if (members.length > 1 && SEQUEL_PATTERN.test(line.text) && !SEQUEL_PATTERN.test(last.line.text))
+    return true;
   return line.followsBlank && !(first.line.followsBlank && last.line.followsBlank);
 }
 
@@ -37,8 +40,9 @@ function listMembersAfter(statements, index) {
     if (leavesList(statement.line, block, members)) break;
     if (ASIDE_TYPES.has(statement.type) || (statement.type === 'heading' && members.length === 0))
       continue;
-    if (!isExercise(statement) || !acceptsMember(block, members, statement)) break;
-    members.push(statement);
+    if (!isExercise(statement)) break;
+    if (acceptsMember(block, members, statement)) members.push(statement);
+    else if (members.length === 0 || !isNestedUnder(statement.line, block.line)) break;
   }
   return members;
 }

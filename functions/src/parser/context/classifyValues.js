@@ -104,7 +104,9 @@ export function classifyValues(statements, index, open) {
     return followsNameList ? 'block' : classifyVolume(statement, surroundings);
   if (givesCount(terms))
     return isStacked && !hasOwnSets(open) && !headsList ? 'continuation' : 'block';
-  return open && !isWordy(terms) && !terms.some(({ evidence }) => evidence === 'weak')
+  return open &&
+    !isWordy(terms) &&
+    !terms.some(({ evidence, label }) => evidence === 'weak' && !label)
     ? 'continuation'
     : 'note';
 }

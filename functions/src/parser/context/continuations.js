@@ -1,8 +1,10 @@
 import { DOUBTS } from '../doubts.js';
+import { speaksOfSeveralExercises } from '../segments/instructions.js';
 import {
   findNextIndex,
   hasVolume,
   isExercise,
+  isNameOnly,
   isNestedUnder,
   isVolumeLine,
   toNote,
@@ -10,7 +12,7 @@ import {
 } from '../statements.js';
 import { hasScheme, isValue, isVolume } from '../terms.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
-import { hasAnyOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
 import { givesSessionLength, lacksSets } from './valueFacts.js';
 
@@ -44,15 +46,30 @@ function describesAwaitedSets({ type, terms }, open) {
   return hasScheme(terms) || terms.some(isDose);
 }
 
-/** Finds the "3 rounds" of a longer remark that stands beside a list without sets. */
-function findRoundsInNote(statements, index) {
+/** Returns the terms of each "3x10" or "3 sets of 10" in a sentence, whatever its other words. */
+function listSchemes(terms) {
+  const spans = terms.flatMap((term, index) =>
+    isOneOf(term, 'x of') && index > 0 ? [terms.slice(index - 1, index + 2)] : [],
+  );
+  const toValue = (term) => ({ ...term, evidence: 'strong', followsWords: false });
+  return spans.map((span) => span.map(toValue)).filter(hasScheme);
+}
+
+/** Finds the terms of a longer remark that the list beside it lacks: its rounds, or "3x10". */
+function findListValuesInNote(statements, index) {
   const { type, terms } = statements[index];
   if (type !== 'note' || !terms) return null;
+  const bordersList = (isMember) => {
+    const isListed = (position) =>
+      lacksSets(statements, position) && isMember(statements[position]);
+    return [1, -1].some((step) => isListed(index + step) && isListed(index + 2 * step));
+  };
+  const schemes = bordersList(isNameOnly) ? listSchemes(terms) : [];
+  if (schemes.length === 1 && (speaksOfSeveralExercises(terms) || hasAnyOf(terms, 'each')))
+    return schemes[0];
   const units = hasAnyOf(terms, 'repeat through circuit') ? ['rounds', 'times'] : ['rounds'];
   const counts = terms.filter((term) => isValue(term) && units.includes(term.unit));
-  const isListed = (position) => lacksSets(statements, position) && hasVolume(statements[position]);
-  const bordersList = (step) => isListed(index + step) && isListed(index + 2 * step);
-  return counts.length === 1 && [1, -1].some(bordersList) ? counts[0] : null;
+  return counts.length === 1 && bordersList(hasVolume) ? counts : null;
 }
 
 /** Notes, column names and labels such as "Working sets:" leave the exercise above them open. */
@@ -97,8 +114,8 @@ export function attachContinuations(statements) {
       if (placed) result.push(placed);
       if (placed?.type === 'block') open = null;
     } else {
-      const rounds = findRoundsInNote(statements, index);
-      if (rounds) result.push({ type: 'block', line, terms: [rounds] });
+      const listValues = findListValuesInNote(statements, index);
+      if (listValues) result.push({ type: 'block', line, terms: listValues });
       result.push(statement);
       if (!keepsExerciseOpen(statement, next)) open = isExercise(statement) ? statement : null;
     }

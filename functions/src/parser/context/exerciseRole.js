@@ -1,17 +1,18 @@
 import { DOUBTS } from '../doubts.js';
-import { HEADING_RANKS } from '../headers/headings.js';
+import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { markEvidence } from '../segments/evidence.js';
 import {
   hasVolume,
   isExercise,
   isNameOnly,
   isNestedUnder,
+  isSibling,
   isVolumeLine,
   toHeading,
   toNote,
 } from '../statements.js';
 import { hasScheme, isTimes, isValue } from '../terms.js';
-import { createWordSet } from '../wordSet.js';
+import { createWordSet, hasAnyOf } from '../wordSet.js';
 
 const MAX_LIST_NUMBER = 12;
 const LIST_ITEM_TYPES = createWordSet('exercise values note');
@@ -32,13 +33,22 @@ function isTimedHeading({ line, name, parts, headingRank, isUnconfirmed }, next)
   return isBracketed || line.text.endsWith(':') || isNestedUnder(next.line, line);
 }
 
-/** "3x10 slow and steady" below a bare name gives that name's sets. */
-function describesSetsAbove({ name, parts, mayBeValues }, previous) {
-  if (!mayBeValues) return false;
-  return (
-    isNameOnly(previous) ||
-    (name.certainty === 'unknown' && isVolumeLine(previous) && hasScheme(parts[0].terms))
-  );
+/** "3x10 slow and steady" and "main event: 185x3" give the sets of the name above them. */
+function describesSetsAbove({ line, name, parts: [{ terms }], mayBeValues }, previous) {
+  if (mayBeValues && isNameOnly(previous)) return true;
+  if (name.certainty !== 'unknown' || !previous || !hasScheme(terms)) return false;
+  if (mayBeValues) return isVolumeLine(previous);
+  const isLabel =
+    line.text[name.terms.at(-1).end] === ':' && !hasAnyOf(name.terms, BODY_PART_WORDS);
+  const isBelowName = isNameOnly(previous) && !line.followsBlank && !isSibling(line, previous.line);
+  return isLabel && (isBelowName || (isVolumeLine(previous) && isSibling(line, previous.line)));
+}
+
+/** "## Core (3x15)" gives the sets of the names below it. */
+function headsNameList({ line, name, parts, headingRank }, next) {
+  if (!isNameOnly(next) || isSibling(next.line, line) || !hasScheme(parts[0].terms)) return false;
+  const isSetApart = line.headingStyle !== null || isNestedUnder(next.line, line);
+  return isSetApart && (headingRank !== null || name.certainty === 'unknown');
 }
 
 /** The "1" of "1 Goblet squat" numbers the exercise if its sets and reps are on the next line. */
@@ -52,10 +62,10 @@ function startsWithListNumber(terms, next) {
 function confirmExercise(exercise, previous, next) {
   const [{ line, terms }] = exercise.parts;
   const [value, ...otherValues] = terms.filter(isValue);
+  const isAlike = (other) => other.line.headingStyle === line.headingStyle;
   const isAmongExercises =
-    isPrescribed(previous) ||
-    isPrescribed(next) ||
-    isNameOnly(next) ||
+    (isPrescribed(previous) && isAlike(previous)) ||
+    ((isPrescribed(next) || isNameOnly(next)) && isAlike(next)) ||
     LIST_OPENER_TYPES.has(previous?.type);
   const isRepsOrSeconds =
     value.unit === 'reps' ||
@@ -72,6 +82,7 @@ export function resolveExercise(exercise, previous, next) {
   const [{ line, terms }] = exercise.parts;
   if (isTimedHeading(exercise, next))
     return toHeading(exercise, exercise.headingRank ?? HEADING_RANKS.section);
+  if (headsNameList(exercise, next)) return { type: 'block', line, terms };
   if (describesSetsAbove(exercise, previous)) {
     markEvidence(terms, null);
     return { type: 'values', line, terms };

@@ -1,3 +1,5 @@
+import { auditExercises } from './auditExercises.js';
+import { auditNearbyNumbers } from './auditNearbyNumbers.js';
 import { auditNotes } from './auditNotes.js';
 import { assignBlocks } from './blocks.js';
 import { attachContinuations } from './continuations.js';
@@ -15,7 +17,9 @@ const PASSES = [
   attachContinuations,
   assignBlocks,
   markTitles,
+  auditExercises,
   auditNotes,
+  auditNearbyNumbers,
 ];
 
 /** Stage 4: relates each statement to the lines around it. No `values` statement is left. */

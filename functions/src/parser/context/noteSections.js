@@ -1,6 +1,13 @@
 import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS } from '../headers/headings.js';
-import { findNextIndex, hasOwnSets, hasVolume, isExercise, toNote } from '../statements.js';
+import {
+  findNextIndex,
+  hasOwnSets,
+  hasVolume,
+  isExercise,
+  isNameOnly,
+  toNote,
+} from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
 const WORK_TYPES = createWordSet('day heading columns exercise');
@@ -32,10 +39,14 @@ function convertMember(statement) {
 /** Turns what stands under "Notes", "Tips" or "Maxes" into notes. A clear exercise is flagged. */
 export function markNoteSections(statements) {
   let headingLine = null;
+  // Between a name and its sets, "Instructions" is about that one exercise.
+  let awaitsSets = false;
   return statements.map((statement, index) => {
+    if (!headingLine && statement.type !== 'note' && statement.type !== 'heading')
+      awaitsSets = isNameOnly(statement) && !isExercise(statements[index - 1]);
     if (statement.type === 'heading' && statement.rank === HEADING_RANKS.notes) {
       const hasOwnContent = /(?::| [-–—]) ?\S/.test(statement.text);
-      if (!hasOwnContent) headingLine = statement.line;
+      if (!hasOwnContent && !awaitsSets) headingLine = statement.line;
       return headingLine ? toGeneralNote(statement) : toNote(statement);
     }
     if (headingLine && endsSection(statements, index, headingLine)) headingLine = null;

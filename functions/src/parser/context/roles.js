@@ -9,6 +9,7 @@ import { hasAnyOf } from '../wordSet.js';
 import { resolveExercise } from './exerciseRole.js';
 
 const MAX_UNKNOWN_NAME_WORDS = 4;
+const MAX_TITLE_WORDS = 6;
 
 /** Tells whether the numbers after `index` belong to it, and not to a list of names below them. */
 function isFollowedByOwnValues(statements, index) {
@@ -17,6 +18,18 @@ function isFollowedByOwnValues(statements, index) {
   if (next.terms.some(opensBlock) || next.terms.some(({ label }) => label === 'duration'))
     return false;
   return (isVolumeLine(next) || isVolumeLine(second)) && !(isNameOnly(second) && isNameOnly(third));
+}
+
+/** Returns the index of the last sentence that describes the title at `index`, or `index`. */
+function skipDescription(statements, index, lastWork) {
+  const { type, line, terms, fallback } = statements[index];
+  const isSetApart = line.followsBlank || line.headingStyle || line.listStyle === 'ordinal';
+  const isTitle = type === 'note' && isSetApart && fallback.name.terms.length === terms.length;
+  if (!isTitle || terms.length > MAX_TITLE_WORDS || isNameOnly(lastWork)) return index;
+  const isSentence = (statement) => statement?.type === 'note' && /\.$/.test(statement.line.text);
+  let lastIndex = index;
+  while (isSentence(statements[lastIndex + 1])) lastIndex += 1;
+  return lastIndex;
 }
 
 /** "Lunges down the hall" asks for lunges. The plural tells it from a cue such as "Squat low". */
@@ -49,7 +62,13 @@ function isListedAmongExercises(statement, previous, next) {
 
 /** "Nothing, enjoy it" is a rest day when it is all that stands under a day's label. */
 function givesDayOff({ type, text }, previous, next) {
-  if (type !== 'note' || previous?.type !== 'day' || isExercise(next) || next?.type === 'heading')
+  if (
+    type !== 'note' ||
+    previous?.type !== 'day' ||
+    isExercise(next) ||
+    next?.type === 'heading' ||
+    next?.line.listStyle
+  )
     return false;
   return describesRest(tokenize(text));
 }
@@ -73,7 +92,10 @@ function resolveStatement(statements, index, previous, lastWork) {
   if (statement.asValues && isNameOnly(previous) && !statement.line.followsBlank)
     return [statement.asValues];
   if (!fallback || type === 'values') return [statement];
-  const hasOwnValues = isFollowedByOwnValues(statements, index);
+  const hasOwnValues = isFollowedByOwnValues(
+    statements,
+    skipDescription(statements, index, lastWork),
+  );
   if (type === 'day')
     return hasOwnValues && fallback.name.entry
       ? [{ ...statement, subtitle: '' }, fallback]

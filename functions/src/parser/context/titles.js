@@ -20,6 +20,9 @@ const isUnprescribed = (statement) =>
   !statement.weeklyVariants &&
   statement.parts.length === 1;
 
+const isNumberedName = (statement) =>
+  isExercise(statement) && statement.parts.length === 1 && /^\D+\d:?$/.test(statement.line.text);
+
 /** "## Deadlift" above a list of exercises is its title, not an exercise that lacks sets. */
 function isExerciseTitle({ line, name }, next, startsParagraph) {
   if (!isNestedUnder(next.line, line))
@@ -51,7 +54,8 @@ function isTitle(statements, index) {
     return false;
   const startsParagraph = index === 0 || line.followsBlank;
   if (statement.type === 'note') return isUnknownTitle(statement, next, startsParagraph);
-  return isUnprescribed(statement) && isExerciseTitle(statement, next, startsParagraph);
+  const mayBeTitle = isUnprescribed(statement) || (isStyled(line) && isNumberedName(statement));
+  return mayBeTitle && isExerciseTitle(statement, next, startsParagraph);
 }
 
 /** "Bench press → https://…" after the bench press was prescribed is its video. */

@@ -52,7 +52,9 @@ export function measureDate(tokens, index, allowsShort = false) {
   if (SHAPES_BY_WORD.get(tokens[index + 1]?.value) === 'x') return 0;
   const dateTokens = tokens.slice(index, index + MAX_DATE_TOKENS);
   const shapes = dateTokens.map(getShape).join('');
-  const hasLeadingZero = dateTokens.slice(0, 3).some(({ value }) => /^0\d$/.test(value));
+  const hasLeadingZero = dateTokens
+    .slice(0, 3)
+    .some(({ value }) => /^(?:\d\d?\.)?0\d$|^\d\d\.1[012]$/.test(value));
   const mayBeShort = allowsShort || hasLeadingZero || endsInShortYear(dateTokens, shapes);
   const match =
     FULL_DATE_PATTERN.exec(shapes) ?? (mayBeShort ? SHORT_DATE_PATTERN.exec(shapes) : null);

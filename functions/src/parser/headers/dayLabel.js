@@ -11,7 +11,7 @@ const MAX_TITLE_TOKENS = 4;
 // After one of these, a day is being talked about rather than introduced.
 const REFERRING_WORDS = createWordSet(`
   if last since from as than until till by is was repeat see like after before job done did missed
-  except text message call know
+  except text message call know starts starting begins
 `);
 
 const isPunctuation = (token) =>

@@ -9,8 +9,12 @@ const MUSCLE_WORDS = createWordSet(`
   chest back legs leg arms arm shoulders shoulder delts biceps bicep bis bi triceps tricep tris tri
   glutes glute booty quads quad hamstrings hamstring hams posterior anterior torso limbs
 `);
+const MINOR_MUSCLE_WORDS = createWordSet(
+  'core abs ab abdominals obliques calves forearms traps lats neck',
+);
+export const BODY_PART_WORDS = new Set([...MUSCLE_WORDS, ...MINOR_MUSCLE_WORDS]);
 const SECTION_WORDS = createWordSet(`
-  warm_up cool_down main core abs ab abdominals obliques calves forearms traps lats neck
+  warm_up cool_down main
   finisher finishers burnout accessory accessories assistance supplemental auxiliary isolation
   compound compounds primary secondary strength power hypertrophy endurance conditioning cardio hiit
   metcon wod skill skills holds mobility flexibility stretching stretches activation prep prehab rehab
@@ -35,7 +39,7 @@ const DESCRIBING_WORDS = createWordSet(
 
 const HEADING_WORDS = new Set([
   ...WORKOUT_WORDS,
-  ...MUSCLE_WORDS,
+  ...BODY_PART_WORDS,
   ...SECTION_WORDS,
   ...NOTES_WORDS,
 ]);

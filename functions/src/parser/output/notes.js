@@ -11,7 +11,9 @@ export function joinNotes(texts, notes, location, { report, lineDoubts }) {
   for (const note of notes) {
     length += note.text.length + 1;
     const doubt =
-      length > MAX_NOTES_LENGTH ? DOUBTS.notesTooLong : lineDoubts.get(note.line.number);
+      length > MAX_NOTES_LENGTH
+        ? DOUBTS.notesTooLong
+        : (lineDoubts.get(note.line.number) ?? note.doubt);
     if (doubt) {
       report.recordUnread(note, location, doubt);
     } else {

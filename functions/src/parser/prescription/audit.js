@@ -1,7 +1,17 @@
 import { DOUBTS } from '../doubts.js';
-import { getAmount, getVolumeItem, isList, listGroupItems } from './roles.js';
+import { createWordSet } from '../wordSet.js';
+import {
+  getAmount,
+  getVolumeItem,
+  isList,
+  isRange,
+  listGroupItems,
+  MAX_USUAL_SETS,
+} from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
+const MIN_HEAVY_LOAD = 5;
+const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 
 function mayBeAssistance({ load }, traits) {
   if (load === null || !(getAmount(load) > 0)) return false;
@@ -43,8 +53,37 @@ function mayNameDumbbells({ seconds, sets, load }, traits) {
   );
 }
 
+/** The number of "shrugs 3" may be the sets, and that of "shrugs 25" the load. */
+function isLoneNumber([group, ...otherGroups], traits, conventions) {
+  const { reps } = group;
+  if (!reps || otherGroups.length > 0 || listGroupItems(group).length > 1) return false;
+  const isBare = !reps.unit && !reps.label && !reps.link && !reps.isBeforeName && !isList(reps);
+  const isUnusual = getAmount(reps) < MAX_USUAL_SETS || (conventions.isDetailed && !isRange(reps));
+  return isBare && traits.isWeighted && isUnusual;
+}
+
+/** "3x8 → 4x6" and "(4x8-12): 4x10" may replace the first sets instead of adding to them. */
+function mayReplaceSets({ sets, reps, load, percent, rpe }, previous) {
+  if (!sets?.terms || sets.startsLine) return false;
+  if (reps?.isBracketed && !sets.isBracketed) return true;
+  const isAdded = ADDING_VALUES.has(sets.previousValue) || sets.joiner === ' ';
+  return !(load ?? percent ?? rpe) && !isAdded && previous.sets && getAmount(previous.sets) > 2;
+}
+
+const hasManyUnloadedSets = (group) =>
+  group.sets !== null && getAmount(group.sets) > MAX_USUAL_SETS && lacksLoad(group);
+
+/** Values that are possible but rare: a barbell of 2 kg, or "30s squats x 10" as ten sets. */
+function auditSizes({ sets, load }, traits) {
+  const isHeavyLift = traits.isBarbell || traits.isMachine;
+  if (isHeavyLift && load && !load.unit && getAmount(load) > 0 && getAmount(load) < MIN_HEAVY_LOAD)
+    return DOUBTS.relativeLoad;
+  const isMultiplied = sets?.link === 'times' && !sets.unit && !sets.isChained;
+  return isMultiplied && !traits.isCardio && getAmount(sets) > MAX_USUAL_SETS && DOUBTS.setsOrReps;
+}
+
 /** Returns the doubts that show only when all the groups of an exercise are seen together. */
-export function auditGroups(groups, traits) {
+export function auditGroups(groups, traits, conventions) {
   const incomplete = groups.find((group) => !getVolumeItem(group));
   return [
     incomplete &&
@@ -59,6 +98,11 @@ export function auditGroups(groups, traits) {
       groups.some(lacksLoad) &&
       DOUBTS.partialLoad,
     groups.some((group, index) => isStrayNumber(group, groups[index + 1])) && DOUBTS.setsOrReps,
+    isLoneNumber(groups, traits, conventions) && DOUBTS.loneNumber,
+    groups.slice(1).some((group, index) => mayReplaceSets(group, groups[index])) &&
+      DOUBTS.furtherSets,
+    ...groups.map((group) => auditSizes(group, traits)),
+    groups.length > 1 && groups.some(hasManyUnloadedSets) && DOUBTS.setsOrReps,
     mayNameDumbbells(groups[0], traits) && DOUBTS.loadOrTime,
   ].filter(Boolean);
 }

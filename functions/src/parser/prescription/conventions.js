@@ -1,8 +1,9 @@
 import { RANGES } from '@chalkpost/domain/limits';
+import { MAX_UNLOADED_REPS } from './pairRoles.js';
 import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
 
 /** Names the habit that a product shows beyond doubt, or returns null. */
-function classifyProduct(first, second, third) {
+function classifyProduct([first, second, third], traits) {
   const [left, middle] = [getAmount(first), getAmount(second)];
   const startsWithLoad = first.role === 'load' || (!first.role && left > MAX_LIKELY_REPS);
   if (second.role) return null;
@@ -15,6 +16,8 @@ function classifyProduct(first, second, third) {
   }
   if (startsWithLoad) return 'loadFirst';
   if (first.role) return null;
+  const endsInLoad = middle > MAX_UNLOADED_REPS || !Number.isInteger(middle ?? 0);
+  if (endsInLoad && traits.isWeighted && !third?.isChained) return 'loadLast';
   if (left <= MAX_USUAL_SETS && middle > left) return 'setsFirst';
   if (left < MAX_USUAL_SETS || middle >= MAX_USUAL_SETS || middle <= 1) return null;
   return left >= MAX_LIKELY_SETS ? 'highRepsFirst' : 'lowRepsFirst';
@@ -27,7 +30,7 @@ function classifyItem(items, index, traits) {
     return traits.isBarbell ? 'effortAfterAt' : null;
   }
   const startsProduct = !item.isChained && next?.isChained && next.link === 'times';
-  return startsProduct ? classifyProduct(item, next, items[index + 2]) : null;
+  return startsProduct ? classifyProduct(items.slice(index, index + 3), traits) : null;
 }
 
 /**
@@ -48,11 +51,14 @@ export function detectConventions(drafts) {
   return {
     isRepsFirst:
       getCount('highRepsFirst') > 0 && repsFirstCount > 1 && outweighsSetsFirst(repsFirstCount),
+    isSetsFirst: getCount('setsFirst') >= repsFirstCount,
     isLoadFirst: outweighsSetsFirst(getCount('loadFirst')),
+    isLoadLast: getCount('loadLast') > getCount('loadFirst'),
     isSetsAfterLoad: getCount('setsAfterLoad') > getCount('repsAfterLoad'),
     isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),
     ratesEffortWithAt: getCount('effortAfterAt') > 0,
     loadsWithAt: getCount('loadAfterAt') > 0,
+    isDetailed: drafts.filter(({ items }) => items.length > 1).length > drafts.length / 2,
     isMostlyWeighted: drafts.filter(({ traits }) => traits.isWeighted).length > drafts.length / 3,
   };
 }

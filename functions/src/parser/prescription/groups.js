@@ -48,7 +48,7 @@ function convertRepsToSets(group, item, traits) {
 function assignRoles(chain, context) {
   const [first] = chain;
   if (isSchemeInRemark(chain, context.group)) {
-    for (const item of chain) item.role = first.isBracketed ? 'remark' : 'unexplained';
+    for (const item of chain) item.role = 'unexplained';
     return null;
   }
   if (startsWithLinkedLoad(chain, context.group)) first.role = 'load';

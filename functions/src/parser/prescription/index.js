@@ -50,7 +50,7 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
   const { parts, name, block } = exercise;
   const { groups, doubts } = buildGroups(items, traits, conventions);
   if (block) doubts.push(...applyBlockDefaults(groups, block, readShared(block)));
-  doubts.push(...completeGroups(groups, traits), ...auditGroups(groups, traits));
+  doubts.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
   const { targets, setCount, doubts: countDoubts } = expandGroups(groups, unit);
   markFailureSets(targets, items);
   const load = groups.find((group) => group.load && getAmount(group.load) > 0)?.load;

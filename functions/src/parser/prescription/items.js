@@ -91,6 +91,10 @@ function pairsLoadWithReps(previous, item) {
   return isLoadOf(first, second) || (!item.opensBracket && isLoadOf(second, first));
 }
 
+/** "3x(8x12)" is the product "3x8x12". */
+const opensFactor = (terms, index) =>
+  terms[index].type === 'open' && isTimes(terms[index - 1]) && isValue(terms[index + 1]);
+
 function listLineItems(terms, name) {
   const items = [];
   const nameIndex = name ? terms.indexOf(name.terms[0]) : -1;
@@ -114,7 +118,7 @@ function listLineItems(terms, name) {
         0,
         gap.findLastIndex(({ type }) => type === 'open'),
       );
-    } else if (!TRANSPARENT_VALUES.has(term.value)) {
+    } else if (!TRANSPARENT_VALUES.has(term.value) && !opensFactor(terms, index)) {
       gap.push(term);
     }
   });

@@ -86,6 +86,9 @@ function readBarePair(first, second, context) {
   if (second.link !== 'times')
     return createReading(second.link === 'of' ? 'sets reps' : 'load reps');
   const hasLoad = context.hasOtherLoad || Boolean(group.load && !group.reps);
+  const isOneOfSeveral = context.hasLoggedSets || context.hasOtherSets;
+  if (conventions.isLoadLast && isOneOfSeveral && !hasLoad && !traits.isBodyweight)
+    return createReading('reps load');
   if (exceedsSetCount(first)) return readLargeFirst(first, second, context, hasLoad);
   if (isList(first)) return createReading(mayBeSetCount(second) ? 'reps sets' : 'load reps');
   const withLoad =
@@ -98,9 +101,13 @@ function readBarePair(first, second, context) {
     conventions.isRepsFirst || first.link === 'times' || (isRange(first) && left >= MAX_USUAL_SETS);
   if (suggestsRepsFirst && mayBeSetCount(second) && left > getAmount(second))
     return createReading('reps sets');
-  return left <= MAX_LIKELY_SETS
-    ? createReading('sets reps')
-    : readHighFirst(first, second, traits, hasLoad);
+  if (left > MAX_LIKELY_SETS) return readHighFirst(first, second, traits, hasLoad);
+  // Ten sets of three suit a barbell lift, but "curls 10x3" needs the rest of the text to agree.
+  const isUnusual =
+    left > MAX_USUAL_SETS && mayBeSetCount(second) && getAmount(second) < MIN_CLEAR_REPS;
+  return isUnusual && !traits.suitsLowReps && !conventions.isSetsFirst
+    ? createReading('reps sets', DOUBTS.setsOrReps)
+    : createReading('sets reps');
 }
 
 /** "2x20kg" beside a rep scheme is two dumbbells; "5x100kg" alone is five reps. */

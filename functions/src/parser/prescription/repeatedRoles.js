@@ -20,7 +20,7 @@ function readExtraDuration(item, group, traits) {
   const seconds = getAmount(item) * item.factor;
   const { min, max, step } = LIKELY_REST_SECONDS;
   const mayBeRest = seconds >= min && seconds <= max && seconds % step === 0;
-  const lacksLoad = traits.isDumbbell && !group.load && !group.seconds && !group.meters;
+  const lacksLoad = traits.isDumbbell && !group.load && !group.seconds;
   if (lacksLoad && item.spelling === 's' && seconds > MAX_CUE_SECONDS) {
     if (!mayBeRest || !group.reps) return createReading('load');
     if (seconds < SECONDS_PER_MINUTE && item.joiner === ' ')
@@ -60,5 +60,7 @@ export function settleRepeatedRole(
   const isTaken = Boolean(group[role]) || (isVolumeRole(role) && hasVolume);
   const isAside =
     (item.isWeak || item.isBracketed) && !(hasVolume && leadsNextGroup(item, nextChain));
-  return isTaken && isAside ? createReading('remark') : null;
+  if (!isTaken || !isAside) return null;
+  const contradicts = group[role] && !item.isCue && getAmount(group[role]) !== getAmount(item);
+  return createReading(contradicts ? 'unexplained' : 'remark');
 }

@@ -33,21 +33,18 @@ function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
   }
   if (conventions.ratesEffortWithAt)
     return createReading('rpe', conventions.loadsWithAt ? DOUBTS.loadOrEffort : null);
-  return createReading(
-    'load',
-    traits.isDumbbell || conventions.loadsWithAt ? null : DOUBTS.loadOrEffort,
-  );
+  return createReading('load', conventions.loadsWithAt ? null : DOUBTS.loadOrEffort);
 }
 
 /** "x3" or "3x": the sets if something else gives the reps, and otherwise the reps. */
 function getMultiplierRole(item, context) {
   const { group, traits, hasOtherVolume, hasOtherSets, hasOtherLoad, hasLoggedSets } = context;
   const amount = getAmount(item);
-  const isUnloadedSetOfLog = hasLoggedSets && !group.reps && !item.isMultiplier;
+  const isUnloadedSetOfLog = hasLoggedSets && !getVolumeItem(group) && !item.isMultiplier;
   const repeatsReps = group.reps?.link === 'times' && !group.reps.isChained && !item.isBracketed;
   if (isList(item) || isUnloadedSetOfLog || repeatsReps) return 'reps';
   if (!traits.isNamed) return amount <= MAX_LIKELY_SETS ? 'sets' : 'reps';
-  const followsReps = group.reps && !group.sets && (item.isBracketed || !item.startsLine);
+  const followsReps = getVolumeItem(group) && !group.sets && (item.isBracketed || !item.startsLine);
   if (followsReps || (hasOtherVolume && !hasOtherSets))
     return amount > RANGES.sets.max && traits.isWeighted && !hasOtherLoad ? 'load' : 'sets';
   // "Lat pulldown 3x" and "curls x3" lack their reps.
@@ -115,10 +112,10 @@ function getRoleOfFirstNumber(item, context) {
 
 /** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
 function restatesReps(item, { reps }) {
-  const isHalf = reps !== null && getAmount(reps) === 2 * getAmount(item);
+  const isSame = reps !== null && [1, 2].includes(getAmount(reps) / getAmount(item));
   return (
     item.nextValue === 'total' ||
-    (isHalf && (item.nextValue === 'perSide' || item.nextValue === 'each'))
+    (isSame && (item.nextValue === 'perSide' || item.nextValue === 'each'))
   );
 }
 
@@ -139,7 +136,9 @@ function mayBeLoad(item, traits) {
 function getRoleAfterVolume(item, { group, traits, nextChain }) {
   const next = nextChain?.[0].startsLine ? undefined : nextChain?.[0];
   if (item.followsWords || (item.isWeak && (group.load || item.isBracketed || item.joiner !== ' ')))
-    return 'remark';
+    return traits.isWeighted && !group.load && getAmount(item) > MAX_LIST_NUMBER
+      ? 'unexplained'
+      : 'remark';
   const precedesIntensity = next?.link === 'at' || isLoadRole(next?.role);
   if (precedesIntensity && (group.load || group.percent || group.rpe)) return 'reps';
   if (item.startsLine && group.reps?.startsLine && !group.sets) return 'reps';
@@ -152,7 +151,7 @@ function getRoleAfterVolume(item, { group, traits, nextChain }) {
 export function readSingle([item], context) {
   const { link, isMultiplier, isBeforeName, isWeak } = item;
   if (link === 'at') return readAfterAt(item, context);
-  if (link === 'with' || (link === 'plus' && !isBeforeName))
+  if ((link === 'with' || link === 'plus') && !isBeforeName)
     return createReading(isWeak ? 'remark' : 'load');
   if (link === 'times' || isMultiplier) return createReading(getMultiplierRole(item, context));
   return createReading(

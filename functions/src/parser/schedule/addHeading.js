@@ -27,7 +27,8 @@ export function surveyHeadings(statements) {
 /** Tells whether `line` is written the way the heading of `day` is. */
 function isPeerOf(day, line) {
   const dayLine = day.header?.line;
-  if (!dayLine || day.rank === HEADING_RANKS.explicit) return false;
+  if (!dayLine || day.rank === HEADING_RANKS.explicit || PART_OF_A_WORKOUT_PATTERN.test(line.text))
+    return false;
   return (
     line.headingStyle === dayLine.headingStyle &&
     line.listStyle === dayLine.listStyle &&
@@ -37,7 +38,7 @@ function isPeerOf(day, line) {
 
 /** "Core" is a day of its own if it is written like the other days and heads only one list. */
 function startsDayAsSection(day, { line, text }, { areDaysSpaced, headingsByText }) {
-  if (!isPeerOf(day, line) || PART_OF_A_WORKOUT_PATTERN.test(text)) return false;
+  if (!isPeerOf(day, line)) return false;
   if (isMarkdownHeading(line)) return true;
   const isSetApart = areDaysSpaced ? line.followsBlank : day.rank === HEADING_RANKS.muscle;
   return (
@@ -80,9 +81,15 @@ function isMuscleSection(day, { line }, next, { areDaysSpaced }) {
   return isSmaller || (areDaysSpaced && !line.followsBlank && line !== next.line);
 }
 
+/** "B1" after "A2" shows that the heading between them is within one workout. */
+function continuesNumbering(previousLine, { groupLabel }) {
+  return Boolean(previousLine?.groupLabel) && groupLabel > previousLine.groupLabel;
+}
+
 function startsDay(state, heading, next, survey) {
   const { day } = state;
   const { rank } = heading;
+  if (continuesNumbering(day?.exercises.at(-1)?.line, next.line)) return false;
   if (rank === HEADING_RANKS.section) {
     return (
       day !== null &&

@@ -1,4 +1,4 @@
-import { getStatementText, isExercise, isNestedUnder } from '../statements.js';
+import { isExercise, isNestedUnder, toNote } from '../statements.js';
 
 const CUE_PATTERN =
   /\b(?:keep|slow|squeeze|pause|brace|elbows?|knees?|heels?|hips?|chest|back|grip|form|tempo|control|reps?|sets?|bar|band|video|https?|tip|purpose)\b/i;
@@ -38,11 +38,7 @@ function listRestOwners({ day, noteOwner }, { line }) {
 export function addNote(state, statements, index, isClosing) {
   const statement = statements[index];
   state.noteOwner = chooseOwner(state, statements, index, isClosing);
-  state.noteOwner.notes.push({
-    type: 'note',
-    line: statement.line,
-    text: getStatementText(statement),
-  });
+  state.noteOwner.notes.push(toNote(statement));
   if (statement.type !== 'rest') return;
   for (const owner of listRestOwners(state, statement)) owner.sharedRest ??= statement;
 }

@@ -1,9 +1,9 @@
 import { HEADING_RANKS } from '../headers/headings.js';
-import { findNextIndex, isNameOnly, toNote } from '../statements.js';
+import { findNextIndex, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
 const MAX_MESSAGE_LENGTH = 100;
-const MAX_TITLE_LINES = 2;
+
 const WORK_TYPES = createWordSet('exercise unclear reference');
 const DAY_CONTENT_TYPES = new Set([...WORK_TYPES, 'heading', 'columns']);
 
@@ -53,7 +53,7 @@ function opensWeek(week, next, { filledWeeks, hasEarlierWeek, isInsideDay }) {
   return !titlesSection && !(week.isSentence && filledWeeks.size === 1);
 }
 
-/** Turns the day and week labels that open nothing into notes, and a name above the days too. */
+/** Turns the day and week labels that open nothing into notes. */
 export function demoteEmptyHeaders(statements) {
   const filledWeeks = findFilledWeeks(statements);
   const firstDayIndex = statements.findIndex(
@@ -63,15 +63,7 @@ export function demoteEmptyHeaders(statements) {
   return statements.map((statement, index) => {
     if (statement.type === 'day')
       return isPassingMention(statements, index) ? toNote(statement) : statement;
-    if (statement.type !== 'week') {
-      const isTitle =
-        index < Math.min(firstDayIndex, MAX_TITLE_LINES) &&
-        isNameOnly(statement) &&
-        statement.parts.length === 1;
-      return isTitle && !statement.block && !statement.weeklyVariants
-        ? toNote(statement)
-        : statement;
-    }
+    if (statement.type !== 'week') return statement;
     const isInsideDay = firstDayIndex >= 0 && firstDayIndex < index;
     if (!opensWeek(statement, statements[index + 1], { filledWeeks, hasEarlierWeek, isInsideDay }))
       return { ...toNote(statement), isGeneral: true };

@@ -26,6 +26,7 @@ function readAfterHeading(terms, name, line, depth) {
   const writtenRank = rankHeading(headingTerms);
   if (writtenRank === null || writtenRank === HEADING_RANKS.notes || headingTerms.some(opensBlock))
     return null;
+  if (!terms.slice(endIndex).some(isValue)) return null;
   const statements = readBody(terms.slice(endIndex + 1), line, depth + 1);
   if (countExercises(statements) === 0) return null;
   // A label before a single exercise ("Chest: bench 3x8") names a body part, not a day.

@@ -65,7 +65,7 @@ function getEvidenceAfterPunctuation(terms, index, { evidence, depth, firstQuant
 }
 
 function getEvidenceAfterWord(word, { evidence, nameTerms }) {
-  if (ADVICE_WORDS.has(word.value) || word.value === 'or') {
+  if (ADVICE_WORDS.has(word.value) || (word.value === 'or' && word.start > 0)) {
     return word.start < nameTerms[0]?.start ? evidence : 'prose';
   }
   const isRemark =

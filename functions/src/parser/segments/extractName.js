@@ -26,6 +26,8 @@ const endsName = ({ value, isCompound }) => !isCompound && NON_NAME_WORDS.has(va
 const isEdge = ({ value, isCompound }) => !isCompound && EDGE_WORDS.has(value);
 const mayFollowName = (word) => !endsName(word) || isOneOf(word, 'progression drop stop under');
 
+const describesPurpose = (word) => isEdge(word) || isOneOf(word, 'warm_up cool_down finisher');
+
 function isNamingWord(word) {
   const isStructural = STRUCTURAL_WORDS.has(word.value) && word.value !== 'warm up';
   return isContentWord(word) && !isStructural && !/^(?:\d|x$)/.test(word.value);
@@ -71,10 +73,8 @@ function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
   if (startsWithPurpose || (run[firstIndex].value === 'hold' && firstIndex < lastIndex))
     firstIndex += 1;
   const endsInPurpose =
-    isExercise &&
-    lastIndex === coreLastIndex + 1 &&
-    isOneOf(run[lastIndex], 'warm_up cool_down finisher');
-  return run.slice(firstIndex, endsInPurpose ? lastIndex : lastIndex + 1);
+    isExercise && run.slice(coreLastIndex + 1, lastIndex + 1).every(describesPurpose);
+  return run.slice(firstIndex, (endsInPurpose ? coreLastIndex : lastIndex) + 1);
 }
 
 /** Cuts the name out of a run of words: "then do some goblet squats nice and slow". */

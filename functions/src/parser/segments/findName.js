@@ -1,6 +1,6 @@
 import { rankHeading } from '../headers/headings.js';
-import { getDepthAfter, isQuantity, isWord } from '../terms.js';
-import { ADVICE_WORDS, PROSE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
+import { getDepthAfter, isContentWord, isQuantity, isWord } from '../terms.js';
+import { ADVICE_WORDS, PROSE_WORDS, SET_LABEL_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { createName, extractName } from './extractName.js';
 
@@ -64,8 +64,11 @@ export function findName(terms, text) {
   return chosen && includeLeadingNumber(chosen, terms, text);
 }
 
-function describesVariant(words) {
-  const variantCount = words.filter(({ value }) => VARIANT_WORDS.has(value)).length;
+function describesVariant(words, isInsideName) {
+  const variantCount =
+    isInsideName && !hasAnyOf(words, SET_LABEL_WORDS) && words.some(isContentWord)
+      ? 1
+      : words.filter(({ value }) => VARIANT_WORDS.has(value)).length;
   const isShort =
     words.length <= Math.min(MAX_VARIANT_WORDS, variantCount * MAX_WORDS_PER_VARIANT_WORD);
   return (
@@ -74,14 +77,20 @@ function describesVariant(words) {
 }
 
 /** Extends `name` over a variant that follows it: "Row (cable)", "Curl - EZ bar". */
-export function includeVariant(name, terms) {
+export function includeVariant(name, terms, text) {
   const startIndex = terms.indexOf(name.terms.at(-1)) + 1;
   const isBracketed = terms[startIndex]?.type === 'open';
   if (!isBracketed && !isOneOf(terms[startIndex], '- ,')) return name;
   let endIndex = startIndex + 1;
   while (isWord(terms[endIndex]) || (isBracketed && isOneOf(terms[endIndex], ', -'))) endIndex += 1;
   const isUnclosed = isBracketed && terms[endIndex]?.type !== 'close';
-  if (isUnclosed || !describesVariant(terms.slice(startIndex + 1, endIndex))) return name;
+  // In "Frogger - baby — 2x10", another separator ends the name, so the hyphen is part of it.
+  const isInsideName =
+    text[terms[startIndex].start] === '-' &&
+    /[:–—]/.test(text[terms[endIndex]?.start]) &&
+    isQuantity(terms[endIndex + 1]);
+  if (isUnclosed || !describesVariant(terms.slice(startIndex + 1, endIndex), isInsideName))
+    return name;
   return {
     ...name,
     terms: [...name.terms, ...terms.slice(startIndex, endIndex + (isBracketed ? 1 : 0))],

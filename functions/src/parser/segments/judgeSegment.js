@@ -27,9 +27,6 @@ const MAX_PLAIN_LINE_WORDS = 16;
 const SOFT_ADVICE_WORDS = createWordSet(
   "add hit can will we'll you'll should could would swap instead",
 );
-const EXAMPLE_WORDS = createWordSet(`
-  alternative alternatives alternatively sub substitute scale scaled e.g. example note notes tip tips
-`);
 
 const isSentenceEnd = (term) => isOneOf(term, '. ! ?');
 const isProseWord = (term) => isContentWord(term) && PROSE_WORDS.has(term.value);
@@ -53,12 +50,22 @@ function listTermsBetweenNameAndValue({ terms, name }, value) {
   return terms.filter((term) => term.start > from.start && term.start < to.start);
 }
 
+/** "Rest 90s on big lifts, 45s on others" and "push close to failure" are about every exercise. */
+function explainsEffort({ terms, name }) {
+  const values = terms.filter(isValue);
+  const [{ label, start }] = values;
+  const startsWithEffort = ['rest', 'rpe', 'rir'].includes(label) && start < name.terms[0].start;
+  return (
+    values.every(({ value }) => value === 'failure') || (startsWithEffort && !hasScheme(terms))
+  );
+}
+
 function judgeUnknownName(segment, leadIn) {
   const { terms, name } = segment;
   if (hasAnyOf(name.terms, NON_EXERCISE_WORDS)) return 'remark';
   const isPlain = leadIn.length === 0 && countContentWords(name.terms) <= MAX_NAME_WORDS;
   if (hasScheme(terms)) return isPlain ? 'exercise' : 'unsure';
-  if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace')) return 'remark';
+  if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps')) return 'remark';
   const isBrief =
     name.terms.length <= MAX_SHORT_NAME_WORDS && countOtherWords(segment) <= MAX_LEAD_IN_WORDS;
   const hasPlainVolume = terms.some(
@@ -114,9 +121,9 @@ export function judgeSegment(segment) {
   if (hasAnyOf(leadIn, HISTORY_WORDS) && (isAdvice || leadIn.length > 1)) return 'remark';
   if (adviceWords.length > 0 && (name.certainty === 'unknown' || !terms.some(isVolume)))
     return 'remark';
+  if (!name.entry && explainsEffort(segment)) return 'remark';
   if (name.certainty === 'unknown') return judgeUnknownName(segment, leadIn);
-  if (isAdvice)
-    return hasScheme(terms) && !isOneOf(adviceWords[0], EXAMPLE_WORDS) ? 'unsure' : 'remark';
+  if (isAdvice) return hasScheme(terms) ? 'unsure' : 'remark';
   if (hasScheme(terms)) return leadIn.length > 2 * MAX_LEAD_IN_WORDS ? 'unsure' : 'exercise';
   return isTalkAboutExercise(segment, leadIn) ? 'remark' : 'exercise';
 }

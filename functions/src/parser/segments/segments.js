@@ -64,6 +64,7 @@ export function splitIntoSegments(allTerms, text) {
     segment.name = lateName ?? segment.name;
     segment.terms.push(...terms);
   });
-  for (const segment of segments) segment.name &&= includeVariant(segment.name, segment.terms);
+  for (const segment of segments)
+    segment.name &&= includeVariant(segment.name, segment.terms, text);
   return segments;
 }

@@ -13,7 +13,10 @@ function isDecimalComma(tokens, index) {
   const [whole, , fraction, next] = tokens.slice(index, index + 4);
   const isMeasured = !['sets', 'reps', undefined].includes(UNITS.get(next?.value)?.unit);
   if (isMeasured) return fraction.value.length === 1 || isOneOf(fraction, '25 50 75');
-  const isRepPair = isTimes(tokens[index - 1]) && Number(whole.value) <= MAX_PAIRED_REPS;
+  const isRepPair =
+    isTimes(tokens[index - 1]) &&
+    !isOneOf(tokens[index - 2], '6 8 10 12') &&
+    Number(whole.value) <= MAX_PAIRED_REPS;
   return isOneOf(fraction, '5 25 75') && !isRepPair && whole.value !== fraction.value;
 }
 

@@ -1,6 +1,6 @@
-import { createTerm, isQuantity, isWord } from '../terms.js';
+import { createTerm, isContentWord, isQuantity, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
-import { applyLabels } from './labels.js';
+import { applyLabels, expandLabelInitials } from './labels.js';
 import { resolveNumberForms } from './numberForms.js';
 import { convertNumberWords } from './numberWords.js';
 import { mergePhrases } from './phrases.js';
@@ -9,6 +9,7 @@ import { readQuantities } from './quantities.js';
 import { mergeSides } from './sides.js';
 
 const PASSES = [
+  expandLabelInitials,
   mergeSides,
   mergePhrases,
   convertNumberWords,
@@ -40,6 +41,8 @@ function resolveByNeighbours(term, index, terms) {
       return isWord(next) && !isOneOf(next, 'only for or and to')
         ? createTerm('word', term.value, term)
         : term;
+    case 'oh':
+      return isContentWord(next) ? createTerm('word', 'overhead', term) : term;
     case 'each':
       return isWord(next) && !isQuantity(previous) ? createTerm('word', term.value, term) : term;
     default:

@@ -1,4 +1,4 @@
-import { isQuantity, isTimes, isWord } from '../terms.js';
+import { isNumber, isQuantity, isTimes, isWord } from '../terms.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_GAP_TERMS = 5;
@@ -18,6 +18,7 @@ const PREFIX_LABELS = createWordMap({
   cap: 'cap',
 });
 
+const LABELS_BY_INITIAL = createWordMap({ sets: 's', reps: 'r', weight: 'w' });
 const TIME_UNITS = ['seconds', 'm'];
 const UNITS_BY_LABEL = {
   sets: ['sets'],
@@ -109,6 +110,19 @@ function readSuffixLabel(terms, quantityIndex) {
   const isTime = quantity.unit || (word.value === 'off' && hasAnyOf(terms.slice(0, index), 'on'));
   const isRest = isTime && isRestSuffix(terms, index) && fitsLabel(quantity, 'rest');
   return isRest ? { label: 'rest', quantityIndex, lastIndex: skipRestScope(terms, index) } : null;
+}
+
+/** Spells out the initials of "S: 3 R: 10 W: 14kg". Alone, "R: 60" is a rest and "w 20" a load. */
+export function expandLabelInitials(tokens) {
+  const initials = tokens.filter(
+    (token, index) =>
+      LABELS_BY_INITIAL.has(token.value) &&
+      token.isSpaced &&
+      isNumber(tokens[index + (isOneOf(tokens[index + 1], ': =') ? 2 : 1)]),
+  );
+  if (hasAnyOf(initials, 's') && hasAnyOf(initials, 'r'))
+    for (const token of initials) token.value = LABELS_BY_INITIAL.get(token.value);
+  return tokens;
 }
 
 /** Merges labels such as "rest", "RPE" and "Sets:" into the quantity that they describe. */

@@ -14,7 +14,7 @@ const UNIT_ROWS = [
   ['dumbbells', 1, "'s"],
   ['percent', 1, '% percent'],
   ['seconds', 1, `s sec secs second seconds seg sek " ''`],
-  ['seconds', 60, "min mins minute minutes minute's mn '"],
+  ['seconds', 60, "min mins minute minutes minute's mn mint mints minutos '"],
   ['seconds', 3600, 'h hr hrs hour hours'],
   ['meters', 1, 'meter meters metre metres mtr mtrs'],
   ['meters', 1000, 'km kms kilometer kilometers kilometre kilometres'],
