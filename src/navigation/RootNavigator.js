@@ -16,6 +16,7 @@ import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { getLinking } from './linking';
 import RoleLayout from './RoleLayout';
 import { getRoleRoutes } from './routes';
+import ScreenErrorBoundary from './ScreenErrorBoundary';
 import TabNavigator from './TabNavigator';
 
 // Already the default on phones. On the web it takes inactive screens out of the focus order.
@@ -40,7 +41,13 @@ function renderScreens(account) {
     <>
       <Stack.Screen name="Home" component={TabNavigator} />
       {getRoleRoutes(account.role).stackRoutes.map(({ name, title, component }) => (
-        <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title }}
+          layout={(props) => <ScreenErrorBoundary {...props} />}
+        />
       ))}
     </>
   );

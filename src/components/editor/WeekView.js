@@ -6,7 +6,7 @@ import Button from '../common/Button';
 import Column from '../common/Column';
 import { getContentStyle } from '../common/Screen';
 import DayCard from './DayCard';
-import ProgramHeading from './ProgramHeading';
+import ProgramHeading from '../program/ProgramHeading';
 import WeekCard from './WeekCard';
 import WeekTabs from './WeekTabs';
 
@@ -22,7 +22,11 @@ export default function WeekView({ children, ...editorProps }) {
 
   const overview = (
     <Column gap="md">
-      <ProgramHeading program={program} onPressEdit={() => onOpen('details')} />
+      <ProgramHeading
+        program={program}
+        notes={program.notes}
+        onPressEdit={() => onOpen('details')}
+      />
       {children}
       <WeekTabs
         weeks={program.weeks}

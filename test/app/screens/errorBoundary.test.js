@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import Avatar from '../../../src/components/common/Avatar';
+import { useEndedLinksQuery } from '../../../src/hooks/chat/useEndedLinksQuery';
 import {
   hasText,
   pressButtons,
@@ -11,15 +12,20 @@ import {
 } from '../support/renderApp';
 
 jest.mock('../../../src/components/common/Avatar');
+jest.mock('../../../src/hooks/chat/useEndedLinksQuery');
 
 setUpAppTests();
 
-/** Opens Settings, whose Avatar throws, and then reopens the app from the error boundary. */
-async function crashAndReopen() {
+function makeMockThrow(mockFunction) {
   console.error.mockImplementationOnce(() => {});
-  Avatar.mockImplementation(() => {
+  mockFunction.mockImplementation(() => {
     throw new Error('Simulated render failure');
   });
+}
+
+/** Opens Settings, whose Avatar throws, and then reopens the app from the error boundary. */
+async function crashAndReopen() {
+  makeMockThrow(Avatar);
   await pressElement(screen.getByLabelText('Settings'));
   expect(hasText('Something went wrong')).toBe(true);
   await pressButtons('Reopen Chalkpost');
@@ -47,4 +53,15 @@ test('typed text is still in the composer after a crash', async () => {
   await crashAndReopen();
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Running late');
+});
+
+test('a stacked screen that crashes can still be left', async () => {
+  await renderApp('client', 'chat');
+  makeMockThrow(useEndedLinksQuery);
+  await pressButtons('Past chats');
+  expect(hasText('Something went wrong')).toBe(true);
+
+  await pressButtons('Back');
+
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
 });

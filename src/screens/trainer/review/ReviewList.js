@@ -7,7 +7,7 @@ import ChipGroup from '../../../components/common/ChipGroup';
 import Column from '../../../components/common/Column';
 import ReviewRow from '../../../components/review/ReviewRow';
 import ReviewStatusBar from '../../../components/review/ReviewStatusBar';
-import ReviewTitleRow from '../../../components/review/ReviewTitleRow';
+import ProgramHeading from '../../../components/program/ProgramHeading';
 import SourcePanel from '../../../components/review/SourcePanel';
 import { SIZES, SPACING } from '../../../constants/theme';
 import { useIsWide } from '../../../context/ThemeContext';
@@ -78,7 +78,7 @@ export default function ReviewList({ program, flags, onRename, ...rowProps }) {
           key={weekIndex}
           data={weekRows}
           renderItem={({ item: { key, ...row } }) => <ReviewRow {...row} {...rowProps} />}
-          ListHeaderComponent={<ReviewTitleRow program={program} onRename={onRename} />}
+          ListHeaderComponent={<ProgramHeading program={program} onPressEdit={onRename} />}
           ListHeaderComponentStyle={styles.title}
           contentContainerStyle={styles.rows}
           initialNumToRender={12}

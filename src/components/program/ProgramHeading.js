@@ -1,10 +1,12 @@
 import { formatProgramSize, summarizeProgram } from '@chalkpost/domain/editing/library';
+import { formatCount } from '@chalkpost/domain/format';
+import { listSlots } from '@chalkpost/domain/programs';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 
-export default function ProgramHeading({ program, onPressEdit }) {
+export default function ProgramHeading({ program, notes, onPressEdit }) {
   return (
     <Row>
       <Column gap="xs" flex={1}>
@@ -12,11 +14,12 @@ export default function ProgramHeading({ program, onPressEdit }) {
           {program.title}
         </AppText>
         <AppText variant="small" tone="secondary">
-          {formatProgramSize(summarizeProgram(program))}
+          {formatProgramSize(summarizeProgram(program))} ·{' '}
+          {formatCount(listSlots(program).length, 'exercise')}
         </AppText>
-        {program.notes ? (
+        {notes ? (
           <AppText variant="small" tone="secondary" numberOfLines={3}>
-            {program.notes}
+            {notes}
           </AppText>
         ) : null}
       </Column>

@@ -1,0 +1,16 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import CrashState from '../components/common/CrashState';
+import Screen from '../components/common/Screen';
+
+function CrashedScreen(fallbackProps) {
+  return (
+    <Screen title="Chalkpost">
+      <CrashState actionLabel="Try again" {...fallbackProps} />
+    </Screen>
+  );
+}
+
+/** Keeps the back button working when one stacked screen cannot render its data. */
+export default function ScreenErrorBoundary({ children }) {
+  return <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>;
+}
