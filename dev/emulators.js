@@ -10,7 +10,3 @@ export const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   NO_UPDATE_NOTIFIER: '1',
 };
-
-export function getCallableUrl(functionName) {
-  return `http://${EMULATOR_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1/${functionName}`;
-}

@@ -48,7 +48,7 @@ export function createDatabaseService({ auth, firestore }) {
     }
   }
 
-  async function send(sendRequest, timeoutMs = REQUEST_TIMEOUT_MS) {
+  async function sendWithTimeout(sendRequest, timeoutMs = REQUEST_TIMEOUT_MS) {
     try {
       return await pTimeout(sendWithValidToken(sendRequest), { milliseconds: timeoutMs });
     } catch (error) {
@@ -57,8 +57,11 @@ export function createDatabaseService({ auth, firestore }) {
   }
 
   // Unlike setDoc, a transaction fails when offline instead of waiting in a memory-only queue.
-  function commit(applyWrites, timeoutMs) {
-    return send(() => runTransaction(firestore, applyWrites, { maxAttempts: 1 }), timeoutMs);
+  function commitWrites(applyWrites, timeoutMs) {
+    return sendWithTimeout(
+      () => runTransaction(firestore, applyWrites, { maxAttempts: 1 }),
+      timeoutMs,
+    );
   }
 
   return {
@@ -78,25 +81,27 @@ export function createDatabaseService({ auth, firestore }) {
 
     async read(source) {
       const getSnapshot = isDocumentPath(source.path) ? getDocFromServer : getDocsFromServer;
-      return toResult(await send(() => getSnapshot(toReference(firestore, source))));
+      return toResult(await sendWithTimeout(() => getSnapshot(toReference(firestore, source))));
     },
 
     /** Returns `{ documents, nextCursor }`; `nextCursor` is null after the last page. */
     async readPage(source, cursor) {
-      const snapshot = await send(() => getDocsFromServer(toReference(firestore, source, cursor)));
+      const snapshot = await sendWithTimeout(() =>
+        getDocsFromServer(toReference(firestore, source, cursor)),
+      );
       const nextCursor = snapshot.size === source.limit ? snapshot.docs.at(-1) : null;
       return { documents: toResult(snapshot), nextCursor };
     },
 
     write(path, fields, { merge = false, timeoutMs } = {}) {
-      return commit(async (transaction) => {
+      return commitWrites(async (transaction) => {
         transaction.set(doc(firestore, path), toStoredFields(fields), { merge });
       }, timeoutMs);
     },
 
     /** Atomically stores `getNext(currentDocumentOrNull)`. A null result writes nothing. */
     update(path, getNext) {
-      return commit(async (transaction) => {
+      return commitWrites(async (transaction) => {
         const reference = doc(firestore, path);
         const next = getNext(toDocument(await transaction.get(reference)));
         if (next) transaction.set(reference, toStoredFields(next));
@@ -104,7 +109,7 @@ export function createDatabaseService({ auth, firestore }) {
     },
 
     remove(path) {
-      return commit(async (transaction) => {
+      return commitWrites(async (transaction) => {
         transaction.delete(doc(firestore, path));
       });
     },
