@@ -21,6 +21,18 @@ export function getDayOffsets(days, startDate) {
   );
 }
 
+/** Returns what the trainer wrote on the rest days that fall on `date`, or ''. */
+export function getRestDayNotes({ weeks, startDate }, date) {
+  const offset = countDaysBetween(startDate, date);
+  if (offset < 0) return '';
+  const { days } = weeks[Math.floor(offset / 7) % weeks.length];
+  const dayOffsets = getDayOffsets(days, startDate);
+  return days
+    .filter((day, index) => day.isRest && day.notes && dayOffsets[index] === offset % 7)
+    .map((day) => day.notes)
+    .join('\n');
+}
+
 /** Builds the calendar of an Assignment, which the link stores so that status needs no program. */
 export function createSchedule({ id, programId, title, weeks, startDate, sentAt }) {
   const workouts = weeks.flatMap(({ days }, weekIndex) => {
@@ -43,10 +55,37 @@ export function createSchedule({ id, programId, title, weeks, startDate, sentAt 
   };
 }
 
-/** Appends `nextSchedule`. Earlier schedules are served until it starts; later ones are dropped. */
+/** Stamps `plannedOn` on the workouts that an edit added or moved; they were not due before it. */
+function reviseSchedule(previousSchedule, nextSchedule, today) {
+  const previousById = new Map(previousSchedule.workouts.map((item) => [item.dayId, item]));
+  const workouts = nextSchedule.workouts.map((workout) => {
+    const previous = previousById.get(workout.dayId);
+    return previous?.offset === workout.offset
+      ? { ...previous, ...workout }
+      : { ...workout, plannedOn: today };
+  });
+  return { ...nextSchedule, workouts };
+}
+
+/**
+ * Adds `nextSchedule`. Earlier schedules are served until it starts. Later ones are dropped, unless
+ * it is an edit (the same program and start date) and they have not started.
+ */
 export function appendSchedule(schedules, nextSchedule, today) {
+  const { programId, startDate } = nextSchedule;
+  const edited = schedules.find(
+    (item) => item.programId === programId && item.startDate === startDate,
+  );
+  const earlierSchedules = schedules.filter((item) => item.startDate < startDate);
+  const queuedSchedules = schedules.filter(
+    (item) => item.startDate > startDate && item.startDate > today,
+  );
+  const laterSchedules = edited
+    ? [reviseSchedule(edited, nextSchedule, today), ...queuedSchedules]
+    : [nextSchedule];
+
   const oldestDate = addDays(today, -SCHEDULE_RETENTION_DAYS);
-  return [...schedules.filter(({ startDate }) => startDate < nextSchedule.startDate), nextSchedule]
+  return [...earlierSchedules, ...laterSchedules]
     .map((schedule, index, all) => ({ ...schedule, replacedOn: all[index + 1]?.startDate ?? null }))
     .filter(({ replacedOn }) => replacedOn === null || replacedOn > oldestDate);
 }
@@ -85,20 +124,20 @@ function listScheduleWorkouts(schedule, fromDate, toDate) {
 
   const workouts = [];
   for (let cycle = firstCycle; cycle <= lastCycle; cycle += 1) {
-    for (const { dayId, name, offset: cycleOffset } of schedule.workouts) {
+    for (const { dayId, name, offset: cycleOffset, plannedOn = startDate } of schedule.workouts) {
       const offset = cycle * 7 + cycleOffset;
       if (offset < firstOffset || offset > lastOffset) continue;
       const weekIndex = Math.floor(offset / 7);
       // The key omits the assignment id, so completion marks survive a re-sent edit.
       const key = `${addDays(startDate, weekIndex * 7)}_${dayId}`;
       const date = addDays(startDate, offset);
-      workouts.push({ key, date, weekIndex, assignmentId, dayId, name });
+      workouts.push({ key, date, weekIndex, assignmentId, dayId, name, plannedOn });
     }
   }
   return workouts;
 }
 
-/** Lists `{ key, date, weekIndex, assignmentId, dayId, name }` for an inclusive date range. */
+/** Lists the workouts of an inclusive date range. */
 export function listWorkouts(schedules, fromDate, toDate) {
   return schedules.flatMap((schedule) => listScheduleWorkouts(schedule, fromDate, toDate));
 }

@@ -28,7 +28,9 @@ export function listMarkedWorkouts({ schedules, completions, today }, fromDate, 
     if (date >= today) return 'upcoming';
     return supersededDates.has(date) ? 'done' : 'missed';
   }
-  return workouts.map((workout) => ({ ...workout, mark: getMark(workout) }));
+  return workouts
+    .map((workout) => ({ ...workout, mark: getMark(workout) }))
+    .filter(({ mark, date, plannedOn }) => mark === 'done' || date >= plannedOn);
 }
 
 /** Returns the first workout after `today` that is not done, or null. */

@@ -48,7 +48,7 @@ export function getSendEffect(link, { programId, startDate }, now) {
   return {
     isUpdate,
     isRestart: ownSchedules.length > 0 && !isUpdate,
-    replacedTitles: [...new Set(otherTitles)],
+    replacedTitles: isUpdate ? [] : [...new Set(otherTitles)],
   };
 }
 

@@ -100,3 +100,10 @@ test.describe('workout', { tag: '@gym' }, () => {
     await expect(getSetCheckbox(page, 'Squat set 1')).not.toBeChecked();
   });
 });
+
+test("a rest day shows the trainer's note", { tag: '@gym' }, async ({ openApp, client, today }) => {
+  const program = buildProgram('Day 1: rest - foam roll and ice the knee\nDay 2: Squat 3x5 100kg');
+  await seedAssignment(client, program, today);
+  const page = await openApp(client);
+  await expect(getText(page, 'foam roll and ice the knee')).toBeVisible();
+});

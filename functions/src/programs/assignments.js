@@ -28,15 +28,19 @@ export function storeAssignment(linkId, trainerId, assignment) {
     if (await readDocument(assignmentsRef.doc(id), transaction)) return { link, isNew: false };
 
     // Every send reads and writes the link, so this query needs no lock of its own.
-    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId))) {
-      transaction.update(assignmentsRef.doc(previous.id), { status: 'replaced' });
+    const today = getDateInZone(assignment.sentAt, link.summary.timeZone);
+    const schedules = appendSchedule(link.schedules, createSchedule(assignment), today);
+    // After an edit of a running program, the program that is queued behind it stays active.
+    const getStatus = (assignmentId) =>
+      assignmentId === schedules.at(-1).assignmentId ? 'active' : 'replaced';
+
+    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId), transaction)) {
+      transaction.update(assignmentsRef.doc(previous.id), { status: getStatus(previous.id) });
     }
     transaction.create(
       assignmentsRef.doc(id),
-      addFormatVersion({ ...fields, clientId: link.clientId, status: 'active' }),
+      addFormatVersion({ ...fields, clientId: link.clientId, status: getStatus(id) }),
     );
-    const today = getDateInZone(assignment.sentAt, link.summary.timeZone);
-    const schedules = appendSchedule(link.schedules, createSchedule(assignment), today);
     transaction.update(getLinkRef(linkId), { schedules });
     return { link, isNew: true };
   });

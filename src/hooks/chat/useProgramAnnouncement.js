@@ -11,7 +11,9 @@ export function useProgramAnnouncement() {
   const [announcedId, setAnnouncedId] = useStoredState('announcedAssignmentId');
 
   useEffect(() => {
-    const schedule = link?.schedules.at(-1);
+    const [schedule] = [...(link?.schedules ?? [])].sort(
+      (left, right) => right.sentAt - left.sentAt,
+    );
     if (!schedule || schedule.assignmentId === announcedId) return;
     setAnnouncedId(schedule.assignmentId);
     const hasTrainedSince = link.summary.completions.some(

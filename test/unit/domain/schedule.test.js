@@ -5,6 +5,7 @@ import {
   appendSchedule,
   getActiveSchedule,
   getDayOffsets,
+  getRestDayNotes,
   listWorkouts,
 } from '@chalkpost/domain/schedule';
 import fc from 'fast-check';
@@ -103,4 +104,24 @@ test('no date is served by two assignments, in whatever order they start', () =>
     }),
     { ...PROPERTY_OPTIONS, numRuns: 40 },
   );
+});
+
+test('an edit of the running program keeps the queued one', () => {
+  const queued = { ...buildMonWedFri('2027-03-08', 'queued'), programId: 'other' };
+  const schedules = appendSchedule(
+    [buildMonWedFri(), queued],
+    buildMonWedFri(MONDAY, 'edit'),
+    '2027-03-06',
+  );
+  assert.deepEqual(
+    schedules.map(({ assignmentId }) => assignmentId),
+    ['edit', 'queued'],
+  );
+});
+
+test("a rest day's notes show on its weekday, in every repeat", () => {
+  const days = [buildDay('mon', 1), buildDay('tue', 2, { isRest: true, notes: 'Foam roll' })];
+  const assignment = { weeks: [{ days }], startDate: MONDAY };
+  const notes = ['2027-03-09', '2027-03-10'].map((date) => getRestDayNotes(assignment, date));
+  assert.deepEqual(notes, ['Foam roll', '']);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listWorkouts } from '@chalkpost/domain/schedule';
+import { appendSchedule, listWorkouts } from '@chalkpost/domain/schedule';
 import { findNextWorkout, getClientStatus } from '@chalkpost/domain/status';
 import fc from 'fast-check';
 import { buildCompletion, buildDay, buildMonWedFri, buildSchedule, MONDAY } from './fixtures.js';
@@ -49,6 +49,17 @@ test('a backdated replacement does not turn trained days into misses', () => {
   const replacement = buildSchedule([[buildDay('newMon', 1), buildDay('newWed', 3)]], MONDAY);
   const completions = [buildCompletion(mondayWorkout), buildCompletion(wednesdayWorkout)];
   assert.equal(getStatus({ schedules: [replacement], completions }), 'onTrack');
+});
+
+test('days that an edit adds are not missed before the edit', () => {
+  const original = [buildSchedule([[buildDay('fri', 5)]], MONDAY)];
+  const edited = appendSchedule(original, buildMonWedFri(), '2027-03-04');
+  assert.equal(getStatus({ schedules: edited }), 'onTrack');
+});
+
+test('an edit keeps the days that were already missed', () => {
+  const edited = appendSchedule(schedules, buildMonWedFri(), '2027-03-04');
+  assert.equal(getStatus({ schedules: edited }), 'behind');
 });
 
 test('the next workout skips one that was done early', () => {

@@ -63,12 +63,16 @@ test('another start date is a restart', () => {
   assert.equal(getEffect([[weekly, '2027-01-04']], TODAY).isRestart, true);
 });
 
-test('an update reports the queued program that it replaces', () => {
+test('an update replaces no queued program', () => {
   const sends = [
     [weekly, '2027-01-04'],
     [other, '2027-01-11'],
   ];
-  assert.deepEqual(getEffect(sends, '2027-01-04').replacedTitles, ['Other']);
+  assert.deepEqual(getEffect(sends, '2027-01-04').replacedTitles, []);
+});
+
+test('a new program reports the queued program that it replaces', () => {
+  assert.deepEqual(getEffect([[other, '2027-01-11']], TODAY).replacedTitles, ['Other']);
 });
 
 test('a program that ends before the start date is not replaced', () => {

@@ -4,9 +4,7 @@ import { findNextWorkout } from '@chalkpost/domain/status';
 import { listMissedWorkouts, listWeekWorkouts } from '@chalkpost/domain/workout/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, useState } from 'react';
-import Card from '../../../components/common/Card';
 import EmptyState from '../../../components/common/EmptyState';
-import ListRow from '../../../components/common/ListRow';
 import MissedWorkoutsCard from '../../../components/workout/MissedWorkoutsCard';
 import TrainingStats from '../../../components/workout/TrainingStats';
 import WeekStrip from '../../../components/workout/WeekStrip';
@@ -15,6 +13,7 @@ import { isDeepEqual } from '../../../utils/isDeepEqual';
 import { openTab } from '../../../utils/navigation';
 import CheckInDueCard from '../checkIn/CheckInDueCard';
 import ProgramCard from './ProgramCard';
+import RestDayCard from './RestDayCard';
 import ScheduledWorkoutCard from './ScheduledWorkoutCard';
 import TodayFrame from './TodayFrame';
 import WorkoutButton from './WorkoutButton';
@@ -62,14 +61,7 @@ function TodayAgenda({ calendar, trainerName, timeZone }) {
         />
       )}
       {schedule && workouts.length === 0 && (
-        <Card>
-          <ListRow
-            icon="moon"
-            tone="info"
-            title="Rest day"
-            subtitle="Nothing is planned. Recover well."
-          />
-        </Card>
+        <RestDayCard linkId={linkId} schedule={schedule} date={date} />
       )}
       {workouts.map((workout) => (
         <ScheduledWorkoutCard
