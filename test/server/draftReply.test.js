@@ -51,7 +51,7 @@ test('the context holds the program, the logged sets and the next workout', asyn
     recentExercises: [
       { name: 'Squat', kind: 'weighted', unit: 'kg', date: MONDAY, isDeload: false, sets },
     ],
-    nextWorkout: { name: 'Legs', date: '2026-03-09' },
+    nextWorkout: { name: 'Legs', date: MONDAY },
   });
 });
 

@@ -1,8 +1,10 @@
-import { getDateInZone } from '@chalkpost/domain/dates';
+import { addDays, getDateInZone } from '@chalkpost/domain/dates';
 import { listSlots } from '@chalkpost/domain/programs';
 import { getScheduleOn } from '@chalkpost/domain/schedule';
 import { listSessionExercises } from '@chalkpost/domain/sessions';
 import { findNextWorkout } from '@chalkpost/domain/status';
+import { convertFromKg } from '@chalkpost/domain/units';
+import { getExerciseUnit } from '@chalkpost/domain/workout/sessionUnits';
 import { getLinkRef, getProfileRef, listDocuments, readDocument } from '../database.js';
 import { buildNewestMessagesQuery, buildNewestSessionsQuery } from '../queries.js';
 
@@ -31,16 +33,24 @@ async function listProgramExercises(link, today) {
   return [...exercisesByName.values()];
 }
 
+/** The server does not know the client's locale, but a load typed in kg has at most two decimals. */
+function inferTypedUnit(sets) {
+  return sets.some(({ loadKg }) => loadKg && convertFromKg(loadKg, 'kg') !== loadKg) ? 'lb' : 'kg';
+}
+
 function listLoggedExercises(session, preferredUnit) {
   return listSessionExercises(session)
     .filter(({ sets }) => sets.length > 0)
-    .map(({ name, kind, target, sets }) => ({
-      name,
-      kind,
-      unit: preferredUnit ?? target?.loadUnit ?? 'kg',
+    .map((exercise) => ({
+      name: exercise.name,
+      kind: exercise.kind,
+      unit: getExerciseUnit(session, exercise, {
+        preferredUnit,
+        defaultUnit: inferTypedUnit(exercise.sets),
+      }),
       date: session.date,
       isDeload: session.isDeload,
-      sets: sets.map(({ reps, loadKg, seconds, distanceM }) => ({
+      sets: exercise.sets.map(({ reps, loadKg, seconds, distanceM }) => ({
         reps,
         loadKg,
         seconds,
@@ -58,7 +68,12 @@ export async function loadReplyContext(link, now) {
     listDocuments(buildNewestSessionsQuery(link.clientId, link.id, RECENT_SESSION_COUNT)),
     readDocument(getProfileRef(link.clientId)),
   ]);
-  const workout = findNextWorkout({ schedules, completions: summary.completions, today });
+  // Counted from yesterday, so that today's workout is next until it is done.
+  const workout = findNextWorkout({
+    schedules,
+    completions: summary.completions,
+    today: addDays(today, -1),
+  });
   return {
     clientName: link.clientName,
     today,
