@@ -1,6 +1,6 @@
 import { addDays, formatDate, getWeekStart } from '../dates.js';
 import { convertFromKg } from '../units.js';
-import { getNextVersionTime } from './versions.js';
+import { getNextVersionTime } from '../versions.js';
 
 export const DEFAULT_TEMPLATE = {
   questions: [

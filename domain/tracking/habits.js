@@ -1,6 +1,6 @@
 // A "period" is the span in which a habit is due once: a day, or a week from Monday to Sunday.
 import { addDays, getDateInZone, getWeekStart, listDates } from '../dates.js';
-import { getNextVersionTime } from './versions.js';
+import { getNextVersionTime } from '../versions.js';
 
 /** Streaks are counted from at most this many of the newest entries. */
 export const RECENT_ENTRY_COUNT = 300;

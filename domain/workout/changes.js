@@ -3,14 +3,11 @@
 import { findExercise, getExerciseKey } from '../exercises/index.js';
 import { formatSetLog } from '../format.js';
 import { getSetKey, listLoggedSets } from '../sessions.js';
+import { getNextVersionTime } from '../versions.js';
 import { pickSetValues } from './setValues.js';
 
 const MAX_IDLE_MS = 3 * 3_600_000;
-
-/** An edit must outrank the version that it replaces, even if the clock was set back. */
-function getNextUpdatedAt(entry, now) {
-  return Math.max(now, (entry?.updatedAt ?? 0) + 1);
-}
+const MAX_WARM_UP_MS = 30 * 60_000;
 
 function createChange(session, entryKey, label, fields) {
   const patch = { ...session, notes: null, exerciseKeys: [], exercises: {}, sets: {}, ...fields };
@@ -25,8 +22,22 @@ export function createStartChange(session) {
   return createChange(session, 'start', `${session.dayName}, started`, session);
 }
 
+/**
+ * Returns the changes to store for the first `change` of `session`. A workout that was opened long
+ * before, only to look at it, starts with that change.
+ */
+export function listFirstChanges(session, change, { now, today }) {
+  const [firstSet] = listLoggedSets(change.patch);
+  const startedAt = now - (firstSet?.seconds ?? 0) * 1000;
+  const start = startedAt - session.startedAt > MAX_WARM_UP_MS ? { startedAt, date: today } : {};
+  return [
+    createStartChange({ ...session, ...start }),
+    { ...change, patch: { ...change.patch, ...start } },
+  ];
+}
+
 export function createCommentChange(session, comment, now) {
-  const fields = { comment, updatedAt: getNextUpdatedAt(session, now) };
+  const fields = { comment, updatedAt: getNextVersionTime(now, session.updatedAt) };
   return createChange(
     session,
     'comment',
@@ -45,7 +56,11 @@ export function createFinishChange(session, now) {
 
 export function createExerciseChange(session, slotId, fields, now) {
   const current = session.exercises[slotId];
-  const exercise = { ...current, ...fields, updatedAt: getNextUpdatedAt(current, now) };
+  const exercise = {
+    ...current,
+    ...fields,
+    updatedAt: getNextVersionTime(now, current?.updatedAt),
+  };
   const label = appendComment(`${exercise.name}, changed`, exercise.comment);
   return createChange(session, `exercise:${slotId}`, label, { exercises: { [slotId]: exercise } });
 }
@@ -76,7 +91,7 @@ export function createSetChange(
     ...pickSetValues(values),
     isRemoved,
     loggedAt: current && !current.isRemoved ? current.loggedAt : now,
-    updatedAt: getNextUpdatedAt(current, now),
+    updatedAt: getNextVersionTime(now, current?.updatedAt),
   };
   const label = `${exercise.name}, set ${setIndex + 1}: ${isRemoved ? 'removed' : formatSetLog(set, unit)}`;
   return createChange(session, `set:${setKey}`, label, {

@@ -1,5 +1,5 @@
 import { getCheckInWeek } from '@chalkpost/domain/tracking/checkIns';
-import { keepNewestVersions } from '@chalkpost/domain/tracking/versions';
+import { keepNewestVersions } from '@chalkpost/domain/versions';
 import { buildCheckInsQuery } from '../../services/queries/tracking';
 import { useAccount } from '../auth/useAccount';
 import { useLiveQuery } from '../common/useLiveQuery';

@@ -5,7 +5,7 @@ import {
   getFirstKnownDate,
   getStreak,
 } from '@chalkpost/domain/tracking/habits';
-import { keepNewestVersions } from '@chalkpost/domain/tracking/versions';
+import { keepNewestVersions } from '@chalkpost/domain/versions';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getDeviceTimeZone } from '../../services/DeviceService';

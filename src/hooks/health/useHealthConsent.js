@@ -1,6 +1,6 @@
 import { RefusalError } from '@chalkpost/domain/refusal';
 import { applyConsentChange, listSharedTypes } from '@chalkpost/domain/tracking/consent';
-import { getNextVersionTime } from '@chalkpost/domain/tracking/versions';
+import { getNextVersionTime } from '@chalkpost/domain/versions';
 import { useMutation } from '@tanstack/react-query';
 import { HEALTH_TYPE_DETAILS } from '../../constants/healthTypes';
 import { useServices } from '../../context/ServicesContext';

@@ -1,6 +1,6 @@
 import { getDateInZone } from '@chalkpost/domain/dates';
 import { createSession, listLoggedSets } from '@chalkpost/domain/sessions';
-import { createStartChange } from '@chalkpost/domain/workout/changes';
+import { listFirstChanges } from '@chalkpost/domain/workout/changes';
 import { mergeSessionList } from '@chalkpost/domain/workout/merge';
 import { isInProgress } from '@chalkpost/domain/workout/totals';
 import { useIsFocused } from '@react-navigation/native';
@@ -13,6 +13,11 @@ import { useOutbox, useOutboxItems } from '../common/useOutbox';
 import { useStoredState } from '../common/useStoredState';
 
 const ignoreChange = () => true;
+
+function readClock() {
+  const now = Date.now();
+  return { now, today: getDateInZone(now, getDeviceTimeZone()) };
+}
 
 function selectPatches({ outbox }) {
   return outbox
@@ -57,20 +62,21 @@ export function useSessionWriter() {
     unchangedSessionId: unchangedSession?.id ?? null,
 
     startSession({ linkId, workout, assignment }) {
-      const now = Date.now();
-      const today = getDateInZone(now, getDeviceTimeZone());
-      setUnchangedSession(createSession({ linkId, workout, assignment, today, now }));
+      setUnchangedSession(createSession({ linkId, workout, assignment, ...readClock() }));
     },
 
     discardUnchangedSession: () => setUnchangedSession(null),
 
     /** Resolves once `change` (domain/workout/changes.js) is stored on the device. */
     async saveChange(change) {
-      if (unchangedSession?.id === change.patch.id) {
-        await outbox.enqueue(createSessionItem(createStartChange(unchangedSession)));
-        setUnchangedSession(null);
+      if (unchangedSession?.id !== change.patch.id) {
+        await outbox.enqueue(createSessionItem(change));
+        return;
       }
-      await outbox.enqueue(createSessionItem(change));
+      for (const firstChange of listFirstChanges(unchangedSession, change, readClock())) {
+        await outbox.enqueue(createSessionItem(firstChange));
+      }
+      setUnchangedSession(null);
     },
   };
 }

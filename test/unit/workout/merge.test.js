@@ -6,6 +6,7 @@ import {
   createFinishChange,
   createStartChange,
   createSwapChange,
+  listFirstChanges,
 } from '@chalkpost/domain/workout/changes';
 import { mergeSessionList, planSessionWrite } from '@chalkpost/domain/workout/merge';
 import {
@@ -100,4 +101,17 @@ test('a repeated patch writes nothing', () => {
 test("a start that arrives after a set adds the day's notes", () => {
   const { document } = planSessionWrite(null, [buildSetChange(session).patch]);
   assert.equal(planSessionWrite(document, [session]).document.notes, 'Warm up first');
+});
+
+test('a workout that was opened hours earlier starts with its first set', () => {
+  const now = session.startedAt + 5 * 3_600_000;
+  const changes = listFirstChanges(session, buildSetChange(session, { now }), {
+    now,
+    today: session.date,
+  });
+  const [merged] = mergeSessionList(
+    [],
+    changes.map(({ patch }) => patch),
+  );
+  assert.equal(merged.startedAt, now);
 });
