@@ -11,12 +11,12 @@ import { initializeFirebase } from './src/services/FirebaseService';
 if (MISSING_SETTING_NAMES.length > 0) {
   registerRootComponent(() => <MissingSettingsScreen names={MISSING_SETTING_NAMES} />);
 } else {
-  const firebase = initializeFirebase(FIREBASE_SETTINGS);
+  const coreServices = createCoreServices(initializeFirebase(FIREBASE_SETTINGS));
   const services = {
-    ...createCoreServices(firebase),
+    ...coreServices,
     billing: null,
     health: createHealthReader(),
-    mediaStore: createFirestoreMediaStore(firebase),
+    mediaStore: createFirestoreMediaStore(coreServices.database),
     push: createDevicePush(),
   };
   registerRootComponent(() => <App services={services} />);

@@ -1,12 +1,10 @@
 import { Bytes } from 'firebase/firestore';
-import { createDatabaseService } from '../src/services/DatabaseService';
 import { createMissingPhotoError, toJpegUri } from '../src/utils/photos';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 /** A MediaStore that keeps each JPEG in one Firestore document, under the app's security rules. */
-export function createFirestoreMediaStore(firebase) {
-  const database = createDatabaseService(firebase);
+export function createFirestoreMediaStore(database) {
   return {
     /** The file's `linkId` names the link whose trainer may read it. Resolves to a storagePath. */
     async upload({ base64, linkId }, path) {

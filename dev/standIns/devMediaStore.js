@@ -8,8 +8,8 @@ async function failUpload() {
 }
 
 /** Delegates to the MediaStore that the dev panel selects with `backendSetting`. */
-export function createDevMediaStore({ firebase, storage }) {
-  const firestoreStore = createFirestoreMediaStore(firebase);
+export function createDevMediaStore({ database, storage }) {
+  const firestoreStore = createFirestoreMediaStore(database);
   const backends = {
     firestore: firestoreStore,
     fileSystem: createFileSystemMediaStore(),

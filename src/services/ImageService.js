@@ -6,6 +6,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { deleteTemporaryImage } from './PhotoFileService';
 
 const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
@@ -59,7 +60,8 @@ async function renderWithinSize(context, maxSidePx) {
 async function encodeWithinBytes(renderedImage, maxBytes) {
   for (const compress of JPEG_QUALITIES) {
     const options = { format: SaveFormat.JPEG, compress, base64: true };
-    const { base64, width, height } = await renderedImage.saveAsync(options);
+    const { uri, base64, width, height } = await renderedImage.saveAsync(options);
+    deleteTemporaryImage(uri);
     if (base64.length * BYTES_PER_BASE64_CHARACTER <= maxBytes) return { base64, width, height };
   }
   throw new RefusalError('photo-too-large', 'This photo is too large', 'Crop it and try again.');

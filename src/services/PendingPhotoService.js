@@ -3,7 +3,7 @@ import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX, MAX_THUMBNAIL_LENGTH } from '@chalk
 import { toJpegUri } from '../utils/photos';
 import { createId } from './DeviceService';
 import { compressImage } from './ImageService';
-import { openPhotoDirectory } from './PhotoFileService';
+import { deleteTemporaryImage, openPhotoDirectory } from './PhotoFileService';
 
 const FULL_SIZE_LIMITS = { maxSidePx: MAX_PHOTO_SIDE_PX, maxBytes: MAX_PHOTO_BYTES };
 const THUMBNAIL_LIMITS = {
@@ -23,6 +23,7 @@ export async function savePendingPhoto(userId, image) {
   const directory = openUserDirectory(userId);
   await directory.write(`${id}-full`, base64);
   await directory.write(`${id}-thumbnail`, thumbnail.base64);
+  deleteTemporaryImage(image.uri);
   return { id, width, height };
 }
 

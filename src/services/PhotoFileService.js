@@ -27,3 +27,8 @@ export function openPhotoDirectory(directoryName) {
     },
   };
 }
+
+/** Deletes the copy that the picker or the compressor left in the app's cache. */
+export function deleteTemporaryImage(uri) {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}

@@ -9,3 +9,7 @@ export function openPhotoDirectory(directoryName) {
     clear: async () => delMany((await keys()).filter((key) => key.startsWith(prefix))),
   };
 }
+
+export function deleteTemporaryImage(uri) {
+  URL.revokeObjectURL(uri);
+}

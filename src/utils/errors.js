@@ -8,6 +8,9 @@ export class ConnectionError extends Error {
   }
 }
 
+/** The server was unreachable before an upload began, so the failure uses up no attempt. */
+export class OfflineError extends ConnectionError {}
+
 /** Returns the `{ message, detail }` that the user sees for `error`. */
 export function describeError(error) {
   if (error instanceof RefusalError) return { message: error.message, detail: error.detail };

@@ -11,7 +11,7 @@ const NO_PHOTOS = [];
 export function useDraftPhotos() {
   const { id: userId, linkId } = useAccount();
   const outbox = useOutbox();
-  const [storedPhotos, setStoredPhotos] = useStoredState('checkInDraftPhotos', NO_PHOTOS);
+  const [storedPhotos, setStoredPhotos] = useStoredState(`checkInDraftPhotos:${linkId}`, NO_PHOTOS);
   // A submission that was interrupted leaves photos in the draft that are already queued.
   const queuedIds = useOutboxItems(({ kind }) => kind === 'photo').map(({ payload }) => payload.id);
   const unqueuedPhotos = storedPhotos.filter(({ id }) => !queuedIds.includes(id));

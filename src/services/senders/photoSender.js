@@ -1,4 +1,5 @@
 import { photoPayloadSchema } from '@chalkpost/domain/schemas/trackingPayloads';
+import { ConnectionError, OfflineError } from '../../utils/errors';
 import { createMissingPhotoError, toJpegUri } from '../../utils/photos';
 import { deletePendingPhoto, readPendingPhoto } from '../PendingPhotoService';
 import { buildPhotoQuery } from '../queries/tracking';
@@ -10,10 +11,15 @@ function getMediaPath(userId, photoId) {
   return `users/${userId}/media/${photoId}`;
 }
 
+/** Covers a network with no internet access, which the device reports as connected. */
+function rethrowAsOffline(error) {
+  throw error instanceof ConnectionError ? new OfflineError(error) : error;
+}
+
 async function uploadPhoto(photo, { database, mediaStore, userId }) {
   const photoQuery = buildPhotoQuery(userId, photo.id);
   // An earlier attempt may have finished, and deleted the files, without being recorded.
-  if (await database.read(photoQuery)) return;
+  if (await database.read(photoQuery).catch(rethrowAsOffline)) return;
 
   const base64 = await readPendingPhoto(userId, photo.id, 'full');
   const thumbnailBase64 = await readPendingPhoto(userId, photo.id, 'thumbnail');

@@ -1,4 +1,4 @@
-import { ConnectionError, describeError } from '../../utils/errors';
+import { ConnectionError, describeError, OfflineError } from '../../utils/errors';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -60,7 +60,7 @@ export function createSendQueue({
 
   async function handleFailure(batch, error) {
     // A failure while offline or after sign-out says nothing about the item.
-    if (!canSend()) throw error;
+    if (!canSend() || error instanceof OfflineError) throw error;
     if (error instanceof ConnectionError) {
       await recordOutcome(batch.slice(0, 1), countFailedAttempt);
       throw error;

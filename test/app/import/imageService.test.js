@@ -1,7 +1,9 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { compressImage, pickImages } from '../../../src/services/ImageService';
+import { deleteTemporaryImage } from '../../../src/services/PhotoFileService';
 
+jest.mock('../../../src/services/PhotoFileService');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -18,6 +20,7 @@ const FULL_QUALITY_BYTES = 3000;
 function mockDecodedImage(size) {
   const saveAsync = async ({ compress }) => ({
     ...size,
+    uri: 'file:///cache/compressed.jpg',
     base64: Buffer.alloc(FULL_QUALITY_BYTES * compress).toString('base64'),
   });
   const context = {
@@ -55,4 +58,11 @@ test('the highest quality within maxBytes is used', async () => {
   mockDecodedImage({ width: 800, height: 600 });
   const { base64 } = await compressImage(IMAGE, { maxSidePx: 1600, maxBytes: 2000 });
   expect(Buffer.byteLength(base64, 'base64')).toBe(1500);
+});
+
+test('the compressed copy does not stay in the cache', async () => {
+  mockDecodedImage({ width: 800, height: 600 });
+  deleteTemporaryImage.mockClear();
+  await compressImage(IMAGE, { maxSidePx: 1600, maxBytes: FULL_QUALITY_BYTES });
+  expect(deleteTemporaryImage).toHaveBeenCalledWith('file:///cache/compressed.jpg');
 });

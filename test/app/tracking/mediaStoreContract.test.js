@@ -1,15 +1,12 @@
 import { createFirestoreMediaStore } from '../../../adapters/firestoreMediaStore';
 import { createFileSystemMediaStore } from '../../../dev/standIns/devMediaStoreFileSystem';
 import { createId } from '../../../src/services/DeviceService';
-
-jest.mock('../../../src/services/DatabaseService', () => ({
-  createDatabaseService: () => require('./createFakeDatabase').createFakeDatabase(),
-}));
+import { createFakeDatabase } from './createFakeDatabase';
 
 const FILE = { base64: '/9j/4AAQSkZJRg==', linkId: 'L' };
 
 describe.each([
-  ['Firestore', createFirestoreMediaStore],
+  ['Firestore', () => createFirestoreMediaStore(createFakeDatabase())],
   ['file system', createFileSystemMediaStore],
 ])('the %s MediaStore', (name, createStore) => {
   let store;

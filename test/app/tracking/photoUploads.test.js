@@ -16,6 +16,7 @@ jest.mock('../../../src/services/ImageService', () => ({
 jest.useFakeTimers();
 
 const TEN_MINUTES_MS = 600_000;
+const PICKED_IMAGE = { uri: 'content://picked' };
 
 let context;
 let storage;
@@ -49,7 +50,7 @@ beforeEach(async () => {
   const upload = jest.fn((file, path) => database.write(path, file).then(() => path));
   context = { userId: createId(), database, mediaStore: { upload, remove: database.remove } };
   storage = createMemoryStorage();
-  photo = { ...(await savePendingPhoto(context.userId, {})), linkId: 'L', takenAt: 1 };
+  photo = { ...(await savePendingPhoto(context.userId, PICKED_IMAGE)), linkId: 'L', takenAt: 1 };
   isOnline = true;
 });
 
@@ -62,6 +63,12 @@ test('a failing upload is refused after three retries', async () => {
 
 test('being offline uses up no attempts', async () => {
   isOnline = false;
+  await enqueueAndWait(await startOutbox(), photo);
+  expect(items[0]).toMatchObject({ syncState: 'pending', attemptCount: 0 });
+});
+
+test('a network without internet access uses up no attempts', async () => {
+  context.database.read = () => Promise.reject(new ConnectionError());
   await enqueueAndWait(await startOutbox(), photo);
   expect(items[0]).toMatchObject({ syncState: 'pending', attemptCount: 0 });
 });
