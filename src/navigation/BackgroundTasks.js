@@ -8,6 +8,7 @@ import { useEndedLinkCleanup } from '../hooks/links/useEndedLinkCleanup';
 import { useSubscriptionSync } from '../hooks/plans/useBilling';
 
 function ClientTasks() {
+  useTimeZoneSync();
   useHealthSync();
   // Caches the habits, so that their tab works offline even if it has never been opened.
   useOwnHabitsQuery();
@@ -17,7 +18,6 @@ function ClientTasks() {
 /** Runs the effects that last as long as a user with a role is signed in. */
 export default function BackgroundTasks({ navigation }) {
   const { role } = useAccount();
-  useTimeZoneSync();
   useEndedLinkCleanup();
   useSubscriptionSync();
   useNotifications(navigation);

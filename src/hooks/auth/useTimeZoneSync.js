@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { getDeviceTimeZone } from '../../services/DeviceService';
 import { useIsOnline } from '../common/useIsOnline';
 import { useNow } from '../common/useNow';
@@ -8,13 +8,18 @@ const CHECK_INTERVAL_MS = 600_000;
 
 /** Keeps the profile in the device's time zone, in which the trainer sees the client's status. */
 export function useTimeZoneSync() {
-  const storedTimeZone = useProfileQuery().data?.timeZone;
-  const { mutate: updateProfile } = useUpdateProfile();
-  const isOnline = useIsOnline();
+  const profile = useProfileQuery().data;
+  const updateProfile = useUpdateProfile();
+  const canSync = useIsOnline() && Boolean(profile);
   const checkTime = useNow(CHECK_INTERVAL_MS);
 
-  useEffect(() => {
+  // The stored zone is not a dependency: two devices in different zones would overwrite each other
+  // without end.
+  const syncTimeZone = useEffectEvent(() => {
     const timeZone = getDeviceTimeZone();
-    if (isOnline && storedTimeZone && storedTimeZone !== timeZone) updateProfile({ timeZone });
-  }, [isOnline, storedTimeZone, updateProfile, checkTime]);
+    if (profile.timeZone !== timeZone) updateProfile.mutate({ timeZone });
+  });
+  useEffect(() => {
+    if (canSync) syncTimeZone();
+  }, [canSync, checkTime]);
 }
