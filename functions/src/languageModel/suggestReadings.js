@@ -1,3 +1,4 @@
+import { splitLines } from '@chalkpost/domain/review/sourceLines';
 import { slotContentSchema } from '@chalkpost/domain/schemas/program';
 import { convertToKg } from '@chalkpost/domain/units';
 import * as z from 'zod';
@@ -33,7 +34,7 @@ function listUnreadLines({ weeks, lines }, text) {
   const guessedLineNumbers = new Set(
     slots.flatMap((slot) => [slot.line, ...(slot.lineNumbers ?? [])]),
   );
-  const textLines = text.split(/\r\n|\r|\n/);
+  const textLines = splitLines(text);
   return lines
     .filter(({ role, number }) => role === 'flagged' && !guessedLineNumbers.has(number))
     .map(({ number }) => ({ number, text: textLines[number - 1] }))

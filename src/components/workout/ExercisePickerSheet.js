@@ -1,3 +1,4 @@
+import { matchesQuery } from '@chalkpost/domain/search';
 import { formatRelativeDate } from '@chalkpost/domain/dates';
 import { useState } from 'react';
 import AppText from '../common/AppText';
@@ -17,9 +18,7 @@ export default function ExercisePickerSheet({
   onClose,
 }) {
   const [searchText, setSearchText] = useState('');
-  const matches = exercises.filter(({ name }) =>
-    name.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const matches = exercises.filter(({ name }) => matchesQuery([name], searchText));
   return (
     <BottomSheet title="Choose an exercise" onClose={onClose}>
       <TextField

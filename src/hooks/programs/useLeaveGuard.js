@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** While `isEnabled`, holds back any action that closes the screen, until `leave` or `stay`. */
+/** While `isEnabled`, holds back any action that closes the screen, until it is confirmed. */
 export function useLeaveGuard(isEnabled) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -9,8 +9,8 @@ export function useLeaveGuard(isEnabled) {
 
   return {
     isBlocking: blockedAction !== null,
-    stay: () => setBlockedAction(null),
-    leave() {
+    cancelLeave: () => setBlockedAction(null),
+    confirmLeave() {
       setBlockedAction(null);
       navigation.dispatch(blockedAction);
     },

@@ -22,7 +22,7 @@ function throwSingleRefusal(results) {
  * `startDatesByLinkId` overrides `startDate`. The refusal of an only client is the mutation's
  * `error`. A plan refusal opens the Paywall and sets no `error`.
  */
-export function useSendProgram() {
+export function useSendProgram({ onSuccess } = {}) {
   const { api } = useServices();
   const navigation = useNavigation();
   const writeProgram = useProgramWriter();
@@ -60,6 +60,7 @@ export function useSendProgram() {
 
   const mutation = useMutation({
     mutationFn: sendProgram,
+    onSuccess,
     onError(error) {
       if (isPlanRefusal(error)) navigation.navigate('Paywall');
     },

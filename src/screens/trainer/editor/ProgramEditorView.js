@@ -26,7 +26,7 @@ export default function ProgramEditorView({ programId, savedProgram, onAssign })
 
   function handleDiscard() {
     editor.discardDraft();
-    leaveGuard.leave();
+    leaveGuard.confirmLeave();
   }
 
   const footer = (
@@ -74,9 +74,9 @@ export default function ProgramEditorView({ programId, savedProgram, onAssign })
         <LeaveDialog
           isSaving={saveMutation.isPending}
           error={saveError}
-          onSave={() => saveProgram(leaveGuard.leave)}
+          onSave={() => saveProgram(leaveGuard.confirmLeave)}
           onDiscard={handleDiscard}
-          onCancel={leaveGuard.stay}
+          onCancel={leaveGuard.cancelLeave}
         />
       )}
     </Screen>

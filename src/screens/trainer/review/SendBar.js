@@ -33,7 +33,6 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
   const isWide = useIsWide();
   const isOnline = useIsOnline();
   const linksQuery = useActiveLinksQuery();
-  const send = useSendProgram();
   const [linkId, setLinkId] = useState(initialLinkId);
   const [chosenDate, setChosenDate] = useState(null);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -47,16 +46,21 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
   const openSheet = () => setIsChoosing(true);
 
   function handleSuccess() {
-    openTab(navigation, 'Clients');
-    navigation.navigate('ClientDetail', { linkId: link.id });
+    if (navigation.isFocused()) {
+      openTab(navigation, 'Clients');
+      navigation.navigate('ClientDetail', { linkId: link.id });
+    }
     showToast(`Sent to ${firstName}`);
     onSent();
   }
 
+  // Unlike a callback given to `mutate`, this one also runs if the trainer has left the screen.
+  const send = useSendProgram({ onSuccess: handleSuccess });
+
   function handleSend() {
     setIsChoosing(false);
     const request = { program, linkIds: [link.id], startDate: dateProps.value };
-    send.mutate(request, { onSuccess: handleSuccess });
+    send.mutate(request);
   }
 
   function handleInvite() {
