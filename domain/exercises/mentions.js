@@ -4,6 +4,8 @@ import { locateWords } from './words.js';
 
 const MAX_NAME_WORDS = 5;
 
+const CONNECTING_WORDS = new Set(['a', 'and', 'in', 'the', 'to']);
+
 // Compact keys that name an exercise on their own but rarely do inside a sentence.
 const EVERYDAY_KEYS = new Set(
   `arnold bicycle butterfly calf chin clean cycle dead du farmer getup goodmorning hammer hang
@@ -38,6 +40,14 @@ export function matchWordSpans(values) {
     index = match.endIndex;
   }
   return matches;
+}
+
+/** Tells whether any word of `text` occurs in a catalogue name, as "cable" and "wall" do. */
+export function hasExerciseWord(text) {
+  const { vocabulary } = getCatalogue();
+  return locateWords(text).some(
+    ({ value }) => !CONNECTING_WORDS.has(value) && vocabulary.has(correctSpelling(value)),
+  );
 }
 
 /** Returns the entries named within `text`, in order, each with `matchedText` and its `offset`. */

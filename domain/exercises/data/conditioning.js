@@ -26,7 +26,7 @@ Heavy bag | other timed | boxing, bag work`,
     pattern: 'cardio',
     joints: ['knee', 'ankle', 'hip'],
     rows: `
-Run | none timed | running
+Run | none timed | running, ran, parkrun
 Jog | none timed | jogging
 Treadmill | machine timed | treadmill run
 Tempo run | none timed

@@ -48,6 +48,7 @@ Negative pull-up | bar | eccentric pull up
 Neutral grip pull-up | bar
 Wide grip pull-up | bar
 Jumping pull-up | bar
+High pull-up | bar | explosive pull up
 Weighted pull-up | bar weighted
 Weighted chin-up | bar weighted | weighted chin
 Chest to bar pull-up | bar | chest to bar, c2b, ctb

@@ -28,6 +28,8 @@ export const DOUBTS = {
   unknownName: createGuess('Check whether this is an exercise.'),
   impliedRun: createGuess('This gives a distance but no activity. Check that it is a run.'),
   crossedOut: createGuess('Part of this line is crossed out.'),
+  maybeInRounds: createGuess('Check whether this is part of the rounds above it.'),
+  sharedLoad: createGuess('Check whether the load above this list is meant for this exercise.'),
   openRounds: createGuess('The number of rounds is open. Check how many sets to log.'),
   missingPrescription: createGap('This exercise has no sets, reps or time.'),
   missingReps: createGap('The reps or time are missing.'),

@@ -1,4 +1,12 @@
-import { hasScheme, isSetCount, isVolume, sliceText, takeUntil } from './terms.js';
+import {
+  hasScheme,
+  isSetCount,
+  isTimes,
+  isVolume,
+  isWeight,
+  sliceText,
+  takeUntil,
+} from './terms.js';
 import { ADVICE_WORDS } from './vocabulary.js';
 
 const MAX_SKIPPED_NOTES = 4;
@@ -14,8 +22,17 @@ export function hasVolume(exercise) {
   return exercise.parts.some(({ terms }) => terms.some(isVolume));
 }
 
-export function hasOwnSets(exercise) {
-  return exercise.parts.some(({ terms }) => hasScheme(terms) || terms.some(isSetCount));
+/** The only product of "50m carry 2x16kg" is a pair of weights. */
+function multipliesOnlyWeights(terms) {
+  const index = terms.findIndex(isTimes);
+  const isPair = terms[index - 1]?.amount?.min === 2 && isWeight(terms[index + 1]);
+  return isPair && terms.findLastIndex(isTimes) === index && terms.filter(isVolume).length > 1;
+}
+
+export function hasOwnSets({ parts }) {
+  return parts.some(
+    ({ terms }) => terms.some(isSetCount) || (hasScheme(terms) && !multipliesOnlyWeights(terms)),
+  );
 }
 
 export function isNameOnly(statement) {

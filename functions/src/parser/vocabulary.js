@@ -88,5 +88,5 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
 /** Labels of facts about a program: "Format: two 25-minute routines". */
 export const METADATA_WORDS = createWordSet(`
   structure format order range overview summary schedule split guideline profile focus why how title
-  description tags labels date duration frequency equipment level goal goals bodyweight
+  description tags labels date duration frequency equipment level goal goals bodyweight needed muscles groups targets
 `);

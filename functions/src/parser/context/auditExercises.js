@@ -1,9 +1,18 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
+import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { splitBefore } from '../../reading/arrays.js';
 import { DOUBTS } from '../doubts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
-import { hasOwnSets, hasVolume, isExercise, isNameOnly, isSibling, toNote } from '../statements.js';
-import { isContentWord, isValue } from '../terms.js';
+import {
+  findNextIndex,
+  hasOwnSets,
+  hasVolume,
+  isExercise,
+  isNameOnly,
+  isSibling,
+  toNote,
+} from '../statements.js';
+import { isContentWord, isValue, sliceText } from '../terms.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 
 const MAX_LEAD_IN_WORDS = 2;
@@ -47,6 +56,21 @@ function isLoneUnknownName(statements, index) {
   return !isExercise(previous) && !(isExercise(next) && isSibling(next.line, line));
 }
 
+/** "Advanced: 4x12" shares no word with any exercise, nor its punctuation with its neighbours. */
+function hasImplausibleName(statements, index) {
+  const exercise = statements[index];
+  const { name, line, headingRank } = exercise;
+  if (name.certainty !== 'unknown' || headingRank !== null) return false;
+  if (hasExerciseWord(sliceText(line.text, name.terms))) return false;
+  const isWrittenAlike = (other) =>
+    isExercise(other) &&
+    other.line.listStyle === line.listStyle &&
+    other.line.text.includes(':') === line.text.includes(':') &&
+    hasOwnSets(other) === hasOwnSets(exercise);
+  const [previous, next] = [statements[index - 1], statements[findNextIndex(statements, index)]];
+  return previous?.type !== 'day' && ![previous, next].some(isWrittenAlike);
+}
+
 function startsProgram(statement, isInProse) {
   const { type, rank, name, block, isChatty } = statement;
   if (type === 'exercise')
@@ -60,18 +84,25 @@ export function auditExercises(statements) {
   const startIndex = statements.findIndex((statement) =>
     startsProgram(statement, inProse.has(statement)),
   );
+  const exercises = statements.filter(isExercise);
+  const areNamesKnown = exercises.filter(({ name }) => name.entry).length > exercises.length / 2;
   const hasDays = !isExercise(statements[startIndex]);
   return statements.map((statement, index) => {
     if (!isExercise(statement)) return statement;
     const { name, line, parts, block, weeklyVariants } = statement;
     const isOneLine = parts.length === 1 && !block && !weeklyVariants;
-    const isDoubtful = hasDays && (inProse.has(statement) || !hasVolume(statement));
+    const standsApart =
+      line.headingStyle !== null && line.headingStyle !== statements[startIndex]?.line.headingStyle;
+    const isDoubtful =
+      (hasDays || standsApart) && (inProse.has(statement) || !hasVolume(statement));
     if (index < startIndex && isOneLine && (isDoubtful || isLoneUnknownName(statements, index))) {
       const mayBeWork = (hasOwnSets(statement) || name.entry) && !line.headingStyle;
       const isTitle = index < MAX_TITLE_LINES && isNameOnly(statement);
       return toNote(statement, mayBeWork && !isTitle ? DOUBTS.maybeComment : null);
     }
     if (inProse.has(statement)) statement.doubts.push(DOUBTS.maybeComment);
+    else if (areNamesKnown && hasImplausibleName(statements, index))
+      statement.doubts.push(DOUBTS.unknownName);
     return statement;
   });
 }

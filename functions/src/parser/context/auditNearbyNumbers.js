@@ -1,28 +1,14 @@
 // A line that became a note may hold the very number that the exercises beside it lack.
 import { DOUBTS } from '../doubts.js';
-import { hasOwnSets, isExercise, listTermsBeforeAdvice } from '../statements.js';
+import { isExercise, listTermsBeforeAdvice } from '../statements.js';
 import { hasScheme, isIntensity, isSetCount, isTimes, isValue, isWeight } from '../terms.js';
 import { NON_EXERCISE_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
+import { listUncounted } from './valueFacts.js';
 
 const UNREAD_TYPES = createWordSet('note heading unclear rest');
 
-const lacksSetCount = (statement) =>
-  isExercise(statement) &&
-  statement.parts.length === 1 &&
-  !hasOwnSets(statement) &&
-  !statement.block?.terms.some(isValue);
-
-/** Returns the unbroken list of exercises without sets that touches the statement at `index`. */
-function listUncounted(statements, index, step) {
-  const exercises = [];
-  for (let position = index + step; lacksSetCount(statements[position]); position += step) {
-    const laterLine = statements[Math.max(position, position - step)].line;
-    if (exercises.length > 0 && laterLine.followsBlank) break;
-    exercises.push(statements[position]);
-  }
-  return exercises;
-}
+const lacksRounds = ({ block }) => !block?.terms.some(isValue);
 
 function listAffectedExercises(statements, index) {
   const [previous, statement] = [statements[index - 1], statements[index]];
@@ -36,9 +22,9 @@ function listAffectedExercises(statements, index) {
   }
   if (!terms.some(isSetCount) && !terms.some(isTimes) && !hasAnyOf(terms, 'rounds')) return [];
   const below = listUncounted(statements, index, 1);
-  return below.length > 0 || statement.type === 'heading'
-    ? below
-    : listUncounted(statements, index, -1);
+  if (below.length > 0 || statement.type === 'heading') return below.filter(lacksRounds);
+  const above = listUncounted(statements, index, -1).filter(lacksRounds);
+  return above.length > 1 ? above : [];
 }
 
 /** Flags the exercises beside a set count, further sets or a load that reached none of them. */

@@ -3,6 +3,7 @@ import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { recognizeExercise } from '../segments/recognition.js';
 import {
   findNextIndex,
+  hasVolume,
   isExercise,
   isNestedUnder,
   isSibling,
@@ -15,6 +16,7 @@ import { hasAnyOf, isOneOf } from '../wordSet.js';
 const NEARBY_TERM_COUNT = 5;
 const MAX_AUDITED_TERMS = 60;
 const MAX_LIST_ITEM_WORDS = 6;
+const MAX_BARE_NAME_WORDS = 1;
 
 function isCounted({ offset, matchedText }, terms) {
   const start = terms[0].start + offset;
@@ -50,18 +52,30 @@ function auditNote(note, exercise) {
   if (!exercise || note.isGeneral || note.type === 'heading') return null;
   if (hasScheme(terms) && !line.followsBlank) return DOUBTS.maybeComment;
   const isCue = isNestedUnder(line, exercise.line) || line === exercise.line;
-  return !isCue && (startsWithBodyPart(terms) || listsExercises(terms, mentions))
-    ? DOUBTS.vague
+  if (isCue) return null;
+  if (startsWithBodyPart(terms) || listsExercises(terms, mentions)) return DOUBTS.vague;
+  const isOnlyName =
+    note.fallback?.name.terms.length === note.terms?.length && terms.length <= MAX_BARE_NAME_WORDS;
+  return note.fallback &&
+    isOnlyName &&
+    isSibling(line, exercise.line) &&
+    exercise.parts.length === 1 &&
+    hasVolume(exercise)
+    ? DOUBTS.unknownName
     : null;
 }
 
 /** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
 function auditHeading(statements, index, exercise) {
   const { line, rank, terms } = statements[index];
-  if (!exercise || rank > HEADING_RANKS.muscle || !isSibling(line, exercise.line)) return null;
+  if (!exercise || !isSibling(line, exercise.line)) return null;
   const next = statements[findNextIndex(statements, index)];
   const headsNothing = !isExercise(next) && next?.type !== 'columns' && next?.type !== 'heading';
-  const isListItem = line.listStyle !== '' && isExercise(next) && isSibling(next.line, line);
+  const isListItem =
+    rank < HEADING_RANKS.workout &&
+    line.listStyle !== '' &&
+    isExercise(next) &&
+    isSibling(next.line, line);
   const givesAdvice = startsWithBodyPart(terms) && hasAnyOf(terms, ADVICE_WORDS);
   return headsNothing || (isListItem && next.line !== line) || givesAdvice ? DOUBTS.vague : null;
 }

@@ -8,14 +8,29 @@ const SEQUEL_PATTERN = /^(?:then|after|finish|end with|cash.?out|buy.?out)|cool.
 const ASIDE_TYPES = createWordSet('note rest unclear columns');
 
 /** A list ends where its indentation does, or at a blank line unless all its items have one. */
-function leavesList(line, block, members) {
+function leavesList({ type, line }, block, members) {
   if (block.isInline) return line !== block.line;
   const [first, last] = [members[0], members.at(-1)];
   if (!first || line === last.line) return false;
-  if (isNestedUnder(first.line, block.line) && !isNestedUnder(line, block.line)) return true;
-  if (members.length > 1 && SEQUEL_PATTERN.test(line.text) && !SEQUEL_PATTERN.test(last.line.text))
+  if (
+    type === 'note' &&
+    line.text.endsWith(':') &&
+    block.line.text.endsWith(':') &&
+    !isNestedUnder(line, block.line)
+  )
     return true;
-  return line.followsBlank && !(first.line.followsBlank && last.line.followsBlank);
+  const isOutdented = isNestedUnder(first.line, block.line) && !isNestedUnder(line, block.line);
+  if (isOutdented && (type !== 'note' || line.headingStyle)) return true;
+  if (
+    type !== 'note' &&
+    members.length > 1 &&
+    SEQUEL_PATTERN.test(line.text) &&
+    !SEQUEL_PATTERN.test(last.line.text)
+  )
+    return true;
+  const isSecondItem =
+    first === last && line.listStyle !== '' && line.listStyle === first.line.listStyle;
+  return line.followsBlank && !last.line.followsBlank && !isSecondItem;
 }
 
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
@@ -37,7 +52,7 @@ function listMembersAfter(statements, index) {
   const members = [];
   for (let position = index + 1; position < statements.length; position += 1) {
     const statement = statements[position];
-    if (leavesList(statement.line, block, members)) break;
+    if (leavesList(statement, block, members)) break;
     if (ASIDE_TYPES.has(statement.type) || (statement.type === 'heading' && members.length === 0))
       continue;
     if (!isExercise(statement)) break;

@@ -1,10 +1,11 @@
 import { DOUBTS } from '../doubts.js';
 import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
-import { isExercise, toNote, toUnclear } from '../statements.js';
+import { findNextIndex, isExercise, toNote, toUnclear } from '../statements.js';
 import { createTerm, hasScheme, isValue } from '../terms.js';
 import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import { findMembers, listMembersBefore, listUnprescribed } from './blockMembers.js';
+import { listUncounted } from './valueFacts.js';
 
 const MAX_STACKED_BLOCK_LINES = 3;
 
@@ -69,6 +70,19 @@ function convertEmptyBlock(statement) {
     : toNote(statement);
 }
 
+/** Flags the exercises without sets that continue the list after the last of `members`. */
+function flagLeftOut(statements, index, members) {
+  const lastIndex = statements.indexOf(members.at(-1), index);
+  if (lastIndex < 0 || statements[index].isInline) return;
+  const leftOut = listUncounted(statements, findNextIndex(statements, lastIndex) - 1, 1);
+  const following = statements[statements.indexOf(leftOut.at(-1), lastIndex) + 1];
+  const isOwnList =
+    following?.type === 'block' || statements[lastIndex + 1]?.line.text.endsWith(':');
+  if (leftOut.length < 2 || isOwnList) return;
+  for (const { doubts } of leftOut.filter(({ name }) => name.entry?.kind !== 'timed'))
+    doubts.push(DOUBTS.maybeInRounds);
+}
+
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */
 export function assignBlocks(statements) {
   const result = [];
@@ -82,6 +96,7 @@ export function assignBlocks(statements) {
     }
     const block = createBlock(statement, members, statements[index + members.length + 1]);
     for (const member of members) member.block = block;
+    if (statement.terms.some(isValue)) flagLeftOut(statements, index, members);
   });
   return result;
 }

@@ -19,6 +19,7 @@ import {
   labelsFurtherSets,
   lacksSets,
   logsSet,
+  statesSets,
 } from './valueFacts.js';
 
 const givesLoad = (terms) => terms.some((term) => term.type === 'at' || isIntensity(term));
@@ -103,7 +104,7 @@ export function classifyValues(statements, index, open) {
   if (givesVolume(terms))
     return followsNameList ? 'block' : classifyVolume(statement, surroundings);
   if (givesCount(terms))
-    return isStacked && !hasOwnSets(open) && !headsList ? 'continuation' : 'block';
+    return isStacked && !statesSets(open) && !headsList ? 'continuation' : 'block';
   return open &&
     !isWordy(terms) &&
     !terms.some(({ evidence, label }) => evidence === 'weak' && !label)

@@ -10,11 +10,11 @@ import {
   toNote,
   toUnclear,
 } from '../statements.js';
-import { hasScheme, isValue, isVolume } from '../terms.js';
+import { hasScheme, isQuantity, isSetCount, isValue, isVolume } from '../terms.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
-import { givesSessionLength, lacksSets } from './valueFacts.js';
+import { givesSessionLength, listUncounted } from './valueFacts.js';
 
 const MAX_LINES_PER_EXERCISE = 60;
 
@@ -58,17 +58,17 @@ function listSchemes(terms) {
 /** Finds the terms of a longer remark that the list beside it lacks: its rounds, or "3x10". */
 function findListValuesInNote(statements, index) {
   const { type, terms } = statements[index];
-  if (type !== 'note' || !terms) return null;
-  const bordersList = (isMember) => {
-    const isListed = (position) =>
-      lacksSets(statements, position) && isMember(statements[position]);
-    return [1, -1].some((step) => isListed(index + step) && isListed(index + 2 * step));
-  };
-  const schemes = bordersList(isNameOnly) ? listSchemes(terms) : [];
-  if (schemes.length === 1 && (speaksOfSeveralExercises(terms) || hasAnyOf(terms, 'each')))
-    return schemes[0];
-  const units = hasAnyOf(terms, 'repeat through circuit') ? ['rounds', 'times'] : ['rounds'];
-  const counts = terms.filter((term) => isValue(term) && units.includes(term.unit));
+  if (type !== 'note' || !terms?.some(isQuantity)) return null;
+  const bordersList = (isMember) =>
+    [1, -1].some((step) => listUncounted(statements, index, step).filter(isMember).length > 1);
+
+  const isAboutList =
+    hasAnyOf(terms, 'repeat through circuit each') || speaksOfSeveralExercises(terms);
+  const schemes = isAboutList ? listSchemes(terms) : [];
+  if (schemes.length === 1 && bordersList(isNameOnly)) return schemes[0];
+  const counts = terms.filter(
+    (term) => isSetCount(term) && (isAboutList || term.unit === 'rounds'),
+  );
   return counts.length === 1 && bordersList(hasVolume) ? counts : null;
 }
 
@@ -78,12 +78,21 @@ function keepsExerciseOpen({ type, terms }, next) {
   return type === 'note' || type === 'columns';
 }
 
+/** Further sets below a heading or a new paragraph may be those of a name that was missed. */
+function followsOtherName(statements, index, open) {
+  const { type, line, terms = [] } = statements[index - 1];
+  const isSetApart = line.headingStyle !== null || line.followsBlank;
+  return type === 'note' && isSetApart && hasVolume(open) && !hasAnyOf(terms, SET_LABEL_WORDS);
+}
+
 /** Gives a `values` statement to its exercise, or returns the statement that it becomes. */
 function placeValues(statements, index, open) {
   const statement = statements[index];
   const part = { line: statement.line, terms: statement.terms };
   const role = classifyValues(statements, index, open);
   if (role === 'continuation' && open.parts.length < MAX_LINES_PER_EXERCISE) {
+    if (isVolumeLine(statement) && followsOtherName(statements, index, open))
+      open.doubts.push(DOUBTS.furtherSets);
     open.parts.push(part);
     return null;
   }

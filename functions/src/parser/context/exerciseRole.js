@@ -2,6 +2,7 @@ import { DOUBTS } from '../doubts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { markEvidence } from '../segments/evidence.js';
 import {
+  hasOwnSets,
   hasVolume,
   isExercise,
   isNameOnly,
@@ -13,6 +14,7 @@ import {
 } from '../statements.js';
 import { hasScheme, isTimes, isValue } from '../terms.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
+import { logsSet } from './valueFacts.js';
 
 const MAX_LIST_NUMBER = 12;
 const LIST_ITEM_TYPES = createWordSet('exercise values note');
@@ -27,15 +29,33 @@ function isTimedHeading({ line, name, parts, headingRank, isUnconfirmed }, next)
   const [{ terms }] = parts;
   const [value, ...otherValues] = terms.filter(isValue);
   if (otherValues.length > 0 || value.unit !== 'seconds' || value.factor === 1) return false;
+  if (isNameOnly(next) && hasAnyOf(terms, 'each')) return false;
   const isBracketed = terms.slice(0, terms.indexOf(value)).some(({ type }) => type === 'open');
   if (line.headingStyle || (isBracketed && !name.entry)) return true;
   if (!LIST_ITEM_TYPES.has(next?.type) || next.line === line) return false;
-  return isBracketed || line.text.endsWith(':') || isNestedUnder(next.line, line);
+  const isListItem = line.listStyle !== '' && isSibling(next.line, line);
+  return (isBracketed && !isListItem) || line.text.endsWith(':') || isNestedUnder(next.line, line);
 }
 
 /** "3x10 slow and steady" and "main event: 185x3" give the sets of the name above them. */
-function describesSetsAbove({ line, name, parts: [{ terms }], mayBeValues }, previous) {
-  if (mayBeValues && isNameOnly(previous)) return true;
+function describesSetsAbove({ line, name, parts: [{ terms }], mayBeValues }, previous, lastWork) {
+  if (
+    mayBeValues &&
+    (isNameOnly(previous) ||
+      ((isNameOnly(lastWork) || isVolumeLine(lastWork)) && !name.entry && logsSet(terms)))
+  )
+    return true;
+  if (
+    isNameOnly(previous) &&
+    previous.name.certainty === 'known' &&
+    name.certainty !== 'known' &&
+    isNestedUnder(line, previous.line)
+  ) {
+    const followsPercent = terms.some(
+      ({ unit, end }) => unit === 'percent' && end < name.terms[0].start,
+    );
+    if (followsPercent || line.text.endsWith('.')) return true;
+  }
   if (name.certainty !== 'unknown' || !previous || !hasScheme(terms)) return false;
   if (mayBeValues) return isVolumeLine(previous);
   const isLabel =
@@ -45,9 +65,12 @@ function describesSetsAbove({ line, name, parts: [{ terms }], mayBeValues }, pre
 }
 
 /** "## Core (3x15)" gives the sets of the names below it. */
-function headsNameList({ line, name, parts, headingRank }, next) {
-  if (!isNameOnly(next) || isSibling(next.line, line) || !hasScheme(parts[0].terms)) return false;
-  const isSetApart = line.headingStyle !== null || isNestedUnder(next.line, line);
+function headsNameList({ line, name, parts: [{ terms }], headingRank }, next) {
+  if (!isNameOnly(next) || !(hasScheme(terms) || hasAnyOf(terms, 'each'))) return false;
+  const isSetApart =
+    (line.headingStyle && !next.line.headingStyle) ||
+    line.text.endsWith(':') ||
+    isNestedUnder(next.line, line);
   return isSetApart && (headingRank !== null || name.certainty === 'unknown');
 }
 
@@ -58,10 +81,15 @@ function startsWithListNumber(terms, next) {
   return terms.findLast(isValue) === first && isVolumeLine(next) && hasScheme(next.terms);
 }
 
+function hasLoneNumber({ parts: [{ terms }] }) {
+  const values = terms.filter(isValue);
+  return values.length === 1 && !values[0].unit && !terms.some(isTimes);
+}
+
 /** An unknown name with one number is an exercise in a list of them, and a note elsewhere. */
 function confirmExercise(exercise, previous, next) {
   const [{ line, terms }] = exercise.parts;
-  const [value, ...otherValues] = terms.filter(isValue);
+  const value = terms.find(isValue);
   const isAlike = (other) => other.line.headingStyle === line.headingStyle;
   const isAmongExercises =
     (isPrescribed(previous) && isAlike(previous)) ||
@@ -72,21 +100,25 @@ function confirmExercise(exercise, previous, next) {
     (value.unit === 'seconds' && value.factor === 1 && value.spelling !== ':');
   if (!isAmongExercises && !(isRepsOrSeconds && (line.listStyle || isExercise(next))))
     return toNote(exercise);
-  const isStrayNumber =
-    !value.unit && otherValues.length === 0 && !exercise.mayBeValues && !terms.some(isTimes);
+  const isWrittenAlike = (other) =>
+    isPrescribed(other) &&
+    other.doubts.length === 0 &&
+    (hasLoneNumber(other) || (exercise.mayBeValues && !hasOwnSets(other)));
+  const isStrayNumber = hasLoneNumber(exercise) && ![previous, next].some(isWrittenAlike);
   return { ...exercise, isUnconfirmed: false, doubts: isStrayNumber ? [DOUBTS.unknownName] : [] };
 }
 
 /** Returns what a line that looked like an exercise is, given its neighbours. */
-export function resolveExercise(exercise, previous, next) {
+export function resolveExercise(exercise, { previous, next, lastWork }) {
   const [{ line, terms }] = exercise.parts;
   if (isTimedHeading(exercise, next))
     return toHeading(exercise, exercise.headingRank ?? HEADING_RANKS.section);
-  if (headsNameList(exercise, next)) return { type: 'block', line, terms };
-  if (describesSetsAbove(exercise, previous)) {
+
+  if (describesSetsAbove(exercise, previous, lastWork)) {
     markEvidence(terms, null);
     return { type: 'values', line, terms };
   }
+  if (headsNameList(exercise, next)) return { type: 'block', line, terms };
   if (startsWithListNumber(terms, next))
     return { ...exercise, isUnconfirmed: false, parts: [{ line, terms: terms.slice(1) }] };
   return exercise.isUnconfirmed ? confirmExercise(exercise, previous, next) : exercise;

@@ -20,7 +20,12 @@ function endsSection(statements, index, headingLine) {
   if (type === 'heading' || type === 'week')
     return line.listStyle === '' && (type === 'heading' || headsWork || line.followsBlank);
   if (type === 'day') return !isChatty;
-  if (headingLine.headingStyle) return line.headingStyle === headingLine.headingStyle;
+  if (headingLine.headingStyle)
+    return (
+      line.headingStyle !== null &&
+      (headingLine.headingStyle === 'emphasis' ||
+        headingLine.headingStyle.startsWith(line.headingStyle))
+    );
   return line.followsBlank && statements[index - 1].line !== headingLine;
 }
 

@@ -2,11 +2,12 @@ import { describesRest } from '../headers/restDay.js';
 import { opensBlock } from '../segments/instructions.js';
 import { recognizeExercise } from '../segments/recognition.js';
 import { isExercise, isNameOnly, isVolumeLine } from '../statements.js';
-import { countContentWords } from '../terms.js';
+import { countContentWords, hasScheme } from '../terms.js';
 import { tokenize } from '../tokens/lexer.js';
 import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import { resolveExercise } from './exerciseRole.js';
+import { isWordy } from './valueFacts.js';
 
 const MAX_UNKNOWN_NAME_WORDS = 4;
 const MAX_TITLE_WORDS = 6;
@@ -16,6 +17,8 @@ function isFollowedByOwnValues(statements, index) {
   const [next, second, third] = statements.slice(index + 1, index + 4);
   if (next?.type !== 'values' || next.isTentative || next.isInline) return false;
   if (next.terms.some(opensBlock) || next.terms.some(({ label }) => label === 'duration'))
+    return false;
+  if (statements[index].type === 'heading' && isWordy(next.terms) && !hasScheme(next.terms))
     return false;
   return (isVolumeLine(next) || isVolumeLine(second)) && !(isNameOnly(second) && isNameOnly(third));
 }
@@ -87,7 +90,7 @@ function belongsToExerciseAbove({ type, line, terms, fallback }, lastWork) {
 function resolveStatement(statements, index, previous, lastWork) {
   const [statement, next] = [statements[index], statements[index + 1]];
   const { type, fallback } = statement;
-  if (type === 'exercise') return [resolveExercise(statement, previous, next)];
+  if (type === 'exercise') return [resolveExercise(statement, { previous, next, lastWork })];
   if (givesDayOff(statement, previous, next)) return [{ ...statement, type: 'restDay' }];
   if (statement.asValues && isNameOnly(previous) && !statement.line.followsBlank)
     return [statement.asValues];

@@ -4,6 +4,7 @@ import {
   isExercise,
   isNameOnly,
   isNestedUnder,
+  isSibling,
   toHeading,
   toNote,
 } from '../statements.js';
@@ -14,6 +15,10 @@ import { hasAnyOf } from '../wordSet.js';
 const MAX_TITLE_WORDS = 5;
 
 const isStyled = (line) => line.headingStyle !== null || line.text.endsWith(':');
+const isStyledUnlike = (line, nextLine) =>
+  line.headingStyle
+    ? line.headingStyle !== nextLine.headingStyle
+    : isStyled(line) && line.followsBlank && !isStyled(nextLine);
 const isUnprescribed = (statement) =>
   isNameOnly(statement) &&
   !statement.block &&
@@ -25,9 +30,9 @@ const isNumberedName = (statement) =>
 
 /** "## Deadlift" above a list of exercises is its title, not an exercise that lacks sets. */
 function isExerciseTitle({ line, name }, next, startsParagraph) {
-  if (!isNestedUnder(next.line, line))
-    return isStyled(line) && line.headingStyle !== next.line.headingStyle;
   const isSameLift = name.entry !== null && name.entry.id === next.name.entry?.id;
+  if (!isNestedUnder(next.line, line))
+    return isStyledUnlike(line, next.line) || (isSameLift && startsParagraph);
   return isStyled(line) || isSameLift || (line.listStyle === '' && startsParagraph);
 }
 
@@ -50,6 +55,11 @@ function isTitle(statements, index) {
     statements[index + 1],
   ];
   const { line } = statement;
+  // "CBS" above "Chest" heads sections, as "Push" may have done before it.
+  if (statement.type === 'note' && next?.type === 'heading' && isExercise(previous))
+    return (
+      previous.line !== line && isUnknownTitle(statement, next, !isSibling(line, previous.line))
+    );
   if (!isExercise(next) || next.line === line || previous?.line === line || !hasVolume(next))
     return false;
   const startsParagraph = index === 0 || line.followsBlank;

@@ -14,6 +14,7 @@ import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
 const MAX_ROUND_COUNT = 10;
+const MAX_LIST_LENGTH = 40;
 const MAX_PLAIN_WORDS = 2;
 const MIN_SESSION_SECONDS = 300;
 
@@ -66,6 +67,27 @@ export function logsSet(terms) {
     if (isIntensity(term)) return isTimes(terms[index - 1]) || isTimes(terms[index + 1]);
     return isValue(term) && term.amount.min > RANGES.sets.max && isTimes(terms[index + 1]);
   });
+}
+
+/** Unlike `hasOwnSets`, this ignores "repeat 10 times", which may give the reps. */
+export function statesSets({ parts }) {
+  return parts.some(
+    ({ terms }) =>
+      hasScheme(terms) || terms.some((term) => isSetCount(term) && term.unit !== 'times'),
+  );
+}
+
+/** Returns the list of exercises without sets below (`step` 1) or above (-1) the `index`. */
+export function listUncounted(statements, index, step) {
+  const exercises = [];
+  for (let distance = 1; distance <= MAX_LIST_LENGTH; distance += 1) {
+    const position = index + distance * step;
+    const statement = statements[position];
+    if (statement?.type === 'note' && exercises.length > 0) continue;
+    if (!lacksSets(statements, position) || statement.parts.length > 1) break;
+    exercises.push(statement);
+  }
+  return exercises;
 }
 
 /** Tells whether the exercise at `index` has no sets, on its line or on the lines below it. */

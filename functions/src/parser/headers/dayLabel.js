@@ -65,9 +65,15 @@ function endsTitleWithDate(tokens, index) {
   const length = measureDate(tokens, index, true);
   if (length < 2 || skipPunctuation(tokens, index + length) < tokens.length) return false;
   if (hasAnyOf(tokens, 'start starts starting begins ends review updated created')) return false;
-  if (measureDate(tokens, index) > 0 || isOneOf(tokens[0], 'gym workout session training'))
+  // After an exercise, "8/10/13" lists reps, so a date there needs a month's name or a whole year.
+  const title = tokens.slice(0, index);
+  const isFull = measureDate(tokens, index) > 0;
+  const isSpelledOut = tokens
+    .slice(index)
+    .some((token) => isWord(token) || /^0|^\d{4}$/.test(token.value));
+  if ((isFull && isSpelledOut) || hasAnyOf(title, 'gym workout session training wod log date'))
     return true;
-  return rankHeading(tokens.slice(0, index)) === HEADING_RANKS.workout;
+  return rankHeading(title) >= (isFull ? HEADING_RANKS.muscle : HEADING_RANKS.workout);
 }
 
 function mayStartLabel(tokens, index) {

@@ -53,6 +53,8 @@ export function readNumberedDays(tokens, index) {
   const position = ORDINAL_WORDS.indexOf(token?.value) + 1;
   if (position > 0 && isOneOf(next, 'day session workout'))
     return { keys: [String(position)], endIndex: index + 2 };
+  if (tokens.length <= 3 && index === 0 && isOneOf(token, 'a b c d') && isOneOf(next, 'day days'))
+    return { keys: [token.value], endIndex: 2 };
   if (index === 0 && isLetterLabel(tokens)) return { keys: [token.value], endIndex: 1 };
   if (!isOneOf(token, DAY_NOUNS)) return null;
   const hasSign = next?.value === '#' || (next?.value === '-' && !tokens[index + 2]?.isSpaced);

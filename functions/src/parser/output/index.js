@@ -14,7 +14,10 @@ function writeWeek({ deload, notes, days }, weekIndex, context) {
 }
 
 /** Reports the headers, then flags whatever found no place, so that no line can be lost. */
-function reportRemainingLines({ schedule, lines, statements }, { report, lineDoubts }) {
+function reportRemainingLines(
+  { schedule, lines, statements, sourceLines },
+  { report, lineDoubts },
+) {
   for (const { type, line } of statements) {
     // A day or week past the limits is in no part of the program, though it was read.
     const mayBeCutOff =
@@ -28,6 +31,11 @@ function reportRemainingLines({ schedule, lines, statements }, { report, lineDou
     if (line.numbers.some(report.isUnaccounted))
       report.recordUnread({ line, text: line.text }, PROGRAM_LOCATION, doubt);
   }
+  // A line of only markup, such as an HTML tag, shapes the text without saying anything.
+  sourceLines.forEach((source, index) => {
+    if (report.isUnaccounted(index + 1) && /\p{L}{2}/u.test(source))
+      report.record([index + 1], 'header');
+  });
   lineDoubts.forEach((lineDoubt, number) =>
     report.record([number], 'flagged', PROGRAM_LOCATION, lineDoubt),
   );

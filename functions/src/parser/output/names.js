@@ -22,5 +22,5 @@ export function nameDay(day, position) {
   if (heading.length <= MAX_DAY_NAME_LENGTH) return { name: heading, overflow: null };
   const fitting = heading.slice(0, MAX_DAY_NAME_LENGTH + 1);
   const [, name] = /^(.*\S)(?: [(–—-]|[:,])/.exec(fitting) ?? /^(.*\S) /.exec(fitting) ?? [];
-  return { name: name ?? `Day ${position + 1}`, overflow: heading };
+  return { name: name?.replace(/ \([^)]*$/, '') ?? `Day ${position + 1}`, overflow: heading };
 }

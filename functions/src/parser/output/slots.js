@@ -1,7 +1,7 @@
 import { webUrlSchema } from '@chalkpost/domain/schemas/program';
 import { getLineNumberAt } from '../lines/joinWrappedLines.js';
 import { getStatementText } from '../statements.js';
-import { isContentWord, sliceText } from '../terms.js';
+import { isContentWord, isWeight, sliceText } from '../terms.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 
 const CONFIDENCE_BY_CERTAINTY = { known: 0.98, likely: 0.92, unknown: 0.8 };
@@ -20,7 +20,11 @@ function listLineNumbers(statements) {
 function saysMoreThanRounds(term) {
   const isRemark = isContentWord(term) && !GROUP_WORDS.has(term.value);
   return (
-    isRemark || term.label === 'cap' || term.value === 'time' || term.amount?.max > term.amount?.min
+    isRemark ||
+    isWeight(term) ||
+    term.label === 'cap' ||
+    term.value === 'time' ||
+    term.amount?.max > term.amount?.min
   );
 }
 

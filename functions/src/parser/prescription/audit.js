@@ -15,7 +15,13 @@ const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 
 function mayBeAssistance({ load }, traits) {
   if (load === null || !(getAmount(load) > 0)) return false;
-  return traits.isAssisted || /^assist/.test(load.nextValue) || /^assist/.test(load.previousValue);
+  const isNegative = traits.isBodyweight && load.previousValue === '-' && load.isTight;
+  return (
+    traits.isAssisted ||
+    isNegative ||
+    /^assist/.test(load.nextValue) ||
+    /^assist/.test(load.previousValue)
+  );
 }
 
 /** "+5kg", "20kg each side" and "-10%" are relative to a load that is not given. */
@@ -66,6 +72,7 @@ function isLoneNumber([group, ...otherGroups], traits, conventions) {
 function mayReplaceSets({ sets, reps, load, percent, rpe }, previous) {
   if (!sets?.terms || sets.startsLine) return false;
   if (reps?.isBracketed && !sets.isBracketed) return true;
+  if (sets.isBracketed && previous.sets && !previous.sets.isBracketed) return true;
   const isAdded = ADDING_VALUES.has(sets.previousValue) || sets.joiner === ' ';
   return !(load ?? percent ?? rpe) && !isAdded && previous.sets && getAmount(previous.sets) > 2;
 }
@@ -74,12 +81,17 @@ const hasManyUnloadedSets = (group) =>
   group.sets !== null && getAmount(group.sets) > MAX_USUAL_SETS && lacksLoad(group);
 
 /** Values that are possible but rare: a barbell of 2 kg, or "30s squats x 10" as ten sets. */
-function auditSizes({ sets, load }, traits) {
+function auditSizes({ sets, seconds, load }, traits) {
   const isHeavyLift = traits.isBarbell || traits.isMachine;
   if (isHeavyLift && load && !load.unit && getAmount(load) > 0 && getAmount(load) < MIN_HEAVY_LOAD)
     return DOUBTS.relativeLoad;
-  const isMultiplied = sets?.link === 'times' && !sets.unit && !sets.isChained;
-  return isMultiplied && !traits.isCardio && getAmount(sets) > MAX_USUAL_SETS && DOUBTS.setsOrReps;
+  if (!sets || getAmount(sets) <= MAX_USUAL_SETS || traits.isCardio) return null;
+  if (traits.isWeighted && traits.isDumbbell && seconds?.spelling === 's' && seconds.isChained)
+    return DOUBTS.loadOrTime;
+  const isMultiplier = sets.unit
+    ? sets.unit === 'times' && !seconds
+    : sets.link === 'times' && !sets.isChained;
+  return isMultiplier ? DOUBTS.setsOrReps : null;
 }
 
 /** Returns the doubts that show only when all the groups of an exercise are seen together. */

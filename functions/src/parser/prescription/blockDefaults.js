@@ -19,9 +19,11 @@ function countIntervals(block, { groups: [group], items }) {
 }
 
 /** Fills the gaps of an exercise's `groups` from the block that it belongs to. Returns doubts. */
-export function applyBlockDefaults(groups, block, blockReading) {
+export function applyBlockDefaults(groups, traits, block, blockReading) {
   const [group, ...otherGroups] = groups;
   const [blockGroup] = blockReading.groups;
+  // "… to complete one set. Do 3 sets." counts more than once.
+  const counts = blockReading.items.filter((item) => item.role === 'sets' && getAmount(item) > 1);
   if (otherGroups.length > 0) return [];
   if (block.isTimeCapped) return group.sets ? [] : [DOUBTS.openRounds];
   if (block.isInterval) {
@@ -31,10 +33,12 @@ export function applyBlockDefaults(groups, block, blockReading) {
     group.sets = { amounts: [{ min: count, max: count }] };
     return [];
   }
-  if (!getVolumeItem(group)) {
-    for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
-  } else if (!(group.reps?.amounts.length > 2)) {
-    group.sets ??= blockGroup.sets;
+  const takesCount = !group.sets && !(group.reps?.amounts.length > 2);
+  if (takesCount) group.sets = counts[0] ?? blockGroup.sets;
+  if (!getVolumeItem(group)) for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
+  if (blockGroup.load && !group.load && traits.isWeighted) {
+    group.load = blockGroup.load;
+    return [DOUBTS.sharedLoad];
   }
-  return [];
+  return takesCount && new Set(counts.map(getAmount)).size > 1 ? [DOUBTS.furtherSets] : [];
 }

@@ -52,7 +52,7 @@ export function detectConventions(drafts) {
     isRepsFirst:
       getCount('highRepsFirst') > 0 && repsFirstCount > 1 && outweighsSetsFirst(repsFirstCount),
     isSetsFirst: getCount('setsFirst') >= repsFirstCount,
-    isLoadFirst: outweighsSetsFirst(getCount('loadFirst')),
+    isLoadFirst: outweighsSetsFirst(getCount('loadFirst') - repsFirstCount),
     isLoadLast: getCount('loadLast') > getCount('loadFirst'),
     isSetsAfterLoad: getCount('setsAfterLoad') > getCount('repsAfterLoad'),
     isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),

@@ -49,7 +49,7 @@ function chooseRestSeconds({ block, sharedRest }, items, readShared) {
 function readPrescription(exercise, { items, traits }, { conventions, unit, readShared }) {
   const { parts, name, block } = exercise;
   const { groups, doubts } = buildGroups(items, traits, conventions);
-  if (block) doubts.push(...applyBlockDefaults(groups, block, readShared(block)));
+  if (block) doubts.push(...applyBlockDefaults(groups, traits, block, readShared(block)));
   doubts.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
   const { targets, setCount, doubts: countDoubts } = expandGroups(groups, unit);
   markFailureSets(targets, items);

@@ -39,9 +39,8 @@ function readLargeFirst(first, second, { traits, conventions, hasLoggedSets }, h
     traits.isBodyweight || traits.isHold || (!traits.isWeighted && amount <= MAX_UNLOADED_REPS);
   const isHighReps =
     isUnloaded && mayBeSetCount(second) && !hasLoggedSets && !conventions.isLoadFirst;
-  return createReading(
-    isHighReps || (isRepsFirst && amount <= MAX_LIKELY_REPS) ? 'reps sets' : 'load reps',
-  );
+  if (isHighReps || (isRepsFirst && amount <= MAX_LIKELY_REPS)) return createReading('reps sets');
+  return createReading('load reps', isRepsFirst && !hasLoggedSets ? DOUBTS.setsOrLoad : null);
 }
 
 /** In a log, "12x10" and "0x10" start with a light load, and "8x60" ends with one. */

@@ -60,7 +60,12 @@ function getRoleBeforeProduct(item, [next, afterNext], { traits, hasOtherLoad })
   if (isLoadRole(next.role) || isLoadRole(afterNext.role) || next.link === 'at') return null;
   const isSmall = getAmount(item) <= MAX_LIST_NUMBER;
   if (item.isBeforeName && isSmall && !isList(item)) return 'implied';
-  if (item.previousValue === 'top set' || next.previousValue === 'then') return 'reps';
+  if (
+    (item.isBeforeName && next.isBracketed) ||
+    item.previousValue === 'top set' ||
+    next.previousValue === 'then'
+  )
+    return 'reps';
   return !hasOtherLoad && (!isSmall || traits.isWeighted) ? 'load' : null;
 }
 

@@ -26,7 +26,7 @@ const ROLES_BY_LABEL = createWordMap({
 const ROLES_BY_UNIT = createWordMap({
   sets: 'sets rounds times',
   reps: 'reps count repMax',
-  load: 'kg lb bodyweight emptyBar dumbbells',
+  load: 'kg lb bodyweight emptyBar dumbbells load',
   percent: 'percent',
   seconds: 'seconds',
   meters: 'meters',

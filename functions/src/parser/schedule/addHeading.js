@@ -4,8 +4,9 @@ import { isExercise, isNameOnly, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 import { closeSection, isEmptyDay, openDay } from './outlineState.js';
 
+const MIN_AVERAGE_DAY_LENGTH = 2.5;
 const CONTENT_TYPES = createWordSet('exercise heading columns unclear rest');
-const PART_OF_A_WORKOUT_PATTERN = /warm|cool|finisher|accessor|superset|main/i;
+const PART_OF_A_WORKOUT_PATTERN = /warm|^prep|cool|finisher|accessor|superset|main/i;
 const OWN_WORKOUT_PATTERN = /^(?:core|abs|cardio|conditioning|mobility)\b/i;
 
 const isMarkdownHeading = (line) => Boolean(line.headingStyle?.startsWith('#'));
@@ -18,8 +19,25 @@ export function surveyHeadings(statements) {
     rank >= HEADING_RANKS.muscle &&
     line.followsBlank &&
     isExercise(statements[index - 1]);
+  const ranks = headings
+    .filter(({ text }) => !PART_OF_A_WORKOUT_PATTERN.test(text))
+    .map(({ rank }) => rank);
+  const averageLength = statements.filter(isExercise).length / ranks.length;
+  // "Full body" right above "Push" is a workout that has the other headings as its parts.
+  const isFullBody =
+    headings.length > 1 &&
+    headings[0] === statements[0] &&
+    headings[1] === statements[1] &&
+    headings.every(({ text }, index) =>
+      index === 0 ? /full.?body/i.test(text) : !/full|day/i.test(text),
+    );
+  const hasWorkouts =
+    ranks.includes(HEADING_RANKS.workout) || statements.some(({ type }) => type === 'restDay');
   return {
     areDaysSpaced: statements.some(setsDayApart),
+    isOneWorkout:
+      isFullBody || (!hasWorkouts && ranks.length > 2 && averageLength < MIN_AVERAGE_DAY_LENGTH),
+    isOnePartOfWorkout: ranks.length === 1 && headings.length > 1,
     headingsByText: groupBy(headings, ({ text }) => text.toLowerCase()),
   };
 }
@@ -90,6 +108,15 @@ function startsDay(state, heading, next, survey) {
   const { day } = state;
   const { rank } = heading;
   if (continuesNumbering(day?.exercises.at(-1)?.line, next.line)) return false;
+  if (survey.isOneWorkout && !day?.isRest) return false;
+  // Where a day's heading stands right above its first section, the next such pair is a day too.
+  if (
+    day?.startsWithSection &&
+    next.type === 'heading' &&
+    !isEmptyDay(day) &&
+    isPeerOf(day, heading.line)
+  )
+    return true;
   if (rank === HEADING_RANKS.section) {
     return (
       day !== null &&
@@ -100,7 +127,8 @@ function startsDay(state, heading, next, survey) {
   }
   if (!day || day.isRest) return true;
   if (rank === HEADING_RANKS.title) return startsDayAsTitle(day, heading);
-  if (!day.header || day.reference) return true;
+  if (!day.header) return !survey.isOnePartOfWorkout;
+  if (day.reference) return true;
   if (day.rank === HEADING_RANKS.explicit) return startsDayAfterLabel(state, heading);
   if (rank === HEADING_RANKS.muscle && isMuscleSection(day, heading, next, survey)) return false;
   return rank >= day.rank || (!day.hasSections && !isEmptyDay(day));
@@ -132,7 +160,12 @@ export function addHeading(state, heading, next, survey) {
   if (hasContent && startsDay(state, heading, next, survey)) {
     closeSection(state);
     discardEmptyDay(state);
-    openDay(state, { header: heading, rank: heading.rank, titles: [heading.text] });
+    openDay(state, {
+      header: heading,
+      rank: heading.rank,
+      titles: [heading.text],
+      startsWithSection: next.type === 'heading',
+    });
   } else if (hasContent && (state.day || isExercise(next))) {
     addSection(state, heading);
   } else {

@@ -1,9 +1,10 @@
 import { DOUBTS } from '../doubts.js';
-import { toUnclear } from '../statements.js';
+import { hasOwnSets, toNote, toUnclear } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
 const GENERIC_TITLE_WORDS = createWordSet('day workout session body and');
 
+const getLabel = ({ weekdays, keys }) => (weekdays.length > 0 ? `weekday ${weekdays}` : keys[0]);
 const hasWork = (day) => day.exercises.length > 0;
 const isUnfilled = (day) => !hasWork(day) && !day.isRest && day.unclear.length === 0;
 
@@ -48,6 +49,22 @@ function placesSource(day, source, week) {
   );
 }
 
+/** "Mon: push, 45 min" in an overview only sums up the Monday that is written out below it. */
+function clearSummaries({ days }) {
+  const lastDaysByLabel = new Map(days.map((day) => [getLabel(day), day]));
+  const isDetailed = ({ exercises, header }) =>
+    exercises.some((exercise) => exercise.line !== header.line || hasOwnSets(exercise));
+  for (const day of days.filter(getLabel)) {
+    if (isDetailed(day)) return;
+    if (!isDetailed(lastDaysByLabel.get(getLabel(day)))) continue;
+    day.notes.push(
+      ...[...day.exercises.splice(0), ...day.unclear.splice(0)].map((statement) =>
+        toNote(statement),
+      ),
+    );
+  }
+}
+
 function fillDay(day, source, isPlace) {
   day.exercises = source.exercises;
   if (isPlace) {
@@ -58,11 +75,25 @@ function fillDay(day, source, isPlace) {
   if (day.reference?.hasChanges) day.unclear.push(toUnclear(day.header, DOUBTS.changedCopy));
 }
 
+/** Removes the workouts that an overview has placed, and its rest days where they are repeated. */
+function removePlacedDays(days, placedSources) {
+  if (!days.some((day) => placedSources.has(day))) return days;
+  const restDaysByLabel = new Map();
+  return days.filter((day) => {
+    const label = day.isRest && getLabel(day);
+    const earlierDay = restDaysByLabel.get(label);
+    if (label && !earlierDay) restDaysByLabel.set(label, day);
+    earlierDay?.notes.push(...day.notes);
+    return !earlierDay && !placedSources.has(day);
+  });
+}
+
 /**
  * Fills the days that only point to a workout: "Fri: same as Monday", or "Mon: Push" in a weekly
  * overview above or below the workouts. A workout that an overview has placed is then removed.
  */
 export function resolveDayReferences(weeks) {
+  weeks.forEach(clearSummaries);
   if (!weeks.some((week) => week.days.some(isUnfilled))) return;
   const sourcesByIdentity = new Map();
   const register = (day) =>
@@ -91,5 +122,5 @@ export function resolveDayReferences(weeks) {
         );
     }
   }
-  for (const week of weeks) week.days = week.days.filter((day) => !placedSources.has(day));
+  for (const week of weeks) week.days = removePlacedDays(week.days, placedSources);
 }

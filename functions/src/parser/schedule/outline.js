@@ -1,5 +1,13 @@
+import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS } from '../headers/headings.js';
-import { findNextIndex, isExercise, isNameOnly, toNote } from '../statements.js';
+import {
+  findNextIndex,
+  hasOwnSets,
+  hasVolume,
+  isExercise,
+  isNameOnly,
+  toNote,
+} from '../statements.js';
 import { FILLER_WORDS } from '../vocabulary.js';
 import { addHeading, surveyHeadings } from './addHeading.js';
 import { addNote } from './addNote.js';
@@ -66,9 +74,11 @@ function addDay(state, header) {
 }
 
 function addExercise(state, exercise) {
-  if (state.day?.isRest && isNameOnly(exercise) && !exercise.block && exercise.parts.length === 1) {
+  const isSuggestion =
+    isNameOnly(exercise) || (!hasOwnSets(exercise) && /optional/i.test(exercise.line.text));
+  if (state.day?.isRest && isSuggestion && !exercise.block && exercise.parts.length === 1) {
     // A rest day may suggest "light walking" without prescribing it.
-    state.day.notes.push(toNote(exercise));
+    state.day.notes.push(toNote(exercise, hasVolume(exercise) ? DOUBTS.maybeComment : null));
     return;
   }
   if (state.section) exercise.notes.push(state.section);

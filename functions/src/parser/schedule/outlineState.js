@@ -42,6 +42,7 @@ export function openDay(state, fields) {
     isRest: false,
     reference: null,
     hasSections: false,
+    startsWithSection: false,
     spansWeeks: false,
     sharedRest: null,
     exercises: [],

@@ -1,5 +1,5 @@
 // Tests for lines that have words but no numbers.
-import { countContentWords, isContentWord, isWord } from '../terms.js';
+import { countContentWords, isContentWord, isWord, takeUntil } from '../terms.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
@@ -16,14 +16,14 @@ const VAGUE_PAIRS = createWordSet(`
   we_did we_discussed we_talked the_pdf see_pdf see_attached your_choice you_know will_confirm
 `);
 const REASSURING_WORDS = createWordSet(`
-  if swap keep good great nice well feel feels hurt hurts let eat first is are was most
+  swap keep good great nice well feel feels hurt hurts let eat first is are was most
 `);
 
 const listLeadIn = ({ terms, name }) => terms.slice(0, terms.indexOf(name.terms[0]));
 
 /** Tells whether `terms` point to work without spelling it out: "the thing from last week". */
 export function isVague(terms) {
-  const words = terms.filter(isWord);
+  const words = takeUntil(terms, ({ value }) => value === 'if').filter(isWord);
   if (words.length > MAX_VAGUE_WORDS || hasAnyOf(words, REASSURING_WORDS)) return false;
   return words.some(
     ({ value }, index) =>

@@ -1,8 +1,17 @@
 import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { toUnclear } from '../statements.js';
-import { createTerm, isQuantity, isValue, isVolume, sliceText } from '../terms.js';
-import { isOneOf } from '../wordSet.js';
+import {
+  createTerm,
+  isContentWord,
+  isQuantity,
+  isValue,
+  isVolume,
+  sliceText,
+  takeUntil,
+} from '../terms.js';
+import { PROSE_WORDS } from '../vocabulary.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { isVague } from './bareNames.js';
 import { isInstruction, measureBlockPrefix, opensBlock } from './instructions.js';
 import { readSegment, readValues } from './readSegment.js';
@@ -80,6 +89,31 @@ function readBeforeVagueEnding(terms, line, depth) {
   ];
 }
 
+/** Makes a heading of the lead-in of "on push day I do bench 4x8" or "…; pull: rows 3x8". */
+function splitOffWorkoutName(statement) {
+  if (statement.type !== 'exercise') return statement;
+  const {
+    line,
+    name,
+    parts: [part],
+  } = statement;
+  const leadIn = takeUntil(part.terms, (term) => term === name.terms[0] || isQuantity(term));
+  const terms = leadIn.filter((term) => isContentWord(term) && !PROSE_WORDS.has(term.value));
+  const isLabel = hasAnyOf(terms, 'day') || (isOneOf(leadIn[0], '. ;') && hasAnyOf(leadIn, ':'));
+  if (!isLabel || rankHeading(terms) !== HEADING_RANKS.workout) return statement;
+  part.terms = part.terms.slice(leadIn.length);
+  return [
+    {
+      type: 'heading',
+      line,
+      text: sliceText(line.text, terms),
+      terms,
+      rank: HEADING_RANKS.workout,
+    },
+    statement,
+  ];
+}
+
 /** Reads the part of a line that follows any week or day label into statements. */
 export function readBody(terms, line, depth = 0) {
   if (terms.length === 0) return [];
@@ -97,5 +131,7 @@ export function readBody(terms, line, depth = 0) {
     (reading, index) => reading && (index === 0 || segments[index].terms.some(isValue)),
   );
   if (!hasWork) return [readWords(terms, segments[0], line)];
-  return readings.map((reading, index) => reading ?? createNote(segments[index], line));
+  return readings.flatMap((reading, index) =>
+    reading ? splitOffWorkoutName(reading) : createNote(segments[index], line),
+  );
 }

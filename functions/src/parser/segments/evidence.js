@@ -1,3 +1,4 @@
+import { RANGES } from '@chalkpost/domain/limits';
 import {
   countContentWords,
   getDepthAfter,
@@ -44,7 +45,9 @@ function rateQuantity(terms, index, { evidence, nameTerms, commentIndex }) {
   quantity.followsWords = evidence === 'weak';
   quantity.isCue =
     isOneOf(next, CUE_WORDS) || isOneOf(next, 'hold holds') || isOneOf(previous, CUE_WORDS);
-  if (isInComment || (precedesWords && isCueAmount(quantity, next))) quantity.evidence = 'prose';
+  const isDailySteps = quantity.spelling === 'steps' && quantity.amount.min > RANGES.reps.max;
+  if (isInComment || isDailySteps || (precedesWords && isCueAmount(quantity, next)))
+    quantity.evidence = 'prose';
   else if (evidence === 'strong' && precedesWords && previous?.type !== 'at')
     quantity.evidence = 'weak';
   else quantity.evidence = evidence;

@@ -1,5 +1,5 @@
 import { rankHeading } from '../headers/headings.js';
-import { getDepthAfter, isContentWord, isQuantity, isWord } from '../terms.js';
+import { getDepthAfter, hasScheme, isContentWord, isQuantity, isWord } from '../terms.js';
 import { ADVICE_WORDS, PROSE_WORDS, SET_LABEL_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { createName, extractName } from './extractName.js';
@@ -54,12 +54,26 @@ function includeLeadingNumber(name, terms, text) {
   return extended.certainty === 'known' ? extended : name;
 }
 
+/** The 6 of "Deep 6 push ups 3x6" is inside the name, since the sets and reps come after it. */
+function joinAcrossNumber(name, laterName, terms) {
+  const index = terms.indexOf(name.terms.at(-1)) + 1;
+  const isInside = isQuantity(terms[index]) && terms[index + 1] === laterName.terms[0];
+  return isInside && !name.entry && laterName.entry && hasScheme(terms.slice(index + 1))
+    ? {
+        ...laterName,
+        certainty: 'likely',
+        terms: [...name.terms, terms[index], ...laterName.terms],
+      }
+    : name;
+}
+
 /** Finds the name of the exercise in a clause, or returns null. */
 export function findName(terms, text) {
   let chosen = null;
   for (const run of listWordRuns(terms)) {
     const name = extractName(run, text);
     if (name && (!chosen || introducesName(chosen, name, terms))) chosen = name;
+    else if (name) chosen = joinAcrossNumber(chosen, name, terms);
   }
   return chosen && includeLeadingNumber(chosen, terms, text);
 }
@@ -89,8 +103,9 @@ export function includeVariant(name, terms, text) {
     text[terms[startIndex].start] === '-' &&
     /[:–—]/.test(text[terms[endIndex]?.start]) &&
     isQuantity(terms[endIndex + 1]);
-  if (isUnclosed || !describesVariant(terms.slice(startIndex + 1, endIndex), isInsideName))
-    return name;
+  const words = terms.slice(startIndex + 1, endIndex);
+  const isRemark = terms[startIndex].value === ',' && hasAnyOf(words, 'between with');
+  if (isUnclosed || isRemark || !describesVariant(words, isInsideName)) return name;
   return {
     ...name,
     terms: [...name.terms, ...terms.slice(startIndex, endIndex + (isBracketed ? 1 : 0))],

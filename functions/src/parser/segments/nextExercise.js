@@ -59,5 +59,7 @@ export function isNextExercise(clause, nextClause, segment) {
       Boolean(name.entry) ||
       (endsInMovement(name) && !isOneOf(name.terms.at(-1), CUE_MOVEMENT_WORDS))
     );
+  if (name.entry && name.terms[0] === terms[1] && isOneOf(terms[0], 'and then superset_with'))
+    return true;
   return isAlone && Boolean(name.entry) && endsInMovement(name) && !isOneOf(terms[0], '. / !');
 }

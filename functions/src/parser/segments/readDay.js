@@ -72,7 +72,9 @@ export function readDay(tokens, label, line) {
     return [Object.assign(day, { subtitle: '', reference: null }), ...body];
   }
   if (day.weekdays.length === 0) day.weekdays = findWeekdaysAfterTitle(rest);
-  day.isChatty ||= isChatty(rest);
+  const isTitled =
+    line.headingStyle || line.isTableRow || (first?.type === 'heading' && tokens[0].start === 0);
+  day.isChatty ||= !isTitled && isChatty(rest);
   day.fallback = first?.type === 'exercise' ? first : (first?.fallback ?? null);
   return [day];
 }

@@ -1,7 +1,7 @@
 import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { countContentWords, isQuantity, isTimes, sliceText } from '../terms.js';
-import { METADATA_WORDS } from '../vocabulary.js';
+import { METADATA_WORDS, NON_EXERCISE_WORDS } from '../vocabulary.js';
 import { isOneOf } from '../wordSet.js';
 import { isBareName, isVague } from './bareNames.js';
 import { MAX_INSTRUCTION_WORDS, opensBlock } from './instructions.js';
@@ -43,7 +43,8 @@ function createFallback(terms, segment, line) {
   const { name } = segment;
   const startsWithExercise =
     name?.entry && name.terms[0] === terms[0] && terms.length <= MAX_TITLE_TERMS;
-  return startsWithExercise || (name && isBareName(segment))
+  const isFact = name?.certainty === 'unknown' && isOneOf(name.terms.at(-1), NON_EXERCISE_WORDS);
+  return startsWithExercise || (name && !isFact && isBareName(segment))
     ? createExercise({ terms, name }, line)
     : null;
 }

@@ -6,8 +6,8 @@ import { isOneOf } from '../wordSet.js';
 /** Without a separator, only a weekday after a number or any label before a colon starts a day. */
 function readUnseparatedLabel(tokens, index) {
   const previous = tokens[index - 1];
-  if (previous.value === 'or' || (isWord(previous) && tokens[index + 1]?.value !== ':'))
-    return null;
+  const precedesColon = tokens[index + 1]?.value === ':' || tokens[index + 2]?.value === ':';
+  if (previous.value === 'or' || (isWord(previous) && !precedesColon)) return null;
   const label = readDayLabel(tokens, index);
   return label?.weekdays.length > 0 || tokens[label?.endIndex]?.value === ':' ? label : null;
 }

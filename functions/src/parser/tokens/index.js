@@ -5,7 +5,7 @@ import { resolveNumberForms } from './numberForms.js';
 import { convertNumberWords } from './numberWords.js';
 import { mergePhrases } from './phrases.js';
 import { absorbNamePunctuation } from './punctuation.js';
-import { readQuantities } from './quantities.js';
+import { markLoadOptions, readQuantities } from './quantities.js';
 import { mergeSides } from './sides.js';
 
 const PASSES = [
@@ -16,6 +16,7 @@ const PASSES = [
   resolveNumberForms,
   absorbNamePunctuation,
   readQuantities,
+  markLoadOptions,
   applyLabels,
 ];
 
@@ -35,6 +36,7 @@ function resolveByNeighbours(term, index, terms) {
       return isQuantity(previous) || isQuantity(next) ? term : createTerm('word', 'x', term);
     case 'into':
       return isQuantity(previous) ? createTerm('separator', 'superset with', term) : term;
+
     case 'bar':
       return isEmptyBar(previous, next) ? createTerm('marker', 'emptyBar', term) : term;
     case 'bodyweight':

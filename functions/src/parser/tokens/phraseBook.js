@@ -73,6 +73,7 @@ export const PHRASE_BOOK = [
   ['word', 'touch and go', split('touch and go, touch n go, touch & go')],
   ['word', 'rm', split('rep max, reps max')],
   ['word', 'training max', split('training max, working max, tm, true max')],
+  ['word', 'hang', split('max hang, max hangs')],
   ['word', 'max effort', split('max effort')],
   ['word', 'kph', split('km / h, min / km, min / mi, min / mile, / km, / mi, / mile')],
   ['word', 'e.g.', split('e . g ., e . g, i . e .')],

@@ -4,6 +4,7 @@ import { isNumeric, readMeasure } from './measures.js';
 import { readRangeEnd } from './ranges.js';
 import { UNITS } from './units.js';
 
+const MAX_REPS_OPTION = 30;
 const FAILURE_AMOUNT = { min: null, max: null, toFailure: true };
 const REPS_BY_NOUN = new Map(
   Object.entries({ single: 1, singles: 1, double: 2, doubles: 2, triple: 3, triples: 3 }),
@@ -58,6 +59,16 @@ function readRepsWord(tokens, index) {
   const reps = REPS_BY_NOUN.get(token.value);
   if (!reps || index === 0 || (isWord(next) && !isOneOf(next, 'at with for of'))) return null;
   return { min: reps, max: reps, toFailure: false };
+}
+
+/** Gives the unit `load` to "(95/65)" at the end of a line: a heavier and a lighter option. */
+export function markLoadOptions(terms) {
+  if (terms.at(-3)?.value !== '/' || terms.at(-5)?.type !== 'open') return terms;
+  const options = [terms.at(-4), terms.at(-2)];
+  const [heavier, lighter] = options.map(({ unit, amount }) => (unit ? null : amount?.min));
+  if (lighter && heavier > Math.max(lighter, MAX_REPS_OPTION))
+    for (const option of options) option.unit = 'load';
+  return terms;
 }
 
 /** Merges each number with its range and unit into a quantity. Words for reps become one too. */

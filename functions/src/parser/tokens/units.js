@@ -4,7 +4,7 @@ import { createWordSet } from '../wordSet.js';
 const UNIT_ROWS = [
   ['sets', 1, 'set sets series serie lots sätze'],
   ['rounds', 1, 'round rounds rds rnds rft circuits cycles supersets'],
-  ['times', 1, 'times time repeats intervals'],
+  ['times', 1, 'times time repeats intervals holds'],
   ['reps', 1, 'r rep reps repetition repetitions rp rps repeticiones wdh'],
   ['count', 1, 'cal cals calorie calories steps laps lap length lengths breaths flights floors'],
   ['repMax', 1, 'rm'],
