@@ -1,6 +1,7 @@
 import { MAX_SLOTS_PER_DAY, MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
 
-// A doubt flags its line. `reason` is shown to the trainer; `confidence` rates the best guess.
+// `reason` is shown to the trainer. `confidence` rates the best guess, and flags the line by being
+// below FLAG_CONFIDENCE_THRESHOLD.
 const createGuess = (reason) => ({ reason, confidence: 0.6 });
 const createGap = (reason) => ({ reason, confidence: 0.4 });
 const createFailure = (reason) => ({ reason, confidence: 0.2 });

@@ -32,7 +32,7 @@ export function parseProgramText(text, { unit = 'kg', uncertainLines = [] } = {}
   const exercises = new Set(
     schedule.weeks.flatMap(({ days }) => days.flatMap((day) => day.exercises)),
   );
-  const prescriptions = readPrescriptions([...exercises], unit);
+  const prescriptions = readPrescriptions([...exercises], text, unit);
   const lineDoubts = collectLineDoubts(lines, uncertainLines, sourceLines.length);
   return writeProgram({ schedule, lines, statements, prescriptions, sourceLines, lineDoubts });
 }

@@ -1,12 +1,4 @@
-import {
-  hasScheme,
-  isSetCount,
-  isTimes,
-  isVolume,
-  isWeight,
-  sliceText,
-  takeUntil,
-} from './terms.js';
+import { hasScheme, isSetCount, isTimes, isVolume, isWeight, sliceText } from './terms.js';
 import { ADVICE_WORDS } from './vocabulary.js';
 
 const MAX_SKIPPED_NOTES = 4;
@@ -39,11 +31,11 @@ export function isNameOnly(statement) {
   return isExercise(statement) && !hasVolume(statement) && !hasOwnSets(statement);
 }
 
-/** Returns the index of the first statement after `index` that is not a note, within a few. */
-export function findNextIndex(statements, index) {
-  let nextIndex = index + 1;
-  while (statements[nextIndex]?.type === 'note' && nextIndex - index <= MAX_SKIPPED_NOTES)
-    nextIndex += 1;
+/** Returns the nearest index after `index` (before it, if `step` is -1) past a few notes. */
+export function findNextIndex(statements, index, step = 1) {
+  let nextIndex = index + step;
+  while (statements[nextIndex]?.type === 'note' && Math.abs(nextIndex - index) <= MAX_SKIPPED_NOTES)
+    nextIndex += step;
   return nextIndex;
 }
 
@@ -60,9 +52,13 @@ export function toNote(statement, doubt = statement.type === 'unclear' ? null : 
   return { type: 'note', line, text: getStatementText(statement), sourceTerms, doubt };
 }
 
-/** Returns the terms of a note up to a word such as "if" or "add", which explains the others. */
-export function listTermsBeforeAdvice({ terms = [], sourceTerms = terms }) {
-  return takeUntil(sourceTerms, ({ value }) => ADVICE_WORDS.has(value));
+/** Returns the terms of a note, without those from an "if" or "add" to the end of its sentence. */
+export function listTermsOutsideAdvice({ terms = [], sourceTerms = terms }) {
+  let isAdvice = false;
+  return sourceTerms.filter(({ value }) => {
+    isAdvice = ADVICE_WORDS.has(value) || (isAdvice && value !== '.' && value !== '!');
+    return !isAdvice;
+  });
 }
 
 export function toHeading(statement, rank) {

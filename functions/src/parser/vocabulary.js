@@ -5,7 +5,7 @@ export const FILLER_WORDS = createWordSet(`
   a an the of for with w at and on to in is it this that them these your my some one
   do did doing perform performed complete go let's lets please pls also plus finally next first now
   start started finish finished end using use hold holding pair about around approx approximately roughly ish typically ideally
-  just only total sets set reps rep times weight weights load work repeat ok okay so oh exercise e
+  just only total sets set reps rep repetitions times weight weights load work repeat ok okay so oh exercise e
   db dbs dumbbell dumbbells dumbell dumbells kb kbs kettlebell kettlebells bell plate ball bar barbell
 `);
 
@@ -17,7 +17,7 @@ export const NAME_FILLER_WORDS = createWordSet(`
 
 /** After one of these, numbers belong to advice or history: "add 2.5kg", "was 165". */
 export const ADVICE_WORDS = createWordSet(`
-  if when once unless until whenever because since than was were got had hit managed felt feel feels
+  if when once unless until whenever because since than was were got had hit managed missed failed felt feel feels
   should would could will might can can't cannot won't we'll i'll you'll
   add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
   progression stop leave leaving within under previous previously prev yesterday ago

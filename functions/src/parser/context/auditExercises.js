@@ -23,12 +23,16 @@ const INTRODUCING_WORDS = new Set([...PROSE_WORDS, ...SET_LABEL_WORDS, ...BODY_P
 
 const isTopicWord = (term) => isContentWord(term) && !INTRODUCING_WORDS.has(term.value);
 
+const listNeighbours = (statements, index) =>
+  [-1, 1].map((step) => statements[findNextIndex(statements, index, step)]);
+
 /** Tells whether many words precede the first exercise or its numbers in a line's `statements`. */
 function isSentence(statements) {
   const index = statements.findIndex(isExercise);
   const exercise = statements[index];
   const [{ terms }] = exercise.parts;
   const nameTerms = exercise.name.terms;
+  if (terms[0].value === 'i' && exercise.line.followsBlank && !hasOwnSets(exercise)) return true;
   const lastStart = hasOwnSets(exercise) ? 0 : (terms.find(isValue)?.start ?? 0);
   const end = Math.max(nameTerms[0].start, lastStart);
   const notes = statements.slice(0, index).filter(({ type }) => type === 'note');
@@ -52,7 +56,7 @@ function findExercisesInProse(statements) {
 function isLoneUnknownName(statements, index) {
   const { name, line } = statements[index];
   if (name.certainty !== 'unknown') return false;
-  const [previous, next] = [statements[index - 1], statements[index + 1]];
+  const [previous, next] = listNeighbours(statements, index);
   return !isExercise(previous) && !(isExercise(next) && isSibling(next.line, line));
 }
 
@@ -67,7 +71,7 @@ function hasImplausibleName(statements, index) {
     other.line.listStyle === line.listStyle &&
     other.line.text.includes(':') === line.text.includes(':') &&
     hasOwnSets(other) === hasOwnSets(exercise);
-  const [previous, next] = [statements[index - 1], statements[findNextIndex(statements, index)]];
+  const [previous, next] = listNeighbours(statements, index);
   return previous?.type !== 'day' && ![previous, next].some(isWrittenAlike);
 }
 

@@ -7,7 +7,7 @@ import {
   isExercise,
   isNestedUnder,
   isSibling,
-  listTermsBeforeAdvice,
+  listTermsOutsideAdvice,
 } from '../statements.js';
 import { countContentWords, hasScheme, isVolume, isWord, sliceText, takeUntil } from '../terms.js';
 import { ADVICE_WORDS, METADATA_WORDS, MOVEMENT_WORDS, PROSE_WORDS } from '../vocabulary.js';
@@ -18,12 +18,14 @@ const MAX_AUDITED_TERMS = 60;
 const MAX_LIST_ITEM_WORDS = 6;
 const MAX_BARE_NAME_WORDS = 1;
 
+const isPlainVolume = (term) => isVolume(term) && !term.isCue;
+
 function isCounted({ offset, matchedText }, terms) {
   const start = terms[0].start + offset;
   const before = terms.filter((term) => term.end <= start).slice(-NEARBY_TERM_COUNT);
   const after = terms.filter((term) => term.start >= start + matchedText.length);
   const nearby = before.length === 0 ? after : [...before, ...after.slice(0, NEARBY_TERM_COUNT)];
-  return nearby.some((term) => isVolume(term) && !term.isCue);
+  return nearby.some(isPlainVolume);
 }
 
 /** "Calves: any machine" names work, while "chest up" is a cue. */
@@ -44,11 +46,16 @@ function listsExercises(terms, mentions) {
 /** `exercise` is the last one of the same day, or null. */
 function auditNote(note, exercise) {
   const { line } = note;
-  const terms = listTermsBeforeAdvice(note);
+  const terms = listTermsOutsideAdvice(note);
   if (terms.length === 0 || terms.length > MAX_AUDITED_TERMS) return null;
-  if (isOneOf(terms[0], METADATA_WORDS)) return null;
+  const isBackground = !exercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
+  if (isBackground || isOneOf(terms[0], METADATA_WORDS)) return null;
   const { mentions } = recognizeExercise(sliceText(line.text, terms));
   if (mentions.some((mention) => isCounted(mention, terms))) return DOUBTS.maybeComment;
+  const isListed =
+    line.isTableRow || (exercise && line.listStyle && isSibling(line, exercise.line));
+  if (isListed && !note.isGeneral && note.type === 'note' && terms.some(isPlainVolume))
+    return DOUBTS.unknownName;
   if (!exercise || note.isGeneral || note.type === 'heading') return null;
   if (hasScheme(terms) && !line.followsBlank) return DOUBTS.maybeComment;
   const isCue = isNestedUnder(line, exercise.line) || line === exercise.line;

@@ -1,5 +1,5 @@
-import { hasOwnSets, hasVolume, isExercise, isNameOnly, isNestedUnder } from '../statements.js';
-import { isSetCount } from '../terms.js';
+import { hasOwnSets, hasVolume, isExercise, isNestedUnder } from '../statements.js';
+import { isSetCount, isTimes } from '../terms.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 
@@ -7,30 +7,27 @@ const SUPERSET_SIZE = 2;
 const SEQUEL_PATTERN = /^(?:then|after|finish|end with|cash.?out|buy.?out)|cool.?down/i;
 const ASIDE_TYPES = createWordSet('note rest unclear columns');
 
-/** A list ends where its indentation does, or at a blank line unless all its items have one. */
+/** A cue interrupts no list, but a note that is written like the list's own label starts another. */
+function isLabelLike(line, labelLine) {
+  if (line.listStyle !== labelLine.listStyle || line.indent > labelLine.indent) return false;
+  return line.headingStyle !== null || line.text.endsWith(':');
+}
+
+/** A list ends where its indentation does, or at a blank line unless its items are spaced. */
 function leavesList({ type, line }, block, members) {
   if (block.isInline) return line !== block.line;
+  if (type === 'note' && /^round \d/i.test(line.text)) return true;
   const [first, last] = [members[0], members.at(-1)];
   if (!first || line === last.line) return false;
-  if (
-    type === 'note' &&
-    line.text.endsWith(':') &&
-    block.line.text.endsWith(':') &&
-    !isNestedUnder(line, block.line)
-  )
-    return true;
   const isOutdented = isNestedUnder(first.line, block.line) && !isNestedUnder(line, block.line);
-  if (isOutdented && (type !== 'note' || line.headingStyle)) return true;
-  if (
-    type !== 'note' &&
-    members.length > 1 &&
-    SEQUEL_PATTERN.test(line.text) &&
-    !SEQUEL_PATTERN.test(last.line.text)
-  )
-    return true;
+  const endsList =
+    type === 'note'
+      ? isLabelLike(line, block.line)
+      : isOutdented ||
+        (first !== last && SEQUEL_PATTERN.test(line.text) && !SEQUEL_PATTERN.test(last.line.text));
   const isSecondItem =
     first === last && line.listStyle !== '' && line.listStyle === first.line.listStyle;
-  return line.followsBlank && !last.line.followsBlank && !isSecondItem;
+  return endsList || (line.followsBlank && !last.line.followsBlank && !isSecondItem);
 }
 
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
@@ -62,8 +59,11 @@ function listMembersAfter(statements, index) {
   return members;
 }
 
-function hasRounds({ block }) {
-  return block !== null && (block.isInterval || block.terms.some(isSetCount));
+export function hasRounds({ block }) {
+  return (
+    block !== null &&
+    (block.isInterval || block.terms.some(isSetCount) || block.terms.some(isTimes))
+  );
 }
 
 export function listMembersBefore(statements, index) {
@@ -73,7 +73,10 @@ export function listMembersBefore(statements, index) {
     if (ASIDE_TYPES.has(statement.type)) continue;
     if (!isExercise(statement) || hasOwnSets(statement) || hasRounds(statement)) break;
     members.push(statement);
-    if (statement.line.followsBlank && statements[position - 1]?.line !== statement.line) break;
+    const startsParagraph =
+      statement.line.followsBlank && statements[position - 1]?.line !== statement.line;
+    if (startsParagraph && !(statements[index].line.followsBlank && members[0].line.followsBlank))
+      break;
   }
   return members.reverse();
 }
@@ -92,14 +95,4 @@ export function findMembers(statements, index) {
   const before = isInline ? [] : listMembersBefore(statements, index);
   if (after.length === 0) return before;
   return before.length > 0 && pointsBack(line, after[0].line) ? before : after;
-}
-
-/** Returns every exercise without numbers from `index` up to the next block. */
-export function listUnprescribed(statements, index) {
-  const members = [];
-  for (let position = index + 1; position < statements.length; position += 1) {
-    if (statements[position].type === 'block') break;
-    if (isNameOnly(statements[position])) members.push(statements[position]);
-  }
-  return members;
 }

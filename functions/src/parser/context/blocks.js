@@ -1,10 +1,12 @@
+import { groupBy } from '../../reading/arrays.js';
 import { DOUBTS } from '../doubts.js';
 import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
-import { findNextIndex, isExercise, toNote, toUnclear } from '../statements.js';
+import { findNextIndex, toNote, toUnclear } from '../statements.js';
 import { createTerm, hasScheme, isValue } from '../terms.js';
 import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
-import { findMembers, listMembersBefore, listUnprescribed } from './blockMembers.js';
+import { findMembers, listMembersBefore } from './blockMembers.js';
+import { listGeneralRuleIndexes, listRuleMembers } from './generalRules.js';
 import { listUncounted } from './valueFacts.js';
 
 const MAX_STACKED_BLOCK_LINES = 3;
@@ -49,17 +51,6 @@ function findListIndex(statements, index) {
   return endsEarlierList ? index : lastIndex;
 }
 
-/** "All exercises 3x10" above the days serves every exercise that gives no numbers of its own. */
-function listMembers(statements, index, isAboveDays) {
-  const { terms } = statements[index];
-  const isProgramWide =
-    isAboveDays &&
-    hasScheme(terms) &&
-    (hasAnyOf(terms, SHARED_SCOPE_WORDS) || !isExercise(statements[index + 1]));
-  const members = isProgramWide ? listUnprescribed(statements, index) : [];
-  return members.length > 0 ? members : findMembers(statements, findListIndex(statements, index));
-}
-
 /** With no members, "Abs 3 sets" is an exercise after all, and "Core circuit x3" is vague. */
 function convertEmptyBlock(statement) {
   const { terms, fallback } = statement;
@@ -85,18 +76,30 @@ function flagLeftOut(statements, index, members) {
 
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */
 export function assignBlocks(statements) {
-  const result = [];
-  let isAboveDays = true;
-  statements.forEach((statement, index) => {
-    isAboveDays &&= statement.type !== 'day';
-    const members = statement.type === 'block' ? listMembers(statements, index, isAboveDays) : [];
-    if (members.length === 0) {
-      result.push(statement.type === 'block' ? convertEmptyBlock(statement) : statement);
-      return;
-    }
-    const block = createBlock(statement, members, statements[index + members.length + 1]);
+  const ruleIndexes = listGeneralRuleIndexes(statements);
+  const usedStatements = new Set();
+  const assign = (index, members) => {
+    if (members.length === 0) return;
+    const block = createBlock(statements[index], members, statements[index + members.length + 1]);
+    if (ruleIndexes.has(index)) block.isGroup = Boolean(members[0].block?.isGroup);
     for (const member of members) member.block = block;
-    if (statement.terms.some(isValue)) flagLeftOut(statements, index, members);
+    usedStatements.add(statements[index]);
+  };
+
+  statements.forEach(({ type, terms }, index) => {
+    if (type !== 'block' || ruleIndexes.has(index)) return;
+    const members = findMembers(statements, findListIndex(statements, index));
+    assign(index, members);
+    if (members.length > 0 && terms.some(isValue)) flagLeftOut(statements, index, members);
   });
-  return result;
+  for (const index of ruleIndexes) {
+    const membersByBlock = groupBy(
+      listRuleMembers(statements, index, ruleIndexes),
+      ({ block }) => block,
+    );
+    for (const members of membersByBlock.values()) assign(index, members);
+  }
+  return statements
+    .filter((statement) => !usedStatements.has(statement) && !statement.isExcerpt)
+    .map((statement) => (statement.type === 'block' ? convertEmptyBlock(statement) : statement));
 }

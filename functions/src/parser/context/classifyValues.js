@@ -71,6 +71,7 @@ function looksLikeSets(terms) {
 
 function classifyVolume(statement, { open, next, nextLacksSets, headsList }) {
   const { terms, line } = statement;
+
   const startsNameList = line.followsBlank && headsList && isNameOnly(next);
   if (open && !startsNameList && continuesSets(statement, open)) return 'continuation';
   if (givesSessionLength(terms)) return 'note';
@@ -90,6 +91,7 @@ export function classifyValues(statements, index, open) {
   const statement = statements[index];
   const { terms, isInline, isTentative } = statement;
   if (isInline) return 'block';
+  if (terms[0].value === 'total' && givesSessionLength(terms)) return 'note';
   const surroundings = describeSurroundings(statements, index, open);
   const { isAwaited, followsNameList, headsList, isStacked } = surroundings;
   const isBlock = terms.some(opensBlock);
@@ -99,12 +101,16 @@ export function classifyValues(statements, index, open) {
   if (isAboutList && !startsWithOwnSets(terms, surroundings)) return 'block';
   if (isBlock && headsList && statement.line.followsBlank) return 'block';
   if (isAwaited)
-    return followsNameList && (isBlock || hasAnyOf(terms, 'each')) ? 'block' : 'continuation';
+    return followsNameList && (isBlock || hasAnyOf(terms, 'each') || open.line.groupLabel)
+      ? 'block'
+      : 'continuation';
   if (isBlock) return open && hasOwnSets(open) && !headsList ? 'note' : 'block';
   if (givesVolume(terms))
     return followsNameList ? 'block' : classifyVolume(statement, surroundings);
   if (givesCount(terms))
     return isStacked && !statesSets(open) && !headsList ? 'continuation' : 'block';
+  if (open && isNestedUnder(statement.line, open.line) && terms.filter(isValue).every(isWeight))
+    return 'continuation';
   return open &&
     !isWordy(terms) &&
     !terms.some(({ evidence, label }) => evidence === 'weak' && !label)

@@ -1,20 +1,19 @@
 import { DOUBTS } from '../doubts.js';
-import { speaksOfSeveralExercises } from '../segments/instructions.js';
+
 import {
   findNextIndex,
   hasVolume,
   isExercise,
-  isNameOnly,
   isNestedUnder,
   isVolumeLine,
   toNote,
   toUnclear,
 } from '../statements.js';
-import { hasScheme, isQuantity, isSetCount, isValue, isVolume } from '../terms.js';
+import { hasScheme, isValue, isVolume } from '../terms.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { hasAnyOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
-import { givesSessionLength, listUncounted } from './valueFacts.js';
+import { givesSessionLength } from './valueFacts.js';
 
 const MAX_LINES_PER_EXERCISE = 60;
 
@@ -44,32 +43,6 @@ function describesAwaitedSets({ type, terms }, open) {
     !term.isCue &&
     term.label !== 'rest';
   return hasScheme(terms) || terms.some(isDose);
-}
-
-/** Returns the terms of each "3x10" or "3 sets of 10" in a sentence, whatever its other words. */
-function listSchemes(terms) {
-  const spans = terms.flatMap((term, index) =>
-    isOneOf(term, 'x of') && index > 0 ? [terms.slice(index - 1, index + 2)] : [],
-  );
-  const toValue = (term) => ({ ...term, evidence: 'strong', followsWords: false });
-  return spans.map((span) => span.map(toValue)).filter(hasScheme);
-}
-
-/** Finds the terms of a longer remark that the list beside it lacks: its rounds, or "3x10". */
-function findListValuesInNote(statements, index) {
-  const { type, terms } = statements[index];
-  if (type !== 'note' || !terms?.some(isQuantity)) return null;
-  const bordersList = (isMember) =>
-    [1, -1].some((step) => listUncounted(statements, index, step).filter(isMember).length > 1);
-
-  const isAboutList =
-    hasAnyOf(terms, 'repeat through circuit each') || speaksOfSeveralExercises(terms);
-  const schemes = isAboutList ? listSchemes(terms) : [];
-  if (schemes.length === 1 && bordersList(isNameOnly)) return schemes[0];
-  const counts = terms.filter(
-    (term) => isSetCount(term) && (isAboutList || term.unit === 'rounds'),
-  );
-  return counts.length === 1 && bordersList(hasVolume) ? counts : null;
 }
 
 /** Notes, column names and labels such as "Working sets:" leave the exercise above them open. */
@@ -123,8 +96,6 @@ export function attachContinuations(statements) {
       if (placed) result.push(placed);
       if (placed?.type === 'block') open = null;
     } else {
-      const listValues = findListValuesInNote(statements, index);
-      if (listValues) result.push({ type: 'block', line, terms: listValues });
       result.push(statement);
       if (!keepsExerciseOpen(statement, next)) open = isExercise(statement) ? statement : null;
     }

@@ -2,6 +2,7 @@ import { DOUBTS } from '../doubts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { markEvidence } from '../segments/evidence.js';
 import {
+  findNextIndex,
   hasOwnSets,
   hasVolume,
   isExercise,
@@ -14,7 +15,7 @@ import {
 } from '../statements.js';
 import { hasScheme, isTimes, isValue } from '../terms.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
-import { logsSet } from './valueFacts.js';
+import { listUncounted, logsSet } from './valueFacts.js';
 
 const MAX_LIST_NUMBER = 12;
 const LIST_ITEM_TYPES = createWordSet('exercise values note');
@@ -45,17 +46,7 @@ function describesSetsAbove({ line, name, parts: [{ terms }], mayBeValues }, pre
       ((isNameOnly(lastWork) || isVolumeLine(lastWork)) && !name.entry && logsSet(terms)))
   )
     return true;
-  if (
-    isNameOnly(previous) &&
-    previous.name.certainty === 'known' &&
-    name.certainty !== 'known' &&
-    isNestedUnder(line, previous.line)
-  ) {
-    const followsPercent = terms.some(
-      ({ unit, end }) => unit === 'percent' && end < name.terms[0].start,
-    );
-    if (followsPercent || line.text.endsWith('.')) return true;
-  }
+
   if (name.certainty !== 'unknown' || !previous || !hasScheme(terms)) return false;
   if (mayBeValues) return isVolumeLine(previous);
   const isLabel =
@@ -65,13 +56,14 @@ function describesSetsAbove({ line, name, parts: [{ terms }], mayBeValues }, pre
 }
 
 /** "## Core (3x15)" gives the sets of the names below it. */
-function headsNameList({ line, name, parts: [{ terms }], headingRank }, next) {
+function headsNameList({ line, name, parts: [{ terms }], headingRank }, [next, second]) {
   if (!isNameOnly(next) || !(hasScheme(terms) || hasAnyOf(terms, 'each'))) return false;
   const isSetApart =
     (line.headingStyle && !next.line.headingStyle) ||
     line.text.endsWith(':') ||
     isNestedUnder(next.line, line);
-  return isSetApart && (headingRank !== null || name.certainty === 'unknown');
+  if (headingRank !== null) return isSetApart || isNameOnly(second);
+  return isSetApart && name.certainty === 'unknown';
 }
 
 /** The "1" of "1 Goblet squat" numbers the exercise if its sets and reps are on the next line. */
@@ -109,7 +101,8 @@ function confirmExercise(exercise, previous, next) {
 }
 
 /** Returns what a line that looked like an exercise is, given its neighbours. */
-export function resolveExercise(exercise, { previous, next, lastWork }) {
+export function resolveExercise(statements, index, previous, lastWork) {
+  const [exercise, next] = [statements[index], statements[index + 1]];
   const [{ line, terms }] = exercise.parts;
   if (isTimedHeading(exercise, next))
     return toHeading(exercise, exercise.headingRank ?? HEADING_RANKS.section);
@@ -118,8 +111,19 @@ export function resolveExercise(exercise, { previous, next, lastWork }) {
     markEvidence(terms, null);
     return { type: 'values', line, terms };
   }
-  if (headsNameList(exercise, next)) return { type: 'block', line, terms };
+  if (isNameOnly(next) && headsNameList(exercise, listUncounted(statements, index, 1)))
+    return { type: 'block', line, terms };
   if (startsWithListNumber(terms, next))
     return { ...exercise, isUnconfirmed: false, parts: [{ line, terms: terms.slice(1) }] };
-  return exercise.isUnconfirmed ? confirmExercise(exercise, previous, next) : exercise;
+  if (!exercise.isUnconfirmed) return exercise;
+  // Cues between the items of a list don't part them.
+  const findItem = (step) => {
+    const other = statements[findNextIndex(statements, index, step)];
+    return isExercise(other) && other.line.listStyle === line.listStyle ? other : null;
+  };
+  return confirmExercise(
+    exercise,
+    (previous?.type === 'note' && !line.followsBlank && findItem(-1)) || previous,
+    findItem(1) ?? next,
+  );
 }

@@ -3,18 +3,22 @@ import { auditNearbyNumbers } from './auditNearbyNumbers.js';
 import { auditNotes } from './auditNotes.js';
 import { assignBlocks } from './blocks.js';
 import { attachContinuations } from './continuations.js';
+import { extractBlocksFromNotes } from './generalRules.js';
 import { markNoteSections } from './noteSections.js';
 import { markNumberedTitles } from './numberedTitles.js';
 import { resolveRoles } from './roles.js';
 import { shareValuesWithinLines } from './sharedValues.js';
+import { markSubItems } from './subItems.js';
 import { markTitles } from './titles.js';
 
 const PASSES = [
   markNumberedTitles,
   markNoteSections,
+  markSubItems,
   resolveRoles,
   shareValuesWithinLines,
   attachContinuations,
+  extractBlocksFromNotes,
   assignBlocks,
   markTitles,
   auditExercises,

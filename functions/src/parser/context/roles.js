@@ -5,12 +5,11 @@ import { isExercise, isNameOnly, isVolumeLine } from '../statements.js';
 import { countContentWords, hasScheme } from '../terms.js';
 import { tokenize } from '../tokens/lexer.js';
 import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
-import { hasAnyOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { resolveExercise } from './exerciseRole.js';
-import { isWordy } from './valueFacts.js';
+import { givesOnlyRest, isWordy } from './valueFacts.js';
 
 const MAX_UNKNOWN_NAME_WORDS = 4;
-const MAX_TITLE_WORDS = 6;
 
 /** Tells whether the numbers after `index` belong to it, and not to a list of names below them. */
 function isFollowedByOwnValues(statements, index) {
@@ -21,18 +20,6 @@ function isFollowedByOwnValues(statements, index) {
   if (statements[index].type === 'heading' && isWordy(next.terms) && !hasScheme(next.terms))
     return false;
   return (isVolumeLine(next) || isVolumeLine(second)) && !(isNameOnly(second) && isNameOnly(third));
-}
-
-/** Returns the index of the last sentence that describes the title at `index`, or `index`. */
-function skipDescription(statements, index, lastWork) {
-  const { type, line, terms, fallback } = statements[index];
-  const isSetApart = line.followsBlank || line.headingStyle || line.listStyle === 'ordinal';
-  const isTitle = type === 'note' && isSetApart && fallback.name.terms.length === terms.length;
-  if (!isTitle || terms.length > MAX_TITLE_WORDS || isNameOnly(lastWork)) return index;
-  const isSentence = (statement) => statement?.type === 'note' && /\.$/.test(statement.line.text);
-  let lastIndex = index;
-  while (isSentence(statements[lastIndex + 1])) lastIndex += 1;
-  return lastIndex;
 }
 
 /** "Lunges down the hall" asks for lunges. The plural tells it from a cue such as "Squat low". */
@@ -56,11 +43,9 @@ function isListedAmongExercises(statement, previous, next) {
     other.line.listStyle === line.listStyle &&
     other.line.indent === line.indent;
   if (line.listStyle) return isSibling(previous) || isSibling(next);
-  return (
-    isSibling(previous) &&
-    !line.followsBlank &&
-    hasAnyOf(terms.slice(0, 1), 'cable machine smith db dumbbell bb barbell kb')
-  );
+  const namesEquipment = isOneOf(terms[0], 'cable machine smith db dumbbell bb barbell kb');
+  const isAmongNames = isNameOnly(previous) && isNameOnly(next) && !line.text.endsWith('.');
+  return isSibling(previous) && !line.followsBlank && (namesEquipment || isAmongNames);
 }
 
 /** "Nothing, enjoy it" is a rest day when it is all that stands under a day's label. */
@@ -90,15 +75,12 @@ function belongsToExerciseAbove({ type, line, terms, fallback }, lastWork) {
 function resolveStatement(statements, index, previous, lastWork) {
   const [statement, next] = [statements[index], statements[index + 1]];
   const { type, fallback } = statement;
-  if (type === 'exercise') return [resolveExercise(statement, { previous, next, lastWork })];
+  if (type === 'exercise') return [resolveExercise(statements, index, previous, lastWork)];
   if (givesDayOff(statement, previous, next)) return [{ ...statement, type: 'restDay' }];
   if (statement.asValues && isNameOnly(previous) && !statement.line.followsBlank)
     return [statement.asValues];
   if (!fallback || type === 'values') return [statement];
-  const hasOwnValues = isFollowedByOwnValues(
-    statements,
-    skipDescription(statements, index, lastWork),
-  );
+  const hasOwnValues = isFollowedByOwnValues(statements, index);
   if (type === 'day')
     return hasOwnValues && fallback.name.entry
       ? [{ ...statement, subtitle: '' }, fallback]
@@ -117,7 +99,11 @@ export function resolveRoles(statements) {
     resolved.push(...resolveStatement(statements, index, resolved.at(-1), lastWork));
     const current = resolved.at(-1);
     if (current.type === 'day') lastWork = null;
-    else if (isExercise(current) || (lastWork && isVolumeLine(current))) lastWork = current;
+    else if (
+      isExercise(current) ||
+      (lastWork && current.type === 'values' && !givesOnlyRest(current.terms))
+    )
+      lastWork = current;
   });
   return resolved;
 }

@@ -1,3 +1,4 @@
+import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import {
   hasVolume,
@@ -26,7 +27,7 @@ const isUnprescribed = (statement) =>
   statement.parts.length === 1;
 
 const isNumberedName = (statement) =>
-  isExercise(statement) && statement.parts.length === 1 && /^\D+\d:?$/.test(statement.line.text);
+  isExercise(statement) && statement.parts.length === 1 && /^\D+[1-3]:?$/.test(statement.line.text);
 
 /** "## Deadlift" above a list of exercises is its title, not an exercise that lacks sets. */
 function isExerciseTitle({ line, name }, next, startsParagraph) {
@@ -88,6 +89,11 @@ export function markTitles(statements) {
     const rank = ['', 'ordinal'].includes(statement.line.listStyle)
       ? HEADING_RANKS.title
       : HEADING_RANKS.section;
-    return isTitle(statements, index) ? toHeading(statement, rank) : statement;
+    if (!isTitle(statements, index)) return statement;
+    // A known exercise above an unknown name may be the real owner of the numbers.
+    const mayOwnNumbers =
+      statement.name?.certainty === 'known' && statements[index + 1].name?.certainty === 'unknown';
+    if (mayOwnNumbers) statements[index + 1].doubts.push(DOUBTS.unknownName);
+    return mayOwnNumbers ? statement : toHeading(statement, rank);
   });
 }

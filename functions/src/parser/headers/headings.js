@@ -89,6 +89,7 @@ export function rankHeading(allTerms) {
   const words = terms.filter(isWord);
   if (words.length === 0 || words.length > MAX_HEADING_WORDS) return null;
   if (isDayTitle(words)) return HEADING_RANKS.workout;
+  if (isOneOf(words.at(-1), 'notes tips guidelines')) return HEADING_RANKS.notes;
   const knownCount = words.filter(({ value }) => HEADING_WORDS.has(value)).length;
   const otherCount = words.filter(({ value }) => !NEUTRAL_WORDS.has(value)).length - knownCount;
   return knownCount > otherCount ? rankByWords(words, terms) : null;

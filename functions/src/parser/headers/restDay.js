@@ -2,6 +2,7 @@ import { isNumber, isWord } from '../terms.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_WORDS = 4;
+const MAX_LABEL_TOKENS = 12;
 
 const REST_WORDS = createWordSet(`
   rest resting restday off chill relax recover recovery nothing nada none free sofa couch break
@@ -49,5 +50,7 @@ export function isRestDayLine(tokens) {
     return false;
   const isRestTime =
     tokens.some(({ type }) => type === 'number' || type === 'clock') && !hasAnyOf(words, 'day');
-  return !isRestTime && (words.length > 1 || tokens.filter(isWord).length === 1);
+  const isAdvice =
+    tokens[endIndex]?.value === ':' && tokens.length > MAX_LABEL_TOKENS && !hasAnyOf(words, 'day');
+  return !isRestTime && !isAdvice && (words.length > 1 || tokens.filter(isWord).length === 1);
 }

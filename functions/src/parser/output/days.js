@@ -1,4 +1,8 @@
-import { MAX_NOTES_LENGTH, MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
+import {
+  FLAG_CONFIDENCE_THRESHOLD,
+  MAX_NOTES_LENGTH,
+  MAX_SLOTS_PER_DAY,
+} from '@chalkpost/domain/limits';
 import { listDistinct } from '../../reading/arrays.js';
 import { DOUBTS } from '../doubts.js';
 import { toUnclear } from '../statements.js';
@@ -17,8 +21,8 @@ function applyDoubts(slot, meaningDoubts, location, { report, lineDoubts }) {
   }
   if (meaningDoubts.length > 0) report.record([slot.line], 'flagged', location, meaningDoubts[0]);
   doubts.push(...meaningDoubts);
-  if (doubts.length === 0) return;
-  slot.confidence = Math.min(...doubts.map(({ confidence }) => confidence));
+  for (const { confidence } of doubts) slot.confidence = Math.min(slot.confidence, confidence);
+  if (slot.confidence >= FLAG_CONFIDENCE_THRESHOLD) return;
   slot.reviewState = 'flagged';
   slot.reasons = listDistinct(doubts.map(({ reason }) => reason));
 }

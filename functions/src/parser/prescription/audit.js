@@ -6,11 +6,13 @@ import {
   isList,
   isRange,
   listGroupItems,
+  MAX_LIKELY_REPS,
   MAX_USUAL_SETS,
 } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
 const MIN_HEAVY_LOAD = 5;
+const MAX_LIFT_SECONDS = 180;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 
 function mayBeAssistance({ load }, traits) {
@@ -62,7 +64,14 @@ function mayNameDumbbells({ seconds, sets, load }, traits) {
 /** The number of "shrugs 3" may be the sets, and that of "shrugs 25" the load. */
 function isLoneNumber([group, ...otherGroups], traits, conventions) {
   const { reps } = group;
-  if (!reps || otherGroups.length > 0 || listGroupItems(group).length > 1) return false;
+  // The load of "curl 15 20" could as well be its reps.
+  const mayBeReps = (item) =>
+    item === reps ||
+    (item.role === 'load' &&
+      !item.unit &&
+      item.joiner === ' ' &&
+      getAmount(item) <= MAX_LIKELY_REPS);
+  if (!reps || otherGroups.length > 0 || !listGroupItems(group).every(mayBeReps)) return false;
   const isBare = !reps.unit && !reps.label && !reps.link && !reps.isBeforeName && !isList(reps);
   const isUnusual = getAmount(reps) < MAX_USUAL_SETS || (conventions.isDetailed && !isRange(reps));
   return isBare && traits.isWeighted && isUnusual;
@@ -73,7 +82,8 @@ function mayReplaceSets({ sets, reps, load, percent, rpe }, previous) {
   if (!sets?.terms || sets.startsLine) return false;
   if (reps?.isBracketed && !sets.isBracketed) return true;
   if (sets.isBracketed && previous.sets && !previous.sets.isBracketed) return true;
-  const isAdded = ADDING_VALUES.has(sets.previousValue) || sets.joiner === ' ';
+  const isAdded =
+    ADDING_VALUES.has(sets.previousValue) || (sets.joiner === ' ' && getAmount(sets) === 1);
   return !(load ?? percent ?? rpe) && !isAdded && previous.sets && getAmount(previous.sets) > 2;
 }
 
@@ -85,6 +95,10 @@ function auditSizes({ sets, seconds, load }, traits) {
   const isHeavyLift = traits.isBarbell || traits.isMachine;
   if (isHeavyLift && load && !load.unit && getAmount(load) > 0 && getAmount(load) < MIN_HEAVY_LOAD)
     return DOUBTS.relativeLoad;
+  const isLift =
+    traits.isWeighted && !traits.isCardio && traits.pattern !== 'carry' && !traits.mayBeMachineRow;
+  if (isLift && seconds && getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS)
+    return DOUBTS.maybeComment;
   if (!sets || getAmount(sets) <= MAX_USUAL_SETS || traits.isCardio) return null;
   if (traits.isWeighted && traits.isDumbbell && seconds?.spelling === 's' && seconds.isChained)
     return DOUBTS.loadOrTime;

@@ -23,7 +23,9 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
   const [group, ...otherGroups] = groups;
   const [blockGroup] = blockReading.groups;
   // "… to complete one set. Do 3 sets." counts more than once.
-  const counts = blockReading.items.filter((item) => item.role === 'sets' && getAmount(item) > 1);
+  const counts = blockReading.items.filter(
+    (item) => (item.role === 'sets' || item.unit === 'rounds') && getAmount(item) > 1,
+  );
   if (otherGroups.length > 0) return [];
   if (block.isTimeCapped) return group.sets ? [] : [DOUBTS.openRounds];
   if (block.isInterval) {
@@ -35,7 +37,10 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
   }
   const takesCount = !group.sets && !(group.reps?.amounts.length > 2);
   if (takesCount) group.sets = counts[0] ?? blockGroup.sets;
-  if (!getVolumeItem(group)) for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
+  if (!getVolumeItem(group)) {
+    for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
+    if (blockReading.doubts.length > 0) return blockReading.doubts;
+  }
   if (blockGroup.load && !group.load && traits.isWeighted) {
     group.load = blockGroup.load;
     return [DOUBTS.sharedLoad];

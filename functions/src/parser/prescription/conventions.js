@@ -2,6 +2,15 @@ import { RANGES } from '@chalkpost/domain/limits';
 import { MAX_UNLOADED_REPS } from './pairRoles.js';
 import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
 
+// A legend such as "reps x sets" counts as this many lines that show its habit.
+const LEGEND_WEIGHT = 5;
+const LEGEND_PATTERNS = {
+  highRepsFirst: /reps ?[x×*] ?sets/i,
+  repsAfterLoad: /weight ?[x×*] ?reps ?[x×*] ?sets/i,
+  setsAfterLoad: /weight ?[x×*] ?sets ?[x×*] ?reps/i,
+  loadFirst: /weight ?[x×*] ?reps/i,
+};
+
 /** Names the habit that a product shows beyond doubt, or returns null. */
 function classifyProduct([first, second, third], traits) {
   const [left, middle] = [getAmount(first), getAmount(second)];
@@ -37,8 +46,9 @@ function classifyItem(items, index, traits) {
  * Learns a writer's habits from the unambiguous lines, to settle the ambiguous ones: someone who
  * writes "15x3" also means three sets by "8x3". `drafts` are the `{ items, traits }` of exercises.
  */
-export function detectConventions(drafts) {
-  const counts = new Map();
+export function detectConventions(drafts, text) {
+  const legends = Object.entries(LEGEND_PATTERNS).filter(([, pattern]) => pattern.test(text));
+  const counts = new Map(legends.map(([habit]) => [habit, LEGEND_WEIGHT]));
   const getCount = (habit) => counts.get(habit) ?? 0;
   for (const { items, traits } of drafts) {
     items.forEach((_, index) => {
@@ -51,7 +61,7 @@ export function detectConventions(drafts) {
   return {
     isRepsFirst:
       getCount('highRepsFirst') > 0 && repsFirstCount > 1 && outweighsSetsFirst(repsFirstCount),
-    isSetsFirst: getCount('setsFirst') >= repsFirstCount,
+    isSetsFirst: getCount('setsFirst') >= Math.max(repsFirstCount, 1),
     isLoadFirst: outweighsSetsFirst(getCount('loadFirst') - repsFirstCount),
     isLoadLast: getCount('loadLast') > getCount('loadFirst'),
     isSetsAfterLoad: getCount('setsAfterLoad') > getCount('repsAfterLoad'),

@@ -78,16 +78,16 @@ function addToGroups(groups, chain) {
   }
 }
 
+function countsLines(sets, lineCount, laterGroups) {
+  const isOneSetALine = (group) =>
+    !group.sets && listGroupItems(group).some((item) => item.startsLine);
+  return lineCount > 1 && getAmount(sets) === lineCount && laterGroups.every(isOneSetALine);
+}
+
 /** "Row 5x10" above five lines of sets, or the 100 of "100 reps (10x10)", sums up the others. */
 function isSummary(first, others) {
   if (first.load || others.length === 0) return false;
-  if (first.sets) {
-    const isOneSetALine = (group) =>
-      !group.sets && listGroupItems(group).some((item) => item.startsLine);
-    return (
-      others.length > 1 && getAmount(first.sets) === others.length && others.every(isOneSetALine)
-    );
-  }
+  if (first.sets) return countsLines(first.sets, others.length, others);
   const [{ sets, reps }] = others;
   return (
     Boolean(first.reps && reps && sets?.isBracketed) &&
@@ -116,8 +116,12 @@ export function buildGroups(items, traits, conventions) {
     if (doubt) doubts.push(doubt);
     addToGroups(groups, chain);
   });
-  if (isSummary(groups[0], groups.slice(1))) {
+  const [first, ...others] = groups;
+  // "Bench 4 sets" above four lines counts those lines, not the sets of the first one.
+  const hasCountAbove =
+    first.sets?.startsLine && (first.reps?.startsLine || first.load?.startsLine);
+  if (hasCountAbove && countsLines(first.sets, groups.length, others)) first.sets = null;
+  else if (isSummary(first, others))
     for (const item of listGroupItems(groups.shift())) item.role = 'remark';
-  }
   return { groups, doubts };
 }

@@ -32,7 +32,7 @@ function createSharedReader(conventions) {
   return (statement) => {
     if (!readings.has(statement)) {
       const { items, traits } = createDraft([statement], null);
-      readings.set(statement, { items, groups: buildGroups(items, traits, conventions).groups });
+      readings.set(statement, { items, ...buildGroups(items, traits, conventions) });
     }
     return readings.get(statement);
   };
@@ -71,9 +71,9 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
 }
 
 /** Stage 6: works out what the numbers of each exercise mean. Returns a Map from the exercises. */
-export function readPrescriptions(exercises, unit) {
+export function readPrescriptions(exercises, text, unit) {
   const drafts = exercises.map(({ parts, name }) => createDraft(parts, name));
-  const conventions = detectConventions(drafts);
+  const conventions = detectConventions(drafts, text);
   const context = { conventions, unit, readShared: createSharedReader(conventions) };
   return new Map(
     exercises.map((exercise, index) => [

@@ -1,4 +1,4 @@
-import { getDepthAfter, isTimes, isValue } from '../terms.js';
+import { getDepthAfter, isTimes, isValue, isWeight } from '../terms.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { getAmount, MAX_LIKELY_REPS } from './roles.js';
 
@@ -91,9 +91,13 @@ function pairsLoadWithReps(previous, item) {
   return isLoadOf(first, second) || (!item.opensBracket && isLoadOf(second, first));
 }
 
-/** "3x(8x12)" is the product "3x8x12". */
-const opensFactor = (terms, index) =>
-  terms[index].type === 'open' && isTimes(terms[index - 1]) && isValue(terms[index + 1]);
+/** The brackets of "3x(8x12)" and "(+5 kg) x 6" interrupt no product. */
+function enclosesFactor(terms, index) {
+  const [previous, { type }, next] = [terms[index - 1], terms[index], terms[index + 1]];
+  return type === 'open'
+    ? isTimes(previous) && isValue(next)
+    : type === 'close' && isWeight(previous) && isTimes(next);
+}
 
 function listLineItems(terms, name) {
   const items = [];
@@ -118,7 +122,7 @@ function listLineItems(terms, name) {
         0,
         gap.findLastIndex(({ type }) => type === 'open'),
       );
-    } else if (!TRANSPARENT_VALUES.has(term.value) && !opensFactor(terms, index)) {
+    } else if (!TRANSPARENT_VALUES.has(term.value) && !enclosesFactor(terms, index)) {
       gap.push(term);
     }
   });

@@ -105,7 +105,7 @@ function readBarePair(first, second, context) {
   const isUnusual =
     left > MAX_USUAL_SETS && mayBeSetCount(second) && getAmount(second) < MIN_CLEAR_REPS;
   return isUnusual && !traits.suitsLowReps && !conventions.isSetsFirst
-    ? createReading('reps sets', DOUBTS.setsOrReps)
+    ? createReading('reps sets', traits.isNamed ? DOUBTS.setsOrReps : null)
     : createReading('sets reps');
 }
 
@@ -130,7 +130,8 @@ function getRoleBesideWritten(bare, writtenRole, isFirst, context) {
     return followsBareReps && amount <= MAX_LIKELY_SETS ? 'sets' : 'reps';
   if (writtenRole === 'sets')
     return isFirst && amount > MAX_LIKELY_REPS && traits.isWeighted ? 'load' : 'reps';
-  if (!isVolumeRole(writtenRole)) return hasOtherVolume ? 'sets' : 'reps';
+  if (!isVolumeRole(writtenRole))
+    return hasOtherVolume || writtenRole === 'interval' ? 'sets' : 'reps';
   const isTooManySets =
     exceedsSetCount(bare) ||
     (writtenRole === 'reps' && traits.isWeighted && amount > MAX_LIKELY_SETS);

@@ -16,10 +16,11 @@ function readExtraFailure(item, group) {
 
 /** A further time is a rest ("3x10, 90s"), dumbbells ("3x10 25s") or a cue ("3x10, hold 2s"). */
 function readExtraDuration(item, group, traits) {
-  if (item.isCue || item.isWeak || item.label) return createReading('remark');
+  if (item.isCue || item.label) return createReading('remark');
   const seconds = getAmount(item) * item.factor;
   const { min, max, step } = LIKELY_REST_SECONDS;
   const mayBeRest = seconds >= min && seconds <= max && seconds % step === 0;
+  if (item.isWeak) return createReading(mayBeRest && group.reps ? 'unexplained' : 'remark');
   const lacksLoad = traits.isDumbbell && !group.load && !group.seconds;
   if (lacksLoad && item.spelling === 's' && seconds > MAX_CUE_SECONDS) {
     if (!mayBeRest || !group.reps) return createReading('load');

@@ -19,6 +19,14 @@ const MIN_USUAL_REPS = 5;
 /** After a load the custom is reps, then sets ("100x5x3"), unless the sizes say otherwise. */
 function readCountsAfterLoad([load, first, second], conventions) {
   const [left, right] = [getAmount(first), getAmount(second)];
+  // Nothing in "10x3x20" shows which number is the load.
+  if (
+    !load.role &&
+    getAmount(load) <= MAX_PYRAMID_REPS &&
+    Math.max(left, right) > MAX_PYRAMID_REPS &&
+    !conventions.isLoadFirst
+  )
+    return createReading(left > right ? 'reps load sets' : 'reps sets load', DOUBTS.setsOrReps);
   if (left > MAX_LIKELY_SETS) return createReading('load reps sets');
   const isSchemeOfItsOwn =
     first.link === 'for' || (!first.isTight && second.isTight) || isRange(second) || isList(second);

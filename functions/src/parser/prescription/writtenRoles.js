@@ -103,9 +103,8 @@ const REMARK_TESTS = [
     (item.isBracketed && item.previousValue === 'warm up'),
   // "+2.5kg a week"
   (item) => item.link === 'plus' && INCREMENT_WORDS.has(item.nextValue),
-  // "Squat @ bodyweight" is a barbell as heavy as the client.
-  (item, traits) =>
-    item.unit === 'bodyweight' && traits.isBarbell && (item.link === 'at' || item.link === 'times'),
+  // "Squat 5 x bodyweight" is a barbell as heavy as the client.
+  (item, traits) => item.unit === 'bodyweight' && traits.isBarbell && item.link === 'times',
 ];
 
 function getWrittenRole(item, previous, traits) {

@@ -38,7 +38,7 @@ function isPassingMention(statements, index) {
     !previous.isChatty &&
     previous.weekdays[0] === weekdays[0] &&
     previous.keys[0] === day.keys[0];
-  const maySkipNotes = leadIn === '' || statements[index + 1]?.line === line;
+  const maySkipNotes = /^(?:date)?$/i.test(leadIn) || statements[index + 1]?.line === line;
   const next = statements[maySkipNotes ? findNextIndex(statements, index) : index + 1];
   return repeatsHeader || !DAY_CONTENT_TYPES.has(next?.type);
 }

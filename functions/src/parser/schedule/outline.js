@@ -75,7 +75,8 @@ function addDay(state, header) {
 
 function addExercise(state, exercise) {
   const isSuggestion =
-    isNameOnly(exercise) || (!hasOwnSets(exercise) && /optional/i.test(exercise.line.text));
+    isNameOnly(exercise) ||
+    (!hasOwnSets(exercise) && (/optional/i.test(exercise.line.text) || exercise.doubts.length > 0));
   if (state.day?.isRest && isSuggestion && !exercise.block && exercise.parts.length === 1) {
     // A rest day may suggest "light walking" without prescribing it.
     state.day.notes.push(toNote(exercise, hasVolume(exercise) ? DOUBTS.maybeComment : null));

@@ -42,10 +42,21 @@ export function isBareName(segment) {
   return !isContentWord(next) && countContentWords(name.terms) <= MAX_BARE_NAME_WORDS;
 }
 
+/** "Sit on a bench" and "grab the rope" name no exercise. */
+export function isMentionedAsThing({ terms, certainty }) {
+  const articleIndex = terms.findIndex((term) => isOneOf(term, 'a the'));
+  return (
+    certainty !== 'known' &&
+    articleIndex > 0 &&
+    !hasAnyOf(terms.slice(0, articleIndex), MOVEMENT_WORDS)
+  );
+}
+
 /** A name that ends in other words ("Push through your heels") is more likely a cue. */
-export function looksLikeExercise({ terms, certainty, entry }) {
+export function looksLikeExercise(name) {
+  const { terms, certainty, entry } = name;
   if (certainty !== 'likely') return certainty === 'known';
-  if (hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  if (hasAnyOf(terms, NON_EXERCISE_WORDS) || isMentionedAsThing(name)) return false;
   const endsInMovement = isOneOf(terms.at(-1), MOVEMENT_WORDS) || terms.at(-1).type === 'close';
   return entry
     ? endsInMovement || terms.length <= MAX_VARIANT_NAME_WORDS

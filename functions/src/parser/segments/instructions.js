@@ -65,7 +65,7 @@ export function isInstruction(terms) {
   )
     return false;
   if (terms.some(opensBlock) || speaksOfSeveralExercises(terms))
-    return quantityIndex >= 0 || wordCount <= MAX_LEAD_IN_WORDS;
+    return quantityIndex >= 0 || (wordCount <= MAX_LEAD_IN_WORDS && terms.some(opensBlock));
   if (
     quantityIndex < 0 ||
     leadIn.length > MAX_LEAD_IN_WORDS ||

@@ -11,12 +11,12 @@ import {
 import {
   ADVICE_WORDS,
   HISTORY_WORDS,
-  MOVEMENT_WORDS,
   NON_EXERCISE_WORDS,
   PROSE_WORDS,
   SET_LABEL_WORDS,
 } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+import { isMentionedAsThing } from './bareNames.js';
 
 const MAX_LEAD_IN_WORDS = 4;
 const MAX_SHORT_NAME_WORDS = 4;
@@ -86,13 +86,8 @@ function isTalkAboutExercise(segment, leadIn) {
   if (leadIn.length > MAX_LEAD_IN_WORDS || name.terms.length > MAX_NAME_WORDS || proseCount > 1)
     return true;
   if (leadIn.length > 0 && gap.some(isSentenceEnd)) return true;
-  const articleIndex = name.terms.findIndex((term) => isOneOf(term, 'a the'));
-  // "Grab a bench for the next two" mentions its exercise as a thing.
-  const isMentionedAsThing =
-    name.certainty !== 'known' &&
-    articleIndex > 0 &&
-    !hasAnyOf(name.terms.slice(0, articleIndex), MOVEMENT_WORDS);
-  if (isMentionedAsThing && name.entry?.kind !== 'timed' && terms.some(isSentenceEnd)) return true;
+  if (isMentionedAsThing(name) && name.entry?.kind !== 'timed' && terms.some(isSentenceEnd))
+    return true;
   if (!value.unit && countContentWords(gap) > MAX_LEAD_IN_WORDS) return true;
 
   const isWordy = countOtherWords(segment) > MAX_LEAD_IN_WORDS;

@@ -1,3 +1,4 @@
+import { rankHeading } from '../headers/headings.js';
 import { hasScheme, isContentWord, isQuantity, isValue, isVolume } from '../terms.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
@@ -14,8 +15,12 @@ const isNameFirst = ({ terms, name }) => !(terms.find(isValue)?.start < name.ter
 function isNextUnknownExercise(clause, valueTerms, segment) {
   const { terms } = clause.name;
   if (terms[0].value === 'warm up' || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  const isTimedPart =
+    terms.length === 1 &&
+    rankHeading(terms) !== null &&
+    valueTerms.some(({ factor }) => factor === 60);
   return (
-    hasScheme(valueTerms) &&
+    (hasScheme(valueTerms) || isTimedPart) &&
     segment.terms.some(isVolume) &&
     isNameFirst(clause) === isNameFirst(segment)
   );

@@ -9,7 +9,7 @@ const PREFIX_LABELS = createWordMap({
   rounds: 'rounds',
   reps: 'reps repetitions rep',
   load: 'weight load wt weights',
-  rest: 'rest break recovery recover r descanso',
+  rest: 'rest break recovery recover rec r descanso',
   duration: 'time duration hold',
   distance: 'distance',
   rpe: 'rpe',

@@ -40,7 +40,11 @@ function isCounting(tokens, index) {
   const [previous, { value }, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (isOneOf(previous, 'first last other next')) return false;
   if (value === 'one')
-    return UNITS.has(next?.value) || isOneOf(next, 'hundred x by') || isTimes(previous);
+    return (
+      (UNITS.has(next?.value) && next.value !== 'foot') ||
+      isOneOf(next, 'hundred x by') ||
+      isTimes(previous)
+    );
   return value !== 'two' || !/^(?:hand|arm|leg|db|dumbbell|kb|kettlebell)/.test(next?.value);
 }
 

@@ -73,6 +73,11 @@ export const PHRASE_BOOK = [
   ['word', 'touch and go', split('touch and go, touch n go, touch & go')],
   ['word', 'rm', split('rep max, reps max')],
   ['word', 'training max', split('training max, working max, tm, true max')],
+  [
+    'word',
+    "that's",
+    combine(["that's 1", "that's one", 'is 1', 'is one', 'as 1', 'as one'], 'rep set round'),
+  ],
   ['word', 'hang', split('max hang, max hangs')],
   ['word', 'max effort', split('max effort')],
   ['word', 'kph', split('km / h, min / km, min / mi, min / mile, / km, / mi, / mile')],
