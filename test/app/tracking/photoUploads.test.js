@@ -117,7 +117,7 @@ test('a failing deletion stays queued', async () => {
 });
 
 test("deletePendingPhotos removes one user's files and keeps another's", async () => {
-  const otherPhoto = await savePendingPhoto('other-user', {});
+  const otherPhoto = await savePendingPhoto('other-user', PICKED_IMAGE);
   await deletePendingPhotos(context.userId);
   expect(await readPendingPhoto(context.userId, photo.id, 'thumbnail')).toBeNull();
   expect(await readPendingPhoto('other-user', otherPhoto.id, 'thumbnail')).toBe('/9j/');
