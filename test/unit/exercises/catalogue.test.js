@@ -3,12 +3,23 @@ import { describe, test } from 'node:test';
 import {
   findExercise,
   findExerciseMentions,
+  hasExerciseWord,
   searchExercises,
   suggestSwaps,
 } from '@chalkpost/domain/exercises';
 import { getCatalogue } from '../../../domain/exercises/catalogue.js';
 
 const entries = getCatalogue().records.map(({ entry }) => entry);
+
+describe('hasExerciseWord', () => {
+  test('accepts a name with one word of the catalogue', () => {
+    assert.equal(hasExerciseWord('Zorblax cable'), true);
+  });
+
+  test('ignores connecting words', () => {
+    assert.equal(hasExerciseWord('Reply to the author'), false);
+  });
+});
 
 describe('the catalogue', () => {
   test('ids are unique', () => {

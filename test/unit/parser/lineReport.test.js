@@ -10,6 +10,10 @@ test('every line gets a role', () => {
   assert.deepEqual(pluckField(lines, 'role'), ['header', 'slot', 'note', 'blank', 'flagged']);
 });
 
+test('a line of only markup is not reported as blank', () => {
+  assert.equal(parseLines('Squat 3x5', '<div class="break"></div>').lines[1].role, 'header');
+});
+
 describe('the title', () => {
   test('is a short first line', () => {
     assert.equal(parseLines('Spring block', '', 'Mon', 'Squat 3x5').title, 'Spring block');

@@ -12,7 +12,7 @@ import {
   isSibling,
   toNote,
 } from '../statements.js';
-import { isContentWord, isValue, sliceText } from '../terms.js';
+import { isContentWord, sliceText } from '../terms.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 
 const MAX_LEAD_IN_WORDS = 2;
@@ -26,20 +26,18 @@ const isTopicWord = (term) => isContentWord(term) && !INTRODUCING_WORDS.has(term
 const listNeighbours = (statements, index) =>
   [-1, 1].map((step) => statements[findNextIndex(statements, index, step)]);
 
-/** Tells whether many words precede the first exercise or its numbers in a line's `statements`. */
+/** Tells whether the first exercise in a line's `statements` stands inside a sentence. */
 function isSentence(statements) {
-  const index = statements.findIndex(isExercise);
-  const exercise = statements[index];
-  const [{ terms }] = exercise.parts;
-  const nameTerms = exercise.name.terms;
-  if (terms[0].value === 'i' && exercise.line.followsBlank && !hasOwnSets(exercise)) return true;
-  const lastStart = hasOwnSets(exercise) ? 0 : (terms.find(isValue)?.start ?? 0);
-  const end = Math.max(nameTerms[0].start, lastStart);
-  const notes = statements.slice(0, index).filter(({ type }) => type === 'note');
-  const leadIn = [...notes.flatMap((note) => note.terms ?? []), ...terms].filter(
-    (term) => term.start < end && isTopicWord(term) && !nameTerms.includes(term),
-  );
-  return leadIn.length > MAX_LEAD_IN_WORDS && leadIn[0].start < nameTerms[0].start;
+  const exercise = statements.find(isExercise);
+  const [{ line, terms }] = exercise.parts;
+  const [{ start }] = exercise.name.terms;
+  if (start === 0) return false;
+  if (terms[0].value === 'i' && line.followsBlank && !hasOwnSets(exercise)) return true;
+  const noteTerms = statements.flatMap((other) => (other.type === 'note' && other.terms) || []);
+  // Without sets, the words of conversation count against it too.
+  const isCounted = hasOwnSets(exercise) ? isTopicWord : isContentWord;
+  const leadIn = [...noteTerms, ...terms].filter((term) => term.start < start && isCounted(term));
+  return leadIn.length > MAX_LEAD_IN_WORDS;
 }
 
 /** Returns the exercises that stand in sentences, if the text lists most of its exercises. */
@@ -75,6 +73,14 @@ function hasImplausibleName(statements, index) {
   return previous?.type !== 'day' && ![previous, next].some(isWrittenAlike);
 }
 
+/** In "lifters often favour dips 4x6", a sentence has become part of the name. */
+function startsNameWithProse({ name }) {
+  if (name.certainty !== 'likely') return false;
+  const words = name.terms.filter(isContentWord);
+  const leadIn = words.slice(0, MAX_LEAD_IN_WORDS + 1);
+  return words.length > leadIn.length && !leadIn.some(({ value }) => hasExerciseWord(value));
+}
+
 function startsProgram(statement, isInProse) {
   const { type, rank, name, block, isChatty } = statement;
   if (type === 'exercise')
@@ -82,29 +88,36 @@ function startsProgram(statement, isInProse) {
   return (type === 'day' && !isChatty) || rank >= HEADING_RANKS.muscle;
 }
 
+/** Tells whether the exercise at `index` only introduces the program that `start` begins. */
+function isIntroduction(statements, index, start, isInProse) {
+  const exercise = statements[index];
+  const { line, parts, block, weeklyVariants } = exercise;
+  if (parts.length > 1 || block || weeklyVariants) return false;
+  const isStyledApart = line.headingStyle !== null && line.headingStyle !== start.line.headingStyle;
+  const isSetApart = isStyledApart || !isExercise(start);
+  return (
+    (isSetApart && (isInProse || !hasVolume(exercise))) || isLoneUnknownName(statements, index)
+  );
+}
+
+function toIntroduction(exercise, index) {
+  const isTitle = exercise.line.headingStyle || (index < MAX_TITLE_LINES && isNameOnly(exercise));
+  const mayBeWork = !isTitle && (hasOwnSets(exercise) || exercise.name.entry);
+  return toNote(exercise, mayBeWork ? DOUBTS.maybeComment : null);
+}
+
 /** Flags such exercises. Above the program they become notes, so that they open no day. */
 export function auditExercises(statements) {
   const inProse = new Set(findExercisesInProse(statements));
-  const startIndex = statements.findIndex((statement) =>
-    startsProgram(statement, inProse.has(statement)),
-  );
+  const startIndex = statements.findIndex((other) => startsProgram(other, inProse.has(other)));
   const exercises = statements.filter(isExercise);
   const areNamesKnown = exercises.filter(({ name }) => name.entry).length > exercises.length / 2;
-  const hasDays = !isExercise(statements[startIndex]);
   return statements.map((statement, index) => {
     if (!isExercise(statement)) return statement;
-    const { name, line, parts, block, weeklyVariants } = statement;
-    const isOneLine = parts.length === 1 && !block && !weeklyVariants;
-    const standsApart =
-      line.headingStyle !== null && line.headingStyle !== statements[startIndex]?.line.headingStyle;
-    const isDoubtful =
-      (hasDays || standsApart) && (inProse.has(statement) || !hasVolume(statement));
-    if (index < startIndex && isOneLine && (isDoubtful || isLoneUnknownName(statements, index))) {
-      const mayBeWork = (hasOwnSets(statement) || name.entry) && !line.headingStyle;
-      const isTitle = index < MAX_TITLE_LINES && isNameOnly(statement);
-      return toNote(statement, mayBeWork && !isTitle ? DOUBTS.maybeComment : null);
-    }
-    if (inProse.has(statement)) statement.doubts.push(DOUBTS.maybeComment);
+    const isInProse = inProse.has(statement);
+    if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
+      return toIntroduction(statement, index);
+    if (isInProse || startsNameWithProse(statement)) statement.doubts.push(DOUBTS.maybeComment);
     else if (areNamesKnown && hasImplausibleName(statements, index))
       statement.doubts.push(DOUBTS.unknownName);
     return statement;

@@ -3,7 +3,6 @@ import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { recognizeExercise } from '../segments/recognition.js';
 import {
   findNextIndex,
-  hasVolume,
   isExercise,
   isNestedUnder,
   isSibling,
@@ -16,7 +15,6 @@ import { hasAnyOf, isOneOf } from '../wordSet.js';
 const NEARBY_TERM_COUNT = 5;
 const MAX_AUDITED_TERMS = 60;
 const MAX_LIST_ITEM_WORDS = 6;
-const MAX_BARE_NAME_WORDS = 1;
 
 const isPlainVolume = (term) => isVolume(term) && !term.isCue;
 
@@ -43,33 +41,28 @@ function listsExercises(terms, mentions) {
   return isShort && (mentions.length > 1 || endsInMovements);
 }
 
-/** `exercise` is the last one of the same day, or null. */
-function auditNote(note, exercise) {
-  const { line } = note;
+/** Tells whether a note puts a number beside a known exercise, other than in an introduction. */
+function countsExercise(terms, mentions, followsExercise) {
+  const isBackground = !followsExercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
+  return !isBackground && mentions.some((mention) => isCounted(mention, terms));
+}
+
+/** Returns the doubt about a note or a heading, or null. `exercise` is the last of the same day. */
+function auditWords(note, exercise) {
+  const { type, line, isGeneral, fallback } = note;
   const terms = listTermsOutsideAdvice(note);
-  if (terms.length === 0 || terms.length > MAX_AUDITED_TERMS) return null;
-  const isBackground = !exercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
-  if (isBackground || isOneOf(terms[0], METADATA_WORDS)) return null;
+  if (terms.length > MAX_AUDITED_TERMS || isOneOf(terms[0], METADATA_WORDS)) return null;
   const { mentions } = recognizeExercise(sliceText(line.text, terms));
-  if (mentions.some((mention) => isCounted(mention, terms))) return DOUBTS.maybeComment;
-  const isListed =
-    line.isTableRow || (exercise && line.listStyle && isSibling(line, exercise.line));
-  if (isListed && !note.isGeneral && note.type === 'note' && terms.some(isPlainVolume))
-    return DOUBTS.unknownName;
-  if (!exercise || note.isGeneral || note.type === 'heading') return null;
-  if (hasScheme(terms) && !line.followsBlank) return DOUBTS.maybeComment;
-  const isCue = isNestedUnder(line, exercise.line) || line === exercise.line;
-  if (isCue) return null;
-  if (startsWithBodyPart(terms) || listsExercises(terms, mentions)) return DOUBTS.vague;
-  const isOnlyName =
-    note.fallback?.name.terms.length === note.terms?.length && terms.length <= MAX_BARE_NAME_WORDS;
-  return note.fallback &&
-    isOnlyName &&
-    isSibling(line, exercise.line) &&
-    exercise.parts.length === 1 &&
-    hasVolume(exercise)
-    ? DOUBTS.unknownName
-    : null;
+  if (countsExercise(terms, mentions, exercise !== null)) return DOUBTS.maybeComment;
+  if (type === 'heading' || isGeneral) return null;
+  const isInList = exercise !== null && isSibling(line, exercise.line);
+  const isCountedItem =
+    (line.isTableRow || (isInList && line.listStyle)) && terms.some(isPlainVolume);
+  const isLoneWord =
+    isInList && fallback && note.terms.length === 1 && hasScheme(exercise.parts[0].terms);
+  if (isCountedItem || isLoneWord) return DOUBTS.unknownName;
+  if (!exercise || line === exercise.line || isNestedUnder(line, exercise.line)) return null;
+  return startsWithBodyPart(terms) || listsExercises(terms, mentions) ? DOUBTS.vague : null;
 }
 
 /** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
@@ -97,7 +90,7 @@ export function auditNotes(statements) {
     if (type === 'exercise' || type === 'day') exercise = type === 'day' ? null : statement;
     if ((type !== 'note' && type !== 'heading') || isUnderRestDay) return statement;
     const doubt =
-      auditNote(statement, exercise) ??
+      auditWords(statement, exercise) ??
       (type === 'heading' && auditHeading(statements, index, exercise));
     return doubt ? { ...statement, doubt } : statement;
   });

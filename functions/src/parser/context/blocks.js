@@ -6,7 +6,7 @@ import { createTerm, hasScheme, isValue } from '../terms.js';
 import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import { findMembers, listMembersBefore } from './blockMembers.js';
-import { listGeneralRuleIndexes, listRuleMembers } from './generalRules.js';
+import { isGeneralRule, listRuleMembers } from './generalRules.js';
 import { listUncounted } from './valueFacts.js';
 
 const MAX_STACKED_BLOCK_LINES = 3;
@@ -76,30 +76,28 @@ function flagLeftOut(statements, index, members) {
 
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */
 export function assignBlocks(statements) {
-  const ruleIndexes = listGeneralRuleIndexes(statements);
   const usedStatements = new Set();
-  const assign = (index, members) => {
-    if (members.length === 0) return;
+  const assignMembers = (index, members, overrides) => {
     const block = createBlock(statements[index], members, statements[index + members.length + 1]);
-    if (ruleIndexes.has(index)) block.isGroup = Boolean(members[0].block?.isGroup);
-    for (const member of members) member.block = block;
+    for (const member of members) member.block = Object.assign(block, overrides);
     usedStatements.add(statements[index]);
   };
-
-  statements.forEach(({ type, terms }, index) => {
-    if (type !== 'block' || ruleIndexes.has(index)) return;
+  const indexes = [...statements.keys()].filter((index) => statements[index].type === 'block');
+  for (const index of indexes.filter((position) => !isGeneralRule(statements, position))) {
     const members = findMembers(statements, findListIndex(statements, index));
-    assign(index, members);
-    if (members.length > 0 && terms.some(isValue)) flagLeftOut(statements, index, members);
-  });
-  for (const index of ruleIndexes) {
-    const membersByBlock = groupBy(
-      listRuleMembers(statements, index, ruleIndexes),
-      ({ block }) => block,
-    );
-    for (const members of membersByBlock.values()) assign(index, members);
+    if (members.length === 0) continue;
+    assignMembers(index, members);
+    if (statements[index].terms.some(isValue)) flagLeftOut(statements, index, members);
+  }
+  // A general rule comes last, since it fills only gaps and keeps each superset as it is.
+  for (const index of indexes.filter((position) => isGeneralRule(statements, position))) {
+    for (const [block, members] of groupBy(
+      listRuleMembers(statements, index),
+      (member) => member.block,
+    ))
+      assignMembers(index, members, { isGroup: Boolean(block?.isGroup) });
   }
   return statements
-    .filter((statement) => !usedStatements.has(statement) && !statement.isExcerpt)
+    .filter((statement) => !usedStatements.has(statement) && !statement.sentence)
     .map((statement) => (statement.type === 'block' ? convertEmptyBlock(statement) : statement));
 }

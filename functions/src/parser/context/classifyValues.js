@@ -86,6 +86,12 @@ function startsWithOwnSets(terms, { isStacked, isAwaited, followsNameList, heads
   return expectsSets && !headsList && isValue(terms[0]) && hasScheme(terms);
 }
 
+/** A load, an RPE or a tempo on a line of its own. */
+function addsDetail({ terms, line }, open) {
+  if (isNestedUnder(line, open.line) && terms.filter(isValue).every(isWeight)) return true;
+  return !isWordy(terms) && !terms.some(({ evidence, label }) => evidence === 'weak' && !label);
+}
+
 /** Classifies the `values` statement at `index`. `open` is the exercise above it, or null. */
 export function classifyValues(statements, index, open) {
   const statement = statements[index];
@@ -109,11 +115,5 @@ export function classifyValues(statements, index, open) {
     return followsNameList ? 'block' : classifyVolume(statement, surroundings);
   if (givesCount(terms))
     return isStacked && !statesSets(open) && !headsList ? 'continuation' : 'block';
-  if (open && isNestedUnder(statement.line, open.line) && terms.filter(isValue).every(isWeight))
-    return 'continuation';
-  return open &&
-    !isWordy(terms) &&
-    !terms.some(({ evidence, label }) => evidence === 'weak' && !label)
-    ? 'continuation'
-    : 'note';
+  return open && addsDetail(statement, open) ? 'continuation' : 'note';
 }

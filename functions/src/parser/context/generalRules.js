@@ -18,10 +18,8 @@ function listSchemes(terms) {
   return spans.map((span) => span.map(toValue)).filter(hasScheme);
 }
 
-/** Returns the rounds or the "3x10" that the note at `index` gives to a list, or null. */
-function findListValues(statements, index) {
-  const { sourceTerms, terms = sourceTerms } = statements[index];
-  if (!terms?.some(isQuantity)) return null;
+/** Returns the rounds or the "3x10" that the `terms` of a note give to a list, or null. */
+function findListValues(terms, statements, index) {
   const serves = (isMember) =>
     isAboutAll(terms) ||
     [1, -1].some((step) => listUncounted(statements, index, step).filter(isMember).length > 1);
@@ -38,60 +36,45 @@ function findListValues(statements, index) {
 /** Adds a block for the numbers that a longer sentence gives to a list. The note itself stays. */
 export function extractBlocksFromNotes(statements) {
   return statements.flatMap((statement, index) => {
-    const terms = statement.type === 'note' && findListValues(statements, index);
-    return terms
-      ? [{ type: 'block', line: statement.line, terms, isExcerpt: true }, statement]
-      : statement;
+    const { type, line, sourceTerms, terms: sentence = sourceTerms } = statement;
+    const terms =
+      type === 'note' && sentence?.some(isQuantity) && findListValues(sentence, statements, index);
+    return terms ? [{ type: 'block', line, terms, sentence }, statement] : statement;
   });
 }
 
-/** Returns the indexes of the blocks that speak of all exercises, or stand right above a day. */
-export function listGeneralRuleIndexes(statements) {
-  const indexes = new Set();
-  statements.forEach(({ type, terms, isInline }, index) => {
-    if (type !== 'block' || isInline || terms.some(opensBlock)) return;
-    if (!hasScheme(terms) && !terms.some(({ unit }) => unit === 'sets')) return;
-    const [previous, { isExcerpt }, next] = [
-      statements[index - 1],
-      statements[index],
-      statements[index + 1],
-    ];
-    const headsDays = !isExercise(previous) && (next?.type === 'day' || next?.type === 'heading');
-    if (headsDays || isAboutAll(isExcerpt ? (next.terms ?? next.sourceTerms) : terms))
-      indexes.add(index);
-  });
-  return indexes;
+/** Tells whether the statement at `index` gives sets to all exercises, or to the days below it. */
+export function isGeneralRule(statements, index) {
+  const { type, terms, sentence = terms, isInline } = statements[index];
+  if (type !== 'block' || isInline || terms.some(opensBlock)) return false;
+  if (!hasScheme(terms) && !terms.some(({ unit }) => unit === 'sets')) return false;
+  const headsDays = ['day', 'heading'].includes(statements[index + 1]?.type);
+  return isAboutAll(sentence) || (headsDays && !isExercise(statements[index - 1]));
+}
+
+/** Returns the statements below (`step` 1) or above (-1), up to another rule or `boundaryType`. */
+function listScope(statements, index, step, boundaryType) {
+  const scope = [];
+  for (let position = index + step; statements[position]; position += step) {
+    if (statements[position].type === boundaryType || isGeneralRule(statements, position)) break;
+    scope.push(statements[position]);
+  }
+  return step > 0 ? scope : scope.reverse();
 }
 
 /** A rule reaches down to the next one, and within a day to its end. A last one reaches up. */
-export function listRuleMembers(statements, index, ruleIndexes) {
+export function listRuleMembers(statements, index) {
   const { terms, line } = statements[index];
-  const isServed = (exercise) =>
+  const lacksValues = (exercise) =>
     isNameOnly(exercise) ||
     (!hasScheme(terms) && !hasOwnSets(exercise) && exercise.name.entry?.pattern !== 'cardio');
-  const collect = (step, boundaryType) => {
-    const scope = [];
-    for (
-      let position = index + step;
-      statements[position] && !ruleIndexes.has(position);
-      position += step
-    ) {
-      if (statements[position].type === boundaryType) break;
-      scope.push(statements[position]);
-    }
-    return scope;
-  };
-  const listServed = (scope) =>
-    scope.filter(
-      (statement) => isExercise(statement) && !hasRounds(statement) && isServed(statement),
-    );
-  const isInDay = collect(-1, 'week').some(({ type }) => type === 'day');
+  const isServed = (other) => isExercise(other) && !hasRounds(other) && lacksValues(other);
+  const isInDay = listScope(statements, index, -1, 'week').some(({ type }) => type === 'day');
+  const below = listScope(statements, index, 1, isInDay && 'day').filter(isServed);
   const next = statements[findNextIndex(statements, index)];
-  const endsList =
-    listUncounted(statements, index, -1).length > 1 &&
-    !line.followsBlank &&
-    !(isExercise(next) && !next.line.followsBlank);
-  const below = endsList ? [] : listServed(collect(1, isInDay ? 'day' : null));
-  const isClosing = line.followsBlank && !collect(1, null).some(isExercise);
-  return below.length > 0 ? below : listServed(collect(-1, isClosing ? null : 'day')).reverse();
+  const endsList = !line.followsBlank && listUncounted(statements, index, -1).length > 1;
+  if (below.length > 0 && (!endsList || (isExercise(next) && !next.line.followsBlank)))
+    return below;
+  const isClosing = line.followsBlank && !listScope(statements, index, 1).some(isExercise);
+  return listScope(statements, index, -1, !isClosing && 'day').filter(isServed);
 }

@@ -61,11 +61,11 @@ function convertSubItem(statement) {
 export function markSubItems(statements) {
   const cardStyles = findCardStyles(statements);
   const startsCard = ({ line }) => cardStyles.size > 0 && cardStyles.has(getStyle(line));
-  const titled = splitBefore(statements, startsCard).flatMap((card) =>
-    startsCard(card[0]) ? card.with(0, readCardTitle(card)) : card,
-  );
+  const cards = splitBefore(statements, startsCard).filter(([first]) => startsCard(first));
+  const titles = new Map(cards.map((card) => [card[0], readCardTitle(card)]));
   let parent = null;
-  return titled.map((statement) => {
+  return statements.map((original) => {
+    const statement = titles.get(original) ?? original;
     if (statement.line === parent?.line) return statement;
     const isInCard =
       parent && startsCard(parent) && !startsCard(statement) && statement.type !== 'day';

@@ -1,4 +1,3 @@
-import { DOUBTS } from '../doubts.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import {
   hasVolume,
@@ -31,6 +30,8 @@ const isNumberedName = (statement) =>
 
 /** "## Deadlift" above a list of exercises is its title, not an exercise that lacks sets. */
 function isExerciseTitle({ line, name }, next, startsParagraph) {
+  // Above an unknown name, a known one may own the numbers, so it stays and is flagged.
+  if (name.certainty === 'known' && next.name.certainty === 'unknown') return false;
   const isSameLift = name.entry !== null && name.entry.id === next.name.entry?.id;
   if (!isNestedUnder(next.line, line))
     return isStyledUnlike(line, next.line) || (isSameLift && startsParagraph);
@@ -89,11 +90,6 @@ export function markTitles(statements) {
     const rank = ['', 'ordinal'].includes(statement.line.listStyle)
       ? HEADING_RANKS.title
       : HEADING_RANKS.section;
-    if (!isTitle(statements, index)) return statement;
-    // A known exercise above an unknown name may be the real owner of the numbers.
-    const mayOwnNumbers =
-      statement.name?.certainty === 'known' && statements[index + 1].name?.certainty === 'unknown';
-    if (mayOwnNumbers) statements[index + 1].doubts.push(DOUBTS.unknownName);
-    return mayOwnNumbers ? statement : toHeading(statement, rank);
+    return isTitle(statements, index) ? toHeading(statement, rank) : statement;
   });
 }

@@ -23,7 +23,7 @@ export const WEEKDAYS = mapToWeekdays([
   "sunday sundays sunday's sun domingo sonntag dimanche",
 ]);
 const WEEKDAY_INITIALS = mapToWeekdays(['m mo', 't tu', 'w we', 'th r', 'f fr', 's sa', 'su']);
-const WEEKDAY_GROUPS = new Map(
+export const WEEKDAY_GROUPS = new Map(
   Object.entries({
     weekend: [6, 7],
     weekends: [6, 7],

@@ -37,7 +37,10 @@ export function cleanLine(source, number, previousGroupLabel = null) {
   const unbulleted = plainText.slice(bullet.length);
   const group = matchGroupLabel(unbulleted, previousGroupLabel);
   const ordinalLength = group?.length ?? ORDINAL_PATTERN.exec(unbulleted)?.[0].length ?? 0;
-  const text = unbulleted.slice(ordinalLength).trim().replace(/\s+/g, ' ');
+  const text = unbulleted
+    .slice(ordinalLength)
+    .trim()
+    .replace(/\s{2,}|[^\S ]/g, ' ');
   const markupDoubt = /~~\w/.test(source) ? DOUBTS.crossedOut : null;
   return {
     number,

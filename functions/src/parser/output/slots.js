@@ -7,8 +7,9 @@ import { GROUP_WORDS } from '../vocabulary.js';
 const CONFIDENCE_BY_CERTAINTY = { known: 0.98, likely: 0.92, unknown: 0.8 };
 
 function areAllEqual([first, ...others]) {
-  const fields = Object.keys(first);
-  return others.every((target) => fields.every((field) => target[field] === first[field]));
+  const equalsFirst = (target) =>
+    Object.keys(first).every((field) => target[field] === first[field]);
+  return others.every((target) => target === first || equalsFirst(target));
 }
 
 function listLineNumbers(statements) {

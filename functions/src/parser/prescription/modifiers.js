@@ -14,7 +14,8 @@ export function findRestSeconds(items) {
 }
 
 export function markFailureSets(targets, items) {
-  if (items.some(({ role }) => role === 'lastSetToFailure')) targets.at(-1).toFailure = true;
+  if (items.some(({ role }) => role === 'lastSetToFailure'))
+    targets.push({ ...targets.pop(), toFailure: true });
   if (items.some(({ role }) => role === 'toFailure'))
     for (const target of targets) target.toFailure = true;
 }

@@ -31,7 +31,8 @@ export function createGroup() {
 }
 
 export const getVolumeItem = (group) => group.reps ?? group.seconds ?? group.meters;
-export const listGroupItems = (group) => Object.values(group).filter(Boolean);
+export const listGroupItems = ({ sets, reps, seconds, meters, load, percent, rpe }) =>
+  [sets, reps, seconds, meters, load, percent, rpe].filter(Boolean);
 
 /** Creates the reading of a chain from the space-separated `roles` of its items. */
 export function createReading(roles, doubt = null) {

@@ -51,8 +51,11 @@ export function expandGroups(groups, defaultUnit) {
     if (!isConsistent) expanded.doubts.push(DOUBTS.listLength);
     expanded.setCount += count;
     const targetCount = Math.min(Math.max(count, 1), RANGES.sets.max - expanded.targets.length);
+    const sharedTarget = listGroupItems(group).some(isList)
+      ? null
+      : createTarget(group, 0, defaultUnit);
     for (let index = 0; index < targetCount; index += 1)
-      expanded.targets.push(createTarget(group, index, defaultUnit));
+      expanded.targets.push(sharedTarget ?? createTarget(group, index, defaultUnit));
   }
   return expanded;
 }

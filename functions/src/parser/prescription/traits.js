@@ -63,7 +63,7 @@ export function describeExercise(exerciseName) {
     isUnknown: !entry && !namesLoad && !namesNoLoad && !hasAnyOf(terms, UNLOADED_MOVEMENT_WORDS),
     isBarbell: entry?.equipment === 'barbell' && !namesDumbbells,
     suitsLowReps: LOW_REP_EQUIPMENT.has(entry?.equipment) && entry.joints.length > 2,
-    mayBeMachineRow: isOneOf(terms.at(-1), 'row'),
+    mayBeMachineRow: terms.at(-1)?.value === 'row' && !namesDumbbells,
     isMachine: entry?.equipment === 'machine',
     isDumbbell: namesDumbbells || entry?.equipment === 'dumbbell' || entry?.pattern === 'lunge',
     isCardio: entry?.pattern === 'cardio' && !isRowingLift(name),

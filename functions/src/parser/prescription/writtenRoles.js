@@ -92,9 +92,8 @@ function isPace(item, traits) {
 const REMARK_TESTS = [
   isBoxHeight,
   isPace,
-  // "10,000 steps"
-  (item) =>
-    item.nextValue === 'steps' || (item.unit === 'count' && getAmount(item) > RANGES.reps.max),
+  // "300 calories"
+  (item) => item.unit === 'count' && getAmount(item) > RANGES.reps.max,
   // "400m recovery"
   (item) => item.label === 'rest' && item.spelling === 'm' && getAmount(item) > MAX_REST_MINUTES,
   // "2 warm-up sets", "(warm up 2x5)"

@@ -1,46 +1,13 @@
-import { groupBy } from '../../reading/arrays.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import { isExercise, isNameOnly, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
+import { PART_OF_A_WORKOUT_PATTERN } from './headingSurvey.js';
 import { closeSection, isEmptyDay, openDay } from './outlineState.js';
 
-const MIN_AVERAGE_DAY_LENGTH = 2.5;
 const CONTENT_TYPES = createWordSet('exercise heading columns unclear rest');
-const PART_OF_A_WORKOUT_PATTERN = /warm|^prep|cool|finisher|accessor|superset|main/i;
 const OWN_WORKOUT_PATTERN = /^(?:core|abs|cardio|conditioning|mobility)\b/i;
 
 const isMarkdownHeading = (line) => Boolean(line.headingStyle?.startsWith('#'));
-
-/** Describes how a text uses its headings, which decides the doubtful ones. */
-export function surveyHeadings(statements) {
-  const headings = statements.filter(({ type }) => type === 'heading');
-  const setsDayApart = ({ type, rank, line }, index) =>
-    type === 'heading' &&
-    rank >= HEADING_RANKS.muscle &&
-    line.followsBlank &&
-    isExercise(statements[index - 1]);
-  const ranks = headings
-    .filter(({ text }) => !PART_OF_A_WORKOUT_PATTERN.test(text))
-    .map(({ rank }) => rank);
-  const averageLength = statements.filter(isExercise).length / ranks.length;
-  // "Full body" right above "Push" is a workout that has the other headings as its parts.
-  const isFullBody =
-    headings.length > 1 &&
-    headings[0] === statements[0] &&
-    headings[1] === statements[1] &&
-    headings.every(({ text }, index) =>
-      index === 0 ? /full.?body/i.test(text) : !/full|day/i.test(text),
-    );
-  const hasWorkouts =
-    ranks.includes(HEADING_RANKS.workout) || statements.some(({ type }) => type === 'restDay');
-  return {
-    areDaysSpaced: statements.some(setsDayApart),
-    isOneWorkout:
-      isFullBody || (!hasWorkouts && ranks.length > 2 && averageLength < MIN_AVERAGE_DAY_LENGTH),
-    isOnePartOfWorkout: ranks.length === 1 && headings.length > 1,
-    headingsByText: groupBy(headings, ({ text }) => text.toLowerCase()),
-  };
-}
 
 /** Tells whether `line` is written the way the heading of `day` is. */
 function isPeerOf(day, line) {
@@ -99,15 +66,9 @@ function isMuscleSection(day, { line }, next, { areDaysSpaced }) {
   return isSmaller || (areDaysSpaced && !line.followsBlank && line !== next.line);
 }
 
-/** "B1" after "A2" shows that the heading between them is within one workout. */
-function continuesNumbering(previousLine, { groupLabel }) {
-  return Boolean(previousLine?.groupLabel) && groupLabel > previousLine.groupLabel;
-}
-
 function startsDay(state, heading, next, survey) {
   const { day } = state;
   const { rank } = heading;
-  if (continuesNumbering(day?.exercises.at(-1)?.line, next.line)) return false;
   if (survey.isOneWorkout && !day?.isRest) return false;
   // Where a day's heading stands right above its first section, the next such pair is a day too.
   if (
@@ -127,7 +88,7 @@ function startsDay(state, heading, next, survey) {
   }
   if (!day || day.isRest) return true;
   if (rank === HEADING_RANKS.title) return startsDayAsTitle(day, heading);
-  if (!day.header) return !survey.isOnePartOfWorkout;
+  if (!day.header) return !survey.hasOneTitleAmongParts;
   if (day.reference) return true;
   if (day.rank === HEADING_RANKS.explicit) return startsDayAfterLabel(state, heading);
   if (rank === HEADING_RANKS.muscle && isMuscleSection(day, heading, next, survey)) return false;

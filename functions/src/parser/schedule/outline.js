@@ -9,8 +9,9 @@ import {
   toNote,
 } from '../statements.js';
 import { FILLER_WORDS } from '../vocabulary.js';
-import { addHeading, surveyHeadings } from './addHeading.js';
+import { addHeading } from './addHeading.js';
 import { addNote } from './addNote.js';
+import { surveyHeadings } from './headingSurvey.js';
 import { closeSection, createOutlineState, isEmptyDay, openDay, openWeek } from './outlineState.js';
 
 const PLAIN_REST_PATTERN = /^\W*(?:rest|off|rest day|day off)\W*$/i;

@@ -131,7 +131,6 @@ export function readBody(terms, line, depth = 0) {
     (reading, index) => reading && (index === 0 || segments[index].terms.some(isValue)),
   );
   if (!hasWork) return [readWords(terms, segments[0], line)];
-  return readings.flatMap((reading, index) =>
-    reading ? splitOffWorkoutName(reading) : createNote(segments[index], line),
-  );
+  const statements = readings.map((reading, index) => reading ?? createNote(segments[index], line));
+  return hasAnyOf(terms, 'day :') ? statements.flatMap(splitOffWorkoutName) : statements;
 }

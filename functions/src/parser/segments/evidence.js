@@ -101,12 +101,6 @@ export function markEvidence(terms, name) {
       const isOwnScheme = name && index === firstQuantityIndex && isTimes(terms[index + 1]);
       if (isOwnScheme && state.evidence === 'prose' && !hasAnyOf(terms, HISTORY_WORDS))
         state.evidence = 'weak';
-      const isQualifiedLabel =
-        state.depth > 0 &&
-        index > firstQuantityIndex &&
-        /^(?:load|reps|sets)$/.test(term.label) &&
-        isContentWord(terms[index - 1]);
-      if (isQualifiedLabel) state.evidence = 'prose';
       rateQuantity(terms, index, state);
     } else if (isWord(term)) {
       state.evidence = getEvidenceAfterWord(term, state);

@@ -3,7 +3,6 @@ import {
   hasScheme,
   isContentWord,
   isQuantity,
-  isSetCount,
   isValue,
   isVolume,
   isWord,
@@ -87,16 +86,6 @@ function isTalkAboutExercise(segment, leadIn) {
     return true;
   if (leadIn.length > 0 && gap.some(isSentenceEnd)) return true;
   if (isMentionedAsThing(name) && name.entry?.kind !== 'timed' && terms.some(isSentenceEnd))
-    return true;
-  if (!value.unit && countContentWords(gap) > MAX_LEAD_IN_WORDS) return true;
-
-  const isWordy = countOtherWords(segment) > MAX_LEAD_IN_WORDS;
-  if (
-    isWordy &&
-    !terms.some(
-      (term) => (isVolume(term) && (name.entry || !term.followsWords)) || isSetCount(term),
-    )
-  )
     return true;
   const isChatty = leadIn.some(isProseWord);
   if (isChatty && hasAnyOf(terms, 'i') && terms.filter(isWord).length > MAX_PLAIN_LINE_WORDS)

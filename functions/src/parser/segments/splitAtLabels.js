@@ -1,7 +1,10 @@
 import { findDayLabel, readDayLabel } from '../headers/dayLabel.js';
+import { WEEKDAY_GROUPS, WEEKDAYS } from '../headers/weekdays.js';
 import { readWeekLabel } from '../headers/weekLabel.js';
 import { isSeparator, isWord, splitOutsideBrackets } from '../terms.js';
-import { isOneOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
+
+const DAY_WORDS = new Set([...WEEKDAYS.keys(), ...WEEKDAY_GROUPS.keys()]);
 
 /** Without a separator, only a weekday after a number or any label before a colon starts a day. */
 function readUnseparatedLabel(tokens, index) {
@@ -14,6 +17,7 @@ function readUnseparatedLabel(tokens, index) {
 
 /** Splits "Mon: squat 3x5; Tue rest" where each further day or week begins. */
 export function splitAtLabels(tokens) {
+  if (!hasAnyOf(tokens, ': ; . , ! | /') && !hasAnyOf(tokens, DAY_WORDS)) return [tokens];
   const contentEndIndex = tokens.length - (isSeparator(tokens.at(-1)) ? 1 : 0);
   let labelEndIndex = findDayLabel(tokens)?.endIndex ?? 0;
   return splitOutsideBrackets(tokens, (index) => {

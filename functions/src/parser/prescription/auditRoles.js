@@ -1,0 +1,74 @@
+// Readings that are possible but rare, so that another role of the same numbers is as likely.
+import { DOUBTS } from '../doubts.js';
+import { createWordSet } from '../wordSet.js';
+import {
+  getAmount,
+  isList,
+  isRange,
+  listGroupItems,
+  MAX_LIKELY_REPS,
+  MAX_USUAL_SETS,
+} from './roles.js';
+
+const MAX_LIFT_SECONDS = 180;
+const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
+
+const isBare = (item) => item !== null && !item.unit && !item.link && !item.label && !isList(item);
+const hasIntensity = ({ load, percent, rpe }) => Boolean(load ?? percent ?? rpe);
+
+/** A number by itself before further sets on the same line is unlikely to be a set. */
+function isStrayNumber(group, nextGroup) {
+  const { reps } = group;
+  if (!isBare(reps) || reps.previousValue === 'top set' || listGroupItems(group).length > 1)
+    return false;
+  return !listGroupItems(nextGroup).some((item) => item.startsLine);
+}
+
+/** The number of "shrugs 3" may be the sets, and the first of "curl 15 20" the load. */
+function isLoneNumber({ sets, reps, load, percent, rpe }, conventions) {
+  if (!isBare(reps) || reps.isBeforeName || (sets ?? percent ?? rpe)) return false;
+  if (load && (load.unit || load.joiner !== ' ' || getAmount(load) > MAX_LIKELY_REPS)) return false;
+  return getAmount(reps) < MAX_USUAL_SETS || (conventions.isDetailed && !isRange(reps));
+}
+
+/** "3x8 → 4x6" and "2x12 (3x30)" may replace the first sets instead of adding to them. */
+function mayReplaceSets(group, previous) {
+  const { sets, reps } = group;
+  if (!sets || sets.startsLine) return false;
+  if (reps?.isBracketed && [sets, previous.sets].some((count) => count && !count.isBracketed))
+    return true;
+  const isAdded = ADDING_VALUES.has(sets.previousValue) || getAmount(sets) === 1;
+  return !hasIntensity(group) && !isAdded && previous.sets && getAmount(previous.sets) > 2;
+}
+
+/** "30s squats x 10" and "8x10, 5x12" are rarely that many sets. */
+function hasTooManySets(group, isOnlyGroup) {
+  const { sets, seconds } = group;
+  if (!sets || getAmount(sets) <= MAX_USUAL_SETS) return false;
+  if (!isOnlyGroup && !hasIntensity(group)) return true;
+  return sets.unit ? sets.unit === 'times' && !seconds : sets.link === 'times' && !sets.isChained;
+}
+
+/** "DB lunge 35s" and "DB press 10x50s" may name dumbbells, and a lift seldom lasts minutes. */
+function auditTimedLift({ sets, seconds, load }, traits) {
+  if (!seconds || traits.isCardio || traits.mayBeMachineRow || traits.pattern === 'carry')
+    return null;
+  if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return DOUBTS.maybeComment;
+  const mayBeLoad = traits.isDumbbell && !load && seconds.spelling === 's' && !seconds.isBeforeName;
+  const mayLackSets = !sets || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
+  return mayBeLoad && mayLackSets ? DOUBTS.loadOrTime : null;
+}
+
+export function auditRoles(groups, traits, conventions) {
+  const [first, ...others] = groups;
+  const isOnlyGroup = others.length === 0;
+  return [
+    others.some((group, index) => isStrayNumber(groups[index], group)) && DOUBTS.setsOrReps,
+    others.some((group, index) => mayReplaceSets(group, groups[index])) && DOUBTS.furtherSets,
+    !traits.isCardio &&
+      groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
+      DOUBTS.setsOrReps,
+    traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions) && DOUBTS.loneNumber,
+    traits.isWeighted && auditTimedLift(first, traits),
+  ].filter(Boolean);
+}
