@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createLiveQueryService } from '../services/LiveQueryService';
 import { restoreQueryClient } from '../services/QueryCacheService';
 import { SENDERS } from '../services/senders';
+import { deferNotification } from './deferNotification';
 import { createOutbox } from './outbox/createOutbox';
 import { setOutboxItems } from './outboxSlice';
 import { readEntries } from './storedEntries';
@@ -21,7 +22,7 @@ export async function loadUserScope({ services, store, userId }) {
       senders: SENDERS,
       context: { ...services, userId },
       isOnline: () => onlineManager.isOnline(),
-      onChange: (items) => store.dispatch(setOutboxItems(items)),
+      onChange: (items) => store.dispatch(deferNotification(setOutboxItems(items))),
       freeStorage: cacheStorage.clear,
     }),
   ]);

@@ -1,16 +1,22 @@
+import { useState } from 'react';
 import { RADIUS, SIZES } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-export default function SetCheckbox({ label, isChecked, onPress }) {
+/** `onPress` gets a callback for when the set is stored, which is a frame before `isLogged`. */
+export default function SetCheckbox({ label, isLogged, onPress }) {
   const styles = useStyles();
+  const [isNewlyLogged, setIsNewlyLogged] = useState(false);
+  if (isLogged && isNewlyLogged) setIsNewlyLogged(false);
+  const isChecked = isLogged || isNewlyLogged;
+
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      onPress={onPress}
+      onPress={() => onPress(() => setIsNewlyLogged(true))}
       style={[styles.box, isChecked && styles.checked]}
     >
       <Icon

@@ -72,8 +72,8 @@ function SetRow({ slotId, exerciseName, row, unit, hasOwnTarget, actions }) {
         )}
         <SetCheckbox
           label={label}
-          isChecked={isLogged}
-          onPress={() => actions.toggleSet(slotId, setIndex)}
+          isLogged={isLogged}
+          onPress={(onLogged) => actions.toggleSet(slotId, setIndex, onLogged)}
         />
       </Row>
     </Column>

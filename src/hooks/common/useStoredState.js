@@ -3,6 +3,7 @@ import { useSelector, useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useUserScope } from '../../context/UserScopeContext';
+import { deferNotification } from '../../store/deferNotification';
 import { getDeviceStorage } from '../../store/startApp';
 import { writeEntry } from '../../store/storedEntries';
 import { setStoredValue } from '../../store/storedStateSlice';
@@ -15,10 +16,11 @@ function useScopedSetter({ scope, storage, key, defaultValue }) {
   const store = useStore();
   const showToast = useToast();
   return useCallback(
-    async (update) => {
+    async (update, { isRenderDeferred = false } = {}) => {
       const currentValue = store.getState().storedState[scope][key] ?? defaultValue;
       const nextValue = typeof update === 'function' ? update(currentValue) : update;
-      store.dispatch(setStoredValue({ scope, key, value: nextValue }));
+      const action = setStoredValue({ scope, key, value: nextValue });
+      store.dispatch(isRenderDeferred ? deferNotification(action) : action);
       try {
         if (nextValue === null) await storage.removeItem(key);
         else await writeEntry(storage, key, nextValue);

@@ -76,7 +76,7 @@ export function useSessionWriter() {
       for (const firstChange of listFirstChanges(unchangedSession, change, readClock())) {
         await outbox.enqueue(createSessionItem(firstChange));
       }
-      setUnchangedSession(null);
+      setUnchangedSession(null, { isRenderDeferred: true });
     },
   };
 }

@@ -24,13 +24,14 @@ export function useWorkoutActions(workout, openSheet) {
     addSet: (slotId) => workout.addSet(getPlan(slotId)).catch(showError),
     startHold: (slotId, setIndex) => workout.startHold(getPlan(slotId), setIndex),
 
-    toggleSet(slotId, setIndex) {
+    /** Calls `onLogged` once a tick is stored on the device. */
+    toggleSet(slotId, setIndex, onLogged) {
       const plan = getPlan(slotId);
       const { isLogged, target, values } = plan.rows[setIndex];
       const isResultUnknown = target.toFailure && values.reps === null && values.seconds === null;
       if (isLogged) workout.unlogSet(plan, setIndex).catch(showError);
       else if (isResultUnknown) openSheet({ name: 'set', slotId, setIndex });
-      else workout.logSet(plan, setIndex).catch(showError);
+      else workout.logSet(plan, setIndex).then(onLogged).catch(showError);
     },
 
     finishHold({ hold: { slotId, setIndex }, endsAt }) {
