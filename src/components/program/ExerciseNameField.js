@@ -1,5 +1,6 @@
 import { searchExercises } from '@chalkpost/domain/exercises';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { getCatalogue } from '@chalkpost/domain/exercises/catalogue';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import Button from '../common/Button';
@@ -15,6 +16,11 @@ export default function ExerciseNameField({ control, onPick, ...fieldProps }) {
   const [confirmedName, setConfirmedName] = useState(name);
   const query = useDeferredValue(name === confirmedName ? '' : name);
   const suggestions = useMemo(() => searchExercises(query, SUGGESTION_COUNT), [query]);
+
+  // Otherwise the first keystroke would wait for the index to be built.
+  useEffect(() => {
+    getCatalogue();
+  }, []);
 
   function handlePick(entry) {
     setConfirmedName(entry.name);
