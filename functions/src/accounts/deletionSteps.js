@@ -36,9 +36,9 @@ async function deleteLinkContent(link, userId) {
   const linkRef = getLinkRef(link.id);
   await deleteDocuments(buildSentMessagesQuery(link.id, userId));
   await linkRef.collection('reads').doc(userId).delete();
-  for (const collectionId of COACHING_COLLECTIONS) {
-    await getFirestore().recursiveDelete(linkRef.collection(collectionId));
-  }
+  await Promise.all(
+    COACHING_COLLECTIONS.map((name) => deleteDocuments({ path: linkRef.collection(name).path })),
+  );
   if (link.trainerId) await getProfileRef(link.trainerId).collection('notes').doc(link.id).delete();
 }
 
