@@ -37,6 +37,7 @@ describe('loads', () => {
     'Bench 4x6x80': { sets: 4, repsMin: 6, loadKg: 80 },
     'Bench 80x6x4': { sets: 4, repsMin: 6, loadKg: 80 },
     'Bench 4x(6x80)': { sets: 4, repsMin: 6, loadKg: 80 },
+    'DB press 3x10 2x22.5': { sets: 3, repsMin: 10, loadKg: 22.5 },
     'Bench 100x3': { sets: 1, repsMin: 3, loadKg: 100 },
     'Bench 4x6 185lbs': { loadKg: 185 * KG_PER_LB, loadUnit: 'lb' },
     'Bench 4x6 185#': { loadUnit: 'lb' },

@@ -27,6 +27,11 @@ describe('the order of numbers', () => {
     assert.deepEqual(pluckField(slots[1].setTargets, 'loadKg'), [10, 12]);
   });
 
+  test('such a log may still give sets and reps', () => {
+    const slots = parseSlots('Leg press 10x120, 8x140', 'Squat 3x10, 1x20');
+    assertFields(slots[1], { sets: 4, loadKg: null });
+  });
+
   test('one odd line does not outvote the others', () => {
     const [slot] = parseSlots('Bench 8x3', 'Row 10x3', 'Curl 12x2', 'Deadlift 100x3');
     assertFields(slot, { sets: 3, repsMin: 8, loadKg: null });

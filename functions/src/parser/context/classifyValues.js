@@ -56,6 +56,7 @@ function continuesSets({ terms, line }, exercise) {
   if (exercise.followsValues) return false;
   const [{ terms: firstTerms }] = exercise.parts;
   if (!firstTerms.some(isVolume) || labelsFurtherSets(terms) || logsSet(terms)) return true;
+  if (!/\d/.test(line.text)) return false;
   return (
     isNestedUnder(line, exercise.line) ||
     (!line.followsBlank && givesLoad(terms) && givesLoad(firstTerms))
@@ -95,7 +96,7 @@ function addsDetail({ terms, line }, open) {
 /** Classifies the `values` statement at `index`. `open` is the exercise above it, or null. */
 export function classifyValues(statements, index, open) {
   const statement = statements[index];
-  const { terms, isInline, isTentative } = statement;
+  const { terms, line, isInline, isTentative } = statement;
   if (isInline) return 'block';
   if (terms[0].value === 'total' && givesSessionLength(terms)) return 'note';
   const surroundings = describeSurroundings(statements, index, open);
@@ -105,7 +106,7 @@ export function classifyValues(statements, index, open) {
   if (!isBlock && givesOnlyRest(terms)) return classifyRest(statement, surroundings);
   const isAboutList = speaksOfSeveralExercises(terms) || hasAnyOf(terms, GROUP_WORDS);
   if (isAboutList && !startsWithOwnSets(terms, surroundings)) return 'block';
-  if (isBlock && headsList && statement.line.followsBlank) return 'block';
+  if (isBlock && headsList && (line.followsBlank || line.text.endsWith(':'))) return 'block';
   if (isAwaited)
     return followsNameList && (isBlock || hasAnyOf(terms, 'each') || open.line.groupLabel)
       ? 'block'

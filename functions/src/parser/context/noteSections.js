@@ -51,7 +51,8 @@ export function markNoteSections(statements) {
       awaitsSets = isNameOnly(statement) && !isExercise(statements[index - 1]);
     if (statement.type === 'heading' && statement.rank === HEADING_RANKS.notes) {
       const hasOwnContent = /(?::| [-–—]) ?\S/.test(statement.text);
-      if (!hasOwnContent && !awaitsSets) headingLine = statement.line;
+      const listsOtherNames = /variation|alternative|substitut/i.test(statement.text);
+      if (!hasOwnContent && (!awaitsSets || listsOtherNames)) headingLine = statement.line;
       return headingLine ? toGeneralNote(statement) : toNote(statement);
     }
     if (headingLine && endsSection(statements, index, headingLine)) headingLine = null;

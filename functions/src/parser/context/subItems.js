@@ -3,6 +3,8 @@ import { splitBefore } from '../../reading/arrays.js';
 import { markEvidence } from '../segments/evidence.js';
 import { hasVolume, isExercise, isNameOnly, isNestedUnder, toNote } from '../statements.js';
 import { countContentWords, isValue, isVolume } from '../terms.js';
+import { MOVEMENT_WORDS } from '../vocabulary.js';
+import { isOneOf } from '../wordSet.js';
 
 const MAX_NAME_WORDS = 4;
 
@@ -15,8 +17,10 @@ function describesParent(exercise, parent) {
   const [{ terms }] = parts;
   const isAfterValue = terms.find(isValue)?.start < name.terms[0].start;
   const isKnown = name.certainty === 'known' && name.entry.id !== 'stretching';
+  const mayBeName =
+    isKnown || (isOneOf(name.terms.at(-1), MOVEMENT_WORDS) && !line.text.endsWith('.'));
   if (!hasVolume(exercise))
-    return isAfterValue || (!isKnown && countContentWords(terms) > MAX_NAME_WORDS);
+    return isAfterValue || (!mayBeName && countContentWords(terms) > MAX_NAME_WORDS);
   if (!isNameOnly(parent) || isKnown) return false;
   return line.text.endsWith('.') || (isAfterValue && line.text.includes('%'));
 }

@@ -26,7 +26,8 @@ function classifyProduct([first, second, third], traits) {
   if (startsWithLoad) return 'loadFirst';
   if (first.role) return null;
   const endsInLoad = middle > MAX_UNLOADED_REPS || !Number.isInteger(middle ?? 0);
-  if (endsInLoad && traits.isWeighted && !third?.isChained) return 'loadLast';
+  // The "2x22.5" of a pair of dumbbells shows no habit.
+  if (endsInLoad && traits.isWeighted && !third?.isChained) return left > 2 ? 'loadLast' : null;
   if (left <= MAX_USUAL_SETS && middle > left) return 'setsFirst';
   if (left < MAX_USUAL_SETS || middle >= MAX_USUAL_SETS || middle <= 1) return null;
   return left >= MAX_LIKELY_SETS ? 'highRepsFirst' : 'lowRepsFirst';
@@ -63,7 +64,7 @@ export function detectConventions(drafts, text) {
       getCount('highRepsFirst') > 0 && repsFirstCount > 1 && outweighsSetsFirst(repsFirstCount),
     isSetsFirst: getCount('setsFirst') >= Math.max(repsFirstCount, 1),
     isLoadFirst: outweighsSetsFirst(getCount('loadFirst') - repsFirstCount),
-    isLoadLast: getCount('loadLast') > getCount('loadFirst'),
+    isLoadLast: getCount('loadLast') > Math.max(getCount('loadFirst'), 1),
     isSetsAfterLoad: getCount('setsAfterLoad') > getCount('repsAfterLoad'),
     isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),
     ratesEffortWithAt: getCount('effortAfterAt') > 0,

@@ -80,14 +80,19 @@ function readDumbbellPair(first, second, { traits, group }) {
   return first.joiner === ' ' ? createReading('implied load', DOUBTS.setsOrLoad) : null;
 }
 
+/** Where a log has "10x120", its "8x10, 5x12" are two sets with loads, but "3x10, 1x20" are not. */
+function isLoggedWithLoadLast(first, { conventions, traits, group, hasLoggedSets, hasOtherSets }) {
+  if (!conventions.isLoadLast || traits.isBodyweight) return false;
+  const startsWithReps = hasOtherSets && getAmount(first) > MAX_USUAL_SETS;
+  return startsWithReps || hasLoggedSets || Boolean(group.load?.isChained && !group.sets);
+}
+
 function readBarePair(first, second, context) {
   const { traits, conventions, group } = context;
   if (second.link !== 'times')
     return createReading(second.link === 'of' ? 'sets reps' : 'load reps');
   const hasLoad = context.hasOtherLoad || Boolean(group.load && !group.reps);
-  const isOneOfSeveral = context.hasLoggedSets || context.hasOtherSets;
-  if (conventions.isLoadLast && isOneOfSeveral && !hasLoad && !traits.isBodyweight)
-    return createReading('reps load');
+  if (!hasLoad && isLoggedWithLoadLast(first, context)) return createReading('reps load');
   if (exceedsSetCount(first)) return readLargeFirst(first, second, context, hasLoad);
   if (isList(first)) return createReading(mayBeSetCount(second) ? 'reps sets' : 'load reps');
   const withLoad =
