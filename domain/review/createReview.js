@@ -1,7 +1,7 @@
 import { DEFAULT_DELOAD_FACTOR } from '../limits.js';
 import { assertProgramSize } from '../programs.js';
 import { listFlags } from './flags.js';
-import { listActiveDoubts } from './importDraft.js';
+import { listActiveWarnings } from './importDraft.js';
 
 /** Gives the lines of a text without any recognised day somewhere to go. */
 const FALLBACK_DAY = { name: 'Day 1', weekday: null, isRest: false, notes: null, slots: [] };
@@ -37,8 +37,8 @@ function assignIds(weeks, createId) {
   }));
 }
 
-function listDoubtLines(draft) {
-  return listActiveDoubts(draft).map(({ id, number }) => ({ id, number }));
+function listWarningLines(draft) {
+  return listActiveWarnings(draft).map(({ id, number }) => ({ id, number }));
 }
 
 /**
@@ -58,7 +58,7 @@ export function createReview(parseResult, { draft, unit, createId, now }) {
   const hasParsedDays = parseResult.weeks.some(({ days }) => days.length > 0);
   const defaultOwner = hasParsedDays ? program : program.weeks[0].days[0];
   const flags = listFlags(program, parseResult.lines, { defaultOwner, createId });
-  const review = { program, flags, unit, doubtLines: listDoubtLines(draft), actions: [] };
+  const review = { program, flags, unit, warningLines: listWarningLines(draft), actions: [] };
   assertProgramSize(review);
   return review;
 }
@@ -68,6 +68,6 @@ export function isReviewOf(review, draft, unit) {
   return (
     review.program.sourceText === draft.text &&
     review.unit === unit &&
-    JSON.stringify(review.doubtLines) === JSON.stringify(listDoubtLines(draft))
+    JSON.stringify(review.warningLines) === JSON.stringify(listWarningLines(draft))
   );
 }

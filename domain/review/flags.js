@@ -1,5 +1,5 @@
 // A flag is one decision for the trainer: `{ id, kind, lineNumbers, text, reason, ownerIds }`.
-// Its kind is 'guess' (a slot in doubt, whose `originId` is the flag's id), 'unread' (words that
+// Its kind is 'guess' (an uncertain slot, whose `originId` is the flag's id), 'unread' (words that
 // are not in the program yet) or 'header' (a heading that was understood, but hard to read).
 import { listDays } from '../programs.js';
 import { slotContentSchema } from '../schemas/program.js';

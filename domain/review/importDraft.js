@@ -1,10 +1,10 @@
 import { getTextLimitRefusal, splitLines } from './sourceLines.js';
 
 /**
- * The content of the Import box. A doubt is `{ id, number, text, reason }`: a line that a reader
+ * The content of the Import box. A warning is `{ id, number, text, reason }`: a line that a reader
  * was unsure of. Its `number` is null while the box does not hold that line.
  */
-export const EMPTY_DRAFT = { text: '', sourceKind: 'text', doubts: [] };
+export const EMPTY_DRAFT = { text: '', sourceKind: 'text', warnings: [] };
 
 /** Half of the 2 MB that Android's AsyncStorage can read from one entry. */
 export const MAX_STRIP_CHARACTERS = 1_000_000;
@@ -27,7 +27,7 @@ function countUnchangedLines(oldLines, newLines) {
 }
 
 /** Position tells equal lines apart; inside the edited range, text finds a line that was moved. */
-function renumberDoubts(doubts, oldLines, newLines) {
+function renumberWarnings(warnings, oldLines, newLines) {
   const { prefixCount, suffixCount } = countUnchangedLines(oldLines, newLines);
   const unmatchedLines = newLines
     .slice(prefixCount, newLines.length - suffixCount)
@@ -43,19 +43,19 @@ function renumberDoubts(doubts, oldLines, newLines) {
     unmatchedLines[index] = null;
     return prefixCount + index + 1;
   }
-  return doubts.map((doubt) => ({ ...doubt, number: findNumber(doubt) }));
+  return warnings.map((warning) => ({ ...warning, number: findNumber(warning) }));
 }
 
 export function replaceText(draft, text) {
   return {
     text,
     sourceKind: text.trim() === '' ? 'text' : draft.sourceKind,
-    doubts: renumberDoubts(draft.doubts, splitLines(draft.text), splitLines(text)),
+    warnings: renumberWarnings(draft.warnings, splitLines(draft.text), splitLines(text)),
   };
 }
 
-export function listActiveDoubts(draft) {
-  return draft.doubts.filter(({ number }) => number !== null);
+export function listActiveWarnings(draft) {
+  return draft.warnings.filter(({ number }) => number !== null);
 }
 
 /** Adds a reader's result after the text. Each of `uncertainLines` is `{ id, number, reason }`. */
@@ -63,7 +63,7 @@ export function appendReading(draft, { text, uncertainLines }, sourceKind) {
   const isEmpty = draft.text.trim() === '';
   const keptLines = isEmpty ? [] : [...splitLines(draft.text.trimEnd()), ''];
   const addedLines = splitLines(text);
-  const addedDoubts = uncertainLines.map(({ id, number, reason }) => ({
+  const addedWarnings = uncertainLines.map(({ id, number, reason }) => ({
     id,
     number: keptLines.length + number,
     text: addedLines[number - 1].trim(),
@@ -72,7 +72,7 @@ export function appendReading(draft, { text, uncertainLines }, sourceKind) {
   return {
     text: [...keptLines, ...addedLines].join('\n'),
     sourceKind: isEmpty ? sourceKind : draft.sourceKind,
-    doubts: [...listActiveDoubts(draft), ...addedDoubts],
+    warnings: [...listActiveWarnings(draft), ...addedWarnings],
   };
 }
 
@@ -89,8 +89,8 @@ export function getEditRefusal(draft, text) {
 }
 
 /**
- * Returns the photo strips of `draft`'s doubts as `{ [doubtId]: { uri, aspectRatio } }`, from the
- * stored `strips` and the new `uncertainLines`. A doubt past the size limit has no strip.
+ * Returns the photo strips of `draft`'s warnings as `{ [warningId]: { uri, aspectRatio } }`, from the
+ * stored `strips` and the new `uncertainLines`. A warning past the size limit has no strip.
  */
 export function collectStrips(draft, strips, uncertainLines) {
   const availableStrips = { ...strips };
@@ -99,7 +99,7 @@ export function collectStrips(draft, strips, uncertainLines) {
   }
   const keptStrips = {};
   let characterCount = 0;
-  for (const { id } of draft.doubts.filter((doubt) => availableStrips[doubt.id])) {
+  for (const { id } of draft.warnings.filter((warning) => availableStrips[warning.id])) {
     characterCount += availableStrips[id].uri.length;
     if (characterCount <= MAX_STRIP_CHARACTERS) keptStrips[id] = availableStrips[id];
   }

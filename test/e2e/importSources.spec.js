@@ -27,7 +27,7 @@ test.describe('files and photos', { tag: '@import' }, () => {
     });
   }
 
-  test('a photo reaches Review, with its strip beside a doubtful line', async ({
+  test('a photo reaches Review, with its strip beside an uncertain line', async ({
     openApp,
     trainer,
   }) => {

@@ -1,19 +1,19 @@
 import { getTextLimitRefusal, splitLines } from '@chalkpost/domain/review/sourceLines';
 import { applyContext } from './context/index.js';
-import { createReadingDoubt } from './doubts.js';
+import { createReadingWarning } from './warnings.js';
 import { readLines } from './lines/index.js';
 import { writeProgram } from './output/index.js';
 import { readPrescriptions } from './prescription/index.js';
 import { buildSchedule } from './schedule/index.js';
 import { readStatements } from './segments/index.js';
 
-/** Maps a line's number to the doubt about its text, as opposed to its meaning. */
-function collectLineDoubts(lines, uncertainLines, lineCount) {
+/** Maps a line's number to the warning about its text, as opposed to its meaning. */
+function collectLineWarnings(lines, uncertainLines, lineCount) {
   return new Map([
-    ...lines.filter((line) => line.doubt).map((line) => [line.number, line.doubt]),
+    ...lines.filter((line) => line.warning).map((line) => [line.number, line.warning]),
     ...uncertainLines
       .filter(({ number }) => Number.isInteger(number) && number >= 1 && number <= lineCount)
-      .map(({ number, reason }) => [number, createReadingDoubt(reason)]),
+      .map(({ number, reason }) => [number, createReadingWarning(reason)]),
   ]);
 }
 
@@ -33,6 +33,6 @@ export function parseProgramText(text, { unit = 'kg', uncertainLines = [] } = {}
     schedule.weeks.flatMap(({ days }) => days.flatMap((day) => day.exercises)),
   );
   const prescriptions = readPrescriptions([...exercises], text, unit);
-  const lineDoubts = collectLineDoubts(lines, uncertainLines, sourceLines.length);
-  return writeProgram({ schedule, lines, statements, prescriptions, sourceLines, lineDoubts });
+  const lineWarnings = collectLineWarnings(lines, uncertainLines, sourceLines.length);
+  return writeProgram({ schedule, lines, statements, prescriptions, sourceLines, lineWarnings });
 }

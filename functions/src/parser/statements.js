@@ -45,11 +45,14 @@ export function getStatementText(statement) {
   );
 }
 
-/** A note with a `doubt` is flagged, but unlike an `unclear` statement it fills no day. */
-export function toNote(statement, doubt = statement.type === 'unclear' ? null : statement.doubt) {
+/** A note with a `warning` is flagged, but unlike an `unclear` statement it fills no day. */
+export function toNote(
+  statement,
+  warning = statement.type === 'unclear' ? null : statement.warning,
+) {
   const { line, terms, parts } = statement;
   const sourceTerms = terms ?? parts?.[0].terms;
-  return { type: 'note', line, text: getStatementText(statement), sourceTerms, doubt };
+  return { type: 'note', line, text: getStatementText(statement), sourceTerms, warning };
 }
 
 /** Returns the terms of a note, without those from an "if" or "add" to the end of its sentence. */
@@ -71,8 +74,8 @@ export function toHeading(statement, rank) {
   };
 }
 
-export function toUnclear(statement, doubt) {
-  return { type: 'unclear', line: statement.line, text: getStatementText(statement), doubt };
+export function toUnclear(statement, warning) {
+  return { type: 'unclear', line: statement.line, text: getStatementText(statement), warning };
 }
 
 /** Tells whether `line` continues the list or paragraph of `previousLine`. */

@@ -3,7 +3,7 @@ import { assertFileSize } from '@chalkpost/domain/review/unreadable';
 import { detectFormat } from './detectFormat.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from './unreadable.js';
 
-// Each module exports `readLines(bytes)`, which resolves to `[{ text, doubt }]`. Loading them on
+// Each module exports `readLines(bytes)`, which resolves to `[{ text, warning }]`. Loading them on
 // demand keeps their libraries out of every other function's cold start.
 const READER_LOADERS = {
   text: () => import('./formats/text.js'),
@@ -32,8 +32,8 @@ export async function extractFileText({ bytes, fileName }) {
   if (lines.length > MAX_IMPORT_LINES || text.length > MAX_IMPORT_CHARACTERS) {
     throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
   }
-  const uncertainLines = lines.flatMap(({ doubt, evidence }, index) =>
-    doubt ? [{ number: index + 1, reason: doubt, ...evidence }] : [],
+  const uncertainLines = lines.flatMap(({ warning, evidence }, index) =>
+    warning ? [{ number: index + 1, reason: warning, ...evidence }] : [],
   );
   return { text, uncertainLines };
 }

@@ -1,5 +1,5 @@
 import { createReview } from '@chalkpost/domain/review/createReview';
-import { listActiveDoubts } from '@chalkpost/domain/review/importDraft';
+import { listActiveWarnings } from '@chalkpost/domain/review/importDraft';
 import { getTextLimitRefusal } from '@chalkpost/domain/review/sourceLines';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
@@ -12,7 +12,7 @@ export function useParse() {
     async mutationFn({ draft, unit }) {
       const refusal = getTextLimitRefusal(draft.text);
       if (refusal) throw refusal;
-      const uncertainLines = listActiveDoubts(draft).map(({ number, reason }) => ({
+      const uncertainLines = listActiveWarnings(draft).map(({ number, reason }) => ({
         number,
         reason,
       }));

@@ -1,6 +1,6 @@
 import { formatCount } from '@chalkpost/domain/format';
 import { appendDayHeader } from '@chalkpost/domain/review/dayHeader';
-import { getEditRefusal, listActiveDoubts } from '@chalkpost/domain/review/importDraft';
+import { getEditRefusal, listActiveWarnings } from '@chalkpost/domain/review/importDraft';
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import ConfirmDialog from '../../components/common/ConfirmDialog';
@@ -36,7 +36,7 @@ export default function ImportScreen({ navigation, route }) {
   const [editRefusal, setEditRefusal] = useState(null);
 
   const isReading = reader.sourceName !== null;
-  const doubtCount = listActiveDoubts(draft).length;
+  const warningCount = listActiveWarnings(draft).length;
   const openReview = () => navigation.navigate('Review', linkId && { linkId });
 
   function handleTextChange(text) {
@@ -112,11 +112,11 @@ export default function ImportScreen({ navigation, route }) {
             onPress={openReview}
           />
         )}
-        {doubtCount > 0 && (
+        {warningCount > 0 && (
           <Notice
             tone="warning"
             icon="eye-outline"
-            title={`${formatCount(doubtCount, 'line was', 'lines were')} hard to read`}
+            title={`${formatCount(warningCount, 'line was', 'lines were')} hard to read`}
             detail="Tap Parse, and Review will show you what to check."
           />
         )}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { FLAG_CONFIDENCE_THRESHOLD } from '@chalkpost/domain/limits';
-import { DOUBTS } from '../../../functions/src/parser/doubts.js';
+import { WARNINGS } from '../../../functions/src/parser/warnings.js';
 import { parseProgramText } from '../../../functions/src/parser/index.js';
 import { assertFields, listSlots, parseLines, parseSlots, pluckField } from './helpers.js';
 
@@ -53,18 +53,18 @@ describe('notes', () => {
 });
 
 describe('flags', () => {
-  const doubtsByText = {
-    'Face pulls': DOUBTS.missingPrescription,
-    'Face pulls 3 sets': DOUBTS.missingReps,
-    'Face pulls x3': DOUBTS.missingReps,
-    'Pull ups 3x5 with 15kg assistance': DOUBTS.assistance,
-    '3x10 @ 40kg': DOUBTS.missingName,
-    'that shoulder thing from last week': DOUBTS.vague,
-    'Leg press 3x10 120kg?': DOUBTS.questionMark,
-    '21 thrusters (43/30kg)': DOUBTS.loadOptions,
-    'Friday: same as Tuesday': DOUBTS.unknownReference,
+  const warningsByText = {
+    'Face pulls': WARNINGS.missingPrescription,
+    'Face pulls 3 sets': WARNINGS.missingReps,
+    'Face pulls x3': WARNINGS.missingReps,
+    'Pull ups 3x5 with 15kg assistance': WARNINGS.assistance,
+    '3x10 @ 40kg': WARNINGS.missingName,
+    'that shoulder thing from last week': WARNINGS.vague,
+    'Leg press 3x10 120kg?': WARNINGS.questionMark,
+    '21 thrusters (43/30kg)': WARNINGS.loadOptions,
+    'Friday: same as Tuesday': WARNINGS.unknownReference,
   };
-  for (const [text, { reason }] of Object.entries(doubtsByText)) {
+  for (const [text, { reason }] of Object.entries(warningsByText)) {
     test(text, () => assertFields(parseLines(text).lines[0], { role: 'flagged', reason }));
   }
 

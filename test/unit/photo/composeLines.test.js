@@ -14,7 +14,7 @@ const ROW_PITCH = 50;
 const PHOTO_SIZE = { width: 1600, height: 1200 };
 const SCREENSHOT_SIZE = { width: 480, height: 1000 };
 
-/** Turns text separated by two or more spaces into segments. "?" adds a doubt; "~" is unread. */
+/** Turns text separated by two or more spaces into segments. "?" adds a warning; "~" is unread. */
 function createSegments(pageRows) {
   return pageRows.flatMap((rowText, rowIndex) =>
     [...rowText.matchAll(/\S+(?: \S+)*/g)].map(({ 0: text, index }) => {
@@ -22,7 +22,7 @@ function createSegments(pageRows) {
       const middle = (rowIndex + 0.5) * ROW_PITCH;
       return {
         text: text.replace(/[?~]/g, ''),
-        doubt: text.endsWith('?') ? 'unclear' : null,
+        warning: text.endsWith('?') ? 'unclear' : null,
         box: { x: left + width / 2, y: middle, width, height: LINE_HEIGHT, angle: 0 },
         left,
         right: left + width,
@@ -36,7 +36,7 @@ function createSegments(pageRows) {
 function listLines(pageRows, imageSize = PHOTO_SIZE) {
   return composeLines(createSegments(pageRows), imageSize)
     .filter(({ text }) => text)
-    .map(({ text, doubt }) => (doubt ? [text, doubt] : text));
+    .map(({ text, warning }) => (warning ? [text, warning] : text));
 }
 
 test('reads days in columns one after the other', () => {
@@ -111,14 +111,14 @@ test('keeps table cells under their heading past an empty cell', () => {
   assert.deepEqual(lines, ['Dips 3x8, rest 90s']);
 });
 
-test("carries a cell's doubt to its line", () => {
+test("carries a cell's warning to its line", () => {
   const lines = listLines([TABLE_HEADER, 'Squat           3       8?      60kg     90s']);
   assert.deepEqual(lines, [['Squat 3x8 @ 60kg, rest 90s', 'unclear']]);
 });
 
 test('flags a table row with no set count', () => {
-  const [[, doubt]] = listLines([TABLE_HEADER, 'Squat                   8       60kg     90s']);
-  assert.equal(doubt, MISSING_CELL);
+  const [[, warning]] = listLines([TABLE_HEADER, 'Squat                   8       60kg     90s']);
+  assert.equal(warning, MISSING_CELL);
 });
 
 test('flags a lift with no load where the others have one', () => {

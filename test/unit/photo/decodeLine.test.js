@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { decodeLine } from '../../../functions/src/reading/photo/decoding/decodeLine.js';
-import { findMalformedText } from '../../../functions/src/reading/photo/decoding/doubts.js';
+import { findMalformedText } from '../../../functions/src/reading/photo/decoding/warnings.js';
 import { createFrames } from './frames.js';
 
 const decodeParts = (...parts) => decodeLine([createFrames(...parts)]);
@@ -20,7 +20,7 @@ for (const [rawText, expected] of [
 
 for (const text of ['A1. Kroc row 3x8-12 @ RPE 8', 'Bench 10,8,6', 'Ask Siobhan about Block B']) {
   test(`leaves clearly printed "${text}" as it is`, () => {
-    assert.deepEqual(decodeParts(text), { text, doubt: null, isCrisp: true });
+    assert.deepEqual(decodeParts(text), { text, warning: null, isCrisp: true });
   });
 }
 
@@ -38,17 +38,17 @@ test('settles an unclear letter by the exercise catalogue', () => {
 });
 
 test('does not flag a line for a letter that the catalogue settles', () => {
-  assert.equal(decodeParts('Hammer c', { a: 0.8, u: 0.2 }, 'rl 3x10').doubt, null);
+  assert.equal(decodeParts('Hammer c', { a: 0.8, u: 0.2 }, 'rl 3x10').warning, null);
 });
 
 test('names the number that has an unclear digit', () => {
-  const { doubt } = decodeParts('Squat 4x6 ', { 8: 0.6, 3: 0.4 }, '5kg');
-  assert.equal(doubt, 'Check "85" against the photo');
+  const { warning } = decodeParts('Squat 4x6 ', { 8: 0.6, 3: 0.4 }, '5kg');
+  assert.equal(warning, 'Check "85" against the photo');
 });
 
 test('flags a digit that may have been skipped', () => {
-  const { doubt } = decodeParts('Deadlift 5x3 ', { '': 0.8, 1: 0.2 }, '30kg');
-  assert.equal(doubt, 'Check "30" against the photo');
+  const { warning } = decodeParts('Deadlift 5x3 ', { '': 0.8, 1: 0.2 }, '30kg');
+  assert.equal(warning, 'Check "30" against the photo');
 });
 
 test('flags a number that two views read differently', () => {
@@ -56,7 +56,7 @@ test('flags a number that two views read differently', () => {
     createFrames('Squat 4x6 90kg'),
     createFrames('Squat 4x6 ', { 4: 0.9, 9: 0.1 }, '0kg'),
   ];
-  assert.equal(decodeLine(views).doubt, 'Check "90" against the photo');
+  assert.equal(decodeLine(views).warning, 'Check "90" against the photo');
 });
 
 test('reads no text from blank frames', () => {

@@ -35,9 +35,9 @@ describe('a tilted whiteboard with a shadow and one smudged digit', () => {
     ]);
   });
 
-  test('has a doubt on the smudged line only', () => {
-    const doubts = result.uncertainLines.map(({ number, reason }) => [number, reason]);
-    assert.deepEqual(doubts, [[2, 'Check "85" against the photo']]);
+  test('has a warning on the smudged line only', () => {
+    const warnings = result.uncertainLines.map(({ number, reason }) => [number, reason]);
+    assert.deepEqual(warnings, [[2, 'Check "85" against the photo']]);
   });
 
   test('comes with a JPEG strip of the stated aspect ratio', async () => {

@@ -25,11 +25,11 @@ const MISUNDERSTOOD_TABLES = [
 ];
 
 describe('a table that is not understood', () => {
-  for (const [description, rows, expectedDoubt] of MISUNDERSTOOD_TABLES) {
+  for (const [description, rows, expectedWarning] of MISUNDERSTOOD_TABLES) {
     test(`flags ${description}`, () => {
       assert.match(
-        convertRows(...rows).findLast((line) => /^Row/.test(line.text)).doubt,
-        expectedDoubt,
+        convertRows(...rows).findLast((line) => /^Row/.test(line.text)).warning,
+        expectedWarning,
       );
     });
   }
@@ -53,8 +53,8 @@ describe('a table that is not understood', () => {
           ['Exercise', ...headers].join('|'),
           ['Curl', ...values].join('|'),
         );
-        const { text, doubt } = lines.find((line) => line.text.startsWith('Curl'));
-        assert.ok(doubt || text === 'Curl 3x5 @ 6kg, rest 90s', text);
+        const { text, warning } = lines.find((line) => line.text.startsWith('Curl'));
+        assert.ok(warning || text === 'Curl 3x5 @ 6kg, rest 90s', text);
       },
     );
     fc.assert(property, { seed: 4, numRuns: 400 });

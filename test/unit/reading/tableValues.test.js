@@ -37,7 +37,7 @@ const CLEAR_ROWS = [
 ];
 
 // prettier-ignore
-const DOUBTFUL_ROWS = [
+const UNCERTAIN_ROWS = [
   ['a formula error', 'Lift|Sets|Reps|Load', 'Row|3|8|#REF!', /formula under "Load"/],
   ['a rest time that fits minutes and seconds', 'Lift|Sets|Reps|Rest', 'Row|3|8|7', /minutes or 7 seconds/],
   ['a duration with no unit', 'Exercise|Sets|Time', 'Bike|1|20', /no unit for 20/],
@@ -55,9 +55,9 @@ describe('a table row', () => {
     });
   }
 
-  for (const [description, header, row, expectedDoubt] of DOUBTFUL_ROWS) {
+  for (const [description, header, row, expectedWarning] of UNCERTAIN_ROWS) {
     test(`flags ${description}`, () => {
-      assert.match(convertRows(header, row)[0].doubt, expectedDoubt);
+      assert.match(convertRows(header, row)[0].warning, expectedWarning);
     });
   }
 });

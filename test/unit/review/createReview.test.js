@@ -24,7 +24,7 @@ test('a program that is too large to store is refused', () => {
   });
 });
 
-test('a review belongs to one text, unit and set of doubts', () => {
+test('a review belongs to one text, unit and set of warnings', () => {
   const review = reviewText('Squat 3x5');
   assert.equal(isReviewOf(review, createDraft('Squat 3x5'), 'kg'), true);
   assert.equal(isReviewOf(review, createDraft('Squat 3x6'), 'kg'), false);

@@ -17,7 +17,7 @@ export const LUNGE_CONTENT = slotContentSchema.parse({
 });
 
 export function createUncertainLine(number) {
-  return { id: `doubt-${number}`, number, reason: 'A digit is hard to read.' };
+  return { id: `warning-${number}`, number, reason: 'A digit is hard to read.' };
 }
 
 export function createDraft(text, uncertainNumbers = []) {
@@ -28,7 +28,7 @@ export function createDraft(text, uncertainNumbers = []) {
 /** `transformResult` can alter the parser's result, as a language model would. */
 export function reviewText(text, { uncertainNumbers, transformResult = (result) => result } = {}) {
   const draft = createDraft(text, uncertainNumbers);
-  const parseResult = transformResult(parseProgramText(text, { uncertainLines: draft.doubts }));
+  const parseResult = transformResult(parseProgramText(text, { uncertainLines: draft.warnings }));
   return createReview(parseResult, { draft, unit: 'kg', createId: randomUUID, now: 0 });
 }
 

@@ -8,7 +8,7 @@ import {
   collectStrips,
   EMPTY_DRAFT,
   getEditRefusal,
-  listActiveDoubts,
+  listActiveWarnings,
   MAX_STRIP_CHARACTERS,
   replaceText,
 } from '@chalkpost/domain/review/importDraft';
@@ -16,37 +16,37 @@ import { createDraft, createUncertainLine } from './helpers.js';
 
 const PHOTO_DRAFT = createDraft('Monday\nSquat 3x5 180kg\nRow 3x8', [2]);
 
-function listDoubtNumbers(draft, ...editedTexts) {
-  return listActiveDoubts(editedTexts.reduce(replaceText, draft)).map(({ number }) => number);
+function listWarningNumbers(draft, ...editedTexts) {
+  return listActiveWarnings(editedTexts.reduce(replaceText, draft)).map(({ number }) => number);
 }
 
-test('a reading lands after the text in the box, and its doubts move with it', () => {
+test('a reading lands after the text in the box, and its warnings move with it', () => {
   const reading = { text: 'Tue\r\nBench 3x5', uncertainLines: [createUncertainLine(2)] };
   const draft = appendReading(createDraft('Mon rest\n'), reading, 'file');
   assert.equal(draft.text, 'Mon rest\n\nTue\nBench 3x5');
-  assert.deepEqual(listDoubtNumbers(draft), [4]);
+  assert.deepEqual(listWarningNumbers(draft), [4]);
 });
 
-test('a doubt follows its line when lines are inserted above it', () => {
-  assert.deepEqual(listDoubtNumbers(PHOTO_DRAFT, `Week 1\n\n${PHOTO_DRAFT.text}`), [4]);
+test('a warning follows its line when lines are inserted above it', () => {
+  assert.deepEqual(listWarningNumbers(PHOTO_DRAFT, `Week 1\n\n${PHOTO_DRAFT.text}`), [4]);
 });
 
-test('a doubt survives an edit on both sides of its line', () => {
-  assert.deepEqual(listDoubtNumbers(PHOTO_DRAFT, 'Legs\nMon\nSquat 3x5 180kg\nRow 4x8'), [3]);
+test('a warning survives an edit on both sides of its line', () => {
+  assert.deepEqual(listWarningNumbers(PHOTO_DRAFT, 'Legs\nMon\nSquat 3x5 180kg\nRow 4x8'), [3]);
 });
 
-test('a doubt ends when its line is edited', () => {
-  assert.deepEqual(listDoubtNumbers(PHOTO_DRAFT, 'Monday\nSquat 3x5 100kg\nRow 3x8'), []);
+test('a warning ends when its line is edited', () => {
+  assert.deepEqual(listWarningNumbers(PHOTO_DRAFT, 'Monday\nSquat 3x5 100kg\nRow 3x8'), []);
 });
 
-test('a doubt returns when its line is cut and pasted', () => {
+test('a warning returns when its line is cut and pasted', () => {
   const editedTexts = ['Monday\nRow 3x8', 'Monday\nRow 3x8\nSquat 3x5 180kg'];
-  assert.deepEqual(listDoubtNumbers(PHOTO_DRAFT, ...editedTexts), [3]);
+  assert.deepEqual(listWarningNumbers(PHOTO_DRAFT, ...editedTexts), [3]);
 });
 
-test('a doubt does not pass to an equal line', () => {
+test('a warning does not pass to an equal line', () => {
   const draft = createDraft('Squat\n100x5\n100x5', [2]);
-  assert.deepEqual(listDoubtNumbers(draft, 'Squat\n100x6\n100x5'), []);
+  assert.deepEqual(listWarningNumbers(draft, 'Squat\n100x6\n100x5'), []);
 });
 
 test('shared text is added after a draft', () => {
@@ -55,7 +55,7 @@ test('shared text is added after a draft', () => {
 
 test('a share that is delivered twice is added once', () => {
   const draft = ['Mon\r\nSquat 3x5\n', 'Mon\r\nSquat 3x5\n'].reduce(appendSharedText, EMPTY_DRAFT);
-  assert.deepEqual(draft, { text: 'Mon\nSquat 3x5', sourceKind: 'share', doubts: [] });
+  assert.deepEqual(draft, { text: 'Mon\nSquat 3x5', sourceKind: 'share', warnings: [] });
 });
 
 test('an edit past a limit is refused with that limit', () => {
@@ -74,13 +74,13 @@ test('strips past the size limit are not stored', () => {
   const strip = 'x'.repeat(MAX_STRIP_CHARACTERS / 2);
   const uncertainLines = [1, 2, 3].map((number) => ({ ...createUncertainLine(number), strip }));
   const strips = collectStrips(createDraft('a\nb\nc', [1, 2, 3]), {}, uncertainLines);
-  assert.deepEqual(Object.keys(strips), ['doubt-1', 'doubt-2']);
+  assert.deepEqual(Object.keys(strips), ['warning-1', 'warning-2']);
 });
 
-test('only the stored strips that have a doubt are kept', () => {
+test('only the stored strips that have a warning are kept', () => {
   const strip = { uri: 'data:image/jpeg;base64,', aspectRatio: 6 };
-  const strips = collectStrips(PHOTO_DRAFT, { 'doubt-2': strip, 'doubt-9': strip }, []);
-  assert.deepEqual(strips, { 'doubt-2': strip });
+  const strips = collectStrips(PHOTO_DRAFT, { 'warning-2': strip, 'warning-9': strip }, []);
+  assert.deepEqual(strips, { 'warning-2': strip });
 });
 
 for (const [text, expectedHeader] of [

@@ -1,7 +1,7 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { splitBefore } from '../../reading/arrays.js';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import {
   findNextIndex,
@@ -103,7 +103,7 @@ function isIntroduction(statements, index, start, isInProse) {
 function toIntroduction(exercise, index) {
   const isTitle = exercise.line.headingStyle || (index < MAX_TITLE_LINES && isNameOnly(exercise));
   const mayBeWork = !isTitle && (hasOwnSets(exercise) || exercise.name.entry);
-  return toNote(exercise, mayBeWork ? DOUBTS.maybeComment : null);
+  return toNote(exercise, mayBeWork ? WARNINGS.maybeComment : null);
 }
 
 /** Flags such exercises. Above the program they become notes, so that they open no day. */
@@ -117,9 +117,9 @@ export function auditExercises(statements) {
     const isInProse = inProse.has(statement);
     if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
       return toIntroduction(statement, index);
-    if (isInProse || startsNameWithProse(statement)) statement.doubts.push(DOUBTS.maybeComment);
+    if (isInProse || startsNameWithProse(statement)) statement.warnings.push(WARNINGS.maybeComment);
     else if (areNamesKnown && hasImplausibleName(statements, index))
-      statement.doubts.push(DOUBTS.unknownName);
+      statement.warnings.push(WARNINGS.unknownName);
     return statement;
   });
 }

@@ -1,5 +1,5 @@
 // A line that became a note may hold the very number that the exercises beside it lack.
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { hasOwnSets, isExercise, listTermsOutsideAdvice } from '../statements.js';
 import { hasScheme, isIntensity, isSetCount, isTimes, isValue, isWeight } from '../terms.js';
 import { NON_EXERCISE_WORDS } from '../vocabulary.js';
@@ -39,8 +39,8 @@ function listAffectedExercises(statements, index) {
 export function auditNearbyNumbers(statements) {
   statements.forEach(({ type }, index) => {
     if (!UNREAD_TYPES.has(type)) return;
-    for (const { doubts } of listAffectedExercises(statements, index))
-      doubts.push(DOUBTS.nearbyNumbers);
+    for (const { warnings } of listAffectedExercises(statements, index))
+      warnings.push(WARNINGS.nearbyNumbers);
   });
   return statements;
 }

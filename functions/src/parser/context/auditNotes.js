@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { recognizeExercise } from '../segments/recognition.js';
 import {
@@ -47,22 +47,22 @@ function countsExercise(terms, mentions, followsExercise) {
   return !isBackground && mentions.some((mention) => isCounted(mention, terms));
 }
 
-/** Returns the doubt about a note or a heading, or null. `exercise` is the last of the same day. */
+/** Returns the warning about a note or a heading, or null. `exercise` is the last of the same day. */
 function auditWords(note, exercise) {
   const { type, line, isGeneral, fallback } = note;
   const terms = listTermsOutsideAdvice(note);
   if (terms.length > MAX_AUDITED_TERMS || isOneOf(terms[0], METADATA_WORDS)) return null;
   const { mentions } = recognizeExercise(sliceText(line.text, terms));
-  if (countsExercise(terms, mentions, exercise !== null)) return DOUBTS.maybeComment;
+  if (countsExercise(terms, mentions, exercise !== null)) return WARNINGS.maybeComment;
   if (type === 'heading' || isGeneral) return null;
   const isInList = exercise !== null && isSibling(line, exercise.line);
   const isCountedItem =
     (line.isTableRow || (isInList && line.listStyle)) && terms.some(isPlainVolume);
   const isLoneWord =
     isInList && fallback && note.terms.length === 1 && hasScheme(exercise.parts[0].terms);
-  if (isCountedItem || isLoneWord) return DOUBTS.unknownName;
+  if (isCountedItem || isLoneWord) return WARNINGS.unknownName;
   if (!exercise || line === exercise.line || isNestedUnder(line, exercise.line)) return null;
-  return startsWithBodyPart(terms) || listsExercises(terms, mentions) ? DOUBTS.vague : null;
+  return startsWithBodyPart(terms) || listsExercises(terms, mentions) ? WARNINGS.vague : null;
 }
 
 /** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
@@ -77,10 +77,10 @@ function auditHeading(statements, index, exercise) {
     isExercise(next) &&
     isSibling(next.line, line);
   const givesAdvice = startsWithBodyPart(terms) && hasAnyOf(terms, ADVICE_WORDS);
-  return headsNothing || (isListItem && next.line !== line) || givesAdvice ? DOUBTS.vague : null;
+  return headsNothing || (isListItem && next.line !== line) || givesAdvice ? WARNINGS.vague : null;
 }
 
-/** Gives a `doubt` to each note or heading that may prescribe work after all. */
+/** Gives a `warning` to each note or heading that may prescribe work after all. */
 export function auditNotes(statements) {
   let isUnderRestDay = false;
   let exercise = null;
@@ -89,9 +89,9 @@ export function auditNotes(statements) {
     if (type !== 'note') isUnderRestDay = type === 'restDay' || isRest;
     if (type === 'exercise' || type === 'day') exercise = type === 'day' ? null : statement;
     if ((type !== 'note' && type !== 'heading') || isUnderRestDay) return statement;
-    const doubt =
+    const warning =
       auditWords(statement, exercise) ??
       (type === 'heading' && auditHeading(statements, index, exercise));
-    return doubt ? { ...statement, doubt } : statement;
+    return warning ? { ...statement, warning } : statement;
   });
 }

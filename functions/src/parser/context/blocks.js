@@ -1,5 +1,5 @@
 import { groupBy } from '../../reading/arrays.js';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
 import { findNextIndex, toNote, toUnclear } from '../statements.js';
 import { createTerm, hasScheme, isValue } from '../terms.js';
@@ -57,7 +57,7 @@ function convertEmptyBlock(statement) {
   if (!fallback || hasAnyOf(terms, SHARED_SCOPE_WORDS)) return toNote(statement);
   if (hasScheme(terms) || terms.some(({ unit }) => unit === 'sets')) return fallback;
   return terms.some(opensBlock) && terms.some(isValue)
-    ? toUnclear(statement, DOUBTS.vague)
+    ? toUnclear(statement, WARNINGS.vague)
     : toNote(statement);
 }
 
@@ -70,8 +70,8 @@ function flagLeftOut(statements, index, members) {
   const isOwnList =
     following?.type === 'block' || statements[lastIndex + 1]?.line.text.endsWith(':');
   if (leftOut.length < 2 || isOwnList) return;
-  for (const { doubts } of leftOut.filter(({ name }) => name.entry?.kind !== 'timed'))
-    doubts.push(DOUBTS.maybeInRounds);
+  for (const { warnings } of leftOut.filter(({ name }) => name.entry?.kind !== 'timed'))
+    warnings.push(WARNINGS.maybeInRounds);
 }
 
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 
 import {
   findNextIndex,
@@ -65,7 +65,7 @@ function placeValues(statements, index, open) {
   const role = classifyValues(statements, index, open);
   if (role === 'continuation' && open.parts.length < MAX_LINES_PER_EXERCISE) {
     if (isVolumeLine(statement) && followsOtherName(statements, index, open))
-      open.doubts.push(DOUBTS.furtherSets);
+      open.warnings.push(WARNINGS.furtherSets);
     open.parts.push(part);
     return null;
   }
@@ -76,7 +76,7 @@ function placeValues(statements, index, open) {
     return null;
   }
   if (role === 'block' || role === 'rest') return { ...statement, type: role };
-  return role === 'note' ? toNote(statement) : toUnclear(statement, DOUBTS.missingName);
+  return role === 'note' ? toNote(statement) : toUnclear(statement, WARNINGS.missingName);
 }
 
 /** Attaches each line of bare numbers to its exercise, or makes it a block, a rest or a note. */

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import {
   findNextIndex,
@@ -33,11 +33,11 @@ function endsSection(statements, index, headingLine) {
 const toGeneralNote = (statement) => ({ ...toNote(statement), isGeneral: true });
 
 function convertMember(statement) {
-  if (statement.type === 'columns' || statement.line.doubt) return statement;
-  if (statement.type === 'unclear' && statement.doubt !== DOUBTS.vague) return statement;
+  if (statement.type === 'columns' || statement.line.warning) return statement;
+  if (statement.type === 'unclear' && statement.warning !== WARNINGS.vague) return statement;
   const isClearExercise = isExercise(statement) && hasOwnSets(statement) && hasVolume(statement);
   return isClearExercise
-    ? { ...statement, doubts: [DOUBTS.maybeComment] }
+    ? { ...statement, warnings: [WARNINGS.maybeComment] }
     : toGeneralNote(statement);
 }
 

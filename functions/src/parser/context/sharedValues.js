@@ -1,5 +1,5 @@
 import { splitBefore } from '../../reading/arrays.js';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
 import { hasScheme, isSetCount, isTimes, isValue } from '../terms.js';
 
@@ -53,7 +53,7 @@ function sharePrescription(exercises) {
     false,
   );
   if (saysEach || exercises.at(-1).isPaired) return;
-  for (const { doubts } of receivers) doubts.push(DOUBTS.sharedNumbers);
+  for (const { warnings } of receivers) warnings.push(WARNINGS.sharedNumbers);
 }
 
 /** Spreads numbers that are written once over the exercises of the same line. */

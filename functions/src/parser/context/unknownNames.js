@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import {
   findNextIndex,
   hasOwnSets,
@@ -47,8 +47,12 @@ export function confirmExercise(statements, index, resolvedPrevious) {
     return toNote(exercise);
   const isWrittenAlike = (other) =>
     isPrescribed(other) &&
-    other.doubts.length === 0 &&
+    other.warnings.length === 0 &&
     (hasLoneNumber(other) || (exercise.mayBeValues && !hasOwnSets(other)));
   const isStrayNumber = hasLoneNumber(exercise) && ![previous, next].some(isWrittenAlike);
-  return { ...exercise, isUnconfirmed: false, doubts: isStrayNumber ? [DOUBTS.unknownName] : [] };
+  return {
+    ...exercise,
+    isUnconfirmed: false,
+    warnings: isStrayNumber ? [WARNINGS.unknownName] : [],
+  };
 }

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { stripMarkup } from './markup.js';
 
 const MAX_LINE_LENGTH = 2000;
@@ -41,7 +41,7 @@ export function cleanLine(source, number, previousGroupLabel = null) {
     .slice(ordinalLength)
     .trim()
     .replace(/\s{2,}|[^\S ]/g, ' ');
-  const markupDoubt = /~~\w/.test(source) ? DOUBTS.crossedOut : null;
+  const markupWarning = /~~\w/.test(source) ? WARNINGS.crossedOut : null;
   return {
     number,
     numbers: [number],
@@ -53,6 +53,6 @@ export function cleanLine(source, number, previousGroupLabel = null) {
     listStyle: ordinalLength > 0 ? 'ordinal' : bullet.replace(/[\s#]/g, '').slice(0, 1),
     headingStyle: isTooLong ? null : getHeadingStyle(source),
     groupLabel: group?.label ?? null,
-    doubt: isTooLong ? DOUBTS.lineTooLong : markupDoubt,
+    warning: isTooLong ? WARNINGS.lineTooLong : markupWarning,
   };
 }

@@ -13,7 +13,7 @@ function hasOpenBracket(text) {
 
 function isContinuation(previous, line) {
   if (previous.isBlank || line.isBlank || line.listStyle || line.headingStyle) return false;
-  if (previous.isTableRow || line.isTableRow || line.doubt) return false;
+  if (previous.isTableRow || line.isTableRow || line.warning) return false;
   if (previous.numbers.length >= MAX_JOINED_LINES) return false;
   if (hasOpenBracket(previous.text) && /^[^(]*\)/.test(line.text)) return true;
   if (UNIT_START_PATTERN.test(line.text)) {

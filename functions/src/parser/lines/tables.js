@@ -1,5 +1,5 @@
 import { convertTableToLines, isHeaderRow } from '../../reading/table/index.js';
-import { createReadingDoubt } from '../doubts.js';
+import { createReadingWarning } from '../warnings.js';
 import { cleanLine } from './cleanLine.js';
 import { findDelimitedTable } from './delimitedTables.js';
 import { findLooseTable } from './looseTables.js';
@@ -15,7 +15,7 @@ function isReadable(table) {
 function rewriteTable(rows) {
   const unusedRows = new Set(rows.filter(({ lines }) => !lines[0].isBlank));
   const rewrittenLines = convertTableToLines(rows.map(({ cells }) => cells)).map(
-    ({ text, rowIndexes, doubt }) => {
+    ({ text, rowIndexes, warning }) => {
       const sourceLines = rowIndexes.flatMap((rowIndex) => rows[rowIndex].lines);
       const line = cleanLine(text, sourceLines[0].number, 'C');
       if (!line.isBlank) rowIndexes.forEach((rowIndex) => unusedRows.delete(rows[rowIndex]));
@@ -23,7 +23,7 @@ function rewriteTable(rows) {
         ...line,
         numbers: [...new Set(sourceLines.map(({ number }) => number))],
         isTableRow: true,
-        doubt: doubt ? createReadingDoubt(doubt) : (line.doubt ?? sourceLines[0].doubt),
+        warning: warning ? createReadingWarning(warning) : (line.warning ?? sourceLines[0].warning),
       };
     },
   );

@@ -4,33 +4,34 @@ import {
   MAX_SLOTS_PER_DAY,
 } from '@chalkpost/domain/limits';
 import { listDistinct } from '../../reading/arrays.js';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { toUnclear } from '../statements.js';
 import { labelGroups } from './groups.js';
 import { nameDay } from './names.js';
 import { joinNotes, reportUnclear } from './notes.js';
-import { listRangeDoubts } from './ranges.js';
+import { listRangeWarnings } from './ranges.js';
 import { buildSlot, listBlockNotes } from './slots.js';
 
-/** Flags `slot` and its lines for each doubt about their text or their meaning. */
-function applyDoubts(slot, meaningDoubts, location, { report, lineDoubts }) {
-  const doubts = [];
-  for (const number of slot.lineNumbers.filter((lineNumber) => lineDoubts.has(lineNumber))) {
-    doubts.push(lineDoubts.get(number));
-    report.record([number], 'flagged', location, doubts.at(-1));
+/** Flags `slot` and its lines for each warning about their text or their meaning. */
+function applyWarnings(slot, meaningWarnings, location, { report, lineWarnings }) {
+  const warnings = [];
+  for (const number of slot.lineNumbers.filter((lineNumber) => lineWarnings.has(lineNumber))) {
+    warnings.push(lineWarnings.get(number));
+    report.record([number], 'flagged', location, warnings.at(-1));
   }
-  if (meaningDoubts.length > 0) report.record([slot.line], 'flagged', location, meaningDoubts[0]);
-  doubts.push(...meaningDoubts);
-  for (const { confidence } of doubts) slot.confidence = Math.min(slot.confidence, confidence);
+  if (meaningWarnings.length > 0)
+    report.record([slot.line], 'flagged', location, meaningWarnings[0]);
+  warnings.push(...meaningWarnings);
+  for (const { confidence } of warnings) slot.confidence = Math.min(slot.confidence, confidence);
   if (slot.confidence >= FLAG_CONFIDENCE_THRESHOLD) return;
   slot.reviewState = 'flagged';
-  slot.reasons = listDistinct(doubts.map(({ reason }) => reason));
+  slot.reasons = listDistinct(warnings.map(({ reason }) => reason));
 }
 
 function writeSlot(exercise, group, location, context) {
   const prescription = context.prescriptions.get(exercise);
   const slot = buildSlot(exercise, prescription, context.sourceLines);
-  const doubts = [...listRangeDoubts(slot), ...exercise.doubts, ...prescription.doubts];
+  const warnings = [...listRangeWarnings(slot), ...exercise.warnings, ...prescription.warnings];
   slot.group = group;
   slot.notes = joinNotes(
     [...listBlockNotes(exercise), ...prescription.notes],
@@ -38,9 +39,9 @@ function writeSlot(exercise, group, location, context) {
     location,
     context,
   );
-  if (slot.notes?.length > MAX_NOTES_LENGTH) doubts.push(DOUBTS.notesTooLong);
+  if (slot.notes?.length > MAX_NOTES_LENGTH) warnings.push(WARNINGS.notesTooLong);
   context.report.record(slot.lineNumbers, 'slot');
-  applyDoubts(slot, doubts, location, context);
+  applyWarnings(slot, warnings, location, context);
   return slot;
 }
 
@@ -54,13 +55,13 @@ export function writeDay(day, { weekIndex, dayIndex }, context) {
   );
   const excessParts = day.exercises.slice(MAX_SLOTS_PER_DAY).flatMap(({ parts }) => parts);
   reportUnclear(
-    [...unclear, ...excessParts.map((part) => toUnclear(part, DOUBTS.tooManySlots))],
+    [...unclear, ...excessParts.map((part) => toUnclear(part, WARNINGS.tooManySlots))],
     location,
     context,
   );
   if (header) {
-    const doubt = context.lineDoubts.get(header.line.number);
-    context.report.record([header.line.number], doubt ? 'flagged' : 'header', location, doubt);
+    const warning = context.lineWarnings.get(header.line.number);
+    context.report.record([header.line.number], warning ? 'flagged' : 'header', location, warning);
   }
   const { name, overflow } = nameDay(day, dayIndex);
   return {

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { writeDay } from './days.js';
 import { createLineReport, HEADER_TYPES, PROGRAM_LOCATION } from './lineReport.js';
 import { joinNotes, reportUnclear } from './notes.js';
@@ -16,7 +16,7 @@ function writeWeek({ deload, notes, days }, weekIndex, context) {
 /** Reports the headers, then flags whatever found no place, so that no line can be lost. */
 function reportRemainingLines(
   { schedule, lines, statements, sourceLines },
-  { report, lineDoubts },
+  { report, lineWarnings },
 ) {
   for (const { type, line } of statements) {
     // A day or week past the limits is in no part of the program, though it was read.
@@ -26,27 +26,27 @@ function reportRemainingLines(
     if (HEADER_TYPES.has(type) && !mayBeCutOff)
       report.record(line.numbers.filter(report.isUnaccounted), 'header');
   }
-  const doubt = schedule.isTruncated ? DOUBTS.pastLimits : DOUBTS.vague;
+  const warning = schedule.isTruncated ? WARNINGS.pastLimits : WARNINGS.vague;
   for (const line of lines) {
     if (line.numbers.some(report.isUnaccounted))
-      report.recordUnread({ line, text: line.text }, PROGRAM_LOCATION, doubt);
+      report.recordUnread({ line, text: line.text }, PROGRAM_LOCATION, warning);
   }
   // A line of only markup, such as an HTML tag, shapes the text without saying anything.
   sourceLines.forEach((source, index) => {
     if (report.isUnaccounted(index + 1) && /\p{L}{2}/u.test(source))
       report.record([index + 1], 'header');
   });
-  lineDoubts.forEach((lineDoubt, number) =>
-    report.record([number], 'flagged', PROGRAM_LOCATION, lineDoubt),
+  lineWarnings.forEach((lineWarning, number) =>
+    report.record([number], 'flagged', PROGRAM_LOCATION, lineWarning),
   );
 }
 
 /** Stage 7: writes the program, and accounts for every input line. */
 export function writeProgram(reading) {
-  const { schedule, lines, prescriptions, sourceLines, lineDoubts } = reading;
+  const { schedule, lines, prescriptions, sourceLines, lineWarnings } = reading;
   const context = {
     report: createLineReport(sourceLines.length),
-    lineDoubts,
+    lineWarnings,
     prescriptions,
     sourceLines,
   };

@@ -3,13 +3,13 @@ const ROLE_PRIORITIES = { blank: 0, note: 1, header: 2, slot: 3, flagged: 4 };
 export const HEADER_TYPES = new Set(['week', 'day', 'heading', 'restDay', 'reference', 'columns']);
 export const PROGRAM_LOCATION = { weekIndex: null, dayIndex: null };
 
-function createEntry(number, role, { weekIndex, dayIndex }, doubt) {
+function createEntry(number, role, { weekIndex, dayIndex }, warning) {
   if (role === 'note') return { number, role, weekIndex, dayIndex, slotIndexes: [] };
   if (role !== 'flagged') return { number, role };
   return {
     number,
     role,
-    reason: doubt.reason,
+    reason: warning.reason,
     weekIndex,
     dayIndex,
     slotIndexes: [],
@@ -24,11 +24,11 @@ export function createLineReport(lineCount) {
     role: 'blank',
   }));
 
-  function record(lineNumbers, role, location = PROGRAM_LOCATION, doubt = null) {
+  function record(lineNumbers, role, location = PROGRAM_LOCATION, warning = null) {
     const { weekIndex, dayIndex, slotIndex } = location;
     for (const number of lineNumbers) {
       if (ROLE_PRIORITIES[role] > ROLE_PRIORITIES[entries[number - 1].role]) {
-        entries[number - 1] = createEntry(number, role, location, doubt);
+        entries[number - 1] = createEntry(number, role, location, warning);
       }
       const entry = entries[number - 1];
       const isSameDay =
@@ -39,12 +39,12 @@ export function createLineReport(lineCount) {
   }
 
   /** Flags a statement whose words reached no slot, name or note, so that Review can keep them. */
-  function recordUnread({ line, text }, { weekIndex, dayIndex }, doubt) {
-    record(line.numbers, 'flagged', { weekIndex, dayIndex }, doubt);
+  function recordUnread({ line, text }, { weekIndex, dayIndex }, warning) {
+    record(line.numbers, 'flagged', { weekIndex, dayIndex }, warning);
     entries[line.number - 1].unreadParts.push({
       weekIndex,
       dayIndex,
-      reason: doubt.reason,
+      reason: warning.reason,
       lineNumbers: [...line.numbers],
       ...(text && { text }),
     });

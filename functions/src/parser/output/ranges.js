@@ -1,6 +1,6 @@
 import { MAX_EXERCISE_NAME_LENGTH, RANGES } from '@chalkpost/domain/limits';
 import { slotContentSchema } from '@chalkpost/domain/schemas/program';
-import { createRangeDoubt } from '../doubts.js';
+import { createRangeWarning } from '../warnings.js';
 
 const isWithin = (value, { min, max }) => value === null || (value >= min && value <= max);
 const isCountWithin = (value, range) =>
@@ -28,8 +28,8 @@ function isValidSlot(slot) {
   );
 }
 
-/** Returns a doubt in the schema's words if a value is out of range. Valid slots skip the schema. */
-export function listRangeDoubts(slot) {
+/** Returns a warning in the schema's words if a value is out of range. Valid slots skip the schema. */
+export function listRangeWarnings(slot) {
   const issue = isValidSlot(slot) ? null : slotContentSchema.safeParse(slot).error?.issues[0];
-  return issue ? [createRangeDoubt(issue.message)] : [];
+  return issue ? [createRangeWarning(issue.message)] : [];
 }

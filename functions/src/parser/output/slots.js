@@ -45,7 +45,7 @@ function findDemoUrl(exercise, { link }) {
   return url && webUrlSchema.safeParse(url).success ? url : null;
 }
 
-/** Builds the slot of an exercise, as yet without its group, its notes and its doubts. */
+/** Builds the slot of an exercise, as yet without its group, its notes and its warnings. */
 export function buildSlot(exercise, prescription, sourceLines) {
   const { name, line, parts, block } = exercise;
   const { targets, setCount } = prescription;

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { auditRoles } from './auditRoles.js';
 import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 
@@ -30,21 +30,21 @@ function lacksLoad({ reps, load, percent, rpe }) {
   return !(load ?? percent ?? rpe) && reps !== null && getAmount(reps) !== null;
 }
 
-/** Returns the doubts that show only when all the groups of an exercise are seen together. */
+/** Returns the warnings that show only when all the groups of an exercise are seen together. */
 export function auditGroups(groups, traits, conventions) {
   const incomplete = groups.find((group) => !getVolumeItem(group));
   return [
     incomplete &&
-      (listGroupItems(incomplete).length > 0 ? DOUBTS.missingReps : DOUBTS.missingPrescription),
+      (listGroupItems(incomplete).length > 0 ? WARNINGS.missingReps : WARNINGS.missingPrescription),
     groups.some(({ reps }) => reps) &&
       groups.some(({ seconds, meters }) => seconds ?? meters) &&
-      DOUBTS.mixedVolumes,
-    groups.some((group) => mayBeAssistance(group, traits)) && DOUBTS.assistance,
-    groups.some((group) => isRelative(group, traits)) && DOUBTS.relativeLoad,
+      WARNINGS.mixedVolumes,
+    groups.some((group) => mayBeAssistance(group, traits)) && WARNINGS.assistance,
+    groups.some((group) => isRelative(group, traits)) && WARNINGS.relativeLoad,
     traits.isWeighted &&
       groups.some(({ load }) => load) &&
       groups.some(lacksLoad) &&
-      DOUBTS.partialLoad,
+      WARNINGS.partialLoad,
     ...auditRoles(groups, traits, conventions),
   ].filter(Boolean);
 }

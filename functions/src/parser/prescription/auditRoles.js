@@ -1,5 +1,5 @@
 // Readings that are possible but rare, so that another role of the same numbers is as likely.
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
 import {
   getAmount,
@@ -53,22 +53,22 @@ function hasTooManySets(group, isOnlyGroup) {
 function auditTimedLift({ sets, seconds, load }, traits) {
   if (!seconds || traits.isCardio || traits.mayBeMachineRow || traits.pattern === 'carry')
     return null;
-  if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return DOUBTS.maybeComment;
+  if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return WARNINGS.maybeComment;
   const mayBeLoad = traits.isDumbbell && !load && seconds.spelling === 's' && !seconds.isBeforeName;
   const mayLackSets = !sets || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
-  return mayBeLoad && mayLackSets ? DOUBTS.loadOrTime : null;
+  return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
 }
 
 export function auditRoles(groups, traits, conventions) {
   const [first, ...others] = groups;
   const isOnlyGroup = others.length === 0;
   return [
-    others.some((group, index) => isStrayNumber(groups[index], group)) && DOUBTS.setsOrReps,
-    others.some((group, index) => mayReplaceSets(group, groups[index])) && DOUBTS.furtherSets,
+    others.some((group, index) => isStrayNumber(groups[index], group)) && WARNINGS.setsOrReps,
+    others.some((group, index) => mayReplaceSets(group, groups[index])) && WARNINGS.furtherSets,
     !traits.isCardio &&
       groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
-      DOUBTS.setsOrReps,
-    traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions) && DOUBTS.loneNumber,
+      WARNINGS.setsOrReps,
+    traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions) && WARNINGS.loneNumber,
     traits.isWeighted && auditTimedLift(first, traits),
   ].filter(Boolean);
 }

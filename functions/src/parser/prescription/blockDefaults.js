@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { getAmount, getVolumeItem, GROUP_ROLES, isList } from './roles.js';
 
 const SECONDS_PER_MINUTE = 60;
@@ -18,7 +18,7 @@ function countIntervals(block, { groups: [group], items }) {
   );
 }
 
-/** Fills the gaps of an exercise's `groups` from the block that it belongs to. Returns doubts. */
+/** Fills the gaps of an exercise's `groups` from the block that it belongs to. Returns warnings. */
 export function applyBlockDefaults(groups, traits, block, blockReading) {
   const [group, ...otherGroups] = groups;
   const [blockGroup] = blockReading.groups;
@@ -27,11 +27,11 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
     (item) => (item.role === 'sets' || item.unit === 'rounds') && getAmount(item) > 1,
   );
   if (otherGroups.length > 0) return [];
-  if (block.isTimeCapped) return group.sets ? [] : [DOUBTS.openRounds];
+  if (block.isTimeCapped) return group.sets ? [] : [WARNINGS.openRounds];
   if (block.isInterval) {
     if (group.sets || (group.reps && isList(group.reps))) return [];
     const count = countIntervals(block, blockReading);
-    if (!Number.isInteger(count)) return [DOUBTS.openRounds];
+    if (!Number.isInteger(count)) return [WARNINGS.openRounds];
     group.sets = { amounts: [{ min: count, max: count }] };
     return [];
   }
@@ -39,11 +39,11 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
   if (takesCount) group.sets = counts[0] ?? blockGroup.sets;
   if (!getVolumeItem(group)) {
     for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
-    if (blockReading.doubts.length > 0) return blockReading.doubts;
+    if (blockReading.warnings.length > 0) return blockReading.warnings;
   }
   if (blockGroup.load && !group.load && traits.isWeighted) {
     group.load = blockGroup.load;
-    return [DOUBTS.sharedLoad];
+    return [WARNINGS.sharedLoad];
   }
-  return takesCount && new Set(counts.map(getAmount)).size > 1 ? [DOUBTS.furtherSets] : [];
+  return takesCount && new Set(counts.map(getAmount)).size > 1 ? [WARNINGS.furtherSets] : [];
 }

@@ -1,5 +1,5 @@
 // Fills in what a trainer leaves unsaid because any coach would know it.
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { getAmount, isRange } from './roles.js';
 
 const MIN_LIKELY_HOLD_SECONDS = 15;
@@ -36,7 +36,7 @@ function collapseRepPair(group, traits) {
   group.reps = { ...reps, amounts: [amount], isPerSide };
 }
 
-/** "Plank 3x30" is seconds and "Run 6x400" is metres. Returns a doubt if the size does not tell. */
+/** "Plank 3x30" is seconds and "Run 6x400" is metres. Returns a warning if the size does not tell. */
 function applyImpliedUnit(group, traits) {
   const { reps } = group;
   if (!reps || reps.unit || reps.label || !(traits.isHold || traits.isCardio)) return null;
@@ -50,26 +50,26 @@ function applyImpliedUnit(group, traits) {
     return null;
   }
   const isDynamicStretch = traits.pattern === 'stretch' && amount >= MIN_LIKELY_STRETCH_REPS;
-  return traits.isMeasuredInMinutes && !isDynamicStretch ? DOUBTS.missingTimeUnit : null;
+  return traits.isMeasuredInMinutes && !isDynamicStretch ? WARNINGS.missingTimeUnit : null;
 }
 
-/** "95/65 lb" offers a heavier and a lighter load. Keeps the first and returns a doubt. */
+/** "95/65 lb" offers a heavier and a lighter load. Keeps the first and returns a warning. */
 function chooseLoadOption(group) {
   const { load, reps, sets } = group;
   if (load?.amounts.length !== 2 || load.listJoiner !== '/') return null;
   if (reps?.amounts.length === 2 || (sets && getAmount(sets) === 2)) return null;
   group.load = { ...load, amounts: load.amounts.slice(0, 1) };
   load.role = 'remark';
-  return DOUBTS.loadOptions;
+  return WARNINGS.loadOptions;
 }
 
-/** Completes `groups` in place, and returns the doubts about that. */
+/** Completes `groups` in place, and returns the warnings about that. */
 export function completeGroups(groups, traits) {
-  const doubts = [];
+  const warnings = [];
   shareLoad(groups);
   for (const group of groups) {
     collapseRepPair(group, traits);
-    doubts.push(applyImpliedUnit(group, traits), chooseLoadOption(group));
+    warnings.push(applyImpliedUnit(group, traits), chooseLoadOption(group));
   }
-  return doubts.filter(Boolean);
+  return warnings.filter(Boolean);
 }

@@ -11,7 +11,7 @@ const LEGEND_PATTERNS = {
   loadFirst: /weight ?[x×*] ?reps/i,
 };
 
-/** Names the habit that a product shows beyond doubt, or returns null. */
+/** Names the habit that a product shows unambiguously, or returns null. */
 function classifyProduct([first, second, third], traits) {
   const [left, middle] = [getAmount(first), getAmount(second)];
   const startsWithLoad = first.role === 'load' || (!first.role && left > MAX_LIKELY_REPS);

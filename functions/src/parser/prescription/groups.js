@@ -44,7 +44,7 @@ function convertRepsToSets(group, item, traits) {
     Object.assign(group, { sets: group.reps, reps: null });
 }
 
-/** Gives each item of `chain` its role. Returns the doubt about that, or null. */
+/** Gives each item of `chain` its role. Returns the warning about that, or null. */
 function assignRoles(chain, context) {
   const [first] = chain;
   if (isSchemeInRemark(chain, context.group)) {
@@ -57,11 +57,11 @@ function assignRoles(chain, context) {
   reading?.roles.forEach((role, index) => {
     chain[index].role ??= role;
   });
-  if (chain.length > 1) return reading?.doubt ?? null;
+  if (chain.length > 1) return reading?.warning ?? null;
   convertRepsToSets(context.group, first, context.traits);
   const settled = settleRepeatedRole(first, context);
   if (settled) [first.role] = settled.roles;
-  return reading?.doubt ?? settled?.doubt ?? null;
+  return reading?.warning ?? settled?.warning ?? null;
 }
 
 /** Adds the items of `chain` to the last group, or to a new one if they repeat one of its roles. */
@@ -100,7 +100,7 @@ export function buildGroups(items, traits, conventions) {
   const chains = buildChains(items);
   const describeOtherChains = surveyChains(chains);
   const groups = [createGroup()];
-  const doubts = [];
+  const warnings = [];
   chains.forEach((chain, index) => {
     const group = groups.at(-1);
     const context = describeOtherChains(chain);
@@ -112,8 +112,8 @@ export function buildGroups(items, traits, conventions) {
       !chain[0].startsLine &&
       getVolumeItem(group) !== null &&
       !(group.sets ?? group.load ?? group.percent);
-    const doubt = assignRoles(chain, context);
-    if (doubt) doubts.push(doubt);
+    const warning = assignRoles(chain, context);
+    if (warning) warnings.push(warning);
     addToGroups(groups, chain);
   });
   const [first, ...others] = groups;
@@ -123,5 +123,5 @@ export function buildGroups(items, traits, conventions) {
   if (hasCountAbove && countsLines(first.sets, groups.length, others)) first.sets = null;
   else if (isSummary(first, others))
     for (const item of listGroupItems(groups.shift())) item.role = 'remark';
-  return { groups, doubts };
+  return { groups, warnings };
 }

@@ -48,10 +48,10 @@ function chooseRestSeconds({ block, sharedRest }, items, readShared) {
 
 function readPrescription(exercise, { items, traits }, { conventions, unit, readShared }) {
   const { parts, name, block } = exercise;
-  const { groups, doubts } = buildGroups(items, traits, conventions);
-  if (block) doubts.push(...applyBlockDefaults(groups, traits, block, readShared(block)));
-  doubts.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
-  const { targets, setCount, doubts: countDoubts } = expandGroups(groups, unit);
+  const { groups, warnings } = buildGroups(items, traits, conventions);
+  if (block) warnings.push(...applyBlockDefaults(groups, traits, block, readShared(block)));
+  warnings.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
+  const { targets, setCount, warnings: countWarnings } = expandGroups(groups, unit);
   markFailureSets(targets, items);
   const load = groups.find((group) => group.load && getAmount(group.load) > 0)?.load;
   const rir = items.find(({ role }) => role === 'rir');
@@ -66,7 +66,7 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
     perSide: isPerSide(exercise, items, traits) || groups.some(({ reps }) => reps?.isPerSide),
     link: findTermText(parts, 'link'),
     notes: collectNotes(parts, name, items),
-    doubts: [...listOpenQuestions(parts, items), ...doubts, ...countDoubts],
+    warnings: [...listOpenQuestions(parts, items), ...warnings, ...countWarnings],
   };
 }
 

@@ -1,5 +1,5 @@
 // The facts that hold for all the sets of an exercise.
-import { createUnexplainedDoubt, DOUBTS } from '../doubts.js';
+import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isQuantity, isTimes, isWeight, sliceText } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
@@ -72,13 +72,15 @@ function questionsValue(term, index, terms) {
   );
 }
 
-/** Every number must be explained. Returns a doubt for each one that is not. */
+/** Every number must be explained. Returns a warning for each one that is not. */
 export function listOpenQuestions(parts, items) {
-  const doubts = parts.some(({ terms }) => terms.some(questionsValue)) ? [DOUBTS.questionMark] : [];
+  const warnings = parts.some(({ terms }) => terms.some(questionsValue))
+    ? [WARNINGS.questionMark]
+    : [];
   for (const { role, terms } of items) {
     if (role !== 'unexplained') continue;
     const { line } = parts.find((part) => part.terms.includes(terms[0]));
-    doubts.push(createUnexplainedDoubt(sliceText(line.text, terms)));
+    warnings.push(createUnexplainedWarning(sliceText(line.text, terms)));
   }
-  return doubts;
+  return warnings;
 }

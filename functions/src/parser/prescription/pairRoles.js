@@ -1,6 +1,6 @@
 // Reads a product of two values, such as "3x10", "315 for 5" or "2x20kg".
 import { RANGES } from '@chalkpost/domain/limits';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import {
   createReading,
   getAmount,
@@ -40,7 +40,7 @@ function readLargeFirst(first, second, { traits, conventions, hasLoggedSets }, h
   const isHighReps =
     isUnloaded && mayBeSetCount(second) && !hasLoggedSets && !conventions.isLoadFirst;
   if (isHighReps || (isRepsFirst && amount <= MAX_LIKELY_REPS)) return createReading('reps sets');
-  return createReading('load reps', isRepsFirst && !hasLoggedSets ? DOUBTS.setsOrLoad : null);
+  return createReading('load reps', isRepsFirst && !hasLoggedSets ? WARNINGS.setsOrLoad : null);
 }
 
 /** In a log, "12x10" and "0x10" start with a light load, and "8x60" ends with one. */
@@ -56,7 +56,7 @@ function readLoggedPair(first, second, { traits, conventions, hasLoggedSets }) {
   if (!endsInLoad || !traits.isWeighted) return null;
   return createReading(
     'reps load',
-    hasLoggedSets || left > MAX_USUAL_SETS ? null : DOUBTS.setsOrReps,
+    hasLoggedSets || left > MAX_USUAL_SETS ? null : WARNINGS.setsOrReps,
   );
 }
 
@@ -65,19 +65,22 @@ function readHighFirst(first, second, traits, hasLoad) {
   const [left, right] = [getAmount(first), getAmount(second)];
   if (!mayBeSetCount(second)) {
     return traits.isWeighted && !hasLoad
-      ? createReading('load reps', DOUBTS.setsOrLoad)
-      : createReading('sets reps', DOUBTS.setsOrReps);
+      ? createReading('load reps', WARNINGS.setsOrLoad)
+      : createReading('sets reps', WARNINGS.setsOrReps);
   }
   if (!traits.isBarbell || left > MAX_SPEED_WORK.sets || right > MAX_SPEED_WORK.reps)
     return createReading('reps sets');
-  return createReading(right < MAX_SPEED_WORK.reps ? 'sets reps' : 'reps sets', DOUBTS.setsOrReps);
+  return createReading(
+    right < MAX_SPEED_WORK.reps ? 'sets reps' : 'reps sets',
+    WARNINGS.setsOrReps,
+  );
 }
 
 /** The "2x22.5" of "3x10 2x22.5" is a pair of dumbbells. */
 function readDumbbellPair(first, second, { traits, group }) {
   if (getAmount(first) !== 2 || !traits.isDumbbell || !group.sets || group.load) return null;
   if (!Number.isInteger(getAmount(second))) return createReading('implied load');
-  return first.joiner === ' ' ? createReading('implied load', DOUBTS.setsOrLoad) : null;
+  return first.joiner === ' ' ? createReading('implied load', WARNINGS.setsOrLoad) : null;
 }
 
 /** Where a log has "10x120", its "8x10, 5x12" are two sets with loads, but "3x10, 1x20" are not. */
@@ -110,7 +113,7 @@ function readBarePair(first, second, context) {
   const isUnusual =
     left > MAX_USUAL_SETS && mayBeSetCount(second) && getAmount(second) < MIN_CLEAR_REPS;
   return isUnusual && !traits.suitsLowReps && !conventions.isSetsFirst
-    ? createReading('reps sets', traits.isNamed ? DOUBTS.setsOrReps : null)
+    ? createReading('reps sets', traits.isNamed ? WARNINGS.setsOrReps : null)
     : createReading('sets reps');
 }
 
@@ -122,7 +125,7 @@ function readCountBeforeLoad(
   if (hasOtherCountedLoad && !hasOtherSets) return createReading('reps load');
   if (!hasOtherVolume) {
     const mayBeSets = !hasLoggedSets && !hasOtherSets && count > 1 && count < MIN_CLEAR_REPS;
-    return createReading('reps load', mayBeSets ? DOUBTS.setsOrReps : null);
+    return createReading('reps load', mayBeSets ? WARNINGS.setsOrReps : null);
   }
   if (count <= 2) return createReading('implied load');
   return createReading(hasOtherSets ? 'reps load' : 'sets load');

@@ -1,5 +1,5 @@
 // Reinterprets a lone value that would otherwise repeat what the sets already have.
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { isLoggedSet } from './chains.js';
 import { createReading, getAmount, getVolumeItem, isVolumeRole } from './roles.js';
 
@@ -25,7 +25,7 @@ function readExtraDuration(item, group, traits) {
   if (lacksLoad && item.spelling === 's' && seconds > MAX_CUE_SECONDS) {
     if (!mayBeRest || !group.reps) return createReading('load');
     if (seconds < SECONDS_PER_MINUTE && item.joiner === ' ')
-      return createReading('load', DOUBTS.loadOrTime);
+      return createReading('load', WARNINGS.loadOrTime);
   }
   if (mayBeRest && group.sets && !group.meters && item.link !== 'at') return createReading('rest');
   return createReading(

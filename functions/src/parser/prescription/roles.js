@@ -35,6 +35,6 @@ export const listGroupItems = ({ sets, reps, seconds, meters, load, percent, rpe
   [sets, reps, seconds, meters, load, percent, rpe].filter(Boolean);
 
 /** Creates the reading of a chain from the space-separated `roles` of its items. */
-export function createReading(roles, doubt = null) {
-  return { roles: roles.split(' '), doubt };
+export function createReading(roles, warning = null) {
+  return { roles: roles.split(' '), warning };
 }

@@ -1,6 +1,6 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { convertToKg } from '@chalkpost/domain/units';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { isWeight } from '../terms.js';
 import { getAmount, isList, listGroupItems } from './roles.js';
 
@@ -41,14 +41,14 @@ function countSets(group) {
 }
 
 /**
- * Expands groups into one target a set. Returns `{ targets, setCount, doubts }`. A set count over
+ * Expands groups into one target a set. Returns `{ targets, setCount, warnings }`. A set count over
  * the limit is reported as written, but no more targets than the limit allows are built.
  */
 export function expandGroups(groups, defaultUnit) {
-  const expanded = { targets: [], setCount: 0, doubts: [] };
+  const expanded = { targets: [], setCount: 0, warnings: [] };
   for (const group of groups) {
     const { count, isConsistent } = countSets(group);
-    if (!isConsistent) expanded.doubts.push(DOUBTS.listLength);
+    if (!isConsistent) expanded.warnings.push(WARNINGS.listLength);
     expanded.setCount += count;
     const targetCount = Math.min(Math.max(count, 1), RANGES.sets.max - expanded.targets.length);
     const sharedTarget = listGroupItems(group).some(isList)

@@ -1,6 +1,6 @@
 // Reads a bare number that is in no product.
 import { RANGES } from '@chalkpost/domain/limits';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import {
   createReading,
   getAmount,
@@ -29,11 +29,11 @@ function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
     return createReading('rpe');
   if (traits.isBarbell) {
     const mayBeLightLoad = conventions.loadsWithAt && getAmount(item) === MIN_LIKELY_RPE;
-    return createReading('rpe', mayBeLightLoad ? DOUBTS.loadOrEffort : null);
+    return createReading('rpe', mayBeLightLoad ? WARNINGS.loadOrEffort : null);
   }
   if (conventions.ratesEffortWithAt)
-    return createReading('rpe', conventions.loadsWithAt ? DOUBTS.loadOrEffort : null);
-  return createReading('load', conventions.loadsWithAt ? null : DOUBTS.loadOrEffort);
+    return createReading('rpe', conventions.loadsWithAt ? WARNINGS.loadOrEffort : null);
+  return createReading('load', conventions.loadsWithAt ? null : WARNINGS.loadOrEffort);
 }
 
 /** "x3" or "3x": the sets if something else gives the reps, and otherwise the reps. */

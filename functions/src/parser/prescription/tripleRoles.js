@@ -1,5 +1,5 @@
 // Reads a product of three or more values, such as "100x5x3" or "3 x 8 x 40lb".
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { exceedsSetCount } from './pairRoles.js';
 import {
   createReading,
@@ -26,7 +26,7 @@ function readCountsAfterLoad([load, first, second], conventions) {
     Math.max(left, right) > MAX_PYRAMID_REPS &&
     !conventions.isLoadFirst
   )
-    return createReading(left > right ? 'reps load sets' : 'reps sets load', DOUBTS.setsOrReps);
+    return createReading(left > right ? 'reps load sets' : 'reps sets load', WARNINGS.setsOrReps);
   if (left > MAX_LIKELY_SETS) return createReading('load reps sets');
   const isSchemeOfItsOwn =
     first.link === 'for' || (!first.isTight && second.isTight) || isRange(second) || isList(second);
@@ -36,10 +36,10 @@ function readCountsAfterLoad([load, first, second], conventions) {
   if (load.role === 'percent' || left >= right || right < MIN_USUAL_REPS)
     return createReading('load reps sets');
   if (right > MAX_USUAL_SETS)
-    return createReading('load sets reps', left > MAX_USUAL_SETS ? DOUBTS.setsOrReps : null);
+    return createReading('load sets reps', left > MAX_USUAL_SETS ? WARNINGS.setsOrReps : null);
   return conventions.isRepsAfterLoad
     ? createReading('load reps sets')
-    : createReading('load sets reps', DOUBTS.setsOrReps);
+    : createReading('load sets reps', WARNINGS.setsOrReps);
 }
 
 function findLoadIndex(chain) {
@@ -101,5 +101,5 @@ export function readLongChain(chain, { conventions }) {
   if (chain.length === 3) return readTriple(chain, conventions);
   const startsWithLoad = first.role === 'load' || getAmount(first) > MAX_LIKELY_REPS;
   const roles = [exceedsSetCount(first) ? 'load' : 'reps', ...others.map(() => 'reps')];
-  return createReading(roles.join(' '), startsWithLoad ? null : DOUBTS.setsOrReps);
+  return createReading(roles.join(' '), startsWithLoad ? null : WARNINGS.setsOrReps);
 }

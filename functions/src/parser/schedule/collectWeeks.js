@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { toUnclear } from '../statements.js';
 
 /** Far more than a stored program can hold, so only absurd repetition is refused here. */
@@ -43,9 +43,9 @@ function copyEarlierWeek(header, weeks, outline) {
     number === undefined
       ? [...weeks.values()].at(-1)
       : (weeks.get(number) ?? (number === 1 && weeks.get(UNNUMBERED_WEEK)));
-  if (!source) outline.unclear.push(toUnclear(header, DOUBTS.unknownReference));
+  if (!source) outline.unclear.push(toUnclear(header, WARNINGS.unknownReference));
   else if (header.reference?.hasChanges && !header.deload)
-    outline.unclear.push(toUnclear(header, DOUBTS.changedCopy));
+    outline.unclear.push(toUnclear(header, WARNINGS.changedCopy));
   return source ? source.days : [];
 }
 
@@ -69,7 +69,7 @@ export function collectWeeks(outline) {
       continue;
     }
     if (numbers.length > 1 && slotCount + numbers.length * countSlots(days) > MAX_SLOT_COUNT) {
-      outline.unclear.push(toUnclear(header, DOUBTS.programTooLarge));
+      outline.unclear.push(toUnclear(header, WARNINGS.programTooLarge));
       numbers.splice(1);
     }
     slotCount += numbers.length * countSlots(days);

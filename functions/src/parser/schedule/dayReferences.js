@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { hasOwnSets, toNote, toUnclear } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
@@ -72,7 +72,7 @@ function fillDay(day, source, isPlace) {
     day.unclear.push(...source.unclear);
     if (source.titles.length > 0) day.titles = source.titles;
   }
-  if (day.reference?.hasChanges) day.unclear.push(toUnclear(day.header, DOUBTS.changedCopy));
+  if (day.reference?.hasChanges) day.unclear.push(toUnclear(day.header, WARNINGS.changedCopy));
 }
 
 /** Removes the workouts that an overview has placed, and its rest days where they are repeated. */
@@ -118,7 +118,7 @@ export function resolveDayReferences(weeks) {
       if (source) fillDay(day, source, isPlace);
       else
         day.unclear.push(
-          toUnclear(day.header, day.reference ? DOUBTS.unknownReference : DOUBTS.emptyDay),
+          toUnclear(day.header, day.reference ? WARNINGS.unknownReference : WARNINGS.emptyDay),
         );
     }
   }

@@ -19,7 +19,7 @@ function hasOnlyShortLists(statements, titles) {
   return titles.length > 2 && averageLength < MIN_AVERAGE_DAY_LENGTH && !statements.some(marksDay);
 }
 
-/** Describes how a text uses its headings, which decides the doubtful ones. */
+/** Describes how a text uses its headings, which decides the uncertain ones. */
 export function surveyHeadings(statements) {
   const headings = statements.filter(({ type }) => type === 'heading');
   const titles = headings.filter(({ text }) => !PART_OF_A_WORKOUT_PATTERN.test(text));

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import {
   findNextIndex,
@@ -77,10 +77,11 @@ function addDay(state, header) {
 function addExercise(state, exercise) {
   const isSuggestion =
     isNameOnly(exercise) ||
-    (!hasOwnSets(exercise) && (/optional/i.test(exercise.line.text) || exercise.doubts.length > 0));
+    (!hasOwnSets(exercise) &&
+      (/optional/i.test(exercise.line.text) || exercise.warnings.length > 0));
   if (state.day?.isRest && isSuggestion && !exercise.block && exercise.parts.length === 1) {
     // A rest day may suggest "light walking" without prescribing it.
-    state.day.notes.push(toNote(exercise, hasVolume(exercise) ? DOUBTS.maybeComment : null));
+    state.day.notes.push(toNote(exercise, hasVolume(exercise) ? WARNINGS.maybeComment : null));
     return;
   }
   if (state.section) exercise.notes.push(state.section);

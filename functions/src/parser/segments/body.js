@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { toUnclear } from '../statements.js';
 import {
@@ -85,7 +85,7 @@ function readBeforeVagueEnding(terms, line, depth) {
     return null;
   return [
     ...readBody(terms.slice(0, index), line, depth + 1),
-    toUnclear({ line, terms: ending }, DOUBTS.vague),
+    toUnclear({ line, terms: ending }, WARNINGS.vague),
   ];
 }
 

@@ -78,7 +78,7 @@ function getEvidenceAfterWord(word, { evidence, nameTerms }) {
 
 /**
  * Rates each quantity of a clause by its surroundings. It is `strong` in a plain prescription,
- * `weak` among other words, where it may fill a gap but causes no doubt, and `prose` in advice.
+ * `weak` among other words, where it may fill a gap but causes no warning, and `prose` in advice.
  */
 export function markEvidence(terms, name) {
   const firstQuantityIndex = terms.findIndex(isQuantity);

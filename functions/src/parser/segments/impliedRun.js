@@ -1,5 +1,5 @@
 import { findExercise } from '@chalkpost/domain/exercises';
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { createTerm, isContentWord, isWord } from '../terms.js';
 import { createWordSet } from '../wordSet.js';
 import { markEvidence } from './evidence.js';
@@ -24,5 +24,5 @@ export function readImpliedRun(terms, line) {
     certainty: 'known',
     entry: findExercise('run'),
   };
-  return createExercise({ terms, name }, line, [DOUBTS.impliedRun]);
+  return createExercise({ terms, name }, line, [WARNINGS.impliedRun]);
 }

@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { findDayLabel, readDayLabel } from '../headers/dayLabel.js';
 import { announcesDeload, readDeload } from '../headers/deload.js';
 import { readReference } from '../headers/references.js';
@@ -30,7 +30,7 @@ function readWeek(tokens, label, line) {
   const { weekNumbers, startIndex, endIndex, isLettered } = label;
   if (!weekNumbers)
     return [
-      { type: 'unclear', line, text: sliceText(line.text, tokens), doubt: DOUBTS.tooManyWeeks },
+      { type: 'unclear', line, text: sliceText(line.text, tokens), warning: WARNINGS.tooManyWeeks },
     ];
   const hasTitle = startIndex > 0;
   const rest = trimTerms(tokens.slice(endIndex), isSeparator);
@@ -83,7 +83,7 @@ function readChunk(tokens, line) {
  * `restDay`, `reference`, `heading`, `columns`, `exercise`, `values`, `note` and `unclear`.
  */
 export function readStatements(line) {
-  if (line.text === '') return [{ type: 'unclear', line, text: '', doubt: line.doubt }];
+  if (line.text === '') return [{ type: 'unclear', line, text: '', warning: line.warning }];
   if (line.isColumnHeader) return [{ type: 'columns', line, text: line.text }];
   const chunks = splitAtLabels(tokenize(line.text));
   return chunks.length === 1

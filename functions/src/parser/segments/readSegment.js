@@ -1,4 +1,4 @@
-import { DOUBTS } from '../doubts.js';
+import { WARNINGS } from '../warnings.js';
 import { rankHeading } from '../headers/headings.js';
 import { countContentWords, hasScheme, isContentWord, isValue, isVolume } from '../terms.js';
 import { PROSE_WORDS } from '../vocabulary.js';
@@ -12,13 +12,13 @@ const MAX_DESCRIBED_NAME_TERMS = 32;
 const MAX_PLAIN_WORDS = 7;
 
 /** Creates an exercise statement. The context stage fills in the fields after `headingRank`. */
-export function createExercise({ terms, name, isPaired = false }, line, doubts = []) {
+export function createExercise({ terms, name, isPaired = false }, line, warnings = []) {
   return {
     type: 'exercise',
     line,
     name,
     parts: [{ line, terms }],
-    doubts,
+    warnings,
     isPaired,
     /** Its name is unknown, so only its neighbours can show that it is an exercise. */
     isUnconfirmed: false,
@@ -80,11 +80,15 @@ function readPrescribed(segment, line, headingRank) {
   const startsWithValue = valueIndex < terms.findIndex(isContentWord);
   if (verdict === 'remark') {
     if (name.certainty === 'known' && isBareName(segment))
-      return createExercise(segment, line, [DOUBTS.maybeComment]);
+      return createExercise(segment, line, [WARNINGS.maybeComment]);
     const mayContinueExercise = startsWithValue && terms.some(isVolume) && !name.entry;
     return mayContinueExercise ? { type: 'values', line, terms, isTentative: true } : null;
   }
-  const exercise = createExercise(segment, line, verdict === 'unsure' ? [DOUBTS.maybeComment] : []);
+  const exercise = createExercise(
+    segment,
+    line,
+    verdict === 'unsure' ? [WARNINGS.maybeComment] : [],
+  );
   exercise.isUnconfirmed = verdict === 'unconfirmed';
   exercise.mayBeValues =
     startsWithValue && (!name.entry || countContentWords(terms) > MAX_PLAIN_WORDS);

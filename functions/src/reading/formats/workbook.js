@@ -24,11 +24,14 @@ function holdsWorkouts({ name, lines }) {
 }
 
 function convertToNotes({ name, grid }) {
-  const doubt = REFERENCE_SHEET_NAME.test(name)
+  const warning = REFERENCE_SHEET_NAME.test(name)
     ? undefined
     : `No exercises were found on the tab "${name}", so it was kept as notes.`;
   const rowTexts = grid.map((cells) => cells.filter(Boolean).join(' - ').replace(/\s+/g, ' '));
-  return [{ text: `Note: ${name}`, doubt }, ...rowTexts.map((text) => ({ text: `Note: ${text}` }))];
+  return [
+    { text: `Note: ${name}`, warning },
+    ...rowTexts.map((text) => ({ text: `Note: ${text}` })),
+  ];
 }
 
 function formatSheetName(name, lines) {
@@ -97,7 +100,7 @@ export async function readLines(bytes) {
     .filter((sheet) => sheet.isHidden && holdsWorkouts(sheet))
     .map(({ name }) => ({
       text: `Note: the hidden tab "${name}" was left out`,
-      doubt: 'To import this tab, unhide it and choose the file again.',
+      warning: 'To import this tab, unhide it and choose the file again.',
     }));
   return [
     ...programSheets[0].lines.slice(0, titleLineCount),

@@ -75,8 +75,8 @@ function convertPages(pages, scannedLinesByPage) {
   return parts.flatMap((lines, index) => {
     const [page] = runs[index];
     if (lines.length > 0 || !isScanned(page)) return lines;
-    const doubt = 'Check that this page holds no workout.';
-    return { text: `Note: no text was found on page ${page.number}`, doubt };
+    const warning = 'Check that this page holds no workout.';
+    return { text: `Note: no text was found on page ${page.number}`, warning };
   });
 }
 

@@ -4,7 +4,8 @@ import { measureOverlap } from './boxes.js';
 
 const MIN_LEADING_EM = 0.7;
 const MAX_BOXES_PER_LINE = 40;
-const OVERPRINT_DOUBT = 'Text overlaps in this part of the PDF. Check this line against the file.';
+const OVERPRINT_WARNING =
+  'Text overlaps in this part of the PDF. Check this line against the file.';
 
 /** A printed sheet whose rows are too low draws the overflow of one cell across another. */
 function listOverprintedTexts(boxes) {
@@ -28,8 +29,8 @@ export function flagOverprintedLines(lines, boxes) {
   const affectsExercises = texts.some(
     (text) => /^\d/.test(text) || hasPrescription(text) || mentionsExercise(text),
   );
-  // Where only notes overlap, the lines that end in a note are in doubt.
+  // Where only notes overlap, the lines that end in a note are uncertain.
   const isAffected = ({ text }) =>
     affectsExercises ? !isScheduleLabel(text) || hasPrescription(text) : text.endsWith(')');
-  return lines.map((line) => (isAffected(line) ? { ...line, doubt: OVERPRINT_DOUBT } : line));
+  return lines.map((line) => (isAffected(line) ? { ...line, warning: OVERPRINT_WARNING } : line));
 }

@@ -46,9 +46,9 @@ export async function readPhotoText(imageBytes) {
   const lines = composeLines(segments, bitmap);
   const uncertainLines = [];
   for (const [index, line] of lines.entries()) {
-    if (!line.doubt) continue;
+    if (!line.warning) continue;
     const strip = await createStrip(bitmap, line.segments);
-    uncertainLines.push({ number: index + 1, reason: line.doubt, ...strip });
+    uncertainLines.push({ number: index + 1, reason: line.warning, ...strip });
   }
   return { text: lines.map((line) => line.text).join('\n'), uncertainLines };
 }

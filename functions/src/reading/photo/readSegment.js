@@ -1,5 +1,5 @@
 import { decodeLine } from './decoding/decodeLine.js';
-import { findMalformedText } from './decoding/doubts.js';
+import { findMalformedText } from './decoding/warnings.js';
 import { getEndPoints } from './geometry.js';
 import { CUT_OFF } from './reasons.js';
 import { recognizeText } from './vision/recognizeText.js';
@@ -19,11 +19,11 @@ function isCutOff(box, { width, height }) {
   );
 }
 
-function needsAnotherView({ text, doubt }, viewCount) {
-  return !text || (viewCount === 1 && Boolean(doubt ?? findMalformedText(text)));
+function needsAnotherView({ text, warning }, viewCount) {
+  return !text || (viewCount === 1 && Boolean(warning ?? findMalformedText(text)));
 }
 
-/** Adds `text`, `doubt` and `isCrisp` to `segment`, taking further views of it if in doubt. */
+/** Adds `text`, `warning` and `isCrisp` to `segment`, taking further views of it if uncertain. */
 export async function readSegment(bitmap, segment) {
   const viewFrames = [];
   let reading;
@@ -32,5 +32,9 @@ export async function readSegment(bitmap, segment) {
     reading = decodeLine(viewFrames);
     if (!needsAnotherView(reading, viewFrames.length)) break;
   }
-  return { ...segment, ...reading, doubt: isCutOff(segment.box, bitmap) ? CUT_OFF : reading.doubt };
+  return {
+    ...segment,
+    ...reading,
+    warning: isCutOff(segment.box, bitmap) ? CUT_OFF : reading.warning,
+  };
 }

@@ -3,14 +3,14 @@ import { hasPrescription, hasSetsByReps } from '../outline/labels.js';
 import { isReferenceHeader } from './columns.js';
 
 // A layout that was misunderstood leaves numbers and exercise names that nothing accounts for.
-// Each function here returns a doubt about such a leftover, or undefined.
+// Each function here returns a warning about such a leftover, or undefined.
 
 export const BARE_NUMBER = /^\d[\d.,/ –-]*$/;
 const SET_COUNT = /^\d+(?:-\d+)?(?: ?(?:sets?|rounds?|[x×]))?$/i;
 const VOLUME_FIELDS = ['sets', 'reps', 'scheme', 'bareValue'];
 const PARTNER_HEADER = /super ?set|pair|accessor|finisher/i;
 
-export const UNKNOWN_COLUMNS_DOUBT = "It isn't clear what each column holds. Check each number.";
+export const UNKNOWN_COLUMNS_WARNING = "It isn't clear what each column holds. Check each number.";
 
 export function mentionsExercise(text) {
   return findExerciseMentions(text).length > 0;
@@ -72,5 +72,5 @@ export function auditJoinedCells([name, ...cells]) {
     cells.some(hasPrescription) ||
     bareNumberCount > 2 ||
     (bareNumberCount > 1 && mentionsExercise(name));
-  return isTableRow && bareNumberCount > loadCount ? UNKNOWN_COLUMNS_DOUBT : undefined;
+  return isTableRow && bareNumberCount > loadCount ? UNKNOWN_COLUMNS_WARNING : undefined;
 }

@@ -11,7 +11,7 @@ const DATE_PATTERNS = [
 // A spreadsheet gives a typed "8-12" the current year, and reads "12-10-8" as a date in 2008.
 const MAX_TYPED_YEAR = 15;
 
-/** Undoes a spreadsheet's conversion of "8-12" to a date. Returns `{ text, doubt }`. */
+/** Undoes a spreadsheet's conversion of "8-12" to a date. Returns `{ text, warning }`. */
 export function restoreRangeFromDate(cell) {
   const groups = DATE_PATTERNS.map((pattern) => pattern.exec(cell)).find(Boolean)?.groups;
   if (!groups) return { text: cell };
@@ -22,6 +22,6 @@ export function restoreRangeFromDate(cell) {
   const numbers = shortYear > high ? [low, high, shortYear] : [high, low, shortYear];
   return {
     text: numbers.join('/'),
-    doubt: `The spreadsheet turned a cell into the date ${cell}. Check the numbers.`,
+    warning: `The spreadsheet turned a cell into the date ${cell}. Check the numbers.`,
   };
 }

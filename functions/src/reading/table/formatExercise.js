@@ -15,7 +15,8 @@ function resolveBareValue({ bareValue, ...fields }, loadUnit) {
     return {
       ...fields,
       reps: bareValue,
-      doubt: fields.sets && parseFloat(bareValue) <= MAX_AMBIGUOUS_LOAD ? fields.doubt : question,
+      warning:
+        fields.sets && parseFloat(bareValue) <= MAX_AMBIGUOUS_LOAD ? fields.warning : question,
     };
   }
   const isAmbiguous =
@@ -23,7 +24,7 @@ function resolveBareValue({ bareValue, ...fields }, loadUnit) {
   return {
     ...fields,
     load: appendUnit(bareValue, loadUnit),
-    doubt: isAmbiguous ? question : fields.doubt,
+    warning: isAmbiguous ? question : fields.warning,
   };
 }
 
@@ -34,8 +35,8 @@ function resolveScheme({ scheme, ...fields }) {
   if (sets && !fields.sets && !fields.reps) return { ...fields, sets, reps };
   const isRepTarget = fields.sets ? !/\d ?[x×]/.test(scheme) : splitPerSetValues(scheme).length > 2;
   if (isRepTarget && !fields.reps) return { ...fields, reps: scheme };
-  const doubt = fields.reps ? `This row also says ${scheme}. Check which applies.` : undefined;
-  return { ...fields, scheme, doubt };
+  const warning = fields.reps ? `This row also says ${scheme}. Check which applies.` : undefined;
+  return { ...fields, scheme, warning };
 }
 
 /** Expands "12/10/8" reps or "60/70/80" loads into a set each, where the set count agrees. */
@@ -48,7 +49,7 @@ function expandValueLists(fields) {
   const setCount = Number(fields.sets ?? lists[0]?.[1].length);
   if (lists.length === 0) return [fields];
   if (lists.some(([, values]) => values.length !== setCount)) {
-    return [{ ...fields, doubt: "The number of sets doesn't match the values listed." }];
+    return [{ ...fields, warning: "The number of sets doesn't match the values listed." }];
   }
   return lists[0][1].map((_, index) => ({
     ...fields,
@@ -61,10 +62,10 @@ function listSetGroups(record, loadUnit) {
   const fields = resolveScheme(record.setNumber ? { ...record.fields, sets: '1' } : record.fields);
   if (record.perSetFields.length === 0) return expandValueLists(resolveBareValue(fields, loadUnit));
   const isMiscounted = fields.sets && Number(fields.sets) !== record.perSetFields.length;
-  const doubt = isMiscounted ? `The Sets column says ${fields.sets}. Check the sets.` : undefined;
+  const warning = isMiscounted ? `The Sets column says ${fields.sets}. Check the sets.` : undefined;
   return record.perSetFields.map(resolveScheme).map((setFields) => {
     const sets = setFields.scheme ? undefined : '1';
-    return resolveBareValue({ ...fields, sets, ...setFields, doubt }, loadUnit);
+    return resolveBareValue({ ...fields, sets, ...setFields, warning }, loadUnit);
   });
 }
 
@@ -124,12 +125,12 @@ export function formatExercise(records, loadUnit) {
     .replaceAll('(', '[')
     .replaceAll(')', ']');
   const text = [formatName(records[0]), details.join(', '), noteText && `(${noteText})`];
-  const [doubt] = listDistinct([
-    ...records.flatMap((r) => r.doubts),
-    ...listValues('doubt'),
+  const [warning] = listDistinct([
+    ...records.flatMap((r) => r.warnings),
+    ...listValues('warning'),
     auditSetCounts(records),
   ]);
   const rows = records.map((record) => record.row);
-  const line = createLine(text.filter(Boolean).join(' '), rows, doubt);
+  const line = createLine(text.filter(Boolean).join(' '), rows, warning);
   return figures.length > 0 ? [line, createLine(`Note: ${figures.join('; ')}`, rows)] : [line];
 }

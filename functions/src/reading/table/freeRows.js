@@ -1,6 +1,6 @@
 import { splitBefore } from '../arrays.js';
 import { hasPrescription, isDayLabel, isScheduleLabel } from '../outline/labels.js';
-import { auditJoinedCells, BARE_NUMBER, UNKNOWN_COLUMNS_DOUBT } from './audit.js';
+import { auditJoinedCells, BARE_NUMBER, UNKNOWN_COLUMNS_WARNING } from './audit.js';
 import { restoreRangeFromDate } from './dateRanges.js';
 import { createLine, findColumnIndexes, isPlaceholder } from './rows.js';
 
@@ -23,7 +23,7 @@ function readUnlabelledValues(cells) {
   const isAmbiguous = Number(sets) > MAX_OBVIOUS_SET_COUNT || extras.some((c) => /^\d/.test(c));
   return {
     text: `${name} ${sets}x${reps.text}${load}${extras.length > 0 ? ` (${extras.join('; ')})` : ''}`,
-    doubt: isAmbiguous ? UNKNOWN_COLUMNS_DOUBT : reps.doubt,
+    warning: isAmbiguous ? UNKNOWN_COLUMNS_WARNING : reps.warning,
   };
 }
 
@@ -32,7 +32,7 @@ function joinCells([first, ...others]) {
   const cells = [isOrdinal ? `${first}.` : first, ...others];
   const isHeading = cells.length > 1 && isScheduleLabel(cells[0]);
   const text = cells.join(isHeading ? ' - ' : ' ');
-  return readUnlabelledValues(cells) ?? { text, doubt: auditJoinedCells(cells) };
+  return readUnlabelledValues(cells) ?? { text, warning: auditJoinedCells(cells) };
 }
 
 /** Converts a row that has no header to go by. */
@@ -51,8 +51,8 @@ export function readFreeRow(row) {
     );
   };
   return splitBefore(parts, startsLine).map((lineParts) => {
-    const { text, doubt } = joinCells(lineParts.map((part) => part.text));
-    return createLine(text, [row], doubt);
+    const { text, warning } = joinCells(lineParts.map((part) => part.text));
+    return createLine(text, [row], warning);
   });
 }
 
@@ -68,10 +68,10 @@ export function readFreeRows(rows) {
   const linesByRow = rows.map(readFreeRow);
   const isGuess =
     rows.some(isUnknownHeader) ||
-    linesByRow.flat().some((line) => line.doubt === UNKNOWN_COLUMNS_DOUBT);
+    linesByRow.flat().some((line) => line.warning === UNKNOWN_COLUMNS_WARNING);
   return linesByRow.flatMap((lines, rowIndex) =>
     isGuess && numberIndexes[rowIndex].length > 1
-      ? lines.with(-1, { ...lines.at(-1), doubt: UNKNOWN_COLUMNS_DOUBT })
+      ? lines.with(-1, { ...lines.at(-1), warning: UNKNOWN_COLUMNS_WARNING })
       : lines,
   );
 }

@@ -55,8 +55,8 @@ function readSection(rows, loadUnit) {
 
 /**
  * Converts `grid`, an array of rows of cell text, to headings and a line an exercise.
- * Returns `[{ text, rowIndexes, doubt }]`: `rowIndexes` are the rows of `grid` behind the line,
- * and `doubt`, where present, tells the trainer what to check.
+ * Returns `[{ text, rowIndexes, warning }]`: `rowIndexes` are the rows of `grid` behind the line,
+ * and `warning`, where present, tells the trainer what to check.
  */
 export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
   const rows = NORMALIZING_STEPS.reduce((result, applyStep) => applyStep(result), createRows(grid));

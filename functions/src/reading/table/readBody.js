@@ -42,10 +42,10 @@ function labelSupersetMember(record, previous) {
 }
 
 /** The members of a superset often have their set count written once, beside the first. */
-function inheritSetCount({ exercise, fields, doubts }, previous) {
+function inheritSetCount({ exercise, fields, warnings }, previous) {
   if (!exercise || fields.sets || !previous?.fields.sets || !isNumeric(fields.reps)) return;
   fields.sets = previous.fields.sets;
-  doubts.push('The sets were blank, so they were copied from the row above.');
+  warnings.push('The sets were blank, so they were copied from the row above.');
 }
 
 /** Converts the rows under one header into headings and a line an exercise. */
@@ -83,7 +83,8 @@ export function readBody(rows, columns, loadUnit) {
       labelSupersetMember(record, records[0]);
       inheritSetCount(record, records[0]);
       // A table with no exercise column belongs to the exercise named above it.
-      if (!record.exercise && hasExerciseColumn) record.doubts.push('This row names no exercise.');
+      if (!record.exercise && hasExerciseColumn)
+        record.warnings.push('This row names no exercise.');
       closeExercise();
       records.push(record);
     } else {

@@ -43,25 +43,25 @@ function readFields(entries, record, loadUnit) {
     if (FORMULA_ERROR.test(cell)) {
       record.notes.push(formatNote(column, cell));
       if (isValueRole(column.role)) {
-        record.doubts.push(`The formula under "${column.label}" has no result. Type the value.`);
+        record.warnings.push(`The formula under "${column.label}" has no result. Type the value.`);
       }
       continue;
     }
     if (!isPrescriptionCell(column, cell)) {
       record.notes.push(formatNote(column, cell));
-      record.doubts.push(auditNoteCell(column, cell));
+      record.warnings.push(auditNoteCell(column, cell));
       continue;
     }
     const takesLoadUnit = ['load', 'setValue', 'loadByReps', 'scheme'].includes(column.role);
     const unit = column.unit || (takesLoadUnit ? loadUnit : '');
-    const { doubt, ...values } = readValueCell(cell, column.role, unit);
+    const { warning, ...values } = readValueCell(cell, column.role, unit);
     if (Object.keys(values).some((key) => fields[key])) {
       record.notes.push(formatNote(column, cell));
-      record.doubts.push(auditSurplusCell(cell, values, fields));
+      record.warnings.push(auditSurplusCell(cell, values, fields));
       continue;
     }
     Object.assign(fields, values);
-    record.doubts.push(doubt);
+    record.warnings.push(warning);
   }
   return fields;
 }
@@ -75,11 +75,11 @@ function splitOffCue(cell) {
 }
 
 /**
- * Reads a row into `{ row, fields, perSetFields, notes, doubts }`, with the text of each
+ * Reads a row into `{ row, fields, perSetFields, notes, warnings }`, with the text of each
  * structural column (`exercise`, `day`, ...) under the name of its role.
  */
 export function readRecord(row, columns, defaultLoadUnit) {
-  const record = { row, notes: [], doubts: [] };
+  const record = { row, notes: [], warnings: [] };
   const entries = [];
   const asides = [];
   for (const column of columns) {
@@ -106,9 +106,9 @@ export function readRecord(row, columns, defaultLoadUnit) {
     .filter((fields) => Object.keys(fields).length > 0);
   if (!record.exercise && hasValues(record)) {
     const strayEntries = entries.filter(({ column }) => column.role !== 'notes');
-    record.doubts.push(auditUnnamedRow(strayEntries.map(({ cell }) => cell)));
+    record.warnings.push(auditUnnamedRow(strayEntries.map(({ cell }) => cell)));
   }
-  record.doubts.push(auditFields(record));
+  record.warnings.push(auditFields(record));
   record.notes.push(...asides);
   return record;
 }

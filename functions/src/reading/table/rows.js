@@ -62,7 +62,7 @@ export function isConnector(cell) {
   return /^[x×@]$/i.test(cell);
 }
 
-export function createLine(text, rows, doubt) {
+export function createLine(text, rows, warning) {
   const line = { text: text.replaceAll('\n', ' '), rowIndexes: rows.map((row) => row.index) };
-  return doubt ? { ...line, doubt } : line;
+  return warning ? { ...line, warning } : line;
 }

@@ -49,19 +49,19 @@ function readRest(text, unit) {
   const amount = parseFloat(text);
   if (amount === 0 || amount >= MIN_BARE_REST_SECONDS) return { rest: `${text}s` };
   if (amount <= MAX_BARE_REST_MINUTES) return { rest: `${text}min` };
-  return { rest: `${text}min`, doubt: `Is the rest ${text} minutes or ${text} seconds?` };
+  return { rest: `${text}min`, warning: `Is the rest ${text} minutes or ${text} seconds?` };
 }
 
 function readMeasure(text, unit, assumedUnit) {
   if (Number(text) === 0) return {};
-  const doubt = isNumeric(text) && !unit ? `The file gives no unit for ${text}.` : undefined;
-  return { measure: appendUnit(text, unit || assumedUnit), doubt };
+  const warning = isNumeric(text) && !unit ? `The file gives no unit for ${text}.` : undefined;
+  return { measure: appendUnit(text, unit || assumedUnit), warning };
 }
 
 function readDuration(text, unit) {
   const fields = readMeasure(formatClockTime(text), unit, 's');
   const isAmbiguous = /^\d+:\d+:00$/.test(text);
-  return isAmbiguous ? { ...fields, doubt: `Check how long ${text} is meant to be.` } : fields;
+  return isAmbiguous ? { ...fields, warning: `Check how long ${text} is meant to be.` } : fields;
 }
 
 function readLoad(text, unit) {
@@ -69,7 +69,7 @@ function readLoad(text, unit) {
   const amount = Number(text);
   if (unit === '%' && amount <= 1.1) return { load: `${Number((amount * 100).toFixed(1))}%` };
   if (!unit && amount < 1 && amount > 0)
-    return { load: text, doubt: `Is ${text} a weight or a percentage?` };
+    return { load: text, warning: `Is ${text} a weight or a percentage?` };
   const isBareList = splitPerSetValues(text).every(isNumeric);
   return { load: isBareList ? `${text}${unit}` : text };
 }
@@ -78,8 +78,8 @@ function readEffort(text, unit) {
   if (!isNumeric(text)) return /%|kg|lb/i.test(text) ? { load: text } : { effort: text };
   const amount = parseFloat(text);
   if (amount >= 1 && amount <= 10) {
-    const doubt = amount < MIN_USUAL_RPE ? `Is ${text} an RPE or reps in reserve?` : undefined;
-    return { effort: `RPE ${text}`, doubt };
+    const warning = amount < MIN_USUAL_RPE ? `Is ${text} an RPE or reps in reserve?` : undefined;
+    return { effort: `RPE ${text}`, warning };
   }
   return readLoad(text, unit || '%');
 }
@@ -123,14 +123,14 @@ function readSetValue(text, unit) {
   const isLoadFirst = isMarked ? isLoad(first) : parseFloat(first) > parseFloat(second);
   const [load, reps] = isLoadFirst ? [first, second] : [second, first];
   const isAmbiguous = !isMarked && parseFloat(load) <= MAX_AMBIGUOUS_LOAD;
-  const doubt = isAmbiguous ? `In "${text}", check which is the weight.` : undefined;
-  return { reps, ...readLoad(load, unit), doubt };
+  const warning = isAmbiguous ? `In "${text}", check which is the weight.` : undefined;
+  return { reps, ...readLoad(load, unit), warning };
 }
 
-/** Returns the prescription fields that `cell` sets, plus `doubt` if its reading is a guess. */
+/** Returns the prescription fields that `cell` sets, plus `warning` if its reading is a guess. */
 export function readValueCell(cell, role, unit) {
   const restored = restoreRangeFromDate(cell);
   const readValue = role === 'setValue' ? readSetValue : READERS[role];
   const fields = readValue(normalizeNumbers(restored.text, role), unit);
-  return { ...fields, doubt: restored.doubt ?? fields.doubt };
+  return { ...fields, warning: restored.warning ?? fields.warning };
 }

@@ -29,10 +29,10 @@ export default function ReviewContent({ review, linkId, navigation }) {
 
   const getStrips = useCallback(
     (lineNumbers) =>
-      review.doubtLines
+      review.warningLines
         .filter(({ id, number }) => strips[id] && lineNumbers.includes(number))
         .map(({ id }) => strips[id]),
-    [review.doubtLines, strips],
+    [review.warningLines, strips],
   );
 
   const handleOpen = useCallback(

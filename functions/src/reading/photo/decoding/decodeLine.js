@@ -1,7 +1,7 @@
 import { listDistinct } from '../../arrays.js';
 import { getSum } from '../statistics.js';
 import { decodeGreedily, getLogLikelihood, poolCharacters, searchTexts } from './ctc.js';
-import { findDoubt, findMalformedText } from './doubts.js';
+import { findWarning, findMalformedText } from './warnings.js';
 import { formatText } from './formatText.js';
 import { scoreLine, scorePrefix } from './languageModel.js';
 import { addLookAlikes } from './lookAlikes.js';
@@ -32,19 +32,19 @@ function rankCandidates(views) {
 }
 
 /**
- * Decodes one line from the CTC frames of one or more `views` of it. Returns `{ text, doubt,
- * isCrisp }`, where `doubt` is a reason for the trainer to check the line, or null.
+ * Decodes one line from the CTC frames of one or more `views` of it. Returns `{ text, warning,
+ * isCrisp }`, where `warning` is a reason for the trainer to check the line, or null.
  */
 export function decodeLine(views) {
   const rawText = views
     .map((frames) => decodeGreedily(frames).trim())
     .find((text) => /[a-z\d@+-]/i.test(text));
-  if (!rawText) return { text: '', doubt: null, isCrisp: false };
+  if (!rawText) return { text: '', warning: null, isCrisp: false };
 
   const decode = (prepareFrames) => {
     const candidates = rankCandidates(views.map(prepareFrames));
     const text = formatText(candidates[0].text, rawText);
-    return { text, doubt: findDoubt(candidates, views), isCrisp: false };
+    return { text, warning: findWarning(candidates, views), isCrisp: false };
   };
   if (!isCrisp(views[0], rawText)) return decode(addLookAlikes);
 

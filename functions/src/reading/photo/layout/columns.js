@@ -44,7 +44,7 @@ function divideAt(rows, anchor) {
   if (!areIndependent(listTexts(isOnLeft), listTexts(isOnRight))) return null;
 
   const markCrossing = (item) =>
-    crossing.includes(item) ? { ...item, doubt: CROSSES_COLUMNS } : item;
+    crossing.includes(item) ? { ...item, warning: CROSSES_COLUMNS } : item;
   const clearEdges = beside.filter((item) => !crossing.includes(item)).map((item) => item.right);
   const gutterWidth = (anchor.left - Math.max(...clearEdges)) / anchor.height;
   return {

@@ -1,6 +1,6 @@
 import { isScheduleLabel } from '../../outline/labels.js';
 import { convertTableToLines } from '../../table/index.js';
-import { findMalformedText, findUnknownName } from '../decoding/doubts.js';
+import { findMalformedText, findUnknownName } from '../decoding/warnings.js';
 import { createCheckReason, HARD_TO_READ, MISALIGNED_ROW, SCREEN_TEXT } from '../reasons.js';
 import { getMedian } from '../statistics.js';
 import { orderRows } from './columns.js';
@@ -9,7 +9,7 @@ import { findScreenText } from './screenText.js';
 import { createGrid } from './tableGrid.js';
 
 const UNREADABLE_TEXT = '[unreadable]';
-const BLANK_LINE = { text: '', doubt: null, segments: [] };
+const BLANK_LINE = { text: '', warning: null, segments: [] };
 
 // In line heights. A small, isolated mark in which nothing was read is a speck or a punched hole.
 const MIN_WORD_LENGTH = 1.2;
@@ -29,21 +29,21 @@ function markUnreadable(segment, _, segments) {
   const isWriting =
     Math.max(width, height) >= MIN_WORD_LENGTH * lineHeight ||
     segments.some((other) => other.text && isBeside(segment, other));
-  return isWriting ? [{ ...segment, text: UNREADABLE_TEXT, doubt: HARD_TO_READ }] : [];
+  return isWriting ? [{ ...segment, text: UNREADABLE_TEXT, warning: HARD_TO_READ }] : [];
 }
 
 function isPrinted(segments) {
   return segments.every((segment) => segment.isCrisp);
 }
 
-function findNameDoubt(text, segments) {
+function findNameWarning(text, segments) {
   const unknownName = isPrinted(segments) ? null : findUnknownName(text);
   return unknownName && createCheckReason(unknownName);
 }
 
-function findRowDoubt(row) {
-  const doubtful = row.find((segment) => segment.doubt);
-  if (doubtful) return doubtful.doubt;
+function findRowWarning(row) {
+  const uncertain = row.find((segment) => segment.warning);
+  if (uncertain) return uncertain.warning;
   const malformedText = isPrinted(row) ? null : findMalformedText(getRowText(row));
   if (malformedText) return createCheckReason(malformedText);
   const offsets = row.slice(1).map((segment, index) => getRowOffset(row[index], segment));
@@ -52,16 +52,20 @@ function findRowDoubt(row) {
 
 function composeProgramLines(segments) {
   const grid = createGrid(orderRows(segments));
-  const rowDoubts = grid.map(({ rows, doubt }) => rows.map(findRowDoubt).find(Boolean) ?? doubt);
-  return convertTableToLines(grid.map(({ cells }) => cells)).map(({ text, rowIndexes, doubt }) => {
-    const lineSegments = rowIndexes.flatMap((index) => grid[index].rows.flat());
-    const rowDoubt = rowIndexes.map((index) => rowDoubts[index]).find(Boolean);
-    return {
-      text,
-      doubt: rowDoubt ?? doubt ?? findNameDoubt(text, lineSegments),
-      segments: lineSegments,
-    };
-  });
+  const rowWarnings = grid.map(
+    ({ rows, warning }) => rows.map(findRowWarning).find(Boolean) ?? warning,
+  );
+  return convertTableToLines(grid.map(({ cells }) => cells)).map(
+    ({ text, rowIndexes, warning }) => {
+      const lineSegments = rowIndexes.flatMap((index) => grid[index].rows.flat());
+      const rowWarning = rowIndexes.map((index) => rowWarnings[index]).find(Boolean);
+      return {
+        text,
+        warning: rowWarning ?? warning ?? findNameWarning(text, lineSegments),
+        segments: lineSegments,
+      };
+    },
+  );
 }
 
 /** Screen text is gathered on one flagged line, in case some of it belongs to the program. */
@@ -69,10 +73,10 @@ function composeScreenLines(segments) {
   if (segments.length === 0) return [];
   const text = `Note: also on screen: ${getRowText(segments)}`;
   const barSegments = segments.filter(({ box }) => box.y - segments[0].box.y < 4 * box.height);
-  return [BLANK_LINE, { text, doubt: SCREEN_TEXT, segments: barSegments }];
+  return [BLANK_LINE, { text, warning: SCREEN_TEXT, segments: barSegments }];
 }
 
-/** Arranges read segments into lines `{ text, doubt, segments }` in reading order. */
+/** Arranges read segments into lines `{ text, warning, segments }` in reading order. */
 export function composeLines(readSegments, imageSize) {
   const segments = readSegments.flatMap(markUnreadable);
   const screenSegments = findScreenText(segments, imageSize);

@@ -55,7 +55,7 @@ function hasMissingNumber(cells, headerRow, bodyCells) {
 }
 
 function createFreeRow(row) {
-  return { rows: [row], cells: listTexts(row), doubt: null };
+  return { rows: [row], cells: listTexts(row), warning: null };
 }
 
 function createTableRows(sectionRows) {
@@ -66,17 +66,17 @@ function createTableRows(sectionRows) {
     .slice(1)
     .filter(isAligned)
     .map((rows) => alignCells(rows.flat(), headerRow));
-  const headerDoubt = headerRow.some((header) => header.doubt) ? UNCLEAR_HEADER : null;
+  const headerWarning = headerRow.some((header) => header.warning) ? UNCLEAR_HEADER : null;
   return groups.map((rows) => {
     if (!isAligned(rows)) return createFreeRow(rows[0]);
     const cells = alignCells(rows.flat(), headerRow);
-    const doubt = hasMissingNumber(cells, headerRow, bodyCells) ? MISSING_CELL : headerDoubt;
-    return { rows, cells, doubt };
+    const warning = hasMissingNumber(cells, headerRow, bodyCells) ? MISSING_CELL : headerWarning;
+    return { rows, cells, warning };
   });
 }
 
 /**
- * Returns `{ rows, cells, doubt }` for each row of a grid, where `rows` are the text rows behind
+ * Returns `{ rows, cells, warning }` for each row of a grid, where `rows` are the text rows behind
  * it. Below a table's header, `cells` has one text for each column.
  */
 export function createGrid(rows) {

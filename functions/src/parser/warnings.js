@@ -6,7 +6,7 @@ const createGuess = (reason) => ({ reason, confidence: 0.6 });
 const createGap = (reason) => ({ reason, confidence: 0.4 });
 const createFailure = (reason) => ({ reason, confidence: 0.2 });
 
-export const DOUBTS = {
+export const WARNINGS = {
   setsOrReps: createGuess('Check which number is the sets and which is the reps.'),
   setsOrLoad: createGuess('Check whether the first number is the sets or the load.'),
   loadOrTime: createGuess('Check whether the number with an “s” is dumbbells or seconds.'),
@@ -51,14 +51,14 @@ export const DOUBTS = {
   notesTooLong: createFailure('These notes are too long to keep in one place.'),
 };
 
-export function createUnexplainedDoubt(text) {
+export function createUnexplainedWarning(text) {
   return createGuess(`Check what “${text.slice(0, 40)}” means here.`);
 }
 
-export function createRangeDoubt(schemaMessage) {
+export function createRangeWarning(schemaMessage) {
   return createFailure(`${schemaMessage}.`);
 }
 
-export function createReadingDoubt(reason) {
+export function createReadingWarning(reason) {
   return createGuess(reason);
 }

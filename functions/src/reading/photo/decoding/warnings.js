@@ -8,7 +8,7 @@ import { getLexicon } from './lexicon.js';
 import { IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
 
 // `maxRivalShare` is the share of the posterior that readings with other numbers may hold. One
-// view is judged strictly, because its doubt only leads to a second view.
+// view is judged strictly, because its warning only leads to a second view.
 const SINGLE_VIEW_LIMITS = { maxRivalShare: 0.05, minDigitProbability: 0.85 };
 const MULTI_VIEW_LIMITS = { maxRivalShare: 0.15, minDigitProbability: 0.6 };
 const MAX_QUOTED_WORD_COUNT = 3;
@@ -47,7 +47,7 @@ function findRival(candidates, maxShare) {
 }
 
 /** Returns why the first of the ranked `candidates` may be misread, or null. */
-export function findDoubt(candidates, views) {
+export function findWarning(candidates, views) {
   const limits = views.length > 1 ? MULTI_VIEW_LIMITS : SINGLE_VIEW_LIMITS;
   const [{ text, logLikelihoods }] = candidates;
   if (Math.max(...logLikelihoods) < MIN_LOG_LIKELIHOOD_PER_CHARACTER * (text.length + 4)) {
