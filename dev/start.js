@@ -40,7 +40,7 @@ try {
   await startEmulators({
     configPath: options.lan ? await writeLanConfig() : undefined,
     dataDirectory: DATA_DIRECTORY,
-    onLine: createLinePrinter(/Starting emulators|Mail to|error/i),
+    onLine: createLinePrinter(/Starting emulators|Mail to|Error/),
   });
   await Promise.all([seedDemo(Date.now()), startMetro()]);
   console.log(`
