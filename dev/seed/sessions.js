@@ -13,7 +13,7 @@ export function listAssignedWorkouts(assignment, fromDate, toDate) {
 }
 
 /** Builds a finished session whose sets match their targets, except for `getOverrides`. */
-export function buildCompletedSession({ linkId, assignment, workout, getOverrides }) {
+function buildCompletedSession({ linkId, assignment, workout, getOverrides }) {
   const { week, day } = findDay(assignment, workout.dayId);
   const completedAt = Math.min(Date.now(), toDateObject(workout.date).setHours(END_HOUR));
   const now = completedAt - DURATION_MS;
