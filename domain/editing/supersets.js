@@ -35,12 +35,13 @@ export function groupWithNext(slots, slotId) {
   );
 }
 
-/** Splits `slots` into `{ id, slots }` blocks, each a superset or a single slot. */
-function listBlocks(slots) {
+/** Splits `items` into arrays, each a superset or one item. `getSlot` gives an item's slot. */
+export function splitBySuperset(items, getSlot = (item) => item) {
   const blocks = [];
-  slots.forEach((slot, index) => {
-    if (areInSuperset(slot, slots[index - 1])) blocks.at(-1).slots.push(slot);
-    else blocks.push({ id: slot.id, slots: [slot] });
+  items.forEach((item, index) => {
+    const followsMember = index > 0 && areInSuperset(getSlot(item), getSlot(items[index - 1]));
+    if (followsMember) blocks.at(-1).push(item);
+    else blocks.push([item]);
   });
   return blocks;
 }
@@ -49,7 +50,7 @@ function listBlocks(slots) {
 export function moveKeepingSupersets(slots, slotId, offset) {
   const index = findIndexById(slots, slotId);
   if (areInSuperset(slots[index], slots[index + offset])) return moveById(slots, slotId, offset);
-  const blocks = listBlocks(slots);
+  const blocks = splitBySuperset(slots).map((members) => ({ id: members[0].id, slots: members }));
   const ownBlock = blocks.find((block) => block.slots.includes(slots[index]));
   return moveById(blocks, ownBlock.id, offset).flatMap((block) => block.slots);
 }

@@ -1,16 +1,11 @@
 // A "block" is a list of exercise plans that are done in rotation: one exercise, or a superset.
-import { areInSuperset } from '../editing/supersets.js';
+import { splitBySuperset } from '../editing/supersets.js';
 import { listRemainingRows } from './exercisePlans.js';
 
 export const DEFAULT_REST_SECONDS = 90;
 
 export function groupIntoBlocks(plans) {
-  const blocks = [];
-  for (const plan of plans) {
-    if (areInSuperset(plan.target, blocks.at(-1)?.[0].target)) blocks.at(-1).push(plan);
-    else blocks.push([plan]);
-  }
-  return blocks;
+  return splitBySuperset(plans, (plan) => plan.target);
 }
 
 function findNextInBlock(block) {
