@@ -1,7 +1,6 @@
+import { MS_PER_HOUR } from '@chalkpost/domain/dates';
 import { seedDocuments } from '../seed/documents.js';
 import { seedMessages } from '../seed/messages.js';
-
-const MS_PER_HOUR = 3_600_000;
 
 /** Each message is `[hours ago, sender, text]`. */
 const THREADS = {

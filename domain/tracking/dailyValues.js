@@ -1,7 +1,6 @@
 // Reduces a health store's samples to daily values in the device's time zone.
-import { toDateString } from '../dates.js';
+import { toDateString, MS_PER_HOUR } from '../dates.js';
 
-const MS_PER_HOUR = 3_600_000;
 /** Sleep that resumes within this time belongs to the same night. */
 const MAX_WAKE_GAP_MS = 2 * MS_PER_HOUR;
 

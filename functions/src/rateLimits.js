@@ -2,8 +2,6 @@
 import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { addFormatVersion } from './database.js';
 
-export const MS_PER_HOUR = 3_600_000;
-
 function getWindowEnd({ windowMs }, time) {
   return (Math.floor(time / windowMs) + 1) * windowMs;
 }

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, mock, test } from 'node:test';
-import { MS_PER_DAY } from '@chalkpost/domain/dates';
+import { MS_PER_DAY, MS_PER_HOUR } from '@chalkpost/domain/dates';
 import { auth, firestore } from '../../dev/admin.js';
-import { MS_PER_HOUR } from '../../functions/src/rateLimits.js';
 import { callAs, getOutcome, getSortedOutcomes } from './support/calls.js';
 import { createEmail, listData, readData, seedLinkedUsers, seedUser } from './support/users.js';
 

@@ -1,10 +1,11 @@
+import { MS_PER_HOUR } from '@chalkpost/domain/dates';
 import { randomInt } from 'node:crypto';
 import { RefusalError } from '@chalkpost/domain/refusal';
 import { SIGN_IN_CODE_LENGTH } from '@chalkpost/domain/schemas/account';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { addFormatVersion } from '../database.js';
-import { consumeQuota, MS_PER_HOUR, refundQuota } from '../rateLimits.js';
+import { consumeQuota, refundQuota } from '../rateLimits.js';
 import { getSignInCodeRef, hashAddress, hashCode } from './signInCodes.js';
 
 const CODE_VALIDITY_MINUTES = 10;

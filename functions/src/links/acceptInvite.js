@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '@chalkpost/domain/dates';
 import { RefusalError } from '@chalkpost/domain/refusal';
 import { getFirestore } from 'firebase-admin/firestore';
 import { buildProfile } from '../accounts/profiles.js';
@@ -10,7 +11,7 @@ import {
   readDocument,
 } from '../database.js';
 import { countClients, recordSeatChange } from '../plans/seats.js';
-import { consumeQuota, MS_PER_HOUR, refundQuota } from '../rateLimits.js';
+import { consumeQuota, refundQuota } from '../rateLimits.js';
 import { createEmptySummary } from './summary.js';
 
 const GUESS_QUOTA = { name: 'inviteGuesses', limit: 10, windowMs: MS_PER_HOUR };
