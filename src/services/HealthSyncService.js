@@ -6,8 +6,15 @@ import {
 } from '@chalkpost/domain/tracking/health';
 import { buildHealthMonthsQuery } from './queries/tracking';
 
-/** The 28 days of a sync span at most two months. */
-const SYNC_MONTH_COUNT = 2;
+/** Reads the newest stored month, and the one before it only if the sync starts there. */
+async function readStoredValues(database, monthsQuery, today) {
+  const [newestMonth] = await database.read({ ...monthsQuery, limit: 1 });
+  if (!newestMonth) return {};
+  if (getSyncStartDate(newestMonth.values, today) >= `${newestMonth.month}-01`) {
+    return newestMonth.values;
+  }
+  return joinDailyValues(await database.read({ ...monthsQuery, limit: 2 }));
+}
 
 async function readCompleteDays(health, type, fromDate, toDate) {
   // The night that ends on `fromDate` starts on the day before, whose own value is incomplete.
@@ -26,8 +33,8 @@ export async function syncHealthType(
   { health, database },
   { userId, linkId, type, today, signal },
 ) {
-  const monthsQuery = buildHealthMonthsQuery(userId, linkId, type, SYNC_MONTH_COUNT);
-  const storedValues = joinDailyValues(await database.read(monthsQuery));
+  const monthsQuery = buildHealthMonthsQuery(userId, linkId, type);
+  const storedValues = await readStoredValues(database, monthsQuery, today);
   const fromDate = getSyncStartDate(storedValues, today);
   const dailyValues = await readCompleteDays(health, type, fromDate, today);
 

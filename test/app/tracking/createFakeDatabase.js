@@ -1,4 +1,4 @@
-/** A database over the Map `documents`. Queries apply their equality filters, and no order or limit. */
+/** A database over the Map `documents`. Queries have equality filters and a descending order. */
 export function createFakeDatabase(entries = []) {
   const documents = new Map(entries);
   const getDocument = (path) =>
@@ -7,13 +7,16 @@ export function createFakeDatabase(entries = []) {
   return {
     documents,
 
-    async read({ path, where }) {
+    read: jest.fn(async ({ path, where, orderBy, limit }) => {
       if (!where) return getDocument(path);
+      const [orderField] = orderBy;
       return [...documents.keys()]
         .filter((key) => key.startsWith(`${path}/`))
         .map(getDocument)
-        .filter((document) => where.every(([field, , value]) => document[field] === value));
-    },
+        .filter((document) => where.every(([field, , value]) => document[field] === value))
+        .sort((left, right) => (left[orderField] < right[orderField] ? 1 : -1))
+        .slice(0, limit);
+    }),
 
     write: jest.fn(async (path, fields, { merge } = {}) => {
       const values = { ...documents.get(path)?.values, ...fields.values };

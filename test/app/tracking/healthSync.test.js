@@ -31,11 +31,18 @@ test('the first sync stores the last 28 days', async () => {
   expect([dates.length, dates[0], dates.at(-1)]).toEqual([28, '2026-01-14', '2026-02-10']);
 });
 
-test('a second sync writes nothing', async () => {
-  await syncSteps();
+test.each(['2026-02-10', '2026-02-02'])('a second sync on %s writes nothing', async (today) => {
+  await syncSteps({ today });
   database.write.mockClear();
-  await syncSteps();
+  await syncSteps({ today });
   expect(database.write).not.toHaveBeenCalled();
+});
+
+test('a sync that starts in the newest stored month reads only that month', async () => {
+  await syncSteps();
+  database.read.mockClear();
+  await syncSteps();
+  expect(database.read.mock.calls).toEqual([[expect.objectContaining({ limit: 1 })]]);
 });
 
 test('a sync after a week away fills the days between', async () => {
