@@ -1,6 +1,6 @@
 import { formatCount } from '@chalkpost/domain/format';
 import { listLoggedSets } from '@chalkpost/domain/sessions';
-import { formatClock, getRemainingSeconds } from '@chalkpost/domain/workout/timer';
+import { formatClock } from '@chalkpost/domain/workout/timer';
 import { findResumableSession } from '@chalkpost/domain/workout/totals';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,13 +11,13 @@ import Touchable from '../components/common/Touchable';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../constants/theme';
 import { createStylesHook, useIsWide } from '../context/ThemeContext';
 import { useNow } from '../hooks/common/useNow';
+import { useRemainingSeconds } from '../hooks/workout/useRemainingSeconds';
 import { useKnownSessions } from '../hooks/workout/useSessionQueries';
 import { useWorkoutTimer } from '../hooks/workout/useWorkoutTimer';
 
 function RemainingTime({ sessionId }) {
   const { timer } = useWorkoutTimer(sessionId);
-  const now = useNow(1000);
-  const seconds = timer ? getRemainingSeconds(timer, now) : 0;
+  const seconds = useRemainingSeconds(timer);
   if (seconds === 0) return null;
   return (
     <AppText variant="title" tone="onFill">

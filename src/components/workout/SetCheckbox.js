@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SIZES } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import Icon from '../common/Icon';
@@ -19,11 +20,9 @@ export default function SetCheckbox({ label, isLogged, onPress }) {
       onPress={() => onPress(() => setIsNewlyLogged(true))}
       style={[styles.box, isChecked && styles.checked]}
     >
-      <Icon
-        name={isChecked ? 'checkmark-sharp' : 'ellipse-outline'}
-        size={26}
-        tone={isChecked ? 'onFill' : 'primary'}
-      />
+      {/* Both marks stay mounted, so that a tick needs no layout pass. */}
+      <View style={[styles.ring, isChecked && styles.hidden]} />
+      <Icon name="checkmark-sharp" size={26} tone="onFill" style={!isChecked && styles.hidden} />
     </Touchable>
   );
 }
@@ -38,5 +37,14 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.fill,
   },
+  ring: {
+    position: 'absolute',
+    width: 21,
+    height: 21,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+  },
+  hidden: { opacity: 0 },
   checked: { borderColor: colors.success, backgroundColor: colors.success },
 }));

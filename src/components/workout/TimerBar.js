@@ -1,13 +1,14 @@
 import { formatClock } from '@chalkpost/domain/workout/timer';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
+import { createStylesHook } from '../../context/ThemeContext';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import Row from '../common/Row';
 
 /** Has the same height while idle, so that starting it moves no row. `children` are its actions. */
 export default function TimerBar({ label, seconds, fraction = 0, children }) {
+  const styles = useStyles();
   return (
     <Column gap="xs">
       <Row justify="space-between" wrap>
@@ -25,14 +26,15 @@ export default function TimerBar({ label, seconds, fraction = 0, children }) {
         </Row>
         <Row gap="xs">{children}</Row>
       </Row>
-      <View aria-hidden>
-        <ProgressBar animatedValue={fraction} style={styles.progress} />
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${100 * fraction}%` }]} />
       </View>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   clock: { fontVariant: ['tabular-nums'] },
-  progress: { borderRadius: RADIUS.pill },
-});
+  track: { borderRadius: RADIUS.pill, backgroundColor: colors.divider },
+  fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+}));

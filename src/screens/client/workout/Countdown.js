@@ -1,13 +1,10 @@
-import { getRemainingSeconds } from '@chalkpost/domain/workout/timer';
 import { useEffect, useEffectEvent } from 'react';
 import TimerBar from '../../../components/workout/TimerBar';
-import { useNow } from '../../../hooks/common/useNow';
-
-const REFRESH_INTERVAL_MS = 500;
+import { useRemainingSeconds } from '../../../hooks/workout/useRemainingSeconds';
 
 /** Counts `timer` down and calls `onEnd` once, also if it ended while the app was suspended. */
 export default function Countdown({ timer, onEnd, children }) {
-  const seconds = getRemainingSeconds(timer, useNow(REFRESH_INTERVAL_MS));
+  const seconds = useRemainingSeconds(timer);
   const hasEnded = seconds === 0;
   const handleEnd = useEffectEvent(onEnd);
   useEffect(() => {
