@@ -22,15 +22,15 @@ export default function UserScopeProvider({ fallback, children }) {
   useEffect(() => {
     if (!isRestored) return undefined;
     let isCancelled = false;
-    let deactivate = null;
+    let deactivateScope = null;
     loadUserScope({ services, store, userId }).then((loadedScope) => {
       if (isCancelled) return;
-      deactivate = loadedScope.activate();
+      deactivateScope = loadedScope.activateScope();
       setScope(loadedScope);
     }, showBoundary);
     return () => {
       isCancelled = true;
-      deactivate?.();
+      deactivateScope?.();
       setScope(null);
     };
   }, [services, store, isRestored, userId, showBoundary]);

@@ -33,7 +33,7 @@ export async function loadUserScope({ services, store, userId }) {
   }
 
   /** Publishes this user's state and starts sending. Returns a function that stops it. */
-  function activate() {
+  function activateScope() {
     store.dispatch(loadStoredState({ scope: 'user', entries }));
     outbox.start();
     const cleanups = [
@@ -50,7 +50,7 @@ export async function loadUserScope({ services, store, userId }) {
     queryClient,
     outbox,
     stateStorage,
-    activate,
+    activateScope,
     liveQueries: createLiveQueryService(queryClient, services.database),
     clearAllStorage: userStorage.clear,
   };

@@ -27,9 +27,9 @@ describe('createInvite', () => {
 
   test('returns the same invite to a repeated request', async () => {
     const trainerId = await seedTrainer({ clientLimit: 1 });
-    const request = () => callAs(trainerId, 'createInvite', { requestId: 'request1' });
+    const requestInvite = () => callAs(trainerId, 'createInvite', { requestId: 'request1' });
 
-    assert.deepEqual(await request(), await request());
+    assert.deepEqual(await requestInvite(), await requestInvite());
   });
 
   test('counts a client as a seat', async () => {

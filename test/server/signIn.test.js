@@ -54,10 +54,10 @@ describe('requestCode', () => {
   test('gives a known and an unknown address the same reply', async () => {
     const knownEmail = createEmail();
     await signIn(knownEmail);
-    const request = (email) =>
+    const getResponse = (email) =>
       callAs(null, 'requestCode', { email }, { services: { mail: { send: mock.fn() } } });
 
-    assert.deepEqual(await request(knownEmail), await request(createEmail()));
+    assert.deepEqual(await getResponse(knownEmail), await getResponse(createEmail()));
   });
 
   for (const email of [

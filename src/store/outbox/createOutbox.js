@@ -35,7 +35,7 @@ export async function createOutbox({
   );
   let lastSequence = itemStore.listItems().at(-1)?.sequence ?? 0;
 
-  async function flush() {
+  async function flushQueues() {
     await Promise.all(queues.map((queue) => queue.flush()));
   }
 
@@ -50,12 +50,12 @@ export async function createOutbox({
   }
 
   return {
-    flush,
+    flush: flushQueues,
 
     start() {
       isRunning = true;
       onChange(itemStore.listItems());
-      flush();
+      flushQueues();
     },
 
     stop() {
@@ -80,15 +80,15 @@ export async function createOutbox({
         );
       }
       const { delayMs } = senders[kind];
-      if (delayMs) setTimeout(flush, delayMs);
-      else flush();
+      if (delayMs) setTimeout(flushQueues, delayMs);
+      else flushQueues();
     },
 
     async retry(key) {
       await itemStore.updateItem(key, (item) =>
         senders[item?.kind] ? { ...item, ...PENDING_FIELDS } : item,
       );
-      flush();
+      flushQueues();
     },
 
     async discard(key) {

@@ -84,12 +84,12 @@ export function createSendQueue({
     } catch {
       const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
       failureCount += 1;
-      if (canSend()) retryTimer = setTimeout(flush, delayMs);
+      if (canSend()) retryTimer = setTimeout(flushQueue, delayMs);
     }
     activeFlush = null;
   }
 
-  async function flush() {
+  async function flushQueue() {
     if (!activeFlush && canSend() && getNextBatch().length > 0) {
       clearTimeout(retryTimer);
       activeFlush = sendPendingItems();
@@ -97,5 +97,5 @@ export function createSendQueue({
     await activeFlush;
   }
 
-  return { flush, cancelRetry: () => clearTimeout(retryTimer) };
+  return { flush: flushQueue, cancelRetry: () => clearTimeout(retryTimer) };
 }

@@ -12,13 +12,18 @@ export function createFakeDatabase() {
     const readDocument = documents.get(path);
     const document = getNext(readDocument ?? null);
     return new Promise((resolve, reject) => {
-      function commit() {
+      function commitWrite() {
         if (documents.get(path) !== readDocument) return false;
         if (document) documents.set(path, JSON.parse(JSON.stringify(document)));
         return true;
       }
       const fail = (error = new ConnectionError()) => reject(error);
-      requests.push({ document, commit, fail, succeed: () => (commit() ? resolve() : fail()) });
+      requests.push({
+        document,
+        commit: commitWrite,
+        fail,
+        succeed: () => (commitWrite() ? resolve() : fail()),
+      });
     });
   }
 

@@ -16,7 +16,7 @@ describe('after a user signs out with a set waiting', () => {
 
   async function signIn(userId) {
     const scope = await loadUserScope({ services, store, userId });
-    signOut = scope.activate();
+    signOut = scope.activateScope();
     await drainRequests(services.database);
     return scope;
   }
