@@ -22,7 +22,12 @@ export default function SetCheckbox({ label, isLogged, onPress }) {
     >
       {/* Both marks stay mounted, so that a tick needs no layout pass. */}
       <View style={[styles.ring, isChecked && styles.hidden]} />
-      <Icon name="checkmark-sharp" size={26} tone="onFill" style={!isChecked && styles.hidden} />
+      <Icon
+        name="checkmark-sharp"
+        size={26}
+        tone="onFill"
+        style={[styles.checkmark, !isChecked && styles.hidden]}
+      />
     </Touchable>
   );
 }
@@ -38,13 +43,14 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.fill,
   },
   ring: {
-    position: 'absolute',
     width: 21,
     height: 21,
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
     borderColor: colors.primary,
   },
+  // Without a zIndex, a browser lays the mark out again when its opacity changes.
+  checkmark: { position: 'absolute', zIndex: 0 },
   hidden: { opacity: 0 },
   checked: { borderColor: colors.success, backgroundColor: colors.success },
 }));
