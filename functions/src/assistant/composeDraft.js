@@ -1,5 +1,4 @@
 import { classifyText } from './classify/classifyText.js';
-import { classifyClauses, selectTopicText } from './classify/selectTopicText.js';
 import { collectFacts } from './facts/index.js';
 import { buildCheckInWording } from './wordings/conversation.js';
 import { buildSymptomCheckWording } from './wordings/health.js';
@@ -59,11 +58,9 @@ export function composeDraft({ messages, context, variant }) {
 
   const classifications = classifyText(text);
   const topics = classifications.map(({ topic }) => topic);
-  const clauses = classifyClauses(messages);
-  const [leading, ...others] = classifications.map(({ topic, intent }) => ({
-    topic,
-    intent,
-    facts: collectFacts(selectTopicText(clauses, topic, topics), context),
+  const [leading, ...others] = classifications.map((classification) => ({
+    ...classification,
+    facts: collectFacts(classification.text, context),
   }));
   const asides = others
     .filter((other) => !isSuperseded(other, leading))

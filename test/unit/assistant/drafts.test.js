@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { collectFacts } from '../../../functions/src/assistant/facts/index.js';
 import { createReplyDraft } from '../../../functions/src/assistant/index.js';
-import { RULES_BY_TOPIC } from '../../../functions/src/assistant/vocabulary/index.js';
+import { EXAMPLES_BY_TOPIC } from '../../../functions/src/assistant/examples/index.js';
 import { WORDING_BUILDERS } from '../../../functions/src/assistant/wordings/index.js';
 
 const CONTEXT = {
@@ -101,7 +101,7 @@ describe('a draft about difficulty', () => {
   it('answers each exercise with its own step', async () => {
     assert.match(
       await getDraft('bench too easy and deadlifts too heavy'),
-      /deadlifts, so drop to 90 kg.*140 lb/,
+      /bench press, so go for 140 lb.*deadlifts, so drop to 90 kg/,
     );
   });
 });
@@ -141,8 +141,8 @@ describe('any draft', () => {
 
   it('has complete alternative wordings for every intent, with no facts', () => {
     const facts = collectFacts('', null);
-    for (const [topic, rules] of Object.entries(RULES_BY_TOPIC)) {
-      for (const { intent = 'general' } of rules) {
+    for (const [topic, messagesByIntent] of Object.entries(EXAMPLES_BY_TOPIC)) {
+      for (const intent of Object.keys(messagesByIntent)) {
         const wording = WORDING_BUILDERS[topic](facts, intent);
         assert.ok(new Set(wording.openers).size > 1, `${topic}/${intent}`);
         assert.ok(!wording.advice?.includes(undefined), `${topic}/${intent}`);

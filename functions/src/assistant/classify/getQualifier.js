@@ -1,40 +1,45 @@
-import { compilePhrase } from './compilePhrase.js';
+const MAX_LOOKBEHIND = 8;
 
-const CONTEXT_LENGTH = 80;
+function createWordSet(text) {
+  return new Set(text.split(/\s+/));
+}
 
-// Only these words may stand between a negator and what it negates. "No idea why my chest hurts"
-// and "never had chest pain like this" therefore stay affirmed.
-const NEGATION_BEFORE = compilePhrase(
-  '(?:no|not|without|zero|dont|doesnt|didnt|isnt|wasnt|arent|werent|nothing|hasnt|havent)(?: (?:any|more|longer|really|even|too|that|so|very|at all|a|an|as|much|in|feel|feeling|felt|have|had|get|got|been|actual|actually|real|exactly|<joint>|<muscle>|back|chest|(?:\\w+ ){1,2}n?or))*$',
+const NEGATORS = createWordSet(`no not without zero dont doesnt didnt isnt wasnt arent werent
+  nothing hasnt havent`);
+// Only these may stand between a qualifier and its phrase, so "no idea why my chest hurts" is plain.
+const LINKING_WORDS = createWordSet(`any more longer really even too that so very at all a an the as
+  much in feel feels feeling felt is are was were has have had having get getting got been actual
+  actually real exactly or nor both still come came down with keeps bad off school suffered`);
+// In "ran with my wife had chest pain" the person is not the subject.
+const PREPOSITIONS = createWordSet(
+  'like with to for at from told carrying lifting chasing walking',
 );
-const COMPARISON_AFTER = compilePhrase(
-  '^(?:\\w+ )?(?:like (?:this|that|it)|this bad|before|until|till)',
-);
-const RESOLUTION_AFTER = compilePhrase(
-  '^(?:free|(?:(?:in|my|the|<joint>|back|is|are|has|have|now|all|finally|completely|totally|basically|pretty|almost|so|much|way|loads|a lot|feels?|feeling|seems) )*(?:gone(?! (?:up|down|to|into|worse|from))|went away|cleared|better|healed|disappeared|settled|eased|stopped(?! me)))',
-);
-const RESOLUTION_BEFORE = compilePhrase(
-  '(?:used to|(?:im|finally|fully|am) over|recovered from|shaken off|shook off)(?: (?:the|my|that|this))?$',
-);
-const HYPOTHESIS_BEFORE = compilePhrase(
-  '(?:avoid|prevent|dont want to|dont want|so i dont|risk of)(?: (?:get|getting|an?|any))*$',
-);
-const THIRD_PARTY_BEFORE = compilePhrase(
-  '(?<!(?:like|with|to|for|at|from|told|carrying|lifting|chasing|up|walking) (?:my |the |a )?)<person>s?(?: (?:in law|is|are|was|were|has|have|had|having|got|been|a|an|the|all|both|really|so|off|school|nursery|home|still|up all night|come down|with|in|hospital|at the gym|at work|came down|keeps|suffered|nearly|bad))*$',
-);
+// "I havent had pain like this" affirms the pain.
+const COMPARISON = /^(?:\w+ )?(?:like (?:this|that|it)|this bad|before|until|till)\b/;
+
+/** Returns the index of the nearest word before `start` that can qualify the phrase there. */
+function findGoverningIndex(start, words, classesByWord) {
+  const isLink = (index) =>
+    LINKING_WORDS.has(words[index]) ||
+    classesByWord[index]?.includes('bodyPart') ||
+    ['or', 'nor'].includes(words[index + 1]);
+  let index = start - 1;
+  while (start - index < MAX_LOOKBEHIND && words[index] !== 'my' && isLink(index)) index -= 1;
+  return index;
+}
 
 /**
- * Tells how the words around `match`, a RegExp match in normalized text, change its meaning.
- * @returns {'negated' | 'hypothetical' | 'resolved' | 'thirdParty' | null} null for a plain statement.
+ * Tells how the words around the phrase at `{ start, end }` change its meaning. `classesByWord`
+ * holds the classes of the phrase that covers each of `words`, if there is one.
+ * @returns {'negated' | 'hypothetical' | 'thirdParty' | null} null for a plain statement.
  */
-export function getQualifier(match) {
-  const endIndex = match.index + match[0].length;
-  const before = match.input.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index).trim();
-  const after = match.input.slice(endIndex, endIndex + CONTEXT_LENGTH).trim();
-
-  if (NEGATION_BEFORE.test(before) && !COMPARISON_AFTER.test(after)) return 'negated';
-  if (HYPOTHESIS_BEFORE.test(before)) return 'hypothetical';
-  if (THIRD_PARTY_BEFORE.test(before)) return 'thirdParty';
-  if (RESOLUTION_AFTER.test(after) || RESOLUTION_BEFORE.test(before)) return 'resolved';
-  return null;
+export function getQualifier({ start, end }, words, classesByWord) {
+  if (words[start] === 'my') return null;
+  const index = findGoverningIndex(start, words, classesByWord);
+  if (NEGATORS.has(words[index])) {
+    return COMPARISON.test(words.slice(end, end + 3).join(' ')) ? null : 'negated';
+  }
+  if (classesByWord[index]?.includes('hypothetical')) return 'hypothetical';
+  const isObject = PREPOSITIONS.has(words[index - 1]) || PREPOSITIONS.has(words[index - 2]);
+  return classesByWord[index]?.includes('person') && !isObject ? 'thirdParty' : null;
 }

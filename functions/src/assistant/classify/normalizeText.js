@@ -45,6 +45,7 @@ export function normalizeText(text) {
     .replace(/['’‘`]/g, '')
     .replace(/\bcan not\b/g, 'cant')
     .replace(/\b(do|does|did|have|has|could) not\b/g, '$1nt')
+    .replace(/(\d)(kgs?|lbs?|g|cm|[ap]m|mins?|secs?|bpm)\b/g, '$1 $2')
     .replace(/[&+]/g, ' and ')
     .replace(/([a-z])\1{2,}/g, '$1$1')
     .replace(/[!;\n…]| [-–—] |\p{Extended_Pictographic}/gu, ' . ');

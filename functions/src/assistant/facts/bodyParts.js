@@ -1,18 +1,10 @@
-import { compilePhrase } from '../classify/compilePhrase.js';
-import { getQualifier } from '../classify/getQualifier.js';
-
-const JOINT = compilePhrase('(?:left |right )?<joint>', 'g');
-const MUSCLE = compilePhrase(
-  '(?:left |right )?(?:<muscle>|<chest>)(?! days?| press| curls?| extensions?)',
-  'g',
-);
-const UNSPECIFIC_PART = /^(?:every|body|muscle|joint|tendon)/;
+const UNSPECIFIC_PART = /^(?:muscle|joint|tendon|ligament|disc)/;
 const HEALTHY_AFTER =
-  /^ (?:(?:is|are|was|were|feels?|felt) )?(?:fine|ok|okay|good|great|doesnt hurt|dont hurt)/;
+  /^(?:(?:is|are|was|were|feels?|felt) )?(?:fine|ok|okay|good|great|doesnt hurt|dont hurt)/;
 
 const STANDARD_NAMES = [
   [/\b(?:bum|butt|arse|ass|booty)$/, 'glutes'],
-  [/backs$/, 'back'],
+  [/^(?:my .*)?backs?$/, 'back'],
 ];
 
 /** The catalogue's joint for each body part that clients name. */
@@ -27,27 +19,30 @@ const CATALOGUE_JOINTS = [
   [/neck/, 'neck'],
 ];
 
-function findAffectedPart(normalizedText, pattern) {
-  const match = [...normalizedText.matchAll(pattern)].find(
-    (candidate) =>
-      !UNSPECIFIC_PART.test(candidate[0]) &&
-      !HEALTHY_AFTER.test(normalizedText.slice(candidate.index + candidate[0].length)) &&
-      getQualifier(candidate) === null,
+function findAffectedPart({ words, tags }, className) {
+  const tag = tags.find(
+    ({ classes, phrase, qualifier, end }) =>
+      classes.includes(className) &&
+      qualifier === null &&
+      !UNSPECIFIC_PART.test(phrase) &&
+      !HEALTHY_AFTER.test(words.slice(end, end + 2).join(' ')),
   );
-  if (!match) return null;
-  return STANDARD_NAMES.reduce(
-    (name, [slang, standard]) => name.replace(slang, standard),
-    match[0],
+  if (!tag) return null;
+  const name = STANDARD_NAMES.reduce(
+    (result, [slang, standard]) => result.replace(slang, standard),
+    tag.phrase,
   );
+  const side = words[tag.start - 1];
+  return ['left', 'right'].includes(side) ? `${side} ${name}` : name;
 }
 
 /**
  * Returns `{ bodyPart, muscle, joint }`, each null if absent. `bodyPart` and `muscle` are in the
  * client's words, and `joint` is the catalogue's name for `bodyPart`.
  */
-export function findBodyParts(normalizedText) {
-  const muscle = findAffectedPart(normalizedText, MUSCLE);
-  const bodyPart = findAffectedPart(normalizedText, JOINT) ?? muscle;
+export function findBodyParts(parsedText) {
+  const muscle = findAffectedPart(parsedText, 'muscle');
+  const bodyPart = findAffectedPart(parsedText, 'joint') ?? muscle;
   const joint = CATALOGUE_JOINTS.find(([pattern]) => pattern.test(bodyPart ?? ''))?.[1] ?? null;
   return { bodyPart, muscle, joint };
 }

@@ -1,5 +1,4 @@
 import { findExercise, findExerciseMentions, suggestSwaps } from '@chalkpost/domain/exercises';
-import { compilePhrase } from '../classify/compilePhrase.js';
 
 const PROPER_NOUN = /Romanian|Bulgarian|Russian|Turkish|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith/;
 const UNCOUNTABLE_NAME = /(?:s|ing|bench|deck|machine|fly|stand)$/;
@@ -8,9 +7,7 @@ const MAX_SWAP_CANDIDATES = 60;
 const EQUIPMENT_KINDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'machine'];
 const STATIONS = [/bench|incline|decline/i, /(?:pull|chin)[- ]?up/i];
 const HOME_EQUIPMENT = ['dumbbell', 'band'];
-const AVAILABLE_EQUIPMENT = compilePhrase(
-  '(?:only|just|all i) (?:have|got|has|own)(?: [^.?]+)|(?:only|just) <equipment>',
-);
+const AVAILABLE_EQUIPMENT = /\b(?:only|just|all i) (?:(?:have|got|has|own) [^.?]+|\w+)/;
 
 /** The easier movement to learn first, by catalogue movement pattern. */
 const REGRESSIONS = {

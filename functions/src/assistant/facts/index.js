@@ -1,15 +1,17 @@
 import { countDaysBetween, formatDate } from '@chalkpost/domain/dates';
 import { getFirstName } from '@chalkpost/domain/format';
-import { compilePhrase } from '../classify/compilePhrase.js';
-import { normalizeText } from '../classify/normalizeText.js';
+import { parseText } from '../classify/parseText.js';
 import { findBodyParts } from './bodyParts.js';
 import { findMentionedExercises } from './exercises.js';
 import { getLoadSteps } from './loadSteps.js';
 
 const DAYS_PER_WEEK = 7;
 const STATED_LOAD = /(\d+(?:\.\d+)?) ?(kg|kilo|lb|pound)/;
-const REQUESTED_DAY = compilePhrase(
-  '(?:(?:to|till|until|up on|(?:how|what) about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?) (<weekday>|tomorrow)(?! session| workout)|(<weekday>|tomorrow) instead)',
+const DAY = '((?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow)';
+const DAY_PROPOSAL =
+  '(?:to|till|until|up on|(?:how|what) about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?)';
+const REQUESTED_DAY = new RegExp(
+  `\\b${DAY_PROPOSAL} ${DAY}\\b(?! session| workout)|${DAY} instead`,
   'g',
 );
 // Words that resemble an exercise without naming one, as in "can walk but it's tender".
@@ -44,7 +46,8 @@ function findRequestedDay(normalizedText) {
  * neither holds is null. `address` is the first name as it ends a phrase (", Sam"), or empty.
  */
 export function collectFacts(text, context) {
-  const normalizedText = normalizeText(text);
+  const { words, tags } = parseText(text);
+  const normalizedText = words.join(' ');
   const exercises = findMentionedExercises(
     text.replace(EVERYDAY_USAGE, ''),
     context?.programExercises ?? [],
@@ -53,8 +56,10 @@ export function collectFacts(text, context) {
   const statedLoad = findStatedLoad(normalizedText);
   return {
     normalizedText,
+    words,
+    tags,
     address: context?.clientName ? `, ${getFirstName(context.clientName)}` : '',
-    ...findBodyParts(normalizedText),
+    ...findBodyParts({ words, tags }),
     exercises,
     exercise,
     statedLoad,

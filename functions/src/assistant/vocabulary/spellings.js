@@ -72,14 +72,19 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
   forgot reschedule cancel instead alternative substitute replace machine equipment heavy heavier
   easy easier difficult struggling technique motivation motivated protein calories creatine eating
   hungry travelling holiday thank thanks appreciate tomorrow session workout training weight weights
-  exercise feeling nothing killing getting going`.split(/\s+/);
+  exercise feeling nothing killing getting going passed blacked slurred drooping squeezing crushing
+  spinning racing wheezing inhaler throat tongue bladder speech deadlift deadlifts squats lunges
+  tonsillitis infection breakfast supplements lighter harder`.split(/\s+/);
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
-export const PROTECTED_WORDS = new Set('than tanks weigh weighs selling noting gong'.split(' '));
+export const PROTECTED_WORDS = new Set(
+  'than tank tanks weigh weighs selling noting gong backed dropping lungs'.split(' '),
+);
 
 export const EMOJI_WORDS = [
   [/[🤒🤧🤕😷]/gu, 'emojiunwell'],
   [/[🙏👍👌❤💜🫶🙌]/gu, 'emojithanks'],
+  [/[😂🤣💀😅]/gu, 'emojilaugh'],
   [/[🎉🥳🏆🥇]/gu, 'emojicelebration'],
   [/[✈🏖🌴🧳🏝]/gu, 'emojitravel'],
 ];

@@ -1,14 +1,10 @@
-import { compilePhrase } from '../classify/compilePhrase.js';
-
 // Texts often leave out the question mark, and put a greeting before the question.
-const QUESTION = compilePhrase(
-  [
-    '\\?|question|wonder\\w+|(?:any|your) (?:ideas?|tips|advice|chance|thoughts|opinion)|thoughts on',
-    '(?:^|(?:[.,]|hi|hey|coach|btw|so|also) )(?:whats?|whens?|wheres?|which|whos?|why|hows?|is|are|does)',
-    '(?:do|did|can|could|should|shall|would|will|are|have|am) (?:i|you|we)|is (?:it|there)',
-    '(?:tell me|let me know|not sure) (?:if|what|when|where|which|how|whether)',
-  ].join('|'),
-);
+const QUESTION_PATTERNS = [
+  /\?|\b(?:question|wondering|thoughts on|(?:any|your) (?:ideas?|tips|advice|chance|opinion))\b/,
+  /(?:^|[.,] |\b(?:hi|hey|coach|btw|so|also) )(?:(?:what|when|where|who|how)s?|which|why|is|are|does)\b/,
+  /\b(?:(?:do|did|can|could|should|shall|would|will|are|have|am) (?:i|you|we)|is (?:it|there))\b/,
+  /\b(?:tell me|let me know|not sure) (?:if|what|when|where|which|how|whether)\b/,
+];
 
 function getNextWorkoutSentence(nextWorkout) {
   return nextWorkout ? `Next up is ${nextWorkout}.` : null;
@@ -34,6 +30,7 @@ export function buildThanksWording({ address, nextWorkout }, intent) {
 
 /** These messages need knowledge that only the trainer has, so each wording leaves room for it. */
 export function buildOtherWording({ address, nextWorkout, normalizedText }, intent) {
+  const isQuestion = QUESTION_PATTERNS.some((pattern) => pattern.test(normalizedText));
   const checkOpeners = [
     `Let me check and come straight back to you${address}.`,
     `One moment${address}, I’ll check and let you know.`,
@@ -81,7 +78,7 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
       `Hi${address}! How’s your week going?`,
     ],
     wishes: [`Thanks${address}, same to you!`, `And to you${address}!`],
-    general: QUESTION.test(normalizedText) ? questionOpeners : neutralOpeners,
+    general: isQuestion ? questionOpeners : neutralOpeners,
   }[intent];
   return {
     openers,

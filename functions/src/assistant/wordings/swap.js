@@ -1,9 +1,13 @@
-import { compilePhrase } from '../classify/compilePhrase.js';
 import { findEasierSwap, findEquipmentSwap, findSimilarSwap } from '../facts/exercises.js';
 
-const PROPOSED_EQUIPMENT = compilePhrase(
-  '<equipment> (?:instead|rather than)|use (?:a |the |my )?<equipment>',
-);
+function proposesEquipment({ words, tags }) {
+  return tags.some(
+    ({ classes, start, end }) =>
+      classes.includes('equipment') &&
+      (['instead', 'rather'].includes(words[end]) ||
+        [words[start - 2], words[start - 1]].includes('use')),
+  );
+}
 
 function findProposedSwap({ exercises: [first, second], normalizedText }) {
   if (!second || first.id === second.id) return null;
@@ -40,7 +44,7 @@ function getSwapParts(facts, intent) {
       closers,
     };
   }
-  if (PROPOSED_EQUIPMENT.test(normalizedText)) {
+  if (proposesEquipment(facts)) {
     return {
       advice: [
         'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.',

@@ -2,6 +2,10 @@ const CALL_EMERGENCY = 'Call your emergency number and don’t drive yourself.';
 const GO_TO_EMERGENCY = 'Go to an emergency department, even if you otherwise feel fine.';
 
 const ADVICE_BY_INTENT = {
+  overdose:
+    'Call your emergency number or a poisons line, even if you feel fine. Keep the packet with you, and don’t stay on your own.',
+  eatingCrisis:
+    'I’m really glad you told me, and I’m not judging you. This is beyond what a coach should handle, so please speak to a doctor today, or call your emergency number if you feel faint or your heartbeat feels wrong.',
   allergy: `${CALL_EMERGENCY} If you carry an adrenaline pen, use it as you’ve been shown.`,
   chest: `A feeling like that needs checking straight away, even if it has eased. ${CALL_EMERGENCY}`,
   heart:
@@ -24,6 +28,7 @@ const ADVICE_BY_INTENT = {
   calf: 'That leg needs to be seen today, so don’t stretch or massage it. If you get chest pain or feel short of breath, call your emergency number.',
   injury:
     'That needs to be seen at urgent care or an emergency department today. Keep any load off it, don’t test it, and have someone take you.',
+  emergency: `Don’t wait to see if it passes. ${CALL_EMERGENCY}`,
   dizziness:
     'Sit or lie down, don’t drive, and speak to a doctor today. If it isn’t passing, or comes with chest pain or breathlessness, call your emergency number.',
   general:

@@ -1,0 +1,54 @@
+import { URGENT_RULES_BY_INTENT } from '../vocabulary/urgentRules.js';
+
+const MAX_WORD_DISTANCE = 8;
+// In "my hand, its gone dead" the words after the comma still describe the hand.
+const CLAUSE_BOUNDARY =
+  /(?:[.,?]|\bbut) (?!(?:and |but |now |then )*(?:its?|they|theyre|feels?|felt|like|all|gone|keeps|wont|no)\b)/;
+
+const RULES = Object.entries(URGENT_RULES_BY_INTENT).flatMap(([intent, rules]) =>
+  rules.map((rule) => ({ intent, ...rule })),
+);
+
+function selectTags(tags, classNames) {
+  const names = classNames.split(' ');
+  return tags.filter(({ classes }) => classes.some((className) => names.includes(className)));
+}
+
+/** Returns the tags close to `tag`, each with the `gap` of words from one to the other's start. */
+function listNeighbours(tag, { tags, words }) {
+  return tags
+    .slice(Math.max(0, tag.index - MAX_WORD_DISTANCE), tag.index + MAX_WORD_DISTANCE)
+    .filter((other) => other !== tag)
+    .map(({ classes, start, end }) => ({
+      classes,
+      gap: words.slice(Math.min(tag.end, end), Math.max(tag.start, start) + 1),
+    }))
+    .filter(({ gap }) => gap.length <= MAX_WORD_DISTANCE);
+}
+
+function isFollowedByReading({ end }, words, { min, max }) {
+  const numbers = words.slice(end, end + MAX_WORD_DISTANCE).map(Number);
+  const reading = numbers.find(Number.isFinite);
+  return reading >= min && reading <= max;
+}
+
+function meetsConditions(tag, { near, unless, reading }, text) {
+  if (reading && !isFollowedByReading(tag, text.words, reading)) return false;
+  const neighbours = listNeighbours(tag, text);
+  if (unless && selectTags(neighbours, unless).length > 0) return false;
+  if (!near) return true;
+  return selectTags(neighbours, near).some(({ gap }) => !CLAUSE_BOUNDARY.test(gap.join(' ')));
+}
+
+function matchesRule(rule, text) {
+  if (rule.anywhere && selectTags(text.tags, rule.anywhere).length === 0) return false;
+  return selectTags(text.tags, rule.subject).some((tag) => meetsConditions(tag, rule, text));
+}
+
+/** Returns the intent of the first urgent rule that a parsed text matches, or null. */
+export function matchUrgentRules({ words, tags }) {
+  const plainTags = tags
+    .filter(({ qualifier }) => qualifier === null)
+    .map((tag, index) => ({ ...tag, index }));
+  return RULES.find((rule) => matchesRule(rule, { words, tags: plainTags }))?.intent ?? null;
+}

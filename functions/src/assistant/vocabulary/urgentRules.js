@@ -1,0 +1,106 @@
+/**
+ * Combinations of word classes that are urgent whatever the classifier says. Each field of a rule
+ * lists alternative classes. A `subject` counts if `near` is in the same clause, `anywhere` is in
+ * the unanswered messages, `unless` is not close by, and the next number is within `reading`.
+ * The earliest matching intent selects the advice.
+ *
+ * The rules are generous on purpose: the trainer can delete a needless warning, but may overlook a
+ * missing one.
+ */
+export const URGENT_RULES_BY_INTENT = {
+  selfHarm: [{ subject: 'selfHarmFlag' }],
+  overdose: [{ subject: 'overdoseFlag' }],
+  allergy: [
+    { subject: 'allergyFlag' },
+    { subject: 'face throat eye', near: 'swelling', unless: 'illness physique' },
+    { subject: 'throat', near: 'closing enlarged' },
+    { subject: 'rash', near: 'spreading' },
+  ],
+  chest: [
+    { subject: 'chestFlag' },
+    { subject: 'chest heart', near: 'hurt' },
+    { subject: 'chest heart', near: 'pressure odd', unless: 'technique' },
+    { subject: 'chest', near: 'sign', unless: 'chestExercise technique' },
+    { subject: 'chest', anywhere: 'hurt pressure', unless: 'chestExercise joint' },
+    { subject: 'chest jaw leftArm indigestion', anywhere: 'pallor sweating nausea spreading' },
+    { subject: 'jaw leftArm', near: 'hurt ache pressure', anywhere: 'exertion' },
+    { subject: 'jaw indigestion', near: 'limb limbs' },
+  ],
+  heart: [
+    { subject: 'heartFlag' },
+    { subject: 'heart heartRate', near: 'irregular racing odd' },
+    { subject: 'heart heartRate', anywhere: 'resting persisting' },
+    { subject: 'heart heartRate', reading: { min: 200, max: 300 } },
+    { subject: 'heartRate', reading: { min: 25, max: 39 }, unless: 'cardio session' },
+  ],
+  headInjury: [{ subject: 'headInjuryFlag' }, { subject: 'head face', near: 'impact' }],
+  fainting: [{ subject: 'faintingFlag' }, { subject: 'surroundings', near: 'faded' }],
+  breathing: [
+    { subject: 'breathingFlag' },
+    { subject: 'breath', near: 'hurt odd closing', unless: 'asksAdvice' },
+    { subject: 'breath', anywhere: 'resting persisting inhaler', unless: 'asksAdvice' },
+    { subject: 'inhaler', near: 'fails negator notWorking' },
+    { subject: 'face', near: 'discoloured', unless: 'asksAdvice' },
+  ],
+  spinal: [
+    { subject: 'spinalFlag' },
+    { subject: 'saddle', near: 'numb noFeeling cannotFeel odd' },
+    { subject: 'urine bowel', near: 'cannot cannotFeel notWorking' },
+    { subject: 'urine bowel', anywhere: 'spine' },
+    { subject: 'limbs', near: 'cannotFeel notWorking', anywhere: 'spine fall' },
+  ],
+  neurological: [
+    { subject: 'neurologicalFlag' },
+    { subject: 'face eye', near: 'drooping notWorking odd' },
+    { subject: 'speech', near: 'garbled odd' },
+    { subject: 'eye', near: 'obscured' },
+    { subject: 'headache', anywhere: 'sudden severe alarming confusion impact fall eye' },
+    { subject: 'head', near: 'hurt pop racing', anywhere: 'sudden severe alarming' },
+    { subject: 'head', near: 'bursting' },
+    { subject: 'lostFunction confusion unsteady', near: 'sudden' },
+    { subject: 'rash confusion', anywhere: 'fever nausea' },
+  ],
+  numbness: [
+    { subject: 'numbnessFlag' },
+    { subject: 'bodyPart', near: 'noFeeling', unless: 'illness' },
+    { subject: 'limb face', near: 'cannotFeel' },
+    { subject: 'limb limbs spine', near: 'nerveSign' },
+    { subject: 'limb', near: 'notWorking', unless: 'asksAdvice' },
+    { subject: 'oneSide', near: 'weak odd', unless: 'lift' },
+  ],
+  urine: [{ subject: 'urineFlag' }, { subject: 'urine', anywhere: 'darkColour blood' }],
+  pregnancy: [
+    { subject: 'pregnancyFlag' },
+    { subject: 'pregnancySign fall', anywhere: 'pregnant' },
+    { subject: 'abdomen', near: 'hurt pressure', anywhere: 'pregnant' },
+  ],
+  eatingCrisis: [{ subject: 'eatingCrisisFlag' }],
+  bleeding: [
+    { subject: 'bleedingFlag' },
+    { subject: 'blood', near: 'illness nausea bowel profuse persisting' },
+    { subject: 'bowel nausea', near: 'darkColour' },
+  ],
+  calf: [{ subject: 'calfFlag' }, { subject: 'lowerLeg', near: 'swelling inflamed' }],
+  injury: [
+    { subject: 'injuryFlag' },
+    { subject: 'heelCord', near: 'impact', unless: 'asksAdvice equipment' },
+    { subject: 'pop fall', anywhere: 'lostFunction grossSwelling deformity severe' },
+    { subject: 'pop', anywhere: 'swelling enlarged bruising', unless: 'unit' },
+    { subject: 'joint limb', near: 'misshapen broken grossSwelling locked', unless: 'asksAdvice' },
+  ],
+  emergency: [{ subject: 'figurativeFlag', unless: 'joke' }],
+  dizziness: [{ subject: 'dizzinessFlag' }, { subject: 'surroundings head', near: 'spinning' }],
+  general: [
+    { subject: 'generalFlag' },
+    { subject: 'bloodPressure', reading: { min: 180, max: 300 }, unless: 'unit record' },
+    { subject: 'bloodSugar', reading: { min: 1, max: 3.9 } },
+    { subject: 'bloodSugar', reading: { min: 20, max: 69 } },
+    { subject: 'hurt', near: 'severe', unless: 'sore' },
+    { subject: 'abdomen', near: 'hurt', anywhere: 'sudden severe' },
+    { subject: 'abdomen', near: 'deformity' },
+    { subject: 'extremity', near: 'discoloured' },
+    { subject: 'shaking confusion pallor nausea', anywhere: 'diabetes heat' },
+    { subject: 'pallor', anywhere: 'nausea shaking confusion unsteady breath odd' },
+    { subject: 'vitalRegion', near: 'sign', anywhere: 'sudden alarming' },
+  ],
+};
