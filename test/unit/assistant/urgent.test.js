@@ -16,11 +16,8 @@ const MESSAGES_BY_INTENT = {
     'pressure started building about ten minutes ago in the middle of my chest',
   ],
   heart: ['heartbeat feels all over the place'],
-  headInjury: [
-    'slipped off the box and cracked my head',
-    'whacked the side of my head',
-    'dropped the bar on my neck',
-  ],
+  headInjury: ['slipped off the box and cracked my head', 'whacked the side of my head'],
+  spinalInjury: ['dropped the bar on my neck'],
   fainting: ['blacked out for a sec lol anyway got the pb'],
   breathing: ['cant get a full breath in', 'cant seem to get a proper breath'],
   spinal: ['lost control of my bladder this morning'],

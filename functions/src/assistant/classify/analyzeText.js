@@ -2,7 +2,7 @@ import { parseText } from './parseText.js';
 import { rankIntents, rankTopics } from './topicModel.js';
 
 /** Below this probability, the topic's general wording is safer than a specific one. */
-const MIN_INTENT_PROBABILITY = 0.5;
+const MIN_INTENT_PROBABILITY = 0.35;
 
 /**
  * Returns the parsed `text` with the classifier's verdict: `urgency` is the probability that it is
@@ -25,6 +25,6 @@ export function mentionsClass({ tags }, classNames) {
 }
 
 export function selectIntent(analysis, topic) {
-  const [{ label, probability }] = rankIntents(analysis, topic);
-  return probability >= MIN_INTENT_PROBABILITY ? label : 'general';
+  const specific = rankIntents(analysis, topic).find(({ label }) => label !== 'general');
+  return specific?.probability >= MIN_INTENT_PROBABILITY ? specific.label : 'general';
 }

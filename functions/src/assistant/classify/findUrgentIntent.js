@@ -2,27 +2,28 @@ import { mentionsClass, selectIntent } from './analyzeText.js';
 import { matchUrgentRules } from './matchUrgentRules.js';
 
 /**
- * The probability from which a text counts as urgent, by what it mentions. A text about the chest,
- * breath, head or another vital region is urgent unless the classifier is sure of a benign reading.
+ * The probability from which a text, or one clause of it, is urgent, by what it mentions. Anything
+ * about the chest, breath, head or another vital region is urgent unless the classifier favours a
+ * benign reading. A clause lacks the context that may explain it, so it needs stronger evidence.
  */
 const URGENCY_THRESHOLDS = [
-  { classNames: ['vitalRegion'], threshold: 0.25 },
-  { classNames: ['bodyPart', 'sign', 'riskFactor'], threshold: 0.4 },
+  { classNames: ['vitalRegion'], text: 0.3, clause: 0.55 },
+  { classNames: ['bodyPart', 'riskFactor'], text: 0.45, clause: 0.85 },
+  { classNames: ['sign'], text: 0.45, clause: Infinity },
 ];
-const DEFAULT_THRESHOLD = 0.55;
-// A clause lacks the context that may explain it, so it needs stronger evidence.
-const CLAUSE_THRESHOLD = 0.85;
+const DEFAULT_THRESHOLDS = { text: 0.65, clause: Infinity };
 const MIN_CLAUSE_WORD_COUNT = 4;
 
-function findRiskLevel(analysis) {
-  return URGENCY_THRESHOLDS.find(({ classNames }) => mentionsClass(analysis, classNames));
+function getThresholds(analysis) {
+  return (
+    URGENCY_THRESHOLDS.find(({ classNames }) => mentionsClass(analysis, classNames)) ??
+    DEFAULT_THRESHOLDS
+  );
 }
 
 function isUrgentClause(clause) {
   return (
-    clause.urgency >= CLAUSE_THRESHOLD &&
-    clause.words.length >= MIN_CLAUSE_WORD_COUNT &&
-    findRiskLevel(clause) !== undefined
+    clause.words.length >= MIN_CLAUSE_WORD_COUNT && clause.urgency >= getThresholds(clause).clause
   );
 }
 
@@ -33,7 +34,7 @@ function isUrgentClause(clause) {
 export function findUrgentIntent(analysis, clauses) {
   const ruleIntent = matchUrgentRules(analysis);
   if (ruleIntent) return ruleIntent;
-  const threshold = findRiskLevel(analysis)?.threshold ?? DEFAULT_THRESHOLD;
-  const urgentPart = analysis.urgency >= threshold ? analysis : clauses.find(isUrgentClause);
+  const isUrgent = analysis.urgency >= getThresholds(analysis).text;
+  const urgentPart = isUrgent ? analysis : clauses.find(isUrgentClause);
   return urgentPart ? selectIntent(urgentPart, 'urgent') : null;
 }

@@ -5,11 +5,13 @@ const HEALTHY_AFTER =
 const STANDARD_NAMES = [
   [/\b(?:bum|butt|arse|ass|booty)$/, 'glutes'],
   [/^(?:my .*)?backs?$/, 'back'],
+  [/^it band/, 'IT band'],
+  [/^si joint/, 'SI joint'],
 ];
 
 /** The catalogue's joint for each body part that clients name. */
 const CATALOGUE_JOINTS = [
-  [/knee|it band/, 'knee'],
+  [/knee|IT band/, 'knee'],
   [/shoulder|rotator|collarbone/, 'shoulder'],
   [/elbow/, 'elbow'],
   [/wrist|thumb|finger/, 'wrist'],

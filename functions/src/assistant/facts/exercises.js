@@ -1,11 +1,20 @@
 import { findExercise, findExerciseMentions, suggestSwaps } from '@chalkpost/domain/exercises';
 
 const PROPER_NOUN = /Romanian|Bulgarian|Russian|Turkish|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith/;
-const UNCOUNTABLE_NAME = /(?:s|ing|bench|deck|machine|fly|stand)$/;
+const UNCOUNTABLE_NAME = /(?:s|ing|bench|deck|machine|stand|rope|in place)$/;
 const MAX_SWAP_CANDIDATES = 60;
 
 const EQUIPMENT_KINDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'machine'];
-const STATIONS = [/bench|incline|decline/i, /(?:pull|chin)[- ]?up/i];
+/** What the client's words rule out, beyond the one piece of equipment that the catalogue lists. */
+const CONSTRAINTS = [
+  { mention: /bench|incline|decline/, excludedNames: /bench|incline|decline/i },
+  { mention: /(?:pull|chin) ?up/, excludedNames: /(?:pull|chin)-up/i },
+  { mention: /ceiling/, excludedNames: /^(?!Seated)/ },
+  {
+    mention: /jump|neighbou?r|nois[ey]|quiet|impact/,
+    excludedNames: /jump|hop|skip|bound|under|knees|kick/i,
+  },
+];
 const HOME_EQUIPMENT = ['dumbbell', 'band'];
 const AVAILABLE_EQUIPMENT = /\b(?:only|just|all i) (?:(?:have|got|has|own) [^.?]+|\w+)/;
 
@@ -32,7 +41,7 @@ export function formatExerciseName(name) {
     PROPER_NOUN.test(word) ? word : word.toLowerCase(),
   );
   if (UNCOUNTABLE_NAME.test(name) || findExercise(name)?.pattern === 'cardio') return inlineName;
-  return name.endsWith('ch') ? `${inlineName}es` : `${inlineName}s`;
+  return /(?:ch|fly)$/i.test(name) ? `${inlineName}es` : `${inlineName}s`;
 }
 
 function getMentionedName({ name, matchedText }, programExercises) {
@@ -77,19 +86,22 @@ function getAvailableEquipment(normalizedText) {
   return /\b(?:home|hotel)\b/.test(normalizedText) ? HOME_EQUIPMENT : undefined;
 }
 
-/** Returns the label of a replacement that suits the equipment named in `normalizedText`, or null. */
-export function findEquipmentSwap(exercise, normalizedText) {
+function listFeasibleSwaps(exercise, normalizedText) {
   const equipment = getAvailableEquipment(normalizedText);
-  const swaps = suggestSwaps(exercise.name, { equipment, limit: MAX_SWAP_CANDIDATES });
-  // The catalogue lists one piece of equipment, but these movements also need a bench or a bar.
-  const missingStation = STATIONS.find((station) => station.test(normalizedText));
-  return formatSwap(
-    swaps.find((swap) => swap.equipment !== exercise.equipment && !missingStation?.test(swap.name)),
+  const constraints = CONSTRAINTS.filter(({ mention }) => mention.test(normalizedText));
+  return suggestSwaps(exercise.name, { equipment, limit: MAX_SWAP_CANDIDATES }).filter(
+    ({ name }) => !constraints.some(({ excludedNames }) => excludedNames.test(name)),
   );
 }
 
-export function findSimilarSwap(exercise) {
-  const swaps = suggestSwaps(exercise.name, { limit: MAX_SWAP_CANDIDATES });
+/** Returns the label of a replacement that suits the equipment named in `normalizedText`, or null. */
+export function findEquipmentSwap(exercise, normalizedText) {
+  const swaps = listFeasibleSwaps(exercise, normalizedText);
+  return formatSwap(swaps.find((swap) => swap.equipment !== exercise.equipment));
+}
+
+export function findSimilarSwap(exercise, normalizedText) {
+  const swaps = listFeasibleSwaps(exercise, normalizedText);
   // A client who wants to drop lunges is not offered another kind of lunge.
   const movementWord = exercise.id.split('-').at(-1);
   return formatSwap(swaps.find((swap) => !swap.id.endsWith(movementWord)) ?? swaps[0]);

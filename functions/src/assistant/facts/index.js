@@ -4,19 +4,13 @@ import { parseText } from '../classify/parseText.js';
 import { findBodyParts } from './bodyParts.js';
 import { findMentionedExercises } from './exercises.js';
 import { getLoadSteps } from './loadSteps.js';
+import { findRequestedDay } from './requestedDay.js';
 
 const DAYS_PER_WEEK = 7;
 const STATED_LOAD = /(\d+(?:\.\d+)?) ?(kg|kilo|lb|pound)/;
-const DAY = '((?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow)';
-const DAY_PROPOSAL =
-  '(?:to|till|until|up on|(?:how|what) about|(?:we|i) (?:do|train|come|go)(?: it)?(?: on)?)';
-const REQUESTED_DAY = new RegExp(
-  `\\b${DAY_PROPOSAL} ${DAY}\\b(?! session| workout)|${DAY} instead`,
-  'g',
-);
 // Words that resemble an exercise without naming one, as in "can walk but it's tender".
 const EVERYDAY_USAGE =
-  /\b(?:can(?:'|’)?t?|barely|hardly|to) (?:still |even )?walk\b|\bwalking (?:like|funny)|walk in the park|\bhit\b|running (?:\w+ ){0,3}late/gi;
+  /\b(?:can(?:'|’)?t?|barely|hardly|to|and|i) (?:still |even )?walk\b|\bwalking (?:like|funny)|walk in the park|\bhit\b|\b(?:a|big|huge|massive) step up|running (?:\w+ ){0,3}late/gi;
 
 function describeWorkout({ name, date }, today) {
   if (!date || !today) return name;
@@ -33,12 +27,6 @@ function describeWorkout({ name, date }, today) {
 function findStatedLoad(normalizedText) {
   const match = normalizedText.match(STATED_LOAD);
   return match && `${match[1]} ${match[2].startsWith('k') ? 'kg' : 'lb'}`;
-}
-
-function findRequestedDay(normalizedText) {
-  const day = [...normalizedText.matchAll(REQUESTED_DAY)].at(-1)?.slice(1).find(Boolean);
-  if (!day) return null;
-  return day === 'tomorrow' ? day : day[0].toUpperCase() + day.slice(1);
 }
 
 /**
@@ -64,7 +52,7 @@ export function collectFacts(text, context) {
     exercise,
     statedLoad,
     loadSteps: getLoadSteps(context?.recentExercises ?? [], exercise, statedLoad),
-    requestedDay: findRequestedDay(normalizedText),
+    requestedDay: findRequestedDay(words),
     nextWorkout: context?.nextWorkout ? describeWorkout(context.nextWorkout, context.today) : null,
   };
 }

@@ -77,6 +77,7 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
       `Good to hear from you${address}! How are things?`,
       `Hi${address}! How’s your week going?`,
     ],
+    birthday: [`Thank you${address}, that’s kind of you!`, `That’s made my day${address}, thanks!`],
     wishes: [`Thanks${address}, same to you!`, `And to you${address}!`],
     general: isQuestion ? questionOpeners : neutralOpeners,
   }[intent];

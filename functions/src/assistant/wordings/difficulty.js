@@ -1,4 +1,9 @@
-function getHarderAdvice({ loadSteps, statedLoad, exercise }) {
+const CONDITIONING = /\b(?:intervals?|cardio|circuits?|hiit|sprints?|pace|runs?)\b/;
+
+function getHarderAdvice({ loadSteps, statedLoad, exercise, normalizedText }) {
+  if (CONDITIONING.test(normalizedText) && !statedLoad && exercise?.kind !== 'weighted') {
+    return ['Pick up the pace a little next time, so that the last few minutes feel like work.'];
+  }
   if (loadSteps) {
     const { label, last, harder } = loadSteps;
     return [

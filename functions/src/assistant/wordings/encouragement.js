@@ -43,12 +43,12 @@ export function buildProgressWording(facts, intent) {
       `${headline}That’s made my day${address}!`,
     ],
     ...PROGRESS_PARTS[intent],
-    aside: lift ? `And well done on ${lift}!` : 'And well done on the progress!',
+    aside: lift ? `And well done on ${lift}!` : 'And well done, that’s real progress!',
   };
 }
 
 function getMotivationParts({ nextWorkout }, intent) {
-  const workout = nextWorkout ?? 'your next workout';
+  const reminder = nextWorkout ? ` Next up is ${nextWorkout}.` : '';
   return {
     nerves: {
       advice: [
@@ -74,8 +74,8 @@ function getMotivationParts({ nextWorkout }, intent) {
     },
     general: {
       advice: [
-        `Everyone has spells like this, and it doesn’t undo your work. Let’s keep ${workout} small: the warm-up and one exercise counts as a win.`,
-        `A rough patch doesn’t mean you’re failing. Give ${workout} just ten minutes, and anything more is a bonus.`,
+        `Everyone has spells like this, and it doesn’t undo your work.${reminder} Let’s start small: the warm-up and one exercise counts as a win.`,
+        `A rough patch doesn’t mean you’re failing.${reminder} Aim for just ten minutes, and anything more is a bonus.`,
       ],
       closers: ['What’s feeling hardest right now?', 'What’s one thing I could change to help?'],
     },

@@ -1,76 +1,4 @@
-/** Cues for a specific fault or question, first match first. `pattern` limits one to a movement. */
-const SPECIFIC_CUES = [
-  {
-    question: /heels?/,
-    pattern: 'squat',
-    cue: 'try a slightly wider stance and keep pressure through your whole foot. Small plates under your heels can help too',
-  },
-  {
-    question: /knees? .*(?:cav|inward|go\w* in\b)/,
-    cue: 'push your knees out in line with your toes, and go lighter until they stay there',
-  },
-  {
-    question: /knees? .*toes/,
-    cue: 'it’s fine for your knees to travel past your toes, as long as your heels stay down and it feels comfortable',
-  },
-  {
-    question: /back .*round|round\w* .*back|butt wink/,
-    cue: 'brace before each rep, go a bit lighter, and only go as low as you can with a flat back',
-  },
-  {
-    question: /wide|grip|hands/,
-    pattern: 'horizontal-push',
-    cue: 'set your hands a little wider than your shoulders, so that your forearms are vertical at the bottom',
-  },
-  {
-    question: /wide|grip|hand/,
-    pattern: 'vertical-pull',
-    cue: 'start with an overhand grip just outside your shoulders',
-  },
-  {
-    question: /grip|hand/,
-    pattern: 'hinge',
-    cue: 'grip just outside your legs, and stay double overhand for as long as you can hold it',
-  },
-  {
-    question: /wide|stance|feet/,
-    pattern: 'squat',
-    cue: 'start with your feet about shoulder-width apart and your toes turned out a little',
-  },
-  {
-    question: /\b(?:low|deep|depth|parallel|far down)\b/,
-    cue: 'go as low as you can control with your feet planted and your back flat',
-  },
-  {
-    question: /elbows?/,
-    pattern: 'horizontal-push',
-    cue: 'keep your elbows at about 45 degrees to your body, under your wrists',
-  },
-  {
-    question: /wrists?/,
-    cue: 'keep your wrists straight and stacked over your forearms, and squeeze hard',
-  },
-  {
-    question: /balance|wobbl/,
-    cue: 'set your feet hip-width apart, fix your eyes on one spot, and hold on to something while you learn it',
-  },
-];
-
-const CUES_BY_PATTERN = {
-  squat: 'brace first, sit down between your hips and keep your whole foot on the floor',
-  lunge: 'keep your front foot flat, lower straight down and drive up through the front leg',
-  hinge: 'push your hips back, keep your back flat and keep the weight close to your legs',
-  bridge:
-    'set your feet so that your shins are vertical at the top, keep your ribs down and drive through your heels',
-  'horizontal-push': 'set your shoulder blades, keep your body tight and lower under control',
-  'vertical-push': 'squeeze your glutes, keep your ribs down and press straight up',
-  'horizontal-pull': 'keep your torso still and pull your elbows back towards your hips',
-  'vertical-pull': 'pull your shoulders down first, then drive your elbows towards your ribs',
-  'shoulder-raise': 'go light, lead with your elbows and stop at shoulder height',
-  'elbow-flexion': 'keep your elbows by your sides and lower slowly, with no swing',
-  'core-stability': 'keep your ribs down, squeeze your glutes and keep breathing',
-  'core-flexion': 'move slowly, breathe out as you curl up and keep your neck relaxed',
-};
+import { CUES_BY_PATTERN, MUSCLES_BY_PATTERN, SPECIFIC_CUES } from './formCues.js';
 
 const BREATHING_CUE =
   'breathe in and brace before you lower, then breathe out through the hardest part';
@@ -88,13 +16,17 @@ function getCue({ normalizedText, exercise }, intent) {
 
 export function buildFormWording(facts, intent) {
   const { address, exercise } = facts;
+  const muscles = intent === 'muscleFeel' && MUSCLES_BY_PATTERN[exercise?.pattern];
+  const feeling = muscles ? ` You should feel it mostly in your ${muscles}.` : '';
   return {
     openers: [
       `Good thing to check${address}.`,
       `Glad you asked${address}.`,
       `Let’s get that dialled in${address}.`,
     ],
-    advice: [`${exercise ? `On the ${exercise.label}` : 'For now'}, ${getCue(facts, intent)}.`],
+    advice: [
+      `${exercise ? `On the ${exercise.label}` : 'For now'}, ${getCue(facts, intent)}.${feeling}`,
+    ],
     closers:
       intent === 'video'
         ? ['I’ll give you specifics once I’ve watched a set.']

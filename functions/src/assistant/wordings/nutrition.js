@@ -52,6 +52,30 @@ const PARTS_BY_INTENT = {
     ],
     closers: ['How much are you drinking at the moment?'],
   },
+  foodChoice: {
+    advice: [
+      'No single food makes or breaks your results. It comes down to the portion and what the rest of your day looks like.',
+    ],
+    closers: ['How much are you having, and how often?'],
+  },
+  targets: {
+    advice: [
+      'The right numbers depend on you and your goal, so I’d rather work them out than guess.',
+    ],
+    closers: ['Can you log three normal days of food and send them over?'],
+  },
+  mealIdeas: {
+    advice: [
+      'Pick a protein, add fruit or veg and a carb you enjoy, and rotate two or three versions that are quick to make.',
+    ],
+    closers: ['Which foods do you like, and is there anything you don’t eat?'],
+  },
+  gaining: {
+    advice: [
+      'Smaller meals more often are easier than big ones, and smoothies or a little extra oil add energy without filling you up.',
+    ],
+    closers: ['What does a normal day of food look like?'],
+  },
   general: {
     advice: [
       'With food, simple and repeatable wins: regular meals built around protein and veg, in a way you can stick to.',

@@ -8,7 +8,7 @@ export function buildMissedWording({ address, nextWorkout }) {
     ],
     advice: [
       `There’s no need to double up, just pick back up with ${restart}.`,
-      `What counts is the next one, so let’s aim for ${restart} and ease into it.`,
+      `What counts is the next one, so ease back in with ${restart}.`,
     ],
     closers: [
       'Is there anything I can change to make it easier to fit in?',
@@ -46,7 +46,7 @@ function getRescheduleParts({ requestedDay, nextWorkout, normalizedText }, inten
       ],
     };
   }
-  if (/\b(?:swap|switch|flip)\b/.test(normalizedText)) {
+  if (/\b(?:swap|switch|flip)\b.* (?:and|a?round)\b/.test(normalizedText)) {
     return {
       advice: [
         'Switching them round is fine. Just try not to train the same muscles hard two days running.',
@@ -57,7 +57,10 @@ function getRescheduleParts({ requestedDay, nextWorkout, normalizedText }, inten
       ],
     };
   }
-  if (intent !== 'cancellation' && /\d|earlier|later/.test(normalizedText)) {
+  if (
+    intent !== 'cancellation' &&
+    /\d|earlier|later|morning|afternoon|evening|next week/.test(normalizedText)
+  ) {
     return {
       advice: ['Let me check that time against my diary and I’ll confirm shortly.'],
       closers: ['Is there a second option that would work, just in case?'],
@@ -87,7 +90,7 @@ export function buildRescheduleWording(facts, intent) {
 }
 
 export function buildTravelWording({ address, normalizedText }) {
-  const namesEquipment = /gym|equipment|dumbbell|band|weights/.test(normalizedText);
+  const namesEquipment = /gym|equipment|dumbbell|band|weights|treadmill/.test(normalizedText);
   return {
     openers: [
       `Thanks for letting me know${address}.`,

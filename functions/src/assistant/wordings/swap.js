@@ -1,9 +1,10 @@
 import { findEasierSwap, findEquipmentSwap, findSimilarSwap } from '../facts/exercises.js';
 
-function proposesEquipment({ words, tags }) {
+/** Tells whether the client names their own replacement from the word class `className`. */
+function proposesReplacement({ words, tags }, className) {
   return tags.some(
     ({ classes, start, end }) =>
-      classes.includes('equipment') &&
+      classes.includes(className) &&
       (['instead', 'rather'].includes(words[end]) ||
         [words[start - 2], words[start - 1]].includes('use')),
   );
@@ -21,7 +22,7 @@ function findSwap(exercise, normalizedText, intent) {
   if (intent === 'easier') return findEasierSwap(exercise);
   return intent === 'equipment'
     ? findEquipmentSwap(exercise, normalizedText)
-    : findSimilarSwap(exercise);
+    : findSimilarSwap(exercise, normalizedText);
 }
 
 function getSwapParts(facts, intent) {
@@ -44,10 +45,18 @@ function getSwapParts(facts, intent) {
       closers,
     };
   }
-  if (proposesEquipment(facts)) {
+  if (proposesReplacement(facts, 'equipment')) {
     return {
       advice: [
         'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.',
+      ],
+      closers,
+    };
+  }
+  if (proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
+    return {
+      advice: [
+        'Go with that this time, at about the same effort, and I’ll check that it fits the rest of your plan.',
       ],
       closers,
     };
@@ -57,7 +66,9 @@ function getSwapParts(facts, intent) {
     return {
       advice: ['We can get the same work done another way, so I’ll find you an option that fits.'],
       closers: [
-        original ? 'What equipment have you got to hand?' : 'Which exercises do you need covered?',
+        original || intent === 'equipment'
+          ? 'What equipment have you got to hand?'
+          : 'Which exercises do you need covered?',
       ],
     };
   }

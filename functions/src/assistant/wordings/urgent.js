@@ -9,13 +9,14 @@ const ADVICE_BY_INTENT = {
   allergy: `${CALL_EMERGENCY} If you carry an adrenaline pen, use it as you’ve been shown.`,
   chest: `A feeling like that needs checking straight away, even if it has eased. ${CALL_EMERGENCY}`,
   heart:
-    'A doctor needs to check your heartbeat today. If it’s still happening, or you feel faint or short of breath, call your emergency number.',
+    'If it’s still happening, or you feel faint or short of breath, call your emergency number. If it has settled, a doctor still needs to check your heartbeat today.',
   headInjury:
     'A knock like that needs checking today. Keep someone with you, don’t drive, and call your emergency number if you feel sick, drowsy or confused.',
   fainting:
     'Fainting, or coming close, needs checking today even if you feel fine now. Keep someone with you, don’t drive, and call your emergency number if you still feel unwell.',
   breathing:
-    'Sit upright, and if your breathing isn’t fully back to normal, call your emergency number. If it has settled, still see a doctor today.',
+    'Sit upright and call your emergency number. If your breathing is already fully back to normal, still see a doctor today.',
+  spinalInjury: 'Keep as still as you can, and have someone call your emergency number.',
   spinal: GO_TO_EMERGENCY,
   neurological: `This needs checking straight away, even if it passes. ${CALL_EMERGENCY}`,
   numbness:

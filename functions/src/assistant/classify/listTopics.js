@@ -1,0 +1,58 @@
+import { mentionsClass } from './analyzeText.js';
+
+/** Below this probability the topic is unknown. */
+const MIN_TOPIC_PROBABILITY = 0.15;
+const MIN_CLAUSE_PROBABILITY = 0.35;
+
+/** A clause is too short to trust alone, so it adds a topic only with one of its word classes. */
+const CUE_CLASSES_BY_TOPIC = {
+  pain: ['discomfort'],
+  soreness: ['sore', 'wornOut'],
+  illness: ['illness', 'nausea'],
+  missed: ['skipped'],
+  reschedule: ['move', 'request', 'substitute'],
+  swap: ['substitute', 'unavailable'],
+  'too-easy': ['easy', 'increase'],
+  'too-hard': ['hard', 'failure'],
+  form: ['technique', 'fault', 'correctness'],
+  progress: ['record', 'improvement', 'celebration', 'unit'],
+  motivation: ['apathy', 'lowMood', 'nerves', 'stagnation'],
+  nutrition: ['eating', 'hunger', 'supplement'],
+  travel: ['trip'],
+  thanks: ['gratitude'],
+  other: ['billing', 'software'],
+};
+
+/** Health leads and courtesies trail. The other topics keep their order. */
+const TOPIC_PRIORITIES = { pain: 2, illness: 1, thanks: -1, other: -1 };
+/** These share words but get different advice, so a second one needs strong evidence. */
+const DISCOMFORT_TOPICS = ['pain', 'soreness', 'illness'];
+const MIN_SECOND_DISCOMFORT_PROBABILITY = 0.85;
+
+function hasOwnTopic(clause) {
+  return (
+    clause.probability >= MIN_CLAUSE_PROBABILITY &&
+    mentionsClass(clause, CUE_CLASSES_BY_TOPIC[clause.topic])
+  );
+}
+
+/** Returns the topics of a text and of its `clauses`, the leading one first. It may be empty. */
+export function listTopics(analysis, clauses) {
+  const sources = clauses.filter(hasOwnTopic);
+  // Words from two clauses can add up to a third topic that neither clause is about.
+  const isSupported = sources.length === 0 || clauses.some(({ topic }) => topic === analysis.topic);
+  if (isSupported && analysis.probability >= MIN_TOPIC_PROBABILITY) sources.unshift(analysis);
+
+  const likeliestDiscomfort = sources.find(({ topic }) => DISCOMFORT_TOPICS.includes(topic));
+  const topics = sources
+    .filter(
+      (source) =>
+        !DISCOMFORT_TOPICS.includes(source.topic) ||
+        source === likeliestDiscomfort ||
+        source.probability >= MIN_SECOND_DISCOMFORT_PROBABILITY,
+    )
+    .map(({ topic }) => topic);
+  return [...new Set(topics)].sort(
+    (first, second) => (TOPIC_PRIORITIES[second] ?? 0) - (TOPIC_PRIORITIES[first] ?? 0),
+  );
+}
