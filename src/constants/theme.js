@@ -48,10 +48,18 @@ export const PALETTES = {
 export const SPACING = { none: 0, xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 };
 
+/** Gives a row with no background of its own room for its hover tint and focus ring. */
+export const ROW_HIGHLIGHT = {
+  marginHorizontal: -SPACING.sm,
+  paddingHorizontal: SPACING.sm,
+  borderRadius: RADIUS.control,
+};
+
 export const SIZES = {
   touchTarget: 44,
   button: 48,
   wideButton: 280,
+  dialog: 420,
   form: 480,
   content: 760,
   wideContent: 1200,

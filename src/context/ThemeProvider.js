@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import Icon from '../components/common/Icon';
+import SystemTheme from '../components/common/SystemTheme';
 import { createPaperTheme } from '../config/libraryThemes';
 import { PALETTES } from '../constants/theme';
 import { ThemeContext } from './ThemeContext';
@@ -38,7 +38,7 @@ export default function ThemeProvider({ appearance, children }) {
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <SystemTheme />
         {children}
       </PaperProvider>
     </ThemeContext>

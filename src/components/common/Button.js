@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { getTint, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
+import { useDisabledProps } from './focus';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -31,14 +32,16 @@ export default function Button({
 }) {
   const { colors } = useTheme();
   const { labelTone, backgroundColor } = getAppearance(colors, { variant, tone, disabled });
+  const isInactive = disabled || isLoading;
+  const disabledProps = useDisabledProps(isInactive);
 
   return (
     <Touchable
-      onPress={() => onPress()}
-      disabled={disabled || isLoading}
+      onPress={() => !isInactive && onPress()}
       isDimmed={false}
       aria-busy={isLoading}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+      {...disabledProps}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[labelTone]} aria-hidden />}

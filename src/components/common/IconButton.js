@@ -1,5 +1,6 @@
 import { RADIUS, SIZES } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useDisabledProps } from './focus';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -10,16 +11,20 @@ export default function IconButton({
   onPress,
   variant = 'surface',
   tone = 'primary',
+  disabled = false,
   style,
   ...touchableProps
 }) {
   const styles = useStyles();
-  const shownVariant = touchableProps.disabled && variant === 'filled' ? 'surface' : variant;
+  const disabledProps = useDisabledProps(disabled);
+  const shownVariant = disabled && variant === 'filled' ? 'surface' : variant;
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => !disabled && onPress()}
+      isDimmed={disabled}
       style={[styles.button, styles[shownVariant], style]}
+      {...disabledProps}
       {...touchableProps}
     >
       <Icon name={icon} size={22} tone={shownVariant === 'filled' ? 'onFill' : tone} />

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_HIGHLIGHT, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: 52,
     paddingVertical: SPACING.xs,
+    ...ROW_HIGHLIGHT,
   },
 });

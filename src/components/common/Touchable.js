@@ -1,4 +1,5 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { moveFocusInGroup } from './focus';
 
 /** The base of every custom control: a role, a pressed state and keyboard activation. */
 export default function Touchable({
@@ -9,8 +10,9 @@ export default function Touchable({
   style,
   ...pressableProps
 }) {
-  // react-native-web handles Space only for the button role.
   function handleKeyDown(event) {
+    moveFocusInGroup(event);
+    // react-native-web handles Space only for the button role.
     if (event.key !== ' ' || role === 'button' || disabled) return;
     event.preventDefault();
     onPress(event);

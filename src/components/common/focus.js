@@ -7,3 +7,11 @@ export function moveFocus(element) {
 
 /** A native Modal returns the screen reader's cursor by itself. */
 export function useFocusRestoration() {}
+
+/** A phone moves the focus for a hardware keyboard's arrow keys by itself. */
+export function moveFocusInGroup() {}
+
+/** A disabled native control keeps the screen reader's cursor. */
+export function useDisabledProps(disabled) {
+  return { disabled };
+}

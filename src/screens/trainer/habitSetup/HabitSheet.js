@@ -46,7 +46,13 @@ export default function HabitSheet({ linkId, habit, otherHabits, onClose }) {
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <FormField control={control} name="name" label="Habit name" enterKeyHint="done" />
+      <FormField
+        control={control}
+        name="name"
+        label="Habit name"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
       <FormChips control={control} name="frequency" label="Frequency" options={FREQUENCY_OPTIONS} />
       {suggestions.length > 0 && (
         <Column gap="xs">
