@@ -9,12 +9,12 @@ const MAX_ASIDE_COUNT = 2;
 /** For a leading topic, the topics whose advice would repeat or contradict its own. */
 const SUPERSEDED_TOPICS = {
   pain: ['swap', 'too-easy', 'too-hard', 'form'],
-  soreness: ['thanks'],
+  soreness: ['form', 'thanks'],
   illness: ['soreness', 'too-easy', 'too-hard', 'motivation', 'nutrition'],
-  missed: ['travel'],
+  missed: ['travel', 'too-hard'],
   reschedule: ['missed'],
-  swap: ['too-hard'],
-  travel: ['swap', 'too-easy'],
+  swap: ['too-hard', 'form'],
+  travel: ['swap'],
   'too-easy': ['too-hard', 'progress', 'motivation'],
   'too-hard': ['too-easy', 'progress'],
 };

@@ -119,6 +119,29 @@ describe('a draft about the schedule', () => {
   it('answers with the requested day, not the missed one', async () => {
     assert.match(await getDraft('forgot about tuesday, can we do friday?'), /Friday/);
   });
+
+  it('does not propose the day that the client wants to leave', async () => {
+    assert.doesNotMatch(await getDraft('cant do thursday, can we rearrange?'), /Thursday/);
+  });
+});
+
+describe('a draft about an exercise', () => {
+  it('accepts the replacement that the client proposes', async () => {
+    assert.match(await getDraft('can i do front squats instead'), /Go with that/);
+  });
+
+  it('offers no jumping to a client who must keep quiet', async () => {
+    const draft = await getDraft('need an alternative to burpees, the neighbours complained');
+    assert.match(draft, /Swap the burpees for marching in place/);
+  });
+
+  it('says where the movement should be felt', async () => {
+    assert.match(await getDraft('where should i feel rdls'), /hamstrings and glutes/);
+  });
+
+  it('quotes no lift when the cardio is too easy', async () => {
+    assert.doesNotMatch(await getDraft('the intervals are too easy'), /kg/);
+  });
 });
 
 describe('any draft', () => {

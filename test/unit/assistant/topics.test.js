@@ -54,6 +54,14 @@ describe('classifyText', () => {
     assert.deepEqual(listTopics('new pb! elbow is throbbing though'), ['pain', 'progress']);
   });
 
+  it('ranks illness above the request that it causes', () => {
+    assert.deepEqual(listTopics('could we rebook? ive got the flu'), ['illness', 'reschedule']);
+  });
+
+  it('adds no topic for a figure of speech', () => {
+    assert.deepEqual(listTopics('new squat pb, it was smooth as butter'), ['progress']);
+  });
+
   it('leaves out a negated symptom', () => {
     assert.deepEqual(listTopics('no pain just the usual muscle soreness'), ['soreness']);
   });

@@ -3,6 +3,8 @@ import { rankIntents, rankTopics } from './topicModel.js';
 
 /** Below this probability, the topic's general wording is safer than a specific one. */
 const MIN_INTENT_PROBABILITY = 0.35;
+/** Each of these intents is selected outright by the word class of the same name. */
+const KEYWORD_INTENTS = ['alcohol', 'billing', 'hunger', 'muscleFeel', 'protein', 'supplements'];
 
 /**
  * Returns the parsed `text` with the classifier's verdict: `urgency` is the probability that it is
@@ -24,7 +26,13 @@ export function mentionsClass({ tags }, classNames) {
   );
 }
 
+/** Returns the intent, which selects a wording, that fits `analysis` best within `topic`. */
 export function selectIntent(analysis, topic) {
-  const specific = rankIntents(analysis, topic).find(({ label }) => label !== 'general');
+  const ranking = rankIntents(analysis, topic);
+  const named = ranking.find(
+    ({ label }) => KEYWORD_INTENTS.includes(label) && mentionsClass(analysis, [label]),
+  );
+  if (named) return named.label;
+  const specific = ranking.find(({ label }) => label !== 'general');
   return specific?.probability >= MIN_INTENT_PROBABILITY ? specific.label : 'general';
 }

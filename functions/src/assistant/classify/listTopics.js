@@ -2,11 +2,12 @@ import { mentionsClass } from './analyzeText.js';
 
 /** Below this probability the topic is unknown. */
 const MIN_TOPIC_PROBABILITY = 0.15;
-const MIN_CLAUSE_PROBABILITY = 0.35;
+const MIN_CLAUSE_PROBABILITY = 0.5;
+const MIN_DISCOMFORT_CLAUSE_PROBABILITY = 0.35;
 
 /** A clause is too short to trust alone, so it adds a topic only with one of its word classes. */
 const CUE_CLASSES_BY_TOPIC = {
-  pain: ['discomfort'],
+  pain: ['discomfort', 'swelling'],
   soreness: ['sore', 'wornOut'],
   illness: ['illness', 'nausea'],
   missed: ['skipped'],
@@ -17,7 +18,7 @@ const CUE_CLASSES_BY_TOPIC = {
   form: ['technique', 'fault', 'correctness'],
   progress: ['record', 'improvement', 'celebration', 'unit'],
   motivation: ['apathy', 'lowMood', 'nerves', 'stagnation'],
-  nutrition: ['eating', 'hunger', 'supplement'],
+  nutrition: ['eating', 'hunger', 'supplements'],
   travel: ['trip'],
   thanks: ['gratitude'],
   other: ['billing', 'software'],
@@ -30,8 +31,11 @@ const DISCOMFORT_TOPICS = ['pain', 'soreness', 'illness'];
 const MIN_SECOND_DISCOMFORT_PROBABILITY = 0.85;
 
 function hasOwnTopic(clause) {
+  const minProbability = DISCOMFORT_TOPICS.includes(clause.topic)
+    ? MIN_DISCOMFORT_CLAUSE_PROBABILITY
+    : MIN_CLAUSE_PROBABILITY;
   return (
-    clause.probability >= MIN_CLAUSE_PROBABILITY &&
+    clause.probability >= minProbability &&
     mentionsClass(clause, CUE_CLASSES_BY_TOPIC[clause.topic])
   );
 }

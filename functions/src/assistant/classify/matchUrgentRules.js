@@ -4,6 +4,9 @@ const MAX_WORD_DISTANCE = 8;
 // In "my hand, its gone dead" the words after the comma still describe the hand.
 const CLAUSE_BOUNDARY =
   /(?:[.,?]|\bbut) (?!(?:and |but |now |then )*(?:its?|they|theyre|feels?|felt|like|all|gone|keeps|wont|no)\b)/;
+// "Fever for 40 hours" is not a temperature.
+const NUMBER_WITH_UNIT =
+  /(?<value>\d+(?:\.\d+)?) ?(?<otherUnit>(?:k|g|kg|lb|gram|min|minute|hour|day|week|point|[ap]m)s?\b)?/;
 
 const RULES = Object.entries(URGENT_RULES_BY_INTENT).flatMap(([intent, rules]) =>
   rules.map((rule) => ({ intent, ...rule })),
@@ -27,9 +30,13 @@ function listNeighbours(tag, { tags, words }) {
 }
 
 function isFollowedByReading({ end }, words, { min, max }) {
-  const numbers = words.slice(end, end + MAX_WORD_DISTANCE).map(Number);
-  const reading = numbers.find(Number.isFinite);
-  return reading >= min && reading <= max;
+  const match = words
+    .slice(end, end + MAX_WORD_DISTANCE)
+    .join(' ')
+    .match(NUMBER_WITH_UNIT);
+  if (!match || match.groups.otherUnit) return false;
+  const value = Number(match.groups.value);
+  return value >= min && value <= max;
 }
 
 function meetsConditions(tag, { near, unless, reading }, text) {

@@ -18,7 +18,9 @@ function listTypos(word) {
     const [prefix, letter, suffix] = [word.slice(0, index), word[index], word.slice(index + 1)];
     typos.push(prefix + letter + letter + suffix);
     typos.push(prefix + suffix.slice(0, 1) + letter + suffix.slice(1));
-    if (word.length >= MIN_LENGTH_FOR_DELETION) typos.push(prefix + suffix);
+    // "Inhaler" without its last letter is another word, whereas "breathin" is not.
+    const isDeletable = word.length >= MIN_LENGTH_FOR_DELETION && (suffix !== '' || letter === 'g');
+    if (isDeletable) typos.push(prefix + suffix);
   }
   return typos.filter((typo) => !PROTECTED_WORDS.has(typo) && !TYPO_TOLERANT_WORDS.includes(typo));
 }

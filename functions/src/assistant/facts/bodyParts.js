@@ -4,7 +4,7 @@ const HEALTHY_AFTER =
 
 const STANDARD_NAMES = [
   [/\b(?:bum|butt|arse|ass|booty)$/, 'glutes'],
-  [/^(?:my .*)?backs?$/, 'back'],
+  [/^(?:.*my .*)?back(?:s| out)?$/, 'back'],
   [/^it band/, 'IT band'],
   [/^si joint/, 'SI joint'],
 ];

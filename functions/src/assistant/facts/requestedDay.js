@@ -1,4 +1,4 @@
-const DAY = /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow)$/;
+const DAY = /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|today|tomorrow)$/;
 // The words around a day that the client wants to move away from.
 const REJECTION_BEFORE =
   /\b(?:of|than|from|not|move|cancel|\w+(?:book|schedule|arrange)|(?:cant|wont) \w+(?: it)?)$/;
@@ -7,7 +7,8 @@ const PROPOSAL_BEFORE =
 const PROPOSAL_AFTER = /^(?:instead|any good|work|ok|possible|suit|rather)\b/;
 
 function isProposedDay(word, index, words) {
-  if (!DAY.test(word)) return false;
+  // A run of days is a new weekly schedule, not a move to the first of them.
+  if (!DAY.test(word) || DAY.test(words[index + 1])) return false;
   const before = words.slice(Math.max(0, index - 3), index).join(' ');
   const after = words.slice(index + 1, index + 3).join(' ');
   return (
@@ -19,5 +20,5 @@ function isProposedDay(word, index, words) {
 export function findRequestedDay(words) {
   const day = words.findLast(isProposedDay);
   if (!day) return null;
-  return day === 'tomorrow' ? day : day[0].toUpperCase() + day.slice(1);
+  return ['today', 'tomorrow'].includes(day) ? day : day[0].toUpperCase() + day.slice(1);
 }

@@ -6,7 +6,7 @@ export const SPELLINGS = {
   way: 'waay wayy',
   your: 'ur',
   please: 'pls plz',
-  thanks: 'thx thnx thanx thnks thks tnx ty tysm tyvm thankyou fanks ta',
+  thanks: 'thx thnx thanx thnks thks tnx ty tysm tyvm thankyou thanku thnku fanks ta',
   tomorrow: 'tmrw tmr tmw tmoz tomoz tomo tomoro 2moro 2morrow tommorow tommorrow',
   today: '2day tdy',
   tonight: 'tonite 2nite',
@@ -57,7 +57,7 @@ export const SPELLINGS = {
   fainted: 'feinted',
   faint: 'feint',
   breath: 'breth',
-  chest: 'chset',
+  chest: 'ches',
   numb: 'num',
   hurts: 'hurtz',
   diarrhoea: 'diarrhea diarrea diarhea',
@@ -78,7 +78,7 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
 export const PROTECTED_WORDS = new Set(
-  'than tank tanks weigh weighs selling noting gong backed dropping lungs'.split(' '),
+  'tank tanks weighs selling noting gong backed dropping lungs'.split(' '),
 );
 
 export const EMOJI_WORDS = [

@@ -28,6 +28,7 @@ export const URGENT_RULES_BY_INTENT = {
   ],
   heart: [
     { subject: 'heartFlag' },
+    { subject: 'implant', near: 'discharge' },
     { subject: 'heart heartRate', near: 'irregular racing odd' },
     { subject: 'heart heartRate', anywhere: 'resting persisting' },
     { subject: 'wearable', reading: { min: 190, max: 260 }, unless: 'eating cardio' },
@@ -36,6 +37,7 @@ export const URGENT_RULES_BY_INTENT = {
   ],
   breathing: [
     { subject: 'breathingFlag' },
+    { subject: 'oxygenLevel', reading: { min: 50, max: 92 } },
     { subject: 'breath', near: 'hurt odd closing laboured', unless: 'asksAdvice' },
     { subject: 'breath', anywhere: 'resting persisting inhaler', unless: 'asksAdvice' },
     { subject: 'lowerLeg', near: 'swelling inflamed', anywhere: 'breath' },
@@ -44,12 +46,17 @@ export const URGENT_RULES_BY_INTENT = {
   ],
   spinalInjury: [
     { subject: 'spinalInjuryFlag' },
+    { subject: 'neck', near: 'pop impact', anywhere: 'numb noFeeling notWorking' },
     { subject: 'limbs', near: 'numb cannotFeel notWorking', anywhere: 'fall' },
   ],
   neurological: [
     { subject: 'neurologicalFlag' },
     { subject: 'face eye', near: 'drooping notWorking odd' },
-    { subject: 'oneSide', near: 'numb noFeeling notWorking weak', anywhere: 'sudden face speech' },
+    {
+      subject: 'oneSide',
+      near: 'numb noFeeling notWorking weak lostFunction',
+      anywhere: 'sudden face speech',
+    },
     { subject: 'speech', near: 'garbled odd' },
     { subject: 'eye', near: 'obscured' },
     { subject: 'headache', anywhere: 'sudden severe alarming confusion impact fall eye' },
@@ -108,6 +115,7 @@ export const URGENT_RULES_BY_INTENT = {
     { subject: 'hurt', near: 'severe', unless: 'sore' },
     { subject: 'abdomen', near: 'hurt', anywhere: 'sudden severe' },
     { subject: 'abdomen', near: 'deformity' },
+    { subject: 'eye', near: 'impact pop blood' },
     { subject: 'extremity', near: 'discoloured' },
     { subject: 'shaking confusion pallor nausea', anywhere: 'diabetes heat' },
     { subject: 'pallor', anywhere: 'nausea shaking confusion unsteady breath odd feelingWrong' },

@@ -42,7 +42,7 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
   ];
   const questionOpeners = [
     `Good question${address}. Let me check and come back to you with a proper answer.`,
-    `Happy to help with that${address}. Can you tell me a bit more, so I get you the right answer?`,
+    `Leave that one with me${address}, and I’ll get back to you shortly.`,
   ];
   const openers = {
     billing: [
@@ -71,6 +71,10 @@ export function buildOtherWording({ address, nextWorkout, normalizedText }, inte
     sympathy: [
       `I’m sorry to hear that${address}. Training can fit around it, so tell me what you need.`,
       `That sounds like a lot${address}. I hope they’re okay, and we can adjust your week if it helps.`,
+    ],
+    condition: [
+      `Thanks for telling me${address}. Please check with whoever looks after you medically, and I’ll fit the plan around what they advise.`,
+      `That’s important to know${address}. What has your doctor said about exercise? I’ll adapt the plan to match.`,
     ],
     farewell: [`See you then${address}!`, `Looking forward to it${address}!`],
     greeting: [

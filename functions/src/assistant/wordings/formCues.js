@@ -76,6 +76,18 @@ export const SPECIFIC_CUES = [
     cue: 'brace before you go down, keep your weight over the middle of your foot, and lead with your chest on the way up',
   },
   {
+    question: /angle .*incline|incline .*angle|high .*incline/,
+    cue: 'set the bench at about 30 degrees',
+  },
+  {
+    question: /sumo/,
+    cue: 'go wide enough that your shins are vertical, with your toes turned out and your knees following them',
+  },
+  {
+    question: /front rack/,
+    cue: 'rest the bar on your shoulders, loosen your grip to your fingertips and try your hands a little wider',
+  },
+  {
     question: /balance|wobbl/,
     cue: 'set your feet hip-width apart, fix your eyes on one spot, and hold on to something while you learn it',
   },

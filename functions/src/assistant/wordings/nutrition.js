@@ -70,6 +70,12 @@ const PARTS_BY_INTENT = {
     ],
     closers: ['Which foods do you like, and is there anything you don’t eat?'],
   },
+  tracking: {
+    advice: [
+      'Close is good enough. Pick the nearest match, measure it the same way each time, and don’t sweat the last few grams.',
+    ],
+    closers: ['How are you finding the tracking otherwise?'],
+  },
   gaining: {
     advice: [
       'Smaller meals more often are easier than big ones, and smoothies or a little extra oil add energy without filling you up.',

@@ -1,7 +1,15 @@
-export function buildMissedWording({ address, nextWorkout }) {
+import { mentionsClass } from '../classify/analyzeText.js';
+
+function getCondolences(facts) {
+  if (!mentionsClass(facts, ['bereavement'])) return null;
+  return [`I’m so sorry${facts.address}.`, `I’m sorry for your loss${facts.address}.`];
+}
+
+export function buildMissedWording(facts) {
+  const { address, nextWorkout } = facts;
   const restart = nextWorkout ?? 'your next workout';
   return {
-    openers: [
+    openers: getCondolences(facts) ?? [
       `No stress${address}, it happens.`,
       `Thanks for being straight with me${address}.`,
       `Don’t beat yourself up${address}.`,
@@ -77,7 +85,7 @@ function getRescheduleParts({ requestedDay, nextWorkout, normalizedText }, inten
 export function buildRescheduleWording(facts, intent) {
   const { address, requestedDay } = facts;
   return {
-    openers: [
+    openers: getCondolences(facts) ?? [
       `Thanks for the heads-up${address}.`,
       `No problem${address}.`,
       `Thanks for letting me know${address}.`,

@@ -5,8 +5,8 @@ function proposesReplacement({ words, tags }, className) {
   return tags.some(
     ({ classes, start, end }) =>
       classes.includes(className) &&
-      (['instead', 'rather'].includes(words[end]) ||
-        [words[start - 2], words[start - 1]].includes('use')),
+      (['instead', 'rather', 'ok', 'fine', 'alright'].includes(words[end]) ||
+        [words[start - 2], words[start - 1]].some((word) => ['use', 'prefer'].includes(word))),
   );
 }
 
