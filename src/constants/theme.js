@@ -59,7 +59,6 @@ export const SIZES = {
   touchTarget: 44,
   button: 48,
   wideButton: 280,
-  dialog: 420,
   form: 480,
   content: 760,
   wideContent: 1200,

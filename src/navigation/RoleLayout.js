@@ -4,6 +4,7 @@ import Sidebar from '../components/navigation/Sidebar';
 import { useIsWide } from '../context/ThemeContext';
 import { openTab } from '../utils/navigation';
 import BackgroundTasks from './BackgroundTasks';
+import { findParentTab } from './routes';
 import SyncBannerProvider from './SyncBannerProvider';
 import { useTabs } from './useTabs';
 
@@ -11,7 +12,10 @@ import { useTabs } from './useTabs';
 export default function RoleLayout({ state, navigation, children }) {
   const tabs = useTabs();
   const isWide = useIsWide();
-  const selectedName = getFocusedRouteNameFromRoute(state.routes[0]) ?? tabs[0].name;
+  const [homeRoute, firstStackRoute] = state.routes;
+  // After a reload or a link, no tab has been opened below the stack.
+  const selectedName =
+    getFocusedRouteNameFromRoute(homeRoute) ?? findParentTab(tabs, firstStackRoute?.name).name;
   return (
     <View style={styles.layout}>
       {isWide && (

@@ -30,6 +30,7 @@ export default function ChartCard({
   title,
   points,
   formatValue,
+  weightUnit,
   today,
   maxGapDays,
   summary,
@@ -77,6 +78,7 @@ export default function ChartCard({
         label={title}
         points={visiblePoints}
         formatValue={formatValue}
+        weightUnit={weightUnit}
         maxGapDays={maxGapDays}
       />
       {points.length > 0 && (
@@ -84,6 +86,7 @@ export default function ChartCard({
           label={`${title} range`}
           options={RANGE_OPTIONS}
           value={dayCount}
+          isStretched
           onChange={handleRangeChange}
         />
       )}

@@ -2,10 +2,11 @@ import { formatDate } from '@chalkpost/domain/dates';
 import { useId, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
-import { TYPOGRAPHY } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
+import ChartCursor from './ChartCursor';
 import { getChartLayout } from './chartLayout';
 
 const HEIGHT = 180;
@@ -24,13 +25,20 @@ function describeChart(label, points, formatValue) {
 }
 
 /** `points` are `{ date, value }`, oldest first. The line breaks at a gap over `maxGapDays`. */
-export default function LineChart({ label, points, formatValue, maxGapDays }) {
+export default function LineChart({ label, points, formatValue, weightUnit, maxGapDays }) {
   const { colors } = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
   if (points.length === 0) return null;
 
-  const layout = getChartLayout({ points, width, height: HEIGHT, formatValue, maxGapDays });
+  const layout = getChartLayout({
+    points,
+    width,
+    height: HEIGHT,
+    formatValue,
+    weightUnit,
+    maxGapDays,
+  });
   const endDates = [...new Set([points[0].date, points.at(-1).date])];
 
   function renderSegment({ positions, areaPath, linePath }) {
@@ -76,12 +84,25 @@ export default function LineChart({ label, points, formatValue, maxGapDays }) {
           {text}
         </AppText>
       ))}
+      <ChartCursor
+        positions={layout.segments.flatMap(({ positions }) => positions)}
+        width={width}
+        height={HEIGHT}
+        describePoint={({ date, value }) =>
+          `${formatValue(value)} · ${formatDate(date, DATE_PATTERN)}`
+        }
+      />
       <Row
         justify={endDates.length > 1 ? 'space-between' : 'center'}
         style={{ paddingLeft: layout.left }}
       >
         {endDates.map((date) => (
-          <AppText key={date} variant="caption" tone="secondary">
+          <AppText
+            key={date}
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {formatDate(date, DATE_PATTERN)}
           </AppText>
         ))}

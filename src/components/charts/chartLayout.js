@@ -1,4 +1,5 @@
 import { countDaysBetween } from '@chalkpost/domain/dates';
+import { convertFromKg, convertToKg } from '@chalkpost/domain/units';
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX } from 'd3-shape';
 
@@ -27,20 +28,31 @@ function createValueScale(values, height) {
   );
 }
 
-/** Returns the pixel geometry of a line chart. `points` is not empty and is sorted by date. */
-export function getChartLayout({ points, width, height, formatValue, maxGapDays = Infinity }) {
-  const values = points.map(({ value }) => value);
+/**
+ * Returns the pixel geometry of a line chart. `points` is not empty and is sorted by date.
+ * With `weightUnit` their values are kilograms, and the ticks are round numbers in that unit.
+ */
+export function getChartLayout({
+  points,
+  width,
+  height,
+  formatValue,
+  weightUnit,
+  maxGapDays = Infinity,
+}) {
+  const values = points.map(({ value }) => convertFromKg(value, weightUnit));
   const getY = createValueScale(values, height);
   const hasFractions = !values.every(Number.isInteger);
   const ticks = getY
     .ticks(TICK_COUNT)
     .filter((value) => hasFractions || Number.isInteger(value))
-    .map((value) => ({ y: getY(value), text: formatValue(value) }));
+    .map((value) => ({ y: getY(value), text: formatValue(convertToKg(value, weightUnit)) }));
   const left = Math.max(...ticks.map(({ text }) => text.length)) * LABEL_CHARACTER_WIDTH + INSET;
 
   const dayOffsets = points.map(({ date }) => countDaysBetween(points[0].date, date));
   const getX = scaleLinear([0, dayOffsets.at(-1)], [left + INSET, width - INSET]);
   const positions = dayOffsets.map((dayOffset, index) => ({
+    point: points[index],
     dayOffset,
     x: getX(dayOffset),
     y: getY(values[index]),

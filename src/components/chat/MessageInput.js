@@ -32,7 +32,7 @@ const useStyles = createStylesHook((colors) => ({
     ...Platform.select({ web: { fieldSizing: 'content' } }),
     flex: 1,
     minHeight: SIZES.touchTarget,
-    maxHeight: 180,
+    maxHeight: 166,
     paddingHorizontal: SPACING.md,
     paddingTop: 10,
     paddingBottom: 10,

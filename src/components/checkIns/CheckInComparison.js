@@ -1,11 +1,15 @@
 import { formatWeek, pairAnswers } from '@chalkpost/domain/tracking/checkIns';
 import { formatBodyweight } from '@chalkpost/domain/tracking/healthCharts';
+import { useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import ChangeTag from '../charts/ChangeTag';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import Row from '../common/Row';
 import ComparisonRow from './ComparisonRow';
+
+/** Below this window width, at the normal text size, two columns break words in the middle. */
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 function formatAnswer(answer) {
   if (answer === null) return 'Not asked';
@@ -14,6 +18,10 @@ function formatAnswer(answer) {
 
 /** `checkIn` beside `previous`, which may be undefined. `renderPhotos(checkIn)` draws its photos. */
 export default function CheckInComparison({ checkIn, previous, unit, today, renderPhotos }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_TWO_COLUMN_WIDTH * fontScale;
+  const previousWeekText = previous && formatWeek(previous.weekStart, today);
+  const previousCaption = isStacked ? previousWeekText : null;
   const formatWeight = (weightKg) => (weightKg === null ? '–' : formatBodyweight(weightKg, unit));
   const hasPhotos = checkIn.photoIds.length > 0 || previous?.photoIds.length > 0;
 
@@ -37,9 +45,10 @@ export default function CheckInComparison({ checkIn, previous, unit, today, rend
       <ComparisonRow
         current={<AppText variant="strong">{formatWeek(checkIn.weekStart, today)}</AppText>}
         previous={
-          previous && (
+          previous &&
+          !isStacked && (
             <AppText variant="strong" tone="secondary">
-              {formatWeek(previous.weekStart, today)}
+              {previousWeekText}
             </AppText>
           )
         }
@@ -47,6 +56,7 @@ export default function CheckInComparison({ checkIn, previous, unit, today, rend
       <Divider />
       <ComparisonRow
         label="Bodyweight"
+        previousCaption={previousCaption}
         current={currentWeight}
         previous={
           previous && (
@@ -60,6 +70,7 @@ export default function CheckInComparison({ checkIn, previous, unit, today, rend
         <ComparisonRow
           key={index}
           label={question}
+          previousCaption={previousCaption}
           current={<AppText selectable>{formatAnswer(answer)}</AppText>}
           previous={
             previous && (
@@ -73,6 +84,7 @@ export default function CheckInComparison({ checkIn, previous, unit, today, rend
       {hasPhotos && (
         <ComparisonRow
           label="Photos"
+          previousCaption={previousCaption}
           current={renderPhotos(checkIn)}
           previous={previous && renderPhotos(previous)}
         />

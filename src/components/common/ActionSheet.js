@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { SIZES } from '../../constants/theme';
 import BottomSheet from './BottomSheet';
 import Column from './Column';
 import ListRow from './ListRow';
@@ -19,11 +20,12 @@ export default function ActionSheet({ title, actions, onClose }) {
   return (
     <BottomSheet
       title={title}
+      maxWidth={SIZES.form}
       onClose={onClose}
       visible={!chosenAction}
       onDismiss={() => chosenAction && runAction(chosenAction)}
     >
-      <Column gap="none">
+      <Column gap="xs">
         {actions.filter(Boolean).map(({ key, ...action }) => (
           <ListRow
             key={key ?? action.title}

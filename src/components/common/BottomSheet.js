@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useIsWide } from '../../context/ThemeContext';
+import { createStylesHook, useIsWide } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Column from './Column';
 import IconButton from './IconButton';
@@ -10,6 +9,7 @@ import SheetScrollView from './SheetScrollView';
 
 /** A sheet for input, centred on wide screens. Mount it to open it. `footer` stays in view. */
 export default function BottomSheet({ title, onClose, footer, children, ...modalProps }) {
+  const styles = useStyles();
   const isWide = useIsWide();
   return (
     <Overlay label={title} isCentered={isWide} maxWidth={560} onClose={onClose} {...modalProps}>
@@ -31,9 +31,14 @@ export default function BottomSheet({ title, onClose, footer, children, ...modal
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   header: { paddingTop: SPACING.sm, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   title: { paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
-  footer: { padding: SPACING.md, paddingTop: SPACING.sm },
-});
+  footer: {
+    padding: SPACING.md,
+    paddingTop: SPACING.sm + SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,7 +1,6 @@
 import { getTint, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import AppText from './AppText';
-import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -9,9 +8,9 @@ import Touchable from './Touchable';
 export default function Chip({
   label,
   icon,
-  badgeCount,
   isSelected,
   role = 'radio',
+  style,
   ...touchableProps
 }) {
   const styles = useStyles();
@@ -21,8 +20,7 @@ export default function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={badgeCount ? `${label}, ${badgeCount} new` : undefined}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
       {...selection}
       {...touchableProps}
     >
@@ -30,7 +28,6 @@ export default function Chip({
       <AppText variant="label" tone={tone}>
         {label}
       </AppText>
-      {!isSelected && <CountBadge count={badgeCount} />}
     </Touchable>
   );
 }

@@ -1,17 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 import Chip from './Chip';
+import OptionScroller from './OptionScroller';
 import Row from './Row';
 
-/** Keeps part of the previous chip in view, which shows that the row scrolls. */
-const SCROLL_LEAD = 96;
-
 /**
- * A single choice among `options`, each `{ value, label, icon, badgeCount }`. `label` names the
- * group. The chips wrap, or scroll sideways with `isScrollable`. `role` is 'radiogroup' or 'tablist'.
- * With `isEdgeToEdge` they also scroll through the screen's side padding.
+ * A single choice among `options`, each `{ value, label, icon }`. `label` names the group, and
+ * `role` is 'radiogroup' or 'tablist'. The chips wrap, and share the full width with `isStretched`.
+ * With `isScrollable` they scroll sideways, through the screen's side padding if `isEdgeToEdge`.
  */
 export default function ChipGroup({
   label,
@@ -19,56 +15,45 @@ export default function ChipGroup({
   value,
   onChange,
   role = 'radiogroup',
+  isStretched = false,
   isScrollable = false,
   isEdgeToEdge = false,
 }) {
-  const { isMotionReduced } = useTheme();
-  const scrollRef = useRef(null);
-  const [offsets, setOffsets] = useState({});
-  const selectedOffset = offsets[value] ?? 0;
-
-  useEffect(() => {
-    const x = Math.max(0, selectedOffset - SCROLL_LEAD);
-    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedOffset, isMotionReduced]);
-
-  function recordOffset(option, { nativeEvent: { layout } }) {
-    setOffsets((current) => ({ ...current, [option.value]: layout.x }));
+  function renderChips(recordLayout) {
+    return (
+      <Row
+        role={role}
+        aria-label={label}
+        gap={isStretched ? 'xs' : 'sm'}
+        wrap={!isScrollable}
+        style={isScrollable && isEdgeToEdge && styles.edgeToEdgeRow}
+      >
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role={role === 'tablist' ? 'tab' : 'radio'}
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+            onLayout={recordLayout && ((event) => recordLayout(option.value, event))}
+            style={isStretched && styles.stretchedChip}
+          />
+        ))}
+      </Row>
+    );
   }
 
-  const chips = (
-    <Row role={role} aria-label={label} wrap={!isScrollable}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role={role === 'tablist' ? 'tab' : 'radio'}
-          label={option.label}
-          icon={option.icon}
-          badgeCount={option.badgeCount}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={isScrollable ? (event) => recordOffset(option, event) : undefined}
-        />
-      ))}
-    </Row>
-  );
-  if (!isScrollable) return chips;
+  if (!isScrollable) return renderChips();
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, isEdgeToEdge && styles.edgeToEdge]}
-      contentContainerStyle={isEdgeToEdge && styles.edgeToEdgeContent}
-    >
-      {chips}
-    </ScrollView>
+    <OptionScroller selectedValue={value} style={isEdgeToEdge && styles.edgeToEdge}>
+      {renderChips}
+    </OptionScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  stretchedChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   edgeToEdge: { marginHorizontal: -SPACING.md },
-  edgeToEdgeContent: { paddingHorizontal: SPACING.md },
+  edgeToEdgeRow: { paddingHorizontal: SPACING.md },
 });

@@ -25,7 +25,11 @@ export default function Notice({ tone = 'info', icon = ICONS[tone], title, detai
           {title}
         </AppText>
         {detail ? <AppText variant="small">{detail}</AppText> : null}
-        {children}
+        {children ? (
+          <Column align="flex-start" style={styles.actions}>
+            {children}
+          </Column>
+        ) : null}
       </Column>
     </Row>
   );
@@ -33,4 +37,5 @@ export default function Notice({ tone = 'info', icon = ICONS[tone], title, detai
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, borderRadius: RADIUS.control },
+  actions: { alignSelf: 'stretch', marginTop: SPACING.xs },
 });

@@ -58,5 +58,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  centeredPanel: { borderRadius: RADIUS.sheet },
+  centeredPanel: { borderRadius: RADIUS.sheet, borderWidth: 1, borderColor: colors.divider },
 }));

@@ -60,7 +60,13 @@ export default function Screen({
   return (
     <View style={[styles.screen, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
       {header ?? (
-        <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} actions={actions} />
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          onBack={onBack}
+          actions={actions}
+          maxWidth={maxWidth}
+        />
       )}
       {banner}
       {isScrollable ? (

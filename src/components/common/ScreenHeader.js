@@ -6,10 +6,16 @@ import IconButton from './IconButton';
 import Row from './Row';
 import ScreenTitle from './ScreenTitle';
 
-export default function ScreenHeader({ title, subtitle, onBack, actions }) {
+export default function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  maxWidth = SIZES.content,
+}) {
   const insets = useSafeAreaInsets();
   return (
-    <Row style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
+    <Row style={[styles.header, { maxWidth, paddingTop: insets.top + SPACING.sm }]}>
       <Row style={styles.side}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
       </Row>
@@ -39,7 +45,12 @@ export default function ScreenHeader({ title, subtitle, onBack, actions }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  header: {
+    alignSelf: 'center',
+    width: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
   side: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
   titles: { flex: 1 },
 });

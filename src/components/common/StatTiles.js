@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useIsWide } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
@@ -7,15 +8,16 @@ import Row from './Row';
 
 /** A row of big numbers. Each of `stats` is `{ value, label, icon, tone }`; the icon is optional. */
 export default function StatTiles({ stats }) {
+  const isWide = useIsWide();
   return (
     <Row align="stretch" wrap>
       {stats.map(({ value, label, icon, tone = 'primary' }) => (
-        <Card key={label} gap="xs" accessible style={styles.tile}>
+        <Card key={label} accessible style={[styles.tile, isWide && styles.wideTile]}>
           {icon && <Icon name={icon} size={24} tone={tone} />}
           <AppText variant="title" align="center">
             {value}
           </AppText>
-          <AppText variant="caption" tone="secondary" align="center">
+          <AppText variant={isWide ? 'label' : 'caption'} tone="secondary" align="center">
             {label}
           </AppText>
         </Card>
@@ -25,5 +27,18 @@ export default function StatTiles({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm + SPACING.xs,
+  },
+  wideTile: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -4,7 +4,7 @@ import { findIndexById } from '@chalkpost/domain/editing/lists';
 import { moveSlot } from '@chalkpost/domain/editing/slots';
 import { findDay } from '@chalkpost/domain/programs';
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../../constants/theme';
+import { ROW_HIGHLIGHT, SIZES, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -72,7 +72,7 @@ export default function DayCard({
   }
 
   return (
-    <Card role="group" aria-label={day.name}>
+    <Card role="group" aria-label={day.name} style={styles.card}>
       <Row align="flex-start">
         <Touchable
           accessibilityHint="Edits the name, weekday and notes of this day"
@@ -115,5 +115,12 @@ export default function DayCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flex: 1, justifyContent: 'center', gap: SPACING.xs, minHeight: SIZES.touchTarget },
+  card: { flexGrow: 1 },
+  header: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: SIZES.touchTarget,
+    ...ROW_HIGHLIGHT,
+  },
 });

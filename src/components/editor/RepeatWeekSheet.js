@@ -67,7 +67,13 @@ export default function RepeatWeekSheet({
         />
         <UnitChips control={control} />
       </Row>
-      <FormChips control={control} name="sign" label="Direction" options={SIGN_OPTIONS} />
+      <FormChips
+        control={control}
+        name="sign"
+        label="Direction"
+        options={SIGN_OPTIONS}
+        isStretched
+      />
       {previewOptions && (
         <RepeatPreview
           week={week}

@@ -1,4 +1,5 @@
-import { SIZES, SPACING } from '../../constants/theme';
+import { View } from 'react-native';
+import { ROW_HIGHLIGHT, SIZES, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import Row from '../common/Row';
 import Touchable from '../common/Touchable';
@@ -9,11 +10,8 @@ export default function SlotRow({ slot, preferredUnit, controls, onPress, childr
   const styles = useStyles();
   return (
     <Row align="flex-start" style={styles.row}>
-      <Touchable
-        accessibilityHint="Edits this exercise"
-        onPress={onPress}
-        style={[styles.summary, slot.group && styles.superset]}
-      >
+      {slot.group ? <View style={styles.supersetBar} /> : null}
+      <Touchable accessibilityHint="Edits this exercise" onPress={onPress} style={styles.summary}>
         <SlotSummary slot={slot} preferredUnit={preferredUnit} />
         {children}
       </Touchable>
@@ -24,6 +22,6 @@ export default function SlotRow({ slot, preferredUnit, controls, onPress, childr
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.divider },
-  summary: { flex: 1, gap: SPACING.xs, minHeight: SIZES.touchTarget },
-  superset: { paddingLeft: SPACING.sm, borderLeftWidth: 3, borderColor: colors.fill },
+  summary: { flex: 1, gap: SPACING.xs, minHeight: SIZES.touchTarget, ...ROW_HIGHLIGHT },
+  supersetBar: { alignSelf: 'stretch', width: 3, backgroundColor: colors.fill },
 }));

@@ -3,6 +3,7 @@ import { MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import Column from '../common/Column';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import SectionTitle from '../common/SectionTitle';
@@ -12,25 +13,26 @@ export default function WeekCard({ program, week, weekIndex, onEdit, onOpen }) {
   const weekCount = program.weeks.length;
   return (
     <Card gap="xs">
-      <SectionTitle title={weekCount === 1 ? 'Every week' : `Week ${weekIndex + 1}`}>
-        <Row gap="none">
-          <Button
-            label="Repeat"
-            icon="repeat"
-            variant="text"
-            isCompact
-            disabled={weekCount >= MAX_WEEK_COUNT}
-            onPress={() => onOpen('repeatWeek')}
-          />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={`Options for week ${weekIndex + 1}`}
-            variant="plain"
-            tone="secondary"
-            onPress={() => onOpen('weekMenu')}
-          />
-        </Row>
-      </SectionTitle>
+      <Row gap="none" align="flex-start">
+        <Column flex={1}>
+          <SectionTitle title={weekCount === 1 ? 'Every week' : `Week ${weekIndex + 1}`}>
+            <Button
+              label="Repeat"
+              variant="text"
+              isCompact
+              disabled={weekCount >= MAX_WEEK_COUNT}
+              onPress={() => onOpen('repeatWeek')}
+            />
+          </SectionTitle>
+        </Column>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for week ${weekIndex + 1}`}
+          variant="plain"
+          tone="secondary"
+          onPress={() => onOpen('weekMenu')}
+        />
+      </Row>
       {week.notes ? (
         <AppText variant="small" tone="secondary">
           {week.notes}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../context/ThemeContext';
 import ChipGroup from '../common/ChipGroup';
 import Column from '../common/Column';
@@ -13,7 +14,7 @@ export default function WeekTabs({ weeks, selectedIndex, onSelect, onAdd }) {
   }));
   return (
     <Row align="flex-start">
-      <Column flex={1}>
+      <Column flex={isWide ? undefined : 1} style={styles.tabs}>
         <ChipGroup
           role="tablist"
           label="Weeks"
@@ -27,3 +28,7 @@ export default function WeekTabs({ weeks, selectedIndex, onSelect, onAdd }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flexShrink: 1 },
+});

@@ -2,12 +2,10 @@ import { StyleSheet } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import TextField from '../common/TextField';
 
-const PLACEHOLDER = `Paste or type a program the way you'd text it:
+const PLACEHOLDER = `Paste or type a program the way you'd text it, or tap + to read a photo or a file.
 
 Mon: Squat 3x5 100kg, Plank 3x45s
-Tue rest
-
-Or tap + to read a photo or a file.`;
+Tue rest`;
 
 export default function ProgramTextBox(inputProps) {
   return (

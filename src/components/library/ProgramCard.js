@@ -2,7 +2,7 @@ import { formatDate, toDateString } from '@chalkpost/domain/dates';
 import { formatProgramSize } from '@chalkpost/domain/editing/library';
 import { getFirstName } from '@chalkpost/domain/format';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
@@ -52,7 +52,13 @@ export default function ProgramCard({ summary, clients, hasDraft, onPress, onOpe
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', gap: 0, padding: 0 },
-  summary: { flex: 1, gap: SPACING.xs, padding: SPACING.md, paddingRight: 0 },
+  summary: {
+    flex: 1,
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    paddingRight: 0,
+    borderRadius: RADIUS.card,
+  },
   tags: { marginTop: SPACING.xs },
   menuButton: { margin: SPACING.sm },
 });

@@ -90,6 +90,7 @@ export default function SlotEditorSheet({
         name="kind"
         label="Kind"
         options={KIND_OPTIONS}
+        isStretched
         onChange={handleKindChange}
       />
       <TargetsSection

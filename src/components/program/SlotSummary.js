@@ -1,5 +1,6 @@
 import { formatModifiers, formatPrescription } from '@chalkpost/domain/format';
 import { getDisplayUnit } from '@chalkpost/domain/units';
+import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import Row from '../common/Row';
@@ -13,9 +14,9 @@ export default function SlotSummary({ slot, preferredUnit }) {
       <Row wrap>
         <AppText variant="strong">{slot.name}</AppText>
         {slot.group ? <Tag label={`Superset ${slot.group}`} icon="link" /> : null}
-        {slot.demoUrl ? <Tag label="Demo" icon="play" tone="secondary" /> : null}
+        {slot.demoUrl ? <Tag label="Has demo" icon="videocam-outline" tone="secondary" /> : null}
       </Row>
-      <AppText variant="small">{formatPrescription(slot, unit).join('\n')}</AppText>
+      <AppText variant="small">{attachUnits(formatPrescription(slot, unit).join('\n'))}</AppText>
       {details ? (
         <AppText variant="small" tone="secondary">
           {details}

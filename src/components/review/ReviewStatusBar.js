@@ -1,6 +1,6 @@
 import { formatCount } from '@chalkpost/domain/format';
 import { StyleSheet } from 'react-native';
-import { getTint, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { getTint, MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AlertRegion from '../common/AlertRegion';
 import AppText from '../common/AppText';
@@ -17,7 +17,7 @@ export default function ReviewStatusBar({ readCount, uncheckedCount, onNext }) {
     <Row style={[styles.bar, { backgroundColor: getTint(colors[tone]) }]}>
       <Icon name={isComplete ? 'checkmark-circle' : 'warning'} tone={tone} />
       <AlertRegion role="status" spokenText={text} style={styles.text}>
-        <AppText variant="label" tone={tone}>
+        <AppText variant="label" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {text}
         </AppText>
       </AlertRegion>

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../../constants/theme';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import Row from '../common/Row';
 import Touchable from '../common/Touchable';
 
 export default function TouchableRow({ align, wrap, children, ...touchableProps }) {
   return (
-    <Touchable {...touchableProps}>
+    <Touchable style={styles.touchable} {...touchableProps}>
       <Row align={align} wrap={wrap} style={styles.row}>
         {children}
       </Row>
@@ -14,5 +14,6 @@ export default function TouchableRow({ align, wrap, children, ...touchableProps 
 }
 
 const styles = StyleSheet.create({
+  touchable: { borderRadius: RADIUS.control },
   row: { minHeight: SIZES.touchTarget, padding: SPACING.sm },
 });

@@ -35,6 +35,22 @@ const TAB_ICONS = {
   },
 };
 
+/** The stack routes that belong to a tab other than the first. */
+const ROUTE_NAMES_BY_TAB = {
+  Programs: ['ProgramEditor', 'Assign'],
+  Import: ['Review'],
+  Inbox: ['Thread', 'PastChats'],
+  Habits: ['CheckIn'],
+  Progress: ['History', 'PastWorkout', 'Photos'],
+  Chat: ['Thread', 'PastChats'],
+  Settings: ['Paywall', 'HealthSharing', 'Privacy', 'Export', 'NotSynced'],
+};
+
+/** Returns the one of `tabs` under which the stack route `routeName` is found. */
+export function findParentTab(tabs, routeName) {
+  return tabs.find(({ name }) => ROUTE_NAMES_BY_TAB[name]?.includes(routeName)) ?? tabs[0];
+}
+
 /** Returns `{ tabRoutes, stackRoutes }`. */
 export function getRoleRoutes(role) {
   const routes = ROUTES.filter((route) => (route.role ?? role) === role);

@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import CodeForm from '../../components/auth/CodeForm';
 import EmailForm from '../../components/auth/EmailForm';
+import WelcomePanel from '../../components/auth/WelcomePanel';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Column from '../../components/common/Column';
@@ -9,12 +11,14 @@ import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import ScreenTitle from '../../components/common/ScreenTitle';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useIsWide } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 
 export default function WelcomeScreen({ navigation }) {
   const { pendingEmail, requestCode, verifyCode, changeEmail } = useSignIn();
   const showToast = useToast();
+  const isWide = useIsWide();
 
   function handleResend() {
     verifyCode.reset();
@@ -22,51 +26,57 @@ export default function WelcomeScreen({ navigation }) {
   }
 
   return (
-    <Screen maxWidth={SIZES.form}>
-      <Column align="center" style={styles.brand}>
-        <Logo size={88} />
-        <ScreenTitle variant="headline">Chalkpost</ScreenTitle>
-        <AppText tone="secondary" align="center">
-          Write a program the way you&apos;d text it. Log it set by set, with or without signal.
-        </AppText>
-      </Column>
-      {pendingEmail ? (
-        <>
-          <CodeForm
-            email={pendingEmail}
-            isVerifying={verifyCode.isPending}
-            error={verifyCode.error ?? requestCode.error}
-            onSubmit={verifyCode.mutate}
-          />
-          <Row justify="center" wrap>
-            <Button
-              label="Send a new code"
-              variant="text"
-              isCompact
-              isLoading={requestCode.isPending}
-              onPress={handleResend}
+    <View style={styles.layout}>
+      {isWide && <WelcomePanel />}
+      <Screen header={<SafeAreaView edges={['top']} />} maxWidth={SIZES.form}>
+        <Column align="center" style={styles.brand}>
+          <Logo size={88} />
+          <ScreenTitle variant="headline">Chalkpost</ScreenTitle>
+          <AppText tone="secondary" align="center">
+            Write a program the way you&apos;d text it. Log it set by set, with or without signal.
+          </AppText>
+        </Column>
+        {pendingEmail ? (
+          <>
+            <CodeForm
+              email={pendingEmail}
+              isVerifying={verifyCode.isPending}
+              error={verifyCode.error ?? requestCode.error}
+              onSubmit={verifyCode.mutate}
             />
-            <Button label="Change address" variant="text" isCompact onPress={changeEmail} />
-          </Row>
-        </>
-      ) : (
-        <EmailForm
-          isSending={requestCode.isPending}
-          error={requestCode.error}
-          onSubmit={(email) => requestCode.mutate({ email })}
+            <Row justify="center" wrap>
+              <Button
+                label="Send a new code"
+                variant="text"
+                isCompact
+                isLoading={requestCode.isPending}
+                onPress={handleResend}
+              />
+              <Button label="Change address" variant="text" isCompact onPress={changeEmail} />
+            </Row>
+          </>
+        ) : (
+          <EmailForm
+            isSending={requestCode.isPending}
+            error={requestCode.error}
+            onSubmit={(email) => requestCode.mutate({ email })}
+          />
+        )}
+        <Button
+          label="What is stored and who sees it"
+          variant="text"
+          tone="secondary"
+          isCompact
+          onPress={() => navigation.navigate('Privacy')}
         />
-      )}
-      <Button
-        label="What is stored and who sees it"
-        variant="text"
-        tone="secondary"
-        isCompact
-        onPress={() => navigation.navigate('Privacy')}
-      />
-    </Screen>
+        <View style={styles.spacer} />
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { marginTop: SPACING.lg, marginBottom: SPACING.xl },
+  layout: { flex: 1, flexDirection: 'row' },
+  brand: { flexGrow: 2, justifyContent: 'flex-end', marginBottom: SPACING.md },
+  spacer: { flexGrow: 3 },
 });

@@ -2,6 +2,7 @@ import { formatDate, toDateString } from '@chalkpost/domain/dates';
 import { getOtherPartyName } from '@chalkpost/domain/thread';
 import { FlatList } from 'react-native';
 import Avatar from '../../components/common/Avatar';
+import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
 import ListRow from '../../components/common/ListRow';
 import QueryBoundary from '../../components/common/QueryBoundary';
@@ -16,12 +17,14 @@ export default function PastChatsScreen({ navigation }) {
   function renderLink({ item: link }) {
     const name = getOtherPartyName(link, role);
     return (
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={`Ended ${formatDate(toDateString(link.endedAt), 'd MMM yyyy')}`}
-        onPress={() => navigation.navigate('Thread', { linkId: link.id })}
-      />
+      <Card>
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={`Ended ${formatDate(toDateString(link.endedAt), 'd MMM yyyy')}`}
+          onPress={() => navigation.navigate('Thread', { linkId: link.id })}
+        />
+      </Card>
     );
   }
 

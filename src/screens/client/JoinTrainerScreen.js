@@ -5,7 +5,9 @@ import * as z from 'zod';
 import InviteCodeField from '../../components/auth/InviteCodeField';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
+import Column from '../../components/common/Column';
 import ErrorNotice from '../../components/common/ErrorNotice';
+import IconTile from '../../components/common/IconTile';
 import Screen from '../../components/common/Screen';
 import { SIZES } from '../../constants/theme';
 import { useChooseRole } from '../../hooks/auth/useChooseRole';
@@ -37,9 +39,12 @@ export default function JoinTrainerScreen({ navigation }) {
 
   return (
     <Screen title="Join a trainer" maxWidth={SIZES.form} footer={footer}>
-      <AppText tone="secondary">
-        Your history stays yours. A new trainer sees only what you record after joining.
-      </AppText>
+      <Column gap="md" align="center">
+        <IconTile icon="key-outline" size={72} />
+        <AppText tone="secondary" align="center">
+          Your history stays yours. A new trainer sees only what you record after joining.
+        </AppText>
+      </Column>
       <InviteCodeField control={control} onSubmit={submitForm} />
       <ErrorNotice error={joinTrainer.error} />
     </Screen>

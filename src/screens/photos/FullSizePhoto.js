@@ -6,7 +6,8 @@ import ErrorNotice from '../../components/common/ErrorNotice';
 import { RADIUS } from '../../constants/theme';
 import { useFullSizeUriQuery, useThumbnailUri } from '../../hooks/photos/usePhotoUri';
 
-const MAX_WINDOW_FRACTION = 0.75;
+/** The height of the sheet's margins, title, caption and footer. */
+const SHEET_FRAME_HEIGHT = 240;
 
 /** Shows the thumbnail until the full-size image has loaded. */
 export default function FullSizePhoto({ photo, caption }) {
@@ -16,7 +17,7 @@ export default function FullSizePhoto({ photo, caption }) {
   const uri = fullSizeUri ?? thumbnailUri;
   const size = {
     aspectRatio: photo.width / photo.height,
-    maxHeight: windowHeight * MAX_WINDOW_FRACTION,
+    maxHeight: Math.max(windowHeight - SHEET_FRAME_HEIGHT, windowHeight / 2),
   };
 
   return (

@@ -1,19 +1,36 @@
 import { formatDate } from '@chalkpost/domain/dates';
 import { groupPhotosByDate } from '@chalkpost/domain/tracking/photos';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import AppText from '../../components/common/AppText';
 import Column from '../../components/common/Column';
 import PagingFooter from '../../components/common/PagingFooter';
 import QueryBoundary from '../../components/common/QueryBoundary';
+import Row from '../../components/common/Row';
 import { getContentStyle } from '../../components/common/Screen';
-import SectionTitle from '../../components/common/SectionTitle';
 import CompareBar from '../../components/photos/CompareBar';
-import PhotoGrid from '../../components/photos/PhotoGrid';
+import PhotoGrid, { PHOTO_COLUMN_COUNT } from '../../components/photos/PhotoGrid';
+import { SPACING } from '../../constants/theme';
 import { useUserId } from '../../hooks/auth/useAccount';
 import { usePhotoPages } from '../../hooks/photos/usePhotoQueries';
 import DeletePhotoButton from './DeletePhotoButton';
 import PhotoThumbnail from './PhotoThumbnail';
 import PhotoViewerSheet from './PhotoViewerSheet';
+
+/** Groups consecutive `days` whose photos fit in one row of the grid. */
+function packDaysIntoRows(days) {
+  const rows = [];
+  let freeCellCount = 0;
+  for (const day of days) {
+    if (day.photos.length > freeCellCount) {
+      rows.push([]);
+      freeCellCount = PHOTO_COLUMN_COUNT;
+    }
+    rows.at(-1).push(day);
+    freeCellCount -= day.photos.length;
+  }
+  return rows;
+}
 
 /** A client's photos by date. The client passes a null `linkId`, and can delete them. */
 export default function PhotoGallery({ clientId, linkId, timeZone, emptyState }) {
@@ -34,12 +51,16 @@ export default function PhotoGallery({ clientId, linkId, timeZone, emptyState })
     setIsComparing(false);
   }
 
-  function renderDay({ item: day }) {
+  function renderDay(day) {
     const dateText = formatDate(day.date, 'd MMMM yyyy');
+    const columnCount = Math.min(day.photos.length, PHOTO_COLUMN_COUNT);
+    const width = `${(100 * columnCount) / PHOTO_COLUMN_COUNT}%`;
     return (
-      <Column>
-        <SectionTitle title={dateText} />
-        <PhotoGrid>
+      <Column key={day.date} style={[styles.day, { width }]}>
+        <AppText variant="label" role="heading" aria-level={2}>
+          {formatDate(day.date, 'd MMM yyyy')}
+        </AppText>
+        <PhotoGrid columnCount={columnCount}>
           {day.photos.map((photo, index) => (
             <PhotoThumbnail
               key={photo.id}
@@ -68,9 +89,13 @@ export default function PhotoGallery({ clientId, linkId, timeZone, emptyState })
   return (
     <>
       <FlatList
-        data={groupPhotosByDate(photos, timeZone)}
-        keyExtractor={({ date }) => date}
-        renderItem={renderDay}
+        data={packDaysIntoRows(groupPhotosByDate(photos, timeZone))}
+        keyExtractor={([firstDay]) => firstDay.date}
+        renderItem={({ item: days }) => (
+          <Row gap="none" align="flex-end" style={styles.row}>
+            {days.map(renderDay)}
+          </Row>
+        )}
         windowSize={5}
         contentContainerStyle={getContentStyle()}
         ListFooterComponent={listFooter}
@@ -94,3 +119,8 @@ export default function PhotoGallery({ clientId, linkId, timeZone, emptyState })
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.xs },
+  day: { paddingHorizontal: SPACING.xs },
+});

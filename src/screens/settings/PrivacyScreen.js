@@ -38,7 +38,7 @@ const TOPICS = [
 
 export default function PrivacyScreen() {
   return (
-    <Screen title="What is stored and who sees it">
+    <Screen title="Privacy" subtitle="What is stored and who sees it">
       {TOPICS.map(({ icon, title, text }) => (
         <Card key={title} tabIndex={0}>
           <ListRow icon={icon} title={title} />

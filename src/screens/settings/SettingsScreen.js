@@ -1,5 +1,7 @@
+import ColumnPair from '../../components/common/ColumnPair';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
+import { SIZES } from '../../constants/theme';
 import { useAccount } from '../../hooks/auth/useAccount';
 import { useProfileQuery } from '../../hooks/auth/useProfile';
 import { useUnsyncedCount } from '../../hooks/common/useOutbox';
@@ -17,21 +19,28 @@ export default function SettingsScreen() {
   const profileQuery = useProfileQuery();
   const unsyncedCount = useUnsyncedCount();
 
-  return (
-    <Screen title="Settings">
-      <QueryBoundary queries={[profileQuery]}>
-        {(profile) => (
-          <>
-            <ProfileSection displayName={profile.displayName} />
-            {role === 'trainer' ? <SubscriptionSection /> : <TrainerSection />}
-            <UnitsSection profile={profile} />
-            <NotificationsSection profile={profile} />
-          </>
-        )}
-      </QueryBoundary>
+  const aside = (
+    <>
       <AppearanceSection />
       <DataSection unsyncedCount={unsyncedCount} />
       <AccountSection unsyncedCount={unsyncedCount} />
+    </>
+  );
+
+  return (
+    <Screen title="Settings" maxWidth={SIZES.wideContent}>
+      <ColumnPair aside={aside}>
+        <QueryBoundary queries={[profileQuery]}>
+          {(profile) => (
+            <>
+              <ProfileSection displayName={profile.displayName} />
+              {role === 'trainer' ? <SubscriptionSection /> : <TrainerSection />}
+              <UnitsSection profile={profile} />
+              <NotificationsSection profile={profile} />
+            </>
+          )}
+        </QueryBoundary>
+      </ColumnPair>
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ export default function BodyProgressSection() {
             title="Bodyweight"
             points={points}
             formatValue={(kilograms) => formatBodyweight(kilograms, unit)}
+            weightUnit={unit}
             today={today}
             onRangeChange={setDayCount}
           >

@@ -8,6 +8,8 @@ import ListRow from '../../../components/common/ListRow';
 import Notice from '../../../components/common/Notice';
 import { useExerciseHistory } from '../../../hooks/progress/useExerciseHistory';
 
+const WEIGHT_METRIC_IDS = ['load', 'volume', 'oneRepMax'];
+
 export default function ExerciseChart({ link, exercise, today }) {
   const { sessions, isComplete, isLoading } = useExerciseHistory(link, [exercise.key]);
   const allSeries = useMemo(
@@ -31,11 +33,18 @@ export default function ExerciseChart({ link, exercise, today }) {
 
   return (
     <>
-      <ChipGroup label="Chart" options={options} value={metric.id} onChange={setMetricId} />
+      <ChipGroup
+        label="Chart"
+        options={options}
+        value={metric.id}
+        isStretched
+        onChange={setMetricId}
+      />
       <ChartCard
         title={`${exercise.name} · ${metric.label}`}
         points={points}
         formatValue={formatValue}
+        weightUnit={WEIGHT_METRIC_IDS.includes(metric.id) ? exercise.unit : undefined}
         today={today}
       >
         {isComplete ? (

@@ -16,6 +16,7 @@ export default function AppearanceSection() {
         label="Appearance"
         options={APPEARANCE_OPTIONS}
         value={appearance}
+        isStretched
         onChange={setAppearance}
       />
     </SettingsGroup>

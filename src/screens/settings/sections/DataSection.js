@@ -9,7 +9,8 @@ export default function DataSection({ unsyncedCount }) {
     <SettingsGroup title="Your data">
       <ListRow
         icon="shield-checkmark-outline"
-        title="What is stored and who sees it"
+        title="Privacy"
+        subtitle="What is stored and who sees it"
         onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow

@@ -19,6 +19,7 @@ export default function UnitsSection({ profile }) {
         label="Units"
         options={UNIT_OPTIONS}
         value={unit}
+        isStretched
         onChange={(value) => updateProfile.mutate({ unit: value })}
       />
       <AppText variant="small" tone="secondary">

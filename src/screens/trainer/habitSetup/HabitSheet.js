@@ -53,7 +53,13 @@ export default function HabitSheet({ linkId, habit, otherHabits, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <FormChips control={control} name="frequency" label="Frequency" options={FREQUENCY_OPTIONS} />
+      <FormChips
+        control={control}
+        name="frequency"
+        label="Frequency"
+        options={FREQUENCY_OPTIONS}
+        isStretched
+      />
       {suggestions.length > 0 && (
         <Column gap="xs">
           <AppText variant="label" tone="secondary">

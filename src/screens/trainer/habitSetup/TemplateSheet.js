@@ -12,7 +12,7 @@ import FormSheet from '../../../components/common/FormSheet';
 import IconButton from '../../../components/common/IconButton';
 import Row from '../../../components/common/Row';
 import FormChips from '../../../components/program/FormChips';
-import { SPACING } from '../../../constants/theme';
+import { SIZES, SPACING } from '../../../constants/theme';
 import { useSaveTemplate } from '../../../hooks/habits/useHabitSetup';
 
 const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, index) => ({
@@ -45,7 +45,13 @@ export default function TemplateSheet({ linkId, template, onClose }) {
         <AppText variant="label" tone="secondary" aria-hidden>
           Due on
         </AppText>
-        <FormChips control={control} name="dueWeekday" label="Due on" options={WEEKDAY_OPTIONS} />
+        <FormChips
+          control={control}
+          name="dueWeekday"
+          label="Due on"
+          options={WEEKDAY_OPTIONS}
+          isStretched
+        />
       </Column>
       {fields.map(({ id }, index) => (
         <Row key={id} gap="xs" align="flex-start">
@@ -84,6 +90,6 @@ export default function TemplateSheet({ linkId, template, onClose }) {
 
 const styles = StyleSheet.create({
   question: { flex: 1 },
-  questionInput: { minHeight: 68 },
+  questionInput: { minHeight: SIZES.button },
   removeButton: { marginTop: SPACING.xl },
 });

@@ -28,6 +28,7 @@ export default function HealthChart({ link, type, today }) {
         title={label}
         points={points}
         formatValue={formatValue}
+        weightUnit={type === 'weight' ? unit : undefined}
         today={today}
         maxGapDays={maxGapDays}
         summary={type === 'weight' ? undefined : average}
