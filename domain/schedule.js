@@ -64,18 +64,32 @@ function reviseSchedule(previousSchedule, nextSchedule, today) {
       ? { ...previous, ...workout }
       : { ...workout, plannedOn: today };
   });
-  return { ...nextSchedule, workouts };
+  return { ...nextSchedule, workouts, isEdit: true };
+}
+
+/** A copy that was made for one client has another `programId`, but the same `dayIds`. */
+export function isScheduleOf(schedule, programId, dayIds) {
+  return (
+    schedule.programId === programId || schedule.workouts.some(({ dayId }) => dayIds.has(dayId))
+  );
+}
+
+/** Returns the schedule that `nextSchedule` edits: the one with the same program and start date. */
+export function findEditedSchedule(schedules, nextSchedule) {
+  const { programId, startDate, workouts } = nextSchedule;
+  const dayIds = new Set(workouts.map(({ dayId }) => dayId));
+  return schedules.find(
+    (item) => item.startDate === startDate && isScheduleOf(item, programId, dayIds),
+  );
 }
 
 /**
  * Adds `nextSchedule`. Earlier schedules are served until it starts. Later ones are dropped, unless
- * it is an edit (the same program and start date) and they have not started.
+ * it is an edit and they have not started.
  */
 export function appendSchedule(schedules, nextSchedule, today) {
-  const { programId, startDate } = nextSchedule;
-  const edited = schedules.find(
-    (item) => item.programId === programId && item.startDate === startDate,
-  );
+  const { startDate } = nextSchedule;
+  const edited = findEditedSchedule(schedules, nextSchedule);
   const earlierSchedules = schedules.filter((item) => item.startDate < startDate);
   const queuedSchedules = schedules.filter(
     (item) => item.startDate > startDate && item.startDate > today,
@@ -95,6 +109,11 @@ export function getProgramEndDate({ startDate, weekCount }) {
   return weekCount > 1 ? addDays(startDate, weekCount * 7 - 1) : null;
 }
 
+/** Returns the week of a program in which `date` falls, from 0. It is negative before the start. */
+export function getProgramWeekIndex({ startDate }, date) {
+  return Math.floor(countDaysBetween(startDate, date) / 7);
+}
+
 function hasCompleted(schedule, date) {
   const endDate = getProgramEndDate(schedule);
   return endDate !== null && endDate < date;
@@ -110,6 +129,19 @@ export function getActiveSchedule(schedules, today) {
 export function getScheduleOn(schedules, date) {
   const schedule = schedules.findLast(({ startDate }) => startDate <= date);
   return schedule && !hasCompleted(schedule, date) ? schedule : null;
+}
+
+/** Lists the schedule that is served on `date`, if any, and those that are queued after it. */
+export function listLiveSchedules(schedules, date) {
+  const servedSchedule = getScheduleOn(schedules, date);
+  return schedules.filter((schedule) => schedule === servedSchedule || schedule.startDate > date);
+}
+
+/** Returns `date`, or the first or last date of `schedules` if it lies before or after them. */
+export function getNearestScheduledDate(schedules, date) {
+  const lastSchedule = schedules.at(-1);
+  if (date < schedules[0].startDate) return schedules[0].startDate;
+  return hasCompleted(lastSchedule, date) ? getProgramEndDate(lastSchedule) : date;
 }
 
 function listScheduleWorkouts(schedule, fromDate, toDate) {

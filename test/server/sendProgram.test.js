@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { mock, test } from 'node:test';
 import { firestore } from '../../dev/admin.js';
 import { callAs, getOutcome, prepareSend, sendProgram } from './support/calls.js';
@@ -54,6 +55,62 @@ test('makes one Assignment and one push of a double tap', async () => {
   assert.deepEqual(firstResult, secondResult);
   assert.equal((await listAssignments(users.linkId)).length, 1);
   assert.equal(push.send.mock.callCount(), 1);
+});
+
+/** Sends `input` under a new request id, as the app does after a restart. */
+function sendAsNewRequest({ trainerId }, input, services) {
+  const newInput = { ...input, requestId: randomUUID() };
+  return callAs(trainerId, 'sendProgram', newInput, { services, now: MONDAY_NOON });
+}
+
+test('makes one Assignment and one push of an unchanged resend', async () => {
+  const users = await seedLinkedUsers();
+  const input = await prepareSend(users);
+  const push = { send: mock.fn() };
+
+  const firstResult = await sendAsNewRequest(users, input, { push });
+  const secondResult = await sendAsNewRequest(users, input, { push });
+
+  assert.deepEqual(secondResult, firstResult);
+  assert.equal((await listAssignments(users.linkId)).length, 1);
+  assert.equal(push.send.mock.callCount(), 1);
+});
+
+test('announces an edited resend as an update', async () => {
+  const users = await seedLinkedUsers();
+  const input = await prepareSend(users);
+  const push = { send: mock.fn() };
+  await sendAsNewRequest(users, input, { push });
+  await firestore
+    .doc(`users/${users.trainerId}/programs/${input.programId}`)
+    .update({ weeks: buildWeeks([buildSlot({ loadKg: 105 })]) });
+
+  await sendAsNewRequest(users, input, { push });
+
+  const titles = push.send.mock.calls.map((call) => call.arguments[1]);
+  assert.deepEqual(titles, ['New program', 'Program updated']);
+});
+
+test('sends an unchanged program again from another start date', async () => {
+  const users = await seedLinkedUsers();
+  const input = await prepareSend(users);
+  await sendAsNewRequest(users, input);
+
+  await sendAsNewRequest(users, { ...input, startDate: '2026-03-09' });
+
+  assert.equal((await listAssignments(users.linkId)).length, 2);
+});
+
+test('returns a client to an unchanged program that another has replaced', async () => {
+  const users = await seedLinkedUsers();
+  const input = { ...(await prepareSend(users)), startDate: '2026-02-23' };
+  await sendAsNewRequest(users, input);
+  await sendProgram(users, { now: MONDAY_NOON });
+
+  await sendAsNewRequest(users, input);
+
+  const { schedules } = await readData(`links/${users.linkId}`);
+  assert.equal(schedules.at(-1).programId, input.programId);
 });
 
 test('leaves one active Assignment after two concurrent sends', async () => {

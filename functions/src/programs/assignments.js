@@ -1,5 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getDateInZone } from '@chalkpost/domain/dates';
-import { appendSchedule, createSchedule } from '@chalkpost/domain/schedule';
+import {
+  appendSchedule,
+  createSchedule,
+  findEditedSchedule,
+  listLiveSchedules,
+} from '@chalkpost/domain/schedule';
 import { getFirestore } from 'firebase-admin/firestore';
 import { addFormatVersion, getLinkRef, listDocuments, readDocument } from '../database.js';
 import { readCoachedLink } from '../links/parties.js';
@@ -19,21 +25,41 @@ export function freezeProgram({ title, notes, weeks }) {
   return { title, notes, weeks: weeks.map(removeSourceLines) };
 }
 
-/** Replaces the active Assignment of a link. `isNew` is false if `assignment.id` already exists. */
+function isSameVersion(assignment, otherAssignment) {
+  return (
+    assignment.programId === otherAssignment.programId &&
+    isDeepStrictEqual(freezeProgram(assignment), freezeProgram(otherAssignment))
+  );
+}
+
+/**
+ * Replaces the active Assignment of a link. Resolves to `{ link, assignmentId, change }`. `change`
+ * is 'new', 'edit', or null if `assignment.id` exists or the client already has this version from
+ * this start date.
+ */
 export function storeAssignment(linkId, trainerId, assignment) {
   const { id, ...fields } = assignment;
   const assignmentsRef = getLinkRef(linkId).collection('assignments');
   return getFirestore().runTransaction(async (transaction) => {
     const link = await readCoachedLink(linkId, trainerId, transaction);
-    if (await readDocument(assignmentsRef.doc(id), transaction)) return { link, isNew: false };
+    const readAssignment = (assignmentId) =>
+      readDocument(assignmentsRef.doc(assignmentId), transaction);
+    if (await readAssignment(id)) return { link, assignmentId: id, change: null };
 
-    // Every send reads and writes the link, so this query needs no lock of its own.
     const today = getDateInZone(assignment.sentAt, link.summary.timeZone);
-    const schedules = appendSchedule(link.schedules, createSchedule(assignment), today);
+    const schedule = createSchedule(assignment);
+    const edited = findEditedSchedule(listLiveSchedules(link.schedules, today), schedule);
+    // A retry after a restart, or from another device, has a new `assignment.id`.
+    if (edited && isSameVersion(await readAssignment(edited.assignmentId), assignment)) {
+      return { link, assignmentId: edited.assignmentId, change: null };
+    }
+
+    const schedules = appendSchedule(link.schedules, schedule, today);
     // After an edit of a running program, the program that is queued behind it stays active.
     const getStatus = (assignmentId) =>
       assignmentId === schedules.at(-1).assignmentId ? 'active' : 'replaced';
 
+    // Every send reads and writes the link, so this query needs no lock of its own.
     for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId), transaction)) {
       transaction.update(assignmentsRef.doc(previous.id), { status: getStatus(previous.id) });
     }
@@ -42,6 +68,6 @@ export function storeAssignment(linkId, trainerId, assignment) {
       addFormatVersion({ ...fields, clientId: link.clientId, status: getStatus(id) }),
     );
     transaction.update(getLinkRef(linkId), { schedules });
-    return { link, isNew: true };
+    return { link, assignmentId: id, change: edited ? 'edit' : 'new' };
   });
 }

@@ -15,6 +15,7 @@ import { freezeProgram, storeAssignment } from './assignments.js';
 
 /** Bounds memory, since each transaction holds its own encoded copy of the program. */
 const CONCURRENT_SEND_COUNT = 10;
+const EVENTS_BY_CHANGE = { new: 'program', edit: 'programEdit' };
 
 async function readSendableProgram(trainerId, programId) {
   const storedProgram = await readDocument(
@@ -49,9 +50,9 @@ function toRefusal(error) {
 
 async function sendToLink(linkId, assignment, { account, services }) {
   try {
-    const { link, isNew } = await storeAssignment(linkId, account.id, assignment);
-    if (isNew) await notifyUser(services.push, link.clientId, 'program', link);
-    return { linkId, assignmentId: assignment.id, refusal: null };
+    const { link, assignmentId, change } = await storeAssignment(linkId, account.id, assignment);
+    if (change) await notifyUser(services.push, link.clientId, EVENTS_BY_CHANGE[change], link);
+    return { linkId, assignmentId, refusal: null };
   } catch (error) {
     return { linkId, assignmentId: null, refusal: serializeRefusal(toRefusal(error)) };
   }

@@ -2,16 +2,17 @@ import * as logger from 'firebase-functions/logger';
 import { getProfileRef, readDocument } from '../database.js';
 
 // A push crosses third-party servers and shows on a locked screen, so it names only the sender.
-const NOTIFICATION_TEXTS = {
-  program: { title: 'New program', action: 'sent you a new program' },
-  message: { title: 'New message', action: 'sent you a message' },
-  checkIn: { title: 'New check-in', action: 'sent a check-in' },
+const NOTIFICATIONS_BY_EVENT = {
+  program: { kind: 'program', title: 'New program', action: 'sent you a new program' },
+  programEdit: { kind: 'program', title: 'Program updated', action: 'updated your program' },
+  message: { kind: 'message', title: 'New message', action: 'sent you a message' },
+  checkIn: { kind: 'checkIn', title: 'New check-in', action: 'sent a check-in' },
 };
 
 /** Tells one party of `link` what the other did. A failure is logged and never thrown. */
-export async function notifyUser(push, recipientId, kind, link) {
+export async function notifyUser(push, recipientId, event, link) {
   if (!push) return;
-  const { title, action } = NOTIFICATION_TEXTS[kind];
+  const { kind, title, action } = NOTIFICATIONS_BY_EVENT[event];
   const senderName = recipientId === link.clientId ? link.trainerName : link.clientName;
   try {
     const profile = await readDocument(getProfileRef(recipientId));

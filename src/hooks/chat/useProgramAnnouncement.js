@@ -4,7 +4,7 @@ import { useToast } from '../../context/ToastContext';
 import { useStoredState } from '../common/useStoredState';
 import { useClientLinkQuery } from '../links/useLinks';
 
-/** Announces a new program from the link itself, which needs no push gateway or permission. */
+/** Announces a new or edited program from the link, which needs no push gateway or permission. */
 export function useProgramAnnouncement() {
   const showToast = useToast();
   const link = useClientLinkQuery().data;
@@ -19,6 +19,10 @@ export function useProgramAnnouncement() {
     const hasTrainedSince = link.summary.completions.some(
       ({ completedAt }) => completedAt > schedule.sentAt,
     );
-    if (!hasTrainedSince) showToast(`New program from ${getFirstName(link.trainerName)}`);
+    if (hasTrainedSince) return;
+    const firstName = getFirstName(link.trainerName);
+    showToast(
+      schedule.isEdit ? `${firstName} updated your program` : `New program from ${firstName}`,
+    );
   }, [link, announcedId, setAnnouncedId, showToast]);
 }

@@ -5,6 +5,7 @@ import {
   appendSchedule,
   getActiveSchedule,
   getDayOffsets,
+  getNearestScheduledDate,
   getRestDayNotes,
   listWorkouts,
 } from '@chalkpost/domain/schedule';
@@ -124,4 +125,13 @@ test("a rest day's notes show on its weekday, in every repeat", () => {
   const assignment = { weeks: [{ days }], startDate: MONDAY };
   const notes = ['2027-03-09', '2027-03-10'].map((date) => getRestDayNotes(assignment, date));
   assert.deepEqual(notes, ['Foam roll', '']);
+});
+
+test("the nearest scheduled date lies within the program's dates", () => {
+  const schedules = [buildSchedule([[buildDay('a')], [buildDay('b')]], MONDAY)];
+  const dates = ['2027-02-01', '2027-03-03', '2027-04-01'];
+  assert.deepEqual(
+    dates.map((date) => getNearestScheduledDate(schedules, date)),
+    [MONDAY, '2027-03-03', '2027-03-14'],
+  );
 });
