@@ -1,3 +1,4 @@
+import { listLaterSlots, removeSlotAndRepeats } from '@chalkpost/domain/editing/laterWeeks';
 import {
   duplicateSlot,
   joinSuperset,
@@ -44,6 +45,12 @@ export default function SlotMenu({ program, week, day, slot, createId, ...handle
       icon: 'trash-outline',
       tone: 'danger',
       onPress: () => onEdit(removeSlot(program, id), `${name} removed`),
+    },
+    listLaterSlots(program, id).length > 0 && {
+      title: 'Remove from this week on',
+      icon: 'trash-outline',
+      tone: 'danger',
+      onPress: () => onEdit(removeSlotAndRepeats(program, id), `${name} removed from this week on`),
     },
   ];
   return <ActionSheet title={name} actions={actions} onClose={onClose} />;
