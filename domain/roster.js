@@ -1,9 +1,24 @@
 import { addDays, countDaysBetween, getDateInZone, getWeekStart } from './dates.js';
 import { getActiveSchedule, getProgramEndDate } from './schedule.js';
 import { matchesQuery } from './search.js';
-import { getClientStatus, getLastTrainedDate, listMarkedWorkouts } from './status.js';
+import {
+  getClientStatus,
+  getLastTrainedDate,
+  listMarkedWorkouts,
+  STATUS_LABELS,
+} from './status.js';
 
 const ENDING_SOON_DAYS = 7;
+
+/** The roster's filters, in the order in which they are offered. */
+export const CATEGORY_LABELS = {
+  behind: STATUS_LABELS.behind,
+  checkInWaiting: 'Check-ins',
+  endingSoon: 'Ending soon',
+  trainedToday: STATUS_LABELS.trainedToday,
+  onTrack: STATUS_LABELS.onTrack,
+  noProgram: STATUS_LABELS.noProgram,
+};
 
 function countWeek(progress, weekStart) {
   const workouts = listMarkedWorkouts(progress, weekStart, addDays(weekStart, 6));
@@ -56,10 +71,16 @@ export function sortByAttention(clients) {
   );
 }
 
-/** A null `status` matches all. The search ignores case and accents. */
-export function filterClients(clients, { status, searchText }) {
+/** `category` is a key of CATEGORY_LABELS, or null for all clients. */
+export function isInCategory(client, category) {
+  if (category === 'checkInWaiting') return client.isCheckInWaiting;
+  if (category === 'endingSoon') return client.imminentEndDate !== null;
+  return category === null || client.status === category;
+}
+
+/** The search ignores case and accents. */
+export function filterClients(clients, { category, searchText }) {
   return clients.filter(
-    (client) =>
-      (status === null || client.status === status) && matchesQuery([client.name], searchText),
+    (client) => isInCategory(client, category) && matchesQuery([client.name], searchText),
   );
 }

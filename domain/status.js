@@ -9,8 +9,12 @@ export const STATUS_LABELS = {
   noProgram: 'No program',
 };
 
-/** Lists the workouts of a date range, each with `mark`: 'done', 'missed' or 'upcoming'. */
-export function listMarkedWorkouts({ schedules, completions, today }, fromDate, toDate) {
+/**
+ * Lists the workouts of a date range, each with `mark`: 'done', 'missed', 'upcoming', or
+ * 'unfinished' if its key is in `calendar.openKeys`.
+ */
+export function listMarkedWorkouts(calendar, fromDate, toDate) {
+  const { schedules, completions, openKeys = [], today } = calendar;
   const workouts = listWorkouts(schedules, fromDate, toDate);
   const completedKeys = new Set(completions.map(({ workoutKey }) => workoutKey));
 
@@ -25,12 +29,30 @@ export function listMarkedWorkouts({ schedules, completions, today }, fromDate, 
 
   function getMark({ key, date }) {
     if (completedKeys.has(key)) return 'done';
+    if (openKeys.includes(key)) return 'unfinished';
     if (date >= today) return 'upcoming';
     return supersededDates.has(date) ? 'done' : 'missed';
   }
   return workouts
     .map((workout) => ({ ...workout, mark: getMark(workout) }))
     .filter(({ mark, date, plannedOn }) => mark === 'done' || date >= plannedOn);
+}
+
+/** Lists the workout keys of the `sessions` that are not finished. */
+export function listOpenKeys(sessions) {
+  return sessions
+    .filter(({ completedAt }) => completedAt === null)
+    .map(({ workoutKey }) => workoutKey);
+}
+
+/** Like listMarkedWorkouts, from whole `sessions`. Each workout also has its `session`, or null. */
+export function listLoggedWorkouts({ schedules, sessions, today }, fromDate, toDate) {
+  const completions = sessions.filter(({ completedAt }) => completedAt !== null);
+  const calendar = { schedules, completions, openKeys: listOpenKeys(sessions), today };
+  return listMarkedWorkouts(calendar, fromDate, toDate).map((workout) => ({
+    ...workout,
+    session: sessions.find(({ workoutKey }) => workoutKey === workout.key) ?? null,
+  }));
 }
 
 /** Returns the first workout after `today` that is not done, or null. */

@@ -1,6 +1,14 @@
 // What sending a program would do to a client's `schedules`.
 import { addDays, getDateInZone } from '../dates.js';
-import { createSchedule, getProgramEndDate, getScheduleOn, listWorkouts } from '../schedule.js';
+import { listDays } from '../programs.js';
+import {
+  createSchedule,
+  getActiveSchedule,
+  getProgramEndDate,
+  isScheduleOf,
+  listLiveSchedules,
+  listWorkouts,
+} from '../schedule.js';
 
 function getClientToday(link, now) {
   return getDateInZone(now, link.summary.timeZone);
@@ -10,45 +18,56 @@ function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;
 }
 
-/** Lists the schedules that are served on `date` or start after it. */
-function listSchedulesFrom(schedules, date) {
-  const servedSchedule = getScheduleOn(schedules, date);
-  return schedules.filter((schedule) => schedule === servedSchedule || schedule.startDate > date);
+function createProgramMatcher(program) {
+  const dayIds = new Set(listDays(program).map(({ id }) => id));
+  return (schedule) => isScheduleOf(schedule, program.id, dayIds);
 }
 
 /** Maps the id of each running or queued program of a client to its latest start date. */
 export function getLiveStartDates(link, now) {
-  const schedules = listSchedulesFrom(link.schedules, getClientToday(link, now));
+  const schedules = listLiveSchedules(link.schedules, getClientToday(link, now));
   return new Map(schedules.map(({ programId, startDate }) => [programId, startDate]));
 }
 
 /**
- * Returns the start date that keeps a client's schedule of `program`. It is null if they are not
- * on it, or if the edited program would already have ended when counted from that date.
+ * Returns the start date that keeps a client's schedule of `program`, or of their own copy of it.
+ * It is null if they are on neither, or if `program` would have ended when counted from that date.
  */
 export function getKeptStartDate(link, program, now) {
-  const startDate = getLiveStartDates(link, now).get(program.id);
-  if (!startDate) return null;
+  const today = getClientToday(link, now);
+  const schedule = listLiveSchedules(link.schedules, today).findLast(createProgramMatcher(program));
+  if (!schedule) return null;
+  const { startDate } = schedule;
   const endDate = getProgramEndDate({ startDate, weekCount: program.weeks.length });
-  return endDate && endDate < getClientToday(link, now) ? null : startDate;
+  return endDate && endDate < today ? null : startDate;
+}
+
+/** Returns the day after the active programs of `links` end, or null unless they end together. */
+export function getFollowOnDate(links, now) {
+  const endDates = links
+    .map((link) => getActiveSchedule(link.schedules, getClientToday(link, now)))
+    .filter(Boolean)
+    .map(getProgramEndDate);
+  const [endDate, ...otherEndDates] = new Set(endDates);
+  return endDate && otherEndDates.length === 0 ? addDays(endDate, 1) : null;
 }
 
 /**
  * Returns `{ isUpdate, isRestart, replacedTitles }`. An update keeps the client's schedule and its
  * marks; a restart gives a program that they are on another start date.
  */
-export function getSendEffect(link, { programId, startDate }, now) {
+export function getSendEffect(link, { program, startDate }, now) {
   const today = getClientToday(link, now);
-  const affectedSchedules = listSchedulesFrom(link.schedules, getLaterDate(startDate, today));
-  const ownSchedules = affectedSchedules.filter((schedule) => schedule.programId === programId);
-  const isUpdate = ownSchedules.some((schedule) => schedule.startDate === startDate);
-  const otherTitles = affectedSchedules
-    .filter((schedule) => schedule.programId !== programId)
+  const affectedSchedules = listLiveSchedules(link.schedules, getLaterDate(startDate, today));
+  const ownSchedules = affectedSchedules.filter(createProgramMatcher(program));
+  const updatedSchedule = ownSchedules.find((schedule) => schedule.startDate === startDate);
+  const replacedTitles = (updatedSchedule ? [updatedSchedule] : affectedSchedules)
+    .filter((schedule) => schedule.programId !== program.id)
     .map(({ title }) => title);
   return {
-    isUpdate,
-    isRestart: ownSchedules.length > 0 && !isUpdate,
-    replacedTitles: isUpdate ? [] : [...new Set(otherTitles)],
+    isUpdate: Boolean(updatedSchedule),
+    isRestart: ownSchedules.length > 0 && !updatedSchedule,
+    replacedTitles: [...new Set(replacedTitles)],
   };
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { isValidTimeZone } from '../dates.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '../limits.js';
-import { createRequiredTextSchema } from './fields.js';
+import { createRequiredTextSchema, createTextSchema } from './fields.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
@@ -36,3 +36,5 @@ export const inviteCodeSchema = z
 export const displayNameSchema = createRequiredTextSchema('Your name', MAX_DISPLAY_NAME_LENGTH);
 
 export const timeZoneSchema = z.string().max(64).refine(isValidTimeZone, 'Unknown time zone');
+
+export const inviteLabelSchema = createTextSchema('The name', MAX_DISPLAY_NAME_LENGTH);

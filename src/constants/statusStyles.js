@@ -9,5 +9,6 @@ export const STATUS_STYLES = {
 export const MARK_STYLES = {
   done: { label: 'Done', tone: 'success', icon: 'checkmark-circle' },
   missed: { label: 'Missed', tone: 'danger', icon: 'close-circle' },
+  unfinished: { label: 'Not finished', tone: 'warning', icon: 'time' },
   upcoming: { label: 'Coming', tone: 'primary', icon: 'ellipse-outline' },
 };

@@ -36,13 +36,15 @@ test.describe('account', { tag: '@account' }, () => {
     await simulateStoreEvent(page, 'Expire plan');
     await expect(getButton(page, 'See plans')).toBeVisible();
     await getButton(page, 'Invite').click();
+    await getButton(page, 'Create invite').click();
     await getButton(page, 'Restore').click();
     await expect(page.getByRole('alert')).toContainText('No purchase to restore');
 
     const subscription = { planId: 'starter', expiresAt: Date.now() + 1e9, willRenew: true };
     await firestore.doc(`devReceipts/receipt-${trainer.id}`).set(subscription);
     await getButton(page, 'Restore').click();
-    await expect(getText(page, 'Invite your first client')).toBeVisible();
+    await expect(getButton(page, 'Create invite')).toBeVisible();
+    await getButton(page, 'Back').click();
     await expect(getText(page, 'Starter plan')).toBeVisible();
   });
 

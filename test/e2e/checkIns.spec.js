@@ -58,6 +58,25 @@ test.describe('check-ins', { tag: '@between' }, () => {
     ]);
   });
 
+  test("stopping check-ins removes the client's reminder", async ({
+    openApp,
+    trainer,
+    client,
+    today,
+  }) => {
+    await seedTemplate(client, { dueWeekday: getWeekday(today) });
+    const clientPage = await openApp(client, { path: '/today' });
+    const dueCard = clientPage.getByRole('button', { name: 'Weekly check-in Due today' });
+    await expect(dueCard).toBeVisible();
+
+    const page = await openApp(trainer, { path: `/habit-setup/${client.linkId}` });
+    await getButton(page, 'Stop check-ins').click();
+    await getButton(page.getByRole('dialog'), 'Stop check-ins').click();
+
+    await expect(getText(page, 'Not scheduled yet')).toBeVisible();
+    await expect(dueCard).toBeHidden();
+  });
+
   test('a trainer reads this week beside last and answers in chat', async ({
     openApp,
     trainer,

@@ -4,6 +4,7 @@ import { firestore } from '../../dev/admin.js';
 import { seedClient, seedTrainer } from '../../dev/seed/accounts.js';
 import { buildProgram, seedAssignment, seedProgram } from '../../dev/seed/programs.js';
 import { expect, test } from './support/fixtures.js';
+import { parseText } from './support/importing.js';
 import { getButton, getText } from './support/locators.js';
 import { editExercise } from './support/programEditor.js';
 
@@ -33,6 +34,15 @@ function misreportNextSend(page, linkId) {
   return page.route('**/sendProgram', rewriteReply, { times: 1 });
 }
 
+/** Delivers the next send, and drops its reply. */
+function dropNextReply(page) {
+  async function dropReply(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  return page.route('**/sendProgram', dropReply, { times: 1 });
+}
+
 test.describe('Assign', { tag: '@desk' }, () => {
   test('a send to several clients reports each, and a retry doubles nothing', async ({
     openApp,
@@ -48,7 +58,7 @@ test.describe('Assign', { tag: '@desk' }, () => {
 
     await getButton(page, 'Select all 2').click();
     await page.getByLabel('Start date', { exact: true }).fill(startDate);
-    await expect(getText(page, 'Sam Rivera: Old block')).toBeVisible();
+    await expect(getText(page, 'Old block: Sam Rivera')).toBeVisible();
     await expect(getText(page, `Runs from ${formatDate(startDate)}`)).toBeVisible();
 
     await misreportNextSend(page, otherClient.linkId);
@@ -60,6 +70,28 @@ test.describe('Assign', { tag: '@desk' }, () => {
 
     expect(await readAssignments(client)).toMatchObject([{ startDate }]);
     expect(await readAssignments(otherClient)).toMatchObject([{ startDate }]);
+  });
+
+  test('after a lost reply and a restart, sending again doubles nothing', async ({
+    openApp,
+    trainer,
+    client,
+  }) => {
+    const page = await openApp(trainer, { path: `/import/${client.linkId}` });
+    await parseText(page, 'Mon: Squat 3x5 100kg');
+    const nextMonday = page.getByRole('radio', { name: 'Next Monday' });
+    await nextMonday.click();
+    await dropNextReply(page);
+    await getButton(page, 'Send to Sam').click();
+    await expect(getText(page, "Can't reach Chalkpost")).toBeVisible();
+
+    await page.reload();
+    await expect(nextMonday).toBeChecked();
+    await getButton(page, 'Send to Sam').click();
+    await expect(getText(page, 'Sent to Sam')).toBeVisible();
+
+    const assignments = await firestore.collection(`links/${client.linkId}/assignments`).get();
+    expect(assignments.size).toBe(1);
   });
 
   test("an edit to a live program keeps the client's schedule", async ({

@@ -32,6 +32,13 @@ describe('createInvite', () => {
     assert.deepEqual(await requestInvite(), await requestInvite());
   });
 
+  test('stores who the invite is for', async () => {
+    const input = { requestId: 'request1', label: ' Robin ' };
+    const { code } = await callAs(await seedTrainer(), 'createInvite', input);
+
+    assert.equal((await readData(`invites/${code}`)).label, 'Robin');
+  });
+
   test('counts a client as a seat', async () => {
     const { trainerId } = await seedLinkedUsers({ clientLimit: 1 });
 

@@ -4,6 +4,7 @@ import {
   displayNameSchema,
   emailSchema,
   inviteCodeSchema,
+  inviteLabelSchema,
   timeZoneSchema,
 } from '@chalkpost/domain/schemas/account';
 import { dateSchema, idSchema, unitSchema } from '@chalkpost/domain/schemas/fields';
@@ -30,7 +31,7 @@ export const INPUT_SCHEMAS = {
   verifyCode: z.object({ email: emailSchema, code: z.string().max(100) }),
   createTrainer: z.object(profileFields),
   acceptInvite: z.object({ code: inviteCodeSchema, ...profileFields }),
-  createInvite: z.object({ requestId: idSchema }),
+  createInvite: z.object({ requestId: idSchema, label: makeOptional(inviteLabelSchema, '') }),
   revokeInvite: z.object({ code: inviteCodeSchema }),
   endLink: z.object({ linkId: idSchema }),
   parseProgram: z.object({

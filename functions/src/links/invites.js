@@ -18,7 +18,7 @@ async function findUnusedCode(transaction) {
   return code;
 }
 
-export async function createInvite({ requestId }, context) {
+export async function createInvite({ requestId, label }, context) {
   const { now } = context;
   await renewLapsedPlan(context);
   return getFirestore().runTransaction(async (transaction) => {
@@ -35,6 +35,7 @@ export async function createInvite({ requestId }, context) {
       addFormatVersion({
         trainerId: account.id,
         requestId,
+        label: label || null,
         createdAt: now,
         expiresAt,
         deleteAt: Timestamp.fromMillis(expiresAt),

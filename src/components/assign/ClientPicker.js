@@ -8,24 +8,32 @@ import Card from '../common/Card';
 import CheckRow from '../common/CheckRow';
 import Column from '../common/Column';
 import SectionTitle from '../common/SectionTitle';
-import TextField from '../common/TextField';
+import ClientSearchField, { SEARCH_THRESHOLD } from '../roster/ClientSearchField';
 
-const SEARCH_THRESHOLD = 6;
-
-function describeCurrentProgram({ liveStartDate, currentTitle }) {
-  if (liveStartDate) return 'On this program';
-  return currentTitle ? `On ${currentTitle}` : 'No program';
+function describeCurrentProgram({ isOnProgram, liveTitles }) {
+  if (isOnProgram) return 'On this program';
+  return liveTitles.length > 0 ? `On ${liveTitles.join(', then ')}` : 'No program';
 }
 
-/** Until it is expanded, lists the first `collapsedCount` recipients and the selected ones. */
+/** Programs are searched only if no name matches, since "gra" is in both Grace and "program". */
+function searchRecipients(recipients, searchText) {
+  const nameMatches = recipients.filter(({ name }) => matchesQuery([name], searchText));
+  if (nameMatches.length > 0) return nameMatches;
+  return recipients.filter((recipient) =>
+    matchesQuery([describeCurrentProgram(recipient)], searchText),
+  );
+}
+
+/** Until it is expanded or searched, lists the first `collapsedCount` recipients and the selected. */
 export default function ClientPicker({ recipients, collapsedCount, onChange }) {
   const [searchText, setSearchText] = useState('');
   const [isExpanded, setIsExpanded] = useState(false);
-  const matches = recipients.filter(({ name }) => matchesQuery([name], searchText));
+  const matches = searchRecipients(recipients, searchText);
   const rows = matches.filter(
-    ({ isSelected }, index) => isExpanded || isSelected || index < collapsedCount,
+    ({ isSelected }, index) =>
+      isExpanded || searchText !== '' || isSelected || index < collapsedCount,
   );
-  const liveRecipients = recipients.filter(({ liveStartDate }) => liveStartDate);
+  const liveRecipients = recipients.filter(({ isOnProgram }) => isOnProgram);
   const areAllSelected = matches.every(({ isSelected }) => isSelected);
 
   function setSelected(changedRecipients, isSelected) {
@@ -48,11 +56,8 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
         )}
       </SectionTitle>
       {recipients.length > SEARCH_THRESHOLD && (
-        <TextField
-          label="Search clients"
-          isLabelHidden
-          placeholder="Search clients"
-          autoCorrect={false}
+        <ClientSearchField
+          placeholder="Search by name or current program"
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -76,7 +81,9 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
             onPress={() => setSelected([recipient], !recipient.isSelected)}
           />
         ))}
-        {matches.length === 0 && <AppText tone="secondary">No client has that name.</AppText>}
+        {matches.length === 0 && (
+          <AppText tone="secondary">No client has that name or program.</AppText>
+        )}
         {rows.length < matches.length && (
           <Button
             label={`Show all ${matches.length}`}

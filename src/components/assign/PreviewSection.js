@@ -7,14 +7,23 @@ function joinNames(recipients) {
   return recipients.map(({ name }) => name).join(', ');
 }
 
+/** Returns a line for each replaced program, with the clients who lose it. */
+function listReplacements(recipients) {
+  const titles = new Set(recipients.flatMap(({ effect }) => effect.replacedTitles));
+  return [...titles].map((title) => {
+    const names = joinNames(
+      recipients.filter(({ effect }) => effect.replacedTitles.includes(title)),
+    );
+    return `${title}: ${names}`;
+  });
+}
+
 /** Says what Send will do. `form` is the result of useAssignForm. */
 export default function PreviewSection({ program, form }) {
   const recipients = form.selectedRecipients;
   const updatedNames = joinNames(recipients.filter(({ effect }) => effect.isUpdate));
   const restartedNames = joinNames(recipients.filter(({ effect }) => effect.isRestart));
-  const replacements = recipients
-    .filter(({ effect }) => effect.replacedTitles.length > 0)
-    .map(({ name, effect }) => `${name}: ${effect.replacedTitles.join(', ')}`);
+  const replacements = listReplacements(recipients);
   const startDates =
     recipients.length > 0
       ? [...new Set(recipients.map(({ startDate }) => startDate))]

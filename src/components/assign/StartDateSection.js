@@ -38,7 +38,12 @@ export default function StartDateSection({ form }) {
         </AppText>
       )}
       {needsDate && (
-        <StartDatePicker value={form.startDate} today={form.today} onChange={form.setStartDate} />
+        <StartDatePicker
+          value={form.startDate}
+          today={form.today}
+          followOnDate={form.followOnDate}
+          onChange={form.setStartDate}
+        />
       )}
     </Column>
   );

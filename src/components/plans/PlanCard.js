@@ -29,6 +29,11 @@ export default function PlanCard({ plan, seatCount, isCurrent, isBuying, isDisab
           at {clientLimit}.
         </AppText>
       )}
+      {seatCount === clientLimit && !isCurrent && (
+        <AppText variant="small" tone="warning">
+          You use {seatCount} seats, so this plan has no room for another client.
+        </AppText>
+      )}
       <Button
         label={isCurrent ? 'Your plan' : `Choose ${name}`}
         variant={isCurrent ? 'tonal' : 'filled'}

@@ -1,15 +1,18 @@
 import { addDays, formatDate, getWeekStart } from '@chalkpost/domain/dates';
 import ChipGroup from '../common/ChipGroup';
 
-export default function StartDateChips({ value, today, ...groupProps }) {
+/** `followOnDate` is the day after the recipients' current program ends, or null. */
+export default function StartDateChips({ value, today, followOnDate, ...groupProps }) {
   const weekStart = getWeekStart(today);
-  const options = [
+  const candidates = [
     { value: today, label: 'Today' },
-    weekStart !== today && { value: weekStart, label: 'This Monday' },
+    followOnDate && { value: followOnDate, label: 'After current' },
     { value: addDays(weekStart, 7), label: 'Next Monday' },
+    { value: weekStart, label: 'Last Monday' },
+    { value, label: formatDate(value) },
   ].filter(Boolean);
-  if (!options.some((option) => option.value === value)) {
-    options.push({ value, label: formatDate(value) });
-  }
+  const options = candidates.filter(
+    (option) => option === candidates.find((candidate) => candidate.value === option.value),
+  );
   return <ChipGroup label="Starts" options={options} value={value} {...groupProps} />;
 }

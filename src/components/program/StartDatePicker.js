@@ -5,10 +5,10 @@ import StartDateChips from './StartDateChips';
 
 const MAX_OFFSET_DAYS = 365;
 
-export default function StartDatePicker({ value, today, onChange }) {
+export default function StartDatePicker({ value, today, followOnDate, onChange }) {
   return (
     <Column>
-      <StartDateChips value={value} today={today} onChange={onChange} />
+      <StartDateChips value={value} today={today} followOnDate={followOnDate} onChange={onChange} />
       <DateField
         label="Start date"
         value={value}

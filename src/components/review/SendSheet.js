@@ -1,9 +1,13 @@
+import { matchesQuery } from '@chalkpost/domain/search';
+import { useState } from 'react';
+import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import BottomSheet from '../common/BottomSheet';
 import CheckRow from '../common/CheckRow';
 import Column from '../common/Column';
 import EmptyState from '../common/EmptyState';
 import QueryBoundary from '../common/QueryBoundary';
+import ClientSearchField, { SEARCH_THRESHOLD } from '../roster/ClientSearchField';
 
 function compareByName(firstLink, secondLink) {
   return firstLink.clientName.localeCompare(secondLink.clientName);
@@ -18,6 +22,8 @@ export default function SendSheet({
   children,
   ...sheetProps
 }) {
+  const [searchText, setSearchText] = useState('');
+
   function renderLinks(links) {
     if (links.length === 0) {
       return (
@@ -29,11 +35,16 @@ export default function SendSheet({
         />
       );
     }
+    const matches = links.filter(({ clientName }) => matchesQuery([clientName], searchText));
     return (
       <>
         {children}
+        {links.length > SEARCH_THRESHOLD && (
+          <ClientSearchField value={searchText} onChangeText={setSearchText} />
+        )}
+        {matches.length === 0 && <AppText tone="secondary">No client has that name.</AppText>}
         <Column gap="none" role="radiogroup" aria-label="Client">
-          {[...links].sort(compareByName).map(({ id, clientName }) => (
+          {matches.sort(compareByName).map(({ id, clientName }) => (
             <CheckRow
               key={id}
               role="radio"

@@ -6,14 +6,14 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 
 export default function InviteCard({ invite, onShare, onCopy, onRevoke }) {
-  const { id: code, expiresAt } = invite;
+  const { id: code, label, expiresAt } = invite;
   return (
     <Card style={styles.card}>
       <AppText variant="display" tone="primary" selectable maxFontSizeMultiplier={1}>
         {code}
       </AppText>
       <AppText variant="small" tone="secondary" align="center">
-        For one client, until {formatDate(toDateString(expiresAt))}
+        For {label ?? 'one client'}, until {formatDate(toDateString(expiresAt))}
       </AppText>
       <Row justify="center" wrap>
         <Button

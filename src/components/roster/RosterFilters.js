@@ -1,36 +1,33 @@
+import { CATEGORY_LABELS, isInCategory } from '@chalkpost/domain/roster';
 import { STATUS_LABELS } from '@chalkpost/domain/status';
 import ChipGroup from '../common/ChipGroup';
 import Column from '../common/Column';
-import TextField from '../common/TextField';
+import ClientSearchField from './ClientSearchField';
 
-const STATUS_OPTIONS = [
-  { value: null, label: 'All' },
-  ...['behind', 'trainedToday', 'onTrack', 'noProgram'].map((value) => ({
-    value,
-    label: STATUS_LABELS[value],
-  })),
-];
+/** Offers every status, and another category only while it has clients or is selected. */
+function listOptions(clients, selectedCategory) {
+  const options = Object.entries(CATEGORY_LABELS).flatMap(([value, label]) => {
+    const clientCount = clients.filter((client) => isInCategory(client, value)).length;
+    const isOffered = clientCount > 0 || value in STATUS_LABELS || value === selectedCategory;
+    return isOffered ? [{ value, label: `${label} · ${clientCount}` }] : [];
+  });
+  return [{ value: null, label: `All · ${clients.length}` }, ...options];
+}
 
-export default function RosterFilters({ filter, isWrapping, onChange }) {
+export default function RosterFilters({ clients, filter, isWrapping, onChange }) {
   return (
     <Column>
-      <TextField
-        label="Search clients"
-        isLabelHidden
-        placeholder="Search clients"
-        inputMode="search"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
+      <ClientSearchField
         value={filter.searchText}
         onChangeText={(searchText) => onChange({ ...filter, searchText })}
       />
       <ChipGroup
         label="Filter by status"
-        options={STATUS_OPTIONS}
-        value={filter.status}
+        options={listOptions(clients, filter.category)}
+        value={filter.category}
         isScrollable={!isWrapping}
         isEdgeToEdge
-        onChange={(status) => onChange({ ...filter, status })}
+        onChange={(category) => onChange({ ...filter, category })}
       />
     </Column>
   );

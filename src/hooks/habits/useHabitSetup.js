@@ -44,9 +44,12 @@ export function useCopySetup(habits, template) {
     if (template) await database.write(buildTemplateQuery(linkId).path, template);
   }
 
-  return useMutation({
-    async mutationFn(linkIds) {
-      for (const linkId of linkIds) await copyToLink(linkId);
-    },
-  });
+  // A failure is reported only once every copy has settled, or a retry could race one and double it.
+  async function copyToLinks(linkIds) {
+    const outcomes = await Promise.allSettled(linkIds.map(copyToLink));
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
+  return useMutation({ mutationFn: copyToLinks });
 }

@@ -1,11 +1,16 @@
-import { getKeptStartDate, getSendEffect } from '@chalkpost/domain/editing/assignPreview';
-import { getActiveSchedule } from '@chalkpost/domain/schedule';
+import {
+  getFollowOnDate,
+  getKeptStartDate,
+  getLiveStartDates,
+  getSendEffect,
+} from '@chalkpost/domain/editing/assignPreview';
+import { listLiveSchedules } from '@chalkpost/domain/schedule';
 import { useState } from 'react';
 import { useNow, useToday } from '../common/useNow';
 
 /**
  * Holds who gets a program, and from which date. Each of `recipients` is
- * `{ linkId, name, isSelected, currentTitle, liveStartDate, startDate, effect }`.
+ * `{ linkId, name, isSelected, isOnProgram, liveTitles, liveStartDate, startDate, effect }`.
  * `liveStartDate` is null unless the client can stay on their schedule of this program.
  */
 export function useAssignForm(program, links, initialLinkId) {
@@ -20,17 +25,20 @@ export function useAssignForm(program, links, initialLinkId) {
   const today = useToday(selectedLinks.length === 1 ? selectedLinks[0].summary.timeZone : null);
   const startDate = chosenDate ?? today;
 
+  const needsStartDate = (link) => !keepsStartDates || !getKeptStartDate(link, program, now);
+
   function toRecipient(link) {
     const liveStartDate = getKeptStartDate(link, program, now);
-    const ownStartDate = keepsStartDates && liveStartDate ? liveStartDate : startDate;
+    const ownStartDate = needsStartDate(link) ? startDate : liveStartDate;
     return {
       linkId: link.id,
       name: link.clientName,
       isSelected: selectedLinks.includes(link),
-      currentTitle: getActiveSchedule(link.schedules, today)?.title ?? null,
+      isOnProgram: getLiveStartDates(link, now).has(program.id),
+      liveTitles: listLiveSchedules(link.schedules, today).map(({ title }) => title),
       liveStartDate,
       startDate: ownStartDate,
-      effect: getSendEffect(link, { programId: program.id, startDate: ownStartDate }, now),
+      effect: getSendEffect(link, { program, startDate: ownStartDate }, now),
     };
   }
 
@@ -42,6 +50,7 @@ export function useAssignForm(program, links, initialLinkId) {
     selectedRecipients: recipients.filter(({ isSelected }) => isSelected),
     today,
     startDate,
+    followOnDate: getFollowOnDate(selectedLinks.filter(needsStartDate), now),
     keepsStartDates,
     selectIds,
     setStartDate,

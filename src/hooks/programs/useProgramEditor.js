@@ -9,11 +9,11 @@ const EMPTY_HISTORY = { undoStack: [], redoStack: [] };
 const RESTORED_HISTORY = { undoStack: [{ draft: null, weekIndex: 0 }], redoStack: [] };
 
 /** Holds the edits to a program on the device until they are saved, and the selected week. */
-export function useProgramEditor(programId, savedProgram) {
+export function useProgramEditor(programId, savedProgram, initialWeekIndex) {
   const writeProgram = useProgramWriter();
   const [draft, setDraft] = useProgramDraft(programId);
   const [{ undoStack, redoStack }, setHistory] = useState(draft ? RESTORED_HISTORY : EMPTY_HISTORY);
-  const [selectedIndex, selectWeek] = useState(0);
+  const [selectedIndex, selectWeek] = useState(initialWeekIndex);
   const program = draft ?? savedProgram;
   const weekIndex = Math.min(selectedIndex, program.weeks.length - 1);
 

@@ -5,12 +5,13 @@ import { useToast } from '../../context/ToastContext';
 import { createId } from '../../services/DeviceService';
 import { copyText, hasShareSheet, shareText } from '../../services/ShareService';
 
+/** Returns a mutation that takes the invite's label, which may be empty. */
 export function useCreateInvite() {
   const { api } = useServices();
   // The id changes only on success, so a retry after a lost reply takes no second seat.
   const [requestId, setRequestId] = useState(createId);
   return useMutation({
-    mutationFn: () => api.call('createInvite', { requestId }),
+    mutationFn: (label) => api.call('createInvite', { requestId, label }),
     onSuccess: () => setRequestId(createId()),
   });
 }

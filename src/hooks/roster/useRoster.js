@@ -1,13 +1,20 @@
-import { filterClients, sortByAttention, summarizeClient } from '@chalkpost/domain/roster';
+import {
+  CATEGORY_LABELS,
+  filterClients,
+  sortByAttention,
+  summarizeClient,
+} from '@chalkpost/domain/roster';
 import { useMemo, useState } from 'react';
 import { useNow } from '../common/useNow';
 
-const NO_FILTER = { status: null, searchText: '' };
+const NO_FILTER = { category: null, searchText: '' };
 
 /** Summarises and sorts `links`. The clock is an input, so status turns over with no write. */
-export function useRoster(links) {
+export function useRoster(links, initialCategory) {
   const now = useNow();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useState(
+    initialCategory in CATEGORY_LABELS ? { ...NO_FILTER, category: initialCategory } : NO_FILTER,
+  );
   const clients = useMemo(
     () => sortByAttention(links.map((link) => summarizeClient(link, now))),
     [links, now],

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
@@ -9,15 +8,19 @@ import ClientTabs from './clientDetail/ClientTabs';
 import RosterList from './clients/RosterList';
 
 export default function ClientDetailScreen({ navigation, route }) {
-  const { linkId, tab } = route.params;
+  const { linkId, tab, category } = route.params;
   const linksQuery = useActiveLinksQuery();
   const links = linksQuery.data ?? [];
   // Taken from the roster, so that the client's data unmounts the moment the link ends.
   const link = links.find(({ id }) => id === linkId);
 
-  const selectClient = useCallback((id) => navigation.setParams({ linkId: id }), [navigation]);
   const roster = links.length > 0 && (
-    <RosterList links={links} selectedLinkId={linkId} onSelect={selectClient} />
+    <RosterList
+      links={links}
+      selectedLinkId={linkId}
+      initialCategory={category}
+      onSelect={navigation.setParams}
+    />
   );
 
   return (

@@ -6,6 +6,7 @@ import GreetingHeader from '../../components/common/GreetingHeader';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen, { getContentStyle } from '../../components/common/Screen';
 import UpgradePrompt from '../../components/plans/UpgradePrompt';
+import { SIZES } from '../../constants/theme';
 import { useProfileQuery } from '../../hooks/auth/useProfile';
 import { useNow } from '../../hooks/common/useNow';
 import { useActiveLinksQuery } from '../../hooks/links/useLinks';
@@ -20,14 +21,19 @@ export default function ClientsScreen({ navigation }) {
   const now = useNow();
 
   const openPaywall = () => navigation.navigate('Paywall');
-  const openInvite = () => navigation.navigate(plan === 'expired' ? 'Paywall' : 'Invite');
+  const openInvite = () => navigation.navigate('Invite');
   const openClient = useCallback(
-    (linkId) => navigation.navigate('ClientDetail', { linkId }),
+    (params) => navigation.navigate('ClientDetail', params),
     [navigation],
   );
 
   const header = (
-    <GreetingHeader name={profile?.displayName} subtitle={statusText} now={now}>
+    <GreetingHeader
+      name={profile?.displayName}
+      subtitle={statusText}
+      now={now}
+      maxWidth={SIZES.wideContent}
+    >
       <Button
         label="Invite"
         icon="person-add"
@@ -41,7 +47,7 @@ export default function ClientsScreen({ navigation }) {
   const banner = (
     <>
       {plan === 'expired' && <UpgradePrompt refusal={inviteRefusal} onUpgrade={openPaywall} />}
-      <OpenInvitesRow onPress={() => navigation.navigate('Invite')} />
+      <OpenInvitesRow onPress={openInvite} />
     </>
   );
 
@@ -52,7 +58,7 @@ export default function ClientsScreen({ navigation }) {
           links.length > 0 ? (
             <RosterList links={links} banner={banner} onSelect={openClient} />
           ) : (
-            <ScrollView contentContainerStyle={getContentStyle()}>
+            <ScrollView contentContainerStyle={getContentStyle(SIZES.wideContent)}>
               {banner}
               <EmptyState
                 icon="people-outline"

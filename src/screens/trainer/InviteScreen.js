@@ -1,10 +1,8 @@
 import { INVITE_VALIDITY_DAYS } from '@chalkpost/domain/plans';
 import { useState } from 'react';
 import AppText from '../../components/common/AppText';
-import Button from '../../components/common/Button';
 import ConfirmDialog from '../../components/common/ConfirmDialog';
 import EmptyState from '../../components/common/EmptyState';
-import ErrorNotice from '../../components/common/ErrorNotice';
 import Screen from '../../components/common/Screen';
 import UpgradePrompt from '../../components/plans/UpgradePrompt';
 import InviteCard from '../../components/roster/InviteCard';
@@ -12,45 +10,37 @@ import { SIZES } from '../../constants/theme';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useOpenInvites } from '../../hooks/links/useLinks';
 import { usePlanUsage } from '../../hooks/plans/usePlanUsage';
-import { useCreateInvite, useInviteSharing } from '../../hooks/roster/useInvites';
+import { useInviteSharing } from '../../hooks/roster/useInvites';
+import CreateInviteForm from './invite/CreateInviteForm';
 
 export default function InviteScreen({ navigation }) {
   const invites = useOpenInvites();
   const { seatText, inviteRefusal } = usePlanUsage();
   const { shareInvite, copyCode } = useInviteSharing();
-  const createInvite = useCreateInvite();
   const revokeInvite = useCallable('revokeInvite');
   const [codeToRevoke, setCodeToRevoke] = useState(null);
 
   const openPaywall = () => navigation.navigate('Paywall');
-
-  function handleCreate() {
-    createInvite.mutate(undefined, {
-      onError: (error) => error.reason === 'plan-expired' && openPaywall(),
-    });
-  }
 
   function closeRevokeDialog() {
     setCodeToRevoke(null);
     revokeInvite.reset();
   }
 
-  const footer = inviteRefusal ? (
+  // Only a full plan hides the form: an expiry may come from a wrong device clock.
+  const isFull = inviteRefusal?.reason === 'client-limit';
+  const upgradePrompt = inviteRefusal && (
     <UpgradePrompt refusal={inviteRefusal} onUpgrade={openPaywall} />
+  );
+  const footer = isFull ? (
+    upgradePrompt
   ) : (
-    <>
-      <ErrorNotice error={createInvite.error} />
-      <Button
-        label={invites.length > 0 ? 'Create another invite' : 'Create invite'}
-        variant={invites.length > 0 ? 'tonal' : 'filled'}
-        isLoading={createInvite.isPending}
-        onPress={handleCreate}
-      />
-    </>
+    <CreateInviteForm hasOpenInvites={invites.length > 0} onPlanExpired={openPaywall} />
   );
 
   return (
     <Screen title="Invite" maxWidth={SIZES.form} footer={footer}>
+      {!isFull && upgradePrompt}
       {invites.length === 0 && (
         <EmptyState
           icon="key-outline"

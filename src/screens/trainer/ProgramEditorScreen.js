@@ -2,8 +2,15 @@ import { useProgramDraft, useProgramQuery } from '../../hooks/programs/useProgra
 import ProgramEditorView from './editor/ProgramEditorView';
 import ProgramFallback from './programs/ProgramFallback';
 
+/** `weekParam` counts from 1. An address can hold any text in its place, or none. */
+function parseWeekIndex(weekParam) {
+  const weekNumber = Number.parseInt(weekParam, 10);
+  return weekNumber > 0 ? weekNumber - 1 : 0;
+}
+
 export default function ProgramEditorScreen({ navigation, route }) {
-  const { programId } = route.params;
+  const { week, ...assignParams } = route.params;
+  const { programId } = assignParams;
   const programQuery = useProgramQuery(programId);
   const [draft] = useProgramDraft(programId);
 
@@ -14,8 +21,9 @@ export default function ProgramEditorScreen({ navigation, route }) {
     <ProgramEditorView
       key={programId}
       programId={programId}
+      initialWeekIndex={parseWeekIndex(week)}
       savedProgram={programQuery.data}
-      onAssign={() => navigation.navigate('Assign', route.params)}
+      onAssign={() => navigation.navigate('Assign', assignParams)}
     />
   );
 }

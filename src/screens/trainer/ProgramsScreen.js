@@ -4,8 +4,9 @@ import IconButton from '../../components/common/IconButton';
 import PagingFooter from '../../components/common/PagingFooter';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
-import TextField from '../../components/common/TextField';
 import CardGrid from '../../components/library/CardGrid';
+import ProgramSearchField from '../../components/library/ProgramSearchField';
+import { SIZES } from '../../constants/theme';
 import { useLibrarySearch } from '../../hooks/programs/useLibrarySearch';
 import { useProgramClients } from '../../hooks/programs/useProgramClients';
 import { openTab } from '../../utils/navigation';
@@ -50,18 +51,7 @@ export default function ProgramsScreen({ navigation }) {
         />
       );
     }
-    const searchField = (
-      <TextField
-        label="Search programs"
-        isLabelHidden
-        placeholder="Search by title or exercise"
-        autoCorrect={false}
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-    );
+    const searchField = <ProgramSearchField value={searchText} onChangeText={setSearchText} />;
     const noMatchState = (
       <EmptyState
         icon="search-outline"
@@ -94,7 +84,7 @@ export default function ProgramsScreen({ navigation }) {
     />
   );
   return (
-    <Screen title="Programs" actions={newButton} isScrollable={false}>
+    <Screen title="Programs" actions={newButton} maxWidth={SIZES.wideContent} isScrollable={false}>
       <QueryBoundary queries={[query]}>{renderLibrary}</QueryBoundary>
       {isCreating && <NewProgramSheet onClose={() => setIsCreating(false)} />}
       {selection && (

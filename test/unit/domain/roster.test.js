@@ -32,6 +32,20 @@ test('clients who need attention come first', () => {
 });
 
 test('search ignores case and accents', () => {
-  const matches = filterClients([newClient, absentClient], { status: null, searchText: ' ZOE' });
+  const matches = filterClients([newClient, absentClient], { category: null, searchText: ' ZOE' });
   assert.deepEqual(matches, [absentClient]);
+});
+
+test('a category lists only its clients', () => {
+  const waitingClient = { ...newClient, isCheckInWaiting: true };
+  const filter = { category: 'checkInWaiting', searchText: '' };
+  assert.deepEqual(filterClients([absentClient, waitingClient], filter), [waitingClient]);
+});
+
+test('a client with a queued program is not ending soon', () => {
+  const endingSchedule = buildSchedule([[buildDay('a')], [buildDay('b')]], MONDAY);
+  const endingClient = buildClient('Ben', [endingSchedule]);
+  const queuedClient = buildClient('Cal', [endingSchedule, buildMonWedFri('2027-03-15')]);
+  const filter = { category: 'endingSoon', searchText: '' };
+  assert.deepEqual(filterClients([endingClient, queuedClient], filter), [endingClient]);
 });

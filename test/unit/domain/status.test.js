@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { appendSchedule, listWorkouts } from '@chalkpost/domain/schedule';
-import { findNextWorkout, getClientStatus } from '@chalkpost/domain/status';
+import { findNextWorkout, getClientStatus, listLoggedWorkouts } from '@chalkpost/domain/status';
 import fc from 'fast-check';
 import { buildCompletion, buildDay, buildMonWedFri, buildSchedule, MONDAY } from './fixtures.js';
 
@@ -106,5 +106,18 @@ test("Trained today ends at the client's own midnight", () => {
       assert.equal(getStatus({ timeZone, completions }, now) === 'trainedToday', isSameDate);
     }),
     PROPERTY_OPTIONS,
+  );
+});
+
+test('a workout with a started session is unfinished, not missed', () => {
+  const sessions = [buildCompletion(mondayWorkout), buildCompletion(wednesdayWorkout, null)];
+  const workouts = listLoggedWorkouts(
+    { schedules, sessions, today: '2027-03-06' },
+    MONDAY,
+    '2027-03-07',
+  );
+  assert.deepEqual(
+    workouts.map(({ mark }) => mark),
+    ['done', 'unfinished', 'missed'],
   );
 });

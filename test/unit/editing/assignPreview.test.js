@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  getFollowOnDate,
   getKeptStartDate,
   getSendEffect,
   previewSchedule,
 } from '@chalkpost/domain/editing/assignPreview';
+import { copyProgram } from '@chalkpost/domain/editing/copies';
 import { duplicateWeek } from '@chalkpost/domain/editing/weeks';
 import { appendSchedule, createSchedule } from '@chalkpost/domain/schedule';
 import { buildDay, buildProgram, buildSlot, createId } from './support.js';
@@ -17,7 +19,7 @@ const weekly = buildProgram([
   buildDay('Upper', [buildSlot('Bench')], { weekday: 5 }),
 ]);
 const twoWeeks = duplicateWeek(weekly, weekly.weeks[0].id, createId);
-const other = { ...twoWeeks, id: 'other', title: 'Other' };
+const other = { ...copyProgram(twoWeeks, createId), id: 'other', title: 'Other' };
 
 /** Each of `sends` is `[program, startDate]`. */
 function buildLink(sends, timeZone = 'UTC') {
@@ -28,7 +30,7 @@ function buildLink(sends, timeZone = 'UTC') {
 }
 
 function getEffect(sends, startDate) {
-  return getSendEffect(buildLink(sends), { programId: weekly.id, startDate }, NOW);
+  return getSendEffect(buildLink(sends), { program: weekly, startDate }, NOW);
 }
 
 test('a client on the program keeps their start date', () => {
@@ -85,4 +87,44 @@ test('the preview of a backdated program begins today', () => {
     workouts.map(({ date }) => date),
     ['2027-01-08', '2027-01-11', '2027-01-15'],
   );
+});
+
+const clientCopy = { ...weekly, id: 'copy', title: 'Block (Sam)' };
+
+test("a client's own copy keeps the start date of its original", () => {
+  assert.equal(
+    getKeptStartDate(buildLink([[weekly, '2027-01-04']]), clientCopy, NOW),
+    '2027-01-04',
+  );
+});
+
+test("a client's own copy leaves a queued program in place", () => {
+  const { schedules } = buildLink([
+    [weekly, '2027-01-04'],
+    [other, '2027-01-11'],
+    [clientCopy, '2027-01-04'],
+  ]);
+  assert.deepEqual(
+    schedules.map(({ title }) => title),
+    ['Block (Sam)', 'Other'],
+  );
+});
+
+test("the original reports that it replaces a client's own copy", () => {
+  const expected = { isUpdate: true, isRestart: false, replacedTitles: ['Block (Sam)'] };
+  assert.deepEqual(getEffect([[clientCopy, '2027-01-04']], '2027-01-04'), expected);
+});
+
+test('the follow-on date is the day after the active programs end', () => {
+  const links = [buildLink([[twoWeeks, '2027-01-04']]), buildLink([])];
+  assert.equal(getFollowOnDate(links, NOW), '2027-01-18');
+});
+
+test('programs that end on different dates have no follow-on date', () => {
+  const links = [buildLink([[twoWeeks, '2027-01-04']]), buildLink([[twoWeeks, '2027-01-05']])];
+  assert.equal(getFollowOnDate(links, NOW), null);
+});
+
+test('a repeating program has no follow-on date', () => {
+  assert.equal(getFollowOnDate([buildLink([[weekly, '2027-01-04']])], NOW), null);
 });

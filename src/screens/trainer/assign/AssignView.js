@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import ClientPicker from '../../../components/assign/ClientPicker';
 import PreviewSection from '../../../components/assign/PreviewSection';
 import SendResultsSheet from '../../../components/assign/SendResultsSheet';
+import SendSummary from '../../../components/assign/SendSummary';
 import StartDateSection from '../../../components/assign/StartDateSection';
 import Button from '../../../components/common/Button';
 import Column from '../../../components/common/Column';
@@ -38,6 +39,7 @@ export default function AssignView({ program, links, initialLinkId }) {
   const sender = useAssignSender(program.id);
   const showsResults = sender.results.length > 1 && isFocused;
   const Layout = isWide ? Row : Column;
+  const phoneRowCount = initialLinkId ? 0 : PHONE_ROW_COUNT;
   const paneFlex = isWide ? 1 : undefined;
 
   function handleResults(results) {
@@ -51,14 +53,16 @@ export default function AssignView({ program, links, initialLinkId }) {
   const footer = (
     <>
       {!showsResults && <ErrorNotice error={sender.error} />}
-      <Button
-        label={getSendLabel(form.selectedRecipients)}
-        icon="paper-plane"
-        disabled={form.selectedRecipients.length === 0}
-        isLoading={sender.isSending}
-        onPress={() => sender.send(form.selectedRecipients, handleResults)}
-        style={isWide && styles.wideButton}
-      />
+      <Column style={isWide && styles.wideActions}>
+        <SendSummary recipients={form.selectedRecipients} />
+        <Button
+          label={getSendLabel(form.selectedRecipients)}
+          icon="paper-plane"
+          disabled={form.selectedRecipients.length === 0}
+          isLoading={sender.isSending}
+          onPress={() => sender.send(form.selectedRecipients, handleResults)}
+        />
+      </Column>
     </>
   );
 
@@ -75,7 +79,7 @@ export default function AssignView({ program, links, initialLinkId }) {
         <Column flex={paneFlex}>
           <ClientPicker
             recipients={form.recipients}
-            collapsedCount={isWide ? Infinity : PHONE_ROW_COUNT}
+            collapsedCount={isWide ? Infinity : phoneRowCount}
             onChange={form.selectIds}
           />
         </Column>
@@ -98,5 +102,5 @@ export default function AssignView({ program, links, initialLinkId }) {
 }
 
 const styles = StyleSheet.create({
-  wideButton: { alignSelf: 'flex-end', minWidth: SIZES.wideButton },
+  wideActions: { alignSelf: 'flex-end', minWidth: SIZES.wideButton },
 });

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/common/Button';
-import ChipGroup from '../../../components/common/ChipGroup';
 import Screen from '../../../components/common/Screen';
-import { SIZES, SPACING } from '../../../constants/theme';
+import SectionTabs from '../../../components/common/SectionTabs';
 import Thread from '../../chat/Thread';
 import ClientMenu from './ClientMenu';
 import HabitsTab from './HabitsTab';
 import HealthTab from './HealthTab';
 import LogsTab from './LogsTab';
 import PhotosTab from './PhotosTab';
+import ProgramActions from './ProgramActions';
 import ProgramTab from './ProgramTab';
 
 const TABS = [
@@ -27,43 +25,20 @@ export default function ClientTabs({ link, tabName }) {
   const { unreadCounts, lastCheckIn } = link.summary;
   const badgeCounts = { chat: unreadCounts.trainer, habits: lastCheckIn?.isWaiting ? 1 : 0 };
 
-  const footer = value === 'program' && (
-    <Button
-      label="New program"
-      icon="add"
-      onPress={() => navigation.navigate('ImportForClient', { linkId: link.id })}
-    />
-  );
-
   return (
     <Screen
       title={link.clientName}
       actions={<ClientMenu link={link} />}
-      footer={footer}
+      footer={value === 'program' && <ProgramActions linkId={link.id} />}
       isScrollable={false}
     >
-      <View style={styles.tabs}>
-        <ChipGroup
-          role="tablist"
-          label="Client sections"
-          options={TABS.map((tab) => ({ ...tab, badgeCount: badgeCounts[tab.value] }))}
-          value={value}
-          isScrollable
-          isEdgeToEdge
-          onChange={(tab) => navigation.setParams({ tab })}
-        />
-      </View>
+      <SectionTabs
+        label="Client sections"
+        tabs={TABS.map((tab) => ({ ...tab, badgeCount: badgeCounts[tab.value] }))}
+        value={value}
+        onChange={(tab) => navigation.setParams({ tab })}
+      />
       <Content link={link} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.content,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
-});

@@ -1,56 +1,35 @@
-import { countDaysBetween, formatDate } from '@chalkpost/domain/dates';
+import { formatDate } from '@chalkpost/domain/dates';
 import { getFirstName } from '@chalkpost/domain/format';
 import { summarizeClient } from '@chalkpost/domain/roster';
-import { useNavigation } from '@react-navigation/native';
+import { getProgramEndDate, listLiveSchedules } from '@chalkpost/domain/schedule';
 import { ScrollView } from 'react-native';
-import AppText from '../../../components/common/AppText';
-import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import Column from '../../../components/common/Column';
 import EmptyState from '../../../components/common/EmptyState';
-import Row from '../../../components/common/Row';
 import { getContentStyle } from '../../../components/common/Screen';
 import AdherenceRow from '../../../components/roster/AdherenceRow';
 import ClientTags from '../../../components/roster/ClientTags';
 import { useNow } from '../../../hooks/common/useNow';
+import AssignedProgramRow from './AssignedProgramRow';
 import ScheduleCard from './ScheduleCard';
 
-function describeSchedule({ startDate, weekCount }, today) {
-  if (startDate > today) return `Starts ${formatDate(startDate)}`;
-  if (weekCount === 1) return `Repeats every week since ${formatDate(startDate)}`;
-  return `Week ${Math.floor(countDaysBetween(startDate, today) / 7) + 1} of ${weekCount}`;
+function describeMissingProgram({ clientName, schedules }) {
+  const firstName = getFirstName(clientName);
+  const lastSchedule = schedules.at(-1);
+  if (!lastSchedule) return `Paste one the way you would text it, and send it to ${firstName}.`;
+  const endDate = formatDate(getProgramEndDate(lastSchedule));
+  return `${lastSchedule.title} ended on ${endDate}. Send ${firstName} the next one.`;
 }
 
 export default function ProgramTab({ link }) {
-  const navigation = useNavigation();
   const client = summarizeClient(link, useNow());
-  const { schedule, today } = client;
-
-  function openEditor() {
-    navigation.navigate('ProgramEditor', { programId: schedule.programId, linkId: link.id });
-  }
+  const { today } = client;
+  const [schedule, ...queuedSchedules] = listLiveSchedules(link.schedules, today);
 
   return (
     <ScrollView contentContainerStyle={getContentStyle()}>
       {schedule ? (
         <Card gap="md">
-          <Row>
-            <Column gap="none" flex={1}>
-              <AppText variant="heading" role="heading" aria-level={2}>
-                {schedule.title}
-              </AppText>
-              <AppText variant="small" tone="secondary">
-                {describeSchedule(schedule, today)}
-              </AppText>
-            </Column>
-            <Button
-              label="Edit"
-              aria-label="Edit program"
-              variant="tonal"
-              isCompact
-              onPress={openEditor}
-            />
-          </Row>
+          <AssignedProgramRow link={link} schedule={schedule} today={today} />
           <ClientTags client={client} />
           <AdherenceRow client={client} />
         </Card>
@@ -58,9 +37,14 @@ export default function ProgramTab({ link }) {
         <EmptyState
           icon="barbell-outline"
           title="No program"
-          message={`Paste one the way you would text it, and send it to ${getFirstName(client.name)}.`}
+          message={describeMissingProgram(link)}
         />
       )}
+      {queuedSchedules.map((queuedSchedule) => (
+        <Card key={queuedSchedule.assignmentId}>
+          <AssignedProgramRow link={link} schedule={queuedSchedule} today={today} isQueued />
+        </Card>
+      ))}
       {link.schedules.length > 0 && <ScheduleCard link={link} today={today} />}
     </ScrollView>
   );

@@ -1,5 +1,6 @@
 import { addDays, getWeekStart } from '@chalkpost/domain/dates';
-import { listMarkedWorkouts } from '@chalkpost/domain/status';
+import { getNearestScheduledDate } from '@chalkpost/domain/schedule';
+import { listLoggedWorkouts } from '@chalkpost/domain/status';
 import { useState } from 'react';
 import Card from '../../../components/common/Card';
 import QueryBoundary from '../../../components/common/QueryBoundary';
@@ -7,13 +8,13 @@ import ScheduleList from '../../../components/roster/ScheduleList';
 import WeekPager from '../../../components/roster/WeekPager';
 import { useScheduledSessionsQuery } from '../../../hooks/workout/useSessionQueries';
 import AssignedWorkoutSheet from './AssignedWorkoutSheet';
+import LoggedWorkoutSheet from './LoggedWorkoutSheet';
 
 export default function ScheduleCard({ link, today }) {
   const { schedules } = link;
-  const firstDate = schedules[0].startDate;
   const [chosenWeekStart, setChosenWeekStart] = useState(null);
-  const [selectedWorkout, setSelectedWorkout] = useState(null);
-  const weekStart = chosenWeekStart ?? getWeekStart(firstDate > today ? firstDate : today);
+  const [selectedKey, setSelectedKey] = useState(null);
+  const weekStart = chosenWeekStart ?? getWeekStart(getNearestScheduledDate(schedules, today));
   const weekEnd = addDays(weekStart, 6);
   // An edit can move a workout up to six days from the date for which it was logged.
   const sessionsQuery = useScheduledSessionsQuery(
@@ -21,24 +22,37 @@ export default function ScheduleCard({ link, today }) {
     addDays(weekStart, -6),
     addDays(weekEnd, 6),
   );
+  const sessions = sessionsQuery.data ?? [];
+  const workouts = listLoggedWorkouts({ schedules, sessions, today }, weekStart, weekEnd);
+  const selectedWorkout = workouts.find(({ key }) => key === selectedKey);
+  const closeSheet = () => setSelectedKey(null);
 
-  function renderSchedule(sessions) {
-    const completions = sessions.filter((session) => session.completedAt !== null);
-    const workouts = listMarkedWorkouts({ schedules, completions, today }, weekStart, weekEnd);
-    return <ScheduleList workouts={workouts} today={today} onSelect={setSelectedWorkout} />;
+  function renderSheet(workout) {
+    const { session } = workout;
+    return session ? (
+      <LoggedWorkoutSheet link={link} session={session} today={today} onClose={closeSheet} />
+    ) : (
+      <AssignedWorkoutSheet linkId={link.id} workout={workout} onClose={closeSheet} />
+    );
   }
 
   return (
     <Card>
-      <WeekPager weekStart={weekStart} firstDate={firstDate} onChange={setChosenWeekStart} />
-      <QueryBoundary queries={[sessionsQuery]}>{renderSchedule}</QueryBoundary>
-      {selectedWorkout && (
-        <AssignedWorkoutSheet
-          linkId={link.id}
-          workout={selectedWorkout}
-          onClose={() => setSelectedWorkout(null)}
-        />
-      )}
+      <WeekPager
+        weekStart={weekStart}
+        firstDate={schedules[0].startDate}
+        onChange={setChosenWeekStart}
+      />
+      <QueryBoundary queries={[sessionsQuery]}>
+        {() => (
+          <ScheduleList
+            workouts={workouts}
+            today={today}
+            onSelect={({ key }) => setSelectedKey(key)}
+          />
+        )}
+      </QueryBoundary>
+      {selectedWorkout && renderSheet(selectedWorkout)}
     </Card>
   );
 }

@@ -1,14 +1,9 @@
-import { buildExercisePlans } from '@chalkpost/domain/workout/exercisePlans';
-import { Fragment } from 'react';
-import { Divider } from 'react-native-paper';
 import Card from '../../../components/common/Card';
 import Touchable from '../../../components/common/Touchable';
 import CommentText from '../../../components/workout/CommentText';
-import ExerciseLog from '../../../components/workout/ExerciseLog';
-import NoteText from '../../../components/workout/NoteText';
 import SessionOverview from '../../../components/workout/SessionOverview';
 import { useUnits } from '../../../hooks/workout/useUnits';
-import SessionRecords from '../../client/workout/SessionRecords';
+import SessionLogDetails from './SessionLogDetails';
 
 export default function SessionLogCard({ link, session, today, isExpanded, onToggle }) {
   const units = useUnits();
@@ -23,18 +18,7 @@ export default function SessionLogCard({ link, session, today, isExpanded, onTog
         />
       </Touchable>
       <CommentText comment={session.comment} />
-      {isExpanded && (
-        <>
-          {session.completedAt !== null && <SessionRecords link={link} session={session} />}
-          <NoteText text={session.notes} />
-          {buildExercisePlans({ session, units }).map((plan) => (
-            <Fragment key={plan.slotId}>
-              <Divider />
-              <ExerciseLog plan={plan} />
-            </Fragment>
-          ))}
-        </>
-      )}
+      {isExpanded && <SessionLogDetails link={link} session={session} units={units} />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Column from '../../../components/common/Column';
 import EmptyState from '../../../components/common/EmptyState';
@@ -9,12 +10,31 @@ import { SIZES, SPACING } from '../../../constants/theme';
 import { useIsWide } from '../../../context/ThemeContext';
 import { useRoster } from '../../../hooks/roster/useRoster';
 
-/** With `selectedLinkId` it is the compact list that stands beside Client Detail. */
-export default function RosterList({ links, selectedLinkId, banner, onSelect }) {
-  const { clients, matchingClients, filter, setFilter, clearFilter } = useRoster(links);
+/** The Client Detail tab that shows why a client is in a category. */
+const TABS_BY_CATEGORY = { checkInWaiting: 'habits', trainedToday: 'logs' };
+
+function buildDetailParams(linkId, category) {
+  if (category === null) return { linkId, category: undefined };
+  return { linkId, category, tab: TABS_BY_CATEGORY[category] ?? 'program' };
+}
+
+/**
+ * With `selectedLinkId` it is the compact list that stands beside Client Detail. `onSelect` takes
+ * that screen's route params.
+ */
+export default function RosterList({ links, selectedLinkId, initialCategory, banner, onSelect }) {
+  const { clients, matchingClients, filter, setFilter, clearFilter } = useRoster(
+    links,
+    initialCategory,
+  );
   const isWide = useIsWide();
   const isCompact = Boolean(selectedLinkId);
   const isGrid = isWide && !isCompact;
+
+  const handleSelect = useCallback(
+    (linkId) => onSelect(buildDetailParams(linkId, filter.category)),
+    [onSelect, filter.category],
+  );
 
   function renderClient({ item: client }) {
     return (
@@ -23,7 +43,7 @@ export default function RosterList({ links, selectedLinkId, banner, onSelect }) 
           client={client}
           isCompact={isCompact}
           isSelected={client.linkId === selectedLinkId}
-          onSelect={onSelect}
+          onSelect={handleSelect}
         />
       </View>
     );
@@ -43,7 +63,12 @@ export default function RosterList({ links, selectedLinkId, banner, onSelect }) 
         <Column gap="md">
           {banner}
           {!isCompact && <RosterStats clients={clients} />}
-          <RosterFilters filter={filter} isWrapping={isWide} onChange={setFilter} />
+          <RosterFilters
+            clients={clients}
+            filter={filter}
+            isWrapping={isWide}
+            onChange={setFilter}
+          />
         </Column>
       }
       ListEmptyComponent={

@@ -12,8 +12,8 @@ import { useEditorControls } from '../../../hooks/programs/useEditorControls';
 import { useLeaveGuard } from '../../../hooks/programs/useLeaveGuard';
 import { useProgramEditor } from '../../../hooks/programs/useProgramEditor';
 
-export default function ProgramEditorView({ programId, savedProgram, onAssign }) {
-  const editor = useProgramEditor(programId, savedProgram);
+export default function ProgramEditorView({ programId, savedProgram, initialWeekIndex, onAssign }) {
+  const editor = useProgramEditor(programId, savedProgram, initialWeekIndex);
   const { program, isDirty, saveMutation } = editor;
   const { sheet, editError, editorProps } = useEditorControls(editor);
   const leaveGuard = useLeaveGuard(isDirty);

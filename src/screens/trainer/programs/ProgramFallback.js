@@ -3,7 +3,7 @@ import EmptyState from '../../../components/common/EmptyState';
 import ErrorNotice from '../../../components/common/ErrorNotice';
 import QueryBoundary from '../../../components/common/QueryBoundary';
 import Screen from '../../../components/common/Screen';
-import { useRestoreProgram } from '../../../hooks/programs/useRestoreProgram';
+import { useRestoreProgram } from '../../../hooks/programs/useAssignedProgram';
 import { openTab } from '../../../utils/navigation';
 
 /** The screen of a route whose program is loading, failed to load or does not exist. */

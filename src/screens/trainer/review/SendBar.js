@@ -15,16 +15,10 @@ import { SIZES } from '../../../constants/theme';
 import { useIsWide } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
-import { useToday } from '../../../hooks/common/useNow';
+import { useReviewRecipient } from '../../../hooks/import/useReviewRecipient';
 import { useActiveLinksQuery } from '../../../hooks/links/useLinks';
 import { useSendProgram } from '../../../hooks/programs/useSendProgram';
 import { openTab } from '../../../utils/navigation';
-
-/** A client is filled in only if the trainer named them, or has no other. */
-function findRecipient(links, linkId) {
-  if (linkId) return links.find(({ id }) => id === linkId);
-  return links.length === 1 ? links[0] : undefined;
-}
 
 /** Review's footer. `children` stand before the Send button. */
 export default function SendBar({ program, initialLinkId, isReady, onSent, children }) {
@@ -33,14 +27,14 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
   const isWide = useIsWide();
   const isOnline = useIsOnline();
   const linksQuery = useActiveLinksQuery();
-  const [linkId, setLinkId] = useState(initialLinkId);
-  const [chosenDate, setChosenDate] = useState(null);
+  const { link, selectLink, replacedTitles, dateProps } = useReviewRecipient(
+    program,
+    linksQuery.data ?? [],
+    initialLinkId,
+  );
   const [isChoosing, setIsChoosing] = useState(false);
 
-  const link = findRecipient(linksQuery.data ?? [], linkId);
   const firstName = link && getFirstName(link.clientName);
-  const today = useToday(link?.summary?.timeZone);
-  const dateProps = { value: chosenDate ?? today, today, onChange: setChosenDate };
   const sendLabel = link ? `Send to ${firstName}` : 'Send';
   const canSend = isReady && isOnline;
   const openSheet = () => setIsChoosing(true);
@@ -68,6 +62,11 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
     navigation.navigate('Invite');
   }
 
+  const replacementWarning = replacedTitles.length > 0 && (
+    <AppText variant="small" tone="warning">
+      From the start date, this replaces {replacedTitles.join(', ')}
+    </AppText>
+  );
   const dateChips = isReady && link && (
     <>
       <AppText variant="caption" tone="secondary">
@@ -85,6 +84,7 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
         <Notice tone="warning" icon="cloud-offline-outline" title="Sending needs a connection" />
       )}
       {!isWide && dateChips}
+      {isReady && replacementWarning}
       <Row>
         {children}
         {isWide && dateChips}
@@ -101,8 +101,13 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
         <SendSheet
           linksQuery={linksQuery}
           linkId={link?.id}
-          footer={<Button label={sendLabel} disabled={!canSend || !link} onPress={handleSend} />}
-          onChoose={setLinkId}
+          footer={
+            <>
+              {replacementWarning}
+              <Button label={sendLabel} disabled={!canSend || !link} onPress={handleSend} />
+            </>
+          }
+          onChoose={selectLink}
           onInvite={handleInvite}
           onClose={() => setIsChoosing(false)}
         >
