@@ -62,7 +62,7 @@ test('the editor opens on the week that the client is in', async () => {
 
   await pressButtons('Edit program');
 
-  expect(screen.getByRole('tab', { name: /^Week 2/ })).toBeSelected();
+  expect(screen.getByRole('button', { name: /^Week 2/, selected: true })).toBeVisible();
 });
 
 test('a shared program can be edited as a copy for one client', async () => {
