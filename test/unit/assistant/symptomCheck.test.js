@@ -6,7 +6,7 @@ import { createReplyDraft } from '../../../functions/src/assistant/index.js';
 const UNEXPLAINED_SYMPTOMS = [
   'i feel really strange',
   'not feeling myself',
-  'my ear is doing a thing',
+  'came over all shaky',
   'can we move tomorrow, i dont feel right',
 ];
 

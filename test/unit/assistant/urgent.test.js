@@ -93,6 +93,18 @@ describe('urgent signs', () => {
     assert.equal(topics[0], 'urgent');
   });
 
+  it('finds an indirect sign among ordinary messages', async () => {
+    const { topics } = await createReplyDraft({
+      messages: [
+        'how much protein should i be eating',
+        'everything sounded far away and then i was on the mat',
+        'can we move friday to saturday',
+        'thanks for the new plan',
+      ],
+    });
+    assert.equal(topics[0], 'urgent');
+  });
+
   it('adds up signs that are mild on their own', () => {
     assert.equal(classifyText('went pale and felt queasy')[0].topic, 'urgent');
   });

@@ -2,6 +2,7 @@ import { analyzeText, mentionsClass, selectIntent } from './analyzeText.js';
 import { findUrgentIntent } from './findUrgentIntent.js';
 import { listTopics } from './listTopics.js';
 
+const SENTENCE_BOUNDARY = /(?<=[.!?])\s|\n/;
 const CLAUSE_BOUNDARY =
   /(?<=[.,;!?\p{Extended_Pictographic}])\s|\n|\s(?=(?:but|also|btw|so|and(?! jerk| press))\b)/iu;
 const REASSURANCE = /\b(?:is|are|was|were|felt|feels?) (?:all )?(?:fine|ok|okay|good)\b/i;
@@ -35,7 +36,9 @@ function hasUnexplainedSymptom(analysis, leadingTopic) {
 }
 
 /**
- * Returns `{ topic, intent, text }` for each topic of `text`: at least one, the leading one first.
+ * Returns `{ topic, intent, text }` for each topic of `text`, which has one message a line. There
+ * is at least one, and the leading one is first.
+ *
  * `intent` selects a wording, and `text` is the part that the topic's facts may come from. An
  * urgent text has no other topic. The leading intent is `symptomCheck`, whatever the topic, if the
  * client feels wrong, or if the text is about the body and falls just short of urgent.
@@ -43,10 +46,11 @@ function hasUnexplainedSymptom(analysis, leadingTopic) {
 export function classifyText(text) {
   const analysis = analyzeText(text);
   const clauses = text.split(CLAUSE_BOUNDARY).map(analyzeText);
-  const urgentIntent = findUrgentIntent(analysis, clauses);
+  const sentences = text.split(SENTENCE_BOUNDARY).map(analyzeText);
+  const urgentIntent = findUrgentIntent(analysis, { sentences, clauses });
   if (urgentIntent) return [{ topic: 'urgent', intent: urgentIntent, text }];
 
-  const topics = listTopics(analysis, clauses);
+  const topics = listTopics(analysis, [...sentences, ...clauses]);
   if (hasUnexplainedSymptom(analysis, topics[0])) {
     return [{ topic: topics[0] ?? 'other', intent: 'symptomCheck', text }];
   }

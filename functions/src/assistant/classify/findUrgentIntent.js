@@ -21,6 +21,10 @@ function getThresholds(analysis) {
   );
 }
 
+function isUrgentText(analysis) {
+  return analysis.urgency >= getThresholds(analysis).text;
+}
+
 function isUrgentClause(clause) {
   return (
     clause.words.length >= MIN_CLAUSE_WORD_COUNT && clause.urgency >= getThresholds(clause).clause
@@ -29,12 +33,11 @@ function isUrgentClause(clause) {
 
 /**
  * Returns the kind of urgent sign in a text, or null. Either the rules or the classifier can raise
- * the alarm. `clauses` are judged too, so that a long message cannot dilute one urgent clause.
+ * the alarm. Its `sentences` and `clauses` are judged too, so that other news cannot dilute a sign.
  */
-export function findUrgentIntent(analysis, clauses) {
+export function findUrgentIntent(analysis, { sentences, clauses }) {
   const ruleIntent = matchUrgentRules(analysis);
   if (ruleIntent) return ruleIntent;
-  const isUrgent = analysis.urgency >= getThresholds(analysis).text;
-  const urgentPart = isUrgent ? analysis : clauses.find(isUrgentClause);
+  const urgentPart = [...sentences, analysis].find(isUrgentText) ?? clauses.find(isUrgentClause);
   return urgentPart ? selectIntent(urgentPart, 'urgent') : null;
 }

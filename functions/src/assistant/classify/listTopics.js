@@ -11,7 +11,7 @@ const CUE_CLASSES_BY_TOPIC = {
   soreness: ['sore', 'wornOut'],
   illness: ['illness', 'nausea'],
   missed: ['skipped'],
-  reschedule: ['move', 'request', 'substitute'],
+  reschedule: ['move', 'substitute'],
   swap: ['substitute', 'unavailable'],
   'too-easy': ['easy', 'increase'],
   'too-hard': ['hard', 'failure'],
@@ -28,7 +28,7 @@ const CUE_CLASSES_BY_TOPIC = {
 const TOPIC_PRIORITIES = { pain: 2, illness: 1, thanks: -1, other: -1 };
 /** These share words but get different advice, so a second one needs strong evidence. */
 const DISCOMFORT_TOPICS = ['pain', 'soreness', 'illness'];
-const MIN_SECOND_DISCOMFORT_PROBABILITY = 0.85;
+const MIN_SECOND_DISCOMFORT_PROBABILITY = 0.75;
 
 function hasOwnTopic(clause) {
   const minProbability = DISCOMFORT_TOPICS.includes(clause.topic)

@@ -1,3 +1,4 @@
+import admin from './admin.json' with { type: 'json' };
 import form from './form.json' with { type: 'json' };
 import illness from './illness.json' with { type: 'json' };
 import missed from './missed.json' with { type: 'json' };
@@ -38,5 +39,5 @@ export const EXAMPLES_BY_TOPIC = {
   nutrition,
   travel,
   thanks,
-  other,
+  other: { ...other, ...admin },
 };

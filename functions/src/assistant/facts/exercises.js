@@ -1,7 +1,7 @@
 import { findExercise, findExerciseMentions, suggestSwaps } from '@chalkpost/domain/exercises';
 
 const PROPER_NOUN = /Romanian|Bulgarian|Russian|Turkish|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith/;
-const UNCOUNTABLE_NAME = /(?:s|ing|bench|deck|machine|stand|rope|in place)$/;
+const UNCOUNTABLE_NAME = /(?:s|(?<!sw)ing|bench|deck|machine|stand|rope|in place)$/;
 const MAX_SWAP_CANDIDATES = 60;
 
 const EQUIPMENT_KINDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'machine'];

@@ -84,7 +84,7 @@ export const RED_FLAG_CLASSES = {
     <cannot>/dont remember my name/address, im/i having a stroke, mini stroke,
     began/started/suddenly stammering/stuttering, kind/sort of fit, tia, epileptic fit, brain bleed,
     dont/cant remember last few/5/10/15/20/30/ten minutes,
-    dont/cant remember falling/landing/driving/finishing`,
+    dont/cant remember falling/landing/driving/finishing, dont/cant remember going down`,
   numbnessFlag: '<numb>, foot drop, lost/losing/no feeling/sensation, loss of feeling/sensation',
   urineFlag: 'rhabdo, rhabdomyolysis, havent/not/barely peed/weed',
   pregnant: `pregnant, pregnancy, trimester, weeks along/gone, preggo, midwife, postpartum,

@@ -85,6 +85,6 @@ export const EMOJI_WORDS = [
   [/[🤒🤧🤕😷]/gu, 'emojiunwell'],
   [/[🙏👍👌❤💜🫶🙌]/gu, 'emojithanks'],
   [/[😂🤣💀😅]/gu, 'emojilaugh'],
-  [/[🎉🥳🏆🥇]/gu, 'emojicelebration'],
+  [/[🎉🥳🏆🥇🏅💥]/gu, 'emojicelebration'],
   [/[✈🏖🌴🧳🏝]/gu, 'emojitravel'],
 ];

@@ -98,6 +98,7 @@ export const URGENT_RULES_BY_INTENT = {
   calf: [{ subject: 'calfFlag' }, { subject: 'lowerLeg', near: 'swelling inflamed' }],
   injury: [
     { subject: 'injuryFlag' },
+    { subject: 'tendon', near: 'deformity', unless: 'sore' },
     { subject: 'heelCord', near: 'impact', unless: 'asksAdvice equipment' },
     { subject: 'pop fall', anywhere: 'lostFunction grossSwelling deformity severe' },
     { subject: 'pop', anywhere: 'swelling enlarged bruising', unless: 'unit' },

@@ -5,8 +5,11 @@ function proposesReplacement({ words, tags }, className) {
   return tags.some(
     ({ classes, start, end }) =>
       classes.includes(className) &&
+      !['not', 'than'].includes(words[start - 1]) &&
       (['instead', 'rather', 'ok', 'fine', 'alright'].includes(words[end]) ||
-        [words[start - 2], words[start - 1]].some((word) => ['use', 'prefer'].includes(word))),
+        [words[start - 2], words[start - 1]].some((word) =>
+          ['use', 'prefer', 'rather'].includes(word),
+        )),
   );
 }
 
