@@ -24,6 +24,15 @@ describe('a Word document', () => {
     assert.deepEqual(lines, ['Monday', 'Squat 3x5', 'Friday', 'Row 3x8']);
   });
 
+  test('applies a header to the later tables that have none', async () => {
+    const firstTable = [
+      ['Exercise', 'Reps', 'Sets'],
+      ['Squat', '5', '3'],
+    ];
+    const lines = await readDocx([firstTable, 'Friday', [['Row', '6', '4']]]);
+    assert.deepEqual(lines, ['Squat 3x5', 'Friday', 'Row 4x6']);
+  });
+
   test('leaves out struck-through text', async () => {
     const struckRun = '<w:r><w:rPr><w:strike/></w:rPr><w:t>5</w:t></w:r>';
     const paragraph = `<w:p><w:r><w:t>Squat 3x</w:t></w:r>${struckRun}<w:r><w:t>8</w:t></w:r></w:p>`;

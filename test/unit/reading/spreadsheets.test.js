@@ -86,6 +86,34 @@ describe('a workbook', () => {
     assert.deepEqual(lines, ['Squat 3x5 @ 80kg (https://example.com/squat)']);
   });
 
+  test('takes the unit from a number format without its rounding', async () => {
+    const options = setSheetFields({
+      D1: { t: 's', v: 'Load' },
+      D2: { t: 'n', v: 22.5, z: '0 "lbs"' },
+    });
+    assert.deepEqual(await readWorkbook({ Plan: SQUAT_TABLE }, options), ['Squat 3x5 @ 22.5lb']);
+  });
+
+  test('applies a merged prescription to each week that it spans', async () => {
+    const options = setSheetFields({ '!merges': [{ s: { r: 1, c: 1 }, e: { r: 1, c: 2 } }] });
+    const lines = await readWorkbook(
+      {
+        Plan: [
+          ['Exercise', 'Week 1', 'Week 2'],
+          ['Dip', '3x8'],
+        ],
+      },
+      options,
+    );
+    assert.deepEqual(lines, ['Week 1', 'Dip 3x8', 'Week 2', 'Dip 3x8']);
+  });
+
+  test('leaves out a long tab with no workouts', async () => {
+    const foodRows = Array.from({ length: 100 }, () => ['Oats', 380]);
+    const lines = await readWorkbook({ Plan: SQUAT_TABLE, Foods: foodRows });
+    assert.deepEqual(lines, ['Note: the tab "Foods" was left out', 'Squat 3x5 @ 80kg']);
+  });
+
   test('applies a merged set count to each row that it spans', async () => {
     const options = setSheetFields({ '!merges': [{ s: { r: 1, c: 1 }, e: { r: 2, c: 1 } }] });
     const lines = await readWorkbook({ Plan: [...SQUAT_TABLE, ['Dip', null, 10]] }, options);

@@ -11,7 +11,7 @@ const MISUNDERSTOOD_TABLES = [
   ['two columns that disagree', ['Lift|Sets|Reps|Load|Weight', 'Row|3|8|40|45'], /also says 45/],
   ['a name outside the exercise column', ['Lift|Then|Sets|Reps', 'Row||3|8', '|Face Pull|3|15'], /"Face Pull" is an exercise/],
   ['an exercise in an unknown column', ['Lift|Sets|Reps|Superset with', 'Row|3|8|Push-up'], /"Push-up" under/],
-  ['a second table beside the first', ['Lift|Sets|Reps|Extra|Sets|Reps', 'Row|3|8|Dip|3|8'], /also says 3/],
+  ['an alternative with its own sets', ['Lift|Sets|Reps|Alternative|Sets|Reps', 'Row|3|8|Dip|3|8'], /also says 3/],
   ['a blank set count below a filled one', ['Lift|Sets|Reps', 'Dip|3|8', 'Row||12'], /copied from the row above/],
   ['a fraction under a load header', ['Lift|Sets|Reps|Load', 'Row|3|8|0.75'], /weight or a percentage/],
   ['a spare count where the sets are missing', ['Lift|Volume|Reps', 'Row|3|8'], /"Volume: 3" is the number of sets/],
@@ -19,9 +19,10 @@ const MISUNDERSTOOD_TABLES = [
   ['a load that looks like sets and reps', ['Lift|Sets|Reps|Load', 'Row|3|8|2x12'], /what weight "2x12"/],
   ['set counts that may number the sets', ['Lift|Sets|Reps', 'Row|1|12', '|2|10', '|3|8'], /a single set/],
   ['several prescriptions with no header', ['Row|3x8|4x6'], /several prescriptions/],
-  ['numbers in an unusual order', ['Row|40|3|8'], /what each column holds/],
+  ['numbers of which none is a set count', ['Row|40|12|8'], /what each column holds/],
+  ['a number with no header that may be a load or a rest', ['Row|3|8|60'], /"60" has no column name/],
   ['numbers under a header in an unknown language', ['Liike|Toistot|Sarjat', 'Row|5|3'], /what each column holds/],
-  ['a row below one that breaks the usual order', ['Curl|12|3', 'Row|5|3'], /what each column holds/],
+  ['a blank set count beside a hold', ['Lift|Sets|Reps', 'Dip|3|8', 'Row||30s'], /copied from the row above/],
 ];
 
 describe('a table that is not understood', () => {

@@ -131,7 +131,7 @@ const LAYOUTS = {
   ],
   'warm-up and work sets under a two-row header': [
     ['Exercise|Warm-up||Work sets||', '|Sets|Reps|Sets|Reps|lb', 'Squat|2|8|3|5|185'],
-    ['Squat 3x5 @ 185lb (Warm-up Sets: 2; Warm-up Reps: 8)'],
+    ['Squat 3x5 @ 185lb', 'Note: Warm-up Sets: 2; Warm-up Reps: 8'],
   ],
   'a row a set, each labelled with its number': [
     ['Slot|Exercise|Set|Reps', '1|Dip|Set 1|8', '|Dip|Set 2|6', '2|Row|Set 1|9'],
@@ -144,6 +144,86 @@ const LAYOUTS = {
   'no header': [
     ['Monday|Squat|3|5|100kg', '|Row|3x8'],
     ['Monday', 'Squat 3x5 @ 100kg', 'Row 3x8'],
+  ],
+  'no header and the load first': [
+    ['Squat|100|3|5', 'Row|42.5|4|12'],
+    ['Squat 3x5 @ 100', 'Row 4x12 @ 42.5'],
+  ],
+  'no header and the reps before the sets': [
+    ['Curl|12|3', 'Row|5|3'],
+    ['Curl 3x12', 'Row 3x5'],
+  ],
+  'a column of times under an unknown header as the rest': [
+    ['Lift|Sets|Reps|Gap', 'Squat|3|5|2 min', 'Row|3|8|90s'],
+    ['Squat 3x5, rest 2 min', 'Row 3x8, rest 90s'],
+  ],
+  'a load in both units': [
+    ['Lift|Sets|Reps|kg|lbs', 'Row|3|8|50|110'],
+    ['Row 3x8 @ 50kg', 'Note: lbs: 110'],
+  ],
+  'a cue with a number as a separate note': [
+    ['Lift|Sets|Reps|Key points', 'Row|3|8|2 second squeeze'],
+    ['Row 3x8', 'Note: 2 second squeeze'],
+  ],
+  "exercises side by side in a day's row": [
+    ['Day|Exercise 1|Sets|Reps|Exercise 2|Sets|Reps', 'Mon|Squat|3|5|Dip|3|8', 'Fri|Row|4|8|Curl|2|12'],
+    ['Mon', 'Squat 3x5', 'Dip 3x8', 'Fri', 'Row 4x8', 'Curl 2x12'],
+  ],
+  "a whole exercise in each cell of a day's row": [
+    ['Day|Main lift|Finisher', 'Mon|Squat 3x5|Plank 2x30s'],
+    ['Mon', 'Squat 3x5', 'Plank 2x30s'],
+  ],
+  'phases side by side as their weeks': [
+    ['Lift|Phase 1 (weeks 1-3)|Phase 2 (weeks 4-6)', 'Squat|3x10|4x6'],
+    ['weeks 1-3 - Phase 1', 'Squat 3x10', 'weeks 4-6 - Phase 2', 'Squat 4x6'],
+  ],
+  'a table for each exercise, side by side': [
+    ['Squat|||Row', 'Set|Reps||Set|Reps', '1|8||1|12', '2|6||2|10'],
+    ['Squat', '1x8, 1x6', 'Row', '1x12, 1x10'],
+  ],
+  'repeated column pairs with no labels as sets': [
+    ['Lift|kg|Reps|kg|Reps|kg|Reps', 'Squat|60|8|70|6|80|4'],
+    ['Squat 1x8 @ 60kg, 1x6 @ 70kg, 1x4 @ 80kg'],
+  ],
+  'a column after the last set as common to all sets': [
+    ['|Set 1||Set 2', 'Lift|kg|Reps|kg|Reps|RPE', 'Squat|60|8|60|8|7'],
+    ['Squat 2x8 @ 60kg RPE 7'],
+  ],
+  'weeks below a merged load header': [
+    ['Lift|Sets|Reps|Load (lb)|', '|||Week 1|Week 2', 'Row|3|8|95|100'],
+    ['Week 1', 'Row 3x8 @ 95lb', 'Week 2', 'Row 3x8 @ 100lb'],
+  ],
+  'blank week columns as a log to fill in': [
+    ['Lift|Sets|Reps|Week 1|Week 2', 'Row|3|8||'],
+    ['Row 3x8'],
+  ],
+  'logged sets beside a full prescription as a note': [
+    ['Lift|Sets|Reps|kg|Set 1|Set 2', 'Row|2|8|40|8|7'],
+    ['Row 2x8 @ 40kg', 'Note: Set 1: 8; Set 2: 7'],
+  ],
+  'a ditto mark as the cell above': [
+    ['Lift|Sets|Reps', 'Row|3|8', 'Dip|"|"'],
+    ['Row 3x8', 'Dip 3x8'],
+  ],
+  '"same" under a week as the week before': [
+    ['Lift|Week 1|Week 2', 'Row|3x8|same'],
+    ['Week 1', 'Row 3x8', 'Week 2', 'Row 3x8'],
+  ],
+  'two exercises joined by a plus sign': [
+    ['Lift|Sets|Reps', 'Curl + Dip|3|10 + 12'],
+    ['Curl 3x10', 'Dip 3x12'],
+  ],
+  'a day and its list in each cell': [
+    ['Mon\nSquat 3x5|Tue\nRow 3x8', 'Thu\nDip 3x6'],
+    ['Mon', 'Squat 3x5', 'Tue', 'Row 3x8', 'Thu', 'Dip 3x6'],
+  ],
+  "the client's details beside the table as notes": [
+    ['Age|41||Lift|Sets|Reps', 'Waist|84||Row|3|8'],
+    ['Note: Age - 41', 'Note: Waist - 84', 'Row 3x8'],
+  ],
+  'a sign-off below the day column': [
+    ['Day|Lift|Sets|Reps', 'Mon|Row|3|8', 'Have fun'],
+    ['Mon', 'Row 3x8', 'Have fun'],
   ],
   'phases that each restart at week 1': [
     ['Week 1', 'Mon', 'Squat 3x8', 'Week 2', 'Mon', 'Squat 4x8', 'Week 1', 'Mon', 'Squat 5x3'],

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { isHeaderRow } from '../table/index.js';
+import { isHeaderRow } from '../table/columns.js';
 import { createUnreadableError } from '../unreadable.js';
 import { convertGrids } from './grid.js';
 import { decodeText } from './text.js';

@@ -1,9 +1,15 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 import mammoth from 'mammoth';
-import { splitBefore } from '../arrays.js';
+import { listRange, splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { decodeOrRefuse } from '../unreadable.js';
-import { appendLink, assertGridSize, convertGrids } from './grid.js';
+import {
+  appendLink,
+  assertGridSize,
+  buildGrid,
+  convertGrids,
+  groupContinuedTables,
+} from './grid.js';
 
 const LINE_BREAKING_TAG = /^(?:p|h\d|li|br)$/;
 const MAMMOTH_OPTIONS = {
@@ -26,23 +32,19 @@ function containsTable(node) {
 }
 
 function readTableGrid(table) {
-  const rowElements = DomUtils.getElementsByTagName('tr', table);
-  const grid = rowElements.map(() => []);
-  rowElements.forEach((rowElement, rowIndex) => {
-    let columnIndex = 0;
-    for (const cell of rowElement.children) {
-      while (grid[rowIndex][columnIndex] !== undefined) columnIndex += 1;
-      const columnSpan = Number(cell.attribs.colspan) || 1;
-      assertGridSize(grid.length, columnIndex + columnSpan);
-      const text = getText(cell);
-      for (const cells of grid.slice(rowIndex, rowIndex + (Number(cell.attribs.rowspan) || 1))) {
-        for (let offset = 0; offset < columnSpan; offset += 1) {
-          cells[columnIndex + offset] = offset === 0 ? text : '';
-        }
-      }
-    }
+  const lastRowByColumn = [];
+  const cells = DomUtils.getElementsByTagName('tr', table).flatMap((rowElement, row) => {
+    let column = 0;
+    return rowElement.children.map((cell) => {
+      while (lastRowByColumn[column] >= row) column += 1;
+      const lastRow = row + (Number(cell.attribs.rowspan) || 1) - 1;
+      const lastColumn = column + (Number(cell.attribs.colspan) || 1) - 1;
+      assertGridSize(lastRow, lastColumn);
+      for (const index of listRange(column, lastColumn + 1)) lastRowByColumn[index] = lastRow;
+      return { text: getText(cell).trim(), row, column, lastRow, lastColumn };
+    });
   });
-  return grid;
+  return buildGrid(cells);
 }
 
 /** Returns a grid for each table and each run of paragraphs, whose cells are split at tabs. */
@@ -62,5 +64,6 @@ export async function readLines(bytes) {
   const html = await decodeOrRefuse(() =>
     mammoth.convertToHtml({ buffer: bytes }, MAMMOTH_OPTIONS),
   );
-  return groupLinesByWeek(convertGrids(listGrids(parseDocument(html.value).children)).flat());
+  const tables = groupContinuedTables(listGrids(parseDocument(html.value).children));
+  return groupLinesByWeek(convertGrids(tables.map((grids) => grids.flat())).flat());
 }

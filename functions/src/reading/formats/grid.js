@@ -1,3 +1,5 @@
+import { listRange, splitBefore } from '../arrays.js';
+import { isValueCell, MERGE_MARK } from '../table/cells.js';
 import { convertTableToLines, findStatedLoadUnit } from '../table/index.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
 
@@ -11,6 +13,42 @@ export function assertGridSize(rowCount, columnCount) {
   if (isOversized || rowCount * columnCount > MAX_CELL_COUNT) {
     throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
   }
+}
+
+/**
+ * Builds a grid from `cells`, each `{ text, row, column, lastRow, lastColumn }`. A merged value,
+ * such as the sets of a superset or a prescription for every week, holds for all that it spans.
+ */
+export function buildGrid(cells, minColumnCount = 0) {
+  const rowCount = cells.reduce((count, cell) => Math.max(count, cell.lastRow + 1), 0);
+  const columnCount = cells.reduce(
+    (count, cell) => Math.max(count, cell.lastColumn + 1),
+    minColumnCount,
+  );
+  assertGridSize(rowCount, columnCount);
+  const grid = Array.from({ length: rowCount }, () => Array(columnCount).fill(''));
+  const usedRows = new Set(cells.map((cell) => cell.row));
+  for (const { text, row, column, lastRow, lastColumn } of cells) {
+    grid[row][column] = text;
+    if ((lastRow === row && lastColumn === column) || !isValueCell(text)) continue;
+    for (const spannedRow of listRange(row, lastRow + 1).filter((index) => usedRows.has(index))) {
+      grid[spannedRow].fill(MERGE_MARK, column, lastColumn + 1)[column] = text;
+    }
+  }
+  return grid;
+}
+
+/** Groups each of `blocks` with later tables of the same width, which may share its header. */
+export function groupContinuedTables(blocks, getGrid = (block) => block) {
+  const measureWidth = (block) =>
+    getGrid(block).reduce((widest, cells) => Math.max(widest, cells.length), 0);
+  const continuesTable = (block, table) =>
+    block && measureWidth(block) > 1 && measureWidth(block) === measureWidth(table);
+  return splitBefore(
+    blocks,
+    (block, index, [table]) =>
+      !continuesTable(measureWidth(block) > 1 ? block : blocks[index + 1], table),
+  );
 }
 
 /** Converts the `grids` of one file, of unchecked size, to an array of lines each. */

@@ -1,6 +1,6 @@
 import { SSF, utils } from '@e965/xlsx';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
-import { appendLink, assertGridSize } from './grid.js';
+import { appendLink, buildGrid } from './grid.js';
 
 // Formatting whole columns makes honest files claim a million rows, so only far more is refused.
 const MAX_CLAIMED_CELL_COUNT = 2e9;
@@ -11,8 +11,14 @@ function getCellText(cell) {
   if (cell.t !== 'n') return String(cell.w ?? cell.v).trim();
   const isCalendarDate = cell.z && SSF.is_date(cell.z) && cell.v > 366;
   if (isCalendarDate) return SSF.format(/y/i.test(cell.z) ? 'ddd d mmm yyyy' : 'ddd d mmm', cell.v);
-  const hasOwnFormat = cell.z && cell.z !== 'General' && cell.w;
-  return hasOwnFormat ? cell.w.trim() : String(Number(cell.v.toFixed(3)));
+  const value = String(Number(cell.v.toFixed(3)));
+  if (!cell.w || !cell.z || cell.z === 'General') return value;
+  if (SSF.is_date(cell.z) || cell.z.includes('%')) return cell.w.trim();
+  // A format such as `0 "kg"` gives the unit, but would show a typed 22.5 as 23.
+  const isTyped = Number.isInteger(cell.v * 4) || cell.z.startsWith('General');
+  const unit = /kg|lb/i.exec(cell.z.replaceAll('\\', ''))?.[0];
+  if (!isTyped) return cell.w.trim();
+  return unit ? `${value}${unit}` : cell.w.trim().replace(/\d[\d.,]*/, value.replace('-', ''));
 }
 
 function assertClaimedSize(sheet) {
@@ -20,36 +26,38 @@ function assertClaimedSize(sheet) {
   if (end.r * end.c > MAX_CLAIMED_CELL_COUNT) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
 }
 
-/** Maps each distinct number in `indexes` to its rank. */
-function rankIndexes(indexes) {
-  const sortedIndexes = [...new Set(indexes)].sort((a, b) => a - b);
-  return new Map(sortedIndexes.map((index, rank) => [index, rank]));
+/** Returns a function from an index to its position, once each gap in `usedIndexes` is one wide. */
+function createIndexCompactor(usedIndexes) {
+  const keptIndexes = [...new Set(usedIndexes.flatMap((index) => [index, index + 1]))].sort(
+    (a, b) => a - b,
+  );
+  const positions = new Map(keptIndexes.map((index, position) => [index, position]));
+  return (index) => positions.get(index) ?? keptIndexes.findLastIndex((kept) => kept < index);
 }
 
-/** Returns the text that `sheet` displays, less its empty rows and columns. */
+/** Returns the text that `sheet` displays, with each run of empty rows or columns cut to one. */
 export function readSheetGrid(sheet) {
   assertClaimedSize(sheet);
+  const mergeEnds = new Map((sheet['!merges'] ?? []).map(({ s, e }) => [utils.encode_cell(s), e]));
   const cells = Object.keys(sheet).flatMap((address) => {
     const text = address.startsWith('!') ? '' : getCellText(sheet[address]);
-    return text
-      ? [{ ...utils.decode_cell(address), text: appendLink(text, sheet[address].l?.Target) }]
-      : [];
+    if (!text) return [];
+    const start = utils.decode_cell(address);
+    return {
+      text: appendLink(text, sheet[address].l?.Target),
+      start,
+      end: mergeEnds.get(address) ?? start,
+    };
   });
-  const rowRanks = rankIndexes(cells.map((cell) => cell.r));
-  const columnRanks = rankIndexes(cells.map((cell) => cell.c));
-  assertGridSize(rowRanks.size, columnRanks.size);
-
-  const grid = Array.from(rowRanks, () => Array(columnRanks.size).fill(''));
-  for (const { r, c, text } of cells) grid[rowRanks.get(r)][columnRanks.get(c)] = text;
-
-  // A number merged down a column, such as the sets of a superset, holds for each of its rows.
-  const rowIndexes = [...rowRanks.keys()];
-  for (const { s: start, e: end } of sheet['!merges'] ?? []) {
-    const [firstRow, column] = [rowRanks.get(start.r), columnRanks.get(start.c)];
-    if (start.c !== end.c || !/^\d/.test(grid[firstRow]?.[column])) continue;
-    for (let row = firstRow + 1; rowIndexes[row] <= end.r && !grid[row][column]; row += 1) {
-      grid[row][column] = grid[firstRow][column];
-    }
-  }
-  return grid;
+  const compactRow = createIndexCompactor(cells.map(({ start }) => start.r));
+  const compactColumn = createIndexCompactor(cells.map(({ start }) => start.c));
+  return buildGrid(
+    cells.map(({ text, start, end }) => ({
+      text,
+      row: compactRow(start.r),
+      column: compactColumn(start.c),
+      lastRow: compactRow(end.r),
+      lastColumn: compactColumn(end.c),
+    })),
+  );
 }

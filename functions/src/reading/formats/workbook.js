@@ -7,27 +7,40 @@ import {
   isScheduleLabel,
   isWeekLabel,
 } from '../outline/labels.js';
+import { isPlaceholder } from '../table/cells.js';
 import { decodeOrRefuse } from '../unreadable.js';
 import { convertGrids } from './grid.js';
 import { readSheetGrid } from './sheetGrid.js';
 
+const MAX_NOTE_ROW_COUNT = 60;
 const DEFAULT_SHEET_NAME = /^(?:sheet|table|tabelle|feuil|hoja|foglio|blad) ?\d*$/i;
 const REFERENCE_SHEET_NAME =
-  /max|\b(?:1 ?rms?|prs?)\b|note|info|intro|instruction|read ?me|start|overview|guide|setup|input|glossary/i;
+  /max|\b(?:1 ?rms?|p[rb]s?)\b|records|library|nutrition|measure|check.?in|note|info|intro|instruction|read ?me|start|overview|guide|setup|input|glossary/i;
 
 function holdsWorkouts({ name, lines }) {
   const texts = lines.map((line) => line.text);
-  if (isScheduleLabel(name) || texts.some((text) => hasSetsByReps(text))) return true;
-  return (
-    !REFERENCE_SHEET_NAME.test(name) && texts.filter(hasPrescription).length >= texts.length / 5
-  );
+  if (isScheduleLabel(name)) return true;
+  const schemeCount = texts.filter(hasSetsByReps).length;
+  if (REFERENCE_SHEET_NAME.test(name)) return schemeCount >= Math.max(2, texts.length / 4);
+  return schemeCount > 0 || texts.filter(hasPrescription).length >= texts.length / 5;
 }
 
 function convertToNotes({ name, grid }) {
+  const rowTexts = grid
+    .map((cells) =>
+      cells
+        .filter((cell) => !isPlaceholder(cell))
+        .join(' - ')
+        .replace(/\s+/g, ' '),
+    )
+    .filter(Boolean);
+  if (rowTexts.length > MAX_NOTE_ROW_COUNT) {
+    const warning = 'No exercises were found on this tab, and it is too long to keep as notes.';
+    return { text: `Note: the tab "${name}" was left out`, warning };
+  }
   const warning = REFERENCE_SHEET_NAME.test(name)
     ? undefined
     : `No exercises were found on the tab "${name}", so it was kept as notes.`;
-  const rowTexts = grid.map((cells) => cells.filter(Boolean).join(' - ').replace(/\s+/g, ' '));
   return [
     { text: `Note: ${name}`, warning },
     ...rowTexts.map((text) => ({ text: `Note: ${text}` })),
@@ -66,7 +79,8 @@ function countSharedTitleLines([firstSheet, ...otherSheets]) {
   const isSharedTitle = ({ text }, index) =>
     !isScheduleLabel(text) &&
     !hasPrescription(text) &&
-    (isDayLabel(firstSheet.name) || !hasPrescription(firstSheet.lines[index + 1]?.text ?? '')) &&
+    ((isDayLabel(firstSheet.name) && !/^(?:warm|main|prep)/i.test(text)) ||
+      !hasPrescription(firstSheet.lines[index + 1]?.text ?? '')) &&
     otherSheets.every((sheet) => sheet.lines[index]?.text === text);
   return Math.max(
     0,

@@ -19,11 +19,7 @@ function countDescents(sections) {
   return descentCount;
 }
 
-/**
- * Flattens side-by-side `columns` of `{ top, label }` sections in row-major or column-major order,
- * whichever keeps weeks and days ascending. On a tie, sections that line up are read as rows.
- */
-export function orderSections(columns, topTolerance = 0) {
+function orderByPosition(columns, topTolerance) {
   const isLevel = (first, second) => Math.abs(first.top - second.top) <= topTolerance;
   const columnMajor = columns.flat();
   const rowMajor = columnMajor.toSorted((a, b) => (isLevel(a, b) ? 0 : a.top - b.top));
@@ -37,4 +33,18 @@ export function orderSections(columns, topTolerance = 0) {
       (index > 0 && isLevel(section, rowMajor[index - 1]) && getWeekNumber(section.label) === null),
   );
   return isGrid ? rowMajor : columnMajor;
+}
+
+/**
+ * Flattens side-by-side `columns` of `{ top, label }` sections in row-major or column-major order,
+ * whichever keeps weeks and days ascending. On a tie, sections that line up are read as rows.
+ * Where sections carry the `order` in which they were drawn, that wins unless it does worse.
+ */
+export function orderSections(columns, topTolerance = 0) {
+  const sections = orderByPosition(columns, topTolerance);
+  const drawnSections = sections.toSorted((a, b) => (a.order ?? 0) - (b.order ?? 0));
+  const isDrawnInOrder =
+    drawnSections[0] === columns.flat()[0] &&
+    countDescents(drawnSections) <= countDescents(sections);
+  return isDrawnInOrder ? drawnSections : sections;
 }

@@ -4,6 +4,7 @@ import { splitBefore } from '../arrays.js';
 // measured down from the top of the page, and `order` is its position in the content stream.
 
 const BASELINE_TOLERANCE_EM = 0.35;
+const MAX_LEADING_EM = 1.65;
 
 export function isSameBaseline(first, second) {
   return Math.abs(first.y - second.y) <= BASELINE_TOLERANCE_EM * Math.max(first.size, second.size);
@@ -12,6 +13,12 @@ export function isSameBaseline(first, second) {
 /** Returns the width that two boxes share; a negative value is the gap between them. */
 export function measureOverlap(first, second) {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
+}
+
+/** Tells whether `box` stands where the next line of the text `above` would. */
+export function isLineBelow(box, above) {
+  const leadingEm = (box.y - above.y) / box.size;
+  return leadingEm > 0.5 && leadingEm <= MAX_LEADING_EM && measureOverlap(box, above) > 0;
 }
 
 export function sortLeftToRight(boxes) {
@@ -23,6 +30,15 @@ export function groupIntoLines(boxes) {
   const sortedBoxes = boxes.toSorted((a, b) => a.y - b.y);
   const lines = splitBefore(sortedBoxes, (box, _, line) => !isSameBaseline(box, line[0]));
   return lines.map(sortLeftToRight);
+}
+
+/** Groups `boxes` that overlap horizontally, from left to right. */
+export function groupIntoStacks(boxes) {
+  let stackRight = -Infinity;
+  return splitBefore(sortLeftToRight(boxes), (box, _, stack) => {
+    stackRight = Math.max(stackRight, stack.at(-1).right);
+    return box.left >= stackRight;
+  });
 }
 
 export function listTexts(boxes) {

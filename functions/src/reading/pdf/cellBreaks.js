@@ -1,4 +1,4 @@
-import { AnnotationMode, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { splitBefore } from '../arrays.js';
 
 // PDF.js joins text that is less than about two spaces apart, so a printed sheet's right-aligned
@@ -52,10 +52,9 @@ function splitBox(box, characters) {
   });
 }
 
-/** Splits those `boxes` of a PDF.js `page` that hold the text of several table cells. */
-export async function splitAtCellBreaks(page, boxes) {
+/** Splits those `boxes` of a page, drawn by `operators`, that hold the text of several table cells. */
+export function splitAtCellBreaks(boxes, operators) {
   if (!boxes.some((box) => NUMBER_BESIDE_TEXT.test(box.text))) return boxes;
-  const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   const characters = listDrawnCharacters(operators);
   // A producer that draws no spaces positions every word separately.
   if (!characters.some((character) => character.spaceWidth > 0)) return boxes;

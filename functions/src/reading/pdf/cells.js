@@ -1,8 +1,9 @@
 import { splitBefore } from '../arrays.js';
 import { isScheduleLabel } from '../outline/labels.js';
-import { isHeaderRow } from '../table/index.js';
+import { isHeaderRow } from '../table/columns.js';
 import {
   groupIntoLines,
+  isLineBelow,
   isSameBaseline,
   listTexts,
   measureOverlap,
@@ -12,7 +13,6 @@ import { hasWrapped, joinCellLines, splitParagraphs } from './wrappedLines.js';
 
 // A cell is a box that may span several lines: `y` is its first baseline and `bottom` its last.
 
-const MAX_LEADING_EM = 1.65;
 const ROW_TOLERANCE_EM = 0.45;
 
 /**
@@ -36,10 +36,10 @@ function createRowBreakTest(lines, headerBoxes) {
   };
 }
 
-function createCell(boxes) {
+export function createCell(boxes, cellWidth) {
   return {
     ...boxes[0],
-    text: joinCellLines(boxes),
+    text: boxes.length > 1 ? joinCellLines(boxes, cellWidth) : boxes[0].text,
     left: Math.min(...boxes.map((box) => box.left)),
     right: Math.max(...boxes.map((box) => box.right)),
     bottom: boxes.at(-1).y,
@@ -55,19 +55,19 @@ function stackIntoCells(boxes) {
   const loneBoxes = new Set(lines.filter((line) => line.length === 1).flat());
   const startsCell = (box, _, stack) => {
     const above = stack.at(-1);
-    const leadingEm = (box.y - above.y) / box.size;
-    const isBelow =
-      leadingEm > 0.5 && leadingEm <= MAX_LEADING_EM && measureOverlap(box, above) > 0;
+    const isRuledOff = box.frame.top && box.frame.top === above.frame.bottom;
+    if (box.isWholeCell || above.isWholeCell || isRuledOff || !isLineBelow(box, above)) return true;
     const isSameStyle = box.font === above.font && Math.abs(box.size - above.size) < 0.5;
     const isTitle = loneBoxes.has(stack[0]) && (!isSameStyle || isScheduleLabel(above.text));
     const isOtherRow = stack.some((stackedBox) => isRowBreak(stackedBox, box));
-    const opensHeader = headerBoxes.has(box) && lines.some(([first]) => first === box);
-    return !isBelow || isTitle || isOtherRow || opensHeader;
+    const opensHeader =
+      headerBoxes.has(box) && !headerBoxes.has(above) && lines.some(([first]) => first === box);
+    return isTitle || isOtherRow || opensHeader;
   };
   return splitBefore(
     boxes.toSorted((a, b) => a.order - b.order),
     startsCell,
-  ).map(createCell);
+  ).map((stack) => createCell(stack));
 }
 
 function isTopAligned(row) {
@@ -84,7 +84,12 @@ function detachSectionName(row, rows) {
   if (nameStart < 1) return [row];
   const columnWidth = Math.max(...rows.map(([cell]) => cell.right - cell.left));
   const [above, below] = first.boxes.slice(nameStart - 1);
-  if (!rows.some(isTopAligned) && hasWrapped(above, below, columnWidth)) return [row];
+  if (
+    above.right < others[0].left &&
+    !rows.some(isTopAligned) &&
+    hasWrapped(above, below, columnWidth)
+  )
+    return [row];
   return [
     [createCell(first.boxes.slice(0, nameStart))],
     [createCell(first.boxes.slice(nameStart)), ...others],

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_CHARACTERS } from '@chalkpost/domain/limits';
 import { splitBefore } from '../arrays.js';
-import { convertGrids } from '../formats/grid.js';
+import { convertGrids, groupContinuedTables } from '../formats/grid.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
 import { createUnreadableError, DAMAGED_CAUSE, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
@@ -12,6 +12,7 @@ import { removeRunningText } from './margins.js';
 import { flagOverprintedLines } from './overprint.js';
 import { MAX_ITEMS_PER_PAGE, readPageBoxes } from './pageBoxes.js';
 import { splitIntoRegions } from './pageColumns.js';
+import { snapBoxesToRules } from './ruledCells.js';
 import { readScannedPages } from './scannedPages.js';
 import { buildTables } from './tableGrid.js';
 
@@ -26,18 +27,18 @@ async function readPages(document) {
   let characterCount = 0;
   for (let number = 1; number <= document.numPages; number += 1) {
     const page = await document.getPage(number);
-    const { boxes, height } = await readPageBoxes(page);
-    characterCount += joinTexts(boxes).length;
+    const content = await readPageBoxes(page);
+    characterCount += joinTexts(content.boxes).length;
     if (characterCount > MAX_CHARACTER_COUNT) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
-    pages.push({ number, boxes, height });
+    pages.push({ number, ...content });
   }
   return pages;
 }
 
 /** Converts consecutive pages as one long page, since a table may run over a page break. */
 function convertTextPages(pages) {
-  const rows = pages.flatMap(({ boxes, height }, pageIndex) => {
-    const shiftedBoxes = boxes.map((box) => ({
+  const rows = pages.flatMap(({ boxes, rules, height }, pageIndex) => {
+    const shiftedBoxes = snapBoxesToRules(boxes, rules).map((box) => ({
       ...box,
       pageIndex,
       y: box.y + pageIndex * height,
@@ -45,9 +46,13 @@ function convertTextPages(pages) {
     }));
     return splitIntoRegions(shiftedBoxes).flatMap(groupIntoRows);
   });
-  const tables = buildTables(rows);
-  return convertGrids(tables.map((table) => table.grid)).flatMap((lines, index) =>
-    flagOverprintedLines(lines, tables[index].boxes),
+  const tables = groupContinuedTables(buildTables(rows), (table) => table.grid);
+  return convertGrids(tables.map((parts) => parts.flatMap((part) => part.grid))).flatMap(
+    (lines, index) =>
+      flagOverprintedLines(
+        lines,
+        tables[index].flatMap((part) => part.boxes),
+      ),
   );
 }
 
@@ -80,6 +85,19 @@ function convertPages(pages, scannedLinesByPage) {
   });
 }
 
+/** A day that runs over a page break may repeat its heading there. */
+function dropContinuedHeadings(lines) {
+  let currentHeading = null;
+  return lines.filter(({ text }) => {
+    if (!isScheduleLabel(text) || hasPrescription(text)) return true;
+    const heading = text.replace(/\W+cont(?:inued|'?d)?\W*$/i, '');
+    const isRepeat =
+      heading === currentHeading || (heading !== text && currentHeading?.startsWith(heading));
+    if (!isRepeat) currentHeading = heading;
+    return !isRepeat;
+  });
+}
+
 export async function readLines(bytes) {
   // PDF.js recovers what it can from a truncated file, which would lose pages unnoticed.
   if (!bytes.includes('%%EOF', -TRAILER_SEARCH_BYTES)) throw createUnreadableError(DAMAGED_CAUSE);
@@ -87,5 +105,5 @@ export async function readLines(bytes) {
   const sourcePages = await withDocument({ bytes, maxImageSize: 0 }, readPages);
   const { pages, runningTexts } = removeRunningText(sourcePages);
   const lines = convertPages(pages, await readScannedPages(bytes, pages));
-  return insertRunningTexts(groupLinesByWeek(lines), runningTexts);
+  return insertRunningTexts(dropContinuedHeadings(groupLinesByWeek(lines)), runningTexts);
 }

@@ -1,9 +1,10 @@
 import { groupBy, listDistinct } from '../arrays.js';
 import { hasPrescription, isRestLabel, isScheduleLabel } from '../outline/labels.js';
-import { isHeaderRow } from '../table/index.js';
+import { isHeaderRow } from '../table/columns.js';
 import { groupIntoLines, joinTexts, listTexts } from './boxes.js';
 
 const MARGIN_FRACTION = 0.11;
+const HEADER_FRACTION = 0.08;
 const MIN_BODY_GAP_EM = 1.9;
 const LABELLED_PAGE_NUMBER = /[-–|·• ]*\bpage \d+(?: ?(?:of|\/) ?\d+)?/i;
 const BARE_PAGE_NUMBER = /^[-– ]*\d+(?: ?(?:of|\/) ?\d+)?[-– ]*$|[|·•] \d+$/;
@@ -43,10 +44,19 @@ export function removeRunningText(pages) {
   const getLineKey = (line) => line.map(getRunningText).join('');
   const isPageFurniture = ({ text }) =>
     LABELLED_PAGE_NUMBER.test(text) || BROWSER_PRINT_STAMP.test(text);
+  // With no other page to compare, a header shows by being smaller than the title below it.
+  const isSmallPrint = ([box]) =>
+    pages.length === 1 &&
+    box.y < pages[0].height * HEADER_FRACTION &&
+    pages[0].boxes.some((other) => other.size > box.size);
   const minRepeatCount = Math.max(2, pages.length * 0.6);
   const runningBoxes = [...groupBy(pages.flatMap(listMarginLines), getLineKey)]
     .filter(
-      ([key, lines]) => !key || lines.length >= minRepeatCount || lines[0].some(isPageFurniture),
+      ([key, lines]) =>
+        !key ||
+        lines.length >= minRepeatCount ||
+        lines[0].some(isPageFurniture) ||
+        isSmallPrint(lines[0]),
     )
     .flatMap(([, lines]) => lines.flat());
   const removedBoxes = new Set(runningBoxes);

@@ -1,4 +1,4 @@
-import { isScheduleLabel } from '../outline/labels.js';
+import { hasPrescription, isRestLabel, isScheduleLabel } from '../outline/labels.js';
 import { getHeaderRole } from '../table/columns.js';
 import { joinTexts } from './boxes.js';
 
@@ -42,7 +42,11 @@ function findSpanStarts(labels, dataRows) {
 
 function raiseLabels(rows, columnIndex) {
   const getOtherCells = (row) => row.slice(columnIndex + 1).flat();
-  const dataRows = rows.filter((row) => getOtherCells(row).length > 0);
+  const dataRows = rows.filter((row) =>
+    getOtherCells(row).some(
+      (cell) => row.flat().length > 1 || isRestLabel(cell.text) || hasPrescription(cell.text),
+    ),
+  );
   const tableRows = rows.slice(0, rows.indexOf(dataRows.at(-1)) + 1);
   const labelRows = tableRows.filter((row) => row[columnIndex].length > 0);
   if (labelRows.length === 0 || rows.indexOf(labelRows[0]) <= rows.indexOf(dataRows[0])) return;

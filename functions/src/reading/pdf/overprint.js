@@ -1,5 +1,5 @@
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
-import { mentionsExercise } from '../table/audit.js';
+import { mentionsExercise } from '../table/cells.js';
 import { measureOverlap } from './boxes.js';
 
 const MIN_LEADING_EM = 0.7;

@@ -1,7 +1,9 @@
+import { AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { groupBy } from '../arrays.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
 import { isSameBaseline } from './boxes.js';
 import { splitAtCellBreaks } from './cellBreaks.js';
+import { readRules } from './rules.js';
 
 export const MAX_ITEMS_PER_PAGE = 5000;
 const WORD_GAP_EM = 0.12;
@@ -60,7 +62,7 @@ function appendBox(boxes, box) {
   previous.right = box.right;
 }
 
-/** Returns `{ boxes, height }` for a PDF.js `page`, with the words of each cell or line joined. */
+/** Returns `{ boxes, rules, height }` for a PDF.js `page`, with the words of each cell or line joined. */
 export async function readPageBoxes(page) {
   const items = await readTextItems(page);
   const viewport = page.getViewport({ scale: 1, rotation: findTextRotation(items) });
@@ -76,10 +78,11 @@ export async function readPageBoxes(page) {
       font: fontName,
     };
   });
+  const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   const boxes = [];
-  for (const box of await splitAtCellBreaks(page, itemBoxes)) {
+  for (const box of splitAtCellBreaks(itemBoxes, operators)) {
     const text = box.text.replace(SYMBOL_GLYPHS, '').trim();
     if (text) appendBox(boxes, { ...box, text, order: boxes.length });
   }
-  return { boxes, height: viewport.height };
+  return { boxes, rules: readRules(operators, viewport, boxes), height: viewport.height };
 }

@@ -13,6 +13,7 @@ function splitIntoSections(lines) {
   const isHeading = lines.some(hasLabel) ? hasLabel : changesFont;
   return splitBefore(lines, isHeading).map((sectionLines) => ({
     top: sectionLines[0][0].y,
+    order: sectionLines[0][0].order,
     label: joinTexts(sectionLines[0]),
     lines: sectionLines,
   }));

@@ -1,8 +1,9 @@
 import { splitBefore } from '../arrays.js';
+import { buildGrid } from '../formats/grid.js';
 import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
-import { isConnector } from '../table/rows.js';
-import { joinTexts, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
-import { isTableHeader, normalizeHeaderRows } from './headerRows.js';
+import { holdsQuantity, isConnector } from '../table/cells.js';
+import { groupIntoStacks, joinTexts, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
+import { splitAtHeaders } from './headerRows.js';
 import { raiseMergedLabels } from './mergedLabels.js';
 
 function findOverlappedColumn(cell, columns) {
@@ -20,12 +21,7 @@ function findColumns(header, bodyRows) {
   const cells = bodyRows
     .flatMap((row) => row.map((cell) => ({ ...cell, row })))
     .filter((cell) => header.filter((title) => measureOverlap(cell, title) > 0).length <= 1);
-  let clusterRight = -Infinity;
-  const clusters = splitBefore(sortLeftToRight(cells), (cell, _, cluster) => {
-    clusterRight = Math.max(clusterRight, cluster.at(-1).right);
-    return cell.left > clusterRight;
-  });
-  for (const cluster of clusters) {
+  for (const cluster of groupIntoStacks(cells)) {
     const span = { left: cluster[0].left, right: Math.max(...cluster.map((cell) => cell.right)) };
     const isFree = (column) =>
       column && !cluster.some((cell) => column.rows.has(cell.row) || isConnector(cell.text));
@@ -79,25 +75,36 @@ function joinSplitRows(placedRows) {
   );
 }
 
-function alignTable(rows) {
-  const headers = rows.slice(0, 2).filter(isTableHeader);
-  if (headers.length === 0) return rows.map(listTexts);
-  const [widestHeader] = headers.toSorted((a, b) => b.length - a.length);
-  const bodyRows = rows.slice(headers.length).filter((row) => row.length > 1);
-  const columns = findColumns(widestHeader, bodyRows);
+function alignTable({ headerRows, bodyRows }) {
+  const rows = [...headerRows, ...bodyRows];
+  const dataRows = bodyRows.filter((row) => row.length > 1 && listTexts(row).some(holdsQuantity));
+  const [widestRow] = (headerRows.length > 0 ? headerRows : dataRows).toSorted(
+    (a, b) => b.length - a.length,
+  );
+  if (!widestRow) return rows.map(listTexts);
+  const columns = findColumns(widestRow, dataRows);
   // Single cells after the last full row are headings and paragraphs, wherever they stand.
   const placedRows = joinSplitRows(rows.map((row) => placeCells(row, columns)));
   const tableEnd = placedRows.findLastIndex((row) => row.flat().length > 1) + 1;
-  raiseMergedLabels(placedRows.slice(headers.length - 1));
+  raiseMergedLabels(placedRows.slice(Math.max(0, headerRows.length - 1)));
   return placedRows.map((row, index) => (index < tableEnd ? row : [row.flat()]).map(joinTexts));
 }
 
-/** Aligns `positionedRows` to the header above them. Returns `[{ grid, boxes }]`. */
+/** Aligns `positionedRows` to their borders or the header above them. Returns `[{ grid, boxes }]`. */
 export function buildTables(positionedRows) {
-  const rows = normalizeHeaderRows(positionedRows);
-  const startsTable = (row, index) => isTableHeader(row) && !isTableHeader(rows[index - 1]);
-  return splitBefore(rows, startsTable).map((tableRows) => ({
-    grid: alignTable(tableRows),
-    boxes: tableRows.flat().flatMap((cell) => cell.boxes),
-  }));
+  const listBoxes = (rows) => rows.flat().flatMap((cell) => cell.boxes);
+  const runs = splitBefore(
+    positionedRows,
+    ([cell], _, [[first]]) => cell.lattice !== first.lattice,
+  );
+  return runs.flatMap((rows) => {
+    if (rows.flat().every((cell) => cell.lattice && cell.lattice === rows[0][0].lattice)) {
+      const cells = rows.flat().map(({ text, span }) => ({ text, ...span }));
+      return { grid: buildGrid(cells, rows[0][0].lattice[1].length - 1), boxes: listBoxes(rows) };
+    }
+    return splitAtHeaders(rows).map((table) => ({
+      grid: alignTable(table),
+      boxes: listBoxes(table.bodyRows),
+    }));
+  });
 }

@@ -1,9 +1,11 @@
 import { splitBefore } from '../arrays.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
+import { isWholeExercise, mentionsExercise } from '../table/cells.js';
 import { listTexts } from './boxes.js';
 
 const UNFINISHED_ENDING = /(?:[,@&×–-]|\b(?:x|of|at|and|with|for)|, rest|\([^()]*)$/;
 const CONTINUING_START = /^(?:[\p{Ll}(]|\d+(?!\d|[.)] ))/u;
+const CELL_PADDING_EM = 1;
 const NAME_FRAGMENT = /^[^\d.:!?]{1,32}$/;
 
 const getWidth = (box) => box.right - box.left;
@@ -38,13 +40,17 @@ export function splitParagraphs(boxes, columnWidth) {
   return splitBefore(boxes, (box, index) => !continuesLine(boxes[index - 1], box, columnWidth));
 }
 
-/** Joins the lines of a table cell, keeping a line break before each new exercise. */
-export function joinCellLines(boxes) {
+/** Joins the lines of a table cell, except before an exercise or short of a known `cellWidth`. */
+export function joinCellLines(boxes, cellWidth = 0) {
   const startsItem = ({ text }, index) => {
     const aboveText = boxes[index - 1].text;
+    const textWidth = cellWidth - CELL_PADDING_EM * boxes[index].size;
+    if (!hasWrapped(boxes[index - 1], boxes[index], textWidth)) return true;
+    if (isScheduleLabel(aboveText) && isWholeExercise(text)) return true;
     if (!/\d/.test(aboveText) || UNFINISHED_ENDING.test(aboveText)) return false;
     return (
       /^(?:[\p{Lu}•-]|\d+[.)] |\p{L}{2}.*\d ?[x×] ?\w)/u.test(text) ||
+      (isWholeExercise(text) && mentionsExercise(text)) ||
       (/^\d/.test(text) && /^\d\S*$/.test(aboveText))
     );
   };

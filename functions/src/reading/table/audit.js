@@ -1,30 +1,30 @@
-import { findExerciseMentions } from '@chalkpost/domain/exercises/mentions';
 import { hasPrescription, hasSetsByReps } from '../outline/labels.js';
-import { isReferenceHeader } from './columns.js';
+import { BARE_NUMBER, isValueCell, isWholeExercise, mentionsExercise } from './cells.js';
+import { getHeaderRole } from './columns.js';
+import { createLine, getFilledCells } from './rows.js';
 
 // A layout that was misunderstood leaves numbers and exercise names that nothing accounts for.
-// Each function here returns a warning about such a leftover, or undefined.
+// Each `audit` function returns a warning about such a leftover, or undefined.
 
-export const BARE_NUMBER = /^\d[\d.,/ –-]*$/;
 const SET_COUNT = /^\d+(?:-\d+)?(?: ?(?:sets?|rounds?|[x×]))?$/i;
 const VOLUME_FIELDS = ['sets', 'reps', 'scheme', 'bareValue'];
 const PARTNER_HEADER = /super ?set|pair|accessor|finisher/i;
 
-export const UNKNOWN_COLUMNS_WARNING = "It isn't clear what each column holds. Check each number.";
-
-export function mentionsExercise(text) {
-  return findExerciseMentions(text).length > 0;
-}
+const UNKNOWN_COLUMNS_WARNING = "It isn't clear what each column holds. Check each number.";
 
 /** Audits a cell that is kept as a note because it holds no value for its `column`. */
-export function auditNoteCell({ label, role }, cell) {
-  if (!label) return /^\d/.test(cell) ? `"${cell}" has no column name.` : undefined;
-  if (isReferenceHeader(label)) return undefined;
-  const isValue = /^[~@+x×]? ?\d/.test(cell) || hasSetsByReps(cell);
+export function auditNoteCell({ label, role, isReference }, cell) {
+  if (isReference || cell.startsWith('http')) return undefined;
+  const isValue =
+    (/\d/.test(cell) && isValueCell(cell)) || hasSetsByReps(cell) || /^\d\S* ?\S*$/.test(cell);
   const isExercise = () =>
-    (/\d/.test(cell) || PARTNER_HEADER.test(label)) && mentionsExercise(cell);
+    (/^\d/.test(cell) || isWholeExercise(cell) || PARTNER_HEADER.test(label)) &&
+    mentionsExercise(cell);
   const isLeftover = role === 'notes' ? BARE_NUMBER.test(cell) : isValue || isExercise();
-  return isLeftover ? `"${cell}" under "${label}" was kept as a note. Check this line.` : undefined;
+  if (!isLeftover) return undefined;
+  return label
+    ? `"${cell}" under "${label}" was kept as a note. Check this line.`
+    : `"${cell}" has no column name.`;
 }
 
 /** Audits a cell whose `values` are left out because earlier cells set the same `fields`. */
@@ -58,6 +58,25 @@ export function auditSetCounts(records) {
 export function auditUnnamedRow(cells) {
   const name = cells.find(mentionsExercise);
   return name && `Check whether "${name}" is an exercise of its own.`;
+}
+
+/** Returns a flagged line for each of `rows` that names an exercise which reached none of `lines`. */
+export function listLostRows(rows, lines) {
+  const listWords = (text) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+  const keptWords = new Set(lines.flatMap((line) => listWords(line.text)));
+  const isLost = (cell) =>
+    listWords(cell).some((word) => !keptWords.has(word)) &&
+    getHeaderRole(cell) === 'other' &&
+    mentionsExercise(cell);
+  return rows
+    .filter((row) => row.cells.some(isLost))
+    .map((row) =>
+      createLine(
+        `Note: ${getFilledCells(row).join(' - ')}`,
+        [row],
+        "This row of the table wasn't understood.",
+      ),
+    );
 }
 
 /** Audits the `cells` of a row that are joined into one line with no header to go by. */

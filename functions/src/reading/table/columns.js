@@ -1,7 +1,7 @@
+import { memoize } from '../memoize.js';
 import { NUMBER_WORDS } from '../outline/labels.js';
 
 const MAX_HEADER_LENGTH = 48;
-const MAX_CACHED_ROLES = 2000;
 
 const UNIT_PATTERNS = {
   kg: /\b(?:kgs?|kilos?|kilograms?)\b/,
@@ -22,24 +22,23 @@ const ROLE_BY_UNIT = {
   '%': 'percent',
 };
 const QUALIFIERS =
-  /\b(?:target|goal|planned|prescribed|suggested|recommended|starting|start|working|work(?= sets)|(?:number|no) of|how many|of|in|(?:per|between|each) sets?|range|approx|mm ss|[01] 10)\b/g;
+  /\b(?:target|goal|planned|prescribed|suggested|recommended|starting|start|working|work(?= sets)|(?:number|no) of|how many|of|in|(?:per|between|each) sets?|range|(?<= )count|(?<=s )to do|approx|mm ss|[01] 10)\b/g;
 
 // The first match wins. Each pattern is tested against the whole header, less units and qualifiers.
 const ROLE_PATTERNS = Object.entries({
   week: 'weeks?|wk|week (?:no|number)|woche|semana|semaine',
-  day: 'days?|(?:training |workout |week ?)day|day (?:no|number|week|the week)|tag|dia|jour|giorno',
+  day: 'days?|when|(?:training |workout |week ?)day|day (?:no|number|week|the week)|tag|dia|jour|giorno',
   date: 'date',
-  title: 'focus|split|session|routine|(?:day|workout|session) (?:name|title|type|focus)',
+  title:
+    'focus|split|session|routine|title|template|(?:day|workout|session|routine) (?:name|title|type|focus)',
   exercise:
-    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|exercise|movement|activity))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|exercicios?|oefening',
-  name: 'name|workouts?|training|what(?: to do)?',
-  order: 'order|no|nr|n|num|s no|sr no|seq|ex|label|station|(?:ex|exercise) (?:no|order|number)',
+    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|description|exercise|movement|activity|\\d))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|exercicios?|oefening',
+  name: 'name|item|station|machine|workouts?|training|what(?: to do)?',
+  order: 'order|no|nr|n|num|s no|sr no|seq|ex|label|(?:ex|exercise) (?:no|order|number)',
   group: 'super ?sets?|ss|group|pair(?:ing)?|circuit',
   setNumber: 'set (?:no|number|order|index)',
   scheme:
     'sets? ?(?:x|and|by)? ?rep(?:etition)?s?(?: (?:x |or )?(?:time|duration|load|weight))?|(?:set |rep |set rep )?scheme|s ?x ?r|prescription|protocol|dose|dosage|rx',
-  reversedScheme: 'reps? ?x? ?sets?',
-  loadByReps: '(?:weight|load|wt) ?x? ?reps?|x reps',
   sets: 's|(?:total )?sets?|rounds?|satze|series?',
   repsMin: 'min reps?|reps? (?:min|low|from)',
   repsMax: 'max reps?|reps? (?:max|high|to)',
@@ -50,18 +49,18 @@ const ROLE_PATTERNS = Object.entries({
   rpe: '(?:intensity |effort )?rpe',
   rir: 'rir|reps reserve',
   tempo: 'tempo|cadence',
-  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|off|rust|pause|descanso|repos|recupero',
+  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|ri|off|rust|pause|descanso|repos|recupero',
   duration: 'time|duration|on|hold(?: time)?|work(?: time)?',
   distance: 'distance|dist',
   unit: '(?:weight |load )?units?',
   notes:
-    '(?:\\w+ ){0,2}(?:notes?|comments?|cues?|tips?|instructions?|remarks?)|description|details',
+    '(?:\\w+ ){0,2}(?:notes?|comments?|cues?|tips?|instructions?|remarks?|points|technique)|description|details|form|how to',
 }).map(([role, source]) => [role, new RegExp(`^(?:${source})$`)]);
 
 // Where no header names a role outright, one that mentions it ("Dumbbell weight") takes it.
 const ROLE_KEYWORDS = Object.entries({
   exercise: /exercise|movement/i,
-  rpe: /\brpe\b/i,
+  rpe: /\b(?:rpe|effort)\b/i,
   rir: /\brir\b/i,
   rest: /\b(?:rest|recovery|break)\b/i,
   tempo: /\btempo\b/i,
@@ -71,14 +70,14 @@ const ROLE_KEYWORDS = Object.entries({
   duration: /\b(?:duration|hold|seconds|how long)\b/i,
 });
 const REFERENCE_HEADER =
-  /actual|done|complete|achieve|logged|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|volume|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
+  /actual|result|done|complete|achieve|\blog|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|speed|incline|level|pace|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
 
 const SET_GROUP_LABEL = /\b(?:top (?:set|single)|back[ -]?(?:off|down)s?(?: sets?)?)\b/;
 const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;
 const NUMBERED_SET_FIELD = /^(reps?|weight|load|wt|kg|lbs?) ?(\d{1,2})\b/;
 
 const VALUE_ROLES = new Set(
-  'scheme reversedScheme loadByReps sets setNumber setValue reps repsMin repsMax repsPerSide load percent intensity rpe rir tempo rest duration distance'.split(
+  'scheme sets setNumber setValue reps repsMin repsMax repsPerSide load percent intensity rpe rir tempo rest duration distance'.split(
     ' ',
   ),
 );
@@ -99,22 +98,43 @@ function matchRole(text) {
   return { key, role: ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] };
 }
 
-function classifyField(text) {
+function classifySingleField(text) {
   const unit = findUnit(text);
   const unitless = Object.values(UNIT_PATTERNS).reduce(
     (rest, unit) => rest.replace(unit, ' '),
     text,
   );
   const { key, role } = matchRole(unitless);
-  if (unit === '%' && /\b(?:e?1 ?rm|rm|tm|max)$/.test(key)) {
+  if (
+    unit === '%' &&
+    (['load', 'intensity'].includes(role) || /\b(?:e?1 ?rm|rm|tm|max)$/.test(key))
+  ) {
     return { role: 'percent', unit };
   }
   const unitRole = key === '' ? ROLE_BY_UNIT[unit] : undefined;
   return { role: matchRole(text).role ?? role ?? unitRole ?? 'other', unit };
 }
 
+/** Returns the fields that a header such as "Weight x Reps" or "Tempo / Rest" puts in one cell. */
+function listFieldParts(text) {
+  const parts = text.split(/ x | and |[/|@,&]/).map(classifySingleField);
+  const roles = new Set(
+    parts.map((part) => part.role).filter((role) => isValueRole(role) && role !== 'setNumber'),
+  );
+  return parts.length > 1 && roles.size === parts.length ? parts : undefined;
+}
+
+function classifyField(text) {
+  const field = classifySingleField(text);
+  if (!['scheme', 'other'].includes(field.role)) return field;
+  const parts = listFieldParts(text);
+  if (parts) return { role: 'scheme', unit: field.unit, parts };
+  if (field.role === 'scheme' || isReferenceHeader(text.replace('video', ''))) return field;
+  return { ...classifySingleField(text.replace(/\(.*\)/, '')), unit: field.unit };
+}
+
 /**
- * Returns `{ role, unit, setKey }` for a header cell; an unknown header has role `other`.
+ * Returns `{ role, unit, parts, setKey }` for a header cell; an unknown header has role `other`.
  * Columns that describe the same set ("Set 1") or run of sets ("Back-off") share a `setKey`.
  */
 export function classifyHeader(header) {
@@ -150,15 +170,7 @@ export function classifyHeader(header) {
   return { ...field, setKey: setLabel[1] ?? setLabel[2] };
 }
 
-// Layout detection asks about the same few cells many times.
-const roleCache = new Map();
-
-export function getHeaderRole(header) {
-  if (header.length > MAX_HEADER_LENGTH) return 'other';
-  if (roleCache.size > MAX_CACHED_ROLES) roleCache.clear();
-  if (!roleCache.has(header)) roleCache.set(header, classifyHeader(header).role);
-  return roleCache.get(header);
-}
+export const getHeaderRole = memoize((header) => classifyHeader(header).role);
 
 /** Such a column records results, maxes or settings, and prescribes nothing. */
 export function isReferenceHeader(header) {

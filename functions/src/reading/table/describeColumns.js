@@ -1,17 +1,17 @@
-import { hasPrescription, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { classifyHeader, findMentionedRole, isReferenceHeader } from './columns.js';
+import { hasSetsByReps, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { isConnector, isPlaceholder, isValueCell, UNIT_VALUE } from './cells.js';
+import {
+  classifyHeader,
+  findMentionedRole,
+  getHeaderRole,
+  isReferenceHeader,
+  isValueRole,
+} from './columns.js';
 import { findExerciseColumn } from './exerciseColumn.js';
-import { getFilledCells, isPlaceholder } from './rows.js';
+import { assignMentionedRoles, assignRolesByValues, hasRole, holdsMostly } from './inferRoles.js';
+import { getFilledCells } from './rows.js';
 
 const ORDER_VALUE = /^(?:[a-z]\d?|\d{1,2}[a-z]?)[.)]?$/i;
-const UNIT_VALUE = /^(?:kgs?|lbs?|secs?|mins?|reps)$/i;
-// Several columns may take these roles. One of them is read, and the others become notes.
-const REPEATABLE_ROLES = ['exercise', 'rpe', 'rir', 'rest'];
-const WEIGHT_VALUE = /^(?:[\d.,]+ ?(?:kgs?|lbs?)|bw|body ?weight)$/i;
-
-function holdsMostly(column, matchesValue) {
-  return column.values.filter(matchesValue).length > column.values.length / 2;
-}
 
 const matchesMostly = (column, pattern) => holdsMostly(column, (value) => pattern.test(value));
 const countDistinctValues = (column) => new Set(column.values).size;
@@ -33,51 +33,39 @@ function holdsSetNumbers(column) {
   return isNumbered || matchesMostly(column, /^\d(?:st|nd|rd|th)$/i);
 }
 
-function inferRoleFromValues(column) {
+/** Finds the columns that number or place the rows, whatever their headers say. */
+function inferStructuralRole(column) {
   const { role, label } = column;
   if (holdsSetNumbers(column)) return 'setNumber';
-  if (role === 'sets' && matchesMostly(column, /^[a-z]\d?$/i)) return 'order';
+  if (role === 'sets' && matchesMostly(column, /^(?:[a-z]\d?|\d[a-h])$/i)) return 'order';
   if (role === 'order' && matchesMostly(column, /^\P{N}{4}/u)) return 'other';
-  if (role === 'exercise' && matchesMostly(column, ORDER_VALUE)) return 'order';
+  if (
+    ['exercise', 'name'].includes(role) &&
+    matchesMostly(column, ORDER_VALUE) &&
+    !/^workout/i.test(label)
+  )
+    return 'order';
+  if (role === 'name' && holdsMostly(column, hasSetsByReps) && holdsMostly(column, isValueCell))
+    return 'scheme';
+  if (role === 'load' && column.values.every((value) => value.endsWith('%'))) return 'percent';
   if (role !== 'other') return role;
   if (holdsMostly(column, isWeekLabel)) return 'week';
-  if (holdsMostly(column, isDayLabel)) return 'day';
-  if (matchesMostly(column, /^[a-z]\d$/i)) return 'order';
+  if (holdsMostly(column, isDayLabel) || matchesMostly(column, /^\w+(?: \w+)? day$/i)) return 'day';
+  if (matchesMostly(column, /^(?:[a-z]\d|\d[a-h])[.)]?$/i)) return 'order';
   if (matchesMostly(column, UNIT_VALUE)) return 'unit';
-  const isUnlabelledFirst = column.index === 0 && (!label || isScheduleLabel(label));
-  return isUnlabelledFirst && matchesMostly(column, ORDER_VALUE) ? 'order' : role;
-}
-
-function holdsLoads(column) {
-  return (
-    column.values.length > 1 &&
-    !isReferenceHeader(column.label) &&
-    matchesMostly(column, WEIGHT_VALUE)
-  );
-}
-
-function assignMissingRoles(columns) {
-  const hasRole = (...roles) =>
-    columns.some(({ role, values }) => roles.includes(role) && values.length > 0);
-  const isScheme = (value) => /^\d/.test(value) && hasPrescription(value);
-  for (const column of columns) {
-    if (!['other', 'notes'].includes(column.role)) continue;
-    if (!hasRole('scheme', 'reps', 'setValue') && holdsMostly(column, isScheme)) {
-      column.role = 'scheme';
-    } else if (column.role === 'other') {
-      const role = findMentionedRole(column.label) ?? (holdsLoads(column) && 'load');
-
-      if (role && (!hasRole(role) || REPEATABLE_ROLES.includes(role))) column.role = role;
-    }
-  }
+  const isUnlabelled = !label || isScheduleLabel(label);
+  return isUnlabelled && matchesMostly(column, /^(?:[a-j]|\d+[.)])$/i) ? 'order' : role;
 }
 
 function resolveNamingRole(column, exerciseColumn) {
   if (column === exerciseColumn) return 'exercise';
   if (column.role === 'exercise') return 'other';
   if (column.role === 'name') return /^name$/i.test(column.label) ? 'other' : 'title';
+  const isCueColumn = column.index > exerciseColumn?.index && /^focus/i.test(column.label);
+  if (isCueColumn) return 'other';
   const precedesNames = column.role === 'other' && column.index < exerciseColumn?.index;
-  if (precedesNames && countsUp(column.values)) return 'order';
+  const isOrdinal = countsUp(column.values) || (!column.label && column.values.join() === '1');
+  if (precedesNames && isOrdinal) return 'order';
   const namesDays =
     precedesNames &&
     (!column.label || isWeekLabel(column.label)) &&
@@ -85,18 +73,58 @@ function resolveNamingRole(column, exerciseColumn) {
   return namesDays ? 'title' : column.role;
 }
 
+/** "Weight | Reps | Weight | Reps" with no set count is a pair of columns for each set. */
+function numberRepeatedSets(columns) {
+  const [repsColumns, loadColumns] = ['reps', 'load'].map((role) =>
+    columns.filter((column) => column.role === role && !column.setKey),
+  );
+  const isPaired = repsColumns.length > 2 && repsColumns.length === loadColumns.length;
+  if (!isPaired || hasRole(columns, 'sets', 'setNumber', 'scheme')) return;
+  for (const repeats of [repsColumns, loadColumns]) {
+    repeats.forEach((column, index) => Object.assign(column, { setKey: `${index + 1}` }));
+  }
+}
+
+/** Beside sets, reps and a load, the columns "Set 1", "Set 2" hold what the client did. */
+function markLoggedSets(columns) {
+  const planColumns = columns.filter((column) => !column.setKey);
+  const hasVolume =
+    hasRole(planColumns, 'scheme') ||
+    (hasRole(planColumns, 'sets') && hasRole(planColumns, 'reps'));
+  if (!hasVolume || !hasRole(planColumns, 'load')) return;
+  for (const column of columns.filter(({ setKey }) => Number(setKey))) {
+    Object.assign(column, { role: 'other', isReference: true });
+  }
+}
+
+function createColumns(headerRow, bodyRows) {
+  const dataRows = bodyRows.filter((row) => getFilledCells(row).length > 1);
+  return headerRow.cells.map((cell, index) => {
+    const label = cell.replaceAll('\n', ' ');
+    const values = dataRows
+      .map((row) => row.cells[index])
+      .filter((value) => !isPlaceholder(value) && !isConnector(value));
+    return {
+      ...classifyHeader(label),
+      index,
+      label,
+      values,
+      isFull: values.length >= dataRows.length / 2,
+      isReference: isReferenceHeader(label),
+    };
+  });
+}
+
 /** Gives each column of a table its role, from its header and, failing that, from its values. */
 export function describeColumns(headerRow, bodyRows) {
-  const dataRows = bodyRows.filter((row) => getFilledCells(row).length > 1);
-  const columns = headerRow.cells.map((cell, index) => {
-    const label = cell.replaceAll('\n', ' ');
-    const values = dataRows.map((row) => row.cells[index]).filter((value) => !isPlaceholder(value));
-    const column = { ...classifyHeader(label), index, label, values };
-    return { ...column, role: inferRoleFromValues(column), isUnknown: column.role === 'other' };
-  });
-  assignMissingRoles(columns);
+  const columns = createColumns(headerRow, bodyRows);
+  for (const column of columns) column.role = inferStructuralRole(column);
+  assignMentionedRoles(columns);
   const exerciseColumn = findExerciseColumn(columns);
   for (const column of columns) column.role = resolveNamingRole(column, exerciseColumn);
+  assignRolesByValues(columns);
+  numberRepeatedSets(columns);
+  markLoggedSets(columns);
   const dayColumn =
     columns.find(({ role }) => role === 'day' || role === 'date') ??
     columns.find(({ role, label }) => role === 'title' && label && !/^focus/i.test(label));
@@ -106,12 +134,17 @@ export function describeColumns(headerRow, bodyRows) {
 
 /** Returns the headings that share the header row, as "Monday" does in "Monday | Sets | Reps". */
 export function listInlineHeadings(columns) {
-  const exerciseIndex = columns.findIndex((column) => column.role === 'exercise');
+  const endIndex = columns.findIndex(({ role }) => role === 'exercise' || isValueRole(role));
+  const exerciseIndex = Math.max(
+    endIndex,
+    columns.findIndex(({ role }) => role === 'exercise'),
+  );
   const isHeading = ({ label, role, values }) =>
     isScheduleLabel(label) ||
     (findMentionedRole(label) !== 'exercise' && (role === 'exercise' || values.length === 0));
   return columns
-    .filter((column) => column.isUnknown && column.label && column.index <= exerciseIndex)
+    .filter((column) => column.label && column.index <= exerciseIndex)
+    .filter((column) => getHeaderRole(column.label) === 'other')
     .filter(isHeading)
     .map((column) => column.label);
 }

@@ -1,15 +1,15 @@
 import { listDistinct } from '../arrays.js';
-import { mentionsExercise } from './audit.js';
+import { isValueCell, mentionsExercise } from './cells.js';
 
-const ALTERNATIVES_HEADER = /\b(?:alt|sub|swap|regress|progress|easier|harder)/i;
+export const ALTERNATIVES_HEADER = /\b(?:alt|sub|swap|regress|progress|easier|harder)/i;
 const SAMPLE_SIZE = 8;
 
 /** Sorts the `columns` that hold words by how many catalogue names they hold, then by variety. */
 function rankByNames(columns) {
   return columns
     .map((column) => {
-      const texts = listDistinct(column.values).filter((value) =>
-        /^\p{L}{2}|\p{L}{4}/u.test(value),
+      const texts = listDistinct(column.values).filter(
+        (value) => /^\p{L}{2}|\p{L}{4}/u.test(value) && !isValueCell(value),
       );
       const nameCount = texts.slice(0, SAMPLE_SIZE).filter(mentionsExercise).length;
       return { column, nameCount, textCount: texts.length };

@@ -1,22 +1,22 @@
 import { listDistinct, splitBefore } from '../arrays.js';
 import { auditSetCounts } from './audit.js';
 import { createLine } from './rows.js';
-import { appendUnit, MAX_AMBIGUOUS_LOAD, splitPerSetValues } from './values.js';
+import { appendUnit, MAX_AMBIGUOUS_LOAD, MAX_USUAL_REPS, splitPerSetValues } from './values.js';
 
-const LABELLED_FIGURE = /: [\d.,]+ ?(?:kgs?|lbs?)$|: [\d.,]{2,}$/i;
+const LABELLED_NOTE = /^(?!rest|tempo|rpe|rir|load|weight:)[^:]+: /i;
+const NOTED_VALUE = /\d ?(?:[x×] ?\d|kg|lb|%)|\b(?:rpe|rir|rest|tempo)\b/i;
 const LOAD_UNIT = /kg|lb|%/i;
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 
 /** A bare number under "Week 1" or "Set 1" is the reps, or the load if the reps are known. */
 function resolveBareValue({ bareValue, ...fields }, loadUnit) {
-  if (!bareValue) return fields;
+  if (!bareValue || bareValue === '0') return fields;
   const question = `Is ${bareValue} the reps or the weight?`;
   if (!fields.reps && !fields.scheme) {
     return {
       ...fields,
       reps: bareValue,
-      warning:
-        fields.sets && parseFloat(bareValue) <= MAX_AMBIGUOUS_LOAD ? fields.warning : question,
+      warning: fields.sets && parseFloat(bareValue) <= MAX_USUAL_REPS ? fields.warning : question,
     };
   }
   const isAmbiguous =
@@ -48,6 +48,9 @@ function expandValueLists(fields) {
     );
   const setCount = Number(fields.sets ?? lists[0]?.[1].length);
   if (lists.length === 0) return [fields];
+  const [, repsPerSide] = /^(\d+) ?\/ ?\1$/.exec(fields.reps) ?? [];
+  if (repsPerSide && setCount !== 2)
+    return expandValueLists({ ...fields, reps: `${repsPerSide} each side` });
   if (lists.some(([, values]) => values.length !== setCount)) {
     return [{ ...fields, warning: "The number of sets doesn't match the values listed." }];
   }
@@ -85,7 +88,13 @@ function formatVolume({ sets, reps, repsMax, measure, scheme }) {
 
 function formatSetGroup(group) {
   const [intensity, percent] = listDistinct([group.load, group.percent]);
-  const parts = [formatVolume(group), intensity && `@ ${intensity}`, percent && `(${percent})`];
+  // After "@", a bare number up to 10 could be an RPE.
+  const prefix = Number(intensity) <= 10 ? 'weight' : '@';
+  const parts = [
+    formatVolume(group),
+    intensity && `${prefix} ${intensity}`,
+    percent && `(${percent})`,
+  ];
   return [...parts, group.effort, group.reserve].filter(Boolean).join(' ');
 }
 
@@ -105,6 +114,15 @@ function formatName({ order, group, exercise }) {
   return label && exercise ? `${label.replace(/[.)]$/, '')}. ${exercise}` : exercise;
 }
 
+/** The parser reads numbers in brackets after an exercise, and leaves those after "Note:" alone. */
+function needsOwnLine(note) {
+  return (
+    /\d/.test(note) &&
+    !note.includes('http') &&
+    (LABELLED_NOTE.test(note) || !NOTED_VALUE.test(note))
+  );
+}
+
 /** Writes the `records` of one exercise as a line: "Back Squat 4x6 @ 75kg, rest 150s (brace)". */
 export function formatExercise(records, loadUnit) {
   const groups = records
@@ -116,9 +134,8 @@ export function formatExercise(records, loadUnit) {
   const details = [...collapseEqualSets(groups).map(formatSetGroup), tempo, rest].filter(Boolean);
   const laterSetNotes = [...otherTempos, ...otherRests].map((text) => `later sets: ${text}`);
   const notes = listDistinct([...records.flatMap((record) => record.notes), ...laterSetNotes]);
-  // Unless the load has a unit, a figure such as "Volume: 300" beside it could pass for the load.
-  const hasClearLoad = listValues('load').some((load) => LOAD_UNIT.test(load));
-  const figures = notes.filter((note) => !hasClearLoad && LABELLED_FIGURE.test(note));
+  const hasTarget = groups.some(({ reps, scheme, measure }) => reps || scheme || measure);
+  const figures = hasTarget ? notes.filter(needsOwnLine) : [];
   const noteText = notes
     .filter((note) => !figures.includes(note))
     .join('; ')

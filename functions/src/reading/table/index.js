@@ -1,15 +1,12 @@
-import { splitBefore } from '../arrays.js';
 import { groupLinesByWeek } from '../outline/groupByWeek.js';
+import { listLostRows } from './audit.js';
 import { findUnit, isHeaderRow } from './columns.js';
-import { describeColumns, listInlineHeadings } from './describeColumns.js';
-import { mergeFieldRows } from './fieldRows.js';
-import { readFreeRows } from './freeRows.js';
-import { convertMaxesToNotes } from './maxes.js';
 import { pivotExerciseColumns } from './pivot.js';
-import { readBody } from './readBody.js';
-import { createLine, createRows, getFilledCells, padRows } from './rows.js';
-import { joinSplitLabels, joinStackedLabels } from './splitLabels.js';
-import { mergeStackedHeaders, realignGroupLabels } from './stackedHeaders.js';
+import { convertReferenceRows, extractSideBoxes } from './referenceRows.js';
+import { createRows, getFilledCells, padRows } from './rows.js';
+import { readSections } from './sections.js';
+import { joinSplitLabels, labelPhasesAsWeeks } from './splitLabels.js';
+import { mergeStackedHeaders } from './stackedHeaders.js';
 import { unfoldPanels } from './unfoldPanels.js';
 
 export { isHeaderRow };
@@ -36,22 +33,15 @@ function dropRepeatedHeaders(rows) {
 
 // Together these reduce every layout to tables with one header row, read from top to bottom.
 const NORMALIZING_STEPS = [
-  (rows) => joinStackedLabels(rows.map(joinSplitLabels)),
-  (rows) => rows.map((row, index) => realignGroupLabels(row, rows[index + 1])),
-  convertMaxesToNotes,
+  (rows) => rows.map(joinSplitLabels).map(labelPhasesAsWeeks),
+  extractSideBoxes,
+  convertReferenceRows,
+  mergeStackedHeaders,
   (rows) => padRows(unfoldPanels(rows)),
   mergeStackedHeaders,
   (rows) => padRows(pivotExerciseColumns(rows)),
   dropRepeatedHeaders,
 ];
-
-function readSection(rows, loadUnit) {
-  if (!isHeaderRow(rows[0].cells)) return readFreeRows(rows);
-  const [headerRow, ...bodyRows] = mergeFieldRows(rows);
-  const columns = describeColumns(headerRow, bodyRows);
-  const headings = listInlineHeadings(columns).map((text) => createLine(text, [headerRow]));
-  return [...headings, ...readBody(bodyRows, columns, loadUnit)];
-}
 
 /**
  * Converts `grid`, an array of rows of cell text, to headings and a line an exercise.
@@ -59,7 +49,8 @@ function readSection(rows, loadUnit) {
  * and `warning`, where present, tells the trainer what to check.
  */
 export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
-  const rows = NORMALIZING_STEPS.reduce((result, applyStep) => applyStep(result), createRows(grid));
-  const sections = splitBefore(rows, (row) => row.isPanelLabel || isHeaderRow(row.cells));
-  return groupLinesByWeek(sections.flatMap((section) => readSection(section, loadUnit)));
+  const sourceRows = createRows(grid);
+  const rows = NORMALIZING_STEPS.reduce((result, applyStep) => applyStep(result), sourceRows);
+  const lines = groupLinesByWeek(readSections(rows, loadUnit));
+  return [...lines, ...listLostRows(sourceRows, lines)];
 }

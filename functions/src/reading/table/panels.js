@@ -1,20 +1,34 @@
-import { groupBy, listRange } from '../arrays.js';
+import { groupBy, listDistinct } from '../arrays.js';
 import { hasPrescription, hasSetsByReps, isDayLabel, isWeekLabel } from '../outline/labels.js';
-import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
+import { isValueCell, isWholeExercise, mentionsExercise } from './cells.js';
+import { findRepeatedColumns, listColumnKeys, splitColumns } from './columnGroups.js';
+import {
+  findMentionedRole,
+  getHeaderRole,
+  isExerciseHeader,
+  isHeaderRow,
+  isValueRole,
+} from './columns.js';
 import { findColumnIndexes, getFilledCells } from './rows.js';
 
 // A panel is one of several weeks, days or tables that stand side by side:
 // `{ label, columnIndexes, headers }`, where `headers` replaces the cells of its label row.
 
 const HEADER_SEARCH_ROW_COUNT = 3;
-const WEEK_TOKEN = /(?:^|[ _(])(?:week|wk|w)[ _]?(\d{1,2})(?![a-z\d])/i;
+const LOOKAHEAD_ROW_COUNT = 8;
+const WEEK_TOKEN = /(?:^|[\s_(])(?:week|wk|w)[ _]?(\d{1,2})(?![a-z\d])/i;
+
+const namesField = (cell) =>
+  !/^\d|^rest$/i.test(cell) &&
+  !hasPrescription(cell) &&
+  (isValueRole(getHeaderRole(cell)) || isValueRole(findMentionedRole(cell)));
 
 /** Reads headers such as "Wk 1 Reps", which name a week and a field in one cell. */
 function findWeekFieldPanels(row) {
   const fields = row.cells.flatMap((cell, index) => {
     const week = WEEK_TOKEN.exec(cell)?.[1];
-    const header = week && cell.replace(WEEK_TOKEN, '').trim();
-    return header && isValueRole(getHeaderRole(header)) ? [{ week, header, index }] : [];
+    const header = week ? cell.replace(WEEK_TOKEN, '').trim() : '';
+    return namesField(header) ? [{ week, header, index }] : [];
   });
   const panels = [...groupBy(fields, (field) => field.week)].map(([week, weekFields]) => ({
     label: `Week ${week}`,
@@ -24,38 +38,32 @@ function findWeekFieldPanels(row) {
   return panels.length > 1 ? panels : null;
 }
 
-/** Counts the columns by which labels stand to the right of the start of their panels. */
-function measureLabelOffset(labelIndexes, headerCells) {
-  const [first, second] = labelIndexes;
-  const end = labelIndexes.at(-1) + second - first;
-  const belongsToNextPanel = (offset) => {
-    const header = headerCells[first - offset];
-    return (
-      header && header === headerCells[second - offset] && header !== headerCells[end - offset]
-    );
-  };
-  return listRange(1, second - first + 1).findIndex((offset) => !belongsToNextPanel(offset));
+/** With no repeated header to go by, a panel runs from its label to the next. */
+function splitAtLabels(labelRow, labelIndexes) {
+  const rowWidth = labelRow.cells.length;
+  const sharesColumns = labelRow.cells.slice(0, labelIndexes[0]).some(Boolean);
+  const evenEnd = 2 * labelIndexes.at(-1) - labelIndexes.at(-2);
+  return splitColumns(labelIndexes, sharesColumns ? Math.min(rowWidth, evenEnd) : rowWidth);
 }
 
-function createPanels(labelRow, labelIndexes, headerRow) {
-  const offset = headerRow ? Math.max(0, measureLabelOffset(labelIndexes, headerRow.cells)) : 0;
-  const starts = labelIndexes.map((index) => index - offset);
-  const sharesNames = [labelRow, headerRow].some((row) =>
-    row?.cells.slice(0, starts[0]).some(isExerciseHeader),
-  );
-  const rowWidth = labelRow.cells.length;
-  const lastEnd = sharesNames ? Math.min(rowWidth, 2 * starts.at(-1) - starts.at(-2)) : rowWidth;
-  return starts.map((start, index) => {
-    const columnIndexes = listRange(start, starts[index + 1] ?? lastEnd);
-    const cells = columnIndexes.map((columnIndex) => labelRow.cells[columnIndex]);
-    if (labelRow === headerRow) return { label: '', columnIndexes, headers: cells };
-    return { label: cells.filter(Boolean).join(' - '), columnIndexes, headers: [] };
+/** Pairs the labels at `labelIndexes` with the column `groups` in order, wherever they stand. */
+function createLabelledPanels(labelRow, labelIndexes, groups, headerRow) {
+  return groups.map((columnIndexes, groupIndex) => {
+    const cells = columnIndexes.map((index) =>
+      labelIndexes.includes(index) ? '' : labelRow.cells[index],
+    );
+    const label = labelRow.cells[labelIndexes[groupIndex]];
+    if (labelRow === headerRow) return { label, columnIndexes, headers: cells };
+    return { label: listDistinct([label, ...cells]).join(' - '), columnIndexes, headers: [] };
   });
 }
 
 function findLabelIndexes(row, isLabel) {
   const indexes = findColumnIndexes(row, isLabel);
-  const isDataRow = row.cells.some((cell) => /^\d+$/.test(cell) || hasSetsByReps(cell));
+  const isDataRow = row.cells.some(
+    (cell) =>
+      /^\d+$/.test(cell) || hasSetsByReps(cell) || cell.split('\n').slice(1).some(isWholeExercise),
+  );
   const styles = new Set(indexes.map((index) => /^(?:day|ses|wor|tra)/i.test(row.cells[index])));
   // "Day 1 | Monday" is one day with two names.
   const isOneDay = indexes.length === 2 && styles.size === 2;
@@ -65,48 +73,62 @@ function findLabelIndexes(row, isLabel) {
 /** Detects free headings ("Push | Pull | Legs") by the whole exercises written beneath them. */
 function headsExerciseLists(row, nextRow) {
   const indexes = findColumnIndexes(row, Boolean);
-  const isExerciseLine = (cell) => /^\P{N}{3}/u.test(cell) && hasPrescription(cell);
-  return (
-    indexes.length > 1 &&
-    indexes.every((index) => !/\d/.test(row.cells[index]) && isExerciseLine(nextRow.cells[index]))
-  );
+  const opensExercise = (index) =>
+    isWholeExercise(nextRow.cells[index]) ||
+    (!row.cells[index + 1] &&
+      isValueCell(nextRow.cells[index + 1] ?? '') &&
+      mentionsExercise(nextRow.cells[index]));
+  return indexes.every((index) => !/\d/.test(row.cells[index]) && opensExercise(index));
 }
 
-function findRepeatedNameColumns(row) {
-  const indexes = row && isHeaderRow(row.cells) ? findColumnIndexes(row, isExerciseHeader) : [];
-  return indexes.filter((index) => row.cells[index] === row.cells[indexes[0]]);
+function findLabelledLayout(rows, kind, labelIndexes) {
+  const [row] = rows;
+  const findGroups = (index) =>
+    findRepeatedColumns(listColumnKeys(rows.slice(index)), labelIndexes.length);
+  const headerIndex = rows.slice(0, HEADER_SEARCH_ROW_COUNT + 1).findIndex(({ cells }, index) => {
+    const firstGroup = !cells.some(isValueCell) && findGroups(index)?.[0];
+    return (
+      firstGroup &&
+      firstGroup.some((column) => namesField(cells[column]) || isExerciseHeader(cells[column]))
+    );
+  });
+  const headerRow = rows[headerIndex];
+  const groups = headerRow ? findGroups(headerIndex) : splitAtLabels(row, labelIndexes);
+  return {
+    kind,
+    labelIndexes,
+    headerRow,
+    panels: createLabelledPanels(row, labelIndexes, groups, headerRow),
+  };
 }
 
-/** Returns `{ kind, panels, headerRow }` if `rows[rowIndex]` opens side-by-side panels, or null. */
-export function findPanelLayout(rows, rowIndex) {
-  const row = rows[rowIndex];
-  const nextRow = rows[rowIndex + 1];
+/** Detects whole tables side by side, under any titles or none, by their repeated header. */
+function findUnlabelledLayout(rows, headerIndex) {
+  const headerRow = rows[headerIndex];
+  if (!headerRow || !isHeaderRow(headerRow.cells)) return null;
+  const keys = listColumnKeys(rows.slice(headerIndex));
+  const groups = findRepeatedColumns(keys);
+  const identifiesRows = (index) =>
+    /^set\b(?! ?\d)/.test(keys[index]) || ['exercise', 'name'].includes(getHeaderRole(keys[index]));
+  if (!groups?.every((group) => group.some(identifiesRows))) return null;
+  return { kind: 'day', headerRow, panels: createLabelledPanels(rows[0], [], groups, headerRow) };
+}
+
+/** Returns `{ kind, panels, headerRow }` if `allRows[rowIndex]` opens side-by-side panels, or null. */
+export function findPanelLayout(allRows, rowIndex) {
+  const rows = allRows.slice(rowIndex, rowIndex + LOOKAHEAD_ROW_COUNT);
+  const [row, nextRow] = rows;
   if (getFilledCells(row).length < 2) return null;
   const weekFieldPanels = findWeekFieldPanels(row);
   if (weekFieldPanels) return { kind: 'week', panels: weekFieldPanels, headerRow: row };
 
   const weekIndexes = findLabelIndexes(row, isWeekLabel);
   const labelIndexes = weekIndexes ?? findLabelIndexes(row, isDayLabel);
-  if (labelIndexes) {
-    const namesPanelField = (cell) => !/^\d|^rest$/i.test(cell) && isValueRole(getHeaderRole(cell));
-    const headerRow = rows
-      .slice(rowIndex, rowIndex + HEADER_SEARCH_ROW_COUNT + 1)
-      .find(({ cells }) => cells.slice(labelIndexes[0], labelIndexes[1]).some(namesPanelField));
-    const isRepeated = headerRow?.cells
-      .slice(labelIndexes[1])
-      .some((cell) => namesPanelField(cell) && headerRow.cells.indexOf(cell) < labelIndexes[1]);
-    const panelHeaderRow = isRepeated ? headerRow : undefined;
-    const panels = createPanels(row, labelIndexes, panelHeaderRow);
-    return { kind: weekIndexes ? 'week' : 'day', panels, headerRow: panelHeaderRow };
-  }
+  if (labelIndexes) return findLabelledLayout(rows, weekIndexes ? 'week' : 'day', labelIndexes);
 
-  const isLabelRow = !row.cells.some((cell) => /^\d/.test(cell) || isWeekLabel(cell));
-  for (const headerRow of isLabelRow ? [row, nextRow] : [row]) {
-    const nameIndexes = findRepeatedNameColumns(headerRow);
-    if (nameIndexes.length > 1) {
-      return { kind: 'day', panels: createPanels(row, nameIndexes, headerRow), headerRow };
-    }
-  }
-  if (!nextRow || !headsExerciseLists(row, nextRow)) return null;
-  return { kind: 'day', panels: createPanels(row, findColumnIndexes(row, Boolean)) };
+  const isTitleRow = !row.cells.some((cell) => isValueCell(cell) || isWeekLabel(cell));
+  const layout =
+    findUnlabelledLayout(rows, 0) ?? (isTitleRow ? findUnlabelledLayout(rows, 1) : null);
+  if (layout || !nextRow || !headsExerciseLists(row, nextRow)) return layout;
+  return findLabelledLayout(rows, 'day', findColumnIndexes(row, Boolean));
 }

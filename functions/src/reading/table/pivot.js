@@ -1,5 +1,6 @@
 import { splitBefore } from '../arrays.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
+import { mentionsExercise } from './cells.js';
 import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
 import { getFilledCells, hasContent } from './rows.js';
 
@@ -12,9 +13,9 @@ function transposeRows(rows) {
 /** "Exercise", "Sets" and "Reps" run down the first column. */
 function hasHeadersInFirstColumn(rows) {
   const firstColumn = rows.map((row) => row.cells[0]);
-  return (
-    isExerciseHeader(firstColumn[0]) && !isHeaderRow(rows[0].cells) && isHeaderRow(firstColumn)
-  );
+  const namesExercises =
+    isExerciseHeader(firstColumn[0]) || rows[0].cells.filter(mentionsExercise).length > 1;
+  return namesExercises && !isHeaderRow(rows[0].cells) && isHeaderRow(firstColumn);
 }
 
 /** Returns the exercise columns of a table such as "Week | Squat | Bench" above "1 | 5x5 | 3x8". */

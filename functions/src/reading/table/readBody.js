@@ -1,10 +1,11 @@
-import { hasPrescription, isRestLabel, isScheduleLabel } from '../outline/labels.js';
+import { hasPrescription, isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { resolveDittoMarks, splitStackedRow } from './bodyRows.js';
+import { isPlaceholder, isValueCell, isWholeExercise, mentionsExercise } from './cells.js';
 import { formatExercise } from './formatExercise.js';
 import { readFreeRow } from './freeRows.js';
 import { createHeadingTracker } from './headings.js';
-import { hasValues, readRecord, splitStackedRow } from './records.js';
-import { createLine, getFilledCells, isPlaceholder } from './rows.js';
-import { isNumeric } from './values.js';
+import { hasValues, readRecord } from './records.js';
+import { createLine, getFilledCells } from './rows.js';
 
 const MAX_LABEL_LENGTH = 24;
 const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|reps|volume))?:?$/i;
@@ -13,8 +14,13 @@ const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|r
 function ignoresColumns(row, columns) {
   const cells = row.cells.filter((cell) => !isPlaceholder(cell));
   const role = columns[row.cells.indexOf(cells[0])]?.role;
+  if (
+    cells.filter((cell) => isWholeExercise(cell) && mentionsExercise(cell)).length > 1 &&
+    !cells.some(isValueCell)
+  )
+    return true;
   if (['week', 'day', 'date', 'title'].includes(role)) {
-    const isOtherLabel = role !== 'day' && isScheduleLabel(cells[0]);
+    const isOtherLabel = role === 'day' ? isWeekLabel(cells[0]) : isScheduleLabel(cells[0]);
     const isRemark =
       cells[0].length > MAX_LABEL_LENGTH || cells[0].includes(': ') || hasPrescription(cells[0]);
     return cells.length === 1 && (isOtherLabel || isRemark);
@@ -42,9 +48,12 @@ function labelSupersetMember(record, previous) {
 }
 
 /** The members of a superset often have their set count written once, beside the first. */
-function inheritSetCount({ exercise, fields, warnings }, previous) {
-  if (!exercise || fields.sets || !previous?.fields.sets || !isNumeric(fields.reps)) return;
+function inheritSetCount({ exercise, order = '', fields, warnings }, previous, columns) {
+  const isOneSet = !fields.reps || /min|km|\d ?[x×/,] ?\d/i.test(fields.reps);
+  if (!exercise || fields.sets || !previous?.fields.sets || isOneSet) return;
   fields.sets = previous.fields.sets;
+  const countsRounds = columns.some(({ role, label }) => role === 'sets' && /round/i.test(label));
+  if (countsRounds || fields.sets === '1' || /^(?:[a-z][2-9]|\d[b-h])/i.test(order)) return;
   warnings.push('The sets were blank, so they were copied from the row above.');
 }
 
@@ -63,7 +72,9 @@ export function readBody(rows, columns, loadUnit) {
     newLines.forEach((line) => lines.push(line));
   };
 
-  for (const row of rows.flatMap((tableRow) => splitStackedRow(tableRow, columns))) {
+  for (const row of resolveDittoMarks(rows).flatMap((tableRow) =>
+    splitStackedRow(tableRow, columns),
+  )) {
     if (TOTAL_LABEL.test(getFilledCells(row)[0])) continue;
     if (ignoresColumns(row, columns)) {
       addLines(readFreeRow(row));
@@ -81,10 +92,11 @@ export function readBody(rows, columns, loadUnit) {
       records.push(record);
     } else if (hasValues(record) || (record.exercise && !isRestHeading)) {
       labelSupersetMember(record, records[0]);
-      inheritSetCount(record, records[0]);
-      // A table with no exercise column belongs to the exercise named above it.
-      if (!record.exercise && hasExerciseColumn)
+      inheritSetCount(record, records[0], columns);
+      // Rows with no name belong to an exercise that is named above them.
+      if (!record.exercise && hasExerciseColumn && !mentionsExercise(lines.at(-1)?.text ?? '')) {
         record.warnings.push('This row names no exercise.');
+      }
       closeExercise();
       records.push(record);
     } else {

@@ -1,20 +1,14 @@
 import { groupBy } from '../arrays.js';
 import { isRestLabel } from '../outline/labels.js';
-import {
-  auditFields,
-  auditNoteCell,
-  auditSurplusCell,
-  auditUnnamedRow,
-  mentionsExercise,
-} from './audit.js';
+import { auditFields, auditNoteCell, auditSurplusCell, auditUnnamedRow } from './audit.js';
+import { holdsQuantity, isConnector, isPlaceholder, mentionsExercise } from './cells.js';
 import { findUnit, isValueRole } from './columns.js';
-import { isConnector, isPlaceholder } from './rows.js';
 import { appendUnit, readValueCell } from './values.js';
 
 const MAX_VALUE_LENGTH = 80;
 const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]?$|=[A-Z($'\d])/;
 const TRAILING_LINK = / \((https?:\S+)\)$/;
-const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail/i;
+const MACHINE_SETTING = /^(?:pin|level|plate|setting|band) #?\d+$/i;
 const CUE = /^\p{Lu}\S* \S+ \S/u;
 const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise'];
 
@@ -33,7 +27,8 @@ function formatNote(column, cell) {
 
 function isPrescriptionCell({ role }, cell) {
   if (!isValueRole(role) || role === 'setNumber' || cell.length > MAX_VALUE_LENGTH) return false;
-  return role === 'scheme' || WORDED_VALUE.test(cell);
+  if (role === 'load' && MACHINE_SETTING.test(cell)) return false;
+  return role === 'scheme' || holdsQuantity(cell);
 }
 
 /** Reads `entries` into prescription fields. What fits no free field goes to `record.notes`. */
@@ -52,9 +47,7 @@ function readFields(entries, record, loadUnit) {
       record.warnings.push(auditNoteCell(column, cell));
       continue;
     }
-    const takesLoadUnit = ['load', 'setValue', 'loadByReps', 'scheme'].includes(column.role);
-    const unit = column.unit || (takesLoadUnit ? loadUnit : '');
-    const { warning, ...values } = readValueCell(cell, column.role, unit);
+    const { warning, ...values } = readValueCell(cell, column, loadUnit);
     if (Object.keys(values).some((key) => fields[key])) {
       record.notes.push(formatNote(column, cell));
       record.warnings.push(auditSurplusCell(cell, values, fields));
@@ -87,7 +80,7 @@ export function readRecord(row, columns, defaultLoadUnit) {
     const [text, cue] = column.role === 'exercise' ? splitOffCue(source) : [source];
     const [cell, link] = text.replaceAll('\n', ' ').split(TRAILING_LINK);
     asides.push(...[cue, link].filter(Boolean));
-    if (isPlaceholder(cell) || (!column.label && isConnector(cell))) continue;
+    if (isPlaceholder(cell) || isConnector(cell)) continue;
     if (isStructuralCell(column, cell) && !record[column.role]) record[column.role] = cell;
     else if (isRestLabel(cell) && !record.exercise) record.exercise = cell;
     else entries.push({ column, cell });
@@ -104,7 +97,7 @@ export function readRecord(row, columns, defaultLoadUnit) {
   record.perSetFields = [...entriesBySet.values()]
     .map((setEntries) => readFields(setEntries, record, loadUnit))
     .filter((fields) => Object.keys(fields).length > 0);
-  if (!record.exercise && hasValues(record)) {
+  if (!record.exercise && hasValues(record) && !/[2-9]$/.test(record.setNumber)) {
     const strayEntries = entries.filter(({ column }) => column.role !== 'notes');
     record.warnings.push(auditUnnamedRow(strayEntries.map(({ cell }) => cell)));
   }
@@ -115,26 +108,4 @@ export function readRecord(row, columns, defaultLoadUnit) {
 
 export function hasValues(record) {
   return Object.keys(record.fields).length > 0 || record.perSetFields.length > 0;
-}
-
-/** Splits a row that stacks several exercises, a line each, in its cells. */
-export function splitStackedRow(row, columns) {
-  const getLines = (column) => row.cells[column.index].split('\n');
-  const exerciseColumn = columns.find((column) => column.role === 'exercise');
-  const lineCount = exerciseColumn ? getLines(exerciseColumn).length : 1;
-  const countColumns = columns.filter(
-    (column) => ['sets', 'reps', 'scheme'].includes(column.role) && row.cells[column.index],
-  );
-  const isStacked = (column) =>
-    getLines(column).length === lineCount && getLines(column).every((l) => WORDED_VALUE.test(l));
-  if (lineCount === 1 || (countColumns.length > 0 && !countColumns.some(isStacked))) return [row];
-  return Array.from({ length: lineCount }, (_, lineIndex) => ({
-    ...row,
-    cells: columns.map((column) => {
-      const lines = getLines(column);
-      const isPerLine = lines.length === lineCount && !['day', 'week'].includes(column.role);
-      if (isPerLine) return lines[lineIndex];
-      return lineIndex === 0 || isValueRole(column.role) ? lines.join(' ') : '';
-    }),
-  }));
 }

@@ -44,22 +44,11 @@ export function isHeadingRow(row) {
 /** Returns the cell of `upper` that heads the columns which `lower` numbers "1 | 2 | 3". */
 export function findNumberedHeader(upper, lower) {
   if (!lower.cells.includes('1')) return '';
-  // Word repeats the text of a cell that is merged over both rows.
-  const isOwnCell = (cell, index) => cell && cell !== upper.cells[index];
   const cells = lower.cells.filter(
-    isHeaderRow(lower.cells) ? (cell) => /^\d+$/.test(cell) : isOwnCell,
+    isHeaderRow(lower.cells) ? (cell) => /^\d+$/.test(cell) : Boolean,
   );
   const isNumbering = cells.length > 1 && cells.every((cell, index) => cell === `${index + 1}`);
   return isNumbering ? upper.cells[lower.cells.indexOf('1')] : '';
-}
-
-export function isPlaceholder(cell) {
-  return /^(?:[-–—_./☐□]*|n\/?a|none)$/i.test(cell);
-}
-
-/** A sign with a cell to itself, as in "3 | x | 8 | @ | 60". */
-export function isConnector(cell) {
-  return /^[x×@]$/i.test(cell);
 }
 
 export function createLine(text, rows, warning) {

@@ -1,6 +1,8 @@
-import { isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { isDayLabel, isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { findNotationRole, isDitto, isPlaceholder, MERGE_MARK } from './cells.js';
+import { listColumnKeys } from './columnGroups.js';
 import { getHeaderRole, isValueRole } from './columns.js';
-import { getFilledCells, hasContent, isHeadingRow, isPlaceholder } from './rows.js';
+import { getFilledCells, hasContent, isHeadingRow } from './rows.js';
 
 const TICK_MARK = /^(?:[x✓✔✅☑•●*y]|yes)$/iu;
 const SCHEDULE_ROLES = ['week', 'day', 'title', 'date'];
@@ -12,14 +14,30 @@ function getImplicitHeader(sharedRoles) {
   return sharedRoles.some((role) => SCHEDULE_ROLES.includes(role)) ? 'Exercise' : '';
 }
 
+const pickCells = (row, indexes) => indexes.map((index) => row.cells[index]);
+
+/** Returns the cells of the last of `panels`, or of an earlier one that they say to repeat. */
+function pickOwnCells(row, panels) {
+  const repeatsPrevious = (cell) => cell === MERGE_MARK || isDitto(cell);
+  const source = panels.findLast(
+    ({ columnIndexes }) => !repeatsPrevious(row.cells[columnIndexes[0]]),
+  );
+  return pickCells(row, (source ?? panels.at(-1)).columnIndexes);
+}
+
 /** Returns the rows of one panel as a table of its own, beside the columns that all panels share. */
-export function slicePanel(bandRows, { kind, panels, headerRow }, panel) {
+export function slicePanel(bandRows, { kind, panels, headerRow, labelIndexes = [] }, panel) {
   const [labelRow, ...bodyRows] = bandRows;
   const panelColumns = new Set(panels.flatMap(({ columnIndexes }) => columnIndexes));
   const sharedIndexes = [...labelRow.cells.keys()].filter((index) => !panelColumns.has(index));
-  const pickCells = (row, indexes) => indexes.map((index) => row.cells[index]);
+  const sharedHeaders = sharedIndexes.map((index) =>
+    labelIndexes.includes(index) ? '' : labelRow.cells[index],
+  );
+  const keys = listColumnKeys(bandRows);
   const sharedRoles = sharedIndexes.map((index) =>
-    getHeaderRole(headerRow?.cells[index] || labelRow.cells[index]),
+    keys[index] === 'exercise'
+      ? 'exercise'
+      : getHeaderRole(headerRow?.cells[index] || labelRow.cells[index]),
   );
   const width = sharedIndexes.length + panel.columnIndexes.length;
   const createRow = (row, cells) => ({
@@ -28,11 +46,17 @@ export function slicePanel(bandRows, { kind, panels, headerRow }, panel) {
   });
   // Where sets and reps are shared by all weeks, a blank week is only a load yet to be chosen.
   const keepsBlankRows =
-    kind === 'week' && sharedRoles.some((role) => ['reps', 'scheme'].includes(role));
+    kind === 'week' &&
+    (sharedRoles.includes('reps') ||
+      bodyRows.some((row) =>
+        pickCells(row, sharedIndexes).some((cell) => findNotationRole(cell) === 'scheme'),
+      ));
 
   const sliceRow = (row) => {
-    const sharedCells = pickCells(row, sharedIndexes);
-    const ownCells = pickCells(row, panel.columnIndexes);
+    const sharedCells = pickCells(row, sharedIndexes).map(
+      (cell, index) => cell || (row === headerRow ? sharedHeaders[index] : ''),
+    );
+    const ownCells = pickOwnCells(row, panels.slice(0, panels.indexOf(panel) + 1));
     if (ownCells.some((cell) => !isPlaceholder(cell))) {
       return createRow(row, [...sharedCells, ...ownCells.map((c) => (TICK_MARK.test(c) ? '' : c))]);
     }
@@ -53,12 +77,15 @@ export function slicePanel(bandRows, { kind, panels, headerRow }, panel) {
     );
   };
 
-  const headers = headerRow ? panel.headers : [getImplicitHeader(sharedRoles)];
+  const isLowered = (index) => headerRow && !headerRow.cells[sharedIndexes[index]];
+  const hasInnerPanels = bodyRows[0]?.cells.filter(isDayLabel).length > panels.length;
+  const headers = headerRow || hasInnerPanels ? panel.headers : [getImplicitHeader(sharedRoles)];
   return [
-    createRow(labelRow, [panel.label]),
-    createRow(labelRow, [...pickCells(labelRow, sharedIndexes), ...headers]),
+    { ...createRow(labelRow, [panel.label]), isPanelLabel: true },
+    createRow(labelRow, [
+      ...sharedHeaders.map((cell, index) => (isLowered(index) ? '' : cell)),
+      ...headers,
+    ]),
     ...bodyRows.map(sliceRow),
-  ]
-    .map((row, index) => (index === 0 ? { ...row, isPanelLabel: true } : row))
-    .filter(hasContent);
+  ].filter(hasContent);
 }

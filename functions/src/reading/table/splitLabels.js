@@ -1,8 +1,9 @@
-import { splitBefore } from '../arrays.js';
-import { isDayLabel } from '../outline/labels.js';
-import { findNumberedHeader, getFilledCells } from './rows.js';
+import { hasPrescription, isDayLabel } from '../outline/labels.js';
+import { findColumnIndexes, getFilledCells } from './rows.js';
 
 const LABEL_KEY = /^(week|day):?$/i;
+const PHASE_LABEL = /^(?:phase|block|cycle|month|stage) (?:\d|i+\b)/i;
+const WEEK_RANGE = /[\s(:,–-]*\b((?:weeks?|wks?) ?\d+(?: ?[-–] ?\d+)?)\)?/i;
 const isCount = (cell) => /^\d{1,2}$/.test(cell);
 
 /** Rewrites labels that are typed in two cells: "Week | 2", "Day: | Monday", "Week | 1 | 2 | 3". */
@@ -21,15 +22,18 @@ export function joinSplitLabels(row) {
   return { ...row, cells };
 }
 
-/** Rewrites "Week", merged above "1 | 2 | 3", as one row with a label for each week. */
-export function joinStackedLabels(rows) {
-  const getKey = (upper, lower) => /^(week|day)s?$/i.exec(findNumberedHeader(upper, lower))?.[1];
-  return splitBefore(rows, (row, index) => !getKey(rows[index - 1], row)).map(([upper, lower]) => {
-    if (!lower) return upper;
-    const key = getKey(upper, lower);
-    const cells = lower.cells.map((cell, i) =>
-      isCount(cell) ? `${key} ${cell}` : cell || upper.cells[i],
-    );
-    return { ...upper, cells };
+/** Rewrites phases side by side, "Phase 1 (weeks 1-4) | Phase 2 (weeks 5-8)", as week labels. */
+export function labelPhasesAsWeeks(row) {
+  const indexes = findColumnIndexes(
+    row,
+    (cell) => PHASE_LABEL.test(cell) && !hasPrescription(cell),
+  );
+  if (indexes.length < 2) return row;
+  const cells = row.cells.map((cell, index) => {
+    if (!indexes.includes(index)) return cell;
+    const [weekText = '', weeks = `Week ${indexes.indexOf(index) + 1}`] =
+      WEEK_RANGE.exec(cell) ?? [];
+    return `${weeks} - ${cell.replace(weekText, '')}`;
   });
+  return { ...row, cells };
 }

@@ -1,12 +1,28 @@
-import { isScheduleLabel } from '../outline/labels.js';
-import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
-import { findColumnIndexes, findNumberedHeader, getFilledCells } from './rows.js';
+import {
+  hasPrescription,
+  isDayLabel,
+  isRestLabel,
+  isScheduleLabel,
+  isWeekLabel,
+} from '../outline/labels.js';
+import { holdsQuantity, isValueCell } from './cells.js';
+import { findRepeatedColumns, listColumnKeys } from './columnGroups.js';
+import {
+  findMentionedRole,
+  getHeaderRole,
+  isExerciseHeader,
+  isHeaderRow,
+  isValueRole,
+} from './columns.js';
+import { findColumnIndexes, findNumberedHeader, getFilledCells, hasContent } from './rows.js';
 
 const PRESCRIBED_HEADER =
   /^(?:target|goal|today|this week|volume|intensity|plan(?:ned)?|prescri(?:bed|ption)|work(?:ing)? sets?)$/i;
 const HEADER_SUFFIX = /^\(?(?:kgs?|lbs?|secs?|s|mins?|max|%)\)?$/i;
 const SPANNING_HEADER =
   /^(?:sets?|reps|previous|last (?:week|time)|actual|completed|done|log|results?|(?:warm[ -]?up|top|back[ -]?off)(?: sets?)?)$/i;
+
+const UNSPANNED_ROLES = ['notes', 'exercise', 'rest', 'tempo'];
 
 export function spansColumns(cell) {
   return (
@@ -19,55 +35,86 @@ export function isGroupLabel(text) {
   return isScheduleLabel(text) || getHeaderRole(text) === 'setValue';
 }
 
-/** Moves group labels back over their columns, where the source lost the width of merged cells. */
-export function realignGroupLabels(row, headerRow) {
-  const labelIndexes = findColumnIndexes(row, (cell) => isGroupLabel(cell) || spansColumns(cell));
-  if (labelIndexes.length < 2 || !isHeaderRow(headerRow?.cells ?? [])) return row;
-  // Groups such as "Previous" and "Today" may differ in their columns, so a gap is taken as real.
-  const isAdjacent = labelIndexes[1] === labelIndexes[0] + 1;
-  if (!isAdjacent && !isGroupLabel(row.cells[labelIndexes[0]])) return row;
-  const starts = getFilledCells(headerRow)
-    .map((title) => findColumnIndexes(headerRow, (cell) => cell === title))
-    .find((indexes) => indexes.length === labelIndexes.length);
-  if (!starts || starts[1] - starts[0] <= labelIndexes[1] - labelIndexes[0]) return row;
-  const cells = row.cells.map((cell, index) => (labelIndexes.includes(index) ? '' : cell));
-  if (starts.some((start) => cells[start])) return row;
-  starts.forEach((start, index) => cells.splice(start, 1, row.cells[labelIndexes[index]]));
-  return { ...row, cells };
-}
-
 function isStackedHeader(upper, lower) {
-  if (isValueRole(getHeaderRole(findNumberedHeader(upper, lower)))) return true;
-  const isSuffixRow = lower.cells.every(
-    (cell, index) => !cell || cell === upper.cells[index] || HEADER_SUFFIX.test(cell),
+  const hasValues = upper.cells.some(
+    (cell) => /^\d+(?!st|nd|rd|th)/.test(cell) || hasPrescription(cell),
   );
-  if (!isSuffixRow && !isHeaderRow(lower.cells)) return false;
-  const hasValues = upper.cells.some((cell) => /^\d+(?!st|nd|rd|th)/.test(cell));
+  const countLabels = (row) =>
+    Math.max(...[isWeekLabel, isDayLabel].map((isLabel) => row.cells.filter(isLabel).length));
+  if (hasValues || countLabels(upper) > 1) return false;
+  const numberedHeader = findNumberedHeader(upper, lower);
+  if (getHeaderRole(numberedHeader) !== 'other' || spansColumns(numberedHeader)) return true;
+  if (countLabels(lower) > 1 && !lower.cells.some(isValueCell)) {
+    return (
+      upper.cells.some(
+        (cell, index) => isValueRole(getHeaderRole(cell)) && isScheduleLabel(lower.cells[index]),
+      ) ||
+      (isHeaderRow(upper.cells) && getFilledCells(lower).every(isWeekLabel))
+    );
+  }
+  const isSuffixRow = getFilledCells(lower).every((cell) => HEADER_SUFFIX.test(cell));
+  if (isSuffixRow) return isHeaderRow(upper.cells);
+  if (
+    !isHeaderRow(lower.cells) &&
+    !getFilledCells(lower).every(
+      (cell) => findMentionedRole(cell) && !holdsQuantity(cell) && !isRestLabel(cell),
+    )
+  )
+    return false;
   // Over the names, "Warm-up" is the heading of a section and spans no columns.
   const firstValueIndex = lower.cells.findIndex((cell) => isValueRole(getHeaderRole(cell)));
   const completesLower = (cell, index) =>
-    isExerciseHeader(cell)
-      ? ['', cell].includes(lower.cells[index])
-      : spansColumns(cell) && (isSuffixRow || index >= firstValueIndex);
-  return !hasValues && upper.cells.some(completesLower);
+    lower.cells[index]
+      ? spansColumns(cell) && index >= firstValueIndex && cell !== lower.cells[index]
+      : isExerciseHeader(cell) || isValueRole(getHeaderRole(cell));
+  return upper.cells.some(completesLower);
+}
+
+/** Returns, for each column of `lower`, the cell of `upper` that stands over it or spans it. */
+function spreadHeaders(upper, lower) {
+  const labelIndexes = findColumnIndexes(upper, (cell) => getHeaderRole(cell) === 'setValue');
+  const groups =
+    labelIndexes.length > 1 && findRepeatedColumns(listColumnKeys([lower]), labelIndexes.length);
+  let spanningHeader = '';
+  return upper.cells.map((cell, index) => {
+    const groupIndex = groups ? groups.findIndex((group) => group.includes(index)) : -1;
+    if (groupIndex >= 0) return upper.cells[labelIndexes[groupIndex]];
+    if (groups && labelIndexes.includes(index)) return '';
+    const title = lower.cells[index];
+    const isNumbered = /^\d+$/.test(title) || isScheduleLabel(title);
+    if (cell || !title) spanningHeader = title && cell;
+    const isSpanned =
+      isNumbered ||
+      (spansColumns(spanningHeader) && !UNSPANNED_ROLES.includes(getHeaderRole(title)));
+    return isSpanned ? spanningHeader : cell;
+  });
+}
+
+function joinTitles(header, title) {
+  if (!header || !title || header === title) return title || header;
+  if (/^\d+$/.test(title)) {
+    const scheduleKey = /^(week|day)s?$/i.exec(header)?.[1];
+    return scheduleKey
+      ? `${scheduleKey} ${title}`
+      : `Set ${title} ${header.replace(/^sets?$/i, '')}`.trim();
+  }
+  if (isScheduleLabel(title)) return `${title} ${header}`;
+  const qualifiesTitle = HEADER_SUFFIX.test(title) || spansColumns(header);
+  const isRedundant = PRESCRIBED_HEADER.test(header) && getHeaderRole(title) !== 'other';
+  return qualifiesTitle && !isRedundant && !isExerciseHeader(title) ? `${header} ${title}` : title;
 }
 
 function combineHeaderRows(upper, lower) {
-  let spanningHeader = '';
-  const cells = lower.cells.map((lowerCell, index) => {
-    const upperCell = upper.cells[index];
-    if (upperCell) spanningHeader = spansColumns(upperCell) || lowerCell === '1' ? upperCell : '';
-    if (!lowerCell || lowerCell === upperCell) return upperCell;
-    if (/^\d+$/.test(lowerCell))
-      return `Set ${lowerCell} ${spanningHeader.replace(/^sets?$/i, '')}`.trim();
-    const isSpanned =
-      !(PRESCRIBED_HEADER.test(spanningHeader) && isHeaderRow(lower.cells)) &&
-      !['notes', 'exercise'].includes(getHeaderRole(lowerCell));
-    return isSpanned ? `${upperCell || spanningHeader} ${lowerCell}`.trim() : lowerCell;
-  });
-  const headings = upper.cells.map((cell, index) => (cells[index].includes(cell) ? '' : cell));
-  const hasHeading = headings.some((cell) => cell && !spansColumns(cell));
-  return [...(hasHeading ? [{ ...upper, cells: headings }] : []), { ...lower, cells }];
+  const cells = spreadHeaders(upper, lower).map((header, index) =>
+    joinTitles(header, lower.cells[index]),
+  );
+  const isHeading = (cell, index) =>
+    cells[index] === lower.cells[index] && cell !== cells[index] && !spansColumns(cell);
+  const headingRow = {
+    ...upper,
+    cells: upper.cells.map((cell, index) => (isHeading(cell, index) ? cell : '')),
+  };
+  return [headingRow, { ...lower, cells }].filter(hasContent);
 }
 
 /** Joins two-row headers, such as "Set 1" above "Reps | kg", into one row. */

@@ -1,3 +1,5 @@
+import { hasSetsByReps } from '../outline/labels.js';
+import { findNotationRole } from './cells.js';
 import { restoreRangeFromDate } from './dateRanges.js';
 
 const NUMBER = '\\d+(?:\\.\\d+)?';
@@ -8,8 +10,10 @@ const MIN_BARE_REST_SECONDS = 10;
 const MIN_USUAL_RPE = 5;
 // Up to this value, a load could just as well be a rep count.
 export const MAX_AMBIGUOUS_LOAD = 20;
+export const MAX_USUAL_REPS = 30;
+const PART_SEPARATOR = / ?(?:(?<!ma)x|[×*/|@]|, ) ?(?=[\d+]|bw|amrap|max|(?:to )?fail)/i;
 
-export function isNumeric(text) {
+function isNumeric(text) {
   return NUMBER_OR_RANGE.test(text);
 }
 
@@ -25,10 +29,11 @@ export function splitPerSetValues(text) {
 }
 
 function normalizeNumbers(text, role) {
-  const hasDecimalComma = !['reps', 'sets'].includes(role) && !/\d,\d+,\d/.test(text);
+  const hasDecimalComma = !['reps', 'sets'].includes(role) && !/\d,\d+[,.]\d|\.\d+,\d/.test(text);
   return (hasDecimalComma ? text.replace(/(?<![x×]\d*)(\d),(\d{1,2})(?!\d)/g, '$1.$2') : text)
     .replace(/^['~≈@x×] ?(?=\d)| [@x×]$/g, '')
     .replace(/(\d)\.0{1,2}(?!\d)/g, '$1')
+    .replace(/(?<=(?:[x×]|of) ?\d[^@(,]*) [-–—] (?=[\d.]+ ?(?:kg|lb|%))/i, ' @ ')
     .replace(/(\d) ?(?:[-–—−]|to) ?(?=\d)/g, '$1-');
 }
 
@@ -86,22 +91,24 @@ function readEffort(text, unit) {
 
 function readScheme(text, unit) {
   if (/^\+?[\d.,/ -]+(?:kgs?|lbs?|%)$|^bw$/i.test(text)) return { load: text };
-  if (isNumeric(text)) return { bareValue: text };
-  return { scheme: /(?:@|x.*x) ?[\d.]+$/.test(text) ? `${text}${unit}` : text };
+  if (isNumeric(text) || /^[\d.]+ ?(?:kgs?|lbs?|%) ?[x×] ?[\d-]+$/i.test(text))
+    return readSetValue(text, unit);
+  return {
+    scheme: /(?:@|\bat|[x×].*[x×]|[x×] ?[\d-]+ ) ?[\d.]+$/.test(text) ? `${text}${unit}` : text,
+  };
 }
 
 const READERS = {
-  sets: (text) => (/\d ?[x×*] ?\w|sets? (?:of|x)/i.test(text) ? { scheme: text } : { sets: text }),
-  reps: (text) => ({ reps: formatClockTime(text) }),
+  sets: (text) =>
+    /\d ?[x×*] ?\w|sets? (?:of|x)|\d ?(?:min|sec|km)/i.test(text)
+      ? { scheme: text }
+      : { sets: text },
+  reps: (text) => (text === '0' ? {} : { reps: formatClockTime(text) }),
   repsMin: (text) => ({ reps: text }),
   repsMax: (text) => ({ repsMax: text }),
   repsPerSide: (text) => ({ reps: `${text} each side` }),
   scheme: readScheme,
-  reversedScheme: (text) => ({ scheme: text.replace(/^(\S+?) ?[x×*] ?(\d+)/i, '$2x$1') }),
-  loadByReps: (text, unit) => {
-    const [, load, reps] = /^(.+?) ?[x×*/] ?(\d[^x×]*)$/i.exec(text) ?? [];
-    return load ? { reps, ...readLoad(load, unit) } : { scheme: text };
-  },
+  setValue: readSetValue,
   load: readLoad,
   percent: (text) => ({ percent: readLoad(text, '%').load }),
   intensity: readEffort,
@@ -116,9 +123,11 @@ const READERS = {
 
 /** Reads a cell under "Set 1", which may hold reps, a load, or both in either order. */
 function readSetValue(text, unit) {
-  const [, first, separator, second] = /^(.+?) ?([x×*@/]) ?(\d.*|bw)$/i.exec(text) ?? [];
+  const [, first, separator, second] =
+    /^(.+?) ?([x×*@/(]|(?<=kgs?|lbs?|reps) )(?:at)? ?(\d[^)]*|bw)\)?$/i.exec(text) ?? [];
   const isLoad = (part) => /kg|lb|%|bw|\./i.test(part);
-  if (!first) return isLoad(text) ? readLoad(text, unit) : { bareValue: text };
+  if (!first && isLoad(text)) return readLoad(text, unit);
+  if (!first) return isNumeric(text) ? { bareValue: text } : READERS.reps(text);
   const isMarked = separator === '@' || isLoad(first) || isLoad(second);
   const isLoadFirst = isMarked ? isLoad(first) : parseFloat(first) > parseFloat(second);
   const [load, reps] = isLoadFirst ? [first, second] : [second, first];
@@ -127,10 +136,27 @@ function readSetValue(text, unit) {
   return { reps, ...readLoad(load, unit), warning };
 }
 
+/** Reads "3 / 8 / 60" by the `parts` of a header such as "Sets / Reps / kg", or returns null. */
+function readParts(text, parts, unit) {
+  const pieces = text.split(PART_SEPARATOR);
+  const roles = pieces.map((piece, index) => parts[index]?.role ?? findNotationRole(piece));
+  const fitsRole = (role, index) =>
+    role && (role !== 'sets' || /^\d(?:-\d)?$|^10$/.test(pieces[index]));
+  // The parser reads the customary notation, with any remarks around it.
+  const isCustomary =
+    roles[0] === 'sets' && hasSetsByReps(text) && [undefined, 'load'].includes(roles[2]);
+  if (pieces.length < 2 || isCustomary || !roles.every(fitsRole)) return null;
+  const fields = roles.map((role, index) =>
+    READERS[role](pieces[index], parts[index]?.unit || (role === 'load' ? unit : '')),
+  );
+  return Object.assign({}, ...fields, { warning: fields.find(({ warning }) => warning)?.warning });
+}
+
 /** Returns the prescription fields that `cell` sets, plus `warning` if its reading is a guess. */
-export function readValueCell(cell, role, unit) {
+export function readValueCell(cell, { role, parts, unit: columnUnit }, loadUnit) {
+  const unit = columnUnit || (['load', 'setValue', 'scheme'].includes(role) ? loadUnit : '');
   const restored = restoreRangeFromDate(cell);
-  const readValue = role === 'setValue' ? readSetValue : READERS[role];
-  const fields = readValue(normalizeNumbers(restored.text, role), unit);
+  const text = normalizeNumbers(restored.text, role);
+  const fields = (parts && readParts(text, parts, unit)) || READERS[role](text, unit);
   return { ...fields, warning: restored.warning ?? fields.warning };
 }

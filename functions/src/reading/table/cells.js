@@ -1,0 +1,73 @@
+import { findExerciseMentions } from '@chalkpost/domain/exercises/mentions';
+import { memoize } from '../memoize.js';
+import { hasPrescription } from '../outline/labels.js';
+import { getHeaderRole } from './columns.js';
+
+// What a cell holds, judged by its own text.
+
+/** Stands for the value on its left, in the later columns of a merged cell. */
+export const MERGE_MARK = '→';
+export const BARE_NUMBER = /^\d[\d.,/ –-]*$/;
+export const UNIT_VALUE = /^(?:kgs?|lbs?|secs?|seconds|mins?|sets|reps|%)$/i;
+
+const VALUE_WORD =
+  /^(?:kgs?|lbs?|s|secs?|seconds?|mins?|minutes?|k?m|cals?|x|sets?|rounds?|reps?|of|to|at|each|ea?|per|side|leg|arm|hold|rest|rpe|rir|bw|body|weight|bodyweight|amrap|max|failure)$/i;
+const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail|as many/i;
+
+// The first match wins.
+const ROLE_BY_NOTATION = Object.entries({
+  load: /^(?:[@+]? ?(?:2 ?x ?)?[\d.,/ -]+(?:kgs?|lbs?)(?: each)?|bw|body ?weight)$/i,
+  scheme: /^[\d-]+ ?(?:[x×*]|sets? (?:of|x)) ?\w/i,
+  sets: /^[\d-]+ ?(?:sets?|rounds?|[x×])$/i,
+  reps: /^[\d –-]+reps?\b|^[x×] ?\d+$/i,
+  percent: /^@? ?[\d.,/ –-]+%/,
+  rpe: /^@? ?rpe ?\d/i,
+  rir: /^rir ?\d|^[\d -]+rir$/i,
+  rest: /^rest:? \d|^\d.* rest$/i,
+  tempo: /^[1-5][0-3][0-5x][0-3]$/i,
+  duration: /^[\d.,–-]+ ?(?:s|secs?|seconds|mins?|minutes?|["'])$|^\d:\d\d$/i,
+});
+
+export function isPlaceholder(cell) {
+  return (
+    cell === MERGE_MARK || /^(?:[-–—_./☐□… ]*|_+ ?x ?_+|]*|n\/?a|none|_+ ?(?:kg|lbs?))$/i.test(cell)
+  );
+}
+
+/** A sign or caption with a cell to itself, as in "3 | x | 8 | @ | 60" and "Sets: | 3". */
+export function isConnector(cell) {
+  return /^(?:[x×@]|(?:sets|reps|weight|load):)$/i.test(cell);
+}
+
+export function isDitto(cell) {
+  return /^(?:["”〃]|''|ditto|same|(?:same )?as (?:above|before))$/i.test(cell);
+}
+
+/** Tells whether `cell` holds a number, or a word that stands for one, such as "AMRAP". */
+export function holdsQuantity(cell) {
+  return WORDED_VALUE.test(cell);
+}
+
+/** Tells whether `cell` is only numbers and units: "8-12 each leg", but not "2 sec pause". */
+export function isValueCell(cell) {
+  if (getHeaderRole(cell) !== 'other') return false;
+  return (
+    holdsQuantity(cell) && (cell.match(/\p{L}+/gu) ?? []).every((word) => VALUE_WORD.test(word))
+  );
+}
+
+/** Returns the column role that the notation of `cell` implies, as "60kg" implies `load`. */
+export function findNotationRole(cell) {
+  return ROLE_BY_NOTATION.find(([, pattern]) => pattern.test(cell))?.[0];
+}
+
+export const mentionsExercise = memoize((text) => findExerciseMentions(text).length > 0);
+
+/** A name followed by its prescription: "Squat 3x5". */
+export function isWholeExercise(text) {
+  return (
+    /^(?!rest|tempo|rpe|rir)(?:\d+[.)°-] ?)?\P{N}{3}/iu.test(text) &&
+    !isValueCell(text) &&
+    (hasPrescription(text) || /\d+s$/.test(text))
+  );
+}
