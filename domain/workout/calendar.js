@@ -1,7 +1,7 @@
 // A "calendar" is `{ schedules, completions, today }`, as domain/status.js takes it, plus
 // `linkId` and `openKeys`, the keys of the workouts that are started and not finished.
 import { addDays, getWeekStart } from '../dates.js';
-import { findNextWorkout, listMarkedWorkouts } from '../status.js';
+import { findNextWorkout, listMarkedWorkouts, listOpenKeys } from '../status.js';
 
 /** How many completions a link's summary holds. */
 export const SUMMARY_COMPLETION_COUNT = 30;
@@ -16,9 +16,7 @@ export function buildCalendar(link, sessions, today) {
     if (isListed || completedAt === null) continue;
     completions.push({ workoutKey, scheduledDate, completedAt });
   }
-  const openKeys = linkSessions
-    .filter(({ completedAt }) => completedAt === null)
-    .map(({ workoutKey }) => workoutKey);
+  const openKeys = listOpenKeys(linkSessions);
   return { linkId: link.id, schedules: link.schedules, completions, openKeys, today };
 }
 
@@ -28,10 +26,11 @@ export function listWeekWorkouts(calendar, date) {
   return listMarkedWorkouts(calendar, weekStart, addDays(weekStart, 6));
 }
 
+/** Lists the workouts of the last few days that were missed or left unfinished. */
 export function listMissedWorkouts(calendar) {
   const { today } = calendar;
   return listMarkedWorkouts(calendar, addDays(today, -MISSED_DAY_COUNT), today).filter(
-    ({ mark }) => mark === 'missed',
+    ({ mark, date }) => mark !== 'done' && date < today,
   );
 }
 
@@ -39,7 +38,7 @@ export function listMissedWorkouts(calendar) {
 export function listLikelyWorkouts(calendar) {
   const { today } = calendar;
   const upcomingWorkouts = listMarkedWorkouts(calendar, today, addDays(today, 6)).filter(
-    ({ mark }) => mark === 'upcoming',
+    ({ mark }) => mark !== 'done',
   );
   return [
     ...upcomingWorkouts.filter(({ date }) => date === today),

@@ -46,15 +46,18 @@ export function buildExercisePlan({ deload, exercise, performances, drafts, unit
     buildRow({ deload, exercise, setIndex, performances, drafts, unit }),
   );
   const [last] = performances;
-  const isTargetInForce = !exercise.swappedFrom && (!deload.isDeload || exercise.isTargetReduced);
+  const isTargetChanged = Boolean(last) && hasTargetChanged(exercise, last, rows);
+  // A deload scales the last load, so its target matters only if the trainer wrote another.
+  const isTargetInForce =
+    !exercise.swappedFrom && (!deload.isDeload || exercise.isTargetReduced || isTargetChanged);
   return {
     ...exercise,
     unit,
     rows,
     prescribedSetCount: getPrescribedSetCount(exercise.target, deload),
     lastTime: last ? { date: last.date, sets: last.sets } : null,
-    isTargetNew: Boolean(isTargetInForce && last && hasTargetChanged(exercise, last, rows)),
-    canApplyTarget: Boolean(isTargetInForce && rows.some((row) => !row.isPrefillOnTarget)),
+    isTargetNew: isTargetInForce && isTargetChanged,
+    canApplyTarget: isTargetInForce && rows.some((row) => !row.isPrefillOnTarget),
   };
 }
 

@@ -10,7 +10,7 @@ import Row from '../common/Row';
 import Touchable from '../common/Touchable';
 
 const REST_STYLE = { label: 'Rest', tone: 'secondary', icon: 'remove' };
-const MARK_PRIORITY = ['upcoming', 'missed', 'done'];
+const MARK_PRIORITY = ['unfinished', 'upcoming', 'missed', 'done'];
 /** The link's summary has the completions of about this many earlier weeks. */
 const PAST_WEEK_COUNT = 3;
 

@@ -38,6 +38,10 @@ test('an unsynced completion marks its workout as done', () => {
   assert.equal(getFirstMark(buildWeeklySessions([0])), 'done');
 });
 
+test('a workout with sets but no finish is marked as unfinished', () => {
+  assert.equal(getFirstMark([logSet(buildSession())]), 'unfinished');
+});
+
 test("a former trainer's session marks nothing", () => {
   assert.equal(getFirstMark([{ ...buildWeeklySessions([0])[0], linkId: 'former' }]), 'missed');
 });

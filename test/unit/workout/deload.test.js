@@ -82,3 +82,16 @@ test('a preview scales every per-set target', () => {
     [30, 45, 60],
   );
 });
+
+function buildDeloadPlanAfter(lastLoadKg, slot) {
+  const history = [buildFinishedSession({ sets: buildSets(lastLoadKg) })];
+  return buildPlans(buildSession({ slots: [slot], isDeload: true, dayOffset: 7 }), { history })[0];
+}
+
+test('a light day of a deload offers its target after a heavy day', () => {
+  assert.equal(buildDeloadPlanAfter(100, { ...SQUAT, loadKg: 60 }).canApplyTarget, true);
+});
+
+test('a deload does not offer a target that has not changed', () => {
+  assert.equal(buildDeloadPlanAfter(110, SQUAT).canApplyTarget, false);
+});

@@ -1,4 +1,5 @@
-import { countDaysBetween, formatDate } from '@chalkpost/domain/dates';
+import { formatDate } from '@chalkpost/domain/dates';
+import { getProgramWeekIndex } from '@chalkpost/domain/schedule';
 import Card from '../../../components/common/Card';
 import ListRow from '../../../components/common/ListRow';
 import NoteText from '../../../components/workout/NoteText';
@@ -12,7 +13,7 @@ function describeWeek({ startDate, weekCount }, weekIndex) {
 /** The program of `schedule`, with its notes and those of the week in which `date` falls. */
 export default function ProgramCard({ linkId, schedule, date }) {
   const assignment = useAssignmentQuery(linkId, schedule.assignmentId, { isPersisted: true }).data;
-  const weekIndex = Math.floor(countDaysBetween(schedule.startDate, date) / 7);
+  const weekIndex = getProgramWeekIndex(schedule, date);
   const week = assignment?.weeks[Math.max(0, weekIndex) % schedule.weekCount];
   return (
     <Card>

@@ -33,7 +33,7 @@ export default function ScheduledWorkoutCard({
             {workout.name}
           </AppText>
         </Column>
-        {['done', 'missed'].includes(workout.mark) && <Tag {...MARK_STYLES[workout.mark]} />}
+        {!isNext && workout.mark !== 'upcoming' && <Tag {...MARK_STYLES[workout.mark]} />}
       </Row>
       {hasButton && <WorkoutButton calendar={calendar} workout={workout} variant="tonal" />}
       {workout.mark !== 'done' && (
