@@ -5,6 +5,7 @@ import { WORD_CLASSES } from '../vocabulary/index.js';
 const MAX_PHRASE_LENGTH = 10;
 const FILLERS = new Set(FILLER_WORDS);
 
+/** A node of the phrase trie. `depth` counts words, and `classes` is empty unless a phrase ends. */
 function createNode(depth) {
   return { depth, childrenByWord: null, childrenByStem: null, classes: [] };
 }

@@ -12,6 +12,8 @@ const URGENCY_THRESHOLDS = [
   { classNames: ['sign'], text: 0.45, clause: Infinity },
 ];
 const DEFAULT_THRESHOLDS = { text: 0.65, clause: Infinity };
+// A shorter fragment, such as "RIP me.", can't be judged apart from the rest of the text.
+const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_CLAUSE_WORD_COUNT = 4;
 
 function getThresholds(analysis) {
@@ -38,6 +40,8 @@ function isUrgentClause(clause) {
 export function findUrgentIntent(analysis, { sentences, clauses }) {
   const ruleIntent = matchUrgentRules(analysis);
   if (ruleIntent) return ruleIntent;
-  const urgentPart = [...sentences, analysis].find(isUrgentText) ?? clauses.find(isUrgentClause);
+  const fullSentences = sentences.filter(({ words }) => words.length >= MIN_SENTENCE_WORD_COUNT);
+  const urgentPart =
+    [...fullSentences, analysis].find(isUrgentText) ?? clauses.find(isUrgentClause);
   return urgentPart ? selectIntent(urgentPart, 'urgent') : null;
 }

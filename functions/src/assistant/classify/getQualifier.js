@@ -6,7 +6,7 @@ function createWordSet(text) {
 
 const NEGATORS = createWordSet(`no not without zero dont doesnt didnt isnt wasnt arent werent
   nothing hasnt havent`);
-// Only these may stand between a qualifier and its phrase, so "no idea why my chest hurts" is plain.
+// Only these may stand between a qualifier and its phrase, so "no idea why it hurts" is plain.
 const LINKING_WORDS = createWordSet(`any more longer really even too that so very at all a an the as
   much in feel feels feeling felt is are was were has have had having get getting got been actual
   actually real exactly or nor both still come came down with keeps bad off school suffered`);

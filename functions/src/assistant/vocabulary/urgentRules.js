@@ -73,7 +73,11 @@ export const URGENT_RULES_BY_INTENT = {
     { subject: 'limbs', near: 'cannotFeel notWorking', anywhere: 'spine' },
   ],
   headInjury: [{ subject: 'headInjuryFlag' }, { subject: 'head face', near: 'impact' }],
-  fainting: [{ subject: 'faintingFlag' }, { subject: 'surroundings', near: 'faded' }],
+  fainting: [
+    { subject: 'faintingFlag' },
+    { subject: 'absence', near: 'moment' },
+    { subject: 'surroundings', near: 'faded' },
+  ],
   numbness: [
     { subject: 'numbnessFlag' },
     { subject: 'bodyPart', near: 'noFeeling', unless: 'illness' },
