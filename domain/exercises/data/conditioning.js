@@ -4,7 +4,7 @@ export const CONDITIONING_GROUPS = [
     joints: [],
     rows: `
 Walk | none timed | walking, brisk walk
-Bike | machine timed | cycling, cycle, stationary bike, exercise bike, spin bike, spin, spinning, bike ride, ride, biking
+Bike | machine timed | cycling, cycle, stationary bike, exercise bike, spin bike, spin, spinning, bike ride, ride, biking, stationary cycle, wattbike, bike erg, spin class
 Elliptical | machine timed | cross trainer, elliptical trainer
 Incline walk | machine timed | incline treadmill walk, incline treadmill
 Recumbent bike | machine timed
@@ -52,6 +52,8 @@ High knees | none
 Butt kick | none | butt kicker
 Marching in place | none timed | march, marching
 A-skip | none
+Lateral shuffle | none
+Carioca | none
 Fast feet | none timed
 Agility ladder | other timed | ladder drill`,
   },
@@ -63,6 +65,7 @@ Burpee | none
 Mountain climber | none
 Burpee broad jump | none
 Squat thrust | none | sprawl, up down
+Frogger | none
 Rope slam | other bodyweight`,
   },
   {
@@ -81,6 +84,11 @@ Shoulder dislocate | band | dislocate, pass through, shoulder dislocation
 Arm circle | none
 Arm swing | none
 Hip circle | none
+Wrist circle | none
+Shoulder circle | none
+Hip opener | none
+Spinal twist | none
+Knee hug | none
 Ankle circle | none
 Ankle rock | none | knee to wall
 Leg swing | none

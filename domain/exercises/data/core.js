@@ -74,6 +74,8 @@ Dragon flag | none`,
     joints: ['back'],
     rows: `
 Russian twist | none
+Oblique twist | none
+Medicine ball twist | ball
 Cable woodchop | cable | woodchop, woodchopper, cable chop
 Cable lift | cable
 Landmine rotation | barbell | landmine twist, landmine 180

@@ -117,7 +117,8 @@ Rack carry | kettlebell | front rack carry
 Overhead carry | dumbbell | waiter walk, waiter carry
 Sandbag carry | sandbag | bear hug carry
 Yoke carry | other | yoke walk, yoke
-Farmer's hold | dumbbell timed`,
+Farmer's hold | dumbbell timed
+Suitcase hold | dumbbell timed`,
   },
   {
     pattern: 'carry',

@@ -22,7 +22,7 @@ Kettlebell row | kettlebell`,
 Seated cable row | cable | seated row, cable row, low row, low pulley row
 Dumbbell row | dumbbell | single arm row, 3 point row
 Chest-supported row | dumbbell | incline row
-Inverted row | bar | australian pull up, bodyweight row, body row, horizontal row
+Inverted row | bar | australian pull up, bodyweight row, body row, horizontal row, aussie row, aussie pull up, australian row
 Machine row | machine
 High row | machine
 Seal row | barbell
@@ -65,6 +65,8 @@ Rope climb | other bodyweight
 Skin the cat | suspension
 Dead hang | bar timed | hang, bar hang, passive hang
 Active hang | bar timed
+Arch hang | bar
+False grip hang | bar timed
 Flexed arm hang | bar timed`,
   },
   {
@@ -87,6 +89,8 @@ Scapular pull-up | bar | scapular pull
 Scapular push-up | none
 Scapular retraction | none | scapular squeeze, shoulder blade squeeze
 Wall angel | none
+Reverse snow angel | none
+Scarecrow | dumbbell
 Wall slide | none`,
   },
   {

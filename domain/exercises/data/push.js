@@ -48,7 +48,8 @@ Assisted dip | machine bodyweight
 Ring dip | suspension
 Support hold | bar timed | ring support hold
 Planche | none timed
-Planche lean | none timed`,
+Planche lean | none timed
+Crow pose | none timed | frog stand`,
   },
   {
     pattern: 'vertical-push',
@@ -76,6 +77,7 @@ Bottoms-up press | kettlebell
 Pike push-up | none | pike press up
 Handstand push-up | none | hspu
 Handstand | none timed | handstand hold, wall handstand
+Headstand | none timed
 Handstand walk | none
 Wall walk | none`,
   },
@@ -105,7 +107,9 @@ Y raise | dumbbell
 Lu raise | dumbbell
 Scaption | dumbbell
 Upright row | barbell
-Halo | kettlebell`,
+Halo | kettlebell
+Around the body | kettlebell
+Shoulder raise | dumbbell`,
   },
   {
     pattern: 'elbow-extension',

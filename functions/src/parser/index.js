@@ -1,11 +1,12 @@
 import { getTextLimitRefusal, splitLines } from '@chalkpost/domain/review/sourceLines';
+import { auditStatements } from './audits/index.js';
 import { applyContext } from './context/index.js';
-import { createReadingWarning } from './warnings.js';
 import { readLines } from './lines/index.js';
 import { writeProgram } from './output/index.js';
 import { readPrescriptions } from './prescription/index.js';
 import { buildSchedule } from './schedule/index.js';
 import { readStatements } from './segments/index.js';
+import { createReadingWarning } from './warnings.js';
 
 /** Maps a line's number to the warning about its text, as opposed to its meaning. */
 function collectLineWarnings(lines, uncertainLines, lineCount) {
@@ -27,7 +28,7 @@ export function parseProgramText(text, { unit = 'kg', uncertainLines = [] } = {}
   if (refusal) throw refusal;
   const sourceLines = splitLines(text);
   const lines = readLines(sourceLines);
-  const statements = applyContext(lines.flatMap(readStatements));
+  const statements = auditStatements(applyContext(lines.flatMap(readStatements)));
   const schedule = buildSchedule(statements);
   const exercises = new Set(
     schedule.weeks.flatMap(({ days }) => days.flatMap((day) => day.exercises)),

@@ -16,9 +16,9 @@ export function hasVolume(exercise) {
 
 /** The only product of "50m carry 2x16kg" is a pair of weights. */
 function multipliesOnlyWeights(terms) {
-  const index = terms.findIndex(isTimes);
+  const index = terms.findLastIndex(isTimes);
   const isPair = terms[index - 1]?.amount?.min === 2 && isWeight(terms[index + 1]);
-  return isPair && terms.findLastIndex(isTimes) === index && terms.filter(isVolume).length > 1;
+  return isPair && !hasScheme(terms.slice(0, index)) && terms.filter(isVolume).length > 1;
 }
 
 export function hasOwnSets({ parts }) {
@@ -37,6 +37,10 @@ export function findNextIndex(statements, index, step = 1) {
   while (statements[nextIndex]?.type === 'note' && Math.abs(nextIndex - index) <= MAX_SKIPPED_NOTES)
     nextIndex += step;
   return nextIndex;
+}
+
+export function listNeighbours(statements, index) {
+  return [-1, 1].map((step) => statements[findNextIndex(statements, index, step)]);
 }
 
 export function getStatementText(statement) {
@@ -78,6 +82,9 @@ export function toUnclear(statement, warning) {
   return { type: 'unclear', line: statement.line, text: getStatementText(statement), warning };
 }
 
+export const isStyled = (line) => line.headingStyle !== null || line.text.endsWith(':');
+export const isMarkdownHeading = (line) => Boolean(line.headingStyle?.startsWith('#'));
+
 /** Tells whether `line` continues the list or paragraph of `previousLine`. */
 export function isSibling(line, previousLine) {
   return (
@@ -94,4 +101,8 @@ export function isNestedUnder(line, parentLine) {
   if (line.indent !== parentLine.indent) return line.indent > parentLine.indent;
   const mayHaveSubItems = parentLine.listStyle === '' || parentLine.listStyle === 'ordinal';
   return mayHaveSubItems && line.listStyle !== '' && line.listStyle !== parentLine.listStyle;
+}
+
+export function addWarning(exercises, warning) {
+  for (const { warnings } of exercises) warnings.push(warning);
 }

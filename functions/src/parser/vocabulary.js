@@ -21,13 +21,13 @@ export const ADVICE_WORDS = createWordSet(`
   should would could will might can can't cannot won't we'll i'll you'll
   add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
   progression stop leave leaving within under previous previously prev yesterday ago
-  training_max pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
-  alternatively sub substitute swap replace scale scaled instead e.g. example means equals takes lasts
+  towards toward eventually training_max pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
+  alternatively sub substitute swap replace replaced scale scaled instead e.g. example means equals takes lasts
 `);
 
 /** Words that place numbers in the past or the future: "you got 3x8", "once you hit 3x12". */
 export const HISTORY_WORDS = createWordSet(`
-  last got was were had managed once when until increase maxes pr prs pb best goal
+  towards toward eventually last previous got was were had managed once when until increase maxes pr prs pb best goal
 `);
 
 /** Words of conversation and coaching, which are never part of an exercise's name. */
@@ -74,7 +74,7 @@ export const SET_LABEL_WORDS = createWordSet(`
 export const NON_EXERCISE_WORDS = createWordSet(`
   calories kcal protein carbs fat fats water sleep slept meal meals creatine drink eat diet nutrition
   age height duration frequency length estimated est date level difficulty equipment intensity score
-  result results tonnage mood energy pain price cost payment page version author bpm heart fasting
+  result results tonnage weighed mood energy pain price cost payment page version author bpm heart fasting
   session sessions program programme plan routine time tempo rest rounds
 `);
 
@@ -89,4 +89,5 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
 export const METADATA_WORDS = createWordSet(`
   structure format order range overview summary schedule split guideline profile focus why how title
   description tags labels date duration frequency equipment level goal goals bodyweight needed muscles groups targets
+  timeline alt alternative sub swap
 `);

@@ -13,6 +13,7 @@ export const WARNINGS = {
   loadOrEffort: createGuess('Check whether the number after “@” is a load or an RPE.'),
   missingTimeUnit: createGuess('Check whether this is reps, seconds or minutes.'),
   loneNumber: createGuess('Check whether this number is the sets, the reps or the load.'),
+  unsureNotation: createGuess('Other lines written this way are unclear. Check these numbers too.'),
   furtherSets: createGuess('Check how many sets these numbers add up to.'),
   nearbyNumbers: createGuess(
     'Check whether the numbers in the note beside it are for this exercise.',
@@ -29,6 +30,9 @@ export const WARNINGS = {
   unknownName: createGuess('Check whether this is an exercise.'),
   impliedRun: createGuess('This gives a distance but no activity. Check that it is a run.'),
   crossedOut: createGuess('Part of this line is crossed out.'),
+  maybeRepeated: createGuess(
+    'Check whether the sets or rounds written nearby are for this exercise.',
+  ),
   maybeInRounds: createGuess('Check whether this is part of the rounds above it.'),
   sharedLoad: createGuess('Check whether the load above this list is meant for this exercise.'),
   openRounds: createGuess('The number of rounds is open. Check how many sets to log.'),

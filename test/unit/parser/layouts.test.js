@@ -32,6 +32,7 @@ describe('tables', () => {
   testReadings({
     'Exercise\tSets\tReps\tWeight\nSquat\t3\t5\t100': expectedFields,
     'Exercise,Reps,Sets,Kg\nSquat,5,3,100': expectedFields,
+    'Exercise - Reps - Sets - Kg\nSquat - 5 - 3 - 100': expectedFields,
     'Exercise,Reps,Sets,Kg\nMonday\nSquat,5,3,100': expectedFields,
     '| Exercise | Load | Sets | Reps |\n|---|---|---|---|\n| Squat | 100 | 3 | 5 |': expectedFields,
   });

@@ -1,13 +1,12 @@
 import { groupBy } from '../../reading/arrays.js';
-import { WARNINGS } from '../warnings.js';
 import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
-import { findNextIndex, toNote, toUnclear } from '../statements.js';
+import { toNote, toUnclear } from '../statements.js';
 import { createTerm, hasScheme, isValue } from '../terms.js';
 import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';
 import { findMembers, listMembersBefore } from './blockMembers.js';
 import { isGeneralRule, listRuleMembers } from './generalRules.js';
-import { listUncounted } from './valueFacts.js';
 
 const MAX_STACKED_BLOCK_LINES = 3;
 
@@ -61,19 +60,6 @@ function convertEmptyBlock(statement) {
     : toNote(statement);
 }
 
-/** Flags the exercises without sets that continue the list after the last of `members`. */
-function flagLeftOut(statements, index, members) {
-  const lastIndex = statements.indexOf(members.at(-1), index);
-  if (lastIndex < 0 || statements[index].isInline) return;
-  const leftOut = listUncounted(statements, findNextIndex(statements, lastIndex) - 1, 1);
-  const following = statements[statements.indexOf(leftOut.at(-1), lastIndex) + 1];
-  const isOwnList =
-    following?.type === 'block' || statements[lastIndex + 1]?.line.text.endsWith(':');
-  if (leftOut.length < 2 || isOwnList) return;
-  for (const { warnings } of leftOut.filter(({ name }) => name.entry?.kind !== 'timed'))
-    warnings.push(WARNINGS.maybeInRounds);
-}
-
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */
 export function assignBlocks(statements) {
   const usedStatements = new Set();
@@ -85,9 +71,7 @@ export function assignBlocks(statements) {
   const indexes = [...statements.keys()].filter((index) => statements[index].type === 'block');
   for (const index of indexes.filter((position) => !isGeneralRule(statements, position))) {
     const members = findMembers(statements, findListIndex(statements, index));
-    if (members.length === 0) continue;
-    assignMembers(index, members);
-    if (statements[index].terms.some(isValue)) flagLeftOut(statements, index, members);
+    if (members.length > 0) assignMembers(index, members);
   }
   // A general rule comes last, since it fills only gaps and keeps each superset as it is.
   for (const index of indexes.filter((position) => isGeneralRule(statements, position))) {

@@ -1,13 +1,12 @@
 // A line of numbers without a name is one of:
 //   continuation  more of the open exercise above it
-//   prefix        the sets of the name below it
 //   block         numbers for a list of exercises
 //   rest          a rest time for the whole day or program
 //   orphan        sets that belong to nothing, which are flagged
 //   note          a remark
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
 import { findNextIndex, hasOwnSets, hasVolume, isNameOnly, isNestedUnder } from '../statements.js';
-import { hasScheme, isContentWord, isIntensity, isValue, isVolume, isWeight } from '../terms.js';
+import { hasScheme, isContentWord, isValue, isVolume, isWeight } from '../terms.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import {
@@ -21,8 +20,6 @@ import {
   logsSet,
   statesSets,
 } from './valueFacts.js';
-
-const givesLoad = (terms) => terms.some((term) => term.type === 'at' || isIntensity(term));
 
 function describeSurroundings(statements, index, open) {
   const nextIndex = findNextIndex(statements, index);
@@ -39,27 +36,22 @@ function describeSurroundings(statements, index, open) {
       open !== null &&
       !hasVolume(open) &&
       !(followsNameList && statements[index].line.followsBlank),
-    isStacked: open !== null && open.parts.length > 1,
+    isStacked: open !== null && open.parts.slice(1).some(({ terms }) => !givesOnlyRest(terms)),
   };
 }
 
 function classifyRest({ terms, line }, { open, isStacked }) {
   const isGeneral =
     speaksOfSeveralExercises(terms) ||
-    isWordy(terms) ||
     /round|circuit|exercises/i.test(line.text) ||
     (/between/i.test(line.text) && !isStacked);
   return open && !isGeneral && !line.followsBlank ? 'continuation' : 'rest';
 }
 
 function continuesSets({ terms, line }, exercise) {
-  if (exercise.followsValues) return false;
-  const [{ terms: firstTerms }] = exercise.parts;
-  if (!firstTerms.some(isVolume) || labelsFurtherSets(terms) || logsSet(terms)) return true;
-  if (!/\d/.test(line.text)) return false;
+  const isStacked = !exercise.parts[0].terms.some(isVolume);
   return (
-    isNestedUnder(line, exercise.line) ||
-    (!line.followsBlank && givesLoad(terms) && givesLoad(firstTerms))
+    isStacked || labelsFurtherSets(terms) || logsSet(terms) || isNestedUnder(line, exercise.line)
   );
 }
 
@@ -76,8 +68,7 @@ function classifyVolume(statement, { open, next, nextLacksSets, headsList }) {
   const startsNameList = line.followsBlank && headsList && isNameOnly(next);
   if (open && !startsNameList && continuesSets(statement, open)) return 'continuation';
   if (givesSessionLength(terms)) return 'note';
-  if (isNameOnly(next) && nextLacksSets) return 'block';
-  if (isNameOnly(next) && (!open || open.followsValues) && !next.line.followsBlank) return 'prefix';
+  if (isNameOnly(next) ? nextLacksSets : !open && terms[0].label === 'reps') return 'block';
   return looksLikeSets(terms) ? 'orphan' : 'note';
 }
 
@@ -98,7 +89,7 @@ export function classifyValues(statements, index, open) {
   const statement = statements[index];
   const { terms, line, isInline, isTentative } = statement;
   if (isInline) return 'block';
-  if (terms[0].value === 'total' && givesSessionLength(terms)) return 'note';
+  if (terms[0].value === 'total' && !givesCount(terms)) return 'note';
   const surroundings = describeSurroundings(statements, index, open);
   const { isAwaited, followsNameList, headsList, isStacked } = surroundings;
   const isBlock = terms.some(opensBlock);
@@ -106,7 +97,10 @@ export function classifyValues(statements, index, open) {
   if (!isBlock && givesOnlyRest(terms)) return classifyRest(statement, surroundings);
   const isAboutList = speaksOfSeveralExercises(terms) || hasAnyOf(terms, GROUP_WORDS);
   if (isAboutList && !startsWithOwnSets(terms, surroundings)) return 'block';
-  if (isBlock && headsList && (line.followsBlank || line.text.endsWith(':'))) return 'block';
+  if (
+    line.text.endsWith(':') ? surroundings.nextLacksSets : isBlock && headsList && line.followsBlank
+  )
+    return 'block';
   if (isAwaited)
     return followsNameList && (isBlock || hasAnyOf(terms, 'each') || open.line.groupLabel)
       ? 'block'

@@ -1,19 +1,19 @@
-import { WARNINGS } from '../warnings.js';
-
 import {
-  findNextIndex,
+  hasOwnSets,
   hasVolume,
   isExercise,
   isNestedUnder,
+  isSibling,
   isVolumeLine,
   toNote,
   toUnclear,
 } from '../statements.js';
 import { hasScheme, isValue, isVolume } from '../terms.js';
-import { SET_LABEL_WORDS } from '../vocabulary.js';
-import { hasAnyOf } from '../wordSet.js';
+import { MOVEMENT_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
-import { givesSessionLength } from './valueFacts.js';
+import { givesSessionLength, isDose, logsSet } from './valueFacts.js';
 
 const MAX_LINES_PER_EXERCISE = 60;
 
@@ -37,12 +37,10 @@ function addWeeklyVariant(exercise, week, { line, terms }) {
 function describesAwaitedSets({ type, terms }, open) {
   if (type !== 'note' || !terms || !open || hasVolume(open) || givesSessionLength(terms))
     return false;
-  const isDose = (term) =>
-    isValue(term) &&
-    ['reps', 'times', 'seconds'].includes(term.unit) &&
-    !term.isCue &&
-    term.label !== 'rest';
-  return hasScheme(terms) || terms.some(isDose);
+  return (
+    hasScheme(terms) ||
+    terms.some((term) => isDose(term) || (isValue(term) && term.unit === 'times'))
+  );
 }
 
 /** Notes, column names and labels such as "Working sets:" leave the exercise above them open. */
@@ -51,11 +49,25 @@ function keepsExerciseOpen({ type, terms }, next) {
   return type === 'note' || type === 'columns';
 }
 
-/** Further sets below a heading or a new paragraph may be those of a name that was missed. */
+/** Sets beside a movement's word, or below a note, may be those of a name that was missed. */
 function followsOtherName(statements, index, open) {
+  const { line: ownLine, terms: ownTerms } = statements[index];
+  if (
+    ownLine.listStyle &&
+    isSibling(ownLine, open.line) &&
+    isOneOf(ownTerms.at(-1), MOVEMENT_WORDS)
+  )
+    return true;
   const { type, line, terms = [] } = statements[index - 1];
-  const isSetApart = line.headingStyle !== null || line.followsBlank;
-  return type === 'note' && isSetApart && hasVolume(open) && !hasAnyOf(terms, SET_LABEL_WORDS);
+  const isSetApart =
+    line.headingStyle !== null || line.followsBlank || !logsSet(statements[index].terms);
+  return (
+    type === 'note' &&
+    isSetApart &&
+    hasOwnSets(open) &&
+    hasVolume(open) &&
+    !hasAnyOf(terms, SET_LABEL_WORDS)
+  );
 }
 
 /** Gives a `values` statement to its exercise, or returns the statement that it becomes. */
@@ -67,12 +79,6 @@ function placeValues(statements, index, open) {
     if (isVolumeLine(statement) && followsOtherName(statements, index, open))
       open.warnings.push(WARNINGS.furtherSets);
     open.parts.push(part);
-    return null;
-  }
-  if (role === 'prefix') {
-    const exercise = statements[findNextIndex(statements, index)];
-    exercise.parts.push(part);
-    exercise.followsValues = true;
     return null;
   }
   if (role === 'block' || role === 'rest') return { ...statement, type: role };

@@ -1,12 +1,24 @@
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { markEvidence } from '../segments/evidence.js';
-import { isNameOnly, isNestedUnder, isSibling, isVolumeLine, toHeading } from '../statements.js';
-import { hasScheme, isValue } from '../terms.js';
+import {
+  hasOwnSets,
+  isExercise,
+  isNameOnly,
+  isNestedUnder,
+  isSibling,
+  isStyled,
+  isVolumeLine,
+  listNeighbours,
+  toHeading,
+  toNote,
+} from '../statements.js';
+import { hasScheme, isTimes, isValue } from '../terms.js';
+import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
-import { confirmExercise } from './unknownNames.js';
-import { listUncounted, logsSet } from './valueFacts.js';
+import { isDose, listUncounted, logsSet } from './valueFacts.js';
 
 const MAX_LIST_NUMBER = 12;
+const LIST_OPENER_TYPES = createWordSet('values day heading columns');
 const LIST_ITEM_TYPES = createWordSet('exercise values note');
 
 /** "Warm-up (5 minutes)" above a list heads it; "Cardio 20 min" alone is an exercise. */
@@ -35,20 +47,16 @@ function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous
 function labelsSetsAbove({ line, name, parts: [{ terms }] }, previous) {
   const isLabel = name.certainty === 'unknown' && line.text[name.terms.at(-1).end] === ':';
   if (!isLabel || !hasScheme(terms) || hasAnyOf(name.terms, BODY_PART_WORDS)) return false;
-  if (isNameOnly(previous)) return !line.followsBlank && !isSibling(line, previous.line);
+  if (isNameOnly(previous))
+    return !line.followsBlank && !(isSibling(line, previous.line) && name.terms.length > 1);
   return isVolumeLine(previous) && isSibling(line, previous.line);
 }
 
 /** "## Core (3x15)" gives the sets of the names below it. */
 function headsNameList({ line, name, parts: [{ terms }], headingRank }, [next, second]) {
   if (!isNameOnly(next) || !(hasScheme(terms) || hasAnyOf(terms, 'each'))) return false;
-  if (next.line.text.endsWith(':')) return false;
-  const isSetApart =
-    (line.headingStyle && !next.line.headingStyle) ||
-    line.text.endsWith(':') ||
-    isNestedUnder(next.line, line);
-  if (headingRank !== null) return isSetApart || isNameOnly(second);
-  return isSetApart && name.certainty === 'unknown';
+  const isLabel = name.certainty === 'unknown' && isStyled(line) && !isStyled(next.line);
+  return isLabel || (headingRank !== null && isNameOnly(second));
 }
 
 /** The "1" of "1 Goblet squat" numbers the exercise if its sets and reps are on the next line. */
@@ -56,6 +64,35 @@ function startsWithListNumber(terms, next) {
   const [first] = terms;
   if (!isValue(first) || first.unit || first.amount.max > MAX_LIST_NUMBER) return false;
   return terms.findLast(isValue) === first && isVolumeLine(next) && hasScheme(next.terms);
+}
+
+function hasLoneNumber({ parts: [{ terms }] }) {
+  const values = terms.filter(isValue);
+  return values.length === 1 && !values[0].unit && !terms.some(isTimes);
+}
+
+/** An unknown name with one number is an exercise in a list of them, and a note elsewhere. */
+function confirmExercise(statements, index, previous) {
+  const exercise = statements[index];
+  const [{ line, terms }] = exercise.parts;
+  const isListItem = (other) =>
+    isExercise(other) &&
+    other.line.headingStyle === line.headingStyle &&
+    (!other.isUnconfirmed || terms.some(isDose));
+  const neighbours = [previous, ...listNeighbours(statements, index)].filter(isListItem);
+  const startsList =
+    LIST_OPENER_TYPES.has(previous?.type) || (line.listStyle && terms.some(isDose));
+  if (neighbours.length === 0 && !startsList) return toNote(exercise);
+  const isWrittenAlike = (other) =>
+    !other.isUnconfirmed &&
+    other.warnings.length === 0 &&
+    (hasLoneNumber(other) || (exercise.mayBeValues && !hasOwnSets(other)));
+  const isStrayNumber = hasLoneNumber(exercise) && !neighbours.some(isWrittenAlike);
+  return {
+    ...exercise,
+    isUnconfirmed: false,
+    warnings: isStrayNumber ? [WARNINGS.unknownName] : [],
+  };
 }
 
 /** Returns what a line that looked like an exercise is, given its neighbours. */

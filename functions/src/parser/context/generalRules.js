@@ -1,10 +1,15 @@
 // A general rule, such as "everything 3x10", serves the exercises that lack what it gives.
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
 import { findNextIndex, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
-import { hasScheme, isQuantity, isSetCount } from '../terms.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
-import { hasRounds } from './blockMembers.js';
-import { listUncounted } from './valueFacts.js';
+import { hasScheme, isQuantity, isSetCount, isVolume } from '../terms.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+import { hasRounds, isLongEffort } from './blockMembers.js';
+import { isDose, listCounts, listUncounted } from './valueFacts.js';
+
+const MAX_RULE_LINES = 6;
+const RULE_TYPES = createWordSet('block rest note');
+const EACH_GROUP_PATTERN =
+  /(?<!(?:between|after) )\b(?:each|every) (?:circuit|super ?set|pair|block)/i;
 
 const isAboutAll = (terms) =>
   speaksOfSeveralExercises(terms) && hasAnyOf(terms, 'all everything each every');
@@ -18,7 +23,7 @@ function listSchemes(terms) {
   return spans.map((span) => span.map(toValue)).filter(hasScheme);
 }
 
-/** Returns the rounds or the "3x10" that the `terms` of a note give to a list, or null. */
+/** Returns the rounds, the reps or the "3x10" that the `terms` of a note give to a list, or null. */
 function findListValues(terms, statements, index) {
   const serves = (isMember) =>
     isAboutAll(terms) ||
@@ -27,10 +32,15 @@ function findListValues(terms, statements, index) {
     hasAnyOf(terms, 'repeat through circuit each') || speaksOfSeveralExercises(terms);
   const schemes = isAboutList ? listSchemes(terms) : [];
   if (schemes.length === 1 && serves(isNameOnly)) return schemes[0];
-  const counts = terms.filter(
-    (term) => isSetCount(term) && (isAboutList || term.unit === 'rounds'),
-  );
-  return counts.length === 1 && serves(hasVolume) ? counts : null;
+  const counts = listCounts(terms).filter(({ unit }) => isAboutList || unit === 'rounds');
+  const volumes = isAboutAll(terms) ? terms.filter(isDose) : [];
+  const values = [
+    ...(new Set(counts.map(({ amount }) => amount.min)).size === 1 && serves(isExercise)
+      ? [counts[0]]
+      : []),
+    ...(volumes.length === 1 ? volumes : []),
+  ];
+  return values.length > 0 ? values : null;
 }
 
 /** Adds a block for the numbers that a longer sentence gives to a list. The note itself stays. */
@@ -43,36 +53,62 @@ export function extractBlocksFromNotes(statements) {
   });
 }
 
-/** Tells whether the statement at `index` gives sets to all exercises, or to the days below it. */
+const givesSets = (terms) =>
+  hasScheme(terms) || terms.some(({ unit, label }) => (label ?? unit) === 'sets');
+
+/** Tells whether the statement at `index` gives numbers to all exercises, or to the days below it. */
 export function isGeneralRule(statements, index) {
-  const { type, terms, sentence = terms, isInline } = statements[index];
-  if (type !== 'block' || isInline || terms.some(opensBlock)) return false;
-  if (!hasScheme(terms) && !terms.some(({ unit }) => unit === 'sets')) return false;
-  const headsDays = ['day', 'heading'].includes(statements[index + 1]?.type);
-  return isAboutAll(sentence) || (headsDays && !isExercise(statements[index - 1]));
+  const { type, line, terms, sentence = terms, isInline } = statements[index];
+  if (type !== 'block' || isInline) return false;
+  if (EACH_GROUP_PATTERN.test(line.text) && terms.some(isSetCount)) return true;
+  if (terms.some(opensBlock) || !(givesSets(terms) || terms.some(isDose))) return false;
+  const next = statements
+    .slice(index, index + MAX_RULE_LINES)
+    .find((other) => !RULE_TYPES.has(other.type));
+  const headsDays = ['day', 'heading'].includes(next?.type);
+  return (
+    isAboutAll(sentence) ||
+    (headsDays && !isExercise(statements[findNextIndex(statements, index, -1)]))
+  );
 }
 
-/** Returns the statements below (`step` 1) or above (-1), up to another rule or `boundaryType`. */
+/** Returns the statements below (`step` 1) or above (-1), up to a like rule or `boundaryType`. */
 function listScope(statements, index, step, boundaryType) {
   const scope = [];
   for (let position = index + step; statements[position]; position += step) {
-    if (statements[position].type === boundaryType || isGeneralRule(statements, position)) break;
+    const { type, terms } = statements[position];
+    const isLikeRule =
+      isGeneralRule(statements, position) &&
+      givesSets(terms) === givesSets(statements[index].terms);
+    if (type === boundaryType || isLikeRule) break;
     scope.push(statements[position]);
   }
   return step > 0 ? scope : scope.reverse();
 }
 
+function isServedBy(terms, exercise) {
+  if (!isExercise(exercise)) return false;
+  if (!hasVolume(exercise) && !exercise.block?.terms.some(isVolume))
+    return terms.some(isVolume) || !(hasOwnSets(exercise) || hasRounds(exercise));
+  return (
+    (terms.some(isSetCount) || hasScheme(terms)) &&
+    !hasOwnSets(exercise) &&
+    !hasRounds(exercise) &&
+    !isLongEffort(exercise) &&
+    exercise.name.entry?.pattern !== 'cardio'
+  );
+}
+
 /** A rule reaches down to the next one, and within a day to its end. A last one reaches up. */
 export function listRuleMembers(statements, index) {
   const { terms, line } = statements[index];
-  const lacksValues = (exercise) =>
-    isNameOnly(exercise) ||
-    (!hasScheme(terms) && !hasOwnSets(exercise) && exercise.name.entry?.pattern !== 'cardio');
-  const isServed = (other) => isExercise(other) && !hasRounds(other) && lacksValues(other);
+  const isServed = (other) => isServedBy(terms, other);
   const isInDay = listScope(statements, index, -1, 'week').some(({ type }) => type === 'day');
   const below = listScope(statements, index, 1, isInDay && 'day').filter(isServed);
   const next = statements[findNextIndex(statements, index)];
-  const endsList = !line.followsBlank && listUncounted(statements, index, -1).length > 1;
+  const endsList =
+    (!line.followsBlank || next?.type === 'heading') &&
+    listUncounted(statements, index, -1).length > 1;
   if (below.length > 0 && (!endsList || (isExercise(next) && !next.line.followsBlank)))
     return below;
   const isClosing = line.followsBlank && !listScope(statements, index, 1).some(isExercise);

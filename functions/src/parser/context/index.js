@@ -1,9 +1,7 @@
-import { auditExercises } from './auditExercises.js';
-import { auditNearbyNumbers } from './auditNearbyNumbers.js';
-import { auditNotes } from './auditNotes.js';
 import { assignBlocks } from './blocks.js';
 import { attachContinuations } from './continuations.js';
 import { extractBlocksFromNotes } from './generalRules.js';
+import { recoverListItems } from './listItems.js';
 import { markNoteSections } from './noteSections.js';
 import { markNumberedTitles } from './numberedTitles.js';
 import { resolveRoles } from './roles.js';
@@ -13,6 +11,7 @@ import { markTitles } from './titles.js';
 
 const PASSES = [
   markNumberedTitles,
+  recoverListItems,
   markNoteSections,
   markSubItems,
   resolveRoles,
@@ -21,9 +20,6 @@ const PASSES = [
   extractBlocksFromNotes,
   assignBlocks,
   markTitles,
-  auditExercises,
-  auditNotes,
-  auditNearbyNumbers,
 ];
 
 /** Stage 4: relates each statement to the lines around it. No `values` statement is left. */

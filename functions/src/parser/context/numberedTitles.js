@@ -1,22 +1,22 @@
 import { groupBy } from '../../reading/arrays.js';
 import { HEADING_RANKS } from '../headers/headings.js';
-import { findNextIndex, toHeading } from '../statements.js';
+import { findNextIndex, isExercise, toHeading } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
 const NUMBERED_TITLE_PATTERN =
-  /^(?<stem>[a-zà-ÿ]{2,12}(?: [a-zà-ÿ]{2,12})?) #?(?<ordinal>[1-7a-d])(?: ?[:(–—-]\D*)?$/;
+  /^(?<stem>(?:[a-zà-ÿ]{2,12} ){1,2}|(?=[a-d]:))#?(?<ordinal>[1-7a-d])(?: ?[:(–—-]\D*)?$/;
 const NAMED_TITLE_PATTERN = /^(?<name>[a-z -]{3,24}) (?<stem>workout|session):?$/;
 const TITLE_TYPES = createWordSet('note exercise heading');
 const CONTENT_TYPES = createWordSet('exercise heading columns');
 const PARTS_OF_A_WORKOUT = createWordSet(`
-  set round circuit superset block part station exercise option phase step pair complex group series
+  set round circuit superset block part station exercise move movement option phase step pair complex group series
   section level variation min minute triset cycle month tier main warm cool the
 `);
 
 function matchNumberedTitle(statement, index, statements) {
   const text = TITLE_TYPES.has(statement.type) ? statement.line.text.toLowerCase() : '';
   const match = NUMBERED_TITLE_PATTERN.exec(text) ?? NAMED_TITLE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match || (match.groups.stem === '' && isExercise(statement))) return null;
   const { stem, ordinal = null, name = stem } = match.groups;
   const next = statements[findNextIndex(statements, index)];
   const headsContent = CONTENT_TYPES.has(next?.type) && next.line !== statement.line;

@@ -1,13 +1,14 @@
+import { readReference } from '../headers/references.js';
 import { describesRest } from '../headers/restDay.js';
 import { opensBlock } from '../segments/instructions.js';
 import { recognizeExercise } from '../segments/recognition.js';
-import { isExercise, isNameOnly, isVolumeLine } from '../statements.js';
+import { hasVolume, isExercise, isNameOnly, isVolumeLine } from '../statements.js';
 import { countContentWords, hasScheme } from '../terms.js';
 import { tokenize } from '../tokens/lexer.js';
 import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { resolveExercise } from './exerciseRole.js';
-import { givesOnlyRest, isWordy } from './valueFacts.js';
+import { givesOnlyRest, givesSessionLength, isWordy } from './valueFacts.js';
 
 const MAX_UNKNOWN_NAME_WORDS = 4;
 
@@ -17,8 +18,13 @@ function isFollowedByOwnValues(statements, index) {
   if (next?.type !== 'values' || next.isTentative || next.isInline) return false;
   if (next.terms.some(opensBlock) || next.terms.some(({ label }) => label === 'duration'))
     return false;
-  if (statements[index].type === 'heading' && isWordy(next.terms) && !hasScheme(next.terms))
-    return false;
+  // "Legs" above "45 minutes" is a title if the exercises below have their numbers beside them.
+  const { type, fallback } = statements[index];
+  const headsList = second?.type === 'heading' || (isExercise(second) && hasVolume(second));
+  const mayBeTitle =
+    (type === 'heading' && isWordy(next.terms)) ||
+    (headsList && !fallback.name.entry && (type === 'heading' || givesSessionLength(next.terms)));
+  if (mayBeTitle && !hasScheme(next.terms)) return false;
   return (isVolumeLine(next) || isVolumeLine(second)) && !(isNameOnly(second) && isNameOnly(third));
 }
 
@@ -61,6 +67,24 @@ function givesDayOff({ type, text }, previous, next) {
   return describesRest(tokenize(text));
 }
 
+/** "Same but 3 sets" or "as above" is all that stands under the label of a day or a week. */
+function repeatsPrevious({ line }, previous, next) {
+  const isAlone =
+    ['day', 'week'].includes(previous?.type) && !isExercise(next) && previous.line !== line;
+  return isAlone && /^(?:same|as above)\b/i.test(line.text);
+}
+
+function toReference(line) {
+  const reference = readReference(tokenize(line.text));
+  const hasChanges = reference.hasChanges || reference.words.length > 0;
+  return {
+    type: 'reference',
+    line,
+    text: line.text,
+    reference: { ...reference, words: [], hasChanges },
+  };
+}
+
 /** A line between a name and its sets describes them: "Warm-up sets:", "Chest and triceps". */
 function belongsToExerciseAbove({ type, line, terms, fallback }, lastWork) {
   if (isNameOnly(lastWork) && !line.followsBlank) return true;
@@ -75,10 +99,16 @@ function belongsToExerciseAbove({ type, line, terms, fallback }, lastWork) {
 function resolveStatement(statements, index, previous, lastWork) {
   const [statement, next] = [statements[index], statements[index + 1]];
   const { type, fallback } = statement;
-  if (type === 'exercise') return [resolveExercise(statements, index, previous, lastWork)];
   if (givesDayOff(statement, previous, next)) return [{ ...statement, type: 'restDay' }];
-  if (statement.asValues && isNameOnly(previous) && !statement.line.followsBlank)
+  if (
+    statement.asValues &&
+    (isNameOnly(previous) || previous?.terms?.[1]?.value === '/') &&
+    !statement.line.followsBlank
+  )
     return [statement.asValues];
+  if (type !== 'reference' && repeatsPrevious(statement, previous, next))
+    return [toReference(statement.line)];
+  if (type === 'exercise') return [resolveExercise(statements, index, previous, lastWork)];
   if (!fallback || type === 'values') return [statement];
   const hasOwnValues = isFollowedByOwnValues(statements, index);
   if (type === 'day')

@@ -1,7 +1,7 @@
 import { splitBefore } from '../../reading/arrays.js';
-import { WARNINGS } from '../warnings.js';
-import { hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
+import { addWarning, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
 import { hasScheme, isSetCount, isTimes, isValue } from '../terms.js';
+import { WARNINGS } from '../warnings.js';
 
 function shareTerms(exercises, terms, isGroup) {
   const block = { line: exercises[0].line, terms, statements: [], isGroup, isWithinLine: true };
@@ -52,8 +52,7 @@ function sharePrescription(exercises) {
     terms.slice(valueIndex).filter((term) => !donor.name.terms.includes(term)),
     false,
   );
-  if (saysEach || exercises.at(-1).isPaired) return;
-  for (const { warnings } of receivers) warnings.push(WARNINGS.sharedNumbers);
+  if (!saysEach && !exercises.at(-1).isPaired) addWarning(receivers, WARNINGS.sharedNumbers);
 }
 
 /** Spreads numbers that are written once over the exercises of the same line. */

@@ -1,20 +1,22 @@
 import { HEADING_RANKS } from '../headers/headings.js';
 import {
+  findNextIndex,
   hasVolume,
   isExercise,
+  isMarkdownHeading,
   isNameOnly,
   isNestedUnder,
   isSibling,
+  isStyled,
   toHeading,
   toNote,
 } from '../statements.js';
-import { isContentWord, isWord } from '../terms.js';
-import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
+import { isContentWord, isValue, isWord, takeUntil } from '../terms.js';
+import { ADVICE_WORDS, METADATA_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
 const MAX_TITLE_WORDS = 5;
 
-const isStyled = (line) => line.headingStyle !== null || line.text.endsWith(':');
 const isStyledUnlike = (line, nextLine) =>
   line.headingStyle
     ? line.headingStyle !== nextLine.headingStyle
@@ -39,33 +41,34 @@ function isExerciseTitle({ line, name }, next, startsParagraph) {
 }
 
 function isUnknownTitle({ line, text, terms = [] }, next, startsParagraph) {
-  const words = terms.filter(isWord);
-  if (terms.some(({ label }) => label)) return false;
-  if (!words.some(isContentWord) || words.length > MAX_TITLE_WORDS || /[.!?,]$|http/.test(text))
-    return false;
-  if ([PROSE_WORDS, ADVICE_WORDS, NON_EXERCISE_WORDS].some((wordSet) => hasAnyOf(words, wordSet)))
+  if (isMarkdownHeading(line)) return line.headingStyle !== next.line.headingStyle;
+  const words = takeUntil(terms, ({ type }) => type === 'open').filter(isWord);
+  if (terms.some(({ label }) => label) || /[.!?,]$|http/.test(text)) return false;
+  if (!words.some(isContentWord) || words.length > MAX_TITLE_WORDS) return false;
+  if ([PROSE_WORDS, ADVICE_WORDS, METADATA_WORDS].some((wordSet) => hasAnyOf(words, wordSet)))
     return false;
   if (isStyled(line))
     return line.headingStyle === null || line.headingStyle !== next.line.headingStyle;
-  return line.listStyle === '' && startsParagraph && !next.line.followsBlank;
+  return line.listStyle === '' && startsParagraph && !(text.includes(':') && terms.some(isValue));
 }
 
 function isTitle(statements, index) {
-  const [previous, statement, next] = [
-    statements[index - 1],
-    statements[index],
-    statements[index + 1],
-  ];
-  const { line } = statement;
-  // "CBS" above "Chest" heads sections, as "Push" may have done before it.
-  if (statement.type === 'note' && next?.type === 'heading' && isExercise(previous))
-    return (
-      previous.line !== line && isUnknownTitle(statement, next, !isSibling(line, previous.line))
-    );
-  if (!isExercise(next) || next.line === line || previous?.line === line || !hasVolume(next))
-    return false;
+  const [previous, statement] = [statements[index - 1], statements[index]];
+  const { type, line, isGeneral } = statement;
   const startsParagraph = index === 0 || line.followsBlank;
-  if (statement.type === 'note') return isUnknownTitle(statement, next, startsParagraph);
+  // A description may stand between a title and its list, once the title is clearly set apart.
+  const isSetApart = isMarkdownHeading(line) || (startsParagraph && isExercise(previous));
+  const next =
+    statements[isSetApart && type === 'note' ? findNextIndex(statements, index) : index + 1];
+  if (!next || next.line === line || previous?.line === line || isGeneral) return false;
+  if (type === 'note' && (next.type === 'heading' || next.type === 'columns'))
+    return isUnknownTitle(
+      statement,
+      next,
+      startsParagraph || (isExercise(previous) && !isSibling(line, previous.line)),
+    );
+  if (!isExercise(next) || !(hasVolume(next) || next.block)) return false;
+  if (type === 'note') return isUnknownTitle(statement, next, startsParagraph);
   const mayBeTitle = isUnprescribed(statement) || (isStyled(line) && isNumberedName(statement));
   return mayBeTitle && isExerciseTitle(statement, next, startsParagraph);
 }

@@ -29,9 +29,25 @@ function isBareMultiplier(terms) {
   );
 }
 
+/** Returns each count above one in a sentence, such as "3 times" or "x4", as a term of rounds. */
+export function listCounts(terms) {
+  const isCount = (term, index) =>
+    isSetCount(term) ||
+    (isValue(term) && isBareMultiplier(terms.slice(Math.max(index - 2, 0), index + 3)));
+  return terms
+    .filter((term, index) => isCount(term, index) && term.amount.max > 1)
+    .map((term) => ({ ...term, unit: term.unit ?? 'rounds' }));
+}
+
 export function givesVolume(terms) {
   const hasPlainVolume = terms.some((term) => isVolume(term) && term.evidence === 'strong');
   return !isBareMultiplier(terms) && (hasPlainVolume || hasScheme(terms));
+}
+
+/** Reps or a time that are written as such, and so stand out in a sentence. */
+export function isDose(term) {
+  const isWritten = ['reps', 'seconds'].includes(term.unit ?? term.label);
+  return isWritten && isVolume(term) && !term.isCue && !givesSessionLength([term]);
 }
 
 export const givesCount = (terms) => terms.some(isSetCount) || isBareMultiplier(terms);
@@ -57,7 +73,7 @@ export function labelsFurtherSets(terms) {
   return (
     hasAnyOf(terms, SET_LABEL_WORDS) ||
     hasAnyOf(terms, 'then + lastSet') ||
-    terms.some(({ type, label }) => type === 'ordinal' || label === 'duration')
+    terms.some(({ type, label }) => type === 'ordinal' || label === 'duration' || label === 'reps')
   );
 }
 

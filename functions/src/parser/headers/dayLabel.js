@@ -1,4 +1,4 @@
-import { isNumber, isSeparator, isWord } from '../terms.js';
+import { isNumber, isSeparator, isTimes, isWord } from '../terms.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { measureDate } from './dates.js';
 import { HEADING_RANKS, rankHeading } from './headings.js';
@@ -8,6 +8,7 @@ import { readWeekdays, WEEKDAYS } from './weekdays.js';
 const MAX_LEAD_IN_TOKENS = 8;
 const MAX_PUNCTUATION_TOKENS = 3;
 const MAX_TITLE_TOKENS = 4;
+const MONTHS_PER_YEAR = 12;
 // After one of these, a day is being talked about rather than introduced.
 const REFERRING_WORDS = createWordSet(`
   if last since from as than until till by is was repeat see like after before job done did missed
@@ -26,7 +27,14 @@ function skipPunctuation(tokens, startIndex) {
 /** "3/14" or "14.3." starts a day if it stands alone, or before a weekday or a workout's title. */
 function startsWithShortDate(tokens) {
   const length = isOneOf(tokens[1], '/ . st nd rd th') ? measureDate(tokens, 0, true) : 0;
-  if (length === 0 || length > 3) return false;
+  // "9/10/15" may be a date or reps, and "12/10/8" is reps.
+  if (length > 3)
+    return (
+      length === tokens.length &&
+      tokens[1].value === '/' &&
+      Number(tokens.at(-1).value) > MONTHS_PER_YEAR
+    );
+  if (length === 0) return false;
   const rest = tokens.slice(skipPunctuation(tokens, length));
   if (rest.length === 0 || WEEKDAYS.has(rest[0].value)) return true;
   return rest.length <= MAX_TITLE_TOKENS && rankHeading(rest) !== null;
@@ -67,6 +75,7 @@ function endsTitleWithDate(tokens, index) {
   if (hasAnyOf(tokens, 'start starts starting begins ends review updated created')) return false;
   // After an exercise, "8/10/13" lists reps, so a date there needs a month's name or a whole year.
   const title = tokens.slice(0, index);
+  if (title.some(isTimes)) return false;
   const isFull = measureDate(tokens, index) > 0;
   const isSpelledOut = tokens
     .slice(index)

@@ -1,4 +1,4 @@
-import { isQuantity, isWord } from '../terms.js';
+import { isWord } from '../terms.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 /** A heading starts a new day only if it ranks at least as high as the one that began the last. */
@@ -26,8 +26,10 @@ const NOTES_WORDS = createWordSet(`
   notes note tips progression nutrition diet goals goal guidelines rules reminders maxes prs pbs
   variations alternatives substitutions cues flags mistakes glossary tutorials videos modifications records stats principles overload instructions summary equipment supplements macros benefits
 `);
+/** Under a heading with one of these, lifts are past or future results. */
+export const RECORD_WORDS = createWordSet('goals maxes prs pbs records stats');
 const NEUTRAL_WORDS = createWordSet(`
-  and n or plus the of a b c d i ii iii work lift heavy light medium volume focus focused dominant total
+  and n or plus the of a b c d i ii iii work set lift heavy light medium volume focus focused dominant total
   emphasis chain dynamic static general specific key current progressive important personal form
   safety kb db bodyweight pump horizontal vertical rear pre post today's todays my me de max effort speed
 `);
@@ -53,25 +55,18 @@ const startsSubtitle = (term, index) =>
 /** "Squat day", but not "every day". */
 function isDayTitle(words) {
   return (
-    words.length <= MAX_DAY_TITLE_WORDS &&
+    (words.length <= MAX_DAY_TITLE_WORDS || isOneOf(words.at(-2), HEADING_WORDS)) &&
     words.at(-1).value === 'day' &&
     !isOneOf(words.at(-2), 'a per every each good great nice all the other next that')
   );
 }
 
-/** "Conditioning A" and "Strength 2" are workouts, though "Circuit A" and "Part 2" are not. */
-function isLetteredWorkout(terms) {
-  const isLettered = isOneOf(terms.at(-1), 'a b c d') || isQuantity(terms.at(-1));
-  return isLettered && isOneOf(terms[0], 'conditioning strength cardio hypertrophy power gym home');
-}
-
-function rankByWords(words, terms) {
+function rankByWords(words) {
   if (hasAnyOf(words, NOTES_WORDS)) return HEADING_RANKS.notes;
   if (hasAnyOf(words, 'warm_up cool_down finisher superset accessory accessories'))
     return HEADING_RANKS.section;
   const isBodyRegion = isOneOf(words[0], 'upper lower') && isOneOf(words[1], 'back chest abs');
-  if ((hasAnyOf(words, WORKOUT_WORDS) && !isBodyRegion) || isLetteredWorkout(terms))
-    return HEADING_RANKS.workout;
+  if (hasAnyOf(words, WORKOUT_WORDS) && !isBodyRegion) return HEADING_RANKS.workout;
   return hasAnyOf(words, MUSCLE_WORDS) ? HEADING_RANKS.muscle : HEADING_RANKS.section;
 }
 
@@ -89,8 +84,9 @@ export function rankHeading(allTerms) {
   const words = terms.filter(isWord);
   if (words.length === 0 || words.length > MAX_HEADING_WORDS) return null;
   if (isDayTitle(words)) return HEADING_RANKS.workout;
-  if (isOneOf(words.at(-1), 'notes tips guidelines')) return HEADING_RANKS.notes;
+  if (isOneOf(words.at(-1), 'notes tips guidelines') || hasAnyOf(words, RECORD_WORDS))
+    return HEADING_RANKS.notes;
   const knownCount = words.filter(({ value }) => HEADING_WORDS.has(value)).length;
   const otherCount = words.filter(({ value }) => !NEUTRAL_WORDS.has(value)).length - knownCount;
-  return knownCount > otherCount ? rankByWords(words, terms) : null;
+  return knownCount > otherCount ? rankByWords(words) : null;
 }

@@ -33,7 +33,8 @@ export function describesRest(tokens) {
   const [previous, word, next] = [words[index - 1], words[index], words[index + 1]];
   if (previous?.value === 'back' || next?.value === 'pause') return false;
   if (word.value !== 'rest' && isOneOf(next, ACTIVITY_WORDS)) return false;
-  if (numberIndex < 0 || hasAnyOf(words, 'or')) return true;
+  if (numberIndex < 0 || hasAnyOf(words, 'or') || (word.value === 'rest' && next?.value === 'day'))
+    return true;
   // "Active recovery: 30 min walk" prescribes the walk, while "rest, walk 30 min" suggests it.
   return index === 0 && words.length > 1 && word.value !== 'recovery';
 }

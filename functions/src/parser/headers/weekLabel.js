@@ -11,7 +11,7 @@ const WEEK_LETTERS = ['a', 'b', 'c', 'd'];
 // Before "week 3", these make it a remark about another time or part of a prescription.
 const REFERRING_WORDS = createWordSet(`
   in on by after before until from as than like repeat every next last no not if then to at of the
-  a per this x sets reps
+  a per this x sets reps sec secs seconds min mins minutes
 `);
 
 /** Returns the week numbers of `ranges`, or null if there are more than a program can hold. */

@@ -57,7 +57,10 @@ function readInitials(tokens, index) {
   if (!list) return null;
   if (list.ranges[0].first < list.ranges[1]?.first) return list;
   const [link, ...rest] = tokens.slice(list.endIndex);
-  const isLabel = link?.value === ':' || (link?.value === '-' && rest[0]?.isSpaced);
+  const isLabel =
+    (tokens.length === 1 && tokens[0].value.length === 2) ||
+    link?.value === ':' ||
+    (link?.value === '-' && rest[0]?.isSpaced);
   // Logging apps mark a warm-up set as "W: 60 kg x 5".
   const isSet = rest.length > 0 && !rest.some((token) => isWord(token) && !UNITS.has(token.value));
   return isLabel && !isSet ? list : null;

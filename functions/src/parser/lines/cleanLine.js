@@ -10,13 +10,14 @@ const BULLET_PATTERN =
 const ORDINAL_PATTERN =
   /^(?:#\d\d?[.):]?|\(?\d\d?(?:\.?\)|\.-?(?!\d))|\d-(?= )|\(?[a-h]\)|[a-h]\.(?=\s))\s*/i;
 const GROUP_LABEL_PATTERN = /^(?:([a-ht])\.?[1-9]|([1-9])\.?[a-d])(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
+const EMPHASIS_PATTERN = /^(?:[*_]+[^*_\s][^*_]*[*_]+:?|[=-]{2,}[^=-].*[=-]{2}|\[[^[\]]+\])$/;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 
 function getHeadingStyle(source) {
   const trimmed = source.trim();
   const hashes = /^#+(?=\s)/.exec(trimmed);
   if (hashes) return hashes[0];
-  return /^[*_]+[^*_\s][^*_]*[*_]+:?$/.test(trimmed) ? 'emphasis' : null;
+  return EMPHASIS_PATTERN.test(trimmed) ? 'emphasis' : null;
 }
 
 /** "D1" continues the labels A1, B1, C1; without them it is day 1 and stays in the text. */

@@ -6,7 +6,7 @@ import { classifyHeader } from '../../reading/table/columns.js';
 const MAX_HEADER_LENGTH = 60;
 const FIRST_COLUMN_PATTERN = /^(?:exercises?|movements?)(?: name)?\b/i;
 const CELL_PATTERN =
-  /(?<= )(?:\d[\d.,:/–x-]*(?: ?[–-] ?\d+)?(?: ?(?:kg|lbs?|%|s|secs?|seconds|mins?|minutes)\.?)?(?:,? each(?: side| leg| arm)?)?|amrap|max|(?:to )?failure|bw)(?= |$)/gi;
+  /(?<=\s)(?:\d[\d.,:/–x-]*(?: ?[–-] ?\d+)?(?: ?(?:kg|lbs?|%|s|secs?|seconds|mins?|minutes)\.?)?(?:,? each(?: side| leg| arm)?)?|amrap|max|(?:to )?failure|bw)(?=\s|$)/gi;
 
 const isColumnName = (text) => !/\d/.test(text) && classifyHeader(text).role !== 'other';
 
@@ -15,22 +15,23 @@ function splitSpacedRow(text, valueCount) {
   const matches = [...text.matchAll(CELL_PATTERN)].slice(-valueCount);
   const cells = matches.map(([cell]) => cell);
   const isComplete =
-    cells.length === valueCount && text.slice(matches[0].index) === cells.join(' ');
+    cells.length === valueCount && text.slice(matches[0].index).length === cells.join(' ').length;
   return isComplete && !cells.some((cell) => cell.endsWith(','))
     ? [text.slice(0, matches[0].index).trim(), ...cells]
     : null;
 }
 
-/** "Exercise Sets Reps" above rows whose cells are one space apart. */
+/** "Exercise Sets Reps" above rows whose cells are a space or a dash apart. */
 function findSpacedTable(lines, startIndex) {
-  const headers = lines[startIndex].text.split(' ');
+  const [delimiter = ' '] = / [-–—/] /.exec(lines[startIndex].text) ?? [];
+  const headers = lines[startIndex].text.split(delimiter);
   if (headers.length < 3 || !headers.every(isColumnName)) return null;
   const rows = [{ cells: headers, lines: [lines[startIndex]] }];
   let endIndex = startIndex + 1;
   for (; /\d/.test(lines[endIndex]?.text); endIndex += 1) {
     const { text } = lines[endIndex];
     rows.push({
-      cells: splitSpacedRow(text, headers.length - 1) ?? [text],
+      cells: splitSpacedRow(text.replaceAll(delimiter, '\t'), headers.length - 1) ?? [text],
       lines: [lines[endIndex]],
     });
   }

@@ -4,8 +4,8 @@ import {
   MAX_SLOTS_PER_DAY,
 } from '@chalkpost/domain/limits';
 import { listDistinct } from '../../reading/arrays.js';
-import { WARNINGS } from '../warnings.js';
 import { toUnclear } from '../statements.js';
+import { WARNINGS } from '../warnings.js';
 import { labelGroups } from './groups.js';
 import { nameDay } from './names.js';
 import { joinNotes, reportUnclear } from './notes.js';

@@ -1,9 +1,13 @@
+import { groupBy } from '../../reading/arrays.js';
+import { addWarning } from '../statements.js';
 import { WARNINGS } from '../warnings.js';
 import { auditRoles } from './auditRoles.js';
 import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
 const MIN_HEAVY_LOAD = 5;
+const { setsOrReps, setsOrLoad, loneNumber, missingReps, relativeLoad } = WARNINGS;
+const NOTATION_WARNINGS = new Set([setsOrReps, setsOrLoad, loneNumber, missingReps, relativeLoad]);
 
 function mayBeAssistance({ load }, traits) {
   if (load === null || !(getAmount(load) > 0)) return false;
@@ -28,6 +32,22 @@ function isRelative({ load, percent }, traits) {
 
 function lacksLoad({ reps, load, percent, rpe }) {
   return !(load ?? percent ?? rpe) && reps !== null && getAmount(reps) !== null;
+}
+
+const getNotation = ({ items }) =>
+  items
+    .map(({ link, unit, isBracketed, isBeforeName }) => [link, unit, isBracketed, isBeforeName])
+    .join();
+
+/** A notation has one meaning in a text, so if most of its uses are flagged, all of them are. */
+export function spreadWarnings(prescriptions) {
+  const isUnsure = ({ warnings }) => warnings.some((warning) => NOTATION_WARNINGS.has(warning));
+  if (!prescriptions.some(isUnsure)) return;
+  for (const alike of groupBy(prescriptions, getNotation).values()) {
+    const sure = alike.filter(({ warnings }) => warnings.length === 0);
+    if (alike.filter(isUnsure).length >= Math.max(2, sure.length))
+      addWarning(sure, WARNINGS.unsureNotation);
+  }
 }
 
 /** Returns the warnings that show only when all the groups of an exercise are seen together. */

@@ -16,12 +16,15 @@ const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 const isBare = (item) => item !== null && !item.unit && !item.link && !item.label && !isList(item);
 const hasIntensity = ({ load, percent, rpe }) => Boolean(load ?? percent ?? rpe);
 
-/** A number by itself before further sets on the same line is unlikely to be a set. */
-function isStrayNumber(group, nextGroup) {
-  const { reps } = group;
-  if (!isBare(reps) || reps.previousValue === 'top set' || listGroupItems(group).length > 1)
-    return false;
-  return !listGroupItems(nextGroup).some((item) => item.startsLine);
+/** Plain reps beside other sets, as in "3x12, 100 steps" or "4 50 squats", are rarely a set. */
+function hasUnlikeGroups(groups) {
+  const plainReps = groups
+    .filter((group) => listGroupItems(group).length === 1)
+    .map(({ reps }) => reps)
+    .filter((reps) => reps && getAmount(reps) && !['top set', 'of'].includes(reps.previousValue));
+  const sharesLine = groups.some((group) => !listGroupItems(group).some((item) => item.startsLine));
+  const isStray = sharesLine && plainReps.some((reps) => !reps.link && !reps.unit && !isList(reps));
+  return isStray || (plainReps.length > 0 && groups.some(({ sets, percent }) => sets ?? percent));
 }
 
 /** The number of "shrugs 3" may be the sets, and the first of "curl 15 20" the load. */
@@ -46,7 +49,16 @@ function hasTooManySets(group, isOnlyGroup) {
   const { sets, seconds } = group;
   if (!sets || getAmount(sets) <= MAX_USUAL_SETS) return false;
   if (!isOnlyGroup && !hasIntensity(group)) return true;
-  return sets.unit ? sets.unit === 'times' && !seconds : sets.link === 'times' && !sets.isChained;
+  return sets.unit
+    ? sets.unit === 'times' && !seconds
+    : sets.isMultiplier || (sets.link === 'times' && !sets.isChained);
+}
+
+/** The two numbers of "thrusters 95/65" or "curls 2/12" are rarely the reps of two sets. */
+function isUnlikelyRepPair({ sets, reps, load }, traits) {
+  if (sets || reps?.amounts.length !== 2 || reps.listJoiner !== '/' || reps.unit) return false;
+  const [first, second] = reps.amounts.map(({ min }) => min);
+  return Math.max(first, second) > 2 * Math.min(first, second) || (traits.isWeighted && !load);
 }
 
 /** "DB lunge 35s" and "DB press 10x50s" may name dumbbells, and a lift seldom lasts minutes. */
@@ -63,12 +75,14 @@ export function auditRoles(groups, traits, conventions) {
   const [first, ...others] = groups;
   const isOnlyGroup = others.length === 0;
   return [
-    others.some((group, index) => isStrayNumber(groups[index], group)) && WARNINGS.setsOrReps,
-    others.some((group, index) => mayReplaceSets(group, groups[index])) && WARNINGS.furtherSets,
+    (others.some((group, index) => mayReplaceSets(group, groups[index])) ||
+      (!isOnlyGroup && hasUnlikeGroups(groups))) &&
+      WARNINGS.furtherSets,
     !traits.isCardio &&
       groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
       WARNINGS.setsOrReps,
     traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions) && WARNINGS.loneNumber,
+    groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,
     traits.isWeighted && auditTimedLift(first, traits),
   ].filter(Boolean);
 }

@@ -1,3 +1,4 @@
+import { isSetCount } from '../terms.js';
 import { WARNINGS } from '../warnings.js';
 import { getAmount, getVolumeItem, GROUP_ROLES, isList } from './roles.js';
 
@@ -24,7 +25,7 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
   const [blockGroup] = blockReading.groups;
   // "… to complete one set. Do 3 sets." counts more than once.
   const counts = blockReading.items.filter(
-    (item) => (item.role === 'sets' || item.unit === 'rounds') && getAmount(item) > 1,
+    (item) => (item.role === 'sets' || isSetCount(item.terms[0])) && getAmount(item) > 1,
   );
   if (otherGroups.length > 0) return [];
   if (block.isTimeCapped) return group.sets ? [] : [WARNINGS.openRounds];
@@ -41,6 +42,9 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
     for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
     if (blockReading.warnings.length > 0) return blockReading.warnings;
   }
+  // The number of "3 laps of this" got no role, so it may count rounds.
+  if (!group.sets && blockGroup.reps && blockGroup.reps !== group.reps)
+    return [WARNINGS.maybeRepeated];
   if (blockGroup.load && !group.load && traits.isWeighted) {
     group.load = blockGroup.load;
     return [WARNINGS.sharedLoad];

@@ -4,7 +4,14 @@ import { convertToKg } from '@chalkpost/domain/units';
 import { splitBefore } from '../../reading/arrays.js';
 import { isWeight } from '../terms.js';
 import { exceedsSetCount, MAX_UNLOADED_REPS } from './pairRoles.js';
-import { getAmount, isLoadRole, isVolumeRole, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
+import {
+  getAmount,
+  isList,
+  isLoadRole,
+  isVolumeRole,
+  MAX_LIKELY_SETS,
+  MAX_USUAL_SETS,
+} from './roles.js';
 
 const MAX_CONVERSION_ERROR = 0.1;
 
@@ -42,13 +49,20 @@ function givesLoad(chain) {
 function givesVolume(chain) {
   const [{ role, link, isWeak, isCue, isMultiplier }] = chain;
   if (chain.length > 1) return !isCountedLoad(chain);
-  return role ? isVolumeRole(role) && !isWeak && !isCue : !link && !isMultiplier;
+  return role
+    ? isVolumeRole(role) && !isWeak && !isCue
+    : !link &&
+        !(chain[0].isBracketed && !isList(chain[0])) &&
+        (!isMultiplier || getAmount(chain[0]) > MAX_USUAL_SETS);
 }
 
 function givesReps(chain) {
   const endsInBareNumber = chain.length > 1 && !chain.at(-1).role;
   return (
-    chain.some(({ role }) => role === 'reps') ||
+    chain.some(
+      ({ role, followsWords, isBracketed, isWeak }) =>
+        role === 'reps' && !followsWords && !(isBracketed && isWeak),
+    ) ||
     (endsInBareNumber && !isVolumeRole(chain[0].role) && chain[0].role !== 'rest')
   );
 }

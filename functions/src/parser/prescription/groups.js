@@ -17,10 +17,10 @@ const MAX_ADDED_SETS = 4;
 
 /** The product of "@ 100 x 3" or "BW+25 x 6" starts with a load. */
 function startsWithLinkedLoad(chain, group) {
-  const [{ role, link, joiner }] = chain;
+  const [{ role, link, joiner, isBeforeName }] = chain;
   const addsSets = joiner === '+' || (group.sets !== null && getAmount(chain[0]) <= MAX_ADDED_SETS);
   const isLinked = link === 'at' || link === 'with' || (link === 'plus' && !addsSets);
-  return chain.length > 1 && !role && isLinked && !isCountedLoad(chain);
+  return chain.length > 1 && !role && isLinked && !isBeforeName && !isCountedLoad(chain);
 }
 
 /** Further sets inside a remark, as in "(superset with curls 2x15)", are not this exercise's. */
@@ -65,11 +65,18 @@ function assignRoles(chain, context) {
 }
 
 /** Adds the items of `chain` to the last group, or to a new one if they repeat one of its roles. */
-function addToGroups(groups, chain) {
+function addToGroups(groups, chain, nextChain) {
   const members = chain.filter(({ role }) => GROUP_ROLES.includes(role));
   const isTaken = ({ role }) =>
     groups.at(-1)[role] || (isVolumeRole(role) && getVolumeItem(groups.at(-1)));
-  if (members.some(isTaken)) groups.push(createGroup());
+  // A count that starts a line belongs to the reps after it, if the line has any.
+  const leadsLine =
+    chain[0].startsLine &&
+    chain[0].role === 'sets' &&
+    nextChain?.[0].startsLine === false &&
+    [null, 'reps'].includes(nextChain[0].role);
+  if (members.some(isTaken) || (leadsLine && getVolumeItem(groups.at(-1))))
+    groups.push(createGroup());
   for (const item of members) {
     if (groups.at(-1)[item.role]) groups.push(createGroup());
     // The time of "3x10x5s" is a hold within each rep.
@@ -114,13 +121,20 @@ export function buildGroups(items, traits, conventions) {
       !(group.sets ?? group.load ?? group.percent);
     const warning = assignRoles(chain, context);
     if (warning) warnings.push(warning);
-    addToGroups(groups, chain);
+    addToGroups(groups, chain, context.nextChain);
   });
   const [first, ...others] = groups;
-  // "Bench 4 sets" above four lines counts those lines, not the sets of the first one.
+  // "Bench 4 sets" before four single sets counts them all, not the sets of the first one.
   const hasCountAbove =
-    first.sets?.startsLine && (first.reps?.startsLine || first.load?.startsLine);
-  if (hasCountAbove && countsLines(first.sets, groups.length, others)) first.sets = null;
+    first.sets?.startsLine &&
+    (first.reps?.startsLine || first.load?.startsLine || first.sets.unit === 'sets');
+  if (
+    hasCountAbove &&
+    others.length > 0 &&
+    getAmount(first.sets) === groups.length &&
+    !others.some(({ sets }) => sets)
+  )
+    first.sets = null;
   else if (isSummary(first, others))
     for (const item of listGroupItems(groups.shift())) item.role = 'remark';
   return { groups, warnings };

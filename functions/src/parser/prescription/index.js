@@ -1,4 +1,5 @@
-import { auditGroups } from './audit.js';
+import { isWeight } from '../terms.js';
+import { auditGroups, spreadWarnings } from './audit.js';
 import { applyBlockDefaults } from './blockDefaults.js';
 import { completeGroups } from './completeGroups.js';
 import { detectConventions } from './conventions.js';
@@ -51,7 +52,8 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
   const { groups, warnings } = buildGroups(items, traits, conventions);
   if (block) warnings.push(...applyBlockDefaults(groups, traits, block, readShared(block)));
   warnings.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
-  const { targets, setCount, warnings: countWarnings } = expandGroups(groups, unit);
+  const bareLoadUnit = groups.find((group) => isWeight(group.load))?.load.unit ?? unit;
+  const { targets, setCount, warnings: countWarnings } = expandGroups(groups, bareLoadUnit);
   markFailureSets(targets, items);
   const load = groups.find((group) => group.load && getAmount(group.load) > 0)?.load;
   const rir = items.find(({ role }) => role === 'rir');
@@ -59,14 +61,15 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
     kind: chooseKind(targets, groups, traits, conventions),
     setCount,
     targets,
-    loadUnit: load ? getLoadUnit(load, unit) : null,
+    loadUnit: load ? getLoadUnit(load, bareLoadUnit) : null,
     restSeconds: chooseRestSeconds(exercise, items, readShared),
     rir: rir ? getAmount(rir) : null,
     tempo: findTermText(parts, 'tempo')?.toUpperCase() ?? null,
     perSide: isPerSide(exercise, items, traits) || groups.some(({ reps }) => reps?.isPerSide),
     link: findTermText(parts, 'link'),
     notes: collectNotes(parts, name, items),
-    warnings: [...listOpenQuestions(parts, items), ...warnings, ...countWarnings],
+    items,
+    warnings: [...listOpenQuestions(exercise, items), ...warnings, ...countWarnings],
   };
 }
 
@@ -75,10 +78,9 @@ export function readPrescriptions(exercises, text, unit) {
   const drafts = exercises.map(({ parts, name }) => createDraft(parts, name));
   const conventions = detectConventions(drafts, text);
   const context = { conventions, unit, readShared: createSharedReader(conventions) };
-  return new Map(
-    exercises.map((exercise, index) => [
-      exercise,
-      readPrescription(exercise, drafts[index], context),
-    ]),
+  const prescriptions = exercises.map((exercise, index) =>
+    readPrescription(exercise, drafts[index], context),
   );
+  spreadWarnings(prescriptions);
+  return new Map(exercises.map((exercise, index) => [exercise, prescriptions[index]]));
 }

@@ -42,6 +42,21 @@ function precedesBracketedScheme(terms, index) {
   return isValue(sets) && isTimes(sign) && amount?.min !== sets.amount.min * reps?.amount?.min;
 }
 
+/** Each "x8" of "x8 x8 x6" stands by itself. */
+function repeatsMultiplier(terms, index) {
+  const [firstSign, first, sign, second] = terms.slice(Math.max(index - 3, 0), index + 1);
+  const isListed = isTimes(terms[index + 1]) || isTimes(terms[index - 5]);
+  return (
+    isListed &&
+    isTimes(firstSign) &&
+    firstSign.isSpaced &&
+    sign.isSpaced &&
+    !first.isSpaced &&
+    !second?.isSpaced &&
+    !first.unit
+  );
+}
+
 /** `gap` is the terms between the previous value of the line and the one at `index`. */
 function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }) {
   const [term, next] = [terms[index], terms[index + 1]];
@@ -65,7 +80,7 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }
     isBracketed,
     isBeforeName,
     /** It continues a product such as "3x10" or "3 sets of 10". */
-    isChained: followsDirectly && CHAIN_LINKS.has(link),
+    isChained: followsDirectly && CHAIN_LINKS.has(link) && !repeatsMultiplier(terms, index),
     /** It is followed by an "x" that leads to no number: "3x squats". */
     isMultiplier: isTimes(next) && !isValue(terms[index + 2]),
     opensBracket: followsDirectly && gap[0].type === 'open',

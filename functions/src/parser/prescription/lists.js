@@ -54,6 +54,7 @@ function continuesRun(run, item, following) {
   const last = run.at(-1);
   if (!item.joiner || item.label || getAmount(item) === 0 || UNLISTED_UNITS.has(first.unit))
     return false;
+  if (!item.isTight && (item.isCue || (item.isWeak && !second))) return false;
   if (second && item.joiner !== second.joiner && item.joiner !== 'and') return false;
   if (startsNextGroup(run, item, following)) return false;
   if (last.unit)

@@ -1,8 +1,9 @@
 // The facts that hold for all the sets of an exercise.
-import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
+import { listTermsOutsideAdvice } from '../statements.js';
 import { isQuantity, isTimes, isWeight, sliceText } from '../terms.js';
+import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
-import { getAmount } from './roles.js';
+import { getAmount, MAX_LIKELY_REPS } from './roles.js';
 
 const MAX_BARE_REST_MINUTES = 5;
 
@@ -73,12 +74,31 @@ function questionsValue(term, index, terms) {
 }
 
 /** Every number must be explained. Returns a warning for each one that is not. */
-export function listOpenQuestions(parts, items) {
+export function listOpenQuestions({ parts, name }, items) {
   const warnings = parts.some(({ terms }) => terms.some(questionsValue))
     ? [WARNINGS.questionMark]
     : [];
-  for (const { role, terms } of items) {
-    if (role !== 'unexplained') continue;
+  // A table has a column for loads, so a number in brackets is something else.
+  const isUnexplained = ({ role, unit, link, isBracketed }) =>
+    role === 'unexplained' ||
+    (role === 'load' && isBracketed && !unit && !link && parts[0].line.isTableRow);
+  const hasLoad = items.some(({ role }) => role === 'load');
+  const mayBeLoad = (term) =>
+    !hasLoad &&
+    (isWeight(term) ||
+      (!term.unit &&
+        term.amount.min > MAX_LIKELY_REPS &&
+        items.some(({ role }) => role === 'percent')));
+  const unusedWeights = parts
+    .flatMap(listTermsOutsideAdvice)
+    .filter(
+      (term) =>
+        term.evidence === 'prose' && !term.isCue && !name.terms.includes(term) && mayBeLoad(term),
+    );
+  for (const terms of [
+    ...items.filter(isUnexplained).map((item) => item.terms),
+    ...unusedWeights.map((term) => [term]),
+  ]) {
     const { line } = parts.find((part) => part.terms.includes(terms[0]));
     warnings.push(createUnexplainedWarning(sliceText(line.text, terms)));
   }

@@ -5,6 +5,7 @@ import { createReading, getAmount, getVolumeItem, isVolumeRole } from './roles.j
 
 const LIKELY_REST_SECONDS = { min: 30, max: 300, step: 15 };
 const MAX_CUE_SECONDS = 9;
+const MIN_LOAD_IN_REMARK = 10;
 const SECONDS_PER_MINUTE = 60;
 
 /** "3x10 to failure", "3x8, last set AMRAP", "3x10, not to failure". */
@@ -55,13 +56,28 @@ export function settleRepeatedRole(
   )
     return readExtraFailure(item, group);
   if (item.unit === 'repMax' && hasOtherVolume) return createReading('remark');
+  // After the reps, the words of "seat at 4" or "first 2 sets light" make the number a remark.
+  if (item.isWeak && hasVolume && !group[role]) {
+    const isSmall = Number.isInteger(getAmount(item)) && getAmount(item) < MIN_LOAD_IN_REMARK;
+    if (role === 'load' && !item.unit && isSmall)
+      return createReading(item.followsWords ? 'remark' : 'unexplained');
+    if (role === 'sets' && item.unit === 'sets') return createReading(role, WARNINGS.furtherSets);
+  }
   const isExtraDuration = role === 'seconds' && (hasVolume || (hasOtherReps && !traits.isHold));
-  if (isExtraDuration && !(startsLine && group.seconds))
+  if (
+    isExtraDuration &&
+    !(
+      startsLine &&
+      group.seconds &&
+      !item.isWeak &&
+      getAmount(item) * item.factor > MAX_CUE_SECONDS / 2
+    )
+  )
     return readExtraDuration(item, group, traits);
   const isTaken = Boolean(group[role]) || (isVolumeRole(role) && hasVolume);
   const isAside =
     (item.isWeak || item.isBracketed) && !(hasVolume && leadsNextGroup(item, nextChain));
   if (!isTaken || !isAside) return null;
   const contradicts = group[role] && !item.isCue && getAmount(group[role]) !== getAmount(item);
-  return createReading(contradicts ? 'unexplained' : 'remark');
+  return createReading(contradicts || role === 'sets' ? 'unexplained' : 'remark');
 }

@@ -1,7 +1,7 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { convertToKg } from '@chalkpost/domain/units';
-import { WARNINGS } from '../warnings.js';
 import { isWeight } from '../terms.js';
+import { WARNINGS } from '../warnings.js';
 import { getAmount, isList, listGroupItems } from './roles.js';
 
 export function getLoadUnit(item, defaultUnit) {

@@ -19,12 +19,12 @@ const MIN_LIKELY_REPS = 5;
 const MAX_LIST_NUMBER = 15;
 
 /** "@8" is an RPE where 8 could not be the load. */
-function readAfterAt(item, { group, traits, hasOtherLoad, conventions }) {
+function readAfterAt(item, { group, traits, hasOtherLoad, conventions, nextChain }) {
   if (traits.isCardio || item.isMultiplier) return createReading('remark');
   const isRating = item.amounts.every(
     ({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max,
   );
-  if (!isRating) return createReading('load');
+  if (!isRating || nextChain?.[0].role === 'rpe') return createReading('load');
   if (group.load || group.percent || (hasOtherLoad && !item.isBeforeName))
     return createReading('rpe');
   if (traits.isBarbell) {
@@ -42,7 +42,9 @@ function getMultiplierRole(item, context) {
   const amount = getAmount(item);
   const isUnloadedSetOfLog = hasLoggedSets && !getVolumeItem(group) && !item.isMultiplier;
   const repeatsReps = group.reps?.link === 'times' && !group.reps.isChained && !item.isBracketed;
-  if (isList(item) || isUnloadedSetOfLog || repeatsReps) return 'reps';
+  const countsName =
+    item.isMultiplier && item.isBeforeName && amount > MAX_LIKELY_SETS && !traits.isCardio;
+  if (isList(item) || isUnloadedSetOfLog || repeatsReps || countsName) return 'reps';
   if (!traits.isNamed) return amount <= MAX_LIKELY_SETS ? 'sets' : 'reps';
   const followsReps = getVolumeItem(group) && !group.sets && (item.isBracketed || !item.startsLine);
   if (followsReps || (hasOtherVolume && !hasOtherSets))
@@ -76,7 +78,15 @@ function getRoleBeforeVolume(item, next, { group, traits, hasOtherSets, hasOther
   const amount = getAmount(item);
   const isAlongside = !isList(item) && next.isBracketed === item.isBracketed;
   const maxSets = next.startsLine ? MAX_USUAL_SETS - 1 : MAX_USUAL_SETS;
-  if (isAlongside && amount <= maxSets && !hasOtherSets && !group.sets) return 'sets';
+  if (
+    isAlongside &&
+    !item.followsWords &&
+    item.nextValue !== ')' &&
+    amount <= maxSets &&
+    !hasOtherSets &&
+    !group.sets
+  )
+    return 'sets';
   if (next.startsLine || hasOtherLoad || group.load) return null;
   const precedesReps = next.role === 'reps' || (!next.role && getAmount(next) <= MAX_LIKELY_REPS);
   if (precedesReps && (amount > MAX_LIKELY_REPS || (item.isBracketed && !next.joiner)))
@@ -130,7 +140,8 @@ function mayBeLoad(item, traits) {
     traits.isHold ||
     traits.isBodyweight ||
     item.link === 'of' ||
-    item.link === 'for'
+    item.link === 'for' ||
+    (item.nextValue === 'perSide' && getAmount(item) <= MAX_LIST_NUMBER)
   )
     return false;
   return (

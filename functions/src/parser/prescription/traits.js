@@ -1,10 +1,11 @@
+import { recognizeExercise } from '../segments/recognition.js';
 import { isWord } from '../terms.js';
 import { VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells kb kettlebell');
 const LOADED_WORDS = createWordSet(`
-  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded
+  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded goblet
 `);
 const UNLOADED_WORDS = createWordSet(
   'bodyweight trx ring rings band banded air wall jump jumping reaches mobility',
@@ -36,7 +37,7 @@ function isRowingLift({ entry, terms }) {
 }
 
 function isHold({ entry, terms }, isExactEntry) {
-  if (isOneOf(terms.at(-1), 'hold holds')) return true;
+  if (isOneOf(terms.at(-1), 'hold holds')) return !isOneOf(terms.at(-2), 'to a and with');
   const isHeldEntry = entry?.kind === 'timed' && entry.pattern !== 'cardio';
   return isHeldEntry && (isExactEntry || isOneOf(terms.at(-1), 'plank planks stretch sit hang'));
 }
@@ -44,7 +45,10 @@ function isHold({ entry, terms }, isExactEntry) {
 /** Describes what the numbers of an exercise are likely to mean, from its name. */
 export function describeExercise(exerciseName) {
   const name = exerciseName ?? NO_NAME;
-  const { entry, terms } = name;
+  const { terms } = name;
+  // A word such as "chins" is too common to show an exercise, but tells the kind of one.
+  const entry =
+    name.entry ?? (terms.length > 0 ? recognizeExercise(terms.at(-1).value).entry : null);
   const isExactEntry = name.certainty === 'known' && terms.every(isWord);
   const namesDumbbells = hasAnyOf(terms, DUMBBELL_WORDS);
   const namesLoad = namesDumbbells || hasAnyOf(terms, LOADED_WORDS) || isRowingLift(name);

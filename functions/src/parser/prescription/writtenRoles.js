@@ -26,12 +26,12 @@ const ROLES_BY_LABEL = createWordMap({
 const ROLES_BY_UNIT = createWordMap({
   sets: 'sets rounds times',
   reps: 'reps count repMax',
-  load: 'kg lb bodyweight emptyBar dumbbells load',
+  load: 'kg lb bodyweight emptyBar dumbbells',
   percent: 'percent',
   seconds: 'seconds',
   meters: 'meters',
 });
-const SIDE_WORK_QUALIFIERS = createWordSet('warm_up drop ramp feeder extra more');
+const SIDE_WORK_QUALIFIERS = createWordSet('warm_up drop ramp feeder lighter extra more');
 const INCREMENT_WORDS = createWordSet('per each every a or / next when if weekly');
 
 /** "50s" is a pair of dumbbells in "with the 50s", "50s x 10" and "50s each hand". */

@@ -1,28 +1,26 @@
 import { HEADING_RANKS } from '../headers/headings.js';
-import { isExercise, isNameOnly, toNote } from '../statements.js';
+import { isExercise, isMarkdownHeading, isNameOnly, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
-import { PART_OF_A_WORKOUT_PATTERN } from './headingSurvey.js';
+import { getHeadingFormat } from './headingSurvey.js';
 import { closeSection, isEmptyDay, openDay } from './outlineState.js';
 
 const CONTENT_TYPES = createWordSet('exercise heading columns unclear rest');
+const STYLES_BY_SIZE = ['#', '##', '###', '####', '#####', '######', 'emphasis', null];
 const OWN_WORKOUT_PATTERN = /^(?:core|abs|cardio|conditioning|mobility)\b/i;
 
-const isMarkdownHeading = (line) => Boolean(line.headingStyle?.startsWith('#'));
+const getHeadingLevel = ({ headingStyle }) => STYLES_BY_SIZE.indexOf(headingStyle);
 
 /** Tells whether `line` is written the way the heading of `day` is. */
 function isPeerOf(day, line) {
-  const dayLine = day.header?.line;
-  if (!dayLine || day.rank === HEADING_RANKS.explicit || PART_OF_A_WORKOUT_PATTERN.test(line.text))
-    return false;
   return (
-    line.headingStyle === dayLine.headingStyle &&
-    line.listStyle === dayLine.listStyle &&
-    line.text.endsWith(':') === dayLine.text.endsWith(':')
+    day.header !== null &&
+    day.rank !== HEADING_RANKS.explicit &&
+    getHeadingFormat(line) === getHeadingFormat(day.header.line)
   );
 }
 
-/** "Core" is a day of its own if it is written like the other days and heads only one list. */
-function startsDayAsSection(day, { line, text }, { areDaysSpaced, headingsByText }) {
+/** "Core" is a day of its own if it is written like the other days. */
+function startsDayAsSection(day, { line, text }, { areDaysSpaced, titleCount }) {
   if (!isPeerOf(day, line)) return false;
   if (isMarkdownHeading(line)) return true;
   const isSetApart = areDaysSpaced ? line.followsBlank : day.rank === HEADING_RANKS.muscle;
@@ -30,8 +28,8 @@ function startsDayAsSection(day, { line, text }, { areDaysSpaced, headingsByText
     isSetApart &&
     OWN_WORKOUT_PATTERN.test(text) &&
     text === line.text &&
-    headingsByText.get(text.toLowerCase()).length === 1 &&
-    headingsByText.size > 3
+    titleCount > 2 &&
+    !day.startsWithSection
   );
 }
 
@@ -60,16 +58,20 @@ function startsDayAfterLabel({ day, week }, { rank, text, line }) {
 /** "Triceps" is a section of "Chest" if it is a smaller heading, or lacks the blank line of a day. */
 function isMuscleSection(day, { line }, next, { areDaysSpaced }) {
   const dayLine = day.header.line;
-  const isSmaller =
-    isMarkdownHeading(dayLine) &&
-    (!isMarkdownHeading(line) || line.headingStyle.length > dayLine.headingStyle.length);
+  const isSmaller = isMarkdownHeading(dayLine) && getHeadingLevel(line) > getHeadingLevel(dayLine);
   return isSmaller || (areDaysSpaced && !line.followsBlank && line !== next.line);
+}
+
+/** A smaller heading is a section, unless the larger one has no peer and so is the text's title. */
+function isSubheading({ header }, { line }, { hasPeer }) {
+  return header !== null && getHeadingLevel(line) > getHeadingLevel(header.line) && hasPeer(header);
 }
 
 function startsDay(state, heading, next, survey) {
   const { day } = state;
   const { rank } = heading;
-  if (survey.isOneWorkout && !day?.isRest) return false;
+  if (day && isSubheading(day, heading, survey)) return false;
+  if ((survey.isOneWorkout || survey.isPart(heading)) && !day?.isRest) return false;
   // Where a day's heading stands right above its first section, the next such pair is a day too.
   if (
     day?.startsWithSection &&
@@ -83,10 +85,12 @@ function startsDay(state, heading, next, survey) {
       day !== null &&
       isExercise(next) &&
       !isNameOnly(next) &&
-      (day.isRest || startsDayAsSection(day, heading, survey))
+      ((day.isRest && heading.line.listStyle === '') || startsDayAsSection(day, heading, survey))
     );
   }
-  if (!day || day.isRest) return true;
+  // An unknown title that has no peer and stands above other headings is that of the whole text.
+  if (!day) return rank > HEADING_RANKS.title || next.type !== 'heading' || survey.hasPeer(heading);
+  if (day.isRest) return next.line !== heading.line;
   if (rank === HEADING_RANKS.title) return startsDayAsTitle(day, heading);
   if (!day.header) return !survey.hasOneTitleAmongParts;
   if (day.reference) return true;

@@ -1,3 +1,4 @@
+import { MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
 import { isExercise, isNestedUnder, toNote } from '../statements.js';
 
 const CUE_PATTERN =
@@ -24,11 +25,16 @@ function chooseOwner({ outline, week, day, noteOwner }, statements, index, isClo
     : day;
 }
 
-/** "Rest 2 min between rounds" serves only the circuit above it. */
-function listRestOwners({ day, noteOwner }, { line }) {
+/** A rest time serves the exercises since the last one, and "between rounds" only their circuit. */
+function shareRest({ day, section, noteOwner }, statement) {
   const block = day?.exercises.at(-1)?.block;
-  if (!block || !/round|circuit/i.test(line.text)) return [noteOwner];
-  return day.exercises.filter((exercise) => exercise.block === block);
+  const isForCircuit = block && /round|circuit/i.test(statement.line.text);
+  if (!isForCircuit) noteOwner.sharedRest ??= statement;
+  if (!day) return;
+  if (section || day.exercises.length === 0) day.sectionRest = statement;
+  else
+    for (const exercise of day.exercises.slice(-MAX_SLOTS_PER_DAY))
+      if (!isForCircuit || exercise.block === block) exercise.sharedRest ??= statement;
 }
 
 /**
@@ -39,6 +45,5 @@ export function addNote(state, statements, index, isClosing) {
   const statement = statements[index];
   state.noteOwner = chooseOwner(state, statements, index, isClosing);
   state.noteOwner.notes.push(toNote(statement));
-  if (statement.type !== 'rest') return;
-  for (const owner of listRestOwners(state, statement)) owner.sharedRest ??= statement;
+  if (statement.type === 'rest') shareRest(state, statement);
 }

@@ -1,5 +1,5 @@
-import { WARNINGS } from '../warnings.js';
 import { toUnclear } from '../statements.js';
+import { WARNINGS } from '../warnings.js';
 
 /** Far more than a stored program can hold, so only absurd repetition is refused here. */
 export const MAX_SLOT_COUNT = 10_000;

@@ -1,6 +1,8 @@
-import { WARNINGS } from '../warnings.js';
 import { hasOwnSets, toNote, toUnclear } from '../statements.js';
+import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
+
+import { MAX_DAYS_PER_WEEK } from '@chalkpost/domain/limits';
 
 const GENERIC_TITLE_WORDS = createWordSet('day workout session body and');
 
@@ -65,6 +67,16 @@ function clearSummaries({ days }) {
   }
 }
 
+/** The days of "Schedule: Mon A, Wed B" stand within a line that prescribes nothing. */
+function isOnlyMentioned({ header, reference }, { days }) {
+  const { line, text } = header;
+  return (
+    !reference &&
+    !line.text.startsWith(text) &&
+    !days.slice(0, MAX_DAYS_PER_WEEK).some((day) => day.exercises[0]?.line === line)
+  );
+}
+
 function fillDay(day, source, isPlace) {
   day.exercises = source.exercises;
   if (isPlace) {
@@ -116,7 +128,10 @@ export function resolveDayReferences(weeks) {
       const isPlace = Boolean(source) && placesSource(day, source, week);
       if (isPlace) placedSources.add(source);
       if (source) fillDay(day, source, isPlace);
-      else
+      else if (isOnlyMentioned(day, week)) {
+        placedSources.add(day);
+        week.notes.push(toNote(day.header));
+      } else
         day.unclear.push(
           toUnclear(day.header, day.reference ? WARNINGS.unknownReference : WARNINGS.emptyDay),
         );

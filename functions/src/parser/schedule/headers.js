@@ -30,8 +30,19 @@ function isPassingMention(statements, index) {
       Boolean(previous.leadIn) && !previous.isRest && previous.keys.length > 1;
     return followsOverview || (followsTalk && line.text.length > MAX_MESSAGE_LENGTH);
   }
-  const isDateOnly = weekdays.length + day.keys.length === 0;
-  if ((!isChatty || day.reference?.isLastWeek) && leadIn === '' && !isDateOnly) return false;
+  if (
+    isChatty &&
+    /\b(?:moved|cancell?ed|was)\b[^:]*$/i.test(day.text) &&
+    statements[index + 1]?.line !== line
+  )
+    return true;
+  const isPostDate =
+    day.isDated &&
+    index === 0 &&
+    statements[findNextIndex(statements, index)]?.weekdays?.length > 0;
+  const isDateOnly = weekdays.length + day.keys.length === 0 || isPostDate;
+  const isListed = index > 0 && line.text.startsWith(`${day.label}:`) && previous.type !== 'note';
+  if ((!isChatty || isListed || day.reference) && leadIn === '' && !isDateOnly) return false;
   const repeatsHeader =
     isChatty &&
     previous?.type === 'day' &&
@@ -40,7 +51,8 @@ function isPassingMention(statements, index) {
     previous.keys[0] === day.keys[0];
   const maySkipNotes = /^(?:date)?$/i.test(leadIn) || statements[index + 1]?.line === line;
   const next = statements[maySkipNotes ? findNextIndex(statements, index) : index + 1];
-  return repeatsHeader || !DAY_CONTENT_TYPES.has(next?.type);
+  const isSmallTalk = leadIn !== '' && next?.type === 'unclear' && next.line === line;
+  return repeatsHeader || isSmallTalk || !DAY_CONTENT_TYPES.has(next?.type);
 }
 
 function opensWeek(week, next, { filledWeeks, hasEarlierWeek, isInsideDay }) {

@@ -1,10 +1,10 @@
 import { groupBy } from '../../reading/arrays.js';
 import { HEADING_RANKS } from '../headers/headings.js';
-import { isExercise } from '../statements.js';
+import { findNextIndex, isExercise } from '../statements.js';
 
 const MIN_AVERAGE_DAY_LENGTH = 2.5;
 
-export const PART_OF_A_WORKOUT_PATTERN = /warm|^prep|cool|finisher|accessor|superset|main/i;
+const PART_OF_A_WORKOUT_PATTERN = /warm|^prep|cool|finisher|accessor|superset|main/i;
 
 /** "Full body" right above "Push" is one workout, with the other headings as its parts. */
 function startsWithFullBody(statements, [first, ...others]) {
@@ -15,23 +15,40 @@ function startsWithFullBody(statements, [first, ...others]) {
 /** Headings over one or two exercises each, such as "Ankles" and "Knees", are too short for days. */
 function hasOnlyShortLists(statements, titles) {
   const marksDay = ({ type, rank }) => type === 'restDay' || rank === HEADING_RANKS.workout;
-  const averageLength = statements.filter(isExercise).length / titles.length;
-  return titles.length > 2 && averageLength < MIN_AVERAGE_DAY_LENGTH && !statements.some(marksDay);
+  const listCount =
+    titles.length - (titles[0] === statements[0] && titles[1] === statements[1] ? 1 : 0);
+  const averageLength = statements.filter(isExercise).length / listCount;
+  return listCount > 2 && averageLength < MIN_AVERAGE_DAY_LENGTH && !statements.some(marksDay);
 }
+
+/** Headings of equal format are peers. */
+export const getHeadingFormat = ({ headingStyle, listStyle, text }) =>
+  `${headingStyle} ${listStyle} ${text.endsWith(':')}`;
 
 /** Describes how a text uses its headings, which decides the uncertain ones. */
 export function surveyHeadings(statements) {
   const headings = statements.filter(({ type }) => type === 'heading');
-  const titles = headings.filter(({ text }) => !PART_OF_A_WORKOUT_PATTERN.test(text));
+  const headingsByText = groupBy(headings, ({ text }) => text.toLowerCase());
+  // A minor heading that comes again, such as "Core" in every day, is a part of those days.
+  const isPart = ({ text, rank }) =>
+    rank < HEADING_RANKS.muscle &&
+    (PART_OF_A_WORKOUT_PATTERN.test(text) || headingsByText.get(text.toLowerCase()).length > 1);
+  const titles = headings.filter((heading) => !isPart(heading));
+  const dayHeadersByFormat = groupBy(
+    [...titles, ...statements.filter(({ type }) => type === 'day')],
+    ({ line }) => getHeadingFormat(line),
+  );
   const setsDayApart = ({ type, rank, line }, index) =>
     type === 'heading' &&
     rank >= HEADING_RANKS.muscle &&
     line.followsBlank &&
-    isExercise(statements[index - 1]);
+    isExercise(statements[findNextIndex(statements, index, -1)]);
   return {
     areDaysSpaced: statements.some(setsDayApart),
     isOneWorkout: startsWithFullBody(statements, headings) || hasOnlyShortLists(statements, titles),
     hasOneTitleAmongParts: titles.length === 1 && headings.length > 1,
-    headingsByText: groupBy(headings, ({ text }) => text.toLowerCase()),
+    titleCount: titles.length,
+    isPart,
+    hasPeer: ({ line }) => dayHeadersByFormat.get(getHeadingFormat(line))?.length > 1,
   };
 }

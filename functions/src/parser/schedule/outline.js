@@ -1,4 +1,3 @@
-import { WARNINGS } from '../warnings.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import {
   findNextIndex,
@@ -9,6 +8,7 @@ import {
   toNote,
 } from '../statements.js';
 import { FILLER_WORDS } from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
 import { addHeading } from './addHeading.js';
 import { addNote } from './addNote.js';
 import { surveyHeadings } from './headingSurvey.js';
@@ -88,6 +88,7 @@ function addExercise(state, exercise) {
   state.section = null;
   const day = state.day ?? openDay(state);
   day.isRest = false;
+  exercise.sharedRest = day.sectionRest;
   day.exercises.push(exercise);
 }
 

@@ -44,6 +44,7 @@ export function openDay(state, fields) {
     hasSections: false,
     startsWithSection: false,
     spansWeeks: false,
+    sectionRest: null,
     sharedRest: null,
     exercises: [],
     notes: [],

@@ -12,7 +12,7 @@ const VAGUE_WORDS = createWordSet(
   'thing things thingy stuff bits usual whatever whichever something tbd tbc tba',
 );
 const VAGUE_PAIRS = createWordSet(`
-  some_kind some_sort as_before as_last like_last from_last like_before as_always i_sent i_showed
+  some_kind some_sort as_before as_last like_last from_last as_previous like_previous from_previous like_before as_always i_sent i_showed
   we_did we_discussed we_talked the_pdf see_pdf see_attached your_choice you_know will_confirm
 `);
 const REASSURING_WORDS = createWordSet(`
@@ -24,7 +24,14 @@ const listLeadIn = ({ terms, name }) => terms.slice(0, terms.indexOf(name.terms[
 /** Tells whether `terms` point to work without spelling it out: "the thing from last week". */
 export function isVague(terms) {
   const words = takeUntil(terms, ({ value }) => value === 'if').filter(isWord);
-  if (words.length > MAX_VAGUE_WORDS || hasAnyOf(words, REASSURING_WORDS)) return false;
+  if (
+    words.length > MAX_VAGUE_WORDS ||
+    hasAnyOf(
+      takeUntil(words, ({ value }) => value === 'whatever'),
+      REASSURING_WORDS,
+    )
+  )
+    return false;
   return words.some(
     ({ value }, index) =>
       VAGUE_WORDS.has(value) || VAGUE_PAIRS.has(`${value} ${words[index + 1]?.value}`),
@@ -68,5 +75,5 @@ export function asksForExercise(segment) {
   const leadIn = listLeadIn(segment);
   if (!segment.name.entry || countContentWords(leadIn) > 1 || hasAnyOf(leadIn, ADVICE_WORDS))
     return false;
-  return hasAnyOf(leadIn, 'some finish then also plus few maybe optional');
+  return hasAnyOf(leadIn, 'some finish finished then also plus few maybe optional');
 }

@@ -1,16 +1,7 @@
-import { WARNINGS } from '../warnings.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { toUnclear } from '../statements.js';
-import {
-  createTerm,
-  isContentWord,
-  isQuantity,
-  isValue,
-  isVolume,
-  sliceText,
-  takeUntil,
-} from '../terms.js';
-import { PROSE_WORDS } from '../vocabulary.js';
+import { createTerm, isQuantity, isValue, isVolume, sliceText } from '../terms.js';
+import { WARNINGS } from '../warnings.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { isVague } from './bareNames.js';
 import { isInstruction, measureBlockPrefix, opensBlock } from './instructions.js';
@@ -29,7 +20,7 @@ function createNote({ terms }, line) {
 
 /** Splits the heading off "Push: bench 4x8, dips 3x10". */
 function readAfterHeading(terms, name, line, depth) {
-  const endIndex = terms.findIndex((term) => isOneOf(term, ': -'));
+  const endIndex = terms.findIndex((term) => isOneOf(term, ': - ='));
   if (endIndex < 1 || !name || name.terms[0].start < terms[endIndex].start) return null;
   const headingTerms = terms.slice(0, endIndex);
   const writtenRank = rankHeading(headingTerms);
@@ -66,7 +57,16 @@ function readAfterBlockPrefix(terms, name, line, depth) {
   if (length === 0 || !isInstruction(terms.slice(0, length))) return null;
   const members = readBody(terms.slice(length), line, depth + 1);
   const prefix = members[0]?.type === 'exercise' && readValues(terms.slice(0, length), line);
-  return prefix ? [{ ...prefix, isInline: true }, ...members] : null;
+  return prefix
+    ? [
+        {
+          ...prefix,
+          isInline: true,
+          continuesBelow: members.length === 1 && hasAnyOf(prefix.terms, ':'),
+        },
+        ...members,
+      ]
+    : null;
 }
 
 function readPrefixedList(terms, name, line, depth) {
@@ -79,38 +79,14 @@ function readPrefixedList(terms, name, line, depth) {
 
 /** Splits the vague end off "curls 3x12, then the usual abs". */
 function readBeforeVagueEnding(terms, line, depth) {
-  const index = depth === 0 ? terms.findLastIndex((term) => isOneOf(term, 'then plus +')) : -1;
+  const index = depth === 0 ? terms.findLastIndex((term) => isOneOf(term, 'then plus + ,')) : -1;
   const ending = index > 0 && terms.slice(index);
-  if (!ending || ending.some(isQuantity) || !terms.some(isQuantity) || !isVague(ending))
-    return null;
+  if (!ending || ending.some(isQuantity) || !terms.some(isQuantity)) return null;
+  const namesOnlyKind = ending.length === 2 && isOneOf(ending[1], 'abs cardio');
+  if (!namesOnlyKind && (ending[0].value === ',' || !isVague(ending))) return null;
   return [
     ...readBody(terms.slice(0, index), line, depth + 1),
     toUnclear({ line, terms: ending }, WARNINGS.vague),
-  ];
-}
-
-/** Makes a heading of the lead-in of "on push day I do bench 4x8" or "…; pull: rows 3x8". */
-function splitOffWorkoutName(statement) {
-  if (statement.type !== 'exercise') return statement;
-  const {
-    line,
-    name,
-    parts: [part],
-  } = statement;
-  const leadIn = takeUntil(part.terms, (term) => term === name.terms[0] || isQuantity(term));
-  const terms = leadIn.filter((term) => isContentWord(term) && !PROSE_WORDS.has(term.value));
-  const isLabel = hasAnyOf(terms, 'day') || (isOneOf(leadIn[0], '. ;') && hasAnyOf(leadIn, ':'));
-  if (!isLabel || rankHeading(terms) !== HEADING_RANKS.workout) return statement;
-  part.terms = part.terms.slice(leadIn.length);
-  return [
-    {
-      type: 'heading',
-      line,
-      text: sliceText(line.text, terms),
-      terms,
-      rank: HEADING_RANKS.workout,
-    },
-    statement,
   ];
 }
 
@@ -131,6 +107,5 @@ export function readBody(terms, line, depth = 0) {
     (reading, index) => reading && (index === 0 || segments[index].terms.some(isValue)),
   );
   if (!hasWork) return [readWords(terms, segments[0], line)];
-  const statements = readings.map((reading, index) => reading ?? createNote(segments[index], line));
-  return hasAnyOf(terms, 'day :') ? statements.flatMap(splitOffWorkoutName) : statements;
+  return readings.map((reading, index) => reading ?? createNote(segments[index], line));
 }

@@ -6,6 +6,7 @@ import {
   isQuantity,
   isSeparator,
   isTimes,
+  isWeight,
   isWord,
 } from '../terms.js';
 import { ADVICE_WORDS, GROUP_WORDS, HISTORY_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
@@ -16,7 +17,7 @@ const MAX_BRACKETED_WORDS = 7;
 const CUE_WORDS = createWordSet(`
   pause pauses squeeze eccentric eccentrics negative lower lowering descent down up out concentric
   incline grade gradient effort pace speed box deficit step blocks target heavier lighter
-  from short before after apart
+  from short before after apart more less
 `);
 
 /** Returns the index at which a long comment in brackets follows the numbers, or Infinity. */
@@ -34,14 +35,15 @@ function isCueAmount(quantity, next) {
   if (quantity.label || quantity.unit === 'reps') return false;
   return isOneOf(
     next,
-    quantity.unit === 'percent' ? CUE_WORDS : 'pace heavier lighter box deficit target',
+    quantity.unit === 'percent' ? CUE_WORDS : 'pace heavier lighter more less box deficit target',
   );
 }
 
 function rateQuantity(terms, index, { evidence, nameTerms, commentIndex }) {
   const [previous, quantity, next] = [terms[index - 1], terms[index], terms[index + 1]];
   const precedesWords = isContentWord(next) && next !== nameTerms[0] && !isTimes(previous);
-  const isInComment = index > commentIndex && quantity.label !== 'rest';
+  const isInComment =
+    index > commentIndex + (isWeight(quantity) ? 1 : 0) && quantity.label !== 'rest';
   quantity.followsWords = evidence === 'weak';
   quantity.isCue =
     isOneOf(next, CUE_WORDS) || isOneOf(next, 'hold holds') || isOneOf(previous, CUE_WORDS);
@@ -62,13 +64,19 @@ function getEvidenceAfterPunctuation(terms, index, { evidence, depth, firstQuant
     return evidence === 'prose' && isInsideNumber ? evidence : 'strong';
   }
   // After the sets, "(Volume: 300)" and "Daily: 1" have labels that the parser does not know.
-  const isUnknownLabel = index > firstQuantityIndex && !isOneOf(terms[index - 1], SET_LABEL_WORDS);
+  const isUnknownLabel =
+    index > firstQuantityIndex &&
+    !isOneOf(terms[index - 1], SET_LABEL_WORDS) &&
+    !isOneOf(terms[index - 1], 'start use');
   if (isUnknownLabel && depth > 0 && !isQuantity(terms[index - 1])) return 'prose';
   return evidence === 'prose' || isUnknownLabel ? evidence : 'strong';
 }
 
 function getEvidenceAfterWord(word, { evidence, nameTerms }) {
-  if (ADVICE_WORDS.has(word.value) || (word.value === 'or' && word.start > 0)) {
+  if (
+    ADVICE_WORDS.has(word.value) ||
+    (word.value === 'or' && (word.start > 0 || nameTerms.length === 0))
+  ) {
     return word.start < nameTerms[0]?.start ? evidence : 'prose';
   }
   const isRemark =

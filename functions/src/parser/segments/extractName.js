@@ -14,6 +14,8 @@ import {
 import { createWordSet, isOneOf } from '../wordSet.js';
 import { recognizeExercise } from './recognition.js';
 
+// These give advice in a sentence, but are also common in names: "drop squat", "dip progression".
+const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression');
 const NON_NAME_WORDS = new Set([...PROSE_WORDS, ...ADVICE_WORDS]);
 const STRUCTURAL_WORDS = new Set([...SET_LABEL_WORDS, ...GROUP_WORDS, ...SHARED_SCOPE_WORDS]);
 // These may stand inside a name, but neither begin nor end one.
@@ -24,7 +26,7 @@ const EDGE_WORDS = new Set([
 
 const endsName = ({ value, isCompound }) => !isCompound && NON_NAME_WORDS.has(value);
 const isEdge = ({ value, isCompound }) => !isCompound && EDGE_WORDS.has(value);
-const mayFollowName = (word) => !endsName(word) || isOneOf(word, 'progression drop stop under');
+const mayAdjoinName = (word) => !endsName(word) || isOneOf(word, AMBIGUOUS_WORDS);
 
 const describesPurpose = (word) => isEdge(word) || isOneOf(word, 'warm_up cool_down finisher');
 
@@ -63,8 +65,12 @@ function findCore(run, text) {
 /** Widens the span of `run` over the neighbouring words that can belong to a name. */
 function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
   let [firstIndex, lastIndex] = [coreFirstIndex, coreLastIndex];
-  while (firstIndex > 0 && !endsName(run[firstIndex - 1])) firstIndex -= 1;
-  while (lastIndex + 1 < run.length && mayFollowName(run[lastIndex + 1])) lastIndex += 1;
+  while (
+    firstIndex > 0 &&
+    (isExercise ? mayAdjoinName(run[firstIndex - 1]) : !endsName(run[firstIndex - 1]))
+  )
+    firstIndex -= 1;
+  while (lastIndex + 1 < run.length && mayAdjoinName(run[lastIndex + 1])) lastIndex += 1;
   // "Hold a plank", "warm up on the bike" and "bike warm up" name the plank and the bike.
   const startsWithPurpose =
     firstIndex < coreFirstIndex &&
@@ -90,5 +96,6 @@ export function extractName(wholeRun, text) {
   const seedIndex = run.findIndex((word) => isContentWord(word) && !endsName(word));
   if (!core && seedIndex < 0) return null;
   const words = trimTerms(growSpan(run, core ?? [seedIndex, seedIndex], core !== null), isEdge);
-  return words.some(isNamingWord) ? createName(words, text, core ? 'likely' : 'unknown') : null;
+  if (!words.some(isNamingWord)) return null;
+  return createName(words, text, core ? 'likely' : 'unknown');
 }

@@ -1,6 +1,6 @@
 import { findExercise } from '@chalkpost/domain/exercises';
-import { WARNINGS } from '../warnings.js';
 import { createTerm, isContentWord, isWord } from '../terms.js';
+import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
 import { markEvidence } from './evidence.js';
 import { createExercise } from './readSegment.js';

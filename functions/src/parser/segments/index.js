@@ -1,4 +1,3 @@
-import { WARNINGS } from '../warnings.js';
 import { findDayLabel, readDayLabel } from '../headers/dayLabel.js';
 import { announcesDeload, readDeload } from '../headers/deload.js';
 import { readReference } from '../headers/references.js';
@@ -7,11 +6,13 @@ import { findWeekLabel } from '../headers/weekLabel.js';
 import { isSeparator, isWord, sliceText, trimTerms } from '../terms.js';
 import { readTerms } from '../tokens/index.js';
 import { tokenize } from '../tokens/lexer.js';
+import { WARNINGS } from '../warnings.js';
 import { readBody } from './body.js';
 import { prescribesWork, readDay } from './readDay.js';
 import { splitAtLabels } from './splitAtLabels.js';
 
 const MAX_WEEK_TITLE_WORDS = 12;
+const NOTE_LABEL_PATTERN = /^note ?: ?(?=.*\p{L}{3})/iu;
 
 function createWeek(tokens, line, fields) {
   return {
@@ -44,7 +45,9 @@ function readWeek(tokens, label, line) {
   if (leadingDay) return [{ ...week, hasRemark: false }, ...readDay(tokens, leadingDay, line)];
 
   const content = rest.length > 0 && !week.reference ? readDayChunk(rest, line) : [];
-  if (!content.some((statement) => statement.type === 'day' || prescribesWork(statement))) {
+  // The date of "Week 1 (4 Jan)" is the week's, not a day's.
+  const isDay = ({ type, weekdays, keys }) => type === 'day' && weekdays.length + keys.length > 0;
+  if (!content.some((statement) => isDay(statement) || prescribesWork(statement))) {
     const words = rest.filter((token) => isWord(token) && token.value !== 'deload');
     return [
       {
@@ -85,7 +88,17 @@ function readChunk(tokens, line) {
 export function readStatements(line) {
   if (line.text === '') return [{ type: 'unclear', line, text: '', warning: line.warning }];
   if (line.isColumnHeader) return [{ type: 'columns', line, text: line.text }];
-  const chunks = splitAtLabels(tokenize(line.text));
+  const tokens = tokenize(line.text);
+  if (tokens[0].value === 'note' && tokens[1]?.value === ':' && tokens.length > 2)
+    return [
+      {
+        type: 'note',
+        line,
+        text: line.text.replace(NOTE_LABEL_PATTERN, ''),
+        terms: readTerms(tokens),
+      },
+    ];
+  const chunks = splitAtLabels(tokens);
   return chunks.length === 1
     ? readChunk(chunks[0], line)
     : chunks.flatMap((tokens) => readChunk(tokens, line));

@@ -1,6 +1,7 @@
 // An instruction gives numbers for the exercises around it: "4 rounds", "rest 90s", "all 3x10".
 import {
   countContentWords,
+  hasScheme,
   isContentWord,
   isQuantity,
   isSeparator,
@@ -10,7 +11,6 @@ import {
 } from '../terms.js';
 import {
   ADVICE_WORDS,
-  FILLER_WORDS,
   GROUP_WORDS,
   NON_EXERCISE_WORDS,
   SHARED_SCOPE_WORDS,
@@ -74,16 +74,9 @@ export function isInstruction(terms) {
     return false;
   return (
     hasAnyOf(terms, 'repeat through') ||
+    (terms.at(-1).value === ':' && terms.some(isTimes) && !hasScheme(terms)) ||
     terms.filter(isQuantity).every((term) => isSetCount(term) || term.label)
   );
-}
-
-/** Returns how many terms after the opener at `index` give its count or its minutes. */
-function measureOpenerAmount(terms, index) {
-  const takesMinutes = isOneOf(terms[index], 'emom amrap') && !isMinutes(terms[index - 1]);
-  const next = terms[index + 1];
-  if (isTimes(next) || (takesMinutes && isOneOf(next, 'for in'))) return 2;
-  return takesMinutes && isQuantity(next) ? 1 : 0;
 }
 
 /**
@@ -93,13 +86,14 @@ function measureOpenerAmount(terms, index) {
 export function measureBlockPrefix(leadIn) {
   const colonIndex = leadIn.findLastIndex(({ value }) => value === ':');
   const openerIndex = leadIn.findLastIndex(opensBlock);
-  const endsSetCount =
-    colonIndex > 0 && (isSetCount(leadIn[colonIndex - 1]) || isTimes(leadIn[colonIndex - 1]));
+  const endsSetCount = leadIn
+    .slice(0, colonIndex + 1)
+    .some((term) => isSetCount(term) || isTimes(term));
   if (endsSetCount || (openerIndex >= 0 && colonIndex > openerIndex)) return colonIndex + 1;
   if (openerIndex < 0) return 0;
-  let length = openerIndex + 1 + measureOpenerAmount(leadIn, openerIndex);
-  const isGlue = (term) =>
-    isSeparator(term) || isOneOf(term, FILLER_WORDS) || term?.value === 'time';
-  while (isGlue(leadIn[length])) length += 1;
-  return Math.min(length, leadIn.length);
+  const takesAmount =
+    isOneOf(leadIn[openerIndex], 'emom amrap') && isQuantity(leadIn[openerIndex + 2]);
+  let length = openerIndex + (takesAmount ? 2 : 1);
+  while (isSeparator(leadIn[length]) || isOneOf(leadIn[length], 'of for time')) length += 1;
+  return length;
 }

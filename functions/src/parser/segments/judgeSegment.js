@@ -16,10 +16,12 @@ import {
 } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { isMentionedAsThing } from './bareNames.js';
+import { opensBlock, speaksOfSeveralExercises } from './instructions.js';
 
 const MAX_LEAD_IN_WORDS = 4;
 const MAX_SHORT_NAME_WORDS = 4;
 const MAX_NAME_WORDS = 8;
+const MAX_CUE_SECONDS = 5;
 const MAX_PLAIN_LINE_WORDS = 16;
 
 // These can introduce an exercise as well as advice: "also add curls 3x10".
@@ -55,14 +57,20 @@ function explainsEffort({ terms, name }) {
   const [{ label, start }] = values;
   const startsWithEffort = ['rest', 'rpe', 'rir'].includes(label) && start < name.terms[0].start;
   return (
-    values.every(({ value }) => value === 'failure') || (startsWithEffort && !hasScheme(terms))
+    values.every(
+      ({ value, unit, isCue, amount, factor }) =>
+        value === 'failure' ||
+        (isCue && unit === 'seconds' && amount.max * factor <= MAX_CUE_SECONDS),
+    ) ||
+    (startsWithEffort && !hasScheme(terms))
   );
 }
 
 function judgeUnknownName(segment, leadIn) {
   const { terms, name } = segment;
-  if (hasAnyOf(name.terms, NON_EXERCISE_WORDS)) return 'remark';
+  if (hasAnyOf(name.terms, NON_EXERCISE_WORDS) || terms.at(-1).value === '?') return 'remark';
   const isPlain = leadIn.length === 0 && countContentWords(name.terms) <= MAX_NAME_WORDS;
+  if (!isPlain && (speaksOfSeveralExercises(terms) || terms.some(opensBlock))) return 'remark';
   if (hasScheme(terms)) return isPlain ? 'exercise' : 'unsure';
   if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps')) return 'remark';
   const isBrief =

@@ -66,5 +66,15 @@ export function isNextExercise(clause, nextClause, segment) {
     );
   if (name.entry && name.terms[0] === terms[1] && isOneOf(terms[0], 'and then superset_with'))
     return true;
-  return isAlone && Boolean(name.entry) && endsInMovement(name) && !isOneOf(terms[0], '. / !');
+  const lastWord = name.terms.at(-1);
+  const isPlural =
+    lastWord.value.endsWith('s') &&
+    !isOneOf(lastWord, CUE_MOVEMENT_WORDS) &&
+    !segment.terms.some(isValue);
+  return (
+    isAlone &&
+    (name.entry !== null || isPlural) &&
+    endsInMovement(name) &&
+    !isOneOf(terms[0], segment.terms.some(isValue) ? '. / ! >' : '. / !')
+  );
 }

@@ -50,7 +50,7 @@ function createDay(tokens, label, rest, line) {
     fallback: null,
     /** The same tokens as values, since "10/8" below a name is reps rather than a date. */
     asValues:
-      tokens.length === 3 && tokens[1].value === '/' && label.isDated
+      tokens.length <= 5 && tokens[1]?.value === '/' && label.isDated && rest.length === 0
         ? { type: 'values', line, terms: readTerms(tokens) }
         : null,
   };

@@ -1,11 +1,11 @@
-import { WARNINGS } from '../warnings.js';
 import { rankHeading } from '../headers/headings.js';
 import { countContentWords, hasScheme, isContentWord, isValue, isVolume } from '../terms.js';
 import { PROSE_WORDS } from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';
 import { asksForExercise, isBareName, isVague, looksLikeExercise } from './bareNames.js';
 import { markEvidence } from './evidence.js';
-import { isInstruction, opensBlock } from './instructions.js';
+import { isInstruction, opensBlock, speaksOfSeveralExercises } from './instructions.js';
 import { judgeSegment } from './judgeSegment.js';
 
 const MAX_DESCRIBED_NAME_TERMS = 32;
@@ -26,7 +26,6 @@ export function createExercise({ terms, name, isPaired = false }, line, warnings
     mayBeValues: false,
     /** Set if its name, such as "Cardio", could also head a section. */
     headingRank: null,
-    followsValues: false,
     block: null,
     sharedRest: null,
     weeklyVariants: null,
@@ -60,7 +59,11 @@ function labelsSets({ terms, name }) {
 function isTitledInstruction({ terms, name }, headingRank) {
   const mayBeTitle = !name.entry || headingRank !== null || name.terms.at(-1).value === 'circuit';
   return (
-    mayBeTitle && (name.certainty === 'unknown' || terms.some(opensBlock)) && isInstruction(terms)
+    mayBeTitle &&
+    (name.certainty === 'unknown' ||
+      terms.some(opensBlock) ||
+      (headingRank !== null && speaksOfSeveralExercises(terms))) &&
+    isInstruction(terms)
   );
 }
 

@@ -1,7 +1,7 @@
-import { WARNINGS } from '../warnings.js';
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { countContentWords, isQuantity, isTimes, sliceText } from '../terms.js';
 import { METADATA_WORDS, NON_EXERCISE_WORDS } from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 import { isBareName, isVague } from './bareNames.js';
 import { MAX_INSTRUCTION_WORDS, opensBlock } from './instructions.js';
@@ -17,7 +17,7 @@ function isLabelledRemark(terms) {
   if (colonIndex < 1 || colonIndex > MAX_LABEL_TERMS || terms.slice(0, colonIndex).some(isQuantity))
     return false;
   return (
-    (colonIndex <= 2 && isOneOf(terms[colonIndex - 1], METADATA_WORDS)) ||
+    (colonIndex <= 2 ? isOneOf(terms[colonIndex - 1], METADATA_WORDS) : terms[0].value === 'why') ||
     rankHeading(terms) === HEADING_RANKS.notes
   );
 }

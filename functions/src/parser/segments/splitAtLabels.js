@@ -26,7 +26,7 @@ export function splitAtLabels(tokens) {
     const isSeparated = isOneOf(tokens[index - 1], '; . , ! | /');
     const startsContent = hasLabel && index === labelEndIndex + 1 && isSeparator(tokens[index - 1]);
     if (startsContent || !(isSeparated || hasLabel)) return false;
-    const labelIndex = isOneOf(tokens[index], 'on and then') ? index + 1 : index;
+    const labelIndex = isOneOf(tokens[index], 'on and then for') ? index + 1 : index;
     const label = isSeparated
       ? (readDayLabel(tokens, labelIndex) ?? readWeekLabel(tokens, labelIndex))
       : readUnseparatedLabel(tokens, index);

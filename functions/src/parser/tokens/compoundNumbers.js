@@ -51,6 +51,18 @@ export function readFraction(tokens, index) {
   return { type: 'number', value: String(wholeCount + numerator / denominator), length };
 }
 
+/** "2 more times" and "Sets 2-4:" both count three. */
+export function readImpliedCount(tokens, index) {
+  const [number, link, last] = [Number(tokens[index].value), tokens[index + 1], tokens[index + 2]];
+  if (link?.value === 'more' && isOneOf(last, 'time times round rounds'))
+    return { type: 'number', value: String(number + 1), length: 2 };
+  const isSpan =
+    index === 1 && link?.value === '-' && tokens[4]?.value === ':' && tokens[0].value === 'sets';
+  return isSpan && Number(last.value) > number
+    ? { type: 'number', value: String(last.value - number + 1), length: 3 }
+    : null;
+}
+
 function measureTempo(tokens, index) {
   let length = 1;
   const isPart = (token) =>

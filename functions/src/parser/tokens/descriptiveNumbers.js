@@ -1,6 +1,6 @@
 // Numbers that describe rather than prescribe. Each reader looks at the number at `index`, and
 // returns `{ type, value, length }` or null. `includesLabel` makes the word before it part of it.
-import { isNumber, isTimes, isWord } from '../terms.js';
+import { isNumber, isTimes } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { joinTight } from './lexer.js';
 import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
@@ -22,7 +22,8 @@ export function readNumericName(tokens, index) {
       value: 'numeric name',
       length,
     };
-  if (value === '21') return matchName(2, /^21s$/) || null;
+  if (value === '21') return matchName(2, /^21s$/) || matchName(3, /^21's$/) || null;
+  if (value === '8' && tokens[index - 1]?.value === 'figure') return matchName(2, /^8s$/) || null;
   if (value === '5' && index === 0) return matchName(5, /^5\/3\/1$/) || null;
   if (value !== '90' || tokens[index - 1]?.value === '/' || tokens[index + 3]?.value === '/')
     return null;
@@ -42,17 +43,20 @@ export function readFrequency(tokens, index) {
   return isFrequency ? { type: 'word', value: 'frequency', length } : null;
 }
 
-/** The "1" of "Set 1:", "Min 1 -" or "1: 12 wall balls" numbers a line. */
+/** The "1" of "Set 1:", "1st set", "Min 1 -" or "1: 12 wall balls" numbers a line. */
 export function readLineOrdinal(tokens, index) {
   const [label, next] = [tokens[index - 1], tokens[index + 1]];
-  const isBareOrdinal =
-    index === 0 &&
-    tokens[0].value.length === 1 &&
-    next?.value === ':' &&
-    isWord(tokens.at(-1)) &&
-    !UNITS.has(tokens.at(-1).value);
-  if (isBareOrdinal) return { type: 'ordinal', value: 'item', length: 1 };
-  if (!isOneOf(label, 'set sets round min minute exercise station circuit superset')) return null;
+  if (index === 0 && tokens[0].value.length === 1 && next?.value === ':')
+    return { type: 'ordinal', value: 'item', length: 1 };
+  if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
+    return { type: 'ordinal', value: tokens[2].value, length: 3 };
+  if (
+    !isOneOf(
+      label,
+      'set sets round min minute exercise move movement station pair circuit superset',
+    )
+  )
+    return null;
   if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
   const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);
   if (startsProduct || (label.value === 'sets' && next?.value !== ':')) return null;
@@ -62,8 +66,10 @@ export function readLineOrdinal(tokens, index) {
 
 function isDescribedBy(number, word, isHyphenated) {
   if (word.value === 'plate') return Number(number) <= MAX_PLATE_COUNT;
+  if (isOneOf(word, 'dumbbells dbs kettlebells kbs bells')) return number === '2';
   if (number === '1.5' && isOneOf(word, 'rep reps')) return true;
-  const mayCountLimbs = number === '1' || (number === '2' && isHyphenated);
+  const mayCountLimbs =
+    number === '1' || (number === '2' && (isHyphenated || word.value.startsWith('hand')));
   return (
     DESCRIPTIVE_UNITS.has(word.value) || (mayCountLimbs && /^(?:arm|leg|hand)/.test(word.value))
   );
@@ -77,7 +83,8 @@ export function readNumberBeforeWord(tokens, index) {
   const offset = isHyphenated ? 2 : rangeLength;
   const [{ value }, word] = [tokens[index], tokens[index + offset]];
   if (!word || isTimes(tokens[index - 1]) || !isDescribedBy(value, word, isHyphenated)) return null;
-  return { type: 'word', value: value + word.value, length: offset + 1 };
+  const type = isOneOf(word, 'bpm mph kph kmh rpm spm watts') ? 'setting' : 'word';
+  return { type, value: value + word.value, length: offset + 1 };
 }
 
 function isBenchAngle(tokens, index) {

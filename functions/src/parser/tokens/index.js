@@ -5,7 +5,7 @@ import { resolveNumberForms } from './numberForms.js';
 import { convertNumberWords } from './numberWords.js';
 import { mergePhrases } from './phrases.js';
 import { absorbNamePunctuation } from './punctuation.js';
-import { markLoadOptions, readQuantities } from './quantities.js';
+import { readQuantities } from './quantities.js';
 import { mergeSides } from './sides.js';
 
 const PASSES = [
@@ -16,7 +16,6 @@ const PASSES = [
   resolveNumberForms,
   absorbNamePunctuation,
   readQuantities,
-  markLoadOptions,
   applyLabels,
 ];
 

@@ -56,7 +56,8 @@ function findLabelledIndex(terms, index) {
   // "Hollow hold 30s" and "Active recovery 30 min" use the word as part of a name.
   if (!label || (isOneOf(word, 'hold recovery r') && isWord(terms[index - 1]))) return -1;
   const isGap = (term) =>
-    isOneOf(term, PREFIX_GAP) || (label === 'rest' && isOneOf(term, REST_SCOPE));
+    (isOneOf(term, PREFIX_GAP) && !(label === 'sets' && term.value === 'of')) ||
+    (label === 'rest' && isOneOf(term, REST_SCOPE));
   let targetIndex = index + 1;
   while (targetIndex - index <= MAX_GAP_TERMS && isGap(terms[targetIndex])) targetIndex += 1;
   const quantity = terms[targetIndex];

@@ -1,6 +1,6 @@
 import { createTerm, isNumber } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
-import { readCommaNumber, readFraction, readTempo } from './compoundNumbers.js';
+import { readCommaNumber, readFraction, readImpliedCount, readTempo } from './compoundNumbers.js';
 import {
   readFrequency,
   readLineOrdinal,
@@ -10,6 +10,7 @@ import {
 } from './descriptiveNumbers.js';
 
 const READERS = [
+  readImpliedCount,
   readLineOrdinal,
   readCommaNumber,
   readNumericName,

@@ -24,14 +24,12 @@ const isLargeUnit = (token) => UNITS.get(token?.value)?.factor > 1;
 function readSpelledNumber(tokens, startIndex) {
   let total = NUMBER_WORDS.get(tokens[startIndex].value);
   let lastIndex = startIndex;
-  for (;;) {
-    const step = total % 100 === 0 && tokens[lastIndex + 1]?.value === 'and' ? 2 : 1;
-    const next = NUMBER_WORDS.get(tokens[lastIndex + step]?.value);
+  for (; ; lastIndex += 1) {
+    const next = NUMBER_WORDS.get(tokens[lastIndex + 1]?.value);
     if (next === 100 && total < 10) total *= 100;
-    else if (total % 100 === 0 && next < 100) total += next;
-    else if (total >= 20 && total % 10 === 0 && next < 10) total += next;
+    else if (next < (total % 100 === 0 ? 100 : 10) && total >= 20 && total % 10 === 0)
+      total += next;
     else return { amount: total, lastIndex };
-    lastIndex += step;
   }
 }
 
@@ -42,8 +40,8 @@ function isCounting(tokens, index) {
   if (value === 'one')
     return (
       (UNITS.has(next?.value) && next.value !== 'foot') ||
-      isOneOf(next, 'hundred x by') ||
-      isTimes(previous)
+      isOneOf(next, 'hundred x by more') ||
+      (isTimes(previous) && !isWord(next))
     );
   return value !== 'two' || !/^(?:hand|arm|leg|db|dumbbell|kb|kettlebell)/.test(next?.value);
 }
@@ -75,7 +73,8 @@ export function convertNumberWords(tokens) {
       const amount = String(PLURAL_NUMBER_WORDS.get(token.value));
       converted.push(createTerm('number', amount, token), createTerm('word', "'s", token));
     } else if (token.value === 'twice') {
-      converted.push(createTerm('number', '2', token), createTerm('word', 'times', token));
+      const count = tokens[index + 1]?.value === 'more' ? '3' : '2';
+      converted.push(createTerm('number', count, token), createTerm('word', 'times', token));
     } else {
       converted.push(token);
     }

@@ -8,6 +8,8 @@ const split = (phrases) => phrases.split(/,\s+/);
 
 const WORK_UP_PHRASES = combine(['work', 'worked', 'working', 'build', 'building', 'ramp'], 'up');
 
+const COUNTING_PHRASES = combine(["that's", 'is', 'as', 'completes'], '1 one');
+
 /** Rows of [term type, term value, spellings]. A spelling is its tokens, separated by spaces. */
 export const PHRASE_BOOK = [
   ['marker', 'perSide', combine(['each', 'ea', 'ea .', 'per', '/', '/ each', 'both', 'a'], SIDES)],
@@ -54,7 +56,7 @@ export const PHRASE_BOOK = [
   ['word', 'finish', combine(['finish', 'finished', 'finishing', 'start', 'started'], 'off')],
   ['word', 'with', split('w /')],
   ['word', 'without', split('w / o')],
-  ['word', 'and', split('&')],
+  ['word', 'and', split('&, n')],
   ['word', 'between', split('in between, b / t, btw, btwn')],
   ['word', 'warm up', split('warm up, warm ups, warmup, warmups, wu, w / u')],
   ['word', 'cool down', split('cool down, cooldown, warm down, c / d')],
@@ -67,17 +69,20 @@ export const PHRASE_BOOK = [
   ['word', 'reps', split('total reps')],
   ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
   ['word', 'rest pause', split('rest pause, rest / pause')],
+  ['word', 'to', split('2 bar, 2 elbow, 2 elbows')],
   ['word', 'dead stop', split('dead stop')],
   ['word', 'assisted', split('weight assisted')],
   ['word', 'in and out', split('in and out, in and outs, in & out, in & outs')],
   ['word', 'touch and go', split('touch and go, touch n go, touch & go')],
   ['word', 'rm', split('rep max, reps max')],
-  ['word', 'training max', split('training max, working max, tm, true max')],
-  [
-    'word',
-    "that's",
-    combine(["that's 1", "that's one", 'is 1', 'is one', 'as 1', 'as one'], 'rep set round'),
-  ],
+  ['word', 'training max', split('training max, working max, tm, true max, max is, rm is')],
+  ['word', 'inch', split('in box, in step')],
+  ['word', "that's", combine(COUNTING_PHRASES, 'rep set')],
+  ['word', 'round', combine(COUNTING_PHRASES, 'round')],
+  ['word', 'previous', combine(['last'], 'week wk time session workout')],
+  ['word', 'everything', split('for the rest, on the rest, for the others')],
+  ['word', 'tonnage', split('total volume, total weight, total load')],
+  ['ordinal', 'min', [...combine(['odd', 'even', 'odds', 'evens'], ': - min mins minute minutes')]],
   ['word', 'hang', split('max hang, max hangs')],
   ['word', 'max effort', split('max effort')],
   ['word', 'kph', split('km / h, min / km, min / mi, min / mile, / km, / mi, / mile')],

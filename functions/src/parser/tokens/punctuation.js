@@ -1,17 +1,28 @@
 import { createTerm, isNumber, isWord } from '../terms.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+import { UNITS } from './units.js';
 
 const MAX_BRACKETED_WORDS = 3;
 const MAX_LEADING_AMOUNT_TOKENS = 4;
+const SHORT_WORD_PATTERN = /^[a-z]{0,3}[a-rt-z]$/;
 const ABBREVIATIONS = createWordSet(`
   alt std lat ext inc incl dec decl ham tri bi db bb kb med rev ab st wt conv rom bulg mil
   sec secs min mins lb lbs ft ea w
 `);
 
-/** The dot of "Alt. DB curls" or "2 min. rest" ends no sentence. */
+/** The dot of "Alt. DB curls", "C.G. bench" or "2 min. rest" ends no sentence. */
 function isAbbreviationDot(token, index, tokens) {
-  if (token.value !== '.' || token.isSpaced || !isOneOf(tokens[index - 1], ABBREVIATIONS))
-    return false;
+  const word = tokens[index - 1];
+  if (token.value !== '.' || token.isSpaced || !isWord(word)) return false;
+  if (!ABBREVIATIONS.has(word.value)) {
+    const startsName = word === tokens.find(isWord) || tokens[index - 2]?.value === '.';
+    return (
+      startsName &&
+      SHORT_WORD_PATTERN.test(word.value) &&
+      !UNITS.has(word.value) &&
+      isWord(tokens[index + 1])
+    );
+  }
   const endsUnit = isNumber(tokens[index - 2]) && index > MAX_LEADING_AMOUNT_TOKENS;
   return !endsUnit || isOneOf(tokens[index + 1], 'rest hold x perSide each of on off');
 }
@@ -34,7 +45,11 @@ function readConjunction(tokens, index, followsNumber) {
   if (isOneOf(tokens[index - 1], 'sets reps') && isOneOf(tokens[index + 1], 'sets reps'))
     return 'and';
   if (value === '/' && !hasAnyOf(tokens, 'superset'))
-    return followsNumber && isSpaced ? null : 'or';
+    return followsNumber &&
+      isSpaced &&
+      (isWord(tokens[0]) || tokens.findLastIndex(isNumber) > index)
+      ? null
+      : 'or';
   return followsNumber ? null : 'plus';
 }
 

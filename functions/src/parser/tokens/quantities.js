@@ -4,7 +4,6 @@ import { isNumeric, readMeasure } from './measures.js';
 import { readRangeEnd } from './ranges.js';
 import { UNITS } from './units.js';
 
-const MAX_REPS_OPTION = 30;
 const FAILURE_AMOUNT = { min: null, max: null, toFailure: true };
 const REPS_BY_NOUN = new Map(
   Object.entries({ single: 1, singles: 1, double: 2, doubles: 2, triple: 3, triples: 3 }),
@@ -47,7 +46,7 @@ function isFailureWord(tokens, index) {
   const followsSets =
     isTimes(previous) || (previous?.value === 'of' && isOneOf(tokens[index - 2], 'set sets'));
   if (followsSets || value !== 'max') return followsSets;
-  return !isOneOf(previous, 'of your my %') && !isNumeric(next) && next?.value !== ':';
+  return !isOneOf(previous, 'of your my %') && !isNumeric(next) && !isOneOf(next, ': is was of');
 }
 
 /** Reads "failure", "3 singles" and "for a double", but not "10 single leg squats". */
@@ -59,16 +58,6 @@ function readRepsWord(tokens, index) {
   const reps = REPS_BY_NOUN.get(token.value);
   if (!reps || index === 0 || (isWord(next) && !isOneOf(next, 'at with for of'))) return null;
   return { min: reps, max: reps, toFailure: false };
-}
-
-/** Gives the unit `load` to "(95/65)" at the end of a line: a heavier and a lighter option. */
-export function markLoadOptions(terms) {
-  if (terms.at(-3)?.value !== '/' || terms.at(-5)?.type !== 'open') return terms;
-  const options = [terms.at(-4), terms.at(-2)];
-  const [heavier, lighter] = options.map(({ unit, amount }) => (unit ? null : amount?.min));
-  if (lighter && heavier > Math.max(lighter, MAX_REPS_OPTION))
-    for (const option of options) option.unit = 'load';
-  return terms;
 }
 
 /** Merges each number with its range and unit into a quantity. Words for reps become one too. */

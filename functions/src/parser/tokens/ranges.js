@@ -8,7 +8,7 @@ const MAX_SPACED_RATIO = 2.5;
 const MAX_TIME_RATIO = 3;
 const MAX_REPS_RATIO = 5;
 
-const MAX_RANGED_SETS = 6;
+const MAX_USUAL_REPS = 20;
 
 /** Tells whether the dash between `low` and `high` is one of several, as in "10-8-6". */
 function isWithinDashList(tokens, index, low, high) {
@@ -30,13 +30,14 @@ function isDashRange(tokens, index, low, high, ratio) {
   const { isSpaced } = tokens[low.lastIndex + 1];
   const next = tokens[high.lastIndex + 1];
   const startsAsReps = !low.unitInfo.unit && isOneOf(tokens[index - 1], 'x of');
-  const isSetRange = !low.unitInfo.unit && high.number <= MAX_RANGED_SETS;
+  const isCountRange = !low.unitInfo.unit && high.number <= MAX_USUAL_REPS;
   if (!startsAsReps)
-    return !isSpaced || (ratio <= MAX_SPACED_RATIO && (isSetRange || !isTimes(next)));
+    return !isSpaced || (ratio <= MAX_SPACED_RATIO && (isCountRange || !isTimes(next)));
   if (isIntensity(high.unitInfo)) return false;
   if (high.unitInfo.unit === 'seconds')
     return ratio <= MAX_TIME_RATIO && !(isSpaced && next?.value === 'rest');
-  return ratio <= (isSpaced ? MAX_SPACED_RATIO : MAX_REPS_RATIO);
+  if (!isSpaced) return ratio <= MAX_REPS_RATIO;
+  return high.number > MAX_USUAL_REPS ? ratio < 2 : ratio <= MAX_SPACED_RATIO;
 }
 
 /** Returns the measure that ends the range which `low` starts at `index`, or null. */

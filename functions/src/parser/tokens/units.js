@@ -35,7 +35,7 @@ export const UNITS = new Map(
 export const DESCRIPTIVE_UNITS = createWordSet(`
   ° degree degrees deg way point board ct count inch inches cm mm position pos
   day days week weeks wk wks month months year years session sessions workouts exercises movements
-  g grams oz l ml litres liters kcal bpm mph kph kmh rpm spm watts am pm st nd rd th
+  g grams oz ml litres liters kcal bpm mph kph kmh rpm spm watts am pm st nd rd th
   plate plates chains bands more extra less fewer
 `);
 

@@ -1,19 +1,22 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
-import { splitBefore } from '../../reading/arrays.js';
-import { WARNINGS } from '../warnings.js';
+import { groupBy, splitBefore } from '../../reading/arrays.js';
+import { givesSessionLength } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import {
-  findNextIndex,
+  addWarning,
   hasOwnSets,
   hasVolume,
   isExercise,
   isNameOnly,
   isSibling,
+  listNeighbours,
   toNote,
 } from '../statements.js';
-import { isContentWord, sliceText } from '../terms.js';
+import { isContentWord, isValue, sliceText, takeUntil } from '../terms.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
+import { hasAnyOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_WORDS = 2;
 const MAX_TITLE_LINES = 2;
@@ -23,16 +26,24 @@ const INTRODUCING_WORDS = new Set([...PROSE_WORDS, ...SET_LABEL_WORDS, ...BODY_P
 
 const isTopicWord = (term) => isContentWord(term) && !INTRODUCING_WORDS.has(term.value);
 
-const listNeighbours = (statements, index) =>
-  [-1, 1].map((step) => statements[findNextIndex(statements, index, step)]);
-
 /** Tells whether the first exercise in a line's `statements` stands inside a sentence. */
 function isSentence(statements) {
-  const exercise = statements.find(isExercise);
+  const exercises = statements.filter(isExercise);
+  const [exercise] = exercises;
   const [{ line, terms }] = exercise.parts;
   const [{ start }] = exercise.name.terms;
-  if (start === 0) return false;
-  if (terms[0].value === 'i' && line.followsBlank && !hasOwnSets(exercise)) return true;
+  if (start === 0 || exercises.filter(hasOwnSets).length > 1) return false;
+  const isAboutWriter =
+    terms[0].value === 'my' || (terms[0].value === 'i' && !hasOwnSets(exercise));
+  if (
+    line.followsBlank &&
+    (isAboutWriter ||
+      hasAnyOf(
+        takeUntil(terms, ({ type }) => type === 'open'),
+        'is was',
+      ))
+  )
+    return true;
   const noteTerms = statements.flatMap((other) => (other.type === 'note' && other.terms) || []);
   // Without sets, the words of conversation count against it too.
   const isCounted = hasOwnSets(exercise) ? isTopicWord : isContentWord;
@@ -58,19 +69,37 @@ function isLoneUnknownName(statements, index) {
   return !isExercise(previous) && !(isExercise(next) && isSibling(next.line, line));
 }
 
-/** "Advanced: 4x12" shares no word with any exercise, nor its punctuation with its neighbours. */
-function hasImplausibleName(statements, index) {
-  const exercise = statements[index];
-  const { name, line, headingRank } = exercise;
-  if (name.certainty !== 'unknown' || headingRank !== null) return false;
-  if (hasExerciseWord(sliceText(line.text, name.terms))) return false;
-  const isWrittenAlike = (other) =>
-    isExercise(other) &&
-    other.line.listStyle === line.listStyle &&
-    other.line.text.includes(':') === line.text.includes(':') &&
-    hasOwnSets(other) === hasOwnSets(exercise);
-  const [previous, next] = listNeighbours(statements, index);
-  return previous?.type !== 'day' && ![previous, next].some(isWrittenAlike);
+/** Exercises of equal layout are written alike, so each is evidence that the other is one. */
+function getLayout(exercise) {
+  const { line, name, parts } = exercise;
+  const startsWithValue = parts[0].terms.find(isValue)?.start < name.terms[0].start;
+  const isLabelled = line.text[name.terms.at(-1).end] === ':';
+  return [
+    line.listStyle,
+    line.headingStyle,
+    parts.length > 1,
+    startsWithValue,
+    isLabelled,
+    hasOwnSets(exercise),
+  ].join();
+}
+
+/** Returns the exercises, such as "Advanced: 4x12", that neither their name nor their layout supports. */
+function findUnsupportedNames(exercises) {
+  const isNamed = ({ name }) => name.certainty !== 'unknown';
+  const areNamesKnown = exercises.filter(isNamed).length > exercises.length / 2;
+  const isPlausible = (exercise) =>
+    (hasOwnSets(exercise) || exercise.parts[0].terms.some(({ unit }) => unit)) &&
+    hasExerciseWord(sliceText(exercise.line.text, exercise.name.terms));
+  const isTimedPart = ({ headingRank, parts }) =>
+    headingRank !== null && givesSessionLength(parts[0].terms);
+  return [...groupBy(exercises, getLayout).values()]
+    .filter(
+      (alike) =>
+        !alike.some(isNamed) && (areNamesKnown || (alike.length === 1 && exercises.length > 2)),
+    )
+    .flat()
+    .filter((exercise) => !isPlausible(exercise) && !isTimedPart(exercise));
 }
 
 /** In "lifters often favour dips 4x6", a sentence has become part of the name. */
@@ -94,9 +123,11 @@ function isIntroduction(statements, index, start, isInProse) {
   const { line, parts, block, weeklyVariants } = exercise;
   if (parts.length > 1 || block || weeklyVariants) return false;
   const isStyledApart = line.headingStyle !== null && line.headingStyle !== start.line.headingStyle;
+  const isAboutEveryDay = /\b(?:every|each) (?:day|workout|session)|\bweek\b/i.test(line.text);
   const isSetApart = isStyledApart || !isExercise(start);
   return (
-    (isSetApart && (isInProse || !hasVolume(exercise))) || isLoneUnknownName(statements, index)
+    (isSetApart && (isInProse || !hasVolume(exercise) || isAboutEveryDay)) ||
+    isLoneUnknownName(statements, index)
   );
 }
 
@@ -110,16 +141,14 @@ function toIntroduction(exercise, index) {
 export function auditExercises(statements) {
   const inProse = new Set(findExercisesInProse(statements));
   const startIndex = statements.findIndex((other) => startsProgram(other, inProse.has(other)));
-  const exercises = statements.filter(isExercise);
-  const areNamesKnown = exercises.filter(({ name }) => name.entry).length > exercises.length / 2;
+  addWarning(findUnsupportedNames(statements.filter(isExercise)), WARNINGS.unknownName);
   return statements.map((statement, index) => {
     if (!isExercise(statement)) return statement;
     const isInProse = inProse.has(statement);
     if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
       return toIntroduction(statement, index);
     if (isInProse || startsNameWithProse(statement)) statement.warnings.push(WARNINGS.maybeComment);
-    else if (areNamesKnown && hasImplausibleName(statements, index))
-      statement.warnings.push(WARNINGS.unknownName);
+
     return statement;
   });
 }

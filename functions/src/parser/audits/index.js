@@ -1,0 +1,10 @@
+import { auditExercises } from './exercises.js';
+import { auditNotes } from './notes.js';
+import { auditSingleSets } from './singleSets.js';
+
+const AUDITS = [auditExercises, auditNotes, auditSingleSets];
+
+/** Stage 5: gives a warning to each statement whose reading the text around it puts in question. */
+export function auditStatements(statements) {
+  return AUDITS.reduce((current, applyAudit) => applyAudit(current), statements);
+}

@@ -1,0 +1,172 @@
+import { hasExerciseWord } from '@chalkpost/domain/exercises';
+import { givesSessionLength } from '../context/valueFacts.js';
+import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
+import { recognizeExercise } from '../segments/recognition.js';
+import {
+  findNextIndex,
+  hasOwnSets,
+  isExercise,
+  isNestedUnder,
+  isSibling,
+  listTermsOutsideAdvice,
+} from '../statements.js';
+import {
+  countContentWords,
+  hasScheme,
+  isContentWord,
+  isIntensity,
+  isSetCount,
+  isValue,
+  isVolume,
+  isWeight,
+  isWord,
+  sliceText,
+  takeUntil,
+} from '../terms.js';
+import {
+  ADVICE_WORDS,
+  METADATA_WORDS,
+  MOVEMENT_WORDS,
+  NON_EXERCISE_WORDS,
+  PROSE_WORDS,
+} from '../vocabulary.js';
+import { WARNINGS } from '../warnings.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
+
+const NEARBY_TERM_COUNT = 5;
+const MAX_AUDITED_TERMS = 60;
+const MAX_LIST_ITEM_WORDS = 6;
+const MAX_NAME_WORDS = 3;
+const MAX_CUE_AMOUNT = 4;
+
+const isPlainVolume = (term) => isVolume(term) && !term.isCue;
+
+function isCounted({ offset, matchedText }, terms) {
+  const start = terms[0].start + offset;
+  const before = terms.filter((term) => term.end <= start).slice(-NEARBY_TERM_COUNT);
+  const after = terms.filter((term) => term.start >= start + matchedText.length);
+  if (before.length === 0) return after.some((term) => isPlainVolume(term) || isWeight(term));
+  return [...before, ...after.slice(0, NEARBY_TERM_COUNT)].some(isPlainVolume);
+}
+
+/** "Calves: any machine" names work, while "chest up" is a cue. */
+function startsWithBodyPart([first, second]) {
+  return isOneOf(first, BODY_PART_WORDS) && (!second || isOneOf(second, ': - till til until work'));
+}
+
+/** "Bonus: curls, face pulls" and "Chest stretches" are items of a list, not sentences. */
+function listsExercises(terms, mentions) {
+  const item = takeUntil(terms, ({ type }) => type === 'open');
+  if (hasAnyOf(item, PROSE_WORDS) || isOneOf(item.at(-1), '. ! ? :')) return false;
+  const isShort = countContentWords(item) <= MAX_LIST_ITEM_WORDS * Math.max(mentions.length / 2, 1);
+  const lastWord = item.findLast(isWord);
+  const endsInMovements = isOneOf(lastWord, MOVEMENT_WORDS) && lastWord.value.endsWith('s');
+  return isShort && (mentions.length > 1 || endsInMovements);
+}
+
+/** Tells whether a note puts a number beside a known exercise, other than in an introduction. */
+function countsExercise(terms, mentions, followsExercise) {
+  const isBackground = !followsExercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
+  return !isBackground && mentions.some((mention) => isCounted(mention, terms));
+}
+
+/** A few words and a number of reps or seconds have the form of an exercise, whatever the words. */
+function isCountedPhrase(terms, isInList) {
+  if (countContentWords(terms) > MAX_LIST_ITEM_WORDS || terms.some(({ label }) => label === 'rest'))
+    return false;
+  if (hasAnyOf(terms, PROSE_WORDS) || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  const isCount = (term) =>
+    isSetCount(term) || (isPlainVolume(term) && term.amount.max * term.factor > MAX_CUE_AMOUNT);
+  return terms.some(isCount) && (isInList || !givesSessionLength(terms));
+}
+
+/** "Lying leg lifts" has only words that names have, while "chest up" is a cue. */
+function isNameLike({ fallback, terms }, exercise) {
+  if (!fallback || terms.length > MAX_NAME_WORDS || !exercise.parts[0].terms.some(isVolume))
+    return false;
+  const isNameWord = (term) =>
+    isContentWord(term) && hasExerciseWord(term.value) && !isOneOf(term, 'up down in out');
+  return terms.every(isNameWord) || (terms.length === 1 && hasOwnSets(exercise));
+}
+
+/** Returns the warning about a note or a heading, or null. `exercise` is the last of the same day. */
+function auditWords(note, exercise, next) {
+  const { type, line, isGeneral } = note;
+  const allTerms = listTermsOutsideAdvice(note);
+  // Only the first words of a paragraph can be an item of the program.
+  const terms =
+    allTerms.length > MAX_AUDITED_TERMS ? allTerms.slice(0, NEARBY_TERM_COUNT) : allTerms;
+  if (isOneOf(terms[0], METADATA_WORDS)) return null;
+  const { mentions } = recognizeExercise(sliceText(line.text, terms));
+  if (countsExercise(terms, mentions, exercise !== null)) return WARNINGS.maybeComment;
+  if (type === 'heading' || (isGeneral && !isValue(terms[0]))) return null;
+  const isInList = exercise !== null && isSibling(line, exercise.line);
+  const isListItem = line.isTableRow || (isInList && line.listStyle !== '');
+  const hasExerciseForm = isCountedPhrase(terms, isInList) || hasScheme(terms.slice(0, 3));
+  if (
+    (isListItem && terms.some(isPlainVolume)) ||
+    (hasExerciseForm && (exercise || isExercise(next))) ||
+    (isInList && isNameLike(note, exercise))
+  )
+    return WARNINGS.unknownName;
+  if (!exercise || line === exercise.line || isNestedUnder(line, exercise.line)) return null;
+  const namesOtherExercise =
+    isInList &&
+    !hasAnyOf(terms, PROSE_WORDS) &&
+    mentions.some(
+      ({ id, matchedText }) => id !== exercise.name.entry?.id && /[^s]s$/i.test(matchedText),
+    );
+  return namesOtherExercise || startsWithBodyPart(terms) || listsExercises(terms, mentions)
+    ? WARNINGS.vague
+    : null;
+}
+
+/** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
+function auditHeading(statements, index, exercise) {
+  const { line, rank, terms } = statements[index];
+  if (!exercise || !isSibling(line, exercise.line)) return null;
+  const next = statements[findNextIndex(statements, index)];
+  const headsNothing =
+    !isExercise(next) &&
+    next?.type !== 'columns' &&
+    (next?.type !== 'heading' || rank === HEADING_RANKS.section);
+  const isListItem =
+    rank < HEADING_RANKS.workout &&
+    line.listStyle !== '' &&
+    isExercise(next) &&
+    isSibling(next.line, line);
+  const givesAdvice = startsWithBodyPart(terms) && hasAnyOf(terms, ADVICE_WORDS);
+  return headsNothing || (isListItem && next.line !== line) || givesAdvice ? WARNINGS.vague : null;
+}
+
+/** A note below an exercise may hold further sets of it, or the load that it lacks. */
+function holdsNumbersOf(exercise, note) {
+  const terms = listTermsOutsideAdvice(note);
+  if (note.line.followsBlank || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  const lacksLoad = !exercise.parts.some((part) => part.terms.some(isIntensity));
+  return (
+    hasScheme(terms) ||
+    (terms[0]?.value === 'set' && terms[0].type === 'ordinal') ||
+    (lacksLoad && terms.some((term) => isValue(term) && isWeight(term)))
+  );
+}
+
+/** Gives a `warning` to each note or heading that may prescribe work after all. */
+export function auditNotes(statements) {
+  let isUnderRestDay = false;
+  let exercise = null;
+  return statements.map((statement, index) => {
+    const { type, isRest = false } = statement;
+    if (type !== 'note') isUnderRestDay = type === 'restDay' || isRest;
+    if (type === 'exercise' || type === 'day') exercise = type === 'day' ? null : statement;
+    const isBelowExercise =
+      (type === 'note' || type === 'unclear') && statements[index - 1] === exercise;
+    if (isBelowExercise && holdsNumbersOf(exercise, statement))
+      exercise.warnings.push(WARNINGS.nearbyNumbers);
+    if ((type !== 'note' && type !== 'heading') || isUnderRestDay) return statement;
+    const warning =
+      auditWords(statement, exercise, statements[index + 1]) ??
+      (type === 'heading' && auditHeading(statements, index, exercise));
+    return warning ? { ...statement, warning } : statement;
+  });
+}
