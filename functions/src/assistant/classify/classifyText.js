@@ -1,6 +1,7 @@
-import { analyzeText, mentionsClass, selectIntent } from './analyzeText.js';
 import { findUrgentIntent } from './findUrgentIntent.js';
 import { listTopics } from './listTopics.js';
+import { predictTopic, selectIntent } from './predictTopic.js';
+import { mentionsClass } from './tagText.js';
 
 const SENTENCE_BOUNDARY = /(?<=[.!?])\s|\n/;
 const CLAUSE_BOUNDARY =
@@ -25,13 +26,13 @@ function selectTopicText(clauses, topic, allTopics) {
   return selectedClauses.map(({ text }) => text).join(' ');
 }
 
-function hasUnexplainedSymptom(analysis, leadingTopic) {
+function hasUnexplainedSymptom(prediction, leadingTopic) {
   if (CAUTIOUS_TOPICS.includes(leadingTopic)) return false;
-  if (mentionsClass(analysis, ['feelingWrong'])) return true;
+  if (mentionsClass(prediction, ['feelingWrong'])) return true;
   return (
-    analysis.urgency >= MIN_SUSPICIOUS_URGENCY &&
-    mentionsClass(analysis, ['bodyPart']) &&
-    !mentionsClass(analysis, ['asksAdvice', 'request'])
+    prediction.urgency >= MIN_SUSPICIOUS_URGENCY &&
+    mentionsClass(prediction, ['bodyPart']) &&
+    !mentionsClass(prediction, ['asksAdvice', 'request'])
   );
 }
 
@@ -44,19 +45,19 @@ function hasUnexplainedSymptom(analysis, leadingTopic) {
  * client feels wrong, or if the text is about the body and falls just short of urgent.
  */
 export function classifyText(text) {
-  const analysis = analyzeText(text);
-  const clauses = text.split(CLAUSE_BOUNDARY).map(analyzeText);
-  const sentences = text.split(SENTENCE_BOUNDARY).map(analyzeText);
-  const urgentIntent = findUrgentIntent(analysis, { sentences, clauses });
+  const prediction = predictTopic(text);
+  const clauses = text.split(CLAUSE_BOUNDARY).map(predictTopic);
+  const sentences = text.split(SENTENCE_BOUNDARY).map(predictTopic);
+  const urgentIntent = findUrgentIntent(prediction, { sentences, clauses });
   if (urgentIntent) return [{ topic: 'urgent', intent: urgentIntent, text }];
 
-  const topics = listTopics(analysis, [...sentences, ...clauses]);
-  if (hasUnexplainedSymptom(analysis, topics[0])) {
+  const topics = listTopics(prediction, [...sentences, ...clauses]);
+  if (hasUnexplainedSymptom(prediction, topics[0])) {
     return [{ topic: topics[0] ?? 'other', intent: 'symptomCheck', text }];
   }
   if (topics.length === 0) return [{ topic: 'other', intent: 'general', text }];
   return topics.map((topic) => {
     const topicText = selectTopicText(clauses, topic, topics);
-    return { topic, intent: selectIntent(analyzeText(topicText), topic), text: topicText };
+    return { topic, intent: selectIntent(predictTopic(topicText), topic), text: topicText };
   });
 }

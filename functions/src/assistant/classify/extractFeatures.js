@@ -2,7 +2,7 @@ const WEIGHTS = { bias: 6, stem: 1, stemPair: 0.7, wordClass: 1.5 };
 const STOP_WORDS = new Set(['.', ',', 'a', 'an', 'the', 'and']);
 
 /**
- * Returns a Map from each feature of a parsed text to its weight: word stems, pairs of adjacent
+ * Returns a Map from each feature of a tagged text to its weight: word stems, pairs of adjacent
  * stems, and word classes. A word class carries what one example teaches to all its synonyms.
  */
 export function extractFeatures({ stems, tags }) {

@@ -1,5 +1,6 @@
-import { mentionsClass, selectIntent } from './analyzeText.js';
 import { matchUrgentRules } from './matchUrgentRules.js';
+import { selectIntent } from './predictTopic.js';
+import { mentionsClass } from './tagText.js';
 
 /**
  * The probability from which a text, or one clause of it, is urgent, by what it mentions. Anything
@@ -16,15 +17,15 @@ const DEFAULT_THRESHOLDS = { text: 0.65, clause: Infinity };
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_CLAUSE_WORD_COUNT = 4;
 
-function getThresholds(analysis) {
+function getThresholds(prediction) {
   return (
-    URGENCY_THRESHOLDS.find(({ classNames }) => mentionsClass(analysis, classNames)) ??
+    URGENCY_THRESHOLDS.find(({ classNames }) => mentionsClass(prediction, classNames)) ??
     DEFAULT_THRESHOLDS
   );
 }
 
-function isUrgentText(analysis) {
-  return analysis.urgency >= getThresholds(analysis).text;
+function isUrgentText(prediction) {
+  return prediction.urgency >= getThresholds(prediction).text;
 }
 
 function isUrgentClause(clause) {
@@ -37,11 +38,11 @@ function isUrgentClause(clause) {
  * Returns the kind of urgent sign in a text, or null. Either the rules or the classifier can raise
  * the alarm. Its `sentences` and `clauses` are judged too, so that other news cannot dilute a sign.
  */
-export function findUrgentIntent(analysis, { sentences, clauses }) {
-  const ruleIntent = matchUrgentRules(analysis);
+export function findUrgentIntent(prediction, { sentences, clauses }) {
+  const ruleIntent = matchUrgentRules(prediction);
   if (ruleIntent) return ruleIntent;
   const fullSentences = sentences.filter(({ words }) => words.length >= MIN_SENTENCE_WORD_COUNT);
   const urgentPart =
-    [...fullSentences, analysis].find(isUrgentText) ?? clauses.find(isUrgentClause);
+    [...fullSentences, prediction].find(isUrgentText) ?? clauses.find(isUrgentClause);
   return urgentPart ? selectIntent(urgentPart, 'urgent') : null;
 }

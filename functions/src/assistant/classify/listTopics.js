@@ -1,4 +1,4 @@
-import { mentionsClass } from './analyzeText.js';
+import { mentionsClass } from './tagText.js';
 
 /** Below this probability the topic is unknown. */
 const MIN_TOPIC_PROBABILITY = 0.15;
@@ -41,11 +41,12 @@ function hasOwnTopic(clause) {
 }
 
 /** Returns the topics of a text and of its `clauses`, the leading one first. It may be empty. */
-export function listTopics(analysis, clauses) {
+export function listTopics(prediction, clauses) {
   const sources = clauses.filter(hasOwnTopic);
   // Words from two clauses can add up to a third topic that neither clause is about.
-  const isSupported = sources.length === 0 || clauses.some(({ topic }) => topic === analysis.topic);
-  if (isSupported && analysis.probability >= MIN_TOPIC_PROBABILITY) sources.unshift(analysis);
+  const isSupported =
+    sources.length === 0 || clauses.some(({ topic }) => topic === prediction.topic);
+  if (isSupported && prediction.probability >= MIN_TOPIC_PROBABILITY) sources.unshift(prediction);
 
   const likeliestDiscomfort = sources.find(({ topic }) => DISCOMFORT_TOPICS.includes(topic));
   const topics = sources

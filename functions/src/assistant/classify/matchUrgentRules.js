@@ -52,7 +52,7 @@ function matchesRule(rule, text) {
   return selectTags(text.tags, rule.subject).some((tag) => meetsConditions(tag, rule, text));
 }
 
-/** Returns the intent of the first urgent rule that a parsed text matches, or null. */
+/** Returns the intent of the first urgent rule that a tagged text matches, or null. */
 export function matchUrgentRules({ words, tags }) {
   const plainTags = tags
     .filter(({ qualifier }) => qualifier === null)

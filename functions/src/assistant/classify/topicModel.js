@@ -1,11 +1,11 @@
 import { EXAMPLES_BY_TOPIC } from '../examples/index.js';
 import { extractFeatures } from './extractFeatures.js';
-import { parseText } from './parseText.js';
+import { tagText } from './tagText.js';
 import { trainClassifier } from './trainClassifier.js';
 
 const EXAMPLES = Object.entries(EXAMPLES_BY_TOPIC).flatMap(([topic, messagesByIntent]) =>
   Object.entries(messagesByIntent).flatMap(([intent, messages]) =>
-    messages.map((message) => ({ topic, intent, features: extractFeatures(parseText(message)) })),
+    messages.map((message) => ({ topic, intent, features: extractFeatures(tagText(message)) })),
   ),
 );
 
@@ -28,11 +28,11 @@ function getIntentClassifier(topic) {
 }
 
 /** Returns `{ label, probability }` for every topic, the likeliest first. */
-export function rankTopics(parsedText) {
-  return classifyTopic(extractFeatures(parsedText));
+export function rankTopics(taggedText) {
+  return classifyTopic(extractFeatures(taggedText));
 }
 
 /** Returns `{ label, probability }` for every intent of `topic`, the likeliest first. */
-export function rankIntents(parsedText, topic) {
-  return getIntentClassifier(topic)(extractFeatures(parsedText));
+export function rankIntents(taggedText, topic) {
+  return getIntentClassifier(topic)(extractFeatures(taggedText));
 }

@@ -42,9 +42,9 @@ function findAffectedPart({ words, tags }, className) {
  * Returns `{ bodyPart, muscle, joint }`, each null if absent. `bodyPart` and `muscle` are in the
  * client's words, and `joint` is the catalogue's name for `bodyPart`.
  */
-export function findBodyParts(parsedText) {
-  const muscle = findAffectedPart(parsedText, 'muscle');
-  const bodyPart = findAffectedPart(parsedText, 'joint') ?? muscle;
+export function findBodyParts(taggedText) {
+  const muscle = findAffectedPart(taggedText, 'muscle');
+  const bodyPart = findAffectedPart(taggedText, 'joint') ?? muscle;
   const joint = CATALOGUE_JOINTS.find(([pattern]) => pattern.test(bodyPart ?? ''))?.[1] ?? null;
   return { bodyPart, muscle, joint };
 }

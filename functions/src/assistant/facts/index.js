@@ -1,6 +1,6 @@
 import { countDaysBetween, formatDate } from '@chalkpost/domain/dates';
 import { getFirstName } from '@chalkpost/domain/format';
-import { parseText } from '../classify/parseText.js';
+import { tagText } from '../classify/tagText.js';
 import { findBodyParts } from './bodyParts.js';
 import { findMentionedExercises } from './exercises.js';
 import { getLoadSteps } from './loadSteps.js';
@@ -34,7 +34,7 @@ function findStatedLoad(normalizedText) {
  * neither holds is null. `address` is the first name as it ends a phrase (", Sam"), or empty.
  */
 export function collectFacts(text, context) {
-  const { words, tags } = parseText(text);
+  const { words, tags } = tagText(text);
   const normalizedText = words.join(' ');
   const exercises = findMentionedExercises(
     text.replace(EVERYDAY_USAGE, ''),

@@ -1,4 +1,4 @@
-import { mentionsClass } from '../classify/analyzeText.js';
+import { mentionsClass } from '../classify/tagText.js';
 
 function getCondolences(facts) {
   if (!mentionsClass(facts, ['bereavement'])) return null;

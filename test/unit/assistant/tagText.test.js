@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { parseText } from '../../../functions/src/assistant/classify/parseText.js';
+import { tagText } from '../../../functions/src/assistant/classify/tagText.js';
 
 function findTag(text, className) {
-  return parseText(text).tags.find(({ classes }) => classes.includes(className));
+  return tagText(text).tags.find(({ classes }) => classes.includes(className));
 }
 
-describe('parseText', () => {
+describe('tagText', () => {
   it('standardizes slang and typos', () => {
-    assert.deepEqual(parseText('Sholder rly hurtz').words, ['shoulder', 'really', 'hurts']);
+    assert.deepEqual(tagText('Sholder rly hurtz').words, ['shoulder', 'really', 'hurts']);
   });
 
   it('matches an inflection of a starred word', () => {

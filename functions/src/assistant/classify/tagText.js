@@ -7,7 +7,7 @@ import { normalizeText } from './normalizeText.js';
  * Returns the normalized `words` of `text`, their `stems`, and a tag for each vocabulary phrase.
  * A tag is `{ phrase, start, end, classes, qualifier }`, where `start` and `end` index `words`.
  */
-export function parseText(text) {
+export function tagText(text) {
   const words = normalizeText(text).split(' ');
   const stems = words.map(stemmer);
   const matches = findPhrases(words, stems);
@@ -21,4 +21,12 @@ export function parseText(text) {
     qualifier: getQualifier({ start, end }, words, classesByWord),
   }));
   return { words, stems, tags };
+}
+
+/** Tells whether a tagged text has an unqualified phrase from one of `classNames`. */
+export function mentionsClass({ tags }, classNames) {
+  return tags.some(
+    ({ classes, qualifier }) =>
+      qualifier === null && classes.some((className) => classNames.includes(className)),
+  );
 }
