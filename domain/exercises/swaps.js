@@ -1,43 +1,39 @@
-import { getCatalogue } from './catalogue.js';
 import { findExercise } from './lookup.js';
 import { findExerciseMentions } from './mentions.js';
-
-// Patterns that train much the same muscles, for when every movement of a pattern is ruled out.
-const RELATED_PATTERNS = {
-  squat: ['lunge', 'bridge', 'hinge', 'knee-extension'],
-  lunge: ['squat', 'bridge', 'hinge', 'knee-extension'],
-  hinge: ['bridge', 'knee-flexion'],
-  bridge: ['hinge', 'knee-flexion'],
-  'knee-extension': ['squat', 'bridge'],
-  'knee-flexion': ['hinge', 'bridge'],
-  jump: ['hinge', 'bridge'],
-  olympic: ['hinge', 'jump'],
-  carry: ['core-stability'],
-  'horizontal-push': ['fly', 'elbow-extension'],
-  'vertical-push': ['shoulder-raise', 'elbow-extension'],
-  fly: ['horizontal-push'],
-  'shoulder-raise': ['upper-back'],
-  'horizontal-pull': ['vertical-pull', 'upper-back'],
-  'vertical-pull': ['horizontal-pull', 'upper-back'],
-  'core-flexion': ['core-stability'],
-  'core-rotation': ['core-stability'],
-  conditioning: ['cardio'],
-};
+import { LOWER_BODY_SWAPS } from './swapData/lowerBody.js';
+import { UPPER_BODY_SWAPS } from './swapData/upperBody.js';
+import { WHOLE_BODY_SWAPS } from './swapData/wholeBody.js';
 
 /**
- * Returns up to `limit` entries that can replace the exercise `name`, closest first.
- * `avoidJoint` is a joint to spare. `equipment` is what is at hand, as one value or a list;
- * movements that need none always qualify.
+ * For each movement pattern, a list of catalogue names for each reason, the best first. `easier`
+ * runs from hardest to easiest. A variant overrides lists for the exercises that `names` matches.
  */
-export function suggestSwaps(name, { avoidJoint, equipment, limit = 3 } = {}) {
+const SWAPS_BY_PATTERN = { ...LOWER_BODY_SWAPS, ...UPPER_BODY_SWAPS, ...WHOLE_BODY_SWAPS };
+
+// Rehabilitation drills and gymnastic skills have a purpose that their pattern doesn't share.
+const REHABILITATION_DRILL =
+  /quad|heel (?:slide|drop)|terminal|ankle|tibialis|ternal rotation|^neck|chin tuck|straight leg raise|psoas|kegel|pelvic|vacuum/;
+const GYMNASTIC_SKILL = /lever|planche|crow pose|headstand|skin the cat|support hold/;
+
+function listSwaps(original, reason) {
+  const name = original.name.toLowerCase();
+  if (REHABILITATION_DRILL.test(name) || GYMNASTIC_SKILL.test(name)) return [];
+  const { variants = [], ...defaults } = SWAPS_BY_PATTERN[original.pattern] ?? {};
+  const lists = { ...defaults, ...variants.find(({ names }) => names.test(name)) };
+  return lists[reason]?.split(', ').map((swapName) => findExercise(swapName)) ?? [];
+}
+
+/**
+ * Returns up to `limit` entries that can replace the exercise `name`, the best first. There may be
+ * none. `reason` is `similar`, `easier`, or a sore joint such as `knee`.
+ */
+export function suggestSwaps(name, { reason = 'similar', limit = Infinity } = {}) {
   const original = findExercise(name) ?? findExerciseMentions(name).at(-1);
   if (!original) return [];
-  const availableEquipment = equipment ? ['none', equipment].flat() : null;
-  const candidates = getCatalogue()
-    .records.map((record) => record.entry)
-    .filter((entry) => entry.id !== original.id && !entry.joints.includes(avoidJoint))
-    .filter((entry) => !availableEquipment || availableEquipment.includes(entry.equipment));
-  return [original.pattern, ...(RELATED_PATTERNS[original.pattern] ?? [])]
-    .flatMap((pattern) => candidates.filter((entry) => entry.pattern === pattern))
+  const swaps = listSwaps(original, reason);
+  const startIndex = reason === 'easier' ? swaps.findIndex(({ id }) => id === original.id) + 1 : 0;
+  return swaps
+    .slice(startIndex)
+    .filter(({ id }) => id !== original.id)
     .slice(0, limit);
 }

@@ -132,7 +132,7 @@ describe('a draft about an exercise', () => {
 
   it('offers no jumping to a client who must keep quiet', async () => {
     const draft = await getDraft('need an alternative to burpees, the neighbours complained');
-    assert.match(draft, /Swap the burpees for marching in place/);
+    assert.match(draft, /Swap the burpees for mountain climbers/);
   });
 
   it('says where the movement should be felt', async () => {

@@ -5,7 +5,6 @@ import {
   findExerciseMentions,
   hasExerciseWord,
   searchExercises,
-  suggestSwaps,
 } from '@chalkpost/domain/exercises';
 import { getCatalogue } from '../../../domain/exercises/catalogue.js';
 
@@ -56,22 +55,6 @@ describe('searchExercises', () => {
 
   test('returns at most limit entries', () => {
     assert.equal(searchExercises('press', 3).length, 3);
-  });
-});
-
-describe('suggestSwaps', () => {
-  test('leaves out the exercise itself', () => {
-    assert.ok(!suggestSwaps('Back squat').includes(findExercise('Back squat')));
-  });
-
-  test('offers the same movement pattern first', () => {
-    assert.equal(suggestSwaps('Back squat')[0].pattern, findExercise('Back squat').pattern);
-  });
-
-  test('offers nothing that loads avoidJoint', () => {
-    const swaps = suggestSwaps('Back squat', { avoidJoint: 'knee' });
-    assert.ok(swaps.length > 0);
-    assert.ok(swaps.every(({ joints }) => !joints.includes('knee')));
   });
 });
 

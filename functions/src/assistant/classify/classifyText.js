@@ -13,7 +13,11 @@ const MIN_SUSPICIOUS_URGENCY = 0.15;
 /** The drafts for these topics already ask about the symptom and name a doctor. */
 const CAUTIOUS_TOPICS = ['pain', 'illness'];
 /** For a topic, the topics whose clauses are usually about the same exercise. */
-const RELATED_TOPICS = { pain: ['swap'], swap: ['too-hard'], 'too-hard': ['form', 'progress'] };
+const RELATED_TOPICS = {
+  pain: ['swap'],
+  swap: ['too-hard'],
+  'too-hard': ['form', 'progress', 'swap'],
+};
 
 /** "Bench felt easy but my knee hurts" must not blame the bench press for the knee. */
 function selectTopicText(clauses, topic, allTopics) {

@@ -4,7 +4,15 @@ import { rankIntents, rankTopics } from './topicModel.js';
 /** Below this probability, the topic's general wording is safer than a specific one. */
 const MIN_INTENT_PROBABILITY = 0.35;
 /** Each of these intents is selected outright by the word class of the same name. */
-const KEYWORD_INTENTS = ['alcohol', 'billing', 'hunger', 'muscleFeel', 'protein', 'supplements'];
+const KEYWORD_INTENTS = [
+  'alcohol',
+  'billing',
+  'easier',
+  'hunger',
+  'muscleFeel',
+  'protein',
+  'supplements',
+];
 
 /**
  * Returns the tagged `text` with the classifier's verdict: `urgency` is the probability that it is

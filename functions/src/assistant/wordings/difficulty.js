@@ -1,3 +1,6 @@
+import { mentionsClass } from '../classify/tagText.js';
+import { findSwapLabel } from '../facts/swaps.js';
+
 const CONDITIONING = /\b(?:intervals?|cardio|circuits?|hiit|sprints?|pace|runs?)\b/;
 
 function getHarderAdvice({ loadSteps, statedLoad, exercise, normalizedText }) {
@@ -42,7 +45,17 @@ export function buildTooEasyWording(facts) {
   };
 }
 
-function getEasierAdvice({ loadSteps, statedLoad, exercise }, intent) {
+/** A load, time or logged rep count can be reduced, so it gets an easier exercise only on request. */
+function findRegression(facts) {
+  const { exercise, loadSteps, statedLoad, normalizedText } = facts;
+  if (!exercise) return null;
+  const isRequested = mentionsClass(facts, ['easier', 'substitute']);
+  const isReducible = exercise.kind !== 'bodyweight' || loadSteps || statedLoad;
+  return isRequested || !isReducible ? findSwapLabel(exercise, 'easier', normalizedText) : null;
+}
+
+function getEasierAdvice(facts, intent) {
+  const { loadSteps, statedLoad, exercise } = facts;
   if (intent === 'rest') {
     return [
       'Take another 30 to 60 seconds between sets, or as long as you need to do the next one well. Good reps matter more than the clock.',
@@ -63,6 +76,10 @@ function getEasierAdvice({ loadSteps, statedLoad, exercise }, intent) {
     return [
       'Drop one set from each exercise for now and put your energy into the first few. I’d rather you finish feeling good.',
     ];
+  }
+  const regression = findRegression(facts);
+  if (regression) {
+    return [`Do ${regression} for now, and we’ll build up to the ${exercise.label} from there.`];
   }
   if (loadSteps && (exercise || statedLoad)) {
     const { label, last, easier } = loadSteps;

@@ -1,6 +1,8 @@
-import { findJointFriendlySwap } from '../facts/exercises.js';
+import { mentionsClass } from '../classify/tagText.js';
+import { findSwapLabel } from '../facts/swaps.js';
 
-function getPainAdvice({ exercise, joint }) {
+function getPainAdvice(facts) {
+  const { exercise, joint, normalizedText } = facts;
   const referral =
     'See a doctor today if it’s severe or getting worse, or a physio if it hasn’t eased in a few days.';
   if (!exercise) {
@@ -9,11 +11,14 @@ function getPainAdvice({ exercise, joint }) {
       `For now, stop any movement that sets it off and we’ll train around it. ${referral}`,
     ];
   }
-  const swap = joint && findJointFriendlySwap(exercise, joint);
+  const swap = joint && findSwapLabel(exercise, joint, normalizedText);
   if (!swap) {
+    const promise = mentionsClass(facts, ['substitute'])
+      ? ' I’ll pick a replacement once I know more.'
+      : '';
     return [
-      `Stop the ${exercise.label} for now, and anything else that brings it on. ${referral}`,
-      `Let’s stop the ${exercise.label} until it settles and train around it. ${referral}`,
+      `Stop the ${exercise.label} for now, and anything else that brings it on.${promise} ${referral}`,
+      `Let’s stop the ${exercise.label} until it settles and train around it.${promise} ${referral}`,
     ];
   }
   return [

@@ -1,4 +1,7 @@
-import { findEasierSwap, findEquipmentSwap, findSimilarSwap } from '../facts/exercises.js';
+import { findSwapLabel } from '../facts/swaps.js';
+
+const HOUSEHOLD_ITEM =
+  /\b(?:use|would|will|is|are|about|with|on|off) (?:\w+ ){0,2}(?<item>chairs?|sofa|couch|stool|table|stairs|towel|backpack|rucksack|bottles|cans|tins|books|broom|cushion|pillow)\b/;
 
 /** Tells whether the client names their own replacement from the word class `className`. */
 function proposesReplacement({ words, tags }, className) {
@@ -21,50 +24,34 @@ function findProposedSwap({ exercises: [first, second], normalizedText }) {
     : { original: first, proposed: second };
 }
 
-function findSwap(exercise, normalizedText, intent) {
-  if (intent === 'easier') return findEasierSwap(exercise);
-  return intent === 'equipment'
-    ? findEquipmentSwap(exercise, normalizedText)
-    : findSimilarSwap(exercise, normalizedText);
+/** Returns the answer to a replacement that the client proposes, or null if they propose none. */
+function answerProposal(facts, original, proposed) {
+  if (proposed && proposed.pattern === original.pattern) {
+    return `Go with the ${proposed.label} in place of the ${original.label}, at about the same effort.`;
+  }
+  if (original?.pattern === 'horizontal-push' && /\bfloor\b/.test(facts.normalizedText)) {
+    return 'Pressing from the floor works well. Keep the same sets and reps, and let your elbows touch down gently.';
+  }
+  const item = facts.normalizedText.match(HOUSEHOLD_ITEM)?.groups.item;
+  if (item) {
+    return `The ${item} can work for many exercises, as long as nothing can slip, tip or break. Test it with an easy set first.`;
+  }
+  if (proposesReplacement(facts, 'equipment')) {
+    return 'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.';
+  }
+  if (proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
+    return 'Go with that this time, at about the same effort, and I’ll check that it fits the rest of your plan.';
+  }
+  return null;
 }
 
 function getSwapParts(facts, intent) {
-  const { normalizedText } = facts;
   const closers = ['Let me know how it feels.', 'Tell me how you get on.'];
   const { original = facts.exercise, proposed } = findProposedSwap(facts) ?? {};
-  if (proposed && proposed.pattern === original.pattern) {
-    return {
-      advice: [
-        `Go with the ${proposed.label} in place of the ${original.label}, at about the same effort.`,
-      ],
-      closers,
-    };
-  }
-  if (original?.pattern === 'horizontal-push' && /\bfloor\b/.test(normalizedText)) {
-    return {
-      advice: [
-        'Pressing from the floor works well. Keep the same sets and reps, and let your elbows touch down gently.',
-      ],
-      closers,
-    };
-  }
-  if (proposesReplacement(facts, 'equipment')) {
-    return {
-      advice: [
-        'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.',
-      ],
-      closers,
-    };
-  }
-  if (proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
-    return {
-      advice: [
-        'Go with that this time, at about the same effort, and I’ll check that it fits the rest of your plan.',
-      ],
-      closers,
-    };
-  }
-  const swap = original && findSwap(original, normalizedText, intent);
+  const answer = answerProposal(facts, original, proposed);
+  if (answer) return { advice: [answer], closers };
+  const reason = intent === 'general' ? 'similar' : intent;
+  const swap = original && findSwapLabel(original, reason, facts.normalizedText);
   if (!swap) {
     return {
       advice: ['We can get the same work done another way, so I’ll find you an option that fits.'],
@@ -79,7 +66,7 @@ function getSwapParts(facts, intent) {
     return {
       advice: [
         `Everyone starts somewhere. Do ${swap} for now and we’ll build up to the ${original.label} from there.`,
-        `Start with ${swap}, which build the strength you need for the ${original.label}.`,
+        `Start with ${swap} to build the strength you need for the ${original.label}.`,
       ],
       closers,
     };

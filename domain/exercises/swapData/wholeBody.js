@@ -1,0 +1,51 @@
+export const WHOLE_BODY_SWAPS = {
+  'core-stability': {
+    similar: 'Dead bug, Plank, Bird dog, Pallof press',
+    easier: 'Dead bug, Pelvic tilt',
+    shoulder: 'Dead bug',
+    elbow: 'Dead bug',
+    wrist: 'Dead bug',
+    back: 'Dead bug',
+  },
+  'core-flexion': {
+    similar: 'Reverse crunch, Dead bug, Crunch, Plank',
+    easier: 'Dead bug',
+    back: 'Dead bug',
+    neck: 'Dead bug',
+    hip: 'Plank',
+    shoulder: 'Reverse crunch',
+    variants: [{ names: /hanging| to /, easier: 'Hanging knee raise, Reverse crunch' }],
+  },
+  'core-rotation': {
+    similar: 'Pallof press, Side plank, Bicycle crunch, Cable woodchop',
+    easier: 'Dead bug',
+    back: 'Dead bug',
+  },
+  throw: { similar: 'Kettlebell swing, Battle ropes, Squat thrust' },
+  conditioning: {
+    similar: 'Step-up, Marching in place, Shadow boxing, Bike',
+    easier: 'Marching in place',
+    knee: 'Shadow boxing',
+    ankle: 'Bike',
+    variants: [
+      { names: /jump rope|double under/, similar: 'Jumping jack, High knees, Marching in place' },
+      {
+        names: /burpee|climber|thrust|frogger/,
+        similar: 'Mountain climber, Bodyweight squat, Step-up, Kettlebell swing',
+        easier: 'Step-up',
+        shoulder: 'Step-up',
+        wrist: 'Step-up',
+      },
+    ],
+  },
+  cardio: {
+    similar: 'Bike, Elliptical, Rowing machine, Walk, Jog',
+    easier: 'Walk',
+    knee: 'Bike, Swim',
+    ankle: 'Bike, Swim',
+    hip: 'Bike, Swim',
+    shoulder: 'Bike',
+    back: 'Walk',
+    variants: [{ names: /treadmill|sprint/, similar: 'Bike, Rowing machine, Elliptical, Jog' }],
+  },
+};
