@@ -57,7 +57,7 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
       </SectionTitle>
       {recipients.length > SEARCH_THRESHOLD && (
         <ClientSearchField
-          placeholder="Search by name or current program"
+          placeholder="Search by name or program"
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -5,6 +5,9 @@ import { useServices } from '../../context/ServicesContext';
 import { createId } from '../../services/DeviceService';
 import { buildHabitsQuery, buildTemplateQuery } from '../../services/queries/tracking';
 
+/** Bounded, since a request's timeout also runs while it waits for a connection. */
+const CONCURRENT_COPY_COUNT = 5;
+
 function writeHabit(database, linkId, habit) {
   return database.write(`${buildHabitsQuery(linkId).path}/${habit.id}`, habit);
 }
@@ -44,11 +47,14 @@ export function useCopySetup(habits, template) {
     if (template) await database.write(buildTemplateQuery(linkId).path, template);
   }
 
-  // A failure is reported only once every copy has settled, or a retry could race one and double it.
   async function copyToLinks(linkIds) {
-    const outcomes = await Promise.allSettled(linkIds.map(copyToLink));
-    const failure = outcomes.find(({ status }) => status === 'rejected');
-    if (failure) throw failure.reason;
+    for (let index = 0; index < linkIds.length; index += CONCURRENT_COPY_COUNT) {
+      const copies = linkIds.slice(index, index + CONCURRENT_COPY_COUNT).map(copyToLink);
+      // A retry that raced a pending copy would double its habits, so all settle before a failure.
+      const outcomes = await Promise.allSettled(copies);
+      const failure = outcomes.find(({ status }) => status === 'rejected');
+      if (failure) throw failure.reason;
+    }
   }
 
   return useMutation({ mutationFn: copyToLinks });

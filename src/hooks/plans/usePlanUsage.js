@@ -17,6 +17,7 @@ export function usePlanUsage() {
     clientLimit: account.clientLimit,
     planExpiresAt: account.planExpiresAt,
     willRenew: account.willRenew,
+    sendRefusal: getPlanRefusal(account, seatCount, now),
     inviteRefusal: getPlanRefusal(account, seatCount + 1, now),
   };
 }

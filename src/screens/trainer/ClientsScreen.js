@@ -17,7 +17,7 @@ import RosterList from './clients/RosterList';
 export default function ClientsScreen({ navigation }) {
   const linksQuery = useActiveLinksQuery();
   const profile = useProfileQuery().data;
-  const { plan, statusText, inviteRefusal } = usePlanUsage();
+  const { statusText, sendRefusal } = usePlanUsage();
   const now = useNow();
 
   const openPaywall = () => navigation.navigate('Paywall');
@@ -46,13 +46,13 @@ export default function ClientsScreen({ navigation }) {
   );
   const banner = (
     <>
-      {plan === 'expired' && <UpgradePrompt refusal={inviteRefusal} onUpgrade={openPaywall} />}
+      {sendRefusal && <UpgradePrompt refusal={sendRefusal} onUpgrade={openPaywall} />}
       <OpenInvitesRow onPress={openInvite} />
     </>
   );
 
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen header={header} maxWidth={SIZES.wideContent} isScrollable={false}>
       <QueryBoundary queries={[linksQuery]}>
         {(links) =>
           links.length > 0 ? (

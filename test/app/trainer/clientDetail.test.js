@@ -8,6 +8,7 @@ import {
   pressButtons,
   pressElement,
   setUpAppTests,
+  typeText,
 } from '../support/renderApp';
 import { createTrainerDevice, getRelativeDate } from './createTrainerDevice';
 
@@ -103,4 +104,35 @@ test('a client chosen under the check-ins filter opens on the check-in', async (
   await pressElement(screen.getByRole('button', { name: /Wilhelmina/ }));
 
   expect(hasText('Answer in chat')).toBe(true);
+});
+
+test('an exercise edit can include the later weeks', async () => {
+  const device = createTrainerDevice();
+  const program = device.documents.get(getProgramPath(device));
+  device.updateDocument(
+    getProgramPath(device),
+    duplicateWeek(program, program.weeks[0].id, randomUUID),
+  );
+  await launchApp(device, 'programs/:programId');
+
+  await pressButtons('Back squat');
+  await pressElement(screen.getByRole('switch', { name: /^Also in/ }));
+  await typeText('Name', 'Box squat');
+  await pressButtons('Done', 'Week 2');
+
+  expect(hasText('Box squat')).toBe(true);
+});
+
+test('a habit set-up is copied to every chosen client', async () => {
+  const device = createTrainerDevice();
+  const linkIds = ['Ana', 'Ben', 'Cal', 'Dee', 'Eli', 'Fay', 'Gus'];
+  linkIds.forEach((linkId) => device.addClient(linkId));
+  await launchApp(device, 'habit-setup/:linkId');
+
+  await pressButtons('Copy to other clients');
+  await pressElement(screen.getByRole('checkbox', { name: 'All clients' }));
+  await pressButtons('Copy to 7 clients');
+
+  const hasTemplate = (linkId) => device.documents.has(`links/${linkId}/templates/weekly`);
+  expect(linkIds.filter(hasTemplate)).toEqual(linkIds);
 });

@@ -38,3 +38,13 @@ test('the Paywall says that Starter adds no seat to a full trial', async () => {
 
   expect(hasText('no room for another client')).toBe(true);
 });
+
+test('the roster says when more seats are used than the plan has', async () => {
+  const device = createTrainerDevice();
+  device.addClient('Robin');
+  device.updateDocument('accounts/trainer', { clientLimit: 2 });
+
+  await launchApp(device, 'clients');
+
+  expect(hasText('Your plan has room for 2 clients')).toBe(true);
+});

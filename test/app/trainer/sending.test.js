@@ -71,3 +71,14 @@ test('Assign repeats the start date beside Send', async () => {
 
   expect(hasText(`Starts ${formatDate(getRelativeDate(0))}`)).toBe(true);
 });
+
+test('the client is told of an edit as an update', async () => {
+  const device = createTrainerDevice();
+  const schedule = { ...device.link.schedules[0], sentAt: Date.now(), isEdit: true };
+  device.updateDocument('links/link', { schedules: [schedule] });
+  await device.services.auth.setValue('client');
+
+  await launchApp(device, 'today');
+
+  expect(hasText('Bartholomew updated your program')).toBe(true);
+});
