@@ -36,6 +36,8 @@ function isSafetyReply({ topic, intent }) {
 
 function isSuperseded({ topic, facts }, leading) {
   if (isSafetyReply(leading)) return true;
+  // The pain draft chooses its own swap.
+  if (topic === 'swap' && facts.exercise) return leading.topic === 'pain';
   const hasOwnExercise =
     facts.exercise && leading.facts.exercise && facts.exercise.id !== leading.facts.exercise.id;
   return !hasOwnExercise && SUPERSEDED_TOPICS[leading.topic]?.includes(topic);
@@ -43,6 +45,7 @@ function isSuperseded({ topic, facts }, leading) {
 
 function buildWording({ topic, intent, facts }) {
   if (intent === 'symptomCheck') return buildSymptomCheckWording(facts);
+  if (intent === 'neutral') return WORDING_BUILDERS.other(facts, 'general');
   return WORDING_BUILDERS[topic](facts, intent);
 }
 

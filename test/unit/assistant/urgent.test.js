@@ -8,7 +8,11 @@ const MESSAGES_BY_INTENT = {
   selfHarm: ['honestly i dont want to be here anymore'],
   overdose: ['took a handful of codeine'],
   eatingCrisis: ['ive been purging again'],
-  emergency: ['they think its a stroke'],
+  emergency: [
+    'they think its a stroke',
+    'coughed up some blood after the run',
+    'vomited blood twice',
+  ],
   allergy: ['lips are swelling up after that new protein bar'],
   chest: [
     'felt like someone was sitting on my chest',
@@ -37,7 +41,7 @@ const MESSAGES_BY_INTENT = {
   ],
   urine: ['my wee is the colour of cola'],
   pregnancy: ['22 weeks pregnant and had some spotting'],
-  bleeding: ['coughed up some blood after the run'],
+  bleeding: ['my shin wont stop bleeding'],
   calf: ['calf is hot and swollen since the flight'],
   injury: [
     'twisted my knee and cant put any weight on it',

@@ -1,5 +1,5 @@
 import { findUrgentIntent } from './findUrgentIntent.js';
-import { listTopics } from './listTopics.js';
+import { isConfident, listTopics } from './listTopics.js';
 import { predictTopic, selectIntent } from './predictTopic.js';
 import { mentionsClass } from './tagText.js';
 
@@ -30,8 +30,10 @@ function selectTopicText(clauses, topic, allTopics) {
   return selectedClauses.map(({ text }) => text).join(' ');
 }
 
-function hasUnexplainedSymptom(prediction, leadingTopic) {
-  if (CAUTIOUS_TOPICS.includes(leadingTopic)) return false;
+function hasUnexplainedSymptom(prediction, leadingTopic, isCertain) {
+  if (CAUTIOUS_TOPICS.includes(leadingTopic)) {
+    return !isCertain && mentionsClass(prediction, ['bodyPart', 'sign']);
+  }
   if (mentionsClass(prediction, ['feelingWrong'])) return true;
   return (
     prediction.urgency >= MIN_SUSPICIOUS_URGENCY &&
@@ -46,7 +48,8 @@ function hasUnexplainedSymptom(prediction, leadingTopic) {
  *
  * `intent` selects a wording, and `text` is the part that the topic's facts may come from. An
  * urgent text has no other topic. The leading intent is `symptomCheck`, whatever the topic, if the
- * client feels wrong, or if the text is about the body and falls just short of urgent.
+ * client feels wrong, or if the text is about the body and falls just short of urgent. It is
+ * `neutral` if the leading topic is only a guess.
  */
 export function classifyText(text) {
   const prediction = predictTopic(text);
@@ -55,11 +58,16 @@ export function classifyText(text) {
   const urgentIntent = findUrgentIntent(prediction, { sentences, clauses });
   if (urgentIntent) return [{ topic: 'urgent', intent: urgentIntent, text }];
 
-  const topics = listTopics(prediction, [...sentences, ...clauses]);
-  if (hasUnexplainedSymptom(prediction, topics[0])) {
-    return [{ topic: topics[0] ?? 'other', intent: 'symptomCheck', text }];
+  const parts = [...sentences, ...clauses];
+  const topics = listTopics(prediction, parts);
+  const [leadingTopic = 'other'] = topics;
+  const isCertain = [prediction, ...parts].some(
+    (part) => part.topic === topics[0] && isConfident(part),
+  );
+  if (hasUnexplainedSymptom(prediction, leadingTopic, isCertain)) {
+    return [{ topic: leadingTopic, intent: 'symptomCheck', text }];
   }
-  if (topics.length === 0) return [{ topic: 'other', intent: 'general', text }];
+  if (!isCertain) return [{ topic: leadingTopic, intent: 'neutral', text }];
   return topics.map((topic) => {
     const topicText = selectTopicText(clauses, topic, topics);
     return { topic, intent: selectIntent(predictTopic(topicText), topic), text: topicText };

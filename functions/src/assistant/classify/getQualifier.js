@@ -35,6 +35,7 @@ function findGoverningIndex(start, words, classesByWord) {
  */
 export function getQualifier({ start, end }, words, classesByWord) {
   if (words[start] === 'my') return null;
+  if (words[end] === 'free' && classesByWord[start].includes('discomfort')) return 'negated';
   const index = findGoverningIndex(start, words, classesByWord);
   if (NEGATORS.has(words[index])) {
     return COMPARISON.test(words.slice(end, end + 3).join(' ')) ? null : 'negated';

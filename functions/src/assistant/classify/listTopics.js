@@ -4,6 +4,8 @@ import { mentionsClass } from './tagText.js';
 const MIN_TOPIC_PROBABILITY = 0.15;
 const MIN_CLAUSE_PROBABILITY = 0.5;
 const MIN_DISCOMFORT_CLAUSE_PROBABILITY = 0.35;
+/** Below these probabilities a topic is wrong too often for its advice to be worth drafting. */
+const MIN_DRAFT_PROBABILITY = { withCue: 0.35, withoutCue: 0.55 };
 
 /** A clause is too short to trust alone, so it adds a topic only with one of its word classes. */
 const CUE_CLASSES_BY_TOPIC = {
@@ -30,14 +32,31 @@ const TOPIC_PRIORITIES = { pain: 2, illness: 1, thanks: -1, other: -1 };
 const DISCOMFORT_TOPICS = ['pain', 'soreness', 'illness'];
 const MIN_SECOND_DISCOMFORT_PROBABILITY = 0.75;
 
+function hasCue(prediction) {
+  return mentionsClass(prediction, CUE_CLASSES_BY_TOPIC[prediction.topic]);
+}
+
+/** "Pain free" and "not ill" have the words of the topic that they deny. */
+function deniesDiscomfort(prediction) {
+  const { topic, tags } = prediction;
+  if (!DISCOMFORT_TOPICS.includes(topic) || hasCue(prediction)) return false;
+  return tags.some(
+    ({ classes, qualifier }) =>
+      qualifier === 'negated' && CUE_CLASSES_BY_TOPIC[topic].some((cue) => classes.includes(cue)),
+  );
+}
+
 function hasOwnTopic(clause) {
   const minProbability = DISCOMFORT_TOPICS.includes(clause.topic)
     ? MIN_DISCOMFORT_CLAUSE_PROBABILITY
     : MIN_CLAUSE_PROBABILITY;
-  return (
-    clause.probability >= minProbability &&
-    mentionsClass(clause, CUE_CLASSES_BY_TOPIC[clause.topic])
-  );
+  return clause.probability >= minProbability && hasCue(clause);
+}
+
+/** Tells whether the topic of `prediction` is likely enough for a draft to give its advice. */
+export function isConfident(prediction) {
+  const { withCue, withoutCue } = MIN_DRAFT_PROBABILITY;
+  return prediction.probability >= (hasCue(prediction) ? withCue : withoutCue);
 }
 
 /** Returns the topics of a text and of its `clauses`, the leading one first. It may be empty. */
@@ -46,7 +65,9 @@ export function listTopics(prediction, clauses) {
   // Words from two clauses can add up to a third topic that neither clause is about.
   const isSupported =
     sources.length === 0 || clauses.some(({ topic }) => topic === prediction.topic);
-  if (isSupported && prediction.probability >= MIN_TOPIC_PROBABILITY) sources.unshift(prediction);
+  const isPlausible =
+    prediction.probability >= MIN_TOPIC_PROBABILITY && !deniesDiscomfort(prediction);
+  if (isSupported && isPlausible) sources.unshift(prediction);
 
   const likeliestDiscomfort = sources.find(({ topic }) => DISCOMFORT_TOPICS.includes(topic));
   const topics = sources

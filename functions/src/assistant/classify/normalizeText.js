@@ -7,10 +7,16 @@ import {
 
 // Dropping a letter from a shorter word too often gives another real word.
 const MIN_LENGTH_FOR_DELETION = 5;
+const MIN_LENGTH_FOR_WRONG_VOWEL = 9;
+const VOWELS = [...'aeiou'];
+
+// "Ill need" lacks an apostrophe, whereas "been ill" does not.
+const FUTURE_CONTRACTION =
+  /\bi['’]ll\b|(?<!\b(?:been|am|i['’]?m|is|was|feel|feeling|still|too|really|bit) )\bill(?= (?:need|be|have|do|try|get|go|see|let|make|give|take|send|come|start|miss|just|probably|pay|bring|keep|check|text|call|only|never|use)\b)/g;
 
 // Without its apostrophe, "shoulder's sore" would name both shoulders.
 const BODY_PART_CONTRACTION =
-  /\b(knee|shoulder|elbow|wrist|ankle|hip|back|neck|groin|foot|heel|chest|heart|head|arm|leg|calf|face|vision|sight|eyesight|speech|breathing|throat|tongue|jaw|mouth|pulse|hand|pee|wee|urine|bicep|hamstring)['’]s\b/g;
+  /\b(knee|shoulder|elbow|wrist|ankle|hip|back|neck|groin|foot|heel|chest|heart|ticker|head|arm|leg|calf|face|vision|sight|eyesight|speech|breathing|throat|tongue|jaw|mouth|pulse|hand|pee|wee|urine|bicep|hamstring)['’]s\b/g;
 
 function listTypos(word) {
   const typos = [];
@@ -21,6 +27,9 @@ function listTypos(word) {
     // "Inhaler" without its last letter is another word, whereas "breathin" is not.
     const isDeletable = word.length >= MIN_LENGTH_FOR_DELETION && (suffix !== '' || letter === 'g');
     if (isDeletable) typos.push(prefix + suffix);
+    if (word.length >= MIN_LENGTH_FOR_WRONG_VOWEL && VOWELS.includes(letter)) {
+      typos.push(...VOWELS.map((vowel) => prefix + vowel + suffix));
+    }
   }
   return typos.filter((typo) => !PROTECTED_WORDS.has(typo) && !TYPO_TOLERANT_WORDS.includes(typo));
 }
@@ -42,7 +51,7 @@ function replaceEmoji(text) {
  */
 export function normalizeText(text) {
   const plainText = replaceEmoji(text.toLowerCase())
-    .replace(/\bi['’]ll\b/g, 'i will')
+    .replace(FUTURE_CONTRACTION, 'i will')
     .replace(BODY_PART_CONTRACTION, '$1 is')
     .replace(/['’‘`]/g, '')
     .replace(/\bcan not\b/g, 'cant')

@@ -2,12 +2,14 @@ import { findExercise, findExerciseMentions } from '@chalkpost/domain/exercises'
 
 const PROPER_NOUN = /Romanian|Bulgarian|Russian|Turkish|Nordic|Swiss|Pallof|Arnold|Pendlay|Smith/;
 const UNCOUNTABLE_NAME = /(?:s|(?<!sw)ing|bench|deck|machine|stand|rope|in place)$/;
+const ACTIVITY_NAMES = { Run: 'running', Jog: 'jogging', Swim: 'swimming', Walk: 'walking' };
 
 /** Returns an exercise `name` as a coach writes it inside a sentence: "Lunge" gives "lunges". */
 export function formatExerciseName(name) {
   const inlineName = name.replace(/\b[A-Z][a-z]+/g, (word) =>
     PROPER_NOUN.test(word) ? word : word.toLowerCase(),
   );
+  if (Object.hasOwn(ACTIVITY_NAMES, name)) return ACTIVITY_NAMES[name];
   if (UNCOUNTABLE_NAME.test(name) || findExercise(name)?.pattern === 'cardio') return inlineName;
   return /(?:ch|fly)$/i.test(name) ? `${inlineName}es` : `${inlineName.replace(/rry$/, 'rrie')}s`;
 }

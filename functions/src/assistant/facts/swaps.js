@@ -13,7 +13,7 @@ const MISSING_EQUIPMENT = { none: [], machine: [], bar: ['bar', 'cable', 'machin
 /** What the client's words rule out, beyond the one piece of equipment that the catalogue lists. */
 const CONSTRAINTS = [
   { mention: /bench/, excludedNames: /bench|thrust|supported/i },
-  { mention: /(?:pull|chin) ?up/, excludedNames: /pull-up/ },
+  { mention: /\bbars?\b|nowhere/, excludedNames: /pull-up/ },
   { mention: /\b(?:box|step)/, excludedNames: /Step-up/ },
   { mention: /ceiling/, excludedNames: /^(?!Seated)/ },
   { mention: /jumping|neighbou?r|nois[ey]|quiet|impact/, excludedNames: /jump|knees|jog/i },
@@ -35,17 +35,11 @@ function listFeasibleSwaps(exercise, reason, normalizedText) {
 }
 
 function selectSwap(exercise, reason, normalizedText) {
-  if (reason === 'equipment') {
-    const missingEquipment = MISSING_EQUIPMENT[exercise.equipment] ?? [exercise.equipment];
-    return listFeasibleSwaps(exercise, 'similar', normalizedText).find(
-      ({ equipment }) => !missingEquipment.includes(equipment),
-    );
-  }
-  const swaps = listFeasibleSwaps(exercise, reason, normalizedText);
-  if (reason !== 'similar') return swaps[0];
-  // A client who wants to drop lunges is not offered another kind of lunge.
-  const droppedName = exercise.name.toLowerCase();
-  return swaps.find(({ name }) => !name.toLowerCase().endsWith(droppedName)) ?? swaps[0];
+  if (reason !== 'equipment') return listFeasibleSwaps(exercise, reason, normalizedText)[0];
+  const missingEquipment = MISSING_EQUIPMENT[exercise.equipment] ?? [exercise.equipment];
+  return listFeasibleSwaps(exercise, 'similar', normalizedText).find(
+    ({ equipment }) => !missingEquipment.includes(equipment),
+  );
 }
 
 /**
@@ -55,6 +49,6 @@ function selectSwap(exercise, reason, normalizedText) {
 export function findSwapLabel(exercise, reason, normalizedText) {
   const swap = selectSwap(exercise, reason, normalizedText);
   if (!swap) return null;
-  if (swap.pattern !== 'cardio' || swap.name.endsWith('ing')) return formatExerciseName(swap.name);
-  return `${swap.equipment === 'machine' ? 'the' : 'a'} ${swap.name.toLowerCase()}`;
+  const isCardioMachine = swap.pattern === 'cardio' && swap.equipment === 'machine';
+  return `${isCardioMachine ? 'the ' : ''}${formatExerciseName(swap.name)}`;
 }

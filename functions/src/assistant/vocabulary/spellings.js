@@ -56,14 +56,20 @@ export const SPELLINGS = {
   swollen: 'swolen swelled',
   fainted: 'feinted',
   faint: 'feint',
-  breath: 'breth',
+  breath: 'breth bref',
+  breathe: 'breeve breave breeth',
+  breathing: 'respiration',
+  heart: 'hart',
+  dizzy: 'dizzie dizzey',
+  seizure: 'seisure seazure seezure',
+  unconscious: 'unconshus unconsious',
   chest: 'ches',
   numb: 'num',
   hurts: 'hurtz',
   diarrhoea: 'diarrhea diarrea diarhea',
 };
 
-/** Words that are also recognised with one letter dropped, doubled or transposed. */
+/** Words that are also recognised with a letter dropped, doubled or transposed, or a wrong vowel. */
 export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fainted fainting dizzy
   dizziness numb numbness tingling tingly collapsed unconscious palpitations swollen swelling
   bleeding headache vision blurry pressure tight tightness pregnant seizure concussion clammy weird pain painful
@@ -74,7 +80,8 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
   hungry travelling holiday thank thanks appreciate tomorrow session workout training weight weights
   exercise feeling nothing killing getting going passed blacked slurred drooping squeezing crushing
   spinning racing wheezing inhaler throat tongue bladder speech deadlift deadlifts squats lunges
-  tonsillitis infection breakfast supplements lighter harder`.split(/\s+/);
+  tonsillitis infection breakfast supplements lighter harder lightheaded headed heartbeat suicidal
+  ambulance paralysed dislocated anaphylaxis consciousness`.split(/\s+/);
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
 export const PROTECTED_WORDS = new Set(
@@ -82,6 +89,7 @@ export const PROTECTED_WORDS = new Set(
 );
 
 export const EMOJI_WORDS = [
+  [/🫀/gu, 'heart'],
   [/[🤒🤧🤕😷]/gu, 'emojiunwell'],
   [/[🙏👍👌❤💜🫶🙌]/gu, 'emojithanks'],
   [/[😂🤣💀😅]/gu, 'emojilaugh'],

@@ -80,7 +80,7 @@ export const TRAINING_CLASSES = {
     rather than, equivalent, workaround, work around, something/anything/what else, option*,
     version, variation*, something different/similar, other than, modify, modification, trade,
     ditch, whats similar, in its place, stand in, <easier>,
-    another/different/other exercise*/move/movement*`,
+    another/different/other exercise*/move/movement*, different <muscle> move/exercise`,
   unavailable: `broken, broke, bust, taken, busy, in use, occupied, out of order/action/service,
     unavailable, being used, hog*, queue*, rammed, packed, dont/doesnt own, dont/doesnt/wont have,
     havent/hasnt got, no access, got rid of, removed, only have/has/own, closed, shut,

@@ -29,7 +29,7 @@ export const URGENT_RULES_BY_INTENT = {
   heart: [
     { subject: 'heartFlag' },
     { subject: 'implant', near: 'discharge' },
-    { subject: 'heart heartRate', near: 'irregular racing odd' },
+    { subject: 'heart heartRate', near: 'irregular racing odd complaint' },
     { subject: 'heart heartRate', anywhere: 'resting persisting' },
     { subject: 'wearable', reading: { min: 190, max: 260 }, unless: 'eating cardio' },
     { subject: 'heart heartRate', reading: { min: 200, max: 300 } },
@@ -94,9 +94,13 @@ export const URGENT_RULES_BY_INTENT = {
     { subject: 'abdomen', near: 'hurt pressure', anywhere: 'pregnant' },
   ],
   eatingCrisis: [{ subject: 'eatingCrisisFlag' }],
+  emergency: [
+    { subject: 'figurativeFlag', unless: 'joke sore' },
+    { subject: 'blood', near: 'coughing nausea' },
+  ],
   bleeding: [
     { subject: 'bleedingFlag' },
-    { subject: 'blood', near: 'illness nausea bowel profuse persisting' },
+    { subject: 'blood', near: 'illness bowel profuse persisting' },
     { subject: 'bowel nausea', near: 'darkColour' },
   ],
   calf: [{ subject: 'calfFlag' }, { subject: 'lowerLeg', near: 'swelling inflamed' }],
@@ -108,7 +112,6 @@ export const URGENT_RULES_BY_INTENT = {
     { subject: 'pop', anywhere: 'swelling enlarged bruising', unless: 'unit' },
     { subject: 'joint limb', near: 'misshapen broken grossSwelling locked', unless: 'asksAdvice' },
   ],
-  emergency: [{ subject: 'figurativeFlag', unless: 'joke sore' }],
   dizziness: [{ subject: 'dizzinessFlag' }, { subject: 'surroundings head', near: 'spinning' }],
   general: [
     { subject: 'generalFlag' },

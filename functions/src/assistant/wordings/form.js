@@ -1,32 +1,41 @@
-import { CUES_BY_PATTERN, MUSCLES_BY_PATTERN, SPECIFIC_CUES } from './formCues.js';
+import { MOVEMENTS, SPECIFIC_CUES } from './formCues.js';
 
 const BREATHING_CUE =
   'breathe in and brace before you lower, then breathe out through the hardest part';
-const GENERAL_CUE =
-  'keep it light and go with what feels strong and comfortable. It’s easiest to judge when I can see it';
+// The movement's basic cue answers only an open request, not a question about one detail.
+const OPEN_REQUEST =
+  /\b(?:form|technique|tips?|cues?|pointers|properly|correctly|awkward|how (?:do i|to) do|doing .*(?:right|wrong)|(?:feels?|looks?) (?:off|wrong|weird))\b/;
 
-function getCue({ normalizedText, exercise }, intent) {
-  if (intent === 'breathing') return BREATHING_CUE;
-  const specificCue = SPECIFIC_CUES.find(
-    ({ question, pattern }) =>
-      question.test(normalizedText) && (!pattern || pattern === exercise?.pattern),
-  );
-  return specificCue?.cue ?? CUES_BY_PATTERN[exercise?.pattern] ?? GENERAL_CUE;
+function findSpecificCue({ normalizedText, exercise }, intent) {
+  if (intent === 'breathing') return exercise?.kind === 'timed' ? null : BREATHING_CUE;
+  const name = exercise?.name.toLowerCase() ?? '';
+  return SPECIFIC_CUES.find(
+    ({ question, names }) => question.test(normalizedText) && (!names || names.test(name)),
+  )?.cue;
+}
+
+function getFormAdvice(facts, intent) {
+  const { exercise, normalizedText } = facts;
+  const movement =
+    exercise && MOVEMENTS.find(({ names }) => names.test(exercise.name.toLowerCase()));
+  if (intent === 'muscleFeel' && movement) {
+    return `You should feel the ${exercise.label} mostly in your ${movement.muscles}, so ${movement.cue}.`;
+  }
+  const basicCue = OPEN_REQUEST.test(normalizedText) ? movement?.cue : null;
+  const cue = findSpecificCue(facts, intent) ?? basicCue;
+  if (!cue) return intent === 'video' ? null : 'It’s easiest to answer when I can see you move.';
+  return `${exercise ? `On the ${exercise.label}` : 'For now'}, ${cue}.`;
 }
 
 export function buildFormWording(facts, intent) {
-  const { address, exercise } = facts;
-  const muscles = intent === 'muscleFeel' && MUSCLES_BY_PATTERN[exercise?.pattern];
-  const feeling = muscles ? ` You should feel it mostly in your ${muscles}.` : '';
+  const { address } = facts;
   return {
     openers: [
       `Good thing to check${address}.`,
       `Glad you asked${address}.`,
       `Let’s get that dialled in${address}.`,
     ],
-    advice: [
-      `${exercise ? `On the ${exercise.label}` : 'For now'}, ${getCue(facts, intent)}.${feeling}`,
-    ],
+    advice: [getFormAdvice(facts, intent)],
     closers:
       intent === 'video'
         ? ['I’ll give you specifics once I’ve watched a set.']

@@ -1,8 +1,14 @@
-/** Cues for a specific fault or question, first match first. `pattern` limits one to a movement. */
+// A cue fits fewer exercises than a catalogue pattern holds: the leg press is not coached as a squat.
+const SQUAT = /(?<!(?:split|hack|jump|pistol|sissy|cossack|skater|shrimp|bulgarian) )squat$/;
+const DEADLIFT = /^(?!single|b-stance).*deadlift$/;
+const PRESS = /bench|(?<!pike |handstand |diamond |scapular )push-up/;
+const PULL = /(?<!arm )pulldown|(?:pull|chin)-up/;
+
+/** Cues for a specific fault or question, first match first. `names` limits one to some exercises. */
 export const SPECIFIC_CUES = [
   {
     question: /heels?/,
-    pattern: 'squat',
+    names: SQUAT,
     cue: 'try a slightly wider stance and keep pressure through your whole foot. Small plates under your heels can help too',
   },
   {
@@ -11,43 +17,51 @@ export const SPECIFIC_CUES = [
   },
   {
     question: /knees? .*toes/,
+    names: /squat|lunge|^$/,
     cue: 'it’s fine for your knees to travel past your toes, as long as your heels stay down and it feels comfortable',
   },
   {
-    question: /back .*round|round\w* .*back|butt wink/,
+    question: /back .*\bround|\bround\w* .*back|butt wink/,
     cue: 'brace before each rep, go a bit lighter, and only go as low as you can with a flat back',
   },
   {
     question: /wide|grip|hands/,
-    pattern: 'horizontal-push',
+    names: PRESS,
     cue: 'set your hands a little wider than your shoulders, so that your forearms are vertical at the bottom',
   },
   {
     question: /wide|grip|hand/,
-    pattern: 'vertical-pull',
+    names: PULL,
     cue: 'start with an overhand grip just outside your shoulders',
   },
   {
     question: /grip|hand/,
-    pattern: 'hinge',
+    names: DEADLIFT,
     cue: 'grip just outside your legs, and stay double overhand for as long as you can hold it',
   },
   {
     question: /wide|stance|feet/,
-    pattern: 'squat',
+    names: SQUAT,
     cue: 'start with your feet about shoulder-width apart and your toes turned out a little',
   },
   {
     question: /\b(?:low|deep|depth|parallel|far down)\b/,
+    names: SQUAT,
     cue: 'go as low as you can control with your feet planted and your back flat',
   },
   {
+    question: /\bhow (?:low|deep|far down)\b/,
+    names: /romanian|stiff/,
+    cue: 'lower until your hamstrings are on stretch, and stop before your back starts to round',
+  },
+  {
     question: /elbows?/,
-    pattern: 'horizontal-push',
+    names: PRESS,
     cue: 'keep your elbows at about 45 degrees to your body, under your wrists',
   },
   {
     question: /wrists?/,
+    names: /bench|press$|curl/,
     cue: 'keep your wrists straight and stacked over your forearms, and squeeze hard',
   },
   {
@@ -55,7 +69,7 @@ export const SPECIFIC_CUES = [
     cue: 'push the floor away so that your chest and hips rise together, and go lighter until they do',
   },
   {
-    question: /\bbar .*(?:touch|land).* chest/,
+    question: /\bbar .*touch.* chest/,
     cue: 'touch your chest lightly if you can do it with control and without discomfort, and never bounce',
   },
   {
@@ -72,15 +86,15 @@ export const SPECIFIC_CUES = [
   },
   {
     question: /forward|chest up/,
-    pattern: 'squat',
+    names: SQUAT,
     cue: 'brace before you go down, keep your weight over the middle of your foot, and lead with your chest on the way up',
   },
   {
     question: /angle .*incline|incline .*angle|high .*incline/,
-    cue: 'set the bench at about 30 degrees',
+    cue: 'about 30 degrees is plenty for an incline',
   },
   {
-    question: /sumo/,
+    question: /(?:wide|stance|feet).* sumo|sumo .*(?:wide|stance|feet)/,
     cue: 'go wide enough that your shins are vertical, with your toes turned out and your knees following them',
   },
   {
@@ -89,36 +103,75 @@ export const SPECIFIC_CUES = [
   },
   {
     question: /balance|wobbl/,
-    cue: 'set your feet hip-width apart, fix your eyes on one spot, and hold on to something while you learn it',
+    cue: 'slow down, fix your eyes on one spot, and hold on to something while you learn it',
   },
 ];
 
-export const CUES_BY_PATTERN = {
-  squat: 'brace first, sit down between your hips and keep your whole foot on the floor',
-  lunge: 'keep your front foot flat, lower straight down and drive up through the front leg',
-  hinge: 'push your hips back, keep your back flat and keep the weight close to your legs',
-  bridge:
-    'set your feet so that your shins are vertical at the top, keep your ribs down and drive through your heels',
-  'horizontal-push': 'set your shoulder blades, keep your body tight and lower under control',
-  'vertical-push': 'squeeze your glutes, keep your ribs down and press straight up',
-  'horizontal-pull': 'keep your torso still and pull your elbows back towards your hips',
-  'vertical-pull': 'pull your shoulders down first, then drive your elbows towards your ribs',
-  'shoulder-raise': 'go light, lead with your elbows and stop at shoulder height',
-  'elbow-flexion': 'keep your elbows by your sides and lower slowly, with no swing',
-  'core-stability': 'keep your ribs down, squeeze your glutes and keep breathing',
-  'core-flexion': 'move slowly, breathe out as you curl up and keep your neck relaxed',
-};
-
-/** Where the work should be felt, by catalogue movement pattern. */
-export const MUSCLES_BY_PATTERN = {
-  squat: 'thighs and glutes',
-  lunge: 'front thigh and glute',
-  hinge: 'hamstrings and glutes',
-  bridge: 'glutes',
-  'horizontal-push': 'chest and triceps',
-  'vertical-push': 'shoulders and triceps',
-  'horizontal-pull': 'upper back',
-  'vertical-pull': 'lats',
-  'core-stability': 'abs',
-  'core-flexion': 'abs',
-};
+/** The basic cue for each movement, and the `muscles` in which it should be felt. */
+export const MOVEMENTS = [
+  {
+    names: SQUAT,
+    muscles: 'thighs and glutes',
+    cue: 'brace first, sit down between your hips and keep your whole foot on the floor',
+  },
+  {
+    names: /(?<!lateral |jump )lunge|split squat/,
+    muscles: 'front thigh and glute',
+    cue: 'keep your front foot flat, lower straight down and drive up through the front leg',
+  },
+  {
+    names: /deadlift$/,
+    muscles: 'hamstrings and glutes',
+    cue: 'push your hips back, keep your back flat and keep the weight close to your legs',
+  },
+  {
+    names: /(?<!arm |leg |pendulum )swing/,
+    muscles: 'hamstrings and glutes',
+    cue: 'hinge rather than squat, and let your hips drive the bell up',
+  },
+  {
+    names: /hip thrust|bridge/,
+    muscles: 'glutes',
+    cue: 'set your feet so that your shins are vertical at the top, keep your ribs down and drive through your heels',
+  },
+  {
+    names: PRESS,
+    muscles: 'chest and triceps',
+    cue: 'set your shoulder blades, keep your body tight and lower under control',
+  },
+  {
+    names: /(?:overhead|shoulder) press/,
+    muscles: 'shoulders and triceps',
+    cue: 'squeeze your glutes, keep your ribs down and press straight up',
+  },
+  {
+    names: /(?<!upright )\brow$/,
+    muscles: 'upper back',
+    cue: 'keep your torso still and pull your elbows back towards your hips',
+  },
+  {
+    names: PULL,
+    muscles: 'lats',
+    cue: 'pull your shoulders down first, then drive your elbows towards your ribs',
+  },
+  {
+    names: /lateral raise/,
+    muscles: 'shoulders',
+    cue: 'go light, lead with your elbows and stop at shoulder height',
+  },
+  {
+    names: /(?:^|(?:biceps|hammer|barbell|cable) )curl$/,
+    muscles: 'biceps',
+    cue: 'keep your elbows by your sides and lower slowly, with no swing',
+  },
+  {
+    names: /^plank|dead bug/,
+    muscles: 'abs',
+    cue: 'keep your ribs down, your lower back still and your breathing steady',
+  },
+  {
+    names: /crunch|sit-up/,
+    muscles: 'abs',
+    cue: 'move slowly, breathe out as you curl up and keep your neck relaxed',
+  },
+];

@@ -1,5 +1,9 @@
 import { findSwapLabel } from '../facts/swaps.js';
 
+// In "benches are taken, another option for step-ups?" neither exercise is a proposal.
+const OPEN_QUESTION = /\b(?:option|alternative|else|(?:do|can) i (?:do|use))s? for\b/;
+const EQUIPMENT_SUBSTITUTES = { kettlebell: 'A dumbbell', cable: 'A band', barbell: 'Dumbbells' };
+const MISSING_ITEM = /\b(?:no|(?:dont|doesnt|havent) \w+ a) (?<item>kettlebell|cable|barbell)/;
 const HOUSEHOLD_ITEM =
   /\b(?:use|would|will|is|are|about|with|on|off) (?:\w+ ){0,2}(?<item>chairs?|sofa|couch|stool|table|stairs|towel|backpack|rucksack|bottles|cans|tins|books|broom|cushion|pillow)\b/;
 
@@ -8,7 +12,7 @@ function proposesReplacement({ words, tags }, className) {
   return tags.some(
     ({ classes, start, end }) =>
       classes.includes(className) &&
-      !['not', 'than'].includes(words[start - 1]) &&
+      !['not', 'than', 'for'].includes(words[start - 1]) &&
       (['instead', 'rather', 'ok', 'fine', 'alright'].includes(words[end]) ||
         [words[start - 2], words[start - 1]].some((word) =>
           ['use', 'prefer', 'rather'].includes(word),
@@ -18,7 +22,10 @@ function proposesReplacement({ words, tags }, className) {
 
 function findProposedSwap({ exercises: [first, second], normalizedText }) {
   if (!second || first.id === second.id) return null;
-  const namesReplacementFirst = /instead of|rather than|in place of/.test(normalizedText);
+  if (OPEN_QUESTION.test(normalizedText)) return { original: second };
+  const namesReplacementFirst = /instead of|rather than|in place of|\bsub\w* .* for\b/.test(
+    normalizedText,
+  );
   return namesReplacementFirst
     ? { original: second, proposed: first }
     : { original: first, proposed: second };
@@ -39,10 +46,27 @@ function answerProposal(facts, original, proposed) {
   if (proposesReplacement(facts, 'equipment')) {
     return 'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.';
   }
-  if (proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
+  if (proposed || proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
     return 'Go with that this time, at about the same effort, and I’ll check that it fits the rest of your plan.';
   }
   return null;
+}
+
+function getOpenEndedParts({ exercise, normalizedText }, intent) {
+  const item = !exercise && normalizedText.match(MISSING_ITEM)?.groups.item;
+  const asksForEquipment = !item && (exercise || intent === 'equipment');
+  return {
+    advice: [
+      item
+        ? `${EQUIPMENT_SUBSTITUTES[item]} can cover most ${item} work.`
+        : 'We can get the same work done another way, so I’ll find you an option that fits.',
+    ],
+    closers: [
+      asksForEquipment
+        ? 'What equipment have you got to hand?'
+        : 'Which exercises do you need covered?',
+    ],
+  };
 }
 
 function getSwapParts(facts, intent) {
@@ -52,16 +76,7 @@ function getSwapParts(facts, intent) {
   if (answer) return { advice: [answer], closers };
   const reason = intent === 'general' ? 'similar' : intent;
   const swap = original && findSwapLabel(original, reason, facts.normalizedText);
-  if (!swap) {
-    return {
-      advice: ['We can get the same work done another way, so I’ll find you an option that fits.'],
-      closers: [
-        original || intent === 'equipment'
-          ? 'What equipment have you got to hand?'
-          : 'Which exercises do you need covered?',
-      ],
-    };
-  }
+  if (!swap) return getOpenEndedParts(facts, intent);
   if (intent === 'easier') {
     return {
       advice: [
