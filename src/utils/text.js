@@ -1,4 +1,4 @@
-/** Replaces the space after each number with a no-break space, so that "100 kg" wraps as one word. */
+/** Joins each number to its unit with a no-break space, so that "100 kg" wraps as one word. */
 export function attachUnits(text) {
-  return text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+  return text.replace(/(\d(?= [a-z])|RPE) /g, '$1\u00a0');
 }

@@ -60,7 +60,7 @@ test.describe('Program Editor', { tag: '@desk' }, () => {
     await getButton(page, 'Add weeks').click();
     await page.getByRole('tab', { name: 'Week 4' }).click();
     await page.getByRole('switch', { name: 'Deload week' }).click();
-    await expect(getExercise(page, 'Squat')).toContainText(/115 kg.*Deload: .* 69 kg/);
+    await expect(getExercise(page, 'Squat')).toContainText(/115\skg.*Deload: .* 69\skg/);
   });
 
   test('an exercise is reordered by keyboard, and its position is announced', async ({

@@ -33,7 +33,7 @@ export default function BottomSheet({ title, onClose, footer, children, ...modal
 
 const useStyles = createStylesHook((colors) => ({
   header: { paddingTop: SPACING.sm, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
-  title: { paddingVertical: SPACING.sm },
+  title: { marginVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
   footer: {
     padding: SPACING.md,

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { getTint, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { getTint, MAX_FONT_SCALE, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
 import { useDisabledProps } from './focus';
@@ -27,6 +27,7 @@ export default function Button({
   isLoading = false,
   isCompact = false,
   disabled = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
   ...touchableProps
 }) {
@@ -46,7 +47,12 @@ export default function Button({
     >
       {isLoading && <ActivityIndicator color={colors[labelTone]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} tone={labelTone} />}
-      <AppText variant={isCompact ? 'label' : 'strong'} tone={labelTone} align="center">
+      <AppText
+        variant={isCompact ? 'label' : 'strong'}
+        tone={labelTone}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -60,7 +60,13 @@ export default function GreetingHeader({
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', width: '100%', paddingHorizontal: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  header: {
+    marginBottom: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   card: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card },
   banner: { borderBottomLeftRadius: RADIUS.sheet, borderBottomRightRadius: RADIUS.sheet },
 });

@@ -22,12 +22,20 @@ export default function ListRow({
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
+  const { disabled } = containerProps;
+  const titleTone = tone === 'danger' ? 'danger' : 'text';
   const chevron = isPressable && <Icon name="chevron-forward" size={18} tone="secondary" />;
+  // The subtitle of a disabled row gives the reason, so the row is not dimmed as a whole.
   return (
-    <Container style={styles.row} {...containerProps}>
-      {!hasLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
+    <Container
+      style={styles.row}
+      {...(disabled && subtitle && { isDimmed: false })}
+      {...containerProps}
+    >
+      {!hasLargeText &&
+        (icon ? <IconTile icon={icon} tone={disabled ? 'outline' : tone} /> : leading)}
       <Column gap="none" flex={1}>
-        <AppText variant="strong" tone={tone === 'danger' ? 'danger' : 'text'}>
+        <AppText variant="strong" tone={disabled ? 'secondary' : titleTone}>
           {title}
         </AppText>
         {subtitle ? (

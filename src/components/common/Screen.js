@@ -68,7 +68,7 @@ export default function Screen({
           maxWidth={maxWidth}
         />
       )}
-      {banner}
+      <View style={[styles.banner, { maxWidth }]}>{banner}</View>
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
@@ -97,6 +97,7 @@ export default function Screen({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  banner: { alignSelf: 'center', width: '100%', paddingHorizontal: SPACING.md },
   body: { flex: 1 },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   footerContent: {

@@ -51,15 +51,16 @@ export default function SectionTabs({ label, tabs, value, onChange }) {
 const useStyles = createStylesHook((colors) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.border },
   scroller: { alignSelf: 'center', width: '100%', maxWidth: SIZES.content },
-  row: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  row: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   tab: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.sm + SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     borderBottomWidth: 3,
     borderColor: colors.transparent,
   },

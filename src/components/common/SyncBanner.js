@@ -1,6 +1,6 @@
 import { formatCount } from '@chalkpost/domain/format';
 import { StyleSheet } from 'react-native';
-import { getTint, MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
+import { getTint, MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -45,5 +45,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
+    marginVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
   },
 });

@@ -10,8 +10,8 @@ export default function SystemTheme() {
   const css = `
     :root { color-scheme: ${isDark ? 'dark' : 'light'}; background: ${colors.background} }
     :is(input, textarea)::selection { color: ${colors.onFill}; background: ${colors.fill} }
-    :focus-visible { outline: 2px solid ${colors.text}; outline-offset: 2px }
-    :is([role=radio], [role=tab], [role=log], input, textarea):focus-visible { outline-offset: -2px }
+    :where(:focus-visible) { outline: 2px solid ${colors.text}; outline-offset: 2px }
+    :is([role=radio], [role=tab], [role=log], input):focus-visible { outline-offset: -2px }
     @media (hover: hover) {
       ${CONTROL}:hover:not([aria-disabled=true]) {
         background-image: linear-gradient(${getTint(colors.outline)} 0 0);

@@ -72,7 +72,7 @@ export default function DayCard({
   }
 
   return (
-    <Card role="group" aria-label={day.name} style={styles.card}>
+    <Card role="group" aria-label={day.name} style={!day.isRest && styles.workoutCard}>
       <Row align="flex-start">
         <Touchable
           accessibilityHint="Edits the name, weekday and notes of this day"
@@ -115,7 +115,7 @@ export default function DayCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  workoutCard: { flexGrow: 1 },
   header: {
     flex: 1,
     justifyContent: 'center',

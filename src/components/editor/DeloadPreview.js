@@ -2,6 +2,7 @@ import { getDeloadSlot } from '@chalkpost/domain/deload';
 import { formatPrescription } from '@chalkpost/domain/format';
 import { getDisplayUnit } from '@chalkpost/domain/units';
 import { memo } from 'react';
+import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 
 /** Shows `slot` as a client without history gets it in the deload `week`. */
@@ -10,7 +11,7 @@ function DeloadPreview({ slot, week, weeks, preferredUnit }) {
   const lines = formatPrescription(getDeloadSlot(slot, { week, weeks, unit }), unit);
   return (
     <AppText variant="label" tone="info">
-      Deload: {lines.join(', ')}
+      Deload: {attachUnits(lines.join(', '))}
     </AppText>
   );
 }

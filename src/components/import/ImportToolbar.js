@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ChipGroup from '../common/ChipGroup';
@@ -23,10 +25,20 @@ export default function ImportToolbar({ unit, isEmpty, onUnitChange, onExample, 
         />
       </Row>
       {isEmpty ? (
-        <Button label="Try an example" variant="text" isCompact onPress={onExample} />
+        <Button
+          label="Try an example"
+          variant="text"
+          isCompact
+          onPress={onExample}
+          style={styles.exampleButton}
+        />
       ) : (
         <Button label="Clear" variant="text" isCompact onPress={onClear} />
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  exampleButton: { paddingHorizontal: SPACING.xs },
+});

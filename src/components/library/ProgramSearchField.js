@@ -1,14 +1,10 @@
-import TextField from '../common/TextField';
+import SearchField from '../common/SearchField';
 
 export default function ProgramSearchField({ value, onChangeText }) {
   return (
-    <TextField
+    <SearchField
       label="Search programs"
-      isLabelHidden
-      placeholder="Search by title or exercise"
-      autoCorrect={false}
-      returnKeyType="search"
-      clearButtonMode="while-editing"
+      placeholder="Title or exercise"
       value={value}
       onChangeText={onChangeText}
     />

@@ -6,6 +6,9 @@ import Icon from '../common/Icon';
 import Tag from '../common/Tag';
 import Touchable from '../common/Touchable';
 
+/** A badge has to fit a tile that is a third of the screen wide. */
+const BADGE_FONT_SCALE = 1.15;
+
 /** A thumbnail with its upload state. It is a checkbox while `isSelected` is a boolean. */
 export default function PhotoTile({ uri, label, syncState, isSelected, onPress, onRetry }) {
   const styles = useStyles();
@@ -36,7 +39,12 @@ export default function PhotoTile({ uri, label, syncState, isSelected, onPress, 
       </Touchable>
       {syncState === 'pending' && (
         <View style={[styles.badge, styles.pendingBadge]}>
-          <Tag label="Waiting" icon="cloud-upload-outline" tone="warning" />
+          <Tag
+            label="Waiting"
+            icon="cloud-upload-outline"
+            tone="warning"
+            maxFontScale={BADGE_FONT_SCALE}
+          />
         </View>
       )}
       {syncState === 'refused' && (
@@ -45,6 +53,7 @@ export default function PhotoTile({ uri, label, syncState, isSelected, onPress, 
           aria-label={`Retry: ${label}`}
           tone="danger"
           isCompact
+          maxFontScale={BADGE_FONT_SCALE}
           onPress={onRetry}
           style={styles.badge}
         />

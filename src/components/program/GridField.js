@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import FormField from '../common/FormField';
 
-const MIN_WIDTH = 88;
+const MIN_WIDTH = 76;
 
 /** A short FormField that shares a wrapping Row with others. */
 export default function GridField(fieldProps) {

@@ -29,6 +29,7 @@ export default function ReviewStatusBar({ readCount, uncheckedCount, onNext }) {
           variant="text"
           tone={tone}
           isCompact
+          maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={onNext}
         />
       )}
@@ -38,5 +39,5 @@ export default function ReviewStatusBar({ readCount, uncheckedCount, onNext }) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: SIZES.touchTarget, paddingLeft: SPACING.md, borderRadius: RADIUS.control },
-  text: { flex: 1 },
+  text: { flex: 1, paddingRight: SPACING.xs },
 });

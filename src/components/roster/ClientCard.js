@@ -1,39 +1,46 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import Column from '../common/Column';
+import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Tag from '../common/Tag';
 import AdherenceRow from './AdherenceRow';
 import ClientTags from './ClientTags';
 
-function ClientCard({ client, isSelected, isCompact, onSelect }) {
+/** `layout` is 'card', 'row' for a wide list, or 'compact', which leaves out the adherence. */
+function ClientCard({ client, layout, isSelected, onSelect }) {
   const hasHistory = client.schedule !== null || client.lastTrainedDate !== null;
   return (
     <Card
-      gap="md"
       borderTone={isSelected ? 'primary' : 'border'}
       aria-current={isSelected || undefined}
       onPress={() => onSelect(client.linkId)}
       style={styles.card}
     >
-      <Row gap="md">
+      <Row gap={layout === 'compact' ? 'sm' : 'md'}>
         <Avatar name={client.name} />
         <Column gap="xs" flex={1}>
-          <Row justify="space-between" wrap>
-            <AppText variant="heading" numberOfLines={2}>
-              {client.name}
-            </AppText>
+          <AppText variant={layout === 'card' ? 'heading' : 'strong'} numberOfLines={2}>
+            {client.name}
+          </AppText>
+          <ClientTags client={client}>
             {client.unreadCount > 0 && (
               <Tag label={`${client.unreadCount} unread`} icon="chatbubble" />
             )}
-          </Row>
-          <ClientTags client={client} />
+          </ClientTags>
         </Column>
+        {layout === 'row' && (
+          <>
+            <Column flex={1}>{hasHistory && <AdherenceRow client={client} />}</Column>
+            <Icon name="chevron-forward" size={18} tone="secondary" />
+          </>
+        )}
       </Row>
-      {hasHistory && !isCompact && <AdherenceRow client={client} />}
+      {layout === 'card' && hasHistory && <AdherenceRow client={client} />}
     </Card>
   );
 }
@@ -41,5 +48,5 @@ function ClientCard({ client, isSelected, isCompact, onSelect }) {
 export default memo(ClientCard);
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { gap: SPACING.sm + SPACING.xs, paddingVertical: SPACING.sm + SPACING.xs },
 });

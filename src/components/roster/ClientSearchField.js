@@ -1,18 +1,8 @@
-import TextField from '../common/TextField';
+import SearchField from '../common/SearchField';
 
 /** A picker with more clients than this gets a search field. */
 export const SEARCH_THRESHOLD = 6;
 
 export default function ClientSearchField(fieldProps) {
-  return (
-    <TextField
-      label="Search clients"
-      isLabelHidden
-      placeholder="Search clients"
-      inputMode="search"
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      {...fieldProps}
-    />
-  );
+  return <SearchField label="Search clients" inputMode="search" {...fieldProps} />;
 }

@@ -3,11 +3,13 @@ import Row from '../common/Row';
 import Tag from '../common/Tag';
 import StatusTag from './StatusTag';
 
-export default function ClientTags({ client }) {
+/** `children` are further tags. */
+export default function ClientTags({ client, children }) {
   const { status, isCheckInWaiting, imminentEndDate } = client;
   return (
     <Row gap="xs" wrap>
       <StatusTag status={status} />
+      {children}
       {isCheckInWaiting && <Tag label="Check-in waiting" icon="clipboard" />}
       {imminentEndDate && (
         <Tag label={`Program ends ${formatDate(imminentEndDate)}`} icon="flag" tone="warning" />

@@ -1,5 +1,7 @@
 import { isBarbellLift } from '@chalkpost/domain/workout/plates';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
@@ -13,6 +15,7 @@ function ExerciseActions({ slotId, name, canAddSet, hasDemo, actions }) {
         variant="text"
         isCompact
         onPress={() => action(slotId)}
+        style={styles.action}
       />
     );
   }
@@ -27,3 +30,7 @@ function ExerciseActions({ slotId, name, canAddSet, hasDemo, actions }) {
 }
 
 export default memo(ExerciseActions);
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: SPACING.xs },
+});

@@ -3,6 +3,7 @@ import { formatModifiers, formatPrescription } from '@chalkpost/domain/format';
 import { formatSetLogs } from '@chalkpost/domain/workout/totals';
 import { memo } from 'react';
 import { isDeepEqual } from '../../utils/isDeepEqual';
+import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import NoteText from './NoteText';
@@ -14,7 +15,7 @@ function ExerciseBrief({ slot, setTargets, lastTime, unit }) {
   return (
     <Column gap="xs">
       <AppText variant="label" tone="primary">
-        Target: {prescription}
+        Target: {attachUnits(prescription)}
       </AppText>
       {modifiers ? <AppText variant="small">{modifiers}</AppText> : null}
       {lastTime && (

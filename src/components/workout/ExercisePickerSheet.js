@@ -6,7 +6,7 @@ import BottomSheet from '../common/BottomSheet';
 import CheckRow from '../common/CheckRow';
 import Column from '../common/Column';
 import PagingFooter from '../common/PagingFooter';
-import TextField from '../common/TextField';
+import SearchField from '../common/SearchField';
 
 /** Chooses among logged `exercises`. `pager` reads older workouts, which may add more. */
 export default function ExercisePickerSheet({
@@ -21,12 +21,7 @@ export default function ExercisePickerSheet({
   const matches = exercises.filter(({ name }) => matchesQuery([name], searchText));
   return (
     <BottomSheet title="Choose an exercise" onClose={onClose}>
-      <TextField
-        label="Search exercises"
-        value={searchText}
-        onChangeText={setSearchText}
-        autoCorrect={false}
-      />
+      <SearchField label="Search exercises" value={searchText} onChangeText={setSearchText} />
       {matches.length === 0 && (
         <AppText tone="secondary">No exercise in these workouts has that name.</AppText>
       )}

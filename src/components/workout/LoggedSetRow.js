@@ -1,6 +1,7 @@
 import { formatSetLog, formatSetTarget } from '@chalkpost/domain/format';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../../constants/theme';
+import { ROW_HIGHLIGHT, SIZES, SPACING } from '../../constants/theme';
+import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -30,14 +31,14 @@ export default function LoggedSetRow({ plan, row, onPress }) {
         {row.setIndex + 1}
       </AppText>
       <AppText variant="small" tone="secondary" style={logStyles.cell}>
-        {targetText}
+        {attachUnits(targetText)}
       </AppText>
       <AppText
         variant={row.isLogged ? 'label' : 'small'}
         tone={row.isLogged ? 'text' : 'secondary'}
         style={logStyles.cell}
       >
-        {logText}
+        {attachUnits(logText)}
       </AppText>
       <View style={logStyles.mark}>
         {hasComparison && <Icon name={icon} size={16} tone={tone} />}
@@ -48,7 +49,7 @@ export default function LoggedSetRow({ plan, row, onPress }) {
 
 export const logStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
-  button: { minHeight: SIZES.touchTarget },
+  button: { minHeight: SIZES.touchTarget, ...ROW_HIGHLIGHT },
   number: { minWidth: 24, flexShrink: 0 },
   cell: { flex: 1 },
   mark: { width: 16 },

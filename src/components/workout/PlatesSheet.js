@@ -59,12 +59,14 @@ export default function PlatesSheet({ plan, bar, onChangeBar, onClose }) {
         label="Bar"
         options={BAR_WEIGHTS[unit].map((value) => ({ value, label: `${value} ${unit} bar` }))}
         value={barWeight}
+        isStretched
         onChange={(weight) => onChangeBar({ unit, weight })}
       />
       <ChipGroup
         label="Plates"
         options={UNIT_OPTIONS}
         value={unit}
+        isStretched
         onChange={(nextUnit) => onChangeBar({ unit: nextUnit, weight: BAR_WEIGHTS[nextUnit][0] })}
       />
     </BottomSheet>

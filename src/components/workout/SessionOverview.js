@@ -3,6 +3,7 @@ import { formatCount } from '@chalkpost/domain/format';
 import { formatVolume } from '@chalkpost/domain/workout/metrics';
 import { getSessionUnit } from '@chalkpost/domain/workout/sessionUnits';
 import { getSessionTotals } from '@chalkpost/domain/workout/totals';
+import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import Icon from '../common/Icon';
@@ -50,7 +51,7 @@ export default function SessionOverview({ session, units, today, icon }) {
       <Column gap="xs" flex={1}>
         <AppText variant="heading">{session.dayName}</AppText>
         <AppText variant="small" tone="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {attachUnits(facts.filter(Boolean).join(' · '))}
         </AppText>
         {tags.length > 0 && (
           <Row gap="xs" wrap>

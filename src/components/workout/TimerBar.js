@@ -1,6 +1,6 @@
 import { formatClock } from '@chalkpost/domain/workout/timer';
 import { View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
@@ -20,7 +20,7 @@ export default function TimerBar({ label, seconds, fraction = 0, children }) {
           >
             {formatClock(seconds)}
           </AppText>
-          <AppText variant="label" tone="secondary">
+          <AppText variant="label" tone="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {label}
           </AppText>
         </Row>

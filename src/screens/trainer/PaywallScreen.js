@@ -7,6 +7,7 @@ import QueryBoundary from '../../components/common/QueryBoundary';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import PlanCard from '../../components/plans/PlanCard';
+import PlanFeatures from '../../components/plans/PlanFeatures';
 import PlanStatusCard from '../../components/plans/PlanStatusCard';
 import { useToast } from '../../context/ToastContext';
 import { useBilling } from '../../hooks/plans/useBilling';
@@ -70,9 +71,10 @@ export default function PaywallScreen({ navigation }) {
           message="Ask whoever runs your Chalkpost service to set your plan."
         />
       )}
+      <PlanFeatures />
       <AppText variant="small" tone="secondary" align="center">
-        Both plans have every feature, and clients never pay. Without a plan you can still read
-        everything, chat and prepare programs, and your clients keep logging.
+        Without a plan you can still read everything, chat and prepare programs, and your clients
+        keep logging.
       </AppText>
     </Screen>
   );

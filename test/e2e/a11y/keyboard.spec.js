@@ -1,9 +1,10 @@
 import { buildProgram, seedProgram } from '../../../dev/seed/programs.js';
+import { DESKTOP_VIEWPORT } from '../support/environment.js';
 import { getImportBox } from '../support/importing.js';
 import { getButton, getField, getText } from '../support/locators.js';
 import { getSetCheckbox } from '../support/workouts.js';
 import { expect, test } from './fixtures.js';
-import { activateByKeyboard, tabTo } from './keyboard.js';
+import { activateByKeyboard, pressKeys, tabTo, typeByKeyboard } from './keyboard.js';
 
 function getTitle(page, name) {
   return page.getByRole('heading', { level: 1, name });
@@ -28,6 +29,48 @@ test.describe('keyboard', { tag: '@a11y' }, () => {
     await activateByKeyboard(getButton(clientPage, 'Finish'));
 
     await expect(getTitle(clientPage, 'Summary')).toBeFocused();
+  });
+
+  test('a trainer sets up a client at a desk', async ({ openApp, trainer, client }) => {
+    const programText = 'Day 1\nSquat 3x5 100kg\nRow 3x8 50kg\nPlank 3x45s';
+    await seedProgram(trainer.id, buildProgram(programText, 'Block'));
+    const page = await openApp(trainer, { viewport: DESKTOP_VIEWPORT });
+
+    await test.step('filter and search the roster', async () => {
+      await tabTo(page.getByRole('radio', { name: 'All' }));
+      await pressKeys(page, 'End', 'Space');
+      await expect(page.getByRole('radio', { name: 'No program' })).toBeChecked();
+      await typeByKeyboard(page.getByLabel('Search clients'), 'Sam');
+      await activateByKeyboard(page.getByRole('button', { name: client.name }));
+    });
+
+    await test.step('add a habit', async () => {
+      await tabTo(page.getByRole('tab', { name: 'Program', exact: true }));
+      await pressKeys(page, 'ArrowRight', 'ArrowRight', 'Enter');
+      await activateByKeyboard(getButton(page, 'Set up habits & check-in'));
+      await activateByKeyboard(getButton(page, 'Add habit'));
+      await typeByKeyboard(getField(page, 'Habit name'), 'Stretch\n');
+      await expect(getButton(page, 'Add habit')).toBeFocused();
+    });
+
+    await test.step('remove and reorder exercises', async () => {
+      await activateByKeyboard(page.getByRole('tab', { name: 'Programs' }));
+      await activateByKeyboard(page.getByRole('button', { name: /^Block/ }));
+      await activateByKeyboard(getButton(page, 'Options for Plank'));
+      await activateByKeyboard(getButton(page, 'Remove'));
+      await expect(page.getByRole('group', { name: 'Day 1' })).toBeFocused();
+      await activateByKeyboard(page.getByRole('switch', { name: 'Reorder' }), 'Space');
+      await activateByKeyboard(getButton(page, 'Move Squat down'));
+      await expect(getButton(page, 'Move Squat down')).toBeDisabled();
+      await expect(getButton(page, 'Move Squat down')).toBeFocused();
+    });
+
+    await test.step('assign the program', async () => {
+      await activateByKeyboard(getButton(page, 'Save'));
+      await activateByKeyboard(page.getByRole('radio', { name: 'Next Monday' }), 'Space');
+      await activateByKeyboard(getButton(page, 'Send to Sam'));
+      await expect(getTitle(page, client.name)).toBeFocused();
+    });
   });
 
   test('the focus moves to the title of each screen that opens', async ({ openApp, trainer }) => {

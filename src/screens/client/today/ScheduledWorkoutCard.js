@@ -24,17 +24,17 @@ export default function ScheduledWorkoutCard({
   const dateText = formatRelativeDate(workout.date, calendar.today);
   return (
     <Card gap="md">
-      <Row justify="space-between">
-        <Column gap="none" flex={1}>
+      <Column gap="none">
+        <Row justify="space-between" wrap>
           <AppText variant="label" tone="primary">
             {isNext ? `Next workout · ${dateText}` : dateText}
           </AppText>
-          <AppText variant="title" role="heading" aria-level={2}>
-            {workout.name}
-          </AppText>
-        </Column>
-        {!isNext && workout.mark !== 'upcoming' && <Tag {...MARK_STYLES[workout.mark]} />}
-      </Row>
+          {!isNext && workout.mark !== 'upcoming' && <Tag {...MARK_STYLES[workout.mark]} />}
+        </Row>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {workout.name}
+        </AppText>
+      </Column>
       {hasButton && <WorkoutButton calendar={calendar} workout={workout} variant="tonal" />}
       {workout.mark !== 'done' && (
         <QueryBoundary queries={[assignmentQuery]}>

@@ -2,10 +2,12 @@ import { DEFAULT_REST_SECONDS } from '@chalkpost/domain/workout/sequence';
 import { memo } from 'react';
 import Button from '../../../components/common/Button';
 import TimerBar from '../../../components/workout/TimerBar';
+import { MAX_BAR_FONT_SCALE } from '../../../constants/theme';
 import { useWorkoutTimer } from '../../../hooks/workout/useWorkoutTimer';
 import Countdown from './Countdown';
 
 const EXTRA_REST_SECONDS = 15;
+const BAR_BUTTON_PROPS = { isCompact: true, maxFontScale: MAX_BAR_FONT_SCALE };
 
 /** `onHoldEnd(timer)` is called when the countdown of a timed set runs out. */
 function WorkoutTimer({ sessionId, onHoldEnd }) {
@@ -23,7 +25,7 @@ function WorkoutTimer({ sessionId, onHoldEnd }) {
           label="Start rest"
           icon="timer-outline"
           variant="text"
-          isCompact
+          {...BAR_BUTTON_PROPS}
           onPress={() => startTimer(DEFAULT_REST_SECONDS)}
         />
       </TimerBar>
@@ -35,7 +37,7 @@ function WorkoutTimer({ sessionId, onHoldEnd }) {
         <Button
           label={`+${EXTRA_REST_SECONDS} s`}
           variant="tonal"
-          isCompact
+          {...BAR_BUTTON_PROPS}
           onPress={() => addSeconds(EXTRA_REST_SECONDS)}
         />
       )}
@@ -43,7 +45,7 @@ function WorkoutTimer({ sessionId, onHoldEnd }) {
         label={timer.hold ? 'Cancel' : 'Skip'}
         aria-label={timer.hold ? 'Cancel countdown' : 'Skip rest'}
         variant="tonal"
-        isCompact
+        {...BAR_BUTTON_PROPS}
         onPress={stopTimer}
       />
     </Countdown>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/common/Button';
 import IconButton from '../../../components/common/IconButton';
 import Row from '../../../components/common/Row';
-import { SIZES } from '../../../constants/theme';
+import { SIZES, SPACING } from '../../../constants/theme';
 import LibrarySheet from './LibrarySheet';
 
 /** The Program tab's footer. It repeats Chat, whose tab is off the screen on a phone. */
@@ -33,7 +33,6 @@ export default function ProgramActions({ linkId }) {
       />
       <Button
         label="New program"
-        icon="add"
         isCompact
         onPress={() => navigation.navigate('ImportForClient', { linkId })}
         style={styles.button}
@@ -44,5 +43,5 @@ export default function ProgramActions({ linkId }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: SIZES.button },
+  button: { flexGrow: 1, minHeight: SIZES.button, paddingHorizontal: SPACING.sm },
 });

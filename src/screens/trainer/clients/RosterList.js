@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import Column from '../../../components/common/Column';
 import EmptyState from '../../../components/common/EmptyState';
 import { getContentStyle } from '../../../components/common/Screen';
@@ -29,7 +29,7 @@ export default function RosterList({ links, selectedLinkId, initialCategory, ban
   );
   const isWide = useIsWide();
   const isCompact = Boolean(selectedLinkId);
-  const isGrid = isWide && !isCompact;
+  const fullLayout = isWide ? 'row' : 'card';
 
   const handleSelect = useCallback(
     (linkId) => onSelect(buildDetailParams(linkId, filter.category)),
@@ -38,29 +38,24 @@ export default function RosterList({ links, selectedLinkId, initialCategory, ban
 
   function renderClient({ item: client }) {
     return (
-      <View style={isGrid && styles.gridCell}>
-        <ClientCard
-          client={client}
-          isCompact={isCompact}
-          isSelected={client.linkId === selectedLinkId}
-          onSelect={handleSelect}
-        />
-      </View>
+      <ClientCard
+        client={client}
+        layout={isCompact ? 'compact' : fullLayout}
+        isSelected={client.linkId === selectedLinkId}
+        onSelect={handleSelect}
+      />
     );
   }
 
   return (
     <FlatList
-      key={isGrid ? 'grid' : 'list'}
-      numColumns={isGrid ? 2 : 1}
-      columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       data={matchingClients}
       keyExtractor={(client) => client.linkId}
       renderItem={renderClient}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={getContentStyle(SIZES.wideContent)}
+      contentContainerStyle={[getContentStyle(SIZES.wideContent), styles.list]}
       ListHeaderComponent={
-        <Column gap="md">
+        <Column gap="md" style={styles.header}>
           {banner}
           {!isCompact && <RosterStats clients={clients} />}
           <RosterFilters
@@ -84,6 +79,6 @@ export default function RosterList({ links, selectedLinkId, initialCategory, ban
 }
 
 const styles = StyleSheet.create({
-  gridRow: { marginHorizontal: -SPACING.sm },
-  gridCell: { width: '50%', paddingHorizontal: SPACING.sm },
+  list: { gap: SPACING.sm },
+  header: { marginBottom: SPACING.sm },
 });
