@@ -5,10 +5,10 @@ import {
   TYPO_TOLERANT_WORDS,
 } from '../vocabulary/spellings.js';
 
-// Dropping a letter from a shorter word too often gives another real word.
-const MIN_LENGTH_FOR_DELETION = 5;
-const MIN_LENGTH_FOR_WRONG_VOWEL = 9;
-const VOWELS = [...'aeiou'];
+// The same edit to a shorter word too often gives another real word.
+const MIN_WORD_LENGTHS = { deletion: 5, insertion: 5, substitution: 9 };
+const MAX_TYPO_LENGTH = 15;
+const WILDCARD = '_';
 
 // "Ill need" lacks an apostrophe, whereas "been ill" does not.
 const FUTURE_CONTRACTION =
@@ -18,6 +18,7 @@ const FUTURE_CONTRACTION =
 const BODY_PART_CONTRACTION =
   /\b(knee|shoulder|elbow|wrist|ankle|hip|back|neck|groin|foot|heel|chest|heart|ticker|head|arm|leg|calf|face|vision|sight|eyesight|speech|breathing|throat|tongue|jaw|mouth|pulse|hand|pee|wee|urine|bicep|hamstring)['’]s\b/g;
 
+/** Returns the misspellings of `word` that are one edit away. `WILDCARD` stands for any letter. */
 function listTypos(word) {
   const typos = [];
   for (let index = 1; index < word.length; index += 1) {
@@ -25,13 +26,13 @@ function listTypos(word) {
     typos.push(prefix + letter + letter + suffix);
     typos.push(prefix + suffix.slice(0, 1) + letter + suffix.slice(1));
     // "Inhaler" without its last letter is another word, whereas "breathin" is not.
-    const isDeletable = word.length >= MIN_LENGTH_FOR_DELETION && (suffix !== '' || letter === 'g');
+    const isDeletable =
+      word.length >= MIN_WORD_LENGTHS.deletion && (suffix !== '' || letter === 'g');
     if (isDeletable) typos.push(prefix + suffix);
-    if (word.length >= MIN_LENGTH_FOR_WRONG_VOWEL && VOWELS.includes(letter)) {
-      typos.push(...VOWELS.map((vowel) => prefix + vowel + suffix));
-    }
+    if (word.length >= MIN_WORD_LENGTHS.insertion) typos.push(prefix + WILDCARD + letter + suffix);
+    if (word.length >= MIN_WORD_LENGTHS.substitution) typos.push(prefix + WILDCARD + suffix);
   }
-  return typos.filter((typo) => !PROTECTED_WORDS.has(typo) && !TYPO_TOLERANT_WORDS.includes(typo));
+  return typos;
 }
 
 const STANDARD_FORMS = new Map([
@@ -39,7 +40,18 @@ const STANDARD_FORMS = new Map([
   ...Object.entries(SPELLINGS).flatMap(([word, forms]) =>
     forms.split(' ').map((form) => [form, word]),
   ),
+  ...[...TYPO_TOLERANT_WORDS, ...PROTECTED_WORDS].map((word) => [word, word]),
 ]);
+
+function standardizeWord(word) {
+  if (STANDARD_FORMS.has(word)) return STANDARD_FORMS.get(word);
+  if (word.length <= MIN_WORD_LENGTHS.insertion || word.length > MAX_TYPO_LENGTH) return word;
+  for (let index = 1; index < word.length - 1; index += 1) {
+    const pattern = word.slice(0, index) + WILDCARD + word.slice(index + 1);
+    if (STANDARD_FORMS.has(pattern)) return STANDARD_FORMS.get(pattern);
+  }
+  return word;
+}
 
 function replaceEmoji(text) {
   return EMOJI_WORDS.reduce((result, [emoji, word]) => result.replace(emoji, ` ${word} `), text);
@@ -61,5 +73,5 @@ export function normalizeText(text) {
     .replace(/([a-z])\1{2,}/g, '$1$1')
     .replace(/[!;\n…]| [-–—] |\p{Extended_Pictographic}/gu, ' . ');
   const tokens = plainText.match(/(?:\d[.:](?=\d)|[\p{L}\d])+|[.,?]/gu) ?? [];
-  return tokens.map((token) => STANDARD_FORMS.get(token) ?? token).join(' ');
+  return tokens.map(standardizeWord).join(' ');
 }

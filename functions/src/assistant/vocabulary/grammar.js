@@ -22,7 +22,7 @@ export const GRAMMAR_CLASSES = {
     no problem*/issue*/bother`,
   resolved: `gone, went away, cleared, better, healed, disappeared, settled, eased, calmed down,
     back to normal, held up, holding up, behave*, on the mend, recovered, all clear, any more,
-    anymore, didnt/dont/havent need* my inhaler`,
+    anymore, didnt/dont/havent need* my inhaler, not/havent touched/used/needed my inhaler`,
   request: `can/could/shall/may i/we, can/could/would you, any chance, possible to, ok/okay if/to,
     mind if, is there, please, how/what about`,
   asksAdvice: `should i/my/the/it, do i, am i, how do/should/to, meant/supposed to,

@@ -54,7 +54,7 @@ export const SPELLINGS = {
   achy: 'achey',
   aching: 'acheing',
   swollen: 'swolen swelled',
-  fainted: 'feinted',
+  fainted: 'feinted fainter',
   faint: 'feint',
   breath: 'breth bref',
   breathe: 'breeve breave breeth',
@@ -64,12 +64,14 @@ export const SPELLINGS = {
   seizure: 'seisure seazure seezure',
   unconscious: 'unconshus unconsious',
   chest: 'ches',
+  pregnant: 'preg preggo preggers prego',
+  suicide: 'sewerslide suiside',
   numb: 'num',
   hurts: 'hurtz',
   diarrhoea: 'diarrhea diarrea diarhea',
 };
 
-/** Words that are also recognised with a letter dropped, doubled or transposed, or a wrong vowel. */
+/** Words that are also recognised with one letter dropped, added, transposed or wrong. */
 export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fainted fainting dizzy
   dizziness numb numbness tingling tingly collapsed unconscious palpitations swollen swelling
   bleeding headache vision blurry pressure tight tightness pregnant seizure concussion clammy weird pain painful
@@ -84,9 +86,10 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
   ambulance paralysed dislocated anaphylaxis consciousness`.split(/\s+/);
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
-export const PROTECTED_WORDS = new Set(
-  'tank tanks weighs selling noting gong backed dropping lungs'.split(' '),
-);
+export const PROTECTED_WORDS =
+  'tank tanks weighs selling noting gong backed dropping lungs injection concession arching breadth kneels lounges'.split(
+    ' ',
+  );
 
 export const EMOJI_WORDS = [
   [/🫀/gu, 'heart'],

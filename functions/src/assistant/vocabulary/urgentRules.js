@@ -33,6 +33,7 @@ export const URGENT_RULES_BY_INTENT = {
     { subject: 'heart heartRate', anywhere: 'resting persisting' },
     { subject: 'wearable', reading: { min: 190, max: 260 }, unless: 'eating cardio' },
     { subject: 'heart heartRate', reading: { min: 200, max: 300 } },
+    { subject: 'restingHeartRate', reading: { min: 120, max: 300 } },
     { subject: 'heartRate', reading: { min: 25, max: 39 }, unless: 'cardio session' },
   ],
   breathing: [
@@ -101,6 +102,7 @@ export const URGENT_RULES_BY_INTENT = {
   bleeding: [
     { subject: 'bleedingFlag' },
     { subject: 'blood', near: 'illness bowel profuse persisting' },
+    { subject: 'wound', near: 'profuse', anywhere: 'bodyPart', unless: 'sweating' },
     { subject: 'bowel nausea', near: 'darkColour' },
   ],
   calf: [{ subject: 'calfFlag' }, { subject: 'lowerLeg', near: 'swelling inflamed' }],
