@@ -60,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
   input: { backgroundColor: colors.surface },
   multiline: { minHeight: 96 },
   growingText: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
-  indentedText: { paddingLeft: SIZES.touchTarget },
+  indentedText: { marginLeft: SPACING.lg + SPACING.xs },
   icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   outline: { borderRadius: RADIUS.control },
 }));

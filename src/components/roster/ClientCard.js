@@ -35,7 +35,9 @@ function ClientCard({ client, layout, isSelected, onSelect }) {
         </Column>
         {layout === 'row' && (
           <>
-            <Column flex={1}>{hasHistory && <AdherenceRow client={client} />}</Column>
+            <Column style={styles.adherence}>
+              {hasHistory && <AdherenceRow client={client} />}
+            </Column>
             <Icon name="chevron-forward" size={18} tone="secondary" />
           </>
         )}
@@ -48,5 +50,6 @@ function ClientCard({ client, layout, isSelected, onSelect }) {
 export default memo(ClientCard);
 
 const styles = StyleSheet.create({
+  adherence: { flex: 1, minWidth: 310 },
   card: { gap: SPACING.sm + SPACING.xs, paddingVertical: SPACING.sm + SPACING.xs },
 });
