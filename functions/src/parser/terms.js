@@ -96,8 +96,25 @@ export function splitOutsideBrackets(terms, startsPart) {
   return parts;
 }
 
+export function listOutsideBrackets(terms) {
+  let depth = 0;
+  return terms.filter((term) => {
+    depth = getDepthAfter(term, depth);
+    return depth === 0;
+  });
+}
+
 /** Returns the depth of brackets after `term`, given the `depth` before it. */
 export function getDepthAfter({ type }, depth) {
   if (type === 'open') return depth + 1;
   return type === 'close' ? Math.max(depth - 1, 0) : depth;
+}
+
+/** Describes a line up to its last number, with each run of words as one: "w q x q". */
+export function getSkeleton(terms) {
+  return terms
+    .slice(0, Math.max(terms.findLastIndex(isQuantity), terms.findIndex(isWord)) + 1)
+    .filter((term, index) => !isWord(term) || !isWord(terms[index - 1]))
+    .map(({ type, unit, label }) => `${type} ${label ?? unit}`)
+    .join();
 }

@@ -89,5 +89,5 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
 export const METADATA_WORDS = createWordSet(`
   structure format order range overview summary schedule split guideline profile focus why how title
   description tags labels date duration frequency equipment level goal goals bodyweight needed muscles groups targets
-  timeline alt alternative sub swap
+  target volume timeline alt alternative sub swap
 `);

@@ -20,6 +20,7 @@ import { hasAnyOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_WORDS = 2;
 const MAX_TITLE_LINES = 2;
+const MIN_KNOWN_SHARE = 0.3;
 const MIN_LISTED_SHARE = 0.7;
 
 const INTRODUCING_WORDS = new Set([...PROSE_WORDS, ...SET_LABEL_WORDS, ...BODY_PART_WORDS]);
@@ -84,22 +85,43 @@ function getLayout(exercise) {
   ].join();
 }
 
-/** Returns the exercises, such as "Advanced: 4x12", that neither their name nor their layout supports. */
+/** A name that the catalogue lacks needs a word that names have, and more than a bare number. */
+function isPlausible(exercise) {
+  const {
+    line,
+    name,
+    parts: [{ terms }],
+    headingRank,
+  } = exercise;
+  if (headingRank !== null && givesSessionLength(terms)) return true;
+  return (
+    (hasOwnSets(exercise) || terms.some(({ unit }) => unit)) &&
+    hasExerciseWord(sliceText(line.text, name.terms))
+  );
+}
+
+/** Returns the exercises, such as "Advanced: 4x12", that neither name nor layout supports. */
 function findUnsupportedNames(exercises) {
   const isNamed = ({ name }) => name.certainty !== 'unknown';
-  const areNamesKnown = exercises.filter(isNamed).length > exercises.length / 2;
-  const isPlausible = (exercise) =>
-    (hasOwnSets(exercise) || exercise.parts[0].terms.some(({ unit }) => unit)) &&
-    hasExerciseWord(sliceText(exercise.line.text, exercise.name.terms));
-  const isTimedPart = ({ headingRank, parts }) =>
-    headingRank !== null && givesSessionLength(parts[0].terms);
+  const areNamesKnown = exercises.filter(isNamed).length > exercises.length * MIN_KNOWN_SHARE;
   return [...groupBy(exercises, getLayout).values()]
     .filter(
       (alike) =>
         !alike.some(isNamed) && (areNamesKnown || (alike.length === 1 && exercises.length > 2)),
     )
     .flat()
-    .filter((exercise) => !isPlausible(exercise) && !isTimedPart(exercise));
+    .filter((exercise) => !isPlausible(exercise));
+}
+
+/** "Swings:" above a list is its title, though it took the numbers of the list's first line. */
+function mayBeListTitle({ line, parts }, next) {
+  return (
+    parts.length === 2 &&
+    isExercise(next) &&
+    next.parts.length === 1 &&
+    isSibling(next.line, parts[1].line) &&
+    !isSibling(parts[1].line, line)
+  );
 }
 
 /** In "lifters often favour dips 4x6", a sentence has become part of the name. */
@@ -147,7 +169,13 @@ export function auditExercises(statements) {
     const isInProse = inProse.has(statement);
     if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
       return toIntroduction(statement, index);
-    if (isInProse || startsNameWithProse(statement)) statement.warnings.push(WARNINGS.maybeComment);
+    if (
+      isInProse ||
+      startsNameWithProse(statement) ||
+      hidesKnownName(statement) ||
+      mayBeListTitle(statement, statements[index + 1])
+    )
+      statement.warnings.push(WARNINGS.maybeComment);
 
     return statement;
   });

@@ -20,6 +20,7 @@ import {
   isVolume,
   isWeight,
   isWord,
+  listOutsideBrackets,
   sliceText,
   takeUntil,
 } from '../terms.js';
@@ -102,7 +103,7 @@ function auditWords(note, exercise, next) {
   if (type === 'heading' || (isGeneral && !isValue(terms[0]))) return null;
   const isInList = exercise !== null && isSibling(line, exercise.line);
   const isListItem = line.isTableRow || (isInList && line.listStyle !== '');
-  const hasExerciseForm = isCountedPhrase(terms, isInList) || hasScheme(terms.slice(0, 3));
+  const hasExerciseForm = isCountedPhrase(listOutsideBrackets(terms), isInList);
   if (
     (isListItem && terms.some(isPlainVolume)) ||
     (hasExerciseForm && (exercise || isExercise(next))) ||

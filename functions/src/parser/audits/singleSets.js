@@ -62,15 +62,18 @@ function speaksOfRepeating(statement, index, section) {
   );
 }
 
-/** Returns the exercises that continue the list of a circuit, up to a label of their own. */
-function listAfterRounds(section) {
+/** Returns the exercises that continue a circuit's list, on the side that its count points to. */
+function listLeftOutOfRounds(section) {
   const lists = splitBefore(section, ({ line }) => line.text.endsWith(':') || isSequel(line));
   return lists.flatMap((list) => {
     const index = list.findIndex((statement) => isExercise(statement) && hasRounds(statement));
-    const following = index < 0 ? [] : list.slice(index).filter(hasDefaultSetCount);
-    return following.some(({ name }) => !['cardio', 'stretch'].includes(name.entry?.pattern))
-      ? following
-      : [];
+    if (index < 0) return [];
+    const { line, block } = list[index];
+    const pointsUp = block.line.number > line.number;
+    const leftOut = list.slice(pointsUp ? 0 : index).filter(hasDefaultSetCount);
+    return leftOut.every(({ name }) => ['cardio', 'stretch'].includes(name.entry?.pattern))
+      ? []
+      : leftOut;
   });
 }
 
@@ -87,7 +90,7 @@ export function auditSingleSets(statements) {
     const isDoneOnce = type === 'heading' && DONE_ONCE_PATTERN.test(text);
     if (section.some(speaksOfRepeating) || ((hasTextCount || hasDayCount) && !isDoneOnce))
       addWarning(section.filter(hasDefaultSetCount), WARNINGS.maybeRepeated);
-    else addWarning(listAfterRounds(section), WARNINGS.maybeInRounds);
+    else addWarning(listLeftOutOfRounds(section), WARNINGS.maybeInRounds);
   }
   return statements;
 }

@@ -6,7 +6,7 @@ import {
   isNestedUnder,
   isStyled,
 } from '../statements.js';
-import { isSetCount, isTimes } from '../terms.js';
+import { isSetCount, isTimes, isValue } from '../terms.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 import { givesCount, givesSessionLength } from './valueFacts.js';
@@ -45,7 +45,7 @@ function leavesList({ type, line }, block, members) {
   return endsList || (line.followsBlank && !last.line.followsBlank && !isSecondItem);
 }
 
-export const isLongEffort = ({ parts }) => givesSessionLength(parts[0].terms);
+export const isLongEffort = ({ parts }) => givesSessionLength([parts[0].terms.find(isValue)]);
 
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
 function acceptsMember(block, members, exercise) {

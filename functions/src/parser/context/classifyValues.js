@@ -5,9 +5,16 @@
 //   orphan        sets that belong to nothing, which are flagged
 //   note          a remark
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
-import { findNextIndex, hasOwnSets, hasVolume, isNameOnly, isNestedUnder } from '../statements.js';
+import {
+  findNextIndex,
+  hasOwnSets,
+  hasVolume,
+  isNameOnly,
+  isNestedUnder,
+  isSibling,
+} from '../statements.js';
 import { hasScheme, isContentWord, isValue, isVolume, isWeight } from '../terms.js';
-import { GROUP_WORDS } from '../vocabulary.js';
+import { GROUP_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import {
   givesCount,
@@ -84,6 +91,20 @@ function addsDetail({ terms, line }, open) {
   return !isWordy(terms) && !terms.some(({ evidence, label }) => evidence === 'weak' && !label);
 }
 
+/** The next item of a list, with words of its own, has a name that was not recognized. */
+function isOtherListItem({ terms, line }, open) {
+  const lastWord = terms.findLast(isContentWord);
+  const endsInName = lastWord === terms.at(-1) && !SET_LABEL_WORDS.has(lastWord.value);
+  return (
+    endsInName &&
+    line.listStyle !== '' &&
+    isSibling(line, open.line) &&
+    isValue(terms[0]) &&
+    hasScheme(terms) &&
+    /\d/.test(open.line.text)
+  );
+}
+
 /** Classifies the `values` statement at `index`. `open` is the exercise above it, or null. */
 export function classifyValues(statements, index, open) {
   const statement = statements[index];
@@ -93,6 +114,8 @@ export function classifyValues(statements, index, open) {
   const surroundings = describeSurroundings(statements, index, open);
   const { isAwaited, followsNameList, headsList, isStacked } = surroundings;
   const isBlock = terms.some(opensBlock);
+  if (isStacked && terms[0].label === 'sets') return 'continuation';
+  if (open && !isBlock && isOtherListItem(statement, open)) return 'orphan';
   if (isTentative) return isAwaited && !followsNameList ? 'continuation' : 'note';
   if (!isBlock && givesOnlyRest(terms)) return classifyRest(statement, surroundings);
   const isAboutList = speaksOfSeveralExercises(terms) || hasAnyOf(terms, GROUP_WORDS);

@@ -1,17 +1,17 @@
 import {
+  findNextIndex,
   hasOwnSets,
   hasVolume,
   isExercise,
   isNestedUnder,
-  isSibling,
   isVolumeLine,
   toNote,
   toUnclear,
 } from '../statements.js';
 import { hasScheme, isValue, isVolume } from '../terms.js';
-import { MOVEMENT_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
+import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { hasAnyOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
 import { givesSessionLength, isDose, logsSet } from './valueFacts.js';
 
@@ -33,6 +33,8 @@ function addWeeklyVariant(exercise, week, { line, terms }) {
   exercise.weeklyVariants.push({ week, exercise: variant });
 }
 
+const isSchemeLine = (statement) => isVolumeLine(statement) && hasScheme(statement.terms);
+
 /** A description below a bare name may hold its numbers: "Lift the leg and hold for 5 seconds". */
 function describesAwaitedSets({ type, terms }, open) {
   if (type !== 'note' || !terms || !open || hasVolume(open) || givesSessionLength(terms))
@@ -49,15 +51,8 @@ function keepsExerciseOpen({ type, terms }, next) {
   return type === 'note' || type === 'columns';
 }
 
-/** Sets beside a movement's word, or below a note, may be those of a name that was missed. */
+/** Further sets below a note may be those of a name that was missed. */
 function followsOtherName(statements, index, open) {
-  const { line: ownLine, terms: ownTerms } = statements[index];
-  if (
-    ownLine.listStyle &&
-    isSibling(ownLine, open.line) &&
-    isOneOf(ownTerms.at(-1), MOVEMENT_WORDS)
-  )
-    return true;
   const { type, line, terms = [] } = statements[index - 1];
   const isSetApart =
     line.headingStyle !== null || line.followsBlank || !logsSet(statements[index].terms);
@@ -95,7 +90,10 @@ export function attachContinuations(statements) {
     if (isWeeklyProgression(statement, next, open)) {
       addWeeklyVariant(open, statement, next);
       index += 1;
-    } else if (describesAwaitedSets(statement, open)) {
+    } else if (
+      describesAwaitedSets(statement, open) &&
+      !isSchemeLine(statements[findNextIndex(statements, index)])
+    ) {
       open.parts.push({ line, terms });
     } else if (type === 'values') {
       const placed = placeValues(statements, index, open);

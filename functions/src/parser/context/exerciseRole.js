@@ -12,10 +12,10 @@ import {
   toHeading,
   toNote,
 } from '../statements.js';
-import { hasScheme, isTimes, isValue } from '../terms.js';
+import { getSkeleton, hasScheme, isTimes, isValue } from '../terms.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
-import { isDose, listUncounted, logsSet } from './valueFacts.js';
+import { givesSessionLength, isDose, listUncounted, logsSet } from './valueFacts.js';
 
 const MAX_LIST_NUMBER = 12;
 const LIST_OPENER_TYPES = createWordSet('values day heading columns');
@@ -23,11 +23,17 @@ const LIST_ITEM_TYPES = createWordSet('exercise values note');
 
 /** "Warm-up (5 minutes)" above a list heads it; "Cardio 20 min" alone is an exercise. */
 function isTimedHeading({ line, name, parts, headingRank, isUnconfirmed }, next) {
-  if (headingRank === null && !isUnconfirmed) return false;
+  const isSetApart =
+    line.headingStyle !== null && isExercise(next) && next.line.headingStyle === null;
+  if (headingRank === null && !isUnconfirmed && !(isSetApart && name.certainty !== 'known'))
+    return false;
   const [{ terms }] = parts;
   const [value, ...otherValues] = terms.filter(isValue);
-  if (otherValues.length > 0 || value.unit !== 'seconds' || value.factor === 1) return false;
+  if (otherValues.length > 0 || value?.unit !== 'seconds') return false;
   if (isNameOnly(next) && hasAnyOf(terms, 'each')) return false;
+  if (isSetApart || (headingRank === HEADING_RANKS.workout && givesSessionLength(terms)))
+    return true;
+  if (value.factor === 1) return false;
   const isBracketed = terms.slice(0, terms.indexOf(value)).some(({ type }) => type === 'open');
   if (line.headingStyle || (isBracketed && !name.entry)) return true;
   if (!LIST_ITEM_TYPES.has(next?.type) || next.line === line) return false;
@@ -36,8 +42,9 @@ function isTimedHeading({ line, name, parts, headingRank, isUnconfirmed }, next)
 }
 
 /** "3x10 slow and steady" and "60x8 good" give the sets of the name above them. */
-function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous, lastWork) {
-  if (!mayBeValues) return false;
+function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous, next, lastWork) {
+  const isLikeNext = isExercise(next) && getSkeleton(next.parts[0].terms) === getSkeleton(terms);
+  if (!mayBeValues || isLikeNext) return false;
   if (isNameOnly(previous)) return true;
   if (!name.entry && logsSet(terms)) return isNameOnly(lastWork) || isVolumeLine(lastWork);
   return name.certainty === 'unknown' && isVolumeLine(previous) && hasScheme(terms);
@@ -55,8 +62,8 @@ function labelsSetsAbove({ line, name, parts: [{ terms }] }, previous) {
 /** "## Core (3x15)" gives the sets of the names below it. */
 function headsNameList({ line, name, parts: [{ terms }], headingRank }, [next, second]) {
   if (!isNameOnly(next) || !(hasScheme(terms) || hasAnyOf(terms, 'each'))) return false;
-  const isLabel = name.certainty === 'unknown' && isStyled(line) && !isStyled(next.line);
-  return isLabel || (headingRank !== null && isNameOnly(second));
+  const isSetApart = isNameOnly(second) || (isStyled(line) && !isStyled(next.line));
+  return isSetApart && (headingRank !== null || name.certainty === 'unknown');
 }
 
 /** The "1" of "1 Goblet squat" numbers the exercise if its sets and reps are on the next line. */
@@ -102,7 +109,10 @@ export function resolveExercise(statements, index, previous, lastWork) {
   if (isTimedHeading(exercise, next))
     return toHeading(exercise, exercise.headingRank ?? HEADING_RANKS.section);
 
-  if (startsWithSetsAbove(exercise, previous, lastWork) || labelsSetsAbove(exercise, previous)) {
+  if (
+    startsWithSetsAbove(exercise, previous, next, lastWork) ||
+    labelsSetsAbove(exercise, previous)
+  ) {
     markEvidence(terms, null);
     return { type: 'values', line, terms };
   }

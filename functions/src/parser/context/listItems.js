@@ -1,42 +1,51 @@
 // A word of advice or a heading's word can hide a name, as in "Goal post stretch 3x10". The line
 // is still an exercise if it is built like the exercises beside it.
+import { rankHeading } from '../headers/headings.js';
 import { markEvidence } from '../segments/evidence.js';
 import { createName } from '../segments/extractName.js';
 import { createExercise } from '../segments/readSegment.js';
 import { isExercise } from '../statements.js';
-import { hasScheme, isQuantity, isWord, takeUntil } from '../terms.js';
-import { MOVEMENT_WORDS } from '../vocabulary.js';
+import { getSkeleton, hasScheme, isContentWord, isQuantity, isWord, takeUntil } from '../terms.js';
+import {
+  GROUP_WORDS,
+  MOVEMENT_WORDS,
+  PROSE_WORDS,
+  SET_LABEL_WORDS,
+  SHARED_SCOPE_WORDS,
+} from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
+const CANDIDATE_TYPES = createWordSet('note heading values');
 const MAX_NAME_WORDS = 6;
 
-/** Describes a line up to its last number, with each run of words as one: "w q x q". */
-function getSkeleton(terms) {
-  return terms
-    .slice(0, Math.max(terms.findLastIndex(isQuantity), terms.findIndex(isWord)) + 1)
-    .filter((term, index) => !isWord(term) || !isWord(terms[index - 1]))
-    .map(({ type, unit, label }) => `${type} ${label ?? unit}`)
-    .join();
-}
+const isStructural = (word) =>
+  isOneOf(word, 'repeat round rounds through') ||
+  [GROUP_WORDS, SET_LABEL_WORDS, SHARED_SCOPE_WORDS].some((words) => words.has(word.value));
 
-function readListItem({ type, line, terms, fallback }, neighbours) {
-  const isCandidate =
-    type === 'note' || type === 'heading' || (type === 'values' && fallback && hasScheme(terms));
-  if (!isCandidate || !terms.some(isQuantity) || terms[0].start > 0) return null;
+function readListItem({ type, line, terms }, neighbours) {
+  if (!CANDIDATE_TYPES.has(type) || !terms.some(isQuantity)) return null;
   const isAlike = (other) =>
     isExercise(other) &&
     other.line !== line &&
     other.line.listStyle === line.listStyle &&
     getSkeleton(other.parts[0].terms) === getSkeleton(terms);
-  const isBetweenItems = !line.followsBlank && neighbours.every(isAlike);
   const words = takeUntil(terms.slice(terms.findIndex(isWord)), (term) => !isWord(term));
-  const isMovement = isOneOf(words.at(-1), MOVEMENT_WORDS);
+  const isCount =
+    type === 'values' &&
+    !hasScheme(terms) &&
+    (words.some(isStructural) || rankHeading(words) !== null);
   if (
-    words.length === 0 ||
+    !neighbours.some(isAlike) ||
+    !words.some(isContentWord) ||
     words.length > MAX_NAME_WORDS ||
-    !(isBetweenItems || (isMovement && neighbours.some(isAlike)))
+    isCount ||
+    words.every(isStructural)
   )
+    return null;
+  const isBetweenItems = !line.followsBlank && neighbours.every(isAlike);
+  const isMovement = isOneOf(words.at(-1), MOVEMENT_WORDS);
+  if (!isBetweenItems && !isMovement && (type !== 'values' || hasAnyOf(words, PROSE_WORDS)))
     return null;
   const name = createName(words, line.text, isMovement ? 'likely' : 'unknown');
   markEvidence(terms, name);

@@ -1,8 +1,9 @@
+import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { readReference } from '../headers/references.js';
 import { describesRest } from '../headers/restDay.js';
 import { opensBlock } from '../segments/instructions.js';
 import { recognizeExercise } from '../segments/recognition.js';
-import { hasVolume, isExercise, isNameOnly, isVolumeLine } from '../statements.js';
+import { hasVolume, isExercise, isNameOnly, isVolumeLine, toHeading } from '../statements.js';
 import { countContentWords, hasScheme } from '../terms.js';
 import { tokenize } from '../tokens/lexer.js';
 import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
@@ -96,6 +97,14 @@ function belongsToExerciseAbove({ type, line, terms, fallback }, lastWork) {
   );
 }
 
+/** "Arms (3x10)" above a list is a heading as well as the list's numbers. */
+function splitOffTitle(statement, name) {
+  const rank = name && ['block', 'values'].includes(statement.type) && rankHeading(name.terms);
+  return rank >= HEADING_RANKS.muscle
+    ? [toHeading({ line: statement.line, terms: name.terms }, rank), statement]
+    : [statement];
+}
+
 function resolveStatement(statements, index, previous, lastWork) {
   const [statement, next] = [statements[index], statements[index + 1]];
   const { type, fallback } = statement;
@@ -108,8 +117,10 @@ function resolveStatement(statements, index, previous, lastWork) {
     return [statement.asValues];
   if (type !== 'reference' && repeatsPrevious(statement, previous, next))
     return [toReference(statement.line)];
-  if (type === 'exercise') return [resolveExercise(statements, index, previous, lastWork)];
-  if (!fallback || type === 'values') return [statement];
+  if (type === 'exercise')
+    return splitOffTitle(resolveExercise(statements, index, previous, lastWork), statement.name);
+  if (!fallback) return [statement];
+  if (type === 'values') return splitOffTitle(statement, isNameOnly(next) && fallback.name);
   const hasOwnValues = isFollowedByOwnValues(statements, index);
   if (type === 'day')
     return hasOwnValues && fallback.name.entry

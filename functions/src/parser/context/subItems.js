@@ -20,7 +20,10 @@ function describesParent(exercise, parent) {
   const mayBeName =
     isKnown || (isOneOf(name.terms.at(-1), MOVEMENT_WORDS) && !line.text.endsWith('.'));
   if (!hasVolume(exercise))
-    return isAfterValue || (!mayBeName && countContentWords(terms) > MAX_NAME_WORDS);
+    return (
+      isAfterValue ||
+      (!mayBeName && (terms.some(isValue) || countContentWords(terms) > MAX_NAME_WORDS))
+    );
   if (!isNameOnly(parent) || isKnown) return false;
   return line.text.endsWith('.') || (isAfterValue && line.text.includes('%'));
 }

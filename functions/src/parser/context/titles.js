@@ -82,6 +82,16 @@ function linksEarlierExercise(statement, prescribedEntries) {
   );
 }
 
+/** Tells whether a second exercise follows the label at `index`, on its line or in its paragraph. */
+function listsExercises(statements, index) {
+  const { line } = statements[index];
+  const second = statements[findNextIndex(statements, index + 1)];
+  return (
+    isExercise(second) &&
+    (second.line === line || (line.listStyle === '' && !second.line.text.includes(':')))
+  );
+}
+
 /** Turns a short line that heads a list of exercises into a heading, whatever its words. */
 export function markTitles(statements) {
   const prescribedEntries = new Set();
@@ -90,6 +100,13 @@ export function markTitles(statements) {
       if (linksEarlierExercise(statement, prescribedEntries)) return toNote(statement);
       if (statement.name.entry) prescribedEntries.add(statement.name.entry.id);
     }
+    // A label before a single exercise ("Chest: bench 3x8") names a body part, not a day.
+    if (
+      statement.type === 'heading' &&
+      statements[index + 1]?.line === statement.line &&
+      !listsExercises(statements, index)
+    )
+      return { ...statement, rank: HEADING_RANKS.section };
     const rank = ['', 'ordinal'].includes(statement.line.listStyle)
       ? HEADING_RANKS.title
       : HEADING_RANKS.section;

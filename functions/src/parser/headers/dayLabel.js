@@ -107,7 +107,7 @@ export function findDayLabel(tokens) {
     if (index > 0 && endsTitleWithDate(tokens, index)) {
       return { weekdays: [], keys: [], isDated: true, startIndex: index, endIndex: tokens.length };
     }
-    const startsPrescription = isNumber(tokens[index]) && tokens[index + 1]?.type !== 'open';
+    const startsPrescription = isNumber(tokens[index]) && !isOneOf(tokens[index + 1], '( am pm');
     if (startsPrescription || REFERRING_WORDS.has(tokens[index].value)) return null;
   }
   return null;

@@ -6,7 +6,7 @@ import { readOrdinal, readRanges } from './ordinals.js';
 import { DAYS_PER_WEEK } from './weekdays.js';
 
 export const DAY_NOUNS = createWordSet(
-  'day days d session workout training routine wo dia día tag jour',
+  'day days d session workout training routine wo wod dia día tag jour',
 );
 
 const LETTER_KEY_PATTERN = /^(?:[a-g]|i{1,3}|iv|vi?|\d\.\d)$/;

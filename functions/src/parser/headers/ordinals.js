@@ -27,6 +27,12 @@ export function readRanges(tokens, startIndex, readItem) {
   const ranges = [{ first, last: first }];
   let endIndex = startIndex + 1;
   for (;;) {
+    if (
+      tokens[endIndex]?.value === '.' &&
+      isWord(tokens[endIndex - 1]) &&
+      isOneOf(tokens[endIndex + 1], LIST_LINKS)
+    )
+      endIndex += 1;
     const link = tokens[endIndex];
     const isRange = isOneOf(link, RANGE_LINKS);
     const linkLength = link?.value === ',' && isOneOf(tokens[endIndex + 1], LIST_LINKS) ? 2 : 1;

@@ -58,7 +58,7 @@ function readInitials(tokens, index) {
   if (list.ranges[0].first < list.ranges[1]?.first) return list;
   const [link, ...rest] = tokens.slice(list.endIndex);
   const isLabel =
-    (tokens.length === 1 && tokens[0].value.length === 2) ||
+    (tokens.length === 1 && !isOneOf(tokens[0], 'r s')) ||
     link?.value === ':' ||
     (link?.value === '-' && rest[0]?.isSpaced);
   // Logging apps mark a warm-up set as "W: 60 kg x 5".

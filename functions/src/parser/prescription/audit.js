@@ -1,13 +1,19 @@
 import { groupBy } from '../../reading/arrays.js';
 import { addWarning } from '../statements.js';
+import { getSkeleton } from '../terms.js';
 import { WARNINGS } from '../warnings.js';
+import { createWordSet } from '../wordSet.js';
 import { auditRoles } from './auditRoles.js';
 import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
-const MIN_HEAVY_LOAD = 5;
-const { setsOrReps, setsOrLoad, loneNumber, missingReps, relativeLoad } = WARNINGS;
-const NOTATION_WARNINGS = new Set([setsOrReps, setsOrLoad, loneNumber, missingReps, relativeLoad]);
+const MIN_MACHINE_LOAD = 5;
+const MIN_BARBELL_LOAD = 10;
+const NOTATION_WARNINGS = new Set(
+  [...createWordSet('setsOrReps setsOrLoad loneNumber missingReps relativeLoad partialLoad')].map(
+    (key) => WARNINGS[key],
+  ),
+);
 
 function mayBeAssistance({ load }, traits) {
   if (load === null || !(getAmount(load) > 0)) return false;
@@ -26,7 +32,10 @@ function isRelative({ load, percent }, traits) {
   if (load?.link === 'plus') return traits.isBarbell;
   const takesPlates =
     (traits.isBarbell || traits.isMachine) && traits.pattern !== 'olympic' && !traits.isUnilateral;
-  const isTooLight = load?.unit === null && getAmount(load) > 0 && getAmount(load) < MIN_HEAVY_LOAD;
+  const isTooLight =
+    load?.unit === null &&
+    getAmount(load) > 0 &&
+    getAmount(load) < (traits.isBarbell ? MIN_BARBELL_LOAD : MIN_MACHINE_LOAD);
   return takesPlates && (load?.nextValue === 'perSide' || isTooLight);
 }
 
@@ -34,16 +43,13 @@ function lacksLoad({ reps, load, percent, rpe }) {
   return !(load ?? percent ?? rpe) && reps !== null && getAmount(reps) !== null;
 }
 
-const getNotation = ({ items }) =>
-  items
-    .map(({ link, unit, isBracketed, isBeforeName }) => [link, unit, isBracketed, isBeforeName])
-    .join();
-
 /** A notation has one meaning in a text, so if most of its uses are flagged, all of them are. */
 export function spreadWarnings(prescriptions) {
   const isUnsure = ({ warnings }) => warnings.some((warning) => NOTATION_WARNINGS.has(warning));
-  if (!prescriptions.some(isUnsure)) return;
-  for (const alike of groupBy(prescriptions, getNotation).values()) {
+  if (![...prescriptions.values()].some(isUnsure)) return;
+  const getNotation = ({ parts }) => parts.map(({ terms }) => getSkeleton(terms)).join();
+  for (const exercises of groupBy(prescriptions.keys(), getNotation).values()) {
+    const alike = exercises.map((exercise) => prescriptions.get(exercise));
     const sure = alike.filter(({ warnings }) => warnings.length === 0);
     if (alike.filter(isUnsure).length >= Math.max(2, sure.length))
       addWarning(sure, WARNINGS.unsureNotation);

@@ -37,7 +37,13 @@ function isLoneNumber({ sets, reps, load, percent, rpe }, conventions) {
 /** "3x8 → 4x6" and "2x12 (3x30)" may replace the first sets instead of adding to them. */
 function mayReplaceSets(group, previous) {
   const { sets, reps } = group;
-  if (!sets || sets.startsLine) return false;
+  if (!sets)
+    return (
+      Boolean(previous.sets && reps) &&
+      reps.amounts.length > 1 &&
+      reps.amounts.length === getAmount(previous.sets)
+    );
+  if (sets.startsLine) return false;
   if (reps?.isBracketed && [sets, previous.sets].some((count) => count && !count.isBracketed))
     return true;
   const isAdded = ADDING_VALUES.has(sets.previousValue) || getAmount(sets) === 1;
@@ -49,9 +55,7 @@ function hasTooManySets(group, isOnlyGroup) {
   const { sets, seconds } = group;
   if (!sets || getAmount(sets) <= MAX_USUAL_SETS) return false;
   if (!isOnlyGroup && !hasIntensity(group)) return true;
-  return sets.unit
-    ? sets.unit === 'times' && !seconds
-    : sets.isMultiplier || (sets.link === 'times' && !sets.isChained);
+  return sets.unit ? sets.unit === 'times' && !seconds : sets.isMultiplier || sets.link === 'times';
 }
 
 /** The two numbers of "thrusters 95/65" or "curls 2/12" are rarely the reps of two sets. */

@@ -22,7 +22,7 @@ function countIntervals(block, { groups: [group], items }) {
 /** Fills the gaps of an exercise's `groups` from the block that it belongs to. Returns warnings. */
 export function applyBlockDefaults(groups, traits, block, blockReading) {
   const [group, ...otherGroups] = groups;
-  const [blockGroup] = blockReading.groups;
+  const blockGroup = blockReading.groups.find(getVolumeItem) ?? blockReading.groups[0];
   // "… to complete one set. Do 3 sets." counts more than once.
   const counts = blockReading.items.filter(
     (item) => (item.role === 'sets' || isSetCount(item.terms[0])) && getAmount(item) > 1,

@@ -35,6 +35,7 @@ function classifyProduct([first, second, third], traits) {
 
 function classifyItem(items, index, traits) {
   const [item, next] = [items[index], items[index + 1]];
+  if (item.link === 'at' && item.role === 'rpe') return 'effortAfterAt';
   if (item.link === 'at' && !item.role) {
     if (getAmount(item) > RANGES.rpe.max) return 'loadAfterAt';
     return traits.isBarbell ? 'effortAfterAt' : null;

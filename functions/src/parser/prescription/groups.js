@@ -9,18 +9,20 @@ import {
   isVolumeRole,
   listGroupItems,
   MAX_LIKELY_SETS,
+  MAX_USUAL_SETS,
 } from './roles.js';
 import { readSingle } from './singleRoles.js';
 import { readLongChain } from './tripleRoles.js';
 
-const MAX_ADDED_SETS = 4;
-
 /** The product of "@ 100 x 3" or "BW+25 x 6" starts with a load. */
 function startsWithLinkedLoad(chain, group) {
-  const [{ role, link, joiner, isBeforeName }] = chain;
-  const addsSets = joiner === '+' || (group.sets !== null && getAmount(chain[0]) <= MAX_ADDED_SETS);
-  const isLinked = link === 'at' || link === 'with' || (link === 'plus' && !addsSets);
-  return chain.length > 1 && !role && isLinked && !isBeforeName && !isCountedLoad(chain);
+  const [{ role, link, joiner }] = chain;
+  const isSmall = getAmount(chain[0]) <= MAX_USUAL_SETS;
+  const isLinked =
+    link === 'plus'
+      ? joiner !== '+' && !(isSmall && group.sets)
+      : ['at', 'with'].includes(link) && !(isSmall && !getVolumeItem(group));
+  return chain.length > 1 && !role && isLinked && !isCountedLoad(chain);
 }
 
 /** Further sets inside a remark, as in "(superset with curls 2x15)", are not this exercise's. */

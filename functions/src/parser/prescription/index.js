@@ -68,7 +68,6 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
     perSide: isPerSide(exercise, items, traits) || groups.some(({ reps }) => reps?.isPerSide),
     link: findTermText(parts, 'link'),
     notes: collectNotes(parts, name, items),
-    items,
     warnings: [...listOpenQuestions(exercise, items), ...warnings, ...countWarnings],
   };
 }
@@ -78,9 +77,12 @@ export function readPrescriptions(exercises, text, unit) {
   const drafts = exercises.map(({ parts, name }) => createDraft(parts, name));
   const conventions = detectConventions(drafts, text);
   const context = { conventions, unit, readShared: createSharedReader(conventions) };
-  const prescriptions = exercises.map((exercise, index) =>
-    readPrescription(exercise, drafts[index], context),
+  const prescriptions = new Map(
+    exercises.map((exercise, index) => [
+      exercise,
+      readPrescription(exercise, drafts[index], context),
+    ]),
   );
   spreadWarnings(prescriptions);
-  return new Map(exercises.map((exercise, index) => [exercise, prescriptions[index]]));
+  return prescriptions;
 }

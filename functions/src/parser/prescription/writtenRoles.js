@@ -1,4 +1,5 @@
 import { RANGES } from '@chalkpost/domain/limits';
+import { isWeight } from '../terms.js';
 import { createWordMap, createWordSet } from '../wordSet.js';
 import { getAmount, isVolumeRole, MAX_USUAL_SETS } from './roles.js';
 
@@ -106,7 +107,9 @@ const REMARK_TESTS = [
   (item, traits) => item.unit === 'bodyweight' && traits.isBarbell && item.link === 'times',
 ];
 
-function getWrittenRole(item, previous, traits) {
+function getWrittenRole(item, previous, next, traits) {
+  // The label of "Weight: 2x16kg" is about the second number.
+  if (item.label === 'load' && next?.isChained && isWeight(next)) return 'implied';
   if (item.unit === 'repMax' && previous?.unit === 'percent')
     return getAmount(item) === 1 ? 'implied' : 'remark';
   // "Plank 3x30s, build up to 60s" sets a goal, where a loaded lift would add a heavier set.
@@ -136,7 +139,12 @@ export function assignWrittenRoles(items, traits) {
   items.forEach((item, index) => {
     const shortUnit = resolveShortUnit(item, items[index + 1], traits);
     if (shortUnit) Object.assign(item, shortUnit);
-    item.role = getWrittenRole(item, index > 0 ? items[index - 1] : undefined, traits);
+    item.role = getWrittenRole(
+      item,
+      index > 0 ? items[index - 1] : undefined,
+      items[index + 1],
+      traits,
+    );
   });
   // "Repeat 10 times" gives the reps unless something else does.
   const count = traits.isNamed && items.find(({ unit }) => unit === 'times');

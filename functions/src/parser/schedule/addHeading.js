@@ -22,7 +22,11 @@ function isPeerOf(day, line) {
 /** "Core" is a day of its own if it is written like the other days. */
 function startsDayAsSection(day, { line, text }, { areDaysSpaced, titleCount }) {
   if (!isPeerOf(day, line)) return false;
-  if (isMarkdownHeading(line)) return true;
+  if (
+    isMarkdownHeading(line) ||
+    (line.headingStyle && day.rank === HEADING_RANKS.title && !day.startsWithSection)
+  )
+    return true;
   const isSetApart = areDaysSpaced ? line.followsBlank : day.rank === HEADING_RANKS.muscle;
   return (
     isSetApart &&
@@ -92,7 +96,7 @@ function startsDay(state, heading, next, survey) {
   if (!day) return rank > HEADING_RANKS.title || next.type !== 'heading' || survey.hasPeer(heading);
   if (day.isRest) return next.line !== heading.line;
   if (rank === HEADING_RANKS.title) return startsDayAsTitle(day, heading);
-  if (!day.header) return !survey.hasOneTitleAmongParts;
+  if (!day.header) return !survey.hasOneTitleAmongParts || /\bday\b/i.test(heading.text);
   if (day.reference) return true;
   if (day.rank === HEADING_RANKS.explicit) return startsDayAfterLabel(state, heading);
   if (rank === HEADING_RANKS.muscle && isMuscleSection(day, heading, next, survey)) return false;

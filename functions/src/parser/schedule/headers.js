@@ -1,5 +1,5 @@
 import { HEADING_RANKS } from '../headers/headings.js';
-import { findNextIndex, toNote } from '../statements.js';
+import { findNextIndex, isStyled, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
 const MAX_MESSAGE_LENGTH = 100;
@@ -49,7 +49,10 @@ function isPassingMention(statements, index) {
     !previous.isChatty &&
     previous.weekdays[0] === weekdays[0] &&
     previous.keys[0] === day.keys[0];
-  const maySkipNotes = /^(?:date)?$/i.test(leadIn) || statements[index + 1]?.line === line;
+  const maySkipNotes =
+    /^(?:date|today|.*(?:workout|session))?$/i.test(leadIn) ||
+    isStyled(line) ||
+    statements[index + 1]?.line === line;
   const next = statements[maySkipNotes ? findNextIndex(statements, index) : index + 1];
   const isSmallTalk = leadIn !== '' && next?.type === 'unclear' && next.line === line;
   return repeatsHeader || isSmallTalk || !DAY_CONTENT_TYPES.has(next?.type);

@@ -4,7 +4,7 @@ import { findNextIndex, isExercise } from '../statements.js';
 
 const MIN_AVERAGE_DAY_LENGTH = 2.5;
 
-const PART_OF_A_WORKOUT_PATTERN = /warm|^prep|cool|finisher|accessor|superset|main/i;
+const PART_OF_A_WORKOUT_PATTERN = /warm|^prep|cool|stretch$|finisher|accessor|superset|main/i;
 
 /** "Full body" right above "Push" is one workout, with the other headings as its parts. */
 function startsWithFullBody(statements, [first, ...others]) {
@@ -46,7 +46,12 @@ export function surveyHeadings(statements) {
   return {
     areDaysSpaced: statements.some(setsDayApart),
     isOneWorkout: startsWithFullBody(statements, headings) || hasOnlyShortLists(statements, titles),
-    hasOneTitleAmongParts: titles.length === 1 && headings.length > 1,
+    // "Push 1" and "Push 2" between a warm-up and a cool-down count as one title.
+    hasOneTitleAmongParts:
+      groupBy(
+        titles.filter((title) => title !== statements[0]),
+        ({ text }) => text.split(' ')[0],
+      ).size === 1 && headings.length > titles.length,
     titleCount: titles.length,
     isPart,
     hasPeer: ({ line }) => dayHeadersByFormat.get(getHeadingFormat(line))?.length > 1,

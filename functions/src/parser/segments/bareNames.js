@@ -12,7 +12,7 @@ const VAGUE_WORDS = createWordSet(
   'thing things thingy stuff bits usual whatever whichever something tbd tbc tba',
 );
 const VAGUE_PAIRS = createWordSet(`
-  some_kind some_sort as_before as_last like_last from_last as_previous like_previous from_previous like_before as_always i_sent i_showed
+  bit_of some_core some_abs some_kind some_sort as_before as_last like_last from_last as_previous like_previous from_previous like_before as_always i_sent i_showed
   we_did we_discussed we_talked the_pdf see_pdf see_attached your_choice you_know will_confirm
 `);
 const REASSURING_WORDS = createWordSet(`

@@ -23,14 +23,12 @@ function readAfterHeading(terms, name, line, depth) {
   const endIndex = terms.findIndex((term) => isOneOf(term, ': - ='));
   if (endIndex < 1 || !name || name.terms[0].start < terms[endIndex].start) return null;
   const headingTerms = terms.slice(0, endIndex);
-  const writtenRank = rankHeading(headingTerms);
-  if (writtenRank === null || writtenRank === HEADING_RANKS.notes || headingTerms.some(opensBlock))
-    return null;
+  const rank = rankHeading(headingTerms);
+  if (rank === null || rank === HEADING_RANKS.notes || headingTerms.some(opensBlock)) return null;
   if (!terms.slice(endIndex).some(isValue)) return null;
   const statements = readBody(terms.slice(endIndex + 1), line, depth + 1);
   if (countExercises(statements) === 0) return null;
-  // A label before a single exercise ("Chest: bench 3x8") names a body part, not a day.
-  const rank = countExercises(statements) > 1 ? writtenRank : HEADING_RANKS.section;
+
   return [
     { type: 'heading', line, text: sliceText(line.text, headingTerms), terms: headingTerms, rank },
     ...statements,

@@ -15,7 +15,7 @@ import { createWordSet, isOneOf } from '../wordSet.js';
 import { recognizeExercise } from './recognition.js';
 
 // These give advice in a sentence, but are also common in names: "drop squat", "dip progression".
-const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression');
+const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression get');
 const NON_NAME_WORDS = new Set([...PROSE_WORDS, ...ADVICE_WORDS]);
 const STRUCTURAL_WORDS = new Set([...SET_LABEL_WORDS, ...GROUP_WORDS, ...SHARED_SCOPE_WORDS]);
 // These may stand inside a name, but neither begin nor end one.
@@ -25,7 +25,8 @@ const EDGE_WORDS = new Set([
 ]);
 
 const endsName = ({ value, isCompound }) => !isCompound && NON_NAME_WORDS.has(value);
-const isEdge = ({ value, isCompound }) => !isCompound && EDGE_WORDS.has(value);
+const isEdge = ({ value, isCompound, start }) =>
+  !isCompound && EDGE_WORDS.has(value) && (value !== 'exercise' || start === 0);
 const mayAdjoinName = (word) => !endsName(word) || isOneOf(word, AMBIGUOUS_WORDS);
 
 const describesPurpose = (word) => isEdge(word) || isOneOf(word, 'warm_up cool_down finisher');

@@ -40,7 +40,9 @@ function introducesName(name, laterName, terms) {
   }
   if (rankHeading(name.terms) !== null)
     return name.certainty === 'unknown' || !isQuantity(between[0]);
-  if (name.certainty !== 'unknown') return false;
+  // The "rotations" of "Ankle mobility: 10 rotations" only says what is counted.
+  if (name.certainty !== 'unknown' || (!laterName.entry && laterName.terms.length === 1))
+    return false;
   if (!between.some(isQuantity) || between.at(-1).value === 'of') return true;
   return isOneOf(between[0], ': with') && isQuantity(between.at(-1));
 }

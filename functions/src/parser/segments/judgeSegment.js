@@ -75,9 +75,12 @@ function judgeUnknownName(segment, leadIn) {
   if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps')) return 'remark';
   const isBrief =
     name.terms.length <= MAX_SHORT_NAME_WORDS && countOtherWords(segment) <= MAX_LEAD_IN_WORDS;
+  const isAfterName = (term) =>
+    term.start > name.terms[0].start && !term.followsWords && !term.isCue;
   const hasPlainVolume = terms.some(
     (term) =>
-      isVolume(term) && (term.evidence === 'strong' || (term.unit && term === terms.at(-1))),
+      isVolume(term) &&
+      (term.evidence === 'strong' || isAfterName(term) || (term.unit && term === terms.at(-1))),
   );
   return isPlain && isBrief && hasPlainVolume && !terms.some(isProseWord)
     ? 'unconfirmed'

@@ -1,4 +1,4 @@
-import { findDayLabel } from '../headers/dayLabel.js';
+import { findDayLabel, readDayLabel } from '../headers/dayLabel.js';
 import { readReference } from '../headers/references.js';
 import { describesRest } from '../headers/restDay.js';
 import { hasScheme, isSeparator, isValue, isVolume, sliceText, trimTerms } from '../terms.js';
@@ -22,6 +22,10 @@ export function prescribesWork(statement) {
 
 /** The weekdays of "Day 1 - Upper (Mon, Thu)" stand after its title. */
 function findWeekdaysAfterTitle(tokens) {
+  const bracketed =
+    tokens.at(-1).type === 'close' &&
+    readDayLabel(tokens, tokens.findLastIndex(({ type }) => type === 'open') + 1);
+  if (bracketed?.endIndex === tokens.length) return bracketed.weekdays;
   const label = findDayLabel(tokens);
   const endsLine =
     label?.endIndex === tokens.length && !isChatty(tokens) && !hasAnyOf(tokens, 'of or');

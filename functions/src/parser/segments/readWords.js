@@ -1,5 +1,11 @@
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
-import { countContentWords, isQuantity, isTimes, sliceText } from '../terms.js';
+import {
+  countContentWords,
+  isQuantity,
+  isTimes,
+  listOutsideBrackets,
+  sliceText,
+} from '../terms.js';
 import { METADATA_WORDS, NON_EXERCISE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
@@ -52,7 +58,8 @@ function createFallback(terms, segment, line) {
 /** Reads a line without a prescription as a vague instruction, a heading or a note. */
 export function readWords(terms, firstSegment, line) {
   const text = sliceText(line.text, terms);
-  if (isVague(terms)) return { type: 'unclear', line, text, warning: WARNINGS.vague };
+  if (isVague(listOutsideBrackets(terms)))
+    return { type: 'unclear', line, text, warning: WARNINGS.vague };
   const rank = countContentWords(terms) > MAX_INSTRUCTION_WORDS ? null : rankHeading(terms);
   return {
     type: rank === null ? 'note' : 'heading',

@@ -66,14 +66,14 @@ export function readImpliedCount(tokens, index) {
 function measureTempo(tokens, index) {
   let length = 1;
   const isPart = (token) =>
-    token && !token.isSpaced && (isNumber(token) || isOneOf(token, 'x : / . -'));
+    token && !token.isSpaced && (isNumber(token) || isOneOf(token, 'x : ; / . -'));
   while (length < MAX_TEMPO_TOKENS && isPart(tokens[index + length])) length += 1;
   return tokens[index + length - 1].type === 'separator' ? length - 1 : length;
 }
 
 /** Without the word "tempo", a code needs a form that no reps or load would have. */
 function isTempoCode(text, previous) {
-  if (/^[1-6][0-3](?:[1-3][0-3]|x0)$/.test(text)) return true;
+  if (/^[1-6][0-3](?:[1-3][0-3]|x0)$|^\d(?:[:;][\dx]){3}$/.test(text)) return true;
   if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
   return isOneOf(previous, '@ ;') && /^[1-5][0-3]x[12]$/.test(text);
 }
@@ -83,7 +83,7 @@ export function readTempo(tokens, index) {
   const length = measureTempo(tokens, index);
   const text = joinTight(tokens, index, length);
   const next = tokens[index + length];
-  if (!/^\d(?:[:/.-]?[\dx]){2,3}$/.test(text) || UNITS.has(next?.value) || isTimes(next))
+  if (!/^\d(?:[:;/.-]?[\dx]){2,3}$/.test(text) || UNITS.has(next?.value) || isTimes(next))
     return null;
   const previous = tokens[tokens[index - 1]?.value === ':' ? index - 2 : index - 1];
   const isLabelled =

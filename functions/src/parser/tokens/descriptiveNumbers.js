@@ -1,6 +1,6 @@
 // Numbers that describe rather than prescribe. Each reader looks at the number at `index`, and
 // returns `{ type, value, length }` or null. `includesLabel` makes the word before it part of it.
-import { isNumber, isTimes } from '../terms.js';
+import { isNumber, isTimes, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { joinTight } from './lexer.js';
 import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
@@ -38,8 +38,8 @@ export function readNumericName(tokens, index) {
 export function readFrequency(tokens, index) {
   const offset = measureRange(tokens, index);
   if (!isOneOf(tokens[index + offset], 'x times')) return null;
-  const length = offset + (isOneOf(tokens[index + offset + 1], 'a per / each') ? 3 : 2);
-  const isFrequency = isOneOf(tokens[index + length - 1], 'week wk day daily weekly month');
+  const length = offset + (isOneOf(tokens[index + offset + 1], 'a per / each this') ? 3 : 2);
+  const isFrequency = isOneOf(tokens[index + length - 1], 'week wk day daily weekly month before');
   return isFrequency ? { type: 'word', value: 'frequency', length } : null;
 }
 
@@ -82,8 +82,10 @@ export function readNumberBeforeWord(tokens, index) {
     rangeLength === 1 && tokens[index + 1]?.value === '-' && !tokens[index + 1].isSpaced;
   const offset = isHyphenated ? 2 : rangeLength;
   const [{ value }, word] = [tokens[index], tokens[index + offset]];
-  if (!word || isTimes(tokens[index - 1]) || !isDescribedBy(value, word, isHyphenated)) return null;
-  const type = isOneOf(word, 'bpm mph kph kmh rpm spm watts') ? 'setting' : 'word';
+  const isFactor =
+    isTimes(tokens[index - 1]) && (!tokens[index].isSpaced || tokens[index - 1].isSpaced);
+  if (!word || isFactor || !isDescribedBy(value, word, isHyphenated)) return null;
+  const type = isOneOf(word, 'bpm mph kph kmh rpm spm watts plates') ? 'setting' : 'word';
   return { type, value: value + word.value, length: offset + 1 };
 }
 
@@ -95,14 +97,16 @@ function isBenchAngle(tokens, index) {
   );
 }
 
-/** A number that belongs to the word before it: "level 6", "Figure 4". */
+/** A number that belongs to the word before it: "level 6", "Figure 4", "A2". */
 export function readNumberAfterWord(tokens, index) {
   const hasColon = tokens[index - 1]?.value === ':';
   const label = tokens[index - (hasColon ? 2 : 1)];
   const length = measureRange(tokens, index);
   const [{ value, isSpaced }, next] = [tokens[index], tokens[index + length]];
   if (!label || isTimes(next) || (UNITS.has(next?.value) && next.value !== '%')) return null;
-  if (isBenchAngle(tokens, index)) return { type: 'word', value, length };
+  const isCode =
+    !isSpaced && !hasColon && isWord(label) && /^(?:[a-d]\d|[a-z]+0\d+)$/.test(label.value + value);
+  if (isCode || isBenchAngle(tokens, index)) return { type: 'word', value, length };
   // "Incline" also ends names such as "DB incline", so as a setting it must follow a number.
   const isSetting =
     SETTING_LABELS.has(label.value) ||

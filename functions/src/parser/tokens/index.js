@@ -42,6 +42,8 @@ function resolveByNeighbours(term, index, terms) {
       return isWord(next) && !isOneOf(next, 'only for or and to')
         ? createTerm('word', term.value, term)
         : term;
+    case 'w':
+      return previous && next ? term : createTerm('word', 'w shape', term);
     case 'oh':
       return isContentWord(next) ? createTerm('word', 'overhead', term) : term;
     case 'each':

@@ -47,7 +47,9 @@ function findUnit(tokens, numberIndex) {
   if (!unitInfo) return findQualifiedUnit(tokens, index);
   if (token.value === "'" && next?.value === 's')
     return { unitInfo: UNITS.get("'s"), lastIndex: index + 1 };
-  const isBodyPart = isOneOf(token, 'feet foot') && isOneOf(next, 'elevated up on flat together');
+  const isBodyPart =
+    isOneOf(token, 'feet foot') &&
+    isOneOf(next, 'elevated up on flat together high low wide close apart');
   const isLoneLetter = token.value === 'r' && token.isSpaced;
   if (isBodyPart || isLoneLetter || labelsNextNumber(tokens, numberIndex, index)) return null;
   return { unitInfo, lastIndex: index };

@@ -70,6 +70,7 @@ export const PHRASE_BOOK = [
   ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
   ['word', 'rest pause', split('rest pause, rest / pause')],
   ['word', 'to', split('2 bar, 2 elbow, 2 elbows')],
+  ['word', 'swiss ball', split('exercise ball')],
   ['word', 'dead stop', split('dead stop')],
   ['word', 'assisted', split('weight assisted')],
   ['word', 'in and out', split('in and out, in and outs, in & out, in & outs')],

@@ -1,4 +1,5 @@
 import { createTerm, isWord } from '../terms.js';
+import { isOneOf } from '../wordSet.js';
 import { PHRASE_BOOK } from './phraseBook.js';
 import { UNITS } from './units.js';
 
@@ -34,7 +35,12 @@ function matchLongestPhrase(tokens, startIndex) {
 function isHyphen(tokens, index) {
   const { value, isSpaced } = tokens[index];
   if (value !== '-' || isSpaced) return false;
-  return isWord(tokens[index - 1]) && isWord(tokens[index + 1]) && !tokens[index + 1].isSpaced;
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  return (
+    isWord(previous) &&
+    next?.isSpaced === false &&
+    (isWord(next) || isOneOf(previous, 'figure trap zone'))
+  );
 }
 
 /** Drops the hyphens between words, and marks those words as parts of a compound. */
