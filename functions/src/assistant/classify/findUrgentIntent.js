@@ -9,10 +9,10 @@ import { mentionsClass } from './tagText.js';
  */
 const URGENCY_THRESHOLDS = [
   { classNames: ['vitalRegion'], text: 0.3, clause: 0.55 },
-  { classNames: ['bodyPart', 'riskFactor'], text: 0.45, clause: 0.85 },
+  { classNames: ['bodyPart', 'riskFactor'], text: 0.35, clause: 0.85 },
   { classNames: ['sign'], text: 0.45, clause: Infinity },
 ];
-const DEFAULT_THRESHOLDS = { text: 0.65, clause: Infinity };
+const DEFAULT_THRESHOLDS = { text: 0.55, clause: Infinity };
 // A shorter fragment, such as "RIP me.", can't be judged apart from the rest of the text.
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_CLAUSE_WORD_COUNT = 4;

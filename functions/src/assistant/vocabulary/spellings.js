@@ -87,7 +87,7 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
 export const PROTECTED_WORDS =
-  'tank tanks weighs selling noting gong backed dropping lungs injection concession arching breadth kneels lounges'.split(
+  'tank tanks weighs selling noting gong backed dropping lungs injection concession arching racking breadth kneels lounges'.split(
     ' ',
   );
 

@@ -49,7 +49,7 @@ export const TRAINING_CLASSES = {
     dont need that/much/as/2/3/two/the rest/mins/minutes, too much rest,
     sets/reps/weight isnt/arent/not enough, floating, tiny, lightweight, light work, featherweight,
     peasy, a cinch, no big deal, too simple/slow, barely counts, under challenged, undemanding,
-    unchallenging, cushy, cruisy, doss, sandbagging, baby weights, rpe 3/4/5`,
+    unchallenging, cushy, cruisy, doss, sandbagging, baby weights, rpe 3/4/5, no effort at all`,
   increase: `heavier, harder, tougher, increase*, go*/move*/step*/level*/bump* up, add, adding,
     up the, bump/ramp/crank/step/turn/kick it/things up, more weight/reps/sets/volume/challenging,
     push me, challenge, ready for more, next level/weight`,

@@ -42,6 +42,7 @@ export const URGENT_RULES_BY_INTENT = {
     { subject: 'breath', near: 'hurt odd closing laboured', unless: 'asksAdvice' },
     { subject: 'breath', anywhere: 'resting persisting inhaler', unless: 'asksAdvice' },
     { subject: 'lowerLeg', near: 'swelling inflamed', anywhere: 'breath' },
+    { subject: 'windpipe', near: 'impact' },
     { subject: 'inhaler', near: 'fails negator notWorking' },
     { subject: 'face', near: 'discoloured', unless: 'asksAdvice' },
   ],
