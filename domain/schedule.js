@@ -114,7 +114,7 @@ export function getProgramWeekIndex({ startDate }, date) {
   return Math.floor(countDaysBetween(startDate, date) / 7);
 }
 
-function hasCompleted(schedule, date) {
+export function hasCompleted(schedule, date) {
   const endDate = getProgramEndDate(schedule);
   return endDate !== null && endDate < date;
 }

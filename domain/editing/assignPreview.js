@@ -5,6 +5,7 @@ import {
   createSchedule,
   getActiveSchedule,
   getProgramEndDate,
+  hasCompleted,
   isScheduleOf,
   listLiveSchedules,
   listWorkouts,
@@ -32,14 +33,15 @@ export function getLiveStartDates(link, now) {
 /**
  * Returns the start date that keeps a client's schedule of `program`, or of their own copy of it.
  * It is null if they are on neither, or if `program` would have ended when counted from that date.
+ * If the program is both running and queued, it is `editedStartDate`, or else the earliest.
  */
-export function getKeptStartDate(link, program, now) {
+export function getKeptStartDate(link, program, now, editedStartDate) {
   const today = getClientToday(link, now);
-  const schedule = listLiveSchedules(link.schedules, today).findLast(createProgramMatcher(program));
-  if (!schedule) return null;
-  const { startDate } = schedule;
-  const endDate = getProgramEndDate({ startDate, weekCount: program.weeks.length });
-  return endDate && endDate < today ? null : startDate;
+  const startDates = listLiveSchedules(link.schedules, today)
+    .filter(createProgramMatcher(program))
+    .map(({ startDate }) => startDate)
+    .filter((startDate) => !hasCompleted({ startDate, weekCount: program.weeks.length }, today));
+  return startDates.includes(editedStartDate) ? editedStartDate : (startDates[0] ?? null);
 }
 
 /** Returns the day after the active programs of `links` end, or null unless they end together. */

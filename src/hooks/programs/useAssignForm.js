@@ -13,7 +13,7 @@ import { useNow, useToday } from '../common/useNow';
  * `{ linkId, name, isSelected, isOnProgram, liveTitles, liveStartDate, startDate, effect }`.
  * `liveStartDate` is null unless the client can stay on their schedule of this program.
  */
-export function useAssignForm(program, links, initialLinkId) {
+export function useAssignForm(program, links, { initialLinkId, editedStartDate }) {
   const now = useNow();
   const [chosenIds, selectIds] = useState(null);
   const [chosenDate, setStartDate] = useState(null);
@@ -25,10 +25,11 @@ export function useAssignForm(program, links, initialLinkId) {
   const today = useToday(selectedLinks.length === 1 ? selectedLinks[0].summary.timeZone : null);
   const startDate = chosenDate ?? today;
 
-  const needsStartDate = (link) => !keepsStartDates || !getKeptStartDate(link, program, now);
+  const getLiveStartDate = (link) => getKeptStartDate(link, program, now, editedStartDate);
+  const needsStartDate = (link) => !keepsStartDates || !getLiveStartDate(link);
 
   function toRecipient(link) {
-    const liveStartDate = getKeptStartDate(link, program, now);
+    const liveStartDate = getLiveStartDate(link);
     const ownStartDate = needsStartDate(link) ? startDate : liveStartDate;
     return {
       linkId: link.id,

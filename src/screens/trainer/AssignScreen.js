@@ -28,7 +28,7 @@ function getBlockedState(program, links, { onEdit, onInvite }) {
 }
 
 export default function AssignScreen({ navigation, route }) {
-  const { programId, linkId } = route.params;
+  const { programId, linkId, startDate } = route.params;
   const programQuery = useProgramQuery(programId);
   const linksQuery = useActiveLinksQuery();
   const program = programQuery.data;
@@ -49,5 +49,13 @@ export default function AssignScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <AssignView key={programId} program={program} links={links} initialLinkId={linkId} />;
+  return (
+    <AssignView
+      key={programId}
+      program={program}
+      links={links}
+      initialLinkId={linkId}
+      editedStartDate={startDate}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { formatDate } from '@chalkpost/domain/dates';
 import { copyProgram } from '@chalkpost/domain/editing/copies';
 import { duplicateWeek } from '@chalkpost/domain/editing/weeks';
 import { screen } from '@testing-library/react-native';
@@ -135,4 +136,19 @@ test('a habit set-up is copied to every chosen client', async () => {
 
   const hasTemplate = (linkId) => device.documents.has(`links/${linkId}/templates/weekly`);
   expect(linkIds.filter(hasTemplate)).toEqual(linkIds);
+});
+
+test.each([
+  ['Edit program', -14],
+  ['Edit Autumn strength', 7],
+])('with a program running and queued again, "%s" keeps its start date', async (name, dayCount) => {
+  const device = createTrainerDevice();
+  const [schedule] = device.link.schedules;
+  const queuedSchedule = { ...schedule, assignmentId: 'next', startDate: getRelativeDate(7) };
+  device.updateDocument('links/link', { schedules: [schedule, queuedSchedule] });
+  await launchApp(device, PROGRAM_TAB_PATH);
+
+  await pressButtons(name, 'Assign');
+
+  expect(hasText(`on this program from ${formatDate(getRelativeDate(dayCount))}`)).toBe(true);
 });

@@ -29,13 +29,13 @@ function getSendLabel(recipients) {
   return `Send to ${formatCount(recipients.length, 'client')}`;
 }
 
-export default function AssignView({ program, links, initialLinkId }) {
+export default function AssignView({ program, links, initialLinkId, editedStartDate }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isWide = useIsWide();
   const showToast = useToast();
   const [draft] = useProgramDraft(program.id);
-  const form = useAssignForm(program, links, initialLinkId);
+  const form = useAssignForm(program, links, { initialLinkId, editedStartDate });
   const sender = useAssignSender(program.id);
   const showsResults = sender.results.length > 1 && isFocused;
   const Layout = isWide ? Row : Column;

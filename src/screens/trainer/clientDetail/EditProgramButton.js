@@ -18,7 +18,12 @@ export default function EditProgramButton({ link, schedule, weekNumber, accessib
   const clientCount = listClients(schedule.programId).length;
 
   function openEditor(programId) {
-    navigation.navigate('ProgramEditor', { programId, linkId: link.id, week: String(weekNumber) });
+    navigation.navigate('ProgramEditor', {
+      programId,
+      linkId: link.id,
+      startDate: schedule.startDate,
+      week: String(weekNumber),
+    });
   }
 
   function openCopy() {
