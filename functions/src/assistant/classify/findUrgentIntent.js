@@ -1,5 +1,5 @@
 import { matchUrgentRules } from './matchUrgentRules.js';
-import { selectIntent } from './predictTopic.js';
+import { predictTopic, selectIntent } from './predictTopic.js';
 import { mentionsClass } from './tagText.js';
 
 /**
@@ -16,6 +16,7 @@ const DEFAULT_THRESHOLDS = { text: 0.55, clause: Infinity };
 // A shorter fragment, such as "RIP me.", can't be judged apart from the rest of the text.
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_CLAUSE_WORD_COUNT = 4;
+const WINDOW_WORD_COUNT = 12;
 
 function getThresholds(prediction) {
   return (
@@ -34,6 +35,17 @@ function isUrgentClause(clause) {
   );
 }
 
+/** Returns overlapping runs of `words`, which stand in for clauses where punctuation is missing. */
+function listWindows({ words }) {
+  const windows = [];
+  if (words.length <= WINDOW_WORD_COUNT) return windows;
+  const stride = WINDOW_WORD_COUNT / 2;
+  for (let start = 0; start + stride < words.length; start += stride) {
+    windows.push(words.slice(start, start + WINDOW_WORD_COUNT).join(' '));
+  }
+  return windows;
+}
+
 /**
  * Returns the kind of urgent sign in a text, or null. Either the rules or the classifier can raise
  * the alarm. Its `sentences` and `clauses` are judged too, so that other news cannot dilute a sign.
@@ -43,6 +55,7 @@ export function findUrgentIntent(prediction, { sentences, clauses }) {
   if (ruleIntent) return ruleIntent;
   const fullSentences = sentences.filter(({ words }) => words.length >= MIN_SENTENCE_WORD_COUNT);
   const urgentPart =
-    [...fullSentences, prediction].find(isUrgentText) ?? clauses.find(isUrgentClause);
+    [...fullSentences, prediction].find(isUrgentText) ??
+    [...clauses, ...sentences.flatMap(listWindows).map(predictTopic)].find(isUrgentClause);
   return urgentPart ? selectIntent(urgentPart, 'urgent') : null;
 }

@@ -1,4 +1,5 @@
 const MAX_LOOKBEHIND = 8;
+const MAX_LOOKAHEAD = 6;
 
 function createWordSet(text) {
   return new Set(text.split(/\s+/));
@@ -14,8 +15,9 @@ const LINKING_WORDS = createWordSet(`any more longer really even too that so ver
 const PREPOSITIONS = createWordSet(
   'like with to for at from told carrying lifting chasing walking',
 );
-// "I havent had pain like this" affirms the pain.
-const COMPARISON = /^(?:\w+ )?(?:like (?:this|that|it)|this bad|before|until|till)\b/;
+// "I havent had pain like this" and "didnt faint but it was close" both affirm the sign.
+const HEDGE =
+  /^(?:\w+ )?(?:like (?:this|that|it)|this bad|before|until|till|exactly|for long|(?:, )?but .*(?:close|nearly|almost))\b/;
 
 /** Returns the index of the nearest word before `start` that can qualify the phrase there. */
 function findGoverningIndex(start, words, classesByWord) {
@@ -34,13 +36,14 @@ function findGoverningIndex(start, words, classesByWord) {
  * @returns {'negated' | 'hypothetical' | 'thirdParty' | null} null for a plain statement.
  */
 export function getQualifier({ start, end }, words, classesByWord) {
-  if (words[start] === 'my') return null;
   if (words[end] === 'free' && classesByWord[start].includes('discomfort')) return 'negated';
+  if (start === 0 || words[start] === 'my') return null;
   const index = findGoverningIndex(start, words, classesByWord);
   if (NEGATORS.has(words[index])) {
-    return COMPARISON.test(words.slice(end, end + 3).join(' ')) ? null : 'negated';
+    return HEDGE.test(words.slice(end, end + MAX_LOOKAHEAD).join(' ')) ? null : 'negated';
   }
   if (classesByWord[index]?.includes('hypothetical')) return 'hypothetical';
   const isObject = PREPOSITIONS.has(words[index - 1]) || PREPOSITIONS.has(words[index - 2]);
-  return classesByWord[index]?.includes('person') && !isObject ? 'thirdParty' : null;
+  const isAboutSender = isObject || words.slice(start, end).includes('me');
+  return classesByWord[index]?.includes('person') && !isAboutSender ? 'thirdParty' : null;
 }

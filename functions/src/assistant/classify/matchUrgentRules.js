@@ -1,4 +1,5 @@
 import { URGENT_RULES_BY_INTENT } from '../vocabulary/urgentRules.js';
+import { mentionsClass } from './tagText.js';
 
 const MAX_WORD_DISTANCE = 8;
 // In "my hand, its gone dead" the words after the comma still describe the hand.
@@ -54,8 +55,10 @@ function matchesRule(rule, text) {
 
 /** Returns the intent of the first urgent rule that a tagged text matches, or null. */
 export function matchUrgentRules({ words, tags }) {
+  // Another person's sign is news, unless the client is there and can act on it.
+  const isBystander = mentionsClass({ tags }, ['bystander']);
   const plainTags = tags
-    .filter(({ qualifier }) => qualifier === null)
+    .filter(({ qualifier }) => qualifier === null || (isBystander && qualifier === 'thirdParty'))
     .map((tag, index) => ({ ...tag, index }));
   return RULES.find((rule) => matchesRule(rule, { words, tags: plainTags }))?.intent ?? null;
 }

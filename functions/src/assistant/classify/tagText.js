@@ -9,7 +9,7 @@ import { normalizeText } from './normalizeText.js';
  */
 export function tagText(text) {
   const words = normalizeText(text).split(' ');
-  const stems = words.map(stemmer);
+  const stems = Array.from(words, stemmer);
   const matches = findPhrases(words, stems);
   const classesByWord = new Array(words.length);
   for (const { start, end, classes } of matches) classesByWord.fill(classes, start, end);

@@ -33,7 +33,7 @@ export const SPELLINGS = {
   something: 'smth sth summat somethin',
   sorry: 'soz sry',
   though: 'tho',
-  cant: 'cannot cnt',
+  cant: 'cannot cnt cnat',
   didnt: 'didn didint',
   havent: 'havnt hvnt',
   doesnt: 'dosent dosnt doesent',
@@ -83,11 +83,14 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
   exercise feeling nothing killing getting going passed blacked slurred drooping squeezing crushing
   spinning racing wheezing inhaler throat tongue bladder speech deadlift deadlifts squats lunges
   tonsillitis infection breakfast supplements lighter harder lightheaded headed heartbeat suicidal
-  ambulance paralysed dislocated anaphylaxis consciousness`.split(/\s+/);
+  ambulance paralysed dislocated anaphylaxis consciousness seizures pains faint heart blood urine
+  pulse blackout concussed overdose overdosed collapse slurring droopy fractured ruptured convulsing
+  suicide wheezy allergic epipen stroke needles confused vomited fluttering irregular blurred
+  angina asthma unresponsive sensation`.split(/\s+/);
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
 export const PROTECTED_WORDS =
-  'tank tanks weighs selling noting gong backed dropping lungs injection concession arching racking breadth kneels lounges'.split(
+  'tank tanks weighs selling noting gong backed dropping lungs injection concession arching pins pans paints flattering heat stoke needless racking breadth kneels lounges'.split(
     ' ',
   );
 
