@@ -38,7 +38,8 @@ export function useFocusRestoration() {
     autoFocusedRef.current?.focus();
     return () => {
       const target = [...focusPath, ...pageFocusPath].find((element) => element.isConnected);
-      if (target) moveFocus(target);
+      // An ancestor must not take the focus from the title of a screen that the dialog opened.
+      if (target && !target.contains(document.activeElement)) moveFocus(target);
     };
   }, [focusPath]);
 }
@@ -79,6 +80,9 @@ export function useDisabledProps(disabled) {
   return {
     disabled: disabled && !focusedButton,
     onFocus: ({ target }) => setFocusedButton(target.matches(':focus-visible') ? target : null),
-    onBlur: () => setFocusedButton(null),
+    onBlur() {
+      focusedButton?.removeAttribute('aria-disabled');
+      setFocusedButton(null);
+    },
   };
 }

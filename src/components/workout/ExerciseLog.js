@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import CommentText from './CommentText';
@@ -11,7 +12,12 @@ export default function ExerciseLog({ plan, onEditSet }) {
 
   function renderColumnTitle(title, style) {
     return (
-      <AppText variant="caption" tone="secondary" style={style}>
+      <AppText
+        variant="caption"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={style}
+      >
         {title}
       </AppText>
     );

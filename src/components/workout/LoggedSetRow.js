@@ -1,7 +1,6 @@
 import { formatSetLog, formatSetTarget } from '@chalkpost/domain/format';
 import { StyleSheet, View } from 'react-native';
 import { ROW_HIGHLIGHT, SIZES, SPACING } from '../../constants/theme';
-import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -31,14 +30,14 @@ export default function LoggedSetRow({ plan, row, onPress }) {
         {row.setIndex + 1}
       </AppText>
       <AppText variant="small" tone="secondary" style={logStyles.cell}>
-        {attachUnits(targetText)}
+        {targetText}
       </AppText>
       <AppText
         variant={row.isLogged ? 'label' : 'small'}
         tone={row.isLogged ? 'text' : 'secondary'}
         style={logStyles.cell}
       >
-        {attachUnits(logText)}
+        {logText}
       </AppText>
       <View style={logStyles.mark}>
         {hasComparison && <Icon name={icon} size={16} tone={tone} />}
