@@ -3,6 +3,7 @@ import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { groupBy, splitBefore } from '../../reading/arrays.js';
 import { givesSessionLength } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
+import { recognizeExercise } from '../segments/recognition.js';
 import {
   addWarning,
   hasOwnSets,
@@ -16,7 +17,7 @@ import {
 import { isContentWord, isValue, sliceText, takeUntil } from '../terms.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_WORDS = 2;
 const MAX_TITLE_LINES = 2;
@@ -113,8 +114,19 @@ function findUnsupportedNames(exercises) {
     .filter((exercise) => !isPlausible(exercise));
 }
 
-/** "Swings:" above a list is its title, though it took the numbers of the list's first line. */
+/** An unknown name may only be the label of a known one later on its line. */
+function hidesKnownName({ line, name, parts: [{ terms }] }) {
+  if (name.certainty !== 'unknown') return false;
+  const following = takeUntil(terms.slice(terms.indexOf(name.terms.at(-1)) + 1), (term) =>
+    isOneOf(term, '( . ,'),
+  );
+  return recognizeExercise(sliceText(line.text, following)).mentions.length > 0;
+}
+
+/** "Swings:" above a list is its title, even if it took the numbers of the list's first line. */
 function mayBeListTitle({ line, parts }, next) {
+  if (parts.length === 1)
+    return line.text.endsWith(':') && isExercise(next) && !next.line.text.endsWith(':');
   return (
     parts.length === 2 &&
     isExercise(next) &&
