@@ -12,7 +12,8 @@ export const BENIGN_CLASSES = {
     gasping for a coffee/tea/drink/pint, with my eyes closed/shut, cough* my lungs up,
     cough* up a lung, give*/gave me a stroke/hernia/seizure, heart attack on a plate,
     will/would have a stroke/fit, die*/dying laughing, want to die lol/haha/lmao,
-    jump* out of my skin, stop*/stopped my heart lol/haha`,
+    jump* out of my skin, stop*/stopped my heart lol/haha, out like a light by/every,
+    thought my lungs would explode/burst`,
   idiom: `pain in the ass/arse/butt/bum/backside, no pain no gain, such/what/be/is/was/are a pain,
     a pain in the neck, bit of a pain, such a headache, faint hearted, faint of heart,
     faint ache/line/twinge/smell, bang* my head against a wall/brick, hit the nail on the head,
@@ -59,5 +60,5 @@ export const BENIGN_CLASSES = {
     position, set up, setup, brace, bracing, hinge, neutral, high/low bar, keep* my chest up/out,
     chest drops, touch*/off my/the chest, bar to/hit* my chest, hold* my breath,
     when/how to breathe, exhale, form/knees/arch* collapse*, behind/above my head, behind my neck,
-    touch* my/the chest, collapse* forward*/inward*`,
+    touch* my/the chest, collapse* forward*/inward*, ribs down, chest up or`,
 };

@@ -60,6 +60,7 @@ export const SPELLINGS = {
   breathe: 'breeve breave breeth',
   breathing: 'respiration',
   heart: 'hart',
+  'heart attack': 'heartattack',
   dizzy: 'dizzie dizzey',
   seizure: 'seisure seazure seezure',
   unconscious: 'unconshus unconsious',

@@ -69,7 +69,7 @@ export const URGENT_RULES_BY_INTENT = {
   ],
   spinal: [
     { subject: 'spinalFlag' },
-    { subject: 'saddle', near: 'numb noFeeling cannotFeel odd' },
+    { subject: 'saddle', near: 'numb noFeeling cannotFeel notWorking odd' },
     { subject: 'urine bowel', near: 'cannot cannotFeel notWorking' },
     { subject: 'urine bowel', anywhere: 'spine' },
     { subject: 'limbs', near: 'cannotFeel notWorking', anywhere: 'spine' },
