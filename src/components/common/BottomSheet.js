@@ -7,8 +7,18 @@ import Overlay from './Overlay';
 import Row from './Row';
 import SheetScrollView from './SheetScrollView';
 
-/** A sheet for input, centred on wide screens. Mount it to open it. `footer` stays in view. */
-export default function BottomSheet({ title, onClose, footer, children, ...modalProps }) {
+/**
+ * A sheet for input, centred on wide screens. Mount it to open it. `footer` stays in view.
+ * With `isReadOnly` the content itself takes the focus, so that a keyboard can scroll it.
+ */
+export default function BottomSheet({
+  title,
+  onClose,
+  footer,
+  isReadOnly = false,
+  children,
+  ...modalProps
+}) {
   const styles = useStyles();
   const isWide = useIsWide();
   return (
@@ -25,7 +35,9 @@ export default function BottomSheet({ title, onClose, footer, children, ...modal
         </AppText>
         <IconButton icon="close" label="Close" variant="plain" tone="text" onPress={onClose} />
       </Row>
-      <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
+      <SheetScrollView tabIndex={isReadOnly ? 0 : undefined} contentContainerStyle={styles.content}>
+        {children}
+      </SheetScrollView>
       {footer ? <Column style={styles.footer}>{footer}</Column> : null}
     </Overlay>
   );

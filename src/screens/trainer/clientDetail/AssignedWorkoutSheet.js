@@ -25,7 +25,7 @@ export default function AssignedWorkoutSheet({ linkId, workout, onClose }) {
   }
 
   return (
-    <BottomSheet title={workout.name} onClose={onClose}>
+    <BottomSheet isReadOnly title={workout.name} onClose={onClose}>
       <QueryBoundary queries={[assignmentQuery]}>{renderDay}</QueryBoundary>
     </BottomSheet>
   );

@@ -7,7 +7,7 @@ import SessionLogDetails from './SessionLogDetails';
 export default function LoggedWorkoutSheet({ link, session, today, onClose }) {
   const units = useUnits();
   return (
-    <BottomSheet title="Workout log" onClose={onClose}>
+    <BottomSheet isReadOnly title="Workout log" onClose={onClose}>
       <SessionOverview session={session} units={units} today={today} />
       <CommentText comment={session.comment} />
       <SessionLogDetails link={link} session={session} units={units} />
