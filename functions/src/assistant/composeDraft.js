@@ -8,15 +8,16 @@ const MAX_ASIDE_COUNT = 2;
 
 /** For a leading topic, the topics whose advice would repeat or contradict its own. */
 const SUPERSEDED_TOPICS = {
-  pain: ['swap', 'too-easy', 'too-hard', 'form'],
+  pain: ['swap', 'too-easy', 'too-hard', 'form', 'soreness'],
   soreness: ['form', 'thanks'],
-  illness: ['soreness', 'too-easy', 'too-hard', 'motivation', 'nutrition'],
+  illness: ['soreness', 'too-easy', 'too-hard', 'motivation', 'nutrition', 'progress'],
   missed: ['travel', 'too-hard'],
-  reschedule: ['missed'],
+  reschedule: ['missed', 'swap'],
+  nutrition: ['swap'],
   swap: ['too-hard', 'form'],
   travel: ['swap'],
   'too-easy': ['too-hard', 'progress', 'motivation'],
-  'too-hard': ['too-easy', 'progress'],
+  'too-hard': ['too-easy', 'progress', 'missed'],
 };
 
 function selectVariant(alternatives = [], variant) {

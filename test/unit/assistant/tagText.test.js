@@ -11,6 +11,27 @@ describe('tagText', () => {
     assert.deepEqual(tagText('Sholder rly hurtz').words, ['shoulder', 'really', 'hurts']);
   });
 
+  it('corrects an extra letter', () => {
+    assert.deepEqual(tagText('dizxzy').words, ['dizzy']);
+  });
+
+  it('corrects a wrong letter in a long word', () => {
+    assert.deepEqual(tagText('palpetations').words, ['palpitations']);
+  });
+
+  it('keeps a real word that resembles a typo', () => {
+    const words = ['arching', 'racking', 'heat', 'pins', 'conclusion', 'injection', 'flattering'];
+    assert.deepEqual(tagText(words.join(' ')).words, words);
+  });
+
+  it('reads "ill" before a verb as "i will"', () => {
+    assert.equal(findTag('so ill take the later slot', 'illness'), undefined);
+  });
+
+  it('reads "ill" after "been" as an illness', () => {
+    assert.equal(findTag('been ill need a week off', 'illness').phrase, 'ill');
+  });
+
   it('matches an inflection of a starred word', () => {
     assert.equal(findTag('it was throbbing', 'sharp').phrase, 'throbbing');
   });
@@ -33,6 +54,8 @@ describe('tagText', () => {
 
   const QUALIFIER_CASES = [
     ['no knee pain', 'negated'],
+    ['knee is pain free', 'negated'],
+    ['not pain exactly, more a pulling', null],
     ['no swelling or pain', 'negated'],
     ['how do i avoid knee pain', 'hypothetical'],
     ['my brother has knee pain', 'thirdParty'],

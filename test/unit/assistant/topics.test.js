@@ -62,6 +62,20 @@ describe('classifyText', () => {
     assert.deepEqual(listTopics('new squat pb, it was smooth as butter'), ['progress']);
   });
 
+  it('keeps the best guess but selects the neutral wording when unsure', () => {
+    const [{ topic, intent }] = classifyText('those things by the window');
+    assert.notEqual(topic, 'other');
+    assert.equal(intent, 'neutral');
+  });
+
+  it('takes freedom from pain as progress', () => {
+    assert.deepEqual(listTopics('elbow has stayed pain free all month'), ['progress']);
+  });
+
+  it('does not take elapsed days for a request to reschedule', () => {
+    assert.deepEqual(listTopics('two days later and my glutes are still sore'), ['soreness']);
+  });
+
   it('leaves out a negated symptom', () => {
     assert.deepEqual(listTopics('no pain just the usual muscle soreness'), ['soreness']);
   });

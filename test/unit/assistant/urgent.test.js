@@ -109,6 +109,14 @@ describe('urgent signs', () => {
     assert.equal(topics[0], 'urgent');
   });
 
+  it('takes a hedged denial as a sign', () => {
+    assert.equal(classifyText('didnt black out but it was very close')[0].topic, 'urgent');
+  });
+
+  it('takes a sign in a person whom the client is with', () => {
+    assert.equal(classifyText('my brother has chest pain, what do i do')[0].topic, 'urgent');
+  });
+
   it('adds up signs that are mild on their own', () => {
     assert.equal(classifyText('went pale and felt queasy')[0].topic, 'urgent');
   });

@@ -1,11 +1,11 @@
 import { findUrgentIntent } from './findUrgentIntent.js';
-import { isConfident, listTopics } from './listTopics.js';
+import { isTopicCertain, listTopics } from './listTopics.js';
 import { predictTopic, selectIntent } from './predictTopic.js';
 import { mentionsClass } from './tagText.js';
 
 const SENTENCE_BOUNDARY = /(?<=[.!?])\s|\n/;
 const CLAUSE_BOUNDARY =
-  /(?<=[.,;!?\p{Extended_Pictographic}])\s|\n|\s(?=(?:but|also|btw|so|and(?! jerk| press))\b)/iu;
+  /(?<=[.,;!?\p{Extended_Pictographic}])\s|\n|\s(?=(?:but|also|btw|so|and(?! jerk| press| mouth))\b)/iu;
 const REASSURANCE = /\b(?:is|are|was|were|felt|feels?) (?:all )?(?:fine|ok|okay|good)\b/i;
 
 /** From this probability of being urgent, a text about the body gets a symptom check. */
@@ -61,9 +61,7 @@ export function classifyText(text) {
   const parts = [...sentences, ...clauses];
   const topics = listTopics(prediction, parts);
   const [leadingTopic = 'other'] = topics;
-  const isCertain = [prediction, ...parts].some(
-    (part) => part.topic === topics[0] && isConfident(part),
-  );
+  const isCertain = isTopicCertain(topics[0], prediction, parts);
   if (hasUnexplainedSymptom(prediction, leadingTopic, isCertain)) {
     return [{ topic: leadingTopic, intent: 'symptomCheck', text }];
   }

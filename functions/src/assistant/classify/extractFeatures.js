@@ -1,4 +1,4 @@
-const WEIGHTS = { bias: 6, stem: 1, stemPair: 0.7, wordClass: 1.5 };
+const WEIGHTS = { bias: 6, stem: 1, stemPair: 0.8, wordClass: 1.2 };
 const STOP_WORDS = new Set(['.', ',', 'a', 'an', 'the', 'and']);
 
 /**

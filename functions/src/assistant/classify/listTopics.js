@@ -2,10 +2,10 @@ import { mentionsClass } from './tagText.js';
 
 /** Below this probability the topic is unknown. */
 const MIN_TOPIC_PROBABILITY = 0.15;
-const MIN_CLAUSE_PROBABILITY = 0.5;
+const MIN_CLAUSE_PROBABILITY = 0.7;
 const MIN_DISCOMFORT_CLAUSE_PROBABILITY = 0.35;
 /** Below these probabilities a topic is wrong too often for its advice to be worth drafting. */
-const MIN_DRAFT_PROBABILITY = { withCue: 0.35, withoutCue: 0.55 };
+const MIN_DRAFT_PROBABILITY = { withCue: 0.5, withoutCue: 0.65 };
 
 /** A clause is too short to trust alone, so it adds a topic only with one of its word classes. */
 const CUE_CLASSES_BY_TOPIC = {
@@ -24,6 +24,12 @@ const CUE_CLASSES_BY_TOPIC = {
   travel: ['trip'],
   thanks: ['gratitude'],
   other: ['billing', 'software'],
+};
+
+/** A client who is upset or failing must not be congratulated. */
+const CONFLICTING_CLASSES_BY_TOPIC = {
+  progress: ['lowMood', 'apathy', 'setback'],
+  'too-easy': ['failure', 'lowMood'],
 };
 
 /** Health leads and courtesies trail. The other topics keep their order. */
@@ -53,10 +59,14 @@ function hasOwnTopic(clause) {
   return clause.probability >= minProbability && hasCue(clause);
 }
 
-/** Tells whether the topic of `prediction` is likely enough for a draft to give its advice. */
-export function isConfident(prediction) {
+/** Tells whether `topic` is likely enough, in a text or its `clauses`, to draft advice on it. */
+export function isTopicCertain(topic, prediction, clauses) {
+  if (mentionsClass(prediction, CONFLICTING_CLASSES_BY_TOPIC[topic] ?? [])) return false;
   const { withCue, withoutCue } = MIN_DRAFT_PROBABILITY;
-  return prediction.probability >= (hasCue(prediction) ? withCue : withoutCue);
+  if (prediction.topic === topic && prediction.probability >= withoutCue) return true;
+  return [prediction, ...clauses].some(
+    (part) => part.topic === topic && part.probability >= withCue && hasCue(part),
+  );
 }
 
 /** Returns the topics of a text and of its `clauses`, the leading one first. It may be empty. */

@@ -64,6 +64,7 @@ function replaceEmoji(text) {
 export function normalizeText(text) {
   const plainText = replaceEmoji(text.toLowerCase())
     .replace(FUTURE_CONTRACTION, 'i will')
+    .replace(/\bod['’]d\b/g, 'overdosed')
     .replace(BODY_PART_CONTRACTION, '$1 is')
     .replace(/['’‘`]/g, '')
     .replace(/\bcan not\b/g, 'cant')

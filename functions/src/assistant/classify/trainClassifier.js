@@ -1,5 +1,6 @@
 const EPOCH_COUNT = 3;
-const LEARNING_RATE = 5;
+// The rate falls to zero, so that the last few examples do not sway the result.
+const INITIAL_LEARNING_RATE = 9;
 // Most labels are nowhere near a given example; skipping their updates halves the training time.
 const MIN_ERROR = 0.005;
 const UNKNOWN_FEATURE_IDF = 7;
@@ -49,14 +50,14 @@ function getProbabilities({ weights, labelCount }, vector) {
   return odds.map((value) => value / total);
 }
 
-function applyGradientStep(model, { vector, labelIndex }) {
+function applyGradientStep(model, { vector, labelIndex }, learningRate) {
   const { weights, labelCount } = model;
   const probabilities = getProbabilities(model, vector);
   for (let column = 0; column < labelCount; column += 1) {
     const error = (column === labelIndex ? 1 : 0) - probabilities[column];
     if (Math.abs(error) < MIN_ERROR) continue;
     for (const { index, value } of vector) {
-      weights[index * labelCount + column] += LEARNING_RATE * error * value;
+      weights[index * labelCount + column] += learningRate * error * value;
     }
   }
 }
@@ -83,8 +84,10 @@ export function trainClassifier(examples) {
     labelIndex: labels.indexOf(label),
     vector: createVector(features, featureIndex),
   }));
-  for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    for (const sample of samples) applyGradientStep(model, sample);
+  const stepCount = EPOCH_COUNT * samples.length;
+  for (let step = 0; step < stepCount; step += 1) {
+    const learningRate = INITIAL_LEARNING_RATE * (1 - step / stepCount);
+    applyGradientStep(model, samples[step % samples.length], learningRate);
   }
 
   return (features) =>

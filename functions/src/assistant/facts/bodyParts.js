@@ -1,6 +1,8 @@
 const UNSPECIFIC_PART = /^(?:muscle|joint|tendon|ligament|disc)/;
 const HEALTHY_AFTER =
-  /^(?:(?:is|are|was|were|feels?|felt) )?(?:fine|ok|okay|good|great|doesnt hurt|dont hurt)/;
+  /^(?:(?:is|are|was|were|feels?|felt) )?(?:fine|ok|okay|good|great|doesnt hurt|dont hurt|pain free)/;
+// In "the ache is back", the last word is not a body part.
+const RECURRENCE = /^(?:is|are) back(?! pain| ache)/;
 
 const STANDARD_NAMES = [
   [/\b(?:bum|butt|arse|ass|booty)$/, 'glutes'],
@@ -23,10 +25,11 @@ const CATALOGUE_JOINTS = [
 
 function findAffectedPart({ words, tags }, className) {
   const tag = tags.find(
-    ({ classes, phrase, qualifier, end }) =>
+    ({ classes, phrase, qualifier, start, end }) =>
       classes.includes(className) &&
       qualifier === null &&
       !UNSPECIFIC_PART.test(phrase) &&
+      !RECURRENCE.test(words.slice(start - 1, end + 1).join(' ')) &&
       !HEALTHY_AFTER.test(words.slice(end, end + 2).join(' ')),
   );
   if (!tag) return null;

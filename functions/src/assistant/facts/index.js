@@ -7,7 +7,9 @@ import { getLoadSteps } from './loadSteps.js';
 import { findRequestedDay } from './requestedDay.js';
 
 const DAYS_PER_WEEK = 7;
-const STATED_LOAD = /(\d+(?:\.\d+)?) ?(kg|kilo|lb|pound)/;
+// "Go up 10 kg" and "10 kg more" state a difference, not a load.
+const STATED_LOAD =
+  /(?<![\d.]|\b(?:up|add|added|another|extra|by) )(\d+(?:\.\d+)?) ?(kg|kilo|lb|pound)(?!s? (?:more|heavier|lighter))/;
 // Words that resemble an exercise without naming one, as in "can walk but it's tender".
 const EVERYDAY_USAGE =
   /\b(?:can(?:'|’)?t?|barely|hardly|to|and|i) (?:still |even )?walk\b|\bwalking (?:like|funny)|walk in the park|\bhit\b|\b(?:a|big|huge|massive) step up|running (?:\w+ ){0,3}late/gi;

@@ -1,7 +1,7 @@
 const DAY = /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|today|tomorrow)$/;
 // The words around a day that the client wants to move away from.
 const REJECTION_BEFORE =
-  /\b(?:of|than|from|not|move|cancel|\w+(?:book|schedule|arrange)|(?:cant|wont) \w+(?: it)?)$/;
+  /\b(?:of|than|from|not|move|cancel|c[ao]me up|time for|\w+(?:book|schedule|arrange)|(?:cant|wont) \w+(?: it)?)$/;
 const PROPOSAL_BEFORE =
   /\b(?:to|till|until|do|be|about|for|go|come|train|slots?|it|up|anything)(?: on)?$/;
 const PROPOSAL_AFTER = /^(?:instead|any good|work|ok|possible|suit|rather)\b/;

@@ -4,8 +4,7 @@ import { formatExerciseName } from './exercises.js';
 const EQUIPMENT_KINDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'machine'];
 const HOME_EQUIPMENT = ['dumbbell', 'band'];
 const AVAILABLE_EQUIPMENT = /\b(?:only|just|all i) (?:(?:have|got|has|own) [^.?]+|\w+)/;
-const NO_EQUIPMENT =
-  /\b(?:park|outdoors|outside|beach|(?:no|without|any) (?:equipment|kit|weights))\b/;
+const NO_EQUIPMENT = /\b(?:park|garden|beach|(?:no|without|any) (?:equipment|kit|weights))\b/;
 
 /** One missing machine says nothing about the others. A client with no bar is not in a gym. */
 const MISSING_EQUIPMENT = { none: [], machine: [], bar: ['bar', 'cable', 'machine'] };

@@ -36,7 +36,7 @@ export const BODY_CLASSES = {
   temperature: 'temp, temperature, fever',
   oxygenLevel: 'sats, spo2, oximeter, oxygen level*/saturation, blood oxygen',
   breath: `breath, breathe, breaths, breathing, lung, lungs, air, oxygen, inhale, airway*, puffed,
-    winded, panting, out of puff, gasping`,
+    winded, panting, out of puff, gasping, lungful, puffing`,
   head: `head, heads, forehead, temple*, skull, brain, noggin, cranium, back/side/top of head,
     helmet, my head, back/side/top of my head`,
   eye: 'eye, eyes, vision*, sight, eyesight, seeing, peripheral*',

@@ -45,6 +45,6 @@ export const GRAMMAR_CLASSES = {
     cant stop, hour*/min*/minutes after/later/ago/now, for hour*, still there, getting worse`,
   resting: `at rest, im/just/while/even/when resting/sitting/sat, sitting/sat still/here,
     sitting/sat on sofa/couch, at my desk, lying down/flat/here/still, in bed, doing nothing,
-    for no reason, watching tv/telly`,
+    for no reason, watching tv/telly, just lying`,
   exertion: 'stairs, hill*, uphill, cardio, exert*, when/whenever/time i walk/run/jog/rest/stop',
 };

@@ -85,7 +85,7 @@ export const SIGN_CLASSES = {
     hanging low*/lower/limp/off, sticking/poking out, isnt/not where it should,
     bent/went the wrong way, at a right angle, sticking/poking/jutting up/through, a bend in it,
     bent where, facing the other way, jutting out, z/s shape*, isnt/not sitting where/right,
-    bent back/right the wrong way, shaped like, dont line up`,
+    bent back/right the wrong way, shaped like, dont line up, inside out, back to front`,
   locked: 'is stuck, stuck bent, wont straighten/unbend/unlock, locked solid/bent, locked',
   blood: 'blood, bloody, bleed*, bled, nosebleed*, red stuff',
   wound: 'cut my/open, sliced, gaping, wound, pouring, soak*, pad, pads',

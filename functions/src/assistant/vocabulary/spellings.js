@@ -63,10 +63,12 @@ export const SPELLINGS = {
   'heart attack': 'heartattack',
   dizzy: 'dizzie dizzey',
   seizure: 'seisure seazure seezure',
-  unconscious: 'unconshus unconsious',
+  unconscious: 'unconshus unconsious unconscience',
   chest: 'ches',
   pregnant: 'preg preggo preggers prego',
   suicide: 'sewerslide suiside',
+  paralysed: 'paralized paralised',
+  overdosed: 'oded',
   numb: 'num',
   hurts: 'hurtz',
   diarrhoea: 'diarrhea diarrea diarhea',
@@ -87,7 +89,7 @@ export const TYPO_TOLERANT_WORDS = `chest breath breathe breathing breathless fa
   ambulance paralysed dislocated anaphylaxis consciousness seizures pains faint heart blood urine
   pulse blackout concussed overdose overdosed collapse slurring droopy fractured ruptured convulsing
   suicide wheezy allergic epipen stroke needles confused vomited fluttering irregular blurred
-  angina asthma unresponsive sensation`.split(/\s+/);
+  angina asthma unresponsive sensation blacking passing collapsing conscious`.split(/\s+/);
 
 /** Real words that are one edit from a typo-tolerant word and must stay as written. */
 export const PROTECTED_WORDS =

@@ -91,7 +91,7 @@ export const SPECIFIC_CUES = [
   },
   {
     question: /angle .*incline|incline .*angle|high .*incline/,
-    cue: 'about 30 degrees is plenty for an incline',
+    cue: 'set the backrest at about 30 degrees',
   },
   {
     question: /(?:wide|stance|feet).* sumo|sumo .*(?:wide|stance|feet)/,

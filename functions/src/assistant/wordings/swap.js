@@ -2,10 +2,11 @@ import { findSwapLabel } from '../facts/swaps.js';
 
 // In "benches are taken, another option for step-ups?" neither exercise is a proposal.
 const OPEN_QUESTION = /\b(?:option|alternative|else|(?:do|can) i (?:do|use))s? for\b/;
+const REPLACEMENT_FIRST = /instead of|rather than|in place of|\bsub\w* .* for\b/;
 const EQUIPMENT_SUBSTITUTES = { kettlebell: 'A dumbbell', cable: 'A band', barbell: 'Dumbbells' };
 const MISSING_ITEM = /\b(?:no|(?:dont|doesnt|havent) \w+ a) (?<item>kettlebell|cable|barbell)/;
 const HOUSEHOLD_ITEM =
-  /\b(?:use|would|will|is|are|about|with|on|off) (?:\w+ ){0,2}(?<item>chairs?|sofa|couch|stool|table|stairs|towel|backpack|rucksack|bottles|cans|tins|books|broom|cushion|pillow)\b/;
+  /(?:^|\b(?:use|would|will|is|are|about|with|on|off) (?:\w+ ){0,2})(?<item>chairs?|sofa|couch|stool|table|stairs|towel|backpack|rucksack|bottles|cans|tins|books|broom|cushion|pillow)\b/;
 
 /** Tells whether the client names their own replacement from the word class `className`. */
 function proposesReplacement({ words, tags }, className) {
@@ -23,10 +24,7 @@ function proposesReplacement({ words, tags }, className) {
 function findProposedSwap({ exercises: [first, second], normalizedText }) {
   if (!second || first.id === second.id) return null;
   if (OPEN_QUESTION.test(normalizedText)) return { original: second };
-  const namesReplacementFirst = /instead of|rather than|in place of|\bsub\w* .* for\b/.test(
-    normalizedText,
-  );
-  return namesReplacementFirst
+  return REPLACEMENT_FIRST.test(normalizedText)
     ? { original: second, proposed: first }
     : { original: first, proposed: second };
 }
@@ -46,7 +44,8 @@ function answerProposal(facts, original, proposed) {
   if (proposesReplacement(facts, 'equipment')) {
     return 'Use what you’ve got. Keep the same sets and reps, and adjust the resistance until the effort matches.';
   }
-  if (proposed || proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
+  const namesBoth = proposed && REPLACEMENT_FIRST.test(facts.normalizedText);
+  if (namesBoth || proposesReplacement(facts, 'lift') || proposesReplacement(facts, 'cardio')) {
     return 'Go with that this time, at about the same effort, and I’ll check that it fits the rest of your plan.';
   }
   return null;

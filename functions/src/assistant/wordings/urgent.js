@@ -28,7 +28,7 @@ const ADVICE_BY_INTENT = {
     'Bleeding like that needs a doctor today. If it’s heavy, won’t stop or you feel faint, call your emergency number.',
   calf: 'That leg needs to be seen today, so don’t stretch or massage it. If you get chest pain or feel short of breath, call your emergency number.',
   injury:
-    'That needs to be seen at urgent care or an emergency department today. Keep any load off it, don’t test it, and have someone take you.',
+    'That needs to be seen at urgent care or an emergency department today. Keep any load off it, don’t test it, and have someone take you. If you can’t be moved, or feel faint or short of breath, call your emergency number.',
   emergency: `Don’t wait to see if it passes. ${CALL_EMERGENCY}`,
   dizziness:
     'Sit or lie down, don’t drive, and speak to a doctor today. If it isn’t passing, or comes with chest pain or breathlessness, call your emergency number.',
