@@ -30,7 +30,7 @@ export default function TodayScreen({ navigation }) {
   const unlinkedState = (
     <EmptyState
       icon="person-add-outline"
-      title="No trainer yet"
+      title="You have no trainer"
       message="Enter a trainer's invite code to get a program. Your history stays under Progress."
       action={{ label: 'Enter invite code', onPress: () => navigation.navigate('JoinTrainer') }}
     />

@@ -40,8 +40,8 @@ test.each([
   ['newTrainer', 'programs', 'No programs yet'],
   ['newTrainer', 'inbox', 'No chats yet'],
   ['newTrainer', 'review', 'Nothing to review'],
-  ['unlinkedClient', 'today', 'No trainer yet'],
-  ['unlinkedClient', 'habits', 'No trainer yet'],
+  ['unlinkedClient', 'today', 'You have no trainer'],
+  ['unlinkedClient', 'habits', 'You have no trainer'],
   ['unlinkedClient', 'progress', 'No charts yet'],
   ['unlinkedClient', 'chat', 'No trainer to message'],
 ])('%s at %s is told "%s"', async (userId, path, text) => {

@@ -6,7 +6,7 @@ export default function NoTrainerState({ message }) {
   return (
     <EmptyState
       icon="key-outline"
-      title="No trainer yet"
+      title="You have no trainer"
       message={message}
       action={{ label: 'Join a trainer', onPress: () => navigation.navigate('JoinTrainer') }}
     />

@@ -10,11 +10,15 @@ function describeWeek({ startDate, weekCount }, weekIndex) {
   return weekCount > 1 ? `Week ${weekIndex + 1} of ${weekCount}` : `Week ${weekIndex + 1}`;
 }
 
-/** The program of `schedule`, with its notes and those of the week in which `date` falls. */
-export default function ProgramCard({ linkId, schedule, date }) {
+/** The program of `schedule`, its notes for the week of `date`, and any program queued after it. */
+export default function ProgramCard({ calendar, schedule, date }) {
+  const { linkId, schedules, today } = calendar;
   const assignment = useAssignmentQuery(linkId, schedule.assignmentId, { isPersisted: true }).data;
   const weekIndex = getProgramWeekIndex(schedule, date);
   const week = assignment?.weeks[Math.max(0, weekIndex) % schedule.weekCount];
+  const queuedSchedule = schedules.find(
+    ({ startDate }) => startDate > today && startDate > schedule.startDate,
+  );
   return (
     <Card>
       <ListRow
@@ -24,6 +28,13 @@ export default function ProgramCard({ linkId, schedule, date }) {
       />
       <NoteText text={week?.notes} icon="calendar-outline" />
       <NoteText text={assignment?.notes} />
+      {queuedSchedule && (
+        <ListRow
+          icon="play-forward-outline"
+          title={`Up next: ${queuedSchedule.title}`}
+          subtitle={`Starts ${formatDate(queuedSchedule.startDate)}`}
+        />
+      )}
     </Card>
   );
 }

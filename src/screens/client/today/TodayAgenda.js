@@ -80,7 +80,7 @@ function TodayAgenda({ calendar, trainerName, timeZone }) {
         />
       )}
       {nextWorkout && <ScheduledWorkoutCard calendar={calendar} workout={nextWorkout} isNext />}
-      {schedule && <ProgramCard linkId={linkId} schedule={schedule} date={date} />}
+      {schedule && <ProgramCard calendar={calendar} schedule={schedule} date={date} />}
     </TodayFrame>
   );
 }
