@@ -1,11 +1,7 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
-import { hasExerciseWord } from '@chalkpost/domain/exercises';
-import { groupBy, splitBefore } from '../../reading/arrays.js';
-import { givesSessionLength } from '../context/valueFacts.js';
+import { splitBefore } from '../../reading/arrays.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
-import { recognizeExercise } from '../segments/recognition.js';
 import {
-  addWarning,
   hasOwnSets,
   hasVolume,
   isExercise,
@@ -14,14 +10,14 @@ import {
   listNeighbours,
   toNote,
 } from '../statements.js';
-import { isContentWord, isValue, sliceText, takeUntil } from '../terms.js';
+import { hasScheme, isContentWord, takeUntil } from '../terms.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { hasAnyOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_WORDS = 2;
+const MAX_ITEM_WORDS = 8;
 const MAX_TITLE_LINES = 2;
-const MIN_KNOWN_SHARE = 0.3;
 const MIN_LISTED_SHARE = 0.7;
 
 const INTRODUCING_WORDS = new Set([...PROSE_WORDS, ...SET_LABEL_WORDS, ...BODY_PART_WORDS]);
@@ -71,58 +67,6 @@ function isLoneUnknownName(statements, index) {
   return !isExercise(previous) && !(isExercise(next) && isSibling(next.line, line));
 }
 
-/** Exercises of equal layout are written alike, so each is evidence that the other is one. */
-function getLayout(exercise) {
-  const { line, name, parts } = exercise;
-  const startsWithValue = parts[0].terms.find(isValue)?.start < name.terms[0].start;
-  const isLabelled = line.text[name.terms.at(-1).end] === ':';
-  return [
-    line.listStyle,
-    line.headingStyle,
-    parts.length > 1,
-    startsWithValue,
-    isLabelled,
-    hasOwnSets(exercise),
-  ].join();
-}
-
-/** A name that the catalogue lacks needs a word that names have, and more than a bare number. */
-function isPlausible(exercise) {
-  const {
-    line,
-    name,
-    parts: [{ terms }],
-    headingRank,
-  } = exercise;
-  if (headingRank !== null && givesSessionLength(terms)) return true;
-  return (
-    (hasOwnSets(exercise) || terms.some(({ unit }) => unit)) &&
-    hasExerciseWord(sliceText(line.text, name.terms))
-  );
-}
-
-/** Returns the exercises, such as "Advanced: 4x12", that neither name nor layout supports. */
-function findUnsupportedNames(exercises) {
-  const isNamed = ({ name }) => name.certainty !== 'unknown';
-  const areNamesKnown = exercises.filter(isNamed).length > exercises.length * MIN_KNOWN_SHARE;
-  return [...groupBy(exercises, getLayout).values()]
-    .filter(
-      (alike) =>
-        !alike.some(isNamed) && (areNamesKnown || (alike.length === 1 && exercises.length > 2)),
-    )
-    .flat()
-    .filter((exercise) => !isPlausible(exercise));
-}
-
-/** An unknown name may only be the label of a known one later on its line. */
-function hidesKnownName({ line, name, parts: [{ terms }] }) {
-  if (name.certainty !== 'unknown') return false;
-  const following = takeUntil(terms.slice(terms.indexOf(name.terms.at(-1)) + 1), (term) =>
-    isOneOf(term, '( . ,'),
-  );
-  return recognizeExercise(sliceText(line.text, following)).mentions.length > 0;
-}
-
 /** "Swings:" above a list is its title, even if it took the numbers of the list's first line. */
 function mayBeListTitle({ line, parts }, next) {
   if (parts.length === 1)
@@ -134,14 +78,6 @@ function mayBeListTitle({ line, parts }, next) {
     isSibling(next.line, parts[1].line) &&
     !isSibling(parts[1].line, line)
   );
-}
-
-/** In "lifters often favour dips 4x6", a sentence has become part of the name. */
-function startsNameWithProse({ name }) {
-  if (name.certainty !== 'likely') return false;
-  const words = name.terms.filter(isContentWord);
-  const leadIn = words.slice(0, MAX_LEAD_IN_WORDS + 1);
-  return words.length > leadIn.length && !leadIn.some(({ value }) => hasExerciseWord(value));
 }
 
 function startsProgram(statement, isInProse) {
@@ -171,24 +107,30 @@ function toIntroduction(exercise, index) {
   return toNote(exercise, mayBeWork ? WARNINGS.maybeComment : null);
 }
 
+/** A description, as in "Flat bench. Lower slowly.", has a full stop that the list's items lack. */
+function findDescriptions(exercises) {
+  const sentences = exercises.filter(({ line }) => /\p{L}\.(?: |$)/u.test(line.text));
+  const isLong = ({ line, parts }) =>
+    line.text.split(' ').length > MAX_ITEM_WORDS && !hasScheme(parts[0].terms);
+  return sentences.length < exercises.length * (1 - MIN_LISTED_SHARE)
+    ? sentences.filter(isLong)
+    : [];
+}
+
 /** Flags such exercises. Above the program they become notes, so that they open no day. */
 export function auditExercises(statements) {
-  const inProse = new Set(findExercisesInProse(statements));
+  const inProse = new Set([
+    ...findExercisesInProse(statements),
+    ...findDescriptions(statements.filter(isExercise)),
+  ]);
   const startIndex = statements.findIndex((other) => startsProgram(other, inProse.has(other)));
-  addWarning(findUnsupportedNames(statements.filter(isExercise)), WARNINGS.unknownName);
   return statements.map((statement, index) => {
     if (!isExercise(statement)) return statement;
     const isInProse = inProse.has(statement);
     if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
       return toIntroduction(statement, index);
-    if (
-      isInProse ||
-      startsNameWithProse(statement) ||
-      hidesKnownName(statement) ||
-      mayBeListTitle(statement, statements[index + 1])
-    )
+    if (isInProse || mayBeListTitle(statement, statements[index + 1]))
       statement.warnings.push(WARNINGS.maybeComment);
-
     return statement;
   });
 }

@@ -69,7 +69,10 @@ function listMembersAfter(statements, index) {
   for (let position = index + 1; position < statements.length; position += 1) {
     const statement = statements[position];
     if (leavesList(statement, block, members)) break;
-    if (ASIDE_TYPES.has(statement.type) || (statement.type === 'heading' && members.length === 0))
+    if (
+      ASIDE_TYPES.has(statement.type) ||
+      (statement.type === 'heading' && members.length === 0 && !isExercise(statements[index - 1]))
+    )
       continue;
     if (!isExercise(statement)) break;
     if (acceptsMember(block, members, statement)) members.push(statement);

@@ -1,5 +1,6 @@
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { markEvidence } from '../segments/evidence.js';
+import { opensBlock } from '../segments/instructions.js';
 import {
   hasOwnSets,
   isExercise,
@@ -43,7 +44,7 @@ function isTimedHeading({ line, name, parts, headingRank, isUnconfirmed }, next)
 
 /** "3x10 slow and steady" and "60x8 good" give the sets of the name above them. */
 function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous, next, lastWork) {
-  const isLikeNext = isExercise(next) && getSkeleton(next.parts[0].terms) === getSkeleton(terms);
+  const isLikeNext = next?.name?.entry && getSkeleton(next.parts[0].terms) === getSkeleton(terms);
   if (!mayBeValues || isLikeNext) return false;
   if (isNameOnly(previous)) return true;
   if (!name.entry && logsSet(terms)) return isNameOnly(lastWork) || isVolumeLine(lastWork);
@@ -70,7 +71,12 @@ function headsNameList({ line, name, parts: [{ terms }], headingRank }, [next, s
 function startsWithListNumber(terms, next) {
   const [first] = terms;
   if (!isValue(first) || first.unit || first.amount.max > MAX_LIST_NUMBER) return false;
-  return terms.findLast(isValue) === first && isVolumeLine(next) && hasScheme(next.terms);
+  return (
+    terms.findLast(isValue) === first &&
+    isVolumeLine(next) &&
+    hasScheme(next.terms) &&
+    !next.terms.some(opensBlock)
+  );
 }
 
 function hasLoneNumber({ parts: [{ terms }] }) {
@@ -106,6 +112,13 @@ function confirmExercise(statements, index, previous) {
 export function resolveExercise(statements, index, previous, lastWork) {
   const [exercise, next] = [statements[index], statements[index + 1]];
   const [{ line, terms }] = exercise.parts;
+  if (
+    index === 0 &&
+    /^\d+-min/i.test(line.text) &&
+    exercise.name.certainty !== 'known' &&
+    next?.line.followsBlank
+  )
+    return toNote(exercise);
   if (isTimedHeading(exercise, next))
     return toHeading(exercise, exercise.headingRank ?? HEADING_RANKS.section);
 

@@ -47,7 +47,9 @@ function readDayNumbers(tokens, index) {
 export function readNumberedDays(tokens, index) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (isNumber(token)) {
-    const isOrdinal = isOneOf(next, 'st nd rd th') && isOneOf(tokens[index + 2], DAY_NOUNS);
+    const isOrdinal =
+      isOneOf(next, 'st nd rd th') &&
+      (isOneOf(tokens[index + 2], DAY_NOUNS) || (tokens.length === 3 && tokens[2].value === 'one'));
     return isOrdinal ? { keys: [token.value], endIndex: index + 3 } : null;
   }
   const position = ORDINAL_WORDS.indexOf(token?.value) + 1;

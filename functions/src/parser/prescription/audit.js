@@ -8,7 +8,7 @@ import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
 const MIN_MACHINE_LOAD = 5;
-const MIN_BARBELL_LOAD = 10;
+const MIN_BARBELL_LOAD = 7;
 const NOTATION_WARNINGS = new Set(
   [...createWordSet('setsOrReps setsOrLoad loneNumber missingReps relativeLoad partialLoad')].map(
     (key) => WARNINGS[key],

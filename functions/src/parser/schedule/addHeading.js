@@ -88,7 +88,7 @@ function startsDay(state, heading, next, survey) {
     return (
       day !== null &&
       isExercise(next) &&
-      !isNameOnly(next) &&
+      (!isNameOnly(next) || (isMarkdownHeading(heading.line) && !day.isRest)) &&
       ((day.isRest && heading.line.listStyle === '') || startsDayAsSection(day, heading, survey))
     );
   }
@@ -104,7 +104,7 @@ function startsDay(state, heading, next, survey) {
 }
 
 /** A heading with nothing under it, such as "Push Pull Legs", was the program's title. */
-function discardEmptyDay({ day, week, outline }) {
+export function discardEmptyDay({ day, week, outline }) {
   if (!day?.header || !isEmptyDay(day) || day.isRest || day.rank === HEADING_RANKS.explicit) return;
   week.days.pop();
   outline.notes.push(toNote(day.header), ...day.notes);

@@ -9,7 +9,7 @@ import {
 } from '../statements.js';
 import { FILLER_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { addHeading } from './addHeading.js';
+import { addHeading, discardEmptyDay } from './addHeading.js';
 import { addNote } from './addNote.js';
 import { surveyHeadings } from './headingSurvey.js';
 import { closeSection, createOutlineState, isEmptyDay, openDay, openWeek } from './outlineState.js';
@@ -57,6 +57,8 @@ function addDay(state, header) {
       reference,
     });
   } else {
+    closeSection(state);
+    discardEmptyDay(state);
     openDay(state, {
       header,
       rank: HEADING_RANKS.explicit,

@@ -8,6 +8,7 @@ import {
   sliceText,
   splitOutsideBrackets,
 } from '../terms.js';
+import { PROSE_WORDS } from '../vocabulary.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
 import { extractName } from './extractName.js';
 import { findName } from './findName.js';
@@ -64,9 +65,10 @@ function startsNextCount(terms, index, clause, text) {
   if (!isVolume(terms[index]) || !isContentWord(terms[index - 1])) return false;
   let wordIndex = index + 1;
   if (isTimes(terms[wordIndex])) wordIndex += isWord(terms[wordIndex + 1]) ? 1 : 2;
-  return Boolean(
-    extractName(listWordsFrom(terms, wordIndex), text)?.entry && findName(clause, text)?.entry,
-  );
+  const name = extractName(listWordsFrom(terms, wordIndex), text);
+  const isNamed =
+    name?.entry || (name?.certainty === 'likely' && name.terms.length > 1 && !terms[index].unit);
+  return Boolean(isNamed && findName(clause, text)?.entry);
 }
 
 function startsUnseparatedExercise(terms, index, clause, text) {
@@ -76,7 +78,9 @@ function startsUnseparatedExercise(terms, index, clause, text) {
   )
     return false;
   const [wordIndex, quantityIndex] = [
-    clause.findIndex(isContentWord),
+    clause.findIndex(
+      (term) => isContentWord(term) && !PROSE_WORDS.has(term.value) && term.value !== 'workout',
+    ),
     clause.findIndex(isQuantity),
   ];
   if (wordIndex < 0 || quantityIndex < 0) return false;

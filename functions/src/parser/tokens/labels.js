@@ -108,7 +108,8 @@ function readSuffixLabel(terms, quantityIndex) {
     return fitsLabel(quantity, word.value)
       ? { label: word.value, quantityIndex, lastIndex: index }
       : null;
-  const isTime = quantity.unit || (word.value === 'off' && hasAnyOf(terms.slice(0, index), 'on'));
+  const isTime =
+    quantity.unit || (isOneOf(word, 'off rest') && hasAnyOf(terms.slice(0, index), 'on'));
   const isRest = isTime && isRestSuffix(terms, index) && fitsLabel(quantity, 'rest');
   return isRest ? { label: 'rest', quantityIndex, lastIndex: skipRestScope(terms, index) } : null;
 }

@@ -1,0 +1,79 @@
+// A name that is not in the catalogue has to earn its confidence from its words or its layout.
+import { hasExerciseWord } from '@chalkpost/domain/exercises';
+import { groupBy } from '../../reading/arrays.js';
+import { givesSessionLength } from '../context/valueFacts.js';
+import { recognizeExercise } from '../segments/recognition.js';
+import { addWarning, hasOwnSets, isExercise } from '../statements.js';
+import { isContentWord, isValue, sliceText, takeUntil } from '../terms.js';
+import { WARNINGS } from '../warnings.js';
+import { isOneOf } from '../wordSet.js';
+
+const MAX_LEAD_IN_WORDS = 2;
+const MIN_KNOWN_SHARE = 0.3;
+
+/** Exercises of equal layout are written alike, so each is evidence that the other is one. */
+function getLayout(exercise) {
+  const { line, name, parts } = exercise;
+  const startsWithValue = parts[0].terms.find(isValue)?.start < name.terms[0].start;
+  const isLabelled = line.text[name.terms.at(-1).end] === ':';
+  return [
+    line.listStyle,
+    line.headingStyle,
+    parts.length > 1,
+    startsWithValue,
+    isLabelled,
+    hasOwnSets(exercise),
+  ].join();
+}
+
+/** A name that the catalogue lacks needs a word that names have, and more than a bare number. */
+function isPlausible(exercise) {
+  const { line, name, parts, headingRank } = exercise;
+  const terms = parts.flatMap((part) => part.terms);
+  if (headingRank !== null && givesSessionLength(terms)) return true;
+  return (
+    (hasOwnSets(exercise) || terms.some(({ unit }) => unit)) &&
+    hasExerciseWord(sliceText(line.text, name.terms))
+  );
+}
+
+/** An unknown name may only be the label of a known one later on its line. */
+function hidesKnownName({ line, name, parts: [{ terms }] }) {
+  if (name.certainty !== 'unknown') return false;
+  const following = takeUntil(terms.slice(terms.indexOf(name.terms.at(-1)) + 1), (term) =>
+    isOneOf(term, '( . ,'),
+  );
+  return recognizeExercise(sliceText(line.text, following)).mentions.length > 0;
+}
+
+/** In "lifters often favour dips 4x6", a sentence has become part of the name. */
+function startsNameWithProse({ name }) {
+  if (name.certainty !== 'likely') return false;
+  const words = name.terms.filter(isContentWord);
+  const leadIn = words.slice(0, MAX_LEAD_IN_WORDS + 1);
+  return words.length > leadIn.length && !leadIn.some(({ value }) => hasExerciseWord(value));
+}
+
+/** Flags the exercises, such as "Advanced: 4x12", whose name may be something else. */
+export function auditNames(statements) {
+  const exercises = statements.filter(isExercise);
+  const isNamed = ({ name }) => name.certainty !== 'unknown';
+  addWarning(
+    exercises.filter((exercise) => startsNameWithProse(exercise) || hidesKnownName(exercise)),
+    WARNINGS.maybeComment,
+  );
+  if (exercises.every(isNamed)) return statements;
+  const areNamesKnown = exercises.filter(isNamed).length > exercises.length * MIN_KNOWN_SHARE;
+  for (const alike of groupBy(exercises, getLayout).values()) {
+    // Any line of words can stand above a line of numbers, so that layout is no evidence.
+    const isSupported = areNamesKnown
+      ? alike.some(isNamed) && alike[0].parts.length === 1
+      : alike.length > 1 || exercises.length <= 2;
+    if (!isSupported)
+      addWarning(
+        alike.filter((exercise) => !isNamed(exercise) && !isPlausible(exercise)),
+        WARNINGS.unknownName,
+      );
+  }
+  return statements;
+}
