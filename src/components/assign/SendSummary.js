@@ -6,11 +6,11 @@ import AppText from '../common/AppText';
 export default function SendSummary({ recipients }) {
   if (recipients.length === 0) return null;
   const startDate = recipients.find(({ effect }) => !effect.isUpdate)?.startDate;
-  const replacedCount = recipients.filter(({ effect }) => effect.replacedTitles.length > 0).length;
+  const replacedCount = recipients.flatMap(({ effect }) => effect.replacedTitles).length;
   return (
     <AppText variant="small" tone={replacedCount > 0 ? 'warning' : 'secondary'} align="center">
       {startDate ? `Starts ${formatDate(startDate)}` : 'Same start date'}
-      {replacedCount > 0 && ` · replaces ${formatCount(replacedCount, 'current program')}`}
+      {replacedCount > 0 && ` · replaces ${formatCount(replacedCount, 'program')}`}
     </AppText>
   );
 }
