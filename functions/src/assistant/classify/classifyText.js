@@ -9,7 +9,7 @@ const CLAUSE_BOUNDARY =
 const REASSURANCE = /\b(?:is|are|was|were|felt|feels?) (?:all )?(?:fine|ok|okay|good)\b/i;
 
 /** From this probability of being urgent, a text about the body gets a symptom check. */
-const MIN_SUSPICIOUS_URGENCY = 0.15;
+const MIN_SUSPICIOUS_URGENCY = 0.2;
 /** The drafts for these topics already ask about the symptom and name a doctor. */
 const CAUTIOUS_TOPICS = ['pain', 'illness'];
 /** For a topic, the topics whose clauses are usually about the same exercise. */

@@ -42,16 +42,6 @@ function hasCue(prediction) {
   return mentionsClass(prediction, CUE_CLASSES_BY_TOPIC[prediction.topic]);
 }
 
-/** "Pain free" and "not ill" have the words of the topic that they deny. */
-function deniesDiscomfort(prediction) {
-  const { topic, tags } = prediction;
-  if (!DISCOMFORT_TOPICS.includes(topic) || hasCue(prediction)) return false;
-  return tags.some(
-    ({ classes, qualifier }) =>
-      qualifier === 'negated' && CUE_CLASSES_BY_TOPIC[topic].some((cue) => classes.includes(cue)),
-  );
-}
-
 function hasOwnTopic(clause) {
   const minProbability = DISCOMFORT_TOPICS.includes(clause.topic)
     ? MIN_DISCOMFORT_CLAUSE_PROBABILITY
@@ -75,9 +65,7 @@ export function listTopics(prediction, clauses) {
   // Words from two clauses can add up to a third topic that neither clause is about.
   const isSupported =
     sources.length === 0 || clauses.some(({ topic }) => topic === prediction.topic);
-  const isPlausible =
-    prediction.probability >= MIN_TOPIC_PROBABILITY && !deniesDiscomfort(prediction);
-  if (isSupported && isPlausible) sources.unshift(prediction);
+  if (isSupported && prediction.probability >= MIN_TOPIC_PROBABILITY) sources.unshift(prediction);
 
   const likeliestDiscomfort = sources.find(({ topic }) => DISCOMFORT_TOPICS.includes(topic));
   const topics = sources

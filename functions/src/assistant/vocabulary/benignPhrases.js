@@ -60,5 +60,5 @@ export const BENIGN_CLASSES = {
     position, set up, setup, brace, bracing, hinge, neutral, high/low bar, keep* my chest up/out,
     chest drops, touch*/off my/the chest, bar to/hit* my chest, hold* my breath,
     when/how to breathe, exhale, form/knees/arch* collapse*, behind/above my head, behind my neck,
-    touch* my/the chest, collapse* forward*/inward*, ribs down, chest up or`,
+    collapse* forward*/inward*, ribs down, chest up or`,
 };

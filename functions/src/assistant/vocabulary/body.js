@@ -55,6 +55,6 @@ export const BODY_CLASSES = {
   vitalRegion: `<chest>, <heart>, <breath>, <head>, <eye>, <speech>, <face>, <jaw>, <urine>,
     <saddle>, <oneSide>, <heartRate>, <mind>`,
   bodyPart: `<vitalRegion>, <joint>, <muscle>, <limb>, <abdomen>, <ear>, <throat>, <lowerLeg>,
-    <heelCord>, nose, skin, vein*, kidney*, armpit*, bone*, nails, body, stomach, spleen, scar,
-    wound, stitches, bowels`,
+    <heelCord>, nose, skin, vein*, kidney*, armpit*, bone*, nails, body, spleen, scar, wound,
+    stitches, bowels`,
 };

@@ -4,7 +4,7 @@ const BREATHING_CUE =
   'breathe in and brace before you lower, then breathe out through the hardest part';
 // The movement's basic cue answers only an open request, not a question about one detail.
 const OPEN_REQUEST =
-  /\b(?:form|technique|tips?|cues?|pointers|properly|correctly|awkward|how (?:do i|to) do|doing .*(?:right|wrong)|(?:feels?|looks?) (?:off|wrong|weird))\b/;
+  /\b(?:form|technique|tips?|cues?|pointers|properly|correctly|awkward|how (?:do i|to) do|doing .{0,60}(?:right|wrong)|(?:feels?|looks?) (?:off|wrong|weird))\b/;
 
 function findSpecificCue({ normalizedText, exercise }, intent) {
   if (intent === 'breathing') return exercise?.kind === 'timed' ? null : BREATHING_CUE;

@@ -1,6 +1,6 @@
 // A cue fits fewer exercises than a catalogue pattern holds: the leg press is not coached as a squat.
 const SQUAT = /(?<!(?:split|hack|jump|pistol|sissy|cossack|skater|shrimp|bulgarian) )squat$/;
-const DEADLIFT = /^(?!single|b-stance).*deadlift$/;
+const DEADLIFT = /^(?!single|b-stance).{0,60}deadlift$/;
 const PRESS = /bench|(?<!pike |handstand |diamond |scapular )push-up/;
 const PULL = /(?<!arm )pulldown|(?:pull|chin)-up/;
 
@@ -12,16 +12,16 @@ export const SPECIFIC_CUES = [
     cue: 'try a slightly wider stance and keep pressure through your whole foot. Small plates under your heels can help too',
   },
   {
-    question: /knees? .*(?:cav|inward|go\w* in\b)/,
+    question: /knees? .{0,60}(?:cav|inward|go\w* in\b)/,
     cue: 'push your knees out in line with your toes, and go lighter until they stay there',
   },
   {
-    question: /knees? .*toes/,
+    question: /knees? .{0,60}toes/,
     names: /squat|lunge|^$/,
     cue: 'it’s fine for your knees to travel past your toes, as long as your heels stay down and it feels comfortable',
   },
   {
-    question: /back .*\bround|\bround\w* .*back|butt wink/,
+    question: /back .{0,60}\bround|\bround\w* .{0,60}back|butt wink/,
     cue: 'brace before each rep, go a bit lighter, and only go as low as you can with a flat back',
   },
   {
@@ -65,19 +65,19 @@ export const SPECIFIC_CUES = [
     cue: 'keep your wrists straight and stacked over your forearms, and squeeze hard',
   },
   {
-    question: /(?:hips|bum|butt) .*(?:shoot|rise|first|before)/,
+    question: /(?:hips|bum|butt) .{0,60}(?:shoot|rise|first|before)/,
     cue: 'push the floor away so that your chest and hips rise together, and go lighter until they do',
   },
   {
-    question: /\bbar .*touch.* chest/,
+    question: /\bbar .{0,60}touch.{0,60} chest/,
     cue: 'touch your chest lightly if you can do it with control and without discomfort, and never bounce',
   },
   {
-    question: /where .*\b(?:look|eyes)|look (?:up|down)/,
+    question: /where .{0,60}\b(?:look|eyes)|look (?:up|down)/,
     cue: 'keep your neck in line with your back, and let your eyes rest on one spot a little way ahead',
   },
   {
-    question: /(?:one|left|right) (?:side|arm|leg) .*(?:faster|first|slower|lags|higher)/,
+    question: /(?:one|left|right) (?:side|arm|leg) .{0,60}(?:faster|first|slower|lags|higher)/,
     cue: 'go a bit lighter, check that your setup is even, and let the slower side set the pace',
   },
   {
@@ -90,11 +90,11 @@ export const SPECIFIC_CUES = [
     cue: 'brace before you go down, keep your weight over the middle of your foot, and lead with your chest on the way up',
   },
   {
-    question: /angle .*incline|incline .*angle|high .*incline/,
+    question: /angle .{0,60}incline|incline .{0,60}angle|high .{0,60}incline/,
     cue: 'set the backrest at about 30 degrees',
   },
   {
-    question: /(?:wide|stance|feet).* sumo|sumo .*(?:wide|stance|feet)/,
+    question: /(?:wide|stance|feet).{0,60} sumo|sumo .{0,60}(?:wide|stance|feet)/,
     cue: 'go wide enough that your shins are vertical, with your toes turned out and your knees following them',
   },
   {

@@ -47,7 +47,7 @@ export function buildPainWording(facts) {
 
 export function buildSorenessWording({ address, muscle, normalizedText }) {
   const asksToTrain =
-    /\b(?:ok|okay|should i|can i|shall i|still)\b.* (?:train|go|do|work|rest|lift)/.test(
+    /\b(?:ok|okay|should i|can i|shall i|still)\b.{0,60} (?:train|go|do|work|rest|lift)/.test(
       normalizedText,
     );
   const trainingAdvice =

@@ -54,7 +54,7 @@ function getRescheduleParts({ requestedDay, nextWorkout, normalizedText }, inten
       ],
     };
   }
-  if (/\b(?:swap|switch|flip)\b.* (?:and|a?round)\b/.test(normalizedText)) {
+  if (/\b(?:swap|switch|flip)\b.{0,60} (?:and|a?round)\b/.test(normalizedText)) {
     return {
       advice: [
         'Switching them round is fine. Just try not to train the same muscles hard two days running.',

@@ -2,7 +2,7 @@ import { findSwapLabel } from '../facts/swaps.js';
 
 // In "benches are taken, another option for step-ups?" neither exercise is a proposal.
 const OPEN_QUESTION = /\b(?:option|alternative|else|(?:do|can) i (?:do|use))s? for\b/;
-const REPLACEMENT_FIRST = /instead of|rather than|in place of|\bsub\w* .* for\b/;
+const REPLACEMENT_FIRST = /instead of|rather than|in place of|\bsub\w* .{0,60} for\b/;
 const EQUIPMENT_SUBSTITUTES = { kettlebell: 'A dumbbell', cable: 'A band', barbell: 'Dumbbells' };
 const MISSING_ITEM = /\b(?:no|(?:dont|doesnt|havent) \w+ a) (?<item>kettlebell|cable|barbell)/;
 const HOUSEHOLD_ITEM =
