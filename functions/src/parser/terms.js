@@ -115,6 +115,6 @@ export function getSkeleton(terms) {
   return terms
     .slice(0, Math.max(terms.findLastIndex(isQuantity), terms.findIndex(isWord)) + 1)
     .filter((term, index) => !isWord(term) || !isWord(terms[index - 1]))
-    .map(({ type, unit, label }) => `${type} ${label ?? unit}`)
+    .map(({ type, unit, label }) => `${type} ${label ?? (SET_UNITS.has(unit) || unit)}`)
     .join();
 }

@@ -68,16 +68,19 @@ function isLoneUnknownName(statements, index) {
 }
 
 /** "Swings:" above a list is its title, even if it took the numbers of the list's first line. */
-function mayBeListTitle({ line, parts }, next) {
-  if (parts.length === 1)
-    return line.text.endsWith(':') && isExercise(next) && !next.line.text.endsWith(':');
-  return (
-    parts.length === 2 &&
-    isExercise(next) &&
-    next.parts.length === 1 &&
-    isSibling(next.line, parts[1].line) &&
-    !isSibling(parts[1].line, line)
-  );
+function mayBeListTitle(statements, index) {
+  const { line, name, parts, headingRank } = statements[index];
+  const next = statements.slice(index + 1, index + 3).find(isExercise);
+  if (!next || next.line === line || parts.length > 2) return false;
+  if (parts.length === 2)
+    return (
+      next.parts.length === 1 &&
+      isSibling(next.line, parts[1].line) &&
+      !isSibling(parts[1].line, line)
+    );
+  const titlesSection =
+    headingRank !== null && !name.entry && (isNameOnly(next) || next.block?.firstMember === next);
+  return titlesSection || (line.text.endsWith(':') && !next.line.text.endsWith(':'));
 }
 
 function startsProgram(statement, isInProse) {
@@ -129,7 +132,7 @@ export function auditExercises(statements) {
     const isInProse = inProse.has(statement);
     if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
       return toIntroduction(statement, index);
-    if (isInProse || mayBeListTitle(statement, statements[index + 1]))
+    if (isInProse || mayBeListTitle(statements, index))
       statement.warnings.push(WARNINGS.maybeComment);
     return statement;
   });

@@ -33,7 +33,8 @@ function findListValues(terms, statements, index) {
   const schemes = isAboutList ? listSchemes(terms) : [];
   if (schemes.length === 1 && serves(isNameOnly)) return schemes[0];
   const counts = listCounts(terms).filter(({ unit }) => isAboutList || unit === 'rounds');
-  const volumes = isAboutAll(terms) ? terms.filter(isDose) : [];
+  const volumes =
+    (isAboutList || counts.length > 0) && serves(isNameOnly) ? terms.filter(isDose) : [];
   const values = [
     ...(new Set(counts.map(({ amount }) => amount.min)).size === 1 && serves(isExercise)
       ? [counts[0]]

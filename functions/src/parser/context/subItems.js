@@ -24,7 +24,8 @@ function describesParent(exercise, parent) {
       isAfterValue ||
       (!mayBeName && (terms.some(isValue) || countContentWords(terms) > MAX_NAME_WORDS))
     );
-  if (!isNameOnly(parent) || isKnown) return false;
+  if (!isNameOnly(parent)) return false;
+  if (isKnown) return isAfterValue && name.entry.id === parent.name.entry?.id;
   return line.text.endsWith('.') || (isAfterValue && line.text.includes('%'));
 }
 

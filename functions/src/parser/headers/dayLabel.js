@@ -1,4 +1,5 @@
 import { isNumber, isSeparator, isTimes, isWord } from '../terms.js';
+import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { measureDate } from './dates.js';
 import { HEADING_RANKS, rankHeading } from './headings.js';
@@ -37,7 +38,9 @@ function startsWithShortDate(tokens) {
   if (length === 0) return false;
   const rest = tokens.slice(skipPunctuation(tokens, length));
   if (rest.length === 0 || WEEKDAYS.has(rest[0].value)) return true;
-  return rest.length <= MAX_TITLE_TOKENS && rankHeading(rest) !== null;
+  return (
+    rest.length <= MAX_TITLE_TOKENS && rankHeading(rest) !== null && !hasAnyOf(rest, GROUP_WORDS)
+  );
 }
 
 function readDate(tokens, index, allowsShort) {
@@ -108,7 +111,11 @@ export function findDayLabel(tokens) {
       return { weekdays: [], keys: [], isDated: true, startIndex: index, endIndex: tokens.length };
     }
     const startsPrescription = isNumber(tokens[index]) && !isOneOf(tokens[index + 1], '( am pm');
-    if (startsPrescription || REFERRING_WORDS.has(tokens[index].value)) return null;
+    if (
+      startsPrescription ||
+      (REFERRING_WORDS.has(tokens[index].value) && tokens[index - 1]?.value !== 'here')
+    )
+      return null;
   }
   return null;
 }

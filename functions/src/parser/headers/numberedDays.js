@@ -53,7 +53,7 @@ export function readNumberedDays(tokens, index) {
     return isOrdinal ? { keys: [token.value], endIndex: index + 3 } : null;
   }
   const position = ORDINAL_WORDS.indexOf(token?.value) + 1;
-  if (position > 0 && isOneOf(next, 'day session workout'))
+  if (position > 0 && isOneOf(next, 'day session workout split'))
     return { keys: [String(position)], endIndex: index + 2 };
   if (tokens.length <= 3 && index === 0 && isOneOf(token, 'a b c d') && isOneOf(next, 'day days'))
     return { keys: [token.value], endIndex: 2 };

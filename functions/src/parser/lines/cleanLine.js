@@ -9,7 +9,8 @@ const BULLET_PATTERN =
   /^(?:[\s>•◦▪▫■□●○‣⁃·∙»›→☐☑☒★☆◆◇►▸➤=⸻─━\uF0A7\uF0B7–—-]|[*+o](?=\s)|#(?!\d)|\[[ x]?\])+/i;
 const ORDINAL_PATTERN =
   /^(?:#\d\d?[.):]?|\(?\d\d?(?:\.?\)|\.-?(?!\d))|\d-(?= )|\d\d?\.[1-46-9](?= [a-z]{3}\D*$)(?! mi)|\(?[a-h]\)|[a-h]\.(?=\s))\s*/i;
-const GROUP_LABEL_PATTERN = /^(?:([a-ht])\.?[1-9]|([1-9])\.?[a-d])(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
+const GROUP_LABEL_PATTERN =
+  /^(?:([a-ht]|w(?=\d[.)]))\.?[1-9]|([1-9])\.?[a-d])(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
 const EMPHASIS_PATTERN = /^(?:[*_]+[^*_\s][^*_]*[*_]+:?|[=-]{2,}[^=-].*[=-]{2}|\[[^[\]]+\])$/;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -27,8 +28,8 @@ function matchGroupLabel(text, previousGroupLabel) {
   const label = (match[1] ?? match[2]).toUpperCase();
   if (label === 'D' && !['C', 'D'].includes(previousGroupLabel) && !match[0].includes(')'))
     return null;
-  // T1, T2 and T3 are tiers of importance, not one superset.
-  return { length: match[0].length, label: label === 'T' ? null : label };
+  // T1 and T2 are tiers of importance, and W1 and W2 warm-ups, not one superset.
+  return { length: match[0].length, label: 'TW'.includes(label) ? null : label };
 }
 
 /** Separates the words of one input line from its decoration: stamps, bullets and numbering. */

@@ -85,7 +85,9 @@ export function auditRoles(groups, traits, conventions) {
     !traits.isCardio &&
       groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
       WARNINGS.setsOrReps,
-    traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions) && WARNINGS.loneNumber,
+    ((traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions)) ||
+      (isBare(first.reps) && first.reps.followsWords && first.reps.isBracketed && !first.sets)) &&
+      WARNINGS.loneNumber,
     groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,
     traits.isWeighted && auditTimedLift(first, traits),
   ].filter(Boolean);

@@ -1,6 +1,6 @@
 import { isSetCount } from '../terms.js';
 import { WARNINGS } from '../warnings.js';
-import { getAmount, getVolumeItem, GROUP_ROLES, isList } from './roles.js';
+import { getAmount, getVolumeItem, GROUP_ROLES, isList, MAX_LIKELY_SETS } from './roles.js';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -43,7 +43,12 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
     if (blockReading.warnings.length > 0) return blockReading.warnings;
   }
   // The number of "3 laps of this" got no role, so it may count rounds.
-  if (!group.sets && blockGroup.reps && blockGroup.reps !== group.reps)
+  if (
+    !group.sets &&
+    blockGroup.reps &&
+    blockGroup.reps !== group.reps &&
+    getAmount(blockGroup.reps) <= MAX_LIKELY_SETS
+  )
     return [WARNINGS.maybeRepeated];
   if (blockGroup.load && !group.load && traits.isWeighted) {
     group.load = blockGroup.load;

@@ -19,7 +19,7 @@ const NO_LOAD = { min: 0, max: 0, toFailure: false };
 /** "BW" and "bar" stand in for a load, except in "BW+10kg". */
 function isUnloadedMarker(terms, index) {
   if (terms[index].type !== 'marker' || !isOneOf(terms[index], 'bodyweight emptyBar')) return false;
-  return terms[index + 1]?.value !== '+' && terms[index - 1]?.value !== 'or';
+  return terms[index + 1]?.value !== '+' && terms[index].evidence !== 'prose';
 }
 
 /** Returns what joins two values that may form a list: a separator, ' ' for nothing, or null. */

@@ -1,6 +1,6 @@
 // The facts that hold for all the sets of an exercise.
 import { listTermsOutsideAdvice } from '../statements.js';
-import { isQuantity, isTimes, isWeight, sliceText } from '../terms.js';
+import { isQuantity, isTimes, isValue, isWeight, sliceText } from '../terms.js';
 import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 import { getAmount, MAX_LIKELY_REPS } from './roles.js';
@@ -93,7 +93,11 @@ export function listOpenQuestions({ parts, name }, items) {
     .flatMap(listTermsOutsideAdvice)
     .filter(
       (term) =>
-        term.evidence === 'prose' && !term.isCue && !name.terms.includes(term) && mayBeLoad(term),
+        isQuantity(term) &&
+        !isValue(term) &&
+        !term.isCue &&
+        !name.terms.includes(term) &&
+        mayBeLoad(term),
     );
   for (const terms of [
     ...items.filter(isUnexplained).map((item) => item.terms),

@@ -25,7 +25,9 @@ function readExtraDuration(item, group, traits) {
   const lacksLoad = traits.isDumbbell && !group.load && !group.seconds;
   if (lacksLoad && item.spelling === 's' && seconds > MAX_CUE_SECONDS) {
     if (!mayBeRest || !group.reps) return createReading('load');
-    if (seconds < SECONDS_PER_MINUTE && item.joiner === ' ')
+    if (
+      item.isBracketed ? seconds % min !== 0 : seconds < SECONDS_PER_MINUTE && item.joiner === ' '
+    )
       return createReading('load', WARNINGS.loadOrTime);
   }
   if (mayBeRest && group.sets && !group.meters && item.link !== 'at') return createReading('rest');
@@ -55,7 +57,13 @@ export function settleRepeatedRole(
     (!startsLine || item.isBeforeName || item.isLastSet)
   )
     return readExtraFailure(item, group);
-  if (item.unit === 'repMax' && hasOtherVolume) return createReading('remark');
+  const isTotal =
+    role === 'reps' &&
+    hasVolume &&
+    group.sets &&
+    getAmount(item) === getAmount(group.sets) * getAmount(getVolumeItem(group)) &&
+    getAmount(group.sets) > 1;
+  if (isTotal || (item.unit === 'repMax' && hasOtherVolume)) return createReading('remark');
   // After the reps, the words of "seat at 4" or "first 2 sets light" make the number a remark.
   if (item.isWeak && hasVolume && !group[role]) {
     const isSmall = Number.isInteger(getAmount(item)) && getAmount(item) < MIN_LOAD_IN_REMARK;

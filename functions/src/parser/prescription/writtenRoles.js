@@ -41,7 +41,7 @@ function isDumbbellPair(item, next, traits) {
   if (item.link === 'with' || item.nextValue === 'perHand') return !item.isCue;
   const precedesReps =
     next?.unit === null && !item.isChained && getAmount(next) >= MIN_REPS_AFTER_DUMBBELLS;
-  return traits.isDumbbell && (item.link === 'at' || precedesReps);
+  return traits.isDumbbell && (item.link === 'at' || next?.link === 'for' || precedesReps);
 }
 
 /** "20m" is minutes in "20m walk" and "rest 2m", and metres in "3x20m" and "400m run". */

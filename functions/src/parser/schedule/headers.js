@@ -64,7 +64,11 @@ function opensWeek(week, next, { filledWeeks, hasEarlierWeek, isInsideDay }) {
     return hasEarlierWeek && week.weekNumbers.length > 0 && Boolean(week.reference ?? week.deload);
   }
   // "Strength (week 3)" inside a day titles a section; "Weeks 1-2: go easy on …" is advice.
-  const titlesSection = week.mayBeSection && isInsideDay && !hasEarlierWeek && next.type !== 'day';
+  const titlesSection =
+    (week.mayBeSection || week.line.indent > 0 || week.weekNumbers[0] > 2) &&
+    isInsideDay &&
+    !hasEarlierWeek &&
+    next.type !== 'day';
   return !titlesSection && !(week.isSentence && filledWeeks.size === 1);
 }
 

@@ -110,6 +110,8 @@ export function markEvidence(terms, name) {
       if (isOwnScheme && state.evidence === 'prose' && !hasAnyOf(terms, HISTORY_WORDS))
         state.evidence = 'weak';
       rateQuantity(terms, index, state);
+    } else if (term.type === 'marker') {
+      term.evidence = state.evidence;
     } else if (isWord(term)) {
       state.evidence = getEvidenceAfterWord(term, state);
     } else if (isSeparator(term) || term.type === 'open' || term.type === 'close') {

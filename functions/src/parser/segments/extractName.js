@@ -80,7 +80,10 @@ function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
   if (startsWithPurpose || (run[firstIndex].value === 'hold' && firstIndex < lastIndex))
     firstIndex += 1;
   const endsInPurpose =
-    isExercise && run.slice(coreLastIndex + 1, lastIndex + 1).every(describesPurpose);
+    isExercise &&
+    (run.slice(coreLastIndex + 1, lastIndex + 1).every(describesPurpose) ||
+      (isOneOf(run[coreLastIndex + 1], 'holding around off from') &&
+        isOneOf(run[coreLastIndex + 2], 'the')));
   return run.slice(firstIndex, (endsInPurpose ? coreLastIndex : lastIndex) + 1);
 }
 

@@ -53,6 +53,7 @@ export function isNextExercise(clause, nextClause, segment) {
   // In "…; cable row, 3x12", the numbers of a name that stands alone are in the next clause.
   const isAlone = otherWords.length === 0 && !terms.some(isQuantity);
   const valueTerms = isAlone && nextClause && !nextClause.name ? nextClause.terms : terms;
+  if (terms[0].value === 'superset with' && terms.some(isVolume)) return true;
   if (name.certainty === 'unknown')
     return leadIn.length === 0 && isNextUnknownExercise(clause, valueTerms, segment);
   if (hasScheme(valueTerms))
@@ -62,7 +63,9 @@ export function isNextExercise(clause, nextClause, segment) {
   if (terms.some(isVolume))
     return (
       Boolean(name.entry) ||
-      (endsInMovement(name) && !isOneOf(name.terms.at(-1), CUE_MOVEMENT_WORDS))
+      (endsInMovement(name) &&
+        name.terms.at(-1).value !== 'lift' &&
+        !isOneOf(name.terms.at(-1), CUE_MOVEMENT_WORDS))
     );
   if (name.entry && name.terms[0] === terms[1] && isOneOf(terms[0], 'and then superset_with'))
     return true;

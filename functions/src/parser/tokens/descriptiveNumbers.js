@@ -46,7 +46,11 @@ export function readFrequency(tokens, index) {
 /** The "1" of "Set 1:", "1st set", "Min 1 -" or "1: 12 wall balls" numbers a line. */
 export function readLineOrdinal(tokens, index) {
   const [label, next] = [tokens[index - 1], tokens[index + 1]];
-  if (index === 0 && tokens[0].value.length === 1 && next?.value === ':')
+  const isListNumber =
+    index === 0
+      ? next?.value === ':'
+      : label.value === '.' && isOneOf(next, '. )') && isWord(tokens[index + 2]);
+  if (isListNumber && tokens[index].value.length === 1)
     return { type: 'ordinal', value: 'item', length: 1 };
   if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
     return { type: 'ordinal', value: tokens[2].value, length: 3 };
