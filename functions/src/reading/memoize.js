@@ -1,4 +1,4 @@
-const MAX_CACHE_SIZE = 2000;
+const MAX_CACHE_SIZE = 10_000;
 
 /** Caches `compute(text)`, since layout detection asks about the same few cells many times. */
 export function memoize(compute) {

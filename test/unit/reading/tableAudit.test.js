@@ -6,7 +6,7 @@ import { convertRows } from './helpers.js';
 // prettier-ignore
 const MISUNDERSTOOD_TABLES = [
   ['a number under an unknown header', ['Lift|Sets|Reps|Plates', 'Row|3|8|45'], /"45" under "Plates"/],
-  ['a prescription under an unknown header', ['Lift|Light|Heavy|Rest', 'Row|3x12|5x5|60'], /"5x5" under "Heavy"/],
+  ['a prescription under an unknown header', ['Lift|Light|Heavy|Rest', 'Row|3x12|5x5|60'], /"3x12" under "Light"/],
   ['a bare number in the notes', ['Lift|Sets|Reps|Notes', 'Row|3|8|45'], /"45" under "Notes"/],
   ['two columns that disagree', ['Lift|Sets|Reps|Load|Weight', 'Row|3|8|40|45'], /also says 45/],
   ['a name outside the exercise column', ['Lift|Then|Sets|Reps', 'Row||3|8', '|Face Pull|3|15'], /"Face Pull" is an exercise/],

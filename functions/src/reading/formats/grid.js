@@ -8,6 +8,8 @@ const MAX_ROW_COUNT = 10_000;
 const MAX_COLUMN_COUNT = 500;
 const MAX_CHARACTER_COUNT = 1_000_000;
 
+const measureWidth = (grid) => grid.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+
 export function assertGridSize(rowCount, columnCount) {
   const isOversized = rowCount > MAX_ROW_COUNT || columnCount > MAX_COLUMN_COUNT;
   if (isOversized || rowCount * columnCount > MAX_CELL_COUNT) {
@@ -40,31 +42,26 @@ export function buildGrid(cells, minColumnCount = 0) {
 
 /** Groups each of `blocks` with later tables of the same width, which may share its header. */
 export function groupContinuedTables(blocks, getGrid = (block) => block) {
-  const measureWidth = (block) =>
-    getGrid(block).reduce((widest, cells) => Math.max(widest, cells.length), 0);
-  const continuesTable = (block, table) =>
-    block && measureWidth(block) > 1 && measureWidth(block) === measureWidth(table);
-  return splitBefore(
-    blocks,
-    (block, index, [table]) =>
-      !continuesTable(measureWidth(block) > 1 ? block : blocks[index + 1], table),
-  );
+  const widths = blocks.map((block) => measureWidth(getGrid(block)));
+  return splitBefore(blocks, (_, index, group) => {
+    const width = widths[index] > 1 ? widths[index] : widths[index + 1];
+    return width === 1 || width !== widths[index - group.length];
+  });
 }
 
 /** Converts the `grids` of one file, of unchecked size, to an array of lines each. */
-export function convertGrids(grids) {
+export function convertGrids(grids, defaultLoadUnit = '') {
   let totalCellCount = 0;
   for (const grid of grids) {
-    const columnCount = grid.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-    assertGridSize(grid.length, columnCount);
-    totalCellCount += grid.length * columnCount;
+    assertGridSize(grid.length, measureWidth(grid));
+    totalCellCount += grid.length * measureWidth(grid);
   }
   const rows = grids.flat();
   const characterCount = rows.reduce((sum, cells) => sum + cells.join('').length, 0);
   if (totalCellCount > MAX_CELL_COUNT || characterCount > MAX_CHARACTER_COUNT) {
     throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
   }
-  const fileLoadUnit = findStatedLoadUnit(rows);
+  const fileLoadUnit = findStatedLoadUnit(rows) || defaultLoadUnit;
   return grids.map((grid) => convertTableToLines(grid, findStatedLoadUnit(grid) || fileLoadUnit));
 }
 

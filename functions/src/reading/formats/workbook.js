@@ -12,7 +12,7 @@ import { decodeOrRefuse } from '../unreadable.js';
 import { convertGrids } from './grid.js';
 import { readSheetGrid } from './sheetGrid.js';
 
-const MAX_NOTE_ROW_COUNT = 60;
+const MAX_NOTE_ROW_COUNT = 30;
 const DEFAULT_SHEET_NAME = /^(?:sheet|table|tabelle|feuil|hoja|foglio|blad) ?\d*$/i;
 const REFERENCE_SHEET_NAME =
   /max|\b(?:1 ?rms?|p[rb]s?)\b|records|library|nutrition|measure|check.?in|note|info|intro|instruction|read ?me|start|overview|guide|setup|input|glossary/i;

@@ -9,7 +9,7 @@ import {
   measureOverlap,
   sortLeftToRight,
 } from './boxes.js';
-import { hasWrapped, joinCellLines, splitParagraphs } from './wrappedLines.js';
+import { hasWrapped, isCue, joinCellLines, splitParagraphs } from './wrappedLines.js';
 
 // A cell is a box that may span several lines: `y` is its first baseline and `bottom` its last.
 
@@ -52,16 +52,20 @@ function stackIntoCells(boxes) {
   const lines = groupIntoLines(boxes);
   const headerBoxes = new Set(lines.filter((line) => isHeaderRow(listTexts(line))).flat());
   const isRowBreak = createRowBreakTest(lines, headerBoxes);
-  const loneBoxes = new Set(lines.filter((line) => line.length === 1).flat());
+  const lineIndexes = new Map(lines.flatMap((line, index) => line.map((box) => [box, index])));
+  const getLine = (box) => lines[lineIndexes.get(box)];
   const startsCell = (box, _, stack) => {
     const above = stack.at(-1);
     const isRuledOff = box.frame.top && box.frame.top === above.frame.bottom;
     if (box.isWholeCell || above.isWholeCell || isRuledOff || !isLineBelow(box, above)) return true;
-    const isSameStyle = box.font === above.font && Math.abs(box.size - above.size) < 0.5;
-    const isTitle = loneBoxes.has(stack[0]) && (!isSameStyle || isScheduleLabel(above.text));
+    // Other cells that are centred between the two lines show that these share a row.
+    if (lineIndexes.get(box) - lineIndexes.get(above) > 1) return false;
+    const isSameSize = Math.abs(box.size - above.size) < 0.5;
+    const isTitle =
+      getLine(stack[0]).length === 1 &&
+      (!(isSameSize || isCue(box, above)) || isScheduleLabel(above.text));
     const isOtherRow = stack.some((stackedBox) => isRowBreak(stackedBox, box));
-    const opensHeader =
-      headerBoxes.has(box) && !headerBoxes.has(above) && lines.some(([first]) => first === box);
+    const opensHeader = headerBoxes.has(box) && !headerBoxes.has(above) && getLine(box)[0] === box;
     return isTitle || isOtherRow || opensHeader;
   };
   return splitBefore(
@@ -81,7 +85,7 @@ function detachSectionName(row, rows) {
   const [first, ...others] = row;
   const rowTop = others.toSorted((a, b) => a.y - b.y)[0];
   const nameStart = first.boxes.findIndex((box) => isSameBaseline(box, rowTop));
-  if (nameStart < 1) return [row];
+  if (nameStart < 1 || isCue(first.boxes[nameStart], first)) return [row];
   const columnWidth = Math.max(...rows.map(([cell]) => cell.right - cell.left));
   const [above, below] = first.boxes.slice(nameStart - 1);
   if (

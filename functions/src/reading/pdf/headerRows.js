@@ -1,73 +1,49 @@
 import { splitBefore } from '../arrays.js';
-import { hasPrescription, isDayLabel, isRestLabel, isScheduleLabel } from '../outline/labels.js';
-import { isValueCell, mentionsExercise } from '../table/cells.js';
+import { isRestLabel, isScheduleLabel } from '../outline/labels.js';
+import { holdsValues, mentionsExercise } from '../table/cells.js';
 import { findRepeatedColumns } from '../table/columnGroups.js';
 import { findMentionedRole, getHeaderRole, isHeaderRow } from '../table/columns.js';
-import { isGroupLabel, spansColumns } from '../table/stackedHeaders.js';
+import { isNumberedTitle, spansColumns } from '../table/stackedHeaders.js';
 import { groupIntoStacks, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 
-const getCentre = (cell) => (cell.left + cell.right) / 2;
-const isNumbered = ({ text }) => /^\d+$/.test(text) || isScheduleLabel(text);
+const isTitle = (text) =>
+  getHeaderRole(text) !== 'other' || findMentionedRole(text) || spansColumns(text);
 
 /** Tells whether `row` may be a header or a line of one: it has a column name and no values. */
 function isHeaderPart(row) {
   const texts = listTexts(row);
-  if (
-    isHeaderRow(texts) ||
-    (texts.length > 1 && texts.every((text, index) => text === `${index + 1}`))
-  )
-    return true;
-  const isRestDay = texts.length <= 2 && texts.some(isRestLabel);
-  if (isRestDay || texts.some((text) => isValueCell(text) || hasPrescription(text))) return false;
+  if (texts.length <= 2 && texts.some(isRestLabel)) return false;
   if (texts.length === 1)
-    return getHeaderRole(texts[0]) !== 'other' && !/^(?:main|accessory)|:/i.test(texts[0]);
-  const isTitle = (text) =>
-    getHeaderRole(text) !== 'other' || findMentionedRole(text) || spansColumns(text);
+    return getHeaderRole(texts[0]) !== 'other' && !/^main|^acc|:/i.test(texts[0]);
+  if (isHeaderRow(texts) || texts.every((text, index) => text === `${index + 1}`)) return true;
+  if (holdsValues(texts) || texts.some((text) => /: \d/.test(text))) return false;
   return (
     texts.filter(isScheduleLabel).length > 1 ||
     (texts.some(isTitle) && !texts.some(mentionsExercise))
   );
 }
 
-/** Moves a label that is centred over several `titles` to the first of them. */
-function alignSpanningLabel(label, labels, titles) {
-  const measureDistance = (first, second) => Math.abs(getCentre(first) - getCentre(second));
-  const findNearest = (cell, others) =>
-    others.toSorted((a, b) => measureDistance(cell, a) - measureDistance(cell, b))[0];
-  const groups = findRepeatedColumns(listTexts(titles), labels.length);
+/** Returns the first of the `titles` over which a label is centred, or else the label itself. */
+function findSpanStart(label, labels, titles) {
+  const groups = findRepeatedColumns([{ cells: listTexts(titles) }], labels.length);
   if (groups) return titles[groups[labels.indexOf(label)][0]];
-  const nearestTitle = findNearest(label, titles);
-  return isNumbered(nearestTitle)
-    ? (titles.find(
-        (title) =>
-          isNumbered(title) &&
-          title !== titles[0] &&
-          findNearest(title, labels) === label &&
-          isDayLabel(title.text) === isDayLabel(nearestTitle.text),
-      ) ?? label)
-    : label;
+  const numberedTitles = titles.slice(1).filter((title) => isNumberedTitle(title.text));
+  return labels.length === 1 && label.right > numberedTitles[0]?.left ? numberedTitles[0] : label;
 }
 
 /** A title that is merged over several header rows may be drawn in any of them, or between them. */
 function restackHeader(block) {
   const lowestRow = block.at(-1);
-  const isLabel = (cell) =>
-    !lowestRow.includes(cell) &&
-    measureOverlap(cell, { left: lowestRow[0].left, right: lowestRow.at(-1).right }) > 0;
+  const lowestExtent = { left: lowestRow[0].left, right: lowestRow.at(-1).right };
   const cells = sortLeftToRight(block.flat());
   const labels = cells.filter(
-    (cell) =>
-      isLabel(cell) ||
-      (isGroupLabel(cell.text) && !lowestRow.includes(cell) && cell.right > lowestRow[0].left),
+    (cell) => !lowestRow.includes(cell) && measureOverlap(cell, lowestExtent) > 0,
   );
   const titles = cells.filter((cell) => !labels.includes(cell));
   const fitsOneRow = (row) => groupIntoStacks(row).length === row.length;
   if (titles.length < 2 || ![labels, titles].every(fitsOneRow)) return block;
-  const alignedLabels = labels.map((label) => ({
-    ...alignSpanningLabel(label, labels, titles),
-    text: label.text,
-  }));
-  return [alignedLabels, titles].filter((row) => row.length > 0);
+  const moveLabel = (label) => ({ ...findSpanStart(label, labels, titles), text: label.text });
+  return [labels.map(moveLabel), titles].filter((row) => row.length > 0);
 }
 
 /** Splits `rows` into `{ headerRows, bodyRows }` before each header. Its last row has the titles. */

@@ -14,17 +14,25 @@ function measureInflatedBytes(streamBytes, maxOutputLength) {
   }
 }
 
-/** PDF.js inflates streams without bound, so their size is measured first. */
-export function assertInflatedSize(bytes) {
+/**
+ * Returns the size of the page contents, less images and fonts. Refuses a file that inflates past
+ * the limits, since PDF.js would inflate it without bound.
+ */
+export function measureContentBytes(bytes) {
   const source = bytes.toString('latin1');
   const streamStarts = [...source.matchAll(/>>\s{0,8}stream\r?\n/g)];
   if (streamStarts.length > MAX_STREAM_COUNT) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
   const remainingBytes = { ...MAX_INFLATED_BYTES };
-  for (const { 0: keyword, index } of streamStarts) {
+  let contentBytes = 0;
+  for (const [position, { 0: keyword, index }] of streamStarts.entries()) {
     const dictionary = source.substring(index - DICTIONARY_SEARCH_LENGTH, index);
     const kind = dictionary.includes('/Height') ? 'image' : 'other';
     const streamBytes = bytes.subarray(index + keyword.length);
-    remainingBytes[kind] -= measureInflatedBytes(streamBytes, remainingBytes[kind]);
+    const inflatedBytes = measureInflatedBytes(streamBytes, remainingBytes[kind]);
+    remainingBytes[kind] -= inflatedBytes;
     if (remainingBytes[kind] <= 0) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
+    const storedBytes = (streamStarts[position + 1]?.index ?? bytes.length) - index;
+    if (!/\/Height|\/Length1/.test(dictionary)) contentBytes += inflatedBytes || storedBytes;
   }
+  return contentBytes;
 }

@@ -1,22 +1,13 @@
-import { groupBy, splitBefore } from '../arrays.js';
+import { groupBy } from '../arrays.js';
 import { isScheduleLabel } from '../outline/labels.js';
 import { isValueCell } from '../table/cells.js';
 import { isHeaderRow } from '../table/columns.js';
-import {
-  groupIntoLines,
-  groupIntoStacks,
-  isLineBelow,
-  joinTexts,
-  listTexts,
-  measureOverlap,
-} from './boxes.js';
+import { groupIntoLines, groupIntoStacks, isLineBelow, joinTexts, listTexts } from './boxes.js';
 import { createCell } from './cells.js';
 
 const TEXT_MIDDLE_EM = 0.3;
 // A table whose borders part only its columns or its days stacks many counts in a cell.
 const MIN_PLAIN_ROW_SHARE = 0.7;
-const MAX_OVERFLOW_LEADING_EM = 1.2;
-const MAX_OVERFLOW_LINE_COUNT = 5;
 const LIST_MARKER = /^(?:\w{1,2}[.)]|\W)$/;
 
 /** Returns the nearest of `rules` before and after `position` that reach `offset` along them. */
@@ -36,26 +27,6 @@ function findFrame(box, { horizontal, vertical }) {
   const [left, right] = findNearestRules(vertical, x, y);
   const isClosed = [bottom, left, right].every((rule) => rule?.lattice === top?.lattice);
   return { top, bottom, left, right, lattice: isClosed ? top?.lattice : undefined };
-}
-
-/** Text that is too tall for its row overflows the border. It is drawn with the rest of its row. */
-function reframeOverflow(boxes) {
-  const continuesText = (box, above) =>
-    isLineBelow(box, above) &&
-    box.y - above.y < MAX_OVERFLOW_LEADING_EM * box.size &&
-    ['left', 'right'].every(
-      (side) => !box.frame[side] || !above.frame[side] || box.frame[side] === above.frame[side],
-    );
-  return splitBefore(boxes, (box, index) => !continuesText(box, boxes[index - 1])).flatMap(
-    (lines, index, texts) => {
-      const previous = texts[index - 1]?.at(-1);
-      const neighbour = previous?.right < lines[0].left ? previous : texts[index + 1]?.[0];
-      const anchor = lines.find(({ frame }) => frame.lattice && frame.top === neighbour?.frame.top);
-      const isOverflow =
-        anchor && lines.length <= MAX_OVERFLOW_LINE_COUNT && measureOverlap(anchor, neighbour) < 0;
-      return isOverflow ? lines.map((box) => ({ ...box, frame: anchor.frame })) : lines;
-    },
-  );
 }
 
 const isOneColumn = (boxes) =>
@@ -117,7 +88,7 @@ function readBandedRow(boxes) {
  */
 export function snapBoxesToRules(boxes, rules) {
   const boxesByLattice = groupBy(
-    reframeOverflow(boxes.map((box) => ({ ...box, frame: findFrame(box, rules) }))),
+    boxes.map((box) => ({ ...box, frame: findFrame(box, rules) })),
     (box) => box.frame.lattice,
   );
   const framedBoxes = [...boxesByLattice].flatMap(

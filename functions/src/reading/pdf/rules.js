@@ -6,7 +6,8 @@ import { splitBefore } from '../arrays.js';
 
 const MAX_RULE_THICKNESS = 3;
 const MAX_UNDERLINE_DEPTH_EM = 0.25;
-const MAX_RULE_COUNT = 600;
+// A page with more rules is an illustration.
+const MAX_RULE_COUNT = 300;
 // In path data, PDF.js codes moveTo, lineTo, curveTo, quadraticCurveTo and closePath as 0 to 4.
 const PATH_CODES = { moveTo: 0, lineTo: 1, closePath: 4 };
 const OPERAND_COUNTS = [2, 2, 6, 4, 0];
@@ -105,7 +106,6 @@ export function readRules(operators, viewport, boxes) {
     });
     return joinCollinearRules(rules);
   });
-  // So many lines make an illustration.
   if (horizontalLines.length + vertical.length > MAX_RULE_COUNT)
     return { horizontal: [], vertical: [] };
   const horizontal = horizontalLines.filter((rule) => !boxes.some((box) => isUnderline(rule, box)));

@@ -1,8 +1,8 @@
 import { splitBefore } from '../arrays.js';
 import { buildGrid } from '../formats/grid.js';
-import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
 import { holdsQuantity, isConnector } from '../table/cells.js';
 import { groupIntoStacks, joinTexts, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
+import { readCards } from './cards.js';
 import { splitAtHeaders } from './headerRows.js';
 import { raiseMergedLabels } from './mergedLabels.js';
 
@@ -57,34 +57,17 @@ function placeCells(row, columns) {
   return placedCells;
 }
 
-/** Rejoins a row whose wrapped text ran on to the next page. */
-function joinSplitRows(placedRows) {
-  const continuesCell = (cell, [above]) =>
-    above?.pageIndex < cell.pageIndex &&
-    above.font === cell.font &&
-    above.size === cell.size &&
-    !/^\d/.test(cell.text) &&
-    !isScheduleLabel(cell.text) &&
-    !hasSetsByReps(cell.text);
-  const startsRow = (row, index) =>
-    !row.every((cells, column) =>
-      cells.every((cell) => continuesCell(cell, placedRows[index - 1][column])),
-    );
-  return splitBefore(placedRows, startsRow).map((parts) =>
-    parts[0].map((_, column) => parts.flatMap((part) => part[column])),
-  );
-}
-
 function alignTable({ headerRows, bodyRows }) {
   const rows = [...headerRows, ...bodyRows];
   const dataRows = bodyRows.filter((row) => row.length > 1 && listTexts(row).some(holdsQuantity));
   const [widestRow] = (headerRows.length > 0 ? headerRows : dataRows).toSorted(
     (a, b) => b.length - a.length,
   );
-  if (!widestRow) return rows.map(listTexts);
+  const cardRows = headerRows.length === 0 && readCards(rows);
+  if (cardRows || !widestRow) return (cardRows || rows).map(listTexts);
   const columns = findColumns(widestRow, dataRows);
   // Single cells after the last full row are headings and paragraphs, wherever they stand.
-  const placedRows = joinSplitRows(rows.map((row) => placeCells(row, columns)));
+  const placedRows = rows.map((row) => placeCells(row, columns));
   const tableEnd = placedRows.findLastIndex((row) => row.flat().length > 1) + 1;
   raiseMergedLabels(placedRows.slice(Math.max(0, headerRows.length - 1)));
   return placedRows.map((row, index) => (index < tableEnd ? row : [row.flat()]).map(joinTexts));

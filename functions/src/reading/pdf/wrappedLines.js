@@ -1,7 +1,7 @@
 import { splitBefore } from '../arrays.js';
 import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
 import { isWholeExercise, mentionsExercise } from '../table/cells.js';
-import { listTexts } from './boxes.js';
+import { joinTexts, listTexts } from './boxes.js';
 
 const UNFINISHED_ENDING = /(?:[,@&×–-]|\b(?:x|of|at|and|with|for)|, rest|\([^()]*)$/;
 const CONTINUING_START = /^(?:[\p{Ll}(]|\d+(?!\d|[.)] ))/u;
@@ -16,8 +16,18 @@ export function hasWrapped(above, box, columnWidth) {
   return getWidth(above) + firstWordWidth + box.size >= columnWidth;
 }
 
+/** Smaller words below a `name` are a cue or the muscles worked. */
+export function isCue(box, name) {
+  return (
+    box.size < name.size - 0.5 &&
+    !/\d|^\(/.test(box.text) &&
+    mentionsExercise(name.text) &&
+    !hasPrescription(name.text)
+  );
+}
+
 function continuesLine(above, box, columnWidth) {
-  if (isScheduleLabel(box.text) || isScheduleLabel(above.text)) return false;
+  if (isScheduleLabel(box.text) || isScheduleLabel(above.text) || isCue(box, above)) return false;
   const namesExercise = /^\p{L}{2}/u.test(box.text) && /\d ?[x×*] ?\w/i.test(box.text);
   if (namesExercise && hasPrescription(above.text)) return false;
   if (UNFINISHED_ENDING.test(above.text) || box.text.startsWith('@')) return true;
@@ -45,8 +55,9 @@ export function joinCellLines(boxes, cellWidth = 0) {
   const startsItem = ({ text }, index) => {
     const aboveText = boxes[index - 1].text;
     const textWidth = cellWidth - CELL_PADDING_EM * boxes[index].size;
-    if (!hasWrapped(boxes[index - 1], boxes[index], textWidth)) return true;
-    if (isScheduleLabel(aboveText) && isWholeExercise(text)) return true;
+    if (!hasWrapped(boxes[index - 1], boxes[index], textWidth) || /^\w+: /.test(text)) return true;
+    const isTitle = isScheduleLabel(aboveText) || boxes[index - 1].size > boxes[index].size;
+    if (isTitle && isWholeExercise(text)) return true;
     if (!/\d/.test(aboveText) || UNFINISHED_ENDING.test(aboveText)) return false;
     return (
       /^(?:[\p{Lu}•-]|\d+[.)] |\p{L}{2}.*\d ?[x×] ?\w)/u.test(text) ||
@@ -54,5 +65,8 @@ export function joinCellLines(boxes, cellWidth = 0) {
       (/^\d/.test(text) && /^\d\S*$/.test(aboveText))
     );
   };
+  const cueIndex = boxes.findIndex((box) => isCue(box, boxes[0]));
+  if (cueIndex > 0 && !hasPrescription(joinTexts(boxes)))
+    return `${unwrapText(boxes.slice(0, cueIndex))}\n(${unwrapText(boxes.slice(cueIndex))})`;
   return splitBefore(boxes, startsItem).map(unwrapText).join('\n');
 }

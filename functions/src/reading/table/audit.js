@@ -1,7 +1,7 @@
 import { hasPrescription, hasSetsByReps } from '../outline/labels.js';
 import { BARE_NUMBER, isValueCell, isWholeExercise, mentionsExercise } from './cells.js';
 import { getHeaderRole } from './columns.js';
-import { createLine, getFilledCells } from './rows.js';
+import { createLine, formatNoteLine, getFilledCells } from './rows.js';
 
 // A layout that was misunderstood leaves numbers and exercise names that nothing accounts for.
 // Each `audit` function returns a warning about such a leftover, or undefined.
@@ -72,7 +72,7 @@ export function listLostRows(rows, lines) {
     .filter((row) => row.cells.some(isLost))
     .map((row) =>
       createLine(
-        `Note: ${getFilledCells(row).join(' - ')}`,
+        formatNoteLine(getFilledCells(row)),
         [row],
         "This row of the table wasn't understood.",
       ),

@@ -1,7 +1,5 @@
-import { BARE_NUMBER, holdsQuantity, isDitto, mentionsExercise, UNIT_VALUE } from './cells.js';
+import { BARE_NUMBER, DITTO, holdsQuantity, mentionsExercise, UNIT_VALUE } from './cells.js';
 import { isValueRole } from './columns.js';
-
-// These steps bring the rows under a header to one exercise each, with every value written out.
 
 const EXERCISE_SEPARATORS = ['\n', / ?\+ ?/, / ?\/ ?/];
 
@@ -32,24 +30,18 @@ export function splitStackedRow(row, columns) {
   }));
 }
 
-/** Joins a number and a unit that is typed in the next cell, under no header of its own. */
-export function joinUnitCells(row, headerRow) {
-  const isUnit = (index) =>
-    !headerRow.cells[index] &&
-    UNIT_VALUE.test(row.cells[index]) &&
-    BARE_NUMBER.test(row.cells[index - 1]);
-  const cells = row.cells.map((cell, index) => {
-    if (isUnit(index)) return '';
-    return isUnit(index + 1) ? `${cell} ${row.cells[index + 1]}` : cell;
-  });
-  return { ...row, cells };
-}
-
-/** Replaces each ditto mark with the cell above it. */
-export function resolveDittoMarks(rows) {
+/** Writes out ditto marks, and joins a number to a unit typed beside it under no header. */
+export function completeValues(rows) {
   let cellsAbove = [];
   return rows.map((row) => {
-    cellsAbove = row.cells.map((cell, index) => (isDitto(cell) && cellsAbove[index]) || cell);
+    const { cells } = row;
+    const isUnit = (i) =>
+      !rows[0].cells[i] && UNIT_VALUE.test(cells[i]) && BARE_NUMBER.test(cells[i - 1]);
+    cellsAbove = cells.map((cell, index) => {
+      if (DITTO.test(cell)) return cellsAbove[index] || cell;
+      if (isUnit(index)) return '';
+      return isUnit(index + 1) ? `${cell} ${cells[index + 1]}` : cell;
+    });
     return { ...row, cells: cellsAbove };
   });
 }

@@ -1,12 +1,13 @@
 import { findExerciseMentions } from '@chalkpost/domain/exercises/mentions';
 import { memoize } from '../memoize.js';
-import { hasPrescription } from '../outline/labels.js';
+import { hasPrescription, hasSetsByReps } from '../outline/labels.js';
 import { getHeaderRole } from './columns.js';
 
 // What a cell holds, judged by its own text.
 
 /** Stands for the value on its left, in the later columns of a merged cell. */
 export const MERGE_MARK = '→';
+export const DITTO = /^(?:["”〃]|''|ditto|same|(?:same )?as (?:above|before))$/i;
 export const BARE_NUMBER = /^\d[\d.,/ –-]*$/;
 export const UNIT_VALUE = /^(?:kgs?|lbs?|secs?|seconds|mins?|sets|reps|%)$/i;
 
@@ -22,9 +23,7 @@ const ROLE_BY_NOTATION = Object.entries({
   reps: /^[\d –-]+reps?\b|^[x×] ?\d+$/i,
   percent: /^@? ?[\d.,/ –-]+%/,
   rpe: /^@? ?rpe ?\d/i,
-  rir: /^rir ?\d|^[\d -]+rir$/i,
   rest: /^rest:? \d|^\d.* rest$/i,
-  tempo: /^[1-5][0-3][0-5x][0-3]$/i,
   duration: /^[\d.,–-]+ ?(?:s|secs?|seconds|mins?|minutes?|["'])$|^\d:\d\d$/i,
 });
 
@@ -39,10 +38,6 @@ export function isConnector(cell) {
   return /^(?:[x×@]|(?:sets|reps|weight|load):)$/i.test(cell);
 }
 
-export function isDitto(cell) {
-  return /^(?:["”〃]|''|ditto|same|(?:same )?as (?:above|before))$/i.test(cell);
-}
-
 /** Tells whether `cell` holds a number, or a word that stands for one, such as "AMRAP". */
 export function holdsQuantity(cell) {
   return WORDED_VALUE.test(cell);
@@ -50,10 +45,18 @@ export function holdsQuantity(cell) {
 
 /** Tells whether `cell` is only numbers and units: "8-12 each leg", but not "2 sec pause". */
 export function isValueCell(cell) {
-  if (getHeaderRole(cell) !== 'other') return false;
-  return (
-    holdsQuantity(cell) && (cell.match(/\p{L}+/gu) ?? []).every((word) => VALUE_WORD.test(word))
-  );
+  const hasOnlyUnits = () => (cell.match(/\p{L}+/gu) ?? []).every((word) => VALUE_WORD.test(word));
+  return holdsQuantity(cell) && hasOnlyUnits() && getHeaderRole(cell) === 'other';
+}
+
+/** A prescription with no name: "3x8 @ 60kg" or "20 min". */
+export function isScheme(cell) {
+  return /^\d/.test(cell) && hasPrescription(cell);
+}
+
+/** Tells whether `cells` hold data, which no header or row of labels does. */
+export function holdsValues(cells) {
+  return cells.some((cell) => isValueCell(cell) || hasSetsByReps(cell) || isScheme(cell));
 }
 
 /** Returns the column role that the notation of `cell` implies, as "60kg" implies `load`. */

@@ -1,5 +1,5 @@
 import { memoize } from '../memoize.js';
-import { NUMBER_WORDS } from '../outline/labels.js';
+import { hasPrescription, NUMBER_WORDS } from '../outline/labels.js';
 
 const MAX_HEADER_LENGTH = 48;
 
@@ -70,7 +70,7 @@ const ROLE_KEYWORDS = Object.entries({
   duration: /\b(?:duration|hold|seconds|how long)\b/i,
 });
 const REFERENCE_HEADER =
-  /actual|result|done|complete|achieve|\blog|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|speed|incline|level|pace|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
+  /^level|actual|result|done|complete|achieve|\blog|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|speed|incline|pace|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
 
 const SET_GROUP_LABEL = /\b(?:top (?:set|single)|back[ -]?(?:off|down)s?(?: sets?)?)\b/;
 const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;
@@ -126,7 +126,7 @@ function listFieldParts(text) {
 
 function classifyField(text) {
   const field = classifySingleField(text);
-  if (!['scheme', 'other'].includes(field.role)) return field;
+  if (!['scheme', 'other'].includes(field.role) || !/\W/.test(text)) return field;
   const parts = listFieldParts(text);
   if (parts) return { role: 'scheme', unit: field.unit, parts };
   if (field.role === 'scheme' || isReferenceHeader(text.replace('video', ''))) return field;
@@ -180,6 +180,12 @@ export function isReferenceHeader(header) {
 export function findMentionedRole(header) {
   if (header.length > MAX_HEADER_LENGTH || isReferenceHeader(header)) return undefined;
   return ROLE_KEYWORDS.find(([, keyword]) => keyword.test(header))?.[0];
+}
+
+/** Tells whether `header` names or mentions a part of a prescription, such as the sets. */
+export function isValueHeader(header) {
+  if (/^\d/.test(header) || hasPrescription(header)) return false;
+  return isValueRole(getHeaderRole(header)) || isValueRole(findMentionedRole(header));
 }
 
 export function isExerciseHeader(header) {

@@ -1,5 +1,12 @@
-import { hasSetsByReps, isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { isConnector, isPlaceholder, isValueCell, UNIT_VALUE } from './cells.js';
+import { listDistinct } from '../arrays.js';
+import { isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import {
+  findNotationRole,
+  holdsQuantity,
+  isConnector,
+  isPlaceholder,
+  UNIT_VALUE,
+} from './cells.js';
 import {
   classifyHeader,
   findMentionedRole,
@@ -8,10 +15,12 @@ import {
   isValueRole,
 } from './columns.js';
 import { findExerciseColumn } from './exerciseColumn.js';
-import { assignMentionedRoles, assignRolesByValues, hasRole, holdsMostly } from './inferRoles.js';
+import { assignRolesByValues, hasRole, holdsMostly } from './inferRoles.js';
 import { getFilledCells } from './rows.js';
 
 const ORDER_VALUE = /^(?:[a-z]\d?|\d{1,2}[a-z]?)[.)]?$/i;
+// Several columns may take these roles. One of them is read, and the others become notes.
+const REPEATABLE_ROLES = ['exercise', 'rpe', 'rir', 'rest'];
 
 const matchesMostly = (column, pattern) => holdsMostly(column, (value) => pattern.test(value));
 const countDistinctValues = (column) => new Set(column.values).size;
@@ -39,14 +48,9 @@ function inferStructuralRole(column) {
   if (holdsSetNumbers(column)) return 'setNumber';
   if (role === 'sets' && matchesMostly(column, /^(?:[a-z]\d?|\d[a-h])$/i)) return 'order';
   if (role === 'order' && matchesMostly(column, /^\P{N}{4}/u)) return 'other';
-  if (
-    ['exercise', 'name'].includes(role) &&
-    matchesMostly(column, ORDER_VALUE) &&
-    !/^workout/i.test(label)
-  )
+  if (/^(?:exercise|item|station|machine)$/i.test(label) && matchesMostly(column, ORDER_VALUE))
     return 'order';
-  if (role === 'name' && holdsMostly(column, hasSetsByReps) && holdsMostly(column, isValueCell))
-    return 'scheme';
+  if (role === 'name' && column.notation === 'scheme') return 'scheme';
   if (role === 'load' && column.values.every((value) => value.endsWith('%'))) return 'percent';
   if (role !== 'other') return role;
   if (holdsMostly(column, isWeekLabel)) return 'week';
@@ -88,30 +92,37 @@ function numberRepeatedSets(columns) {
 /** Beside sets, reps and a load, the columns "Set 1", "Set 2" hold what the client did. */
 function markLoggedSets(columns) {
   const planColumns = columns.filter((column) => !column.setKey);
-  const hasVolume =
-    hasRole(planColumns, 'scheme') ||
-    (hasRole(planColumns, 'sets') && hasRole(planColumns, 'reps'));
-  if (!hasVolume || !hasRole(planColumns, 'load')) return;
+  if (!hasRole(planColumns, 'scheme', 'reps') || !hasRole(planColumns, 'scheme', 'sets')) return;
+  if (!hasRole(planColumns, 'load')) return;
   for (const column of columns.filter(({ setKey }) => Number(setKey))) {
     Object.assign(column, { role: 'other', isReference: true });
   }
 }
 
+/** A header that only mentions a role takes it, unless another header names it outright. */
+function assignMentionedRoles(columns) {
+  for (const column of columns.filter(({ role }) => role === 'other')) {
+    const role = findMentionedRole(column.label);
+    const peers = columns.filter(({ setKey }) => setKey === column.setKey);
+    const isFree = !hasRole(peers, role) || REPEATABLE_ROLES.includes(role);
+    const holdsNumbers = column.values.some(holdsQuantity) && column.notation !== 'scheme';
+    if (role && isFree && (holdsNumbers || role === 'exercise')) column.role = role;
+  }
+}
+
+/** A column's `notation` is the role that most of its values imply, as "60kg" implies `load`. */
 function createColumns(headerRow, bodyRows) {
   const dataRows = bodyRows.filter((row) => getFilledCells(row).length > 1);
+  const isValue = (cell) => !isPlaceholder(cell) && !isConnector(cell);
   return headerRow.cells.map((cell, index) => {
     const label = cell.replaceAll('\n', ' ');
-    const values = dataRows
-      .map((row) => row.cells[index])
-      .filter((value) => !isPlaceholder(value) && !isConnector(value));
-    return {
-      ...classifyHeader(label),
-      index,
-      label,
-      values,
-      isFull: values.length >= dataRows.length / 2,
-      isReference: isReferenceHeader(label),
-    };
+    const values = dataRows.map((row) => row.cells[index]).filter(isValue);
+    const roles = values.map(findNotationRole);
+    const notation = listDistinct(roles).find((role) =>
+      holdsMostly({ values: roles }, (other) => other === role),
+    );
+    const [isFull, isReference] = [values.length >= dataRows.length / 2, isReferenceHeader(label)];
+    return { ...classifyHeader(label), index, label, values, notation, isFull, isReference };
   });
 }
 
@@ -134,17 +145,16 @@ export function describeColumns(headerRow, bodyRows) {
 
 /** Returns the headings that share the header row, as "Monday" does in "Monday | Sets | Reps". */
 export function listInlineHeadings(columns) {
-  const endIndex = columns.findIndex(({ role }) => role === 'exercise' || isValueRole(role));
-  const exerciseIndex = Math.max(
-    endIndex,
-    columns.findIndex(({ role }) => role === 'exercise'),
-  );
+  const lastColumn =
+    columns.find(({ role }) => role === 'exercise') ??
+    columns.find(({ role }) => isValueRole(role));
   const isHeading = ({ label, role, values }) =>
     isScheduleLabel(label) ||
     (findMentionedRole(label) !== 'exercise' && (role === 'exercise' || values.length === 0));
   return columns
-    .filter((column) => column.label && column.index <= exerciseIndex)
-    .filter((column) => getHeaderRole(column.label) === 'other')
+    .filter(
+      ({ label, index }) => label && index <= lastColumn?.index && getHeaderRole(label) === 'other',
+    )
     .filter(isHeading)
     .map((column) => column.label);
 }

@@ -2,7 +2,7 @@ import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { listLostRows } from './audit.js';
 import { findUnit, isHeaderRow } from './columns.js';
 import { pivotExerciseColumns } from './pivot.js';
-import { convertReferenceRows, extractSideBoxes } from './referenceRows.js';
+import { convertMaxesToNotes, extractSideBoxes } from './referenceRows.js';
 import { createRows, getFilledCells, padRows } from './rows.js';
 import { readSections } from './sections.js';
 import { joinSplitLabels, labelPhasesAsWeeks } from './splitLabels.js';
@@ -35,7 +35,7 @@ function dropRepeatedHeaders(rows) {
 const NORMALIZING_STEPS = [
   (rows) => rows.map(joinSplitLabels).map(labelPhasesAsWeeks),
   extractSideBoxes,
-  convertReferenceRows,
+  convertMaxesToNotes,
   mergeStackedHeaders,
   (rows) => padRows(unfoldPanels(rows)),
   mergeStackedHeaders,

@@ -1,6 +1,6 @@
 import { splitBefore } from '../arrays.js';
-import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
-import { mentionsExercise } from './cells.js';
+import { isScheduleLabel } from '../outline/labels.js';
+import { isScheme, mentionsExercise } from './cells.js';
 import { getHeaderRole, isExerciseHeader, isHeaderRow, isValueRole } from './columns.js';
 import { getFilledCells, hasContent } from './rows.js';
 
@@ -25,7 +25,6 @@ function findExerciseColumns([headerRow, ...bodyRows]) {
     ? ['week', 'day', 'date'].includes(getHeaderRole(corner))
     : bodyRows.every((row) => isScheduleLabel(row.cells[0]));
   if (!isScheduleColumn || isHeaderRow(headerRow.cells)) return [];
-  const isScheme = (cell) => /^\d/.test(cell) && hasPrescription(cell);
   return [...headerRow.cells.keys()].filter((index) => {
     const header = headerRow.cells[index];
     const isName = header && !isScheduleLabel(header) && getHeaderRole(header) === 'other';

@@ -1,6 +1,12 @@
 import { hasPrescription, isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { resolveDittoMarks, splitStackedRow } from './bodyRows.js';
-import { isPlaceholder, isValueCell, isWholeExercise, mentionsExercise } from './cells.js';
+import { splitStackedRow } from './bodyRows.js';
+import {
+  holdsValues,
+  isPlaceholder,
+  isValueCell,
+  isWholeExercise,
+  mentionsExercise,
+} from './cells.js';
 import { formatExercise } from './formatExercise.js';
 import { readFreeRow } from './freeRows.js';
 import { createHeadingTracker } from './headings.js';
@@ -29,7 +35,8 @@ function ignoresColumns(row, columns) {
     const isValue = ['reps', 'load', 'scheme'].includes(role) && /^\d/.test(cells[0]);
     return isScheduleLabel(cells[0]) || !(isValue || role === 'notes');
   }
-  if (cells.length === 0) return true;
+  const namesExercises = columns.some((column) => column.role === 'exercise');
+  if (cells.length === 0 || !(namesExercises || holdsValues(cells))) return true;
   const isLabel = isScheduleLabel(cells[0]) || cells[0].endsWith(':');
   return isLabel && !cells.some((cell) => /^\d/.test(cell));
 }
@@ -72,9 +79,7 @@ export function readBody(rows, columns, loadUnit) {
     newLines.forEach((line) => lines.push(line));
   };
 
-  for (const row of resolveDittoMarks(rows).flatMap((tableRow) =>
-    splitStackedRow(tableRow, columns),
-  )) {
+  for (const row of rows.flatMap((tableRow) => splitStackedRow(tableRow, columns))) {
     if (TOTAL_LABEL.test(getFilledCells(row)[0])) continue;
     if (ignoresColumns(row, columns)) {
       addLines(readFreeRow(row));

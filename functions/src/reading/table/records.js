@@ -60,11 +60,13 @@ function readFields(entries, record, loadUnit) {
 }
 
 /** Splits a name cell into the name and any cue that is typed on the lines below it. */
-function splitOffCue(cell) {
+export function splitOffCue(cell) {
   const [firstLine, ...otherLines] = cell.split('\n');
   const cue = otherLines.join(' ');
-  const isCue = CUE.test(cue) && mentionsExercise(firstLine) && !mentionsExercise(cue);
-  return isCue ? [firstLine, cue] : [cell];
+  const isRemark = /^\(.{15,}\)$/.test(cue) || (CUE.test(cue) && !mentionsExercise(cue));
+  return isRemark && mentionsExercise(firstLine)
+    ? [firstLine, cue.replace(/^\((.*)\)$/, '$1')]
+    : [cell];
 }
 
 /**

@@ -1,5 +1,4 @@
 import { hasPrescription } from '../outline/labels.js';
-import { isHeaderRow } from './columns.js';
 
 // A row is `{ cells, index }`, where `index` is its position in the caller's grid.
 
@@ -41,14 +40,8 @@ export function isHeadingRow(row) {
   return filledCells.length === 1 && !hasPrescription(filledCells[0]);
 }
 
-/** Returns the cell of `upper` that heads the columns which `lower` numbers "1 | 2 | 3". */
-export function findNumberedHeader(upper, lower) {
-  if (!lower.cells.includes('1')) return '';
-  const cells = lower.cells.filter(
-    isHeaderRow(lower.cells) ? (cell) => /^\d+$/.test(cell) : Boolean,
-  );
-  const isNumbering = cells.length > 1 && cells.every((cell, index) => cell === `${index + 1}`);
-  return isNumbering ? upper.cells[lower.cells.indexOf('1')] : '';
+export function formatNoteLine(cells) {
+  return `Note: ${cells.join(' - ')}`;
 }
 
 export function createLine(text, rows, warning) {

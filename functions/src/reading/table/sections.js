@@ -1,54 +1,60 @@
 import { splitBefore } from '../arrays.js';
-import { hasPrescription, hasSetsByReps, isRestLabel } from '../outline/labels.js';
-import { joinUnitCells } from './bodyRows.js';
-import { BARE_NUMBER, holdsQuantity, isValueCell, mentionsExercise } from './cells.js';
-import { findMentionedRole, getHeaderRole, isHeaderRow } from './columns.js';
+import { isDayLabel, isRestLabel } from '../outline/labels.js';
+import { completeValues } from './bodyRows.js';
+import { BARE_NUMBER, holdsQuantity, holdsValues, isValueCell, mentionsExercise } from './cells.js';
+import { findMentionedRole, getHeaderRole, isExerciseHeader, isHeaderRow } from './columns.js';
 import { describeColumns, listInlineHeadings } from './describeColumns.js';
 import { mergeFieldRows } from './fieldRows.js';
 import { readFreeRow } from './freeRows.js';
 import { hasRole } from './inferRoles.js';
 import { readBody } from './readBody.js';
-import { createLine, getFilledCells, isHeadingRow } from './rows.js';
+import { createLine, formatNoteLine, getFilledCells, isHeadingRow } from './rows.js';
 
-const HEADER_LOOKAHEAD_ROW_COUNT = 3;
+const HEADER_LOOKAHEAD_ROW_COUNT = 4;
 
-const isNumber = (cell) => /^\d/.test(cell) && (isValueCell(cell) || hasSetsByReps(cell));
-const isDataRow = (row) => getFilledCells(row).length > 1 && row.cells.some(isNumber);
+const isDataRow = (row) => getFilledCells(row).length > 1 && holdsValues(row.cells);
 
-/** Tells whether `rows[index]` has a title over each number of the next row of data. */
-function labelsNumbers(rows, index) {
-  const { cells } = rows[index];
-  if (getFilledCells(rows[index]).length < 2) return false;
-  if (cells.some((cell) => isValueCell(cell) || hasPrescription(cell))) return false;
-  const dataRow = rows
-    .slice(index + 1, index + 1 + HEADER_LOOKAHEAD_ROW_COUNT)
-    .find((row) => !isHeadingRow(row));
-  const isLabelled = (cell, column) => column === 0 || !isNumber(cell) || cells[column];
+/** Tells whether `rows[index]` has a title over each value of the next row of data. */
+function labelsValues(rows, index) {
+  const [row, ...nextRows] = rows.slice(index, index + HEADER_LOOKAHEAD_ROW_COUNT);
+  if (getFilledCells(row).length < 2 || holdsValues(row.cells)) return false;
+  const dataRow = nextRows.find((nextRow) => !isHeadingRow(nextRow));
+  const isLabelled = (cell, column) => column === 0 || row.cells[column] || !holdsValues([cell]);
   return Boolean(dataRow) && isDataRow(dataRow) && dataRow.cells.every(isLabelled);
 }
 
-/** A header is known by its words or, if it names just one field, by its position. */
-function opensTable(rows, index) {
-  const { cells } = rows[index];
-  const namesField = (cell) =>
-    !isRestLabel(cell) &&
-    (!['other', 'week', 'date'].includes(getHeaderRole(cell)) || findMentionedRole(cell));
+/** A header is known by its words or, if just one of them is a column name, by its position. */
+function opensTable({ cells }, index, rows) {
+  const isColumnName = (cell) =>
+    !['other', 'week', 'date', 'rest'].includes(getHeaderRole(cell)) ||
+    (findMentionedRole(cell) && !isRestLabel(cell));
   if (isHeaderRow(cells)) return true;
-  return labelsNumbers(rows, index) && cells.some(namesField) && !cells.some(mentionsExercise);
+  return labelsValues(rows, index) && cells.some(isColumnName) && !cells.some(mentionsExercise);
 }
 
-/** A key, a sign-off or a remark below a table follows none of its columns. */
-function findTableEnd(rows) {
-  const isTableCell = (cell) => holdsQuantity(cell) || isRestLabel(cell) || mentionsExercise(cell);
-  const lastIndex = rows.findLastIndex((row) => row.cells.some(isTableCell));
-  return Math.max(lastIndex, 0) + 1;
+/** "Day | Focus | Duration" sums up the week. It prescribes nothing, and ends with its last day. */
+function readOverview([{ cells }, ...rows], loadUnit) {
+  const dayCount = [...rows, null].findIndex(
+    (row) => !row || !isDayLabel(row.cells[0]) || isHeadingRow(row),
+  );
+  const dayRows = rows.slice(0, dayCount);
+  const isOverview =
+    cells.some((cell) => getHeaderRole(cell) === 'duration') &&
+    dayRows.filter((row) => row.cells.some(mentionsExercise)).length < dayCount / 2 &&
+    !cells.some(isExerciseHeader);
+  if (!isOverview) return null;
+  const readDay = (row) =>
+    row.cells.some(mentionsExercise)
+      ? readFreeRow(row)
+      : createLine(formatNoteLine(getFilledCells(row)), [row]);
+  return [...dayRows.flatMap(readDay), ...readUnlabelledRows(rows.slice(dayCount), loadUnit)];
 }
 
 function readTable(rows, loadUnit) {
-  const endIndex = findTableEnd(rows);
-  const [headerRow, ...bodyRows] = mergeFieldRows(
-    rows.slice(0, endIndex).map((row) => joinUnitCells(row, rows[0])),
-  );
+  // A sign-off or a remark below the table follows none of its columns.
+  const isTableCell = (cell) => holdsQuantity(cell) || isRestLabel(cell) || mentionsExercise(cell);
+  const endIndex = rows.findLastIndex((row, i) => i === 0 || row.cells.some(isTableCell)) + 1;
+  const [headerRow, ...bodyRows] = mergeFieldRows(completeValues(rows.slice(0, endIndex)));
   const columns = describeColumns(headerRow, bodyRows);
   return [
     ...listInlineHeadings(columns).map((text) => createLine(text, [headerRow])),
@@ -57,36 +63,28 @@ function readTable(rows, loadUnit) {
   ];
 }
 
-/** Reads `rows` that have no known header as a table if their values show the sets and reps. */
+/** Reads `rows` that have no known header as a table, if their values show the sets and reps. */
 function readUnlabelledRows(rows, loadUnit) {
-  const isTableRow = (row) =>
-    row.cells.filter(isValueCell).length > 1 &&
-    row.cells.slice(1).some((cell) => BARE_NUMBER.test(cell));
-  const firstIndex = rows.findIndex((row) => isTableRow(row) && row.cells.some(mentionsExercise));
+  const needsHeader = ({ cells: [, ...cells] }) =>
+    cells.filter(isValueCell).length > 1 && cells.some((cell) => BARE_NUMBER.test(cell));
+  const firstIndex = rows.findIndex((row) => needsHeader(row) && row.cells.some(mentionsExercise));
   if (firstIndex < 0) return rows.flatMap(readFreeRow);
   const startIndex = rows.slice(0, firstIndex).findLastIndex((row) => !isDataRow(row)) + 1;
-  const endIndex = rows.findLastIndex(isTableRow) + 1;
-  const hasHeader = startIndex > 0 && labelsNumbers(rows, startIndex - 1);
-  const headerRow = hasHeader
-    ? rows[startIndex - 1]
-    : { ...rows[startIndex], cells: rows[0].cells.map(() => '') };
-  const bodyRows = rows.slice(startIndex, endIndex);
-  if (!hasRole(describeColumns(headerRow, bodyRows), 'reps', 'scheme'))
-    return rows.flatMap(readFreeRow);
-  return [
-    ...rows.slice(0, hasHeader ? startIndex - 1 : startIndex).flatMap(readFreeRow),
-    ...readTable([headerRow, ...rows.slice(startIndex)], loadUnit),
-  ];
+  const [leadingRows, bodyRows] = [rows.slice(0, startIndex), rows.slice(startIndex)];
+  const hasHeader = startIndex > 0 && labelsValues(rows, startIndex - 1);
+  const headerRow = hasHeader ? leadingRows.pop() : { cells: rows[0].cells.map(() => '') };
+  return hasRole(describeColumns(headerRow, bodyRows), 'reps', 'scheme')
+    ? [...leadingRows.flatMap(readFreeRow), ...readTable([headerRow, ...bodyRows], loadUnit)]
+    : rows.flatMap(readFreeRow);
 }
 
-/** Converts `rows`, in which each table has at most one header row and none stands beside another. */
+/** Converts `rows`, in which no table has two header rows or stands beside another, to lines. */
 export function readSections(rows, loadUnit) {
-  const headerRows = new Set(rows.filter((_, index) => opensTable(rows, index)));
+  const headerRows = new Set(rows.filter(opensTable));
   const opensSection = (row) =>
     row.isPanelLabel || headerRows.has(row) || getHeaderRole(row.cells[0]) === 'day';
-  return splitBefore(rows, opensSection).flatMap((section) =>
-    headerRows.has(section[0])
-      ? readTable(section, loadUnit)
-      : readUnlabelledRows(section, loadUnit),
-  );
+  return splitBefore(rows, opensSection).flatMap((section) => {
+    if (!headerRows.has(section[0])) return readUnlabelledRows(section, loadUnit);
+    return readOverview(section, loadUnit) ?? readTable(section, loadUnit);
+  });
 }

@@ -1,6 +1,6 @@
 import { isDayLabel, isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { findNotationRole, isDitto, isPlaceholder, MERGE_MARK } from './cells.js';
-import { listColumnKeys } from './columnGroups.js';
+import { DITTO, findNotationRole, isPlaceholder, MERGE_MARK } from './cells.js';
+import { holdsNames } from './columnGroups.js';
 import { getHeaderRole, isValueRole } from './columns.js';
 import { getFilledCells, hasContent, isHeadingRow } from './rows.js';
 
@@ -16,26 +16,17 @@ function getImplicitHeader(sharedRoles) {
 
 const pickCells = (row, indexes) => indexes.map((index) => row.cells[index]);
 
-/** Returns the cells of the last of `panels`, or of an earlier one that they say to repeat. */
-function pickOwnCells(row, panels) {
-  const repeatsPrevious = (cell) => cell === MERGE_MARK || isDitto(cell);
-  const source = panels.findLast(
-    ({ columnIndexes }) => !repeatsPrevious(row.cells[columnIndexes[0]]),
-  );
-  return pickCells(row, (source ?? panels.at(-1)).columnIndexes);
-}
-
 /** Returns the rows of one panel as a table of its own, beside the columns that all panels share. */
 export function slicePanel(bandRows, { kind, panels, headerRow, labelIndexes = [] }, panel) {
   const [labelRow, ...bodyRows] = bandRows;
   const panelColumns = new Set(panels.flatMap(({ columnIndexes }) => columnIndexes));
   const sharedIndexes = [...labelRow.cells.keys()].filter((index) => !panelColumns.has(index));
-  const sharedHeaders = sharedIndexes.map((index) =>
-    labelIndexes.includes(index) ? '' : labelRow.cells[index],
-  );
-  const keys = listColumnKeys(bandRows);
+  const sharedHeaders = sharedIndexes.map((index) => {
+    const header = labelIndexes.includes(index) ? '' : labelRow.cells[index];
+    return header || (!headerRow && holdsNames(bandRows, index) ? 'Exercise' : '');
+  });
   const sharedRoles = sharedIndexes.map((index) =>
-    keys[index] === 'exercise'
+    holdsNames(bandRows, index)
       ? 'exercise'
       : getHeaderRole(headerRow?.cells[index] || labelRow.cells[index]),
   );
@@ -45,18 +36,21 @@ export function slicePanel(bandRows, { kind, panels, headerRow, labelIndexes = [
     cells: Array.from({ length: width }, (_, index) => cells[index] ?? ''),
   });
   // Where sets and reps are shared by all weeks, a blank week is only a load yet to be chosen.
+  const sharesScheme = (row) =>
+    pickCells(row, sharedIndexes).some((cell) => findNotationRole(cell) === 'scheme');
   const keepsBlankRows =
-    kind === 'week' &&
-    (sharedRoles.includes('reps') ||
-      bodyRows.some((row) =>
-        pickCells(row, sharedIndexes).some((cell) => findNotationRole(cell) === 'scheme'),
-      ));
+    kind === 'week' && (sharedRoles.includes('reps') || bodyRows.some(sharesScheme));
+  const pickOwnCells = (row, panelIndex) => {
+    const cells = pickCells(row, panels[panelIndex].columnIndexes);
+    const repeatsPrevious = panelIndex > 0 && (cells[0] === MERGE_MARK || DITTO.test(cells[0]));
+    return repeatsPrevious ? pickOwnCells(row, panelIndex - 1) : cells;
+  };
 
   const sliceRow = (row) => {
     const sharedCells = pickCells(row, sharedIndexes).map(
       (cell, index) => cell || (row === headerRow ? sharedHeaders[index] : ''),
     );
-    const ownCells = pickOwnCells(row, panels.slice(0, panels.indexOf(panel) + 1));
+    const ownCells = pickOwnCells(row, panels.indexOf(panel));
     if (ownCells.some((cell) => !isPlaceholder(cell))) {
       return createRow(row, [...sharedCells, ...ownCells.map((c) => (TICK_MARK.test(c) ? '' : c))]);
     }
@@ -78,8 +72,10 @@ export function slicePanel(bandRows, { kind, panels, headerRow, labelIndexes = [
   };
 
   const isLowered = (index) => headerRow && !headerRow.cells[sharedIndexes[index]];
-  const hasInnerPanels = bodyRows[0]?.cells.filter(isDayLabel).length > panels.length;
-  const headers = headerRow || hasInnerPanels ? panel.headers : [getImplicitHeader(sharedRoles)];
+  const headers =
+    headerRow || bodyRows[0]?.cells.filter(isDayLabel).length > panels.length
+      ? panel.headers
+      : [getImplicitHeader(sharedRoles)];
   return [
     { ...createRow(labelRow, [panel.label]), isPanelLabel: true },
     createRow(labelRow, [

@@ -1,120 +1,90 @@
+import { isDayLabel, isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
+import { holdsValues } from './cells.js';
+import { findRepeatedColumns } from './columnGroups.js';
 import {
-  hasPrescription,
-  isDayLabel,
-  isRestLabel,
-  isScheduleLabel,
-  isWeekLabel,
-} from '../outline/labels.js';
-import { holdsQuantity, isValueCell } from './cells.js';
-import { findRepeatedColumns, listColumnKeys } from './columnGroups.js';
-import {
-  findMentionedRole,
   getHeaderRole,
   isExerciseHeader,
   isHeaderRow,
+  isValueHeader,
   isValueRole,
 } from './columns.js';
-import { findColumnIndexes, findNumberedHeader, getFilledCells, hasContent } from './rows.js';
+import { getFilledCells } from './rows.js';
 
 const PRESCRIBED_HEADER =
   /^(?:target|goal|today|this week|volume|intensity|plan(?:ned)?|prescri(?:bed|ption)|work(?:ing)? sets?)$/i;
 const HEADER_SUFFIX = /^\(?(?:kgs?|lbs?|secs?|s|mins?|max|%)\)?$/i;
 const SPANNING_HEADER =
   /^(?:sets?|reps|previous|last (?:week|time)|actual|completed|done|log|results?|(?:warm[ -]?up|top|back[ -]?off)(?: sets?)?)$/i;
-
 const UNSPANNED_ROLES = ['notes', 'exercise', 'rest', 'tempo'];
 
+const isSetLabel = (cell) => getHeaderRole(cell) === 'setValue';
+const hasLabels = ({ cells }) =>
+  cells.filter(isWeekLabel).length > 1 || cells.filter(isDayLabel).length > 1;
+
+export const isNumberedTitle = (cell) => /^\d+$/.test(cell) || isScheduleLabel(cell);
+
 export function spansColumns(cell) {
-  return (
-    PRESCRIBED_HEADER.test(cell) || SPANNING_HEADER.test(cell) || getHeaderRole(cell) === 'setValue'
-  );
+  return PRESCRIBED_HEADER.test(cell) || SPANNING_HEADER.test(cell) || isSetLabel(cell);
 }
 
-/** Tells whether `text` may head a repeated group of columns, as "Week 1" and "Set 1" do. */
-export function isGroupLabel(text) {
-  return isScheduleLabel(text) || getHeaderRole(text) === 'setValue';
+/** Tells whether `lower` numbers "1 | 2 | 3" the columns under one header of `upper`. */
+function numbersColumns(upper, { cells }) {
+  const numbers = cells.filter(isHeaderRow(cells) ? (cell) => /^\d+$/.test(cell) : Boolean);
+  if (numbers.length < 2 || numbers.some((cell, index) => cell !== `${index + 1}`)) return false;
+  const header = upper.cells[cells.indexOf('1')];
+  return getHeaderRole(header) !== 'other' || spansColumns(header);
 }
 
 function isStackedHeader(upper, lower) {
-  const hasValues = upper.cells.some(
-    (cell) => /^\d+(?!st|nd|rd|th)/.test(cell) || hasPrescription(cell),
-  );
-  const countLabels = (row) =>
-    Math.max(...[isWeekLabel, isDayLabel].map((isLabel) => row.cells.filter(isLabel).length));
-  if (hasValues || countLabels(upper) > 1) return false;
-  const numberedHeader = findNumberedHeader(upper, lower);
-  if (getHeaderRole(numberedHeader) !== 'other' || spansColumns(numberedHeader)) return true;
-  if (countLabels(lower) > 1 && !lower.cells.some(isValueCell)) {
-    return (
-      upper.cells.some(
-        (cell, index) => isValueRole(getHeaderRole(cell)) && isScheduleLabel(lower.cells[index]),
-      ) ||
-      (isHeaderRow(upper.cells) && getFilledCells(lower).every(isWeekLabel))
-    );
-  }
-  const isSuffixRow = getFilledCells(lower).every((cell) => HEADER_SUFFIX.test(cell));
-  if (isSuffixRow) return isHeaderRow(upper.cells);
-  if (
-    !isHeaderRow(lower.cells) &&
-    !getFilledCells(lower).every(
-      (cell) => findMentionedRole(cell) && !holdsQuantity(cell) && !isRestLabel(cell),
-    )
-  )
-    return false;
+  if (holdsValues(upper.cells) || hasLabels(upper)) return false;
+  if (numbersColumns(upper, lower)) return true;
+  if (isScheduleLabel(lower.cells[upper.cells.findIndex(isExerciseHeader)])) return false;
+  const titles = getFilledCells(lower);
+  if (titles.every((cell) => HEADER_SUFFIX.test(cell))) return isHeaderRow(upper.cells);
+  const isTitleRow = titles.every((cell) => isValueHeader(cell) && !isRestLabel(cell));
+  if (holdsValues(titles) || !(isTitleRow || hasLabels(lower) || isHeaderRow(titles))) return false;
   // Over the names, "Warm-up" is the heading of a section and spans no columns.
-  const firstValueIndex = lower.cells.findIndex((cell) => isValueRole(getHeaderRole(cell)));
-  const completesLower = (cell, index) =>
-    lower.cells[index]
-      ? spansColumns(cell) && index >= firstValueIndex && cell !== lower.cells[index]
-      : isExerciseHeader(cell) || isValueRole(getHeaderRole(cell));
-  return upper.cells.some(completesLower);
+  const firstValueIndex = lower.cells.findIndex(isValueHeader);
+  return upper.cells.some((cell, index) => {
+    const title = lower.cells[index];
+    if (!title || isScheduleLabel(title))
+      return (!title && isExerciseHeader(cell)) || isValueRole(getHeaderRole(cell));
+    return spansColumns(cell) && index >= firstValueIndex && cell !== title;
+  });
 }
 
 /** Returns, for each column of `lower`, the cell of `upper` that stands over it or spans it. */
 function spreadHeaders(upper, lower) {
-  const labelIndexes = findColumnIndexes(upper, (cell) => getHeaderRole(cell) === 'setValue');
-  const groups =
-    labelIndexes.length > 1 && findRepeatedColumns(listColumnKeys([lower]), labelIndexes.length);
+  const setLabels = upper.cells.filter(isSetLabel);
+  const groups = findRepeatedColumns([lower], setLabels.length) ?? [];
   let spanningHeader = '';
   return upper.cells.map((cell, index) => {
-    const groupIndex = groups ? groups.findIndex((group) => group.includes(index)) : -1;
-    if (groupIndex >= 0) return upper.cells[labelIndexes[groupIndex]];
-    if (groups && labelIndexes.includes(index)) return '';
+    const setLabel = setLabels[groups.findIndex((group) => group.includes(index))];
+    if (setLabel || (groups.length > 0 && isSetLabel(cell))) return setLabel ?? '';
     const title = lower.cells[index];
-    const isNumbered = /^\d+$/.test(title) || isScheduleLabel(title);
     if (cell || !title) spanningHeader = title && cell;
     const isSpanned =
-      isNumbered ||
-      (spansColumns(spanningHeader) && !UNSPANNED_ROLES.includes(getHeaderRole(title)));
-    return isSpanned ? spanningHeader : cell;
+      spansColumns(spanningHeader) && !UNSPANNED_ROLES.includes(getHeaderRole(title));
+    return isSpanned || isNumberedTitle(title) ? spanningHeader : cell;
   });
 }
 
 function joinTitles(header, title) {
   if (!header || !title || header === title) return title || header;
-  if (/^\d+$/.test(title)) {
-    const scheduleKey = /^(week|day)s?$/i.exec(header)?.[1];
-    return scheduleKey
-      ? `${scheduleKey} ${title}`
-      : `Set ${title} ${header.replace(/^sets?$/i, '')}`.trim();
-  }
-  if (isScheduleLabel(title)) return `${title} ${header}`;
+  if (/^(?:week|day|set)s?$/i.test(header) && Number(title))
+    return `${header.replace(/s$/i, '')} ${title}`;
+  if (isNumberedTitle(title)) return `${Number(title) ? 'Set ' : ''}${title} ${header}`;
   const qualifiesTitle = HEADER_SUFFIX.test(title) || spansColumns(header);
   const isRedundant = PRESCRIBED_HEADER.test(header) && getHeaderRole(title) !== 'other';
   return qualifiesTitle && !isRedundant && !isExerciseHeader(title) ? `${header} ${title}` : title;
 }
 
 function combineHeaderRows(upper, lower) {
-  const cells = spreadHeaders(upper, lower).map((header, index) =>
-    joinTitles(header, lower.cells[index]),
-  );
-  const isHeading = (cell, index) =>
-    cells[index] === lower.cells[index] && cell !== cells[index] && !spansColumns(cell);
-  const headingRow = {
-    ...upper,
-    cells: upper.cells.map((cell, index) => (isHeading(cell, index) ? cell : '')),
-  };
-  return [headingRow, { ...lower, cells }].filter(hasContent);
+  const cells = spreadHeaders(upper, lower).map((header, i) => joinTitles(header, lower.cells[i]));
+  const isHeading = (cell, i) =>
+    cells[i] === lower.cells[i] && cell !== cells[i] && !spansColumns(cell);
+  const headings = upper.cells.map((cell, index) => (isHeading(cell, index) ? cell : ''));
+  return [...(headings.some(Boolean) ? [{ ...upper, cells: headings }] : []), { ...lower, cells }];
 }
 
 /** Joins two-row headers, such as "Set 1" above "Reps | kg", into one row. */

@@ -2,8 +2,8 @@ import { MAX_WEEK_COUNT } from '@chalkpost/domain/limits';
 import { splitBefore } from '../arrays.js';
 import { isDayLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
 import { orderSections } from '../outline/orderSections.js';
-import { isValueCell } from './cells.js';
-import { getHeaderRole, isExerciseHeader, isHeaderRow } from './columns.js';
+import { holdsValues } from './cells.js';
+import { isExerciseHeader, isHeaderRow } from './columns.js';
 import { findPanelLayout } from './panels.js';
 import { getFilledCells, isHeadingRow } from './rows.js';
 import { slicePanel } from './slicePanel.js';
@@ -45,12 +45,9 @@ function splitIntoDaySections(rows) {
 
 /** Weeks with nothing written under them are a log for the client to fill in. */
 function isBlankLog(bodyRows, { panels, headerRow }) {
-  const columnIndexes = panels.flatMap((panel) => panel.columnIndexes);
-  const isBlank = ({ cells }) =>
-    columnIndexes.every(
-      (index) => /^[_☐□]*$/.test(cells[index]) || cells[index] === headerRow?.cells[index],
-    );
-  return bodyRows.every(isBlank) && bodyRows.some(({ cells }) => cells.some(isValueCell));
+  const indexes = panels.flatMap((panel) => panel.columnIndexes);
+  const isBlank = (cell, index) => /^[_☐□]*$/.test(cell) || cell === headerRow?.cells[index];
+  return bodyRows.every(({ cells }) => indexes.every((index) => isBlank(cells[index], index)));
 }
 
 function unfoldBand([labelRow, ...bodyRows], layout, depth) {
@@ -66,19 +63,11 @@ function unfoldBand([labelRow, ...bodyRows], layout, depth) {
   const tables = layout.panels.map((panel) =>
     unfoldPanels(slicePanel(bandRows, layout, panel), depth + 1),
   );
-  if (layout.kind === 'week')
-    return isBlankLog(bodyRows, layout) ? tables[0].slice(1) : tables.flat();
+  const isLog = bodyRows.some((row) => holdsValues(row.cells)) && isBlankLog(bodyRows, layout);
+  if (layout.kind === 'week') return isLog ? tables[0].slice(1) : tables.flat();
   // "Main lift | Sets | Accessory | Sets" runs along each row.
-  const [firstNames, secondNames] = layout.panels.map(({ headers }) =>
-    headers.find(isExerciseHeader),
-  );
-  if (
-    firstNames &&
-    (firstNames !== secondNames ||
-      (getHeaderRole(labelRow.cells[0]) === 'day' && layout.panels[0].columnIndexes[0] > 0))
-  ) {
-    return tables.flat().sort((a, b) => a.index - b.index);
-  }
+  const [first, second] = layout.panels.map(({ headers }) => headers.find(isExerciseHeader));
+  if (first && first !== second) return tables.flat().sort((a, b) => a.index - b.index);
   const sections = orderSections(tables.map(splitIntoDaySections));
   return [...outerRows, ...sections.flatMap((section) => section.rows)];
 }

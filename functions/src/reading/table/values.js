@@ -11,7 +11,7 @@ const MIN_USUAL_RPE = 5;
 // Up to this value, a load could just as well be a rep count.
 export const MAX_AMBIGUOUS_LOAD = 20;
 export const MAX_USUAL_REPS = 30;
-const PART_SEPARATOR = / ?(?:(?<!ma)x|[×*/|@]|, ) ?(?=[\d+]|bw|amrap|max|(?:to )?fail)/i;
+const PART_SEPARATOR = / ?(?:(?<!ma)x|[×*/|@]) ?(?=[\d+]|bw|amrap|max|(?:to )?fail)/i;
 
 function isNumeric(text) {
   return NUMBER_OR_RANGE.test(text);
