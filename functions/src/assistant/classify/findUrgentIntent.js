@@ -9,10 +9,10 @@ import { mentionsClass } from './tagText.js';
  */
 const URGENCY_THRESHOLDS = [
   { classNames: ['vitalRegion'], text: 0.3, clause: 0.55 },
-  { classNames: ['bodyPart', 'riskFactor'], text: 0.35, clause: 0.85 },
+  { classNames: ['bodyPart', 'riskFactor'], text: 0.4, clause: 0.85 },
 ];
-/** Any other text is urgent from this probability, unless another topic is likelier. */
-const MIN_URGENCY = 0.33;
+/** Any other text is urgent from this probability. */
+const MIN_URGENCY = 0.5;
 // A shorter fragment, such as "RIP me.", can't be judged apart from the rest of the text.
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_CLAUSE_WORD_COUNT = 4;
@@ -21,7 +21,7 @@ const WINDOW_WORD_COUNT = 12;
 function getThresholds(prediction) {
   return (
     URGENCY_THRESHOLDS.find(({ classNames }) => mentionsClass(prediction, classNames)) ?? {
-      text: Math.max(MIN_URGENCY, prediction.probability),
+      text: MIN_URGENCY,
       clause: Infinity,
     }
   );
