@@ -5,6 +5,7 @@ import {
   CROSSES_COLUMNS,
   HARD_TO_READ,
   MISSING_CELL,
+  MISSING_SET_COUNT,
   SCREEN_TEXT,
 } from '../../../functions/src/reading/photo/reasons.js';
 
@@ -156,6 +157,46 @@ test('ignores an isolated speck', () => {
 
 test('flags a handwritten name that is not in the catalogue', () => {
   assert.deepEqual(listLines(['Headns 3x8']), [['Headns 3x8', 'Check "Headns" against the photo']]);
+});
+
+test('flags a handwritten heading with no known word', () => {
+  assert.deepEqual(listLines(['Conday']), [['Conday', 'Check "Conday" against the photo']]);
+});
+
+test('does not flag a handwritten note for one unknown word', () => {
+  assert.deepEqual(listLines(['Great work Siobhan']), ['Great work Siobhan']);
+});
+
+test('flags an exercise with no set count where the others have one', () => {
+  const lines = listLines(['Squat 3x5', 'Dead hang 20s', 'Dips 3x8']);
+  assert.deepEqual(lines, ['Squat 3x5', ['Dead hang 20s', MISSING_SET_COUNT], 'Dips 3x8']);
+});
+
+test('flags a squat that is lighter than the bar', () => {
+  assert.deepEqual(listLines(['Squat 3x6 15 lbs']), [
+    ['Squat 3x6 15 lbs', 'Check "15" against the photo'],
+  ]);
+});
+
+test('does not flag a light dumbbell', () => {
+  assert.deepEqual(listLines(['Hammer curl 3x10 15 lbs']), ['Hammer curl 3x10 15 lbs']);
+});
+
+test('does not ask for set counts in a circuit', () => {
+  const pageRows = ['4 rounds', '10 burpees', '20 lunges'];
+  assert.deepEqual(listLines(pageRows), pageRows);
+});
+
+test('moves the small time under a chat message to the screen text', () => {
+  const segments = createSegments(['9:05', '', '', 'Plank', '19:42', 'Dips 3x8']);
+  segments[2].box.height = 0.7 * LINE_HEIGHT;
+  const lines = composeLines(segments, SCREENSHOT_SIZE);
+  assert.equal(lines.at(-1).text, 'Note: also on screen: 9:05 19:42');
+});
+
+test('keeps a time that is typed in a chat message', () => {
+  const lines = listLines(['9:05', '', '', 'Plank', '1:30'], SCREENSHOT_SIZE);
+  assert.deepEqual(lines.slice(0, 2), ['Plank', '1:30']);
 });
 
 test("gathers a screenshot's own labels on one flagged line", () => {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { decodeLine } from '../../../functions/src/reading/photo/decoding/decodeLine.js';
 import { findMalformedText } from '../../../functions/src/reading/photo/decoding/warnings.js';
+import { HARD_TO_READ } from '../../../functions/src/reading/photo/reasons.js';
 import { createFrames } from './frames.js';
 
 const decodeParts = (...parts) => decodeLine([createFrames(...parts)]);
@@ -11,6 +12,8 @@ for (const [rawText, expected] of [
   ['Squat 3x5 1OOkg', 'Squat 3x5 100kg'],
   ['Leg curl 3xl2 4Okg', 'Leg curl 3x12 40kg'],
   ['Row 4x8 1351bs', 'Row 4x8 135lbs'],
+  ['Bench 4x8 @ SS', 'Bench 4x8 @ 55'],
+  ['Leg press 3x12 U5kg', 'Leg press 3x12 65kg'],
   ['Frontsquat3x1235kg', 'Front squat 3x12 35kg'],
 ]) {
   test(`repairs "${rawText}"`, () => {
@@ -59,6 +62,34 @@ test('flags a number that two views read differently', () => {
   assert.equal(decodeLine(views).warning, 'Check "90" against the photo');
 });
 
+test('follows two views that agree against a third that misses a digit', () => {
+  const clearView = createFrames('Squat 4x6 ', { 1: 0.9, '': 0.1 }, '30kg');
+  const views = [createFrames('Squat 4x6 30kg'), clearView, clearView];
+  assert.equal(decodeLine(views).text, 'Squat 4x6 130kg');
+});
+
+test('does not take a bracketed unit for a number', () => {
+  const { text, warning } = decodeParts('Weight (', { l: 0.7, I: 0.3 }, 'b)');
+  assert.deepEqual({ text, warning }, { text: 'Weight (lb)', warning: null });
+});
+
+test('reads an unclear "+" before "x10" as 4 sets', () => {
+  assert.equal(decodeParts('Dead bug ', { '+': 0.8, t: 0.2 }, 'x10').text, 'Dead bug 4x10');
+});
+
+test('prefers a whole exercise name to likelier words that are not one', () => {
+  assert.equal(decodeParts('Cal', { '': 0.9, f: 0.03 }, ' raises 4x15').text, 'Calf raises 4x15');
+});
+
+test('flags a line whose first word was skipped', () => {
+  const blanks = Array.from({ length: 6 }, () => ({ '': 1 }));
+  assert.equal(decodeParts(...blanks, 'cal row').warning, HARD_TO_READ);
+});
+
+test('does not take a faint "1" inside a name for a number', () => {
+  assert.equal(decodeParts('Cab', { 1: 0.55, l: 0.45 }, 'e row 3x10').warning, null);
+});
+
 test('reads no text from blank frames', () => {
   assert.equal(decodeParts({ '': 0.99, 1: 0.01 }).text, '');
 });
@@ -69,6 +100,7 @@ for (const [text, expected] of [
   ['Pec deck 3x8250lb', '3x8250lb'],
   ['Pull ups 5x2-15', '5x2-15'],
   ['Row 3x10 35b', '35b'],
+  ['Wall ball 30lb<', '30lb<'],
   ['Pull ups 3 x max', null],
   ['Squat 3x8-10 @ 62.5kg', null],
 ]) {

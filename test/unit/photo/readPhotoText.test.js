@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { before, describe, test } from 'node:test';
 import sharp from 'sharp';
 import { readPhotoText } from '../../../functions/src/reading/photo/index.js';
-
-const readFixture = (name) => readFile(new URL(`../../fixtures/photos/${name}`, import.meta.url));
+import { locateSegments } from '../../../functions/src/reading/photo/locateSegments.js';
+import { decodeImage } from '../../../functions/src/reading/photo/vision/bitmap.js';
+import { readFixture } from './fixtures.js';
 
 function createBlankImage(width, height) {
   return sharp({ create: { width, height, channels: 3, background: 'white' } })
@@ -70,6 +70,15 @@ test('reads a photo that is upside down', async () => {
 test('reads a dark screenshot with the program first', async () => {
   const { text } = await readPhotoText(await readFixture('dark-chat.jpg'));
   assert.match(text, /^Thursday\nSumo deadlift 3x4 137\.5kg\nDips 4x11\n/);
+});
+
+test('locates a faded line among eight darker ones', async () => {
+  const segments = await locateSegments(await decodeImage(await readFixture('faded-line.jpg')));
+  assert.equal(segments.length, 9);
+});
+
+test('refuses a photo of gym equipment', async () => {
+  await assertRefused(await readFixture('gym.jpg'), /No writing/);
 });
 
 test('refuses a photo with no writing', async () => {

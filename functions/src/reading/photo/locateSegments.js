@@ -2,20 +2,29 @@ import { createUnreadableError } from '../unreadable.js';
 import { containsPoint, encloseBoxes, rotatePoint } from './geometry.js';
 import { getLineHeight, getWritingAxis, projectOntoPage } from './layout/pageGeometry.js';
 import { mergeWords } from './layout/rows.js';
-import { getSum } from './statistics.js';
+import { getQuantiles, getSum } from './statistics.js';
 import { cropBitmap } from './vision/bitmap.js';
 import { detectText } from './vision/detectText.js';
+import { hasStrokes } from './vision/hasStrokes.js';
 import { recognizeText } from './vision/recognizeText.js';
 
-const DETECTION_SIDE_PIXELS = 960;
-const DETECTION_LINE_PIXELS = 36;
+// Detection time grows with the pixel count, so only small writing gets a closer look.
+const OVERVIEW_SIDE_PIXELS = 640;
+const MIN_OVERVIEW_LINE_PIXELS = 15;
+const MAX_DETECTION_SIDE_PIXELS = 960;
+const CLOSE_UP_LINE_PIXELS = 36;
 const CLOSE_UP_MARGIN_LINES = 2;
 const MAX_TILT = Math.PI / 6;
 const MIN_TABLE_CELL_COUNT = 4;
 
 const ORIENTATION_SAMPLE_COUNT = 3;
-const ORIENTATION_VIEW = { stretch: 1, heightScale: 1, isEnhanced: true };
-const DECISIVE_CHARACTER_COUNT = 10;
+const ORIENTATION_VIEW = { stretch: 1, heightScale: 1, inkGamma: 1 };
+const MAX_SAMPLE_COUNT = 10;
+const MIN_LEGIBLE_CHARACTER_COUNT = 1;
+const DECISIVE_CHARACTER_COUNT = 7;
+
+/** Excludes rings and bars, which read the same upside down and also match gym equipment. */
+const DISTINCTIVE_CHARACTER = /(?![o0il1])[a-z\d]/i;
 
 /** Total length of all lines in line heights, which recognition time is proportional to. */
 const MAX_TEXT_LENGTH = 2000;
@@ -23,23 +32,34 @@ const MAX_TEXT_LENGTH = 2000;
 /** Counts the letters and digits in `box`, weighting those that the recognizer is sure of. */
 async function countLegibleCharacters(bitmap, box) {
   const frames = await recognizeText(bitmap, box, ORIENTATION_VIEW);
-  const entries = frames.flatMap((frame) => [...frame]).filter(([key]) => /[a-z\d]/i.test(key));
+  const entries = frames
+    .flatMap((frame) => [...frame])
+    .filter(([key]) => DISTINCTIVE_CHARACTER.test(key));
   return getSum(entries.map(([, probability]) => probability ** 4));
 }
 
-/** Reads the longest lines both ways up, until one way is clearly the more legible. */
+/** Reads the longest lines both ways up to find the top. Returns null if none is legible. */
 async function findPageAngle(bitmap, boxes) {
   const axis = getWritingAxis(boxes);
   const samples = projectOntoPage(boxes, axis)
     .map(({ box }) => box)
     .sort((first, second) => second.width - first.width)
-    .slice(0, ORIENTATION_SAMPLE_COUNT);
+    .slice(0, MAX_SAMPLE_COUNT);
   let lead = 0;
+  let legibleSampleCount = 0;
   for (const box of samples) {
-    lead += await countLegibleCharacters(bitmap, box);
-    lead -= await countLegibleCharacters(bitmap, { ...box, angle: box.angle + Math.PI });
-    if (Math.abs(lead) >= DECISIVE_CHARACTER_COUNT) break;
+    const uprightCount = await countLegibleCharacters(bitmap, box);
+    const flippedCount = await countLegibleCharacters(bitmap, {
+      ...box,
+      angle: box.angle + Math.PI,
+    });
+    lead += uprightCount - flippedCount;
+    if (Math.max(uprightCount, flippedCount) >= MIN_LEGIBLE_CHARACTER_COUNT)
+      legibleSampleCount += 1;
+    const isDecisive = Math.abs(lead) >= DECISIVE_CHARACTER_COUNT;
+    if (isDecisive || legibleSampleCount === ORIENTATION_SAMPLE_COUNT) break;
   }
+  if (legibleSampleCount === 0) return null;
   return lead >= 0 ? axis : axis + Math.PI;
 }
 
@@ -53,8 +73,8 @@ async function detectInCloseUp(bitmap, boxes, pageAngle) {
     width: area.width + margins,
     height: area.height + margins,
   });
-  const longSide = (Math.max(closeUp.width, closeUp.height) * DETECTION_LINE_PIXELS) / lineHeight;
-  const closeUpBoxes = await detectText(closeUp, Math.min(longSide, DETECTION_SIDE_PIXELS));
+  const longSide = (Math.max(closeUp.width, closeUp.height) * CLOSE_UP_LINE_PIXELS) / lineHeight;
+  const closeUpBoxes = await detectText(closeUp, Math.min(longSide, MAX_DETECTION_SIDE_PIXELS));
 
   const foundBoxes = closeUpBoxes.map((box) => {
     const offset = rotatePoint(
@@ -68,15 +88,30 @@ async function detectInCloseUp(bitmap, boxes, pageAngle) {
   return [...foundBoxes, ...boxes.filter(isMissed)];
 }
 
+async function detectInWholeImage(bitmap) {
+  const boxes = await detectText(bitmap, OVERVIEW_SIDE_PIXELS);
+  if (boxes.length === 0) return boxes;
+  // Small lines merge into tall boxes, so the median would overstate their height.
+  const [lineHeight] = getQuantiles(
+    boxes.map((box) => box.height),
+    [0.25],
+  );
+  const scale = OVERVIEW_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height);
+  const isSmall = scale * lineHeight < MIN_OVERVIEW_LINE_PIXELS;
+  return isSmall ? detectText(bitmap, MAX_DETECTION_SIDE_PIXELS) : boxes;
+}
+
 /** Finds each run of writing in `bitmap`, however the page is turned. */
 export async function locateSegments(bitmap) {
-  let boxes = await detectText(bitmap, DETECTION_SIDE_PIXELS);
+  if (!(await hasStrokes(bitmap))) return [];
+  let boxes = await detectInWholeImage(bitmap);
   if (boxes.length === 0) return [];
   if (getSum(boxes.map((box) => 1 + box.width / box.height)) > MAX_TEXT_LENGTH) {
     throw createUnreadableError('There is too much text for one photo. Take it in parts.');
   }
 
   const pageAngle = await findPageAngle(bitmap, boxes);
+  if (pageAngle === null) return [];
   // The detector overlooks lone digits that are small or not upright.
   const hasShortCells = boxes.filter((box) => !box.isDirected).length >= MIN_TABLE_CELL_COUNT;
   if (hasShortCells || Math.abs(pageAngle) > MAX_TILT) {

@@ -5,11 +5,12 @@ import { CUT_OFF } from './reasons.js';
 import { recognizeText } from './vision/recognizeText.js';
 
 // The recognizer emits a frame every 8 pixels, so narrow handwriting reads better stretched. The
-// second view differs in every setting, so that the two seldom make the same mistake.
+// views differ in every setting, so that they seldom make the same mistake. The last separates
+// bold strokes that touch, as in "11", but would break up those of a dry marker.
 const VIEWS = [
-  { stretch: 1.35, heightScale: 1, isEnhanced: true },
-  { stretch: 1.15, heightScale: 1.15, isEnhanced: false },
-  { stretch: 2, heightScale: 1, isEnhanced: true },
+  { stretch: 1.35, heightScale: 1, inkGamma: 1 },
+  { stretch: 1.15, heightScale: 1.15, inkGamma: null },
+  { stretch: 1.22, heightScale: 0.85, inkGamma: 1.8 },
 ];
 
 function isCutOff(box, { width, height }) {
@@ -19,8 +20,9 @@ function isCutOff(box, { width, height }) {
   );
 }
 
-function needsAnotherView({ text, warning }, viewCount) {
-  return !text || (viewCount === 1 && Boolean(warning ?? findMalformedText(text)));
+function needsAnotherView({ text, warning, isCrisp }, viewCount) {
+  if (isCrisp && viewCount > 1) return false;
+  return !text || Boolean(warning ?? findMalformedText(text));
 }
 
 /** Adds `text`, `warning` and `isCrisp` to `segment`, taking further views of it if uncertain. */

@@ -6,6 +6,7 @@ export const CUT_OFF = 'This line touches the edge of the photo. Check that none
 export const CROSSES_COLUMNS = 'This line runs into the next column. Check it against the photo';
 export const MISALIGNED_ROW = 'Check that these numbers belong to this exercise';
 export const MISSING_CELL = 'A number may be missing. Check this row against the photo';
+export const MISSING_SET_COUNT = 'The number of sets may be missing. Check it against the photo';
 export const UNCLEAR_HEADER = "The table's headings were hard to read. Check this row";
 export const SCREEN_TEXT = "This looks like the phone's own labels, not part of the program";
 

@@ -8,6 +8,9 @@ import { addLookAlikes } from './lookAlikes.js';
 
 const MIN_CRISP_PROBABILITY = 0.92;
 
+/** A text is scored by the views that support it best, so one poor view cannot veto it. */
+const MAX_COUNTED_VIEW_COUNT = 2;
+
 function convertToLowerCase(frames) {
   return poolCharacters(frames, (character) => character.toLowerCase());
 }
@@ -25,7 +28,10 @@ function rankCandidates(views) {
     .map((text) => {
       const logPrior = scoreLine(text);
       const logLikelihoods = views.map((frames) => getLogLikelihood(frames, text));
-      const score = logPrior + getSum(logLikelihoods) / views.length;
+      const counted = logLikelihoods
+        .toSorted((first, second) => second - first)
+        .slice(0, MAX_COUNTED_VIEW_COUNT);
+      const score = logPrior + getSum(counted) / counted.length;
       return { text, logPrior, logLikelihoods, score };
     })
     .sort((first, second) => second.score - first.score);

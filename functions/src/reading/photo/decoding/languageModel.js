@@ -7,14 +7,16 @@ const SHORT_WORD_COST = 1;
 const SINGLE_LETTER_COST = 4;
 const UNKNOWN_LETTER_COST = 0.4;
 const PUNCTUATION_COST = 2;
-const SETS_BY_REPS = /(?<!\d)\d ?x ?\d/;
-const SETS_BY_REPS_BONUS = 1;
+const KNOWN_NAME_BONUS = 2.5;
+const NAME_BEFORE_NUMBER = /[a-z][a-z -]*[a-z](?= ?\d)/;
 const NUMBER_SUFFIX = /^(st|nd|rd|th|am|pm)$/;
 const ORDER_LABEL = /^([a-h] [1-4.)]|\d [a-d]) ([.):-]|[a-z]{2})/;
 const LABELLED_WORD = /^(day|week|block|phase|workout|session|plan)$/;
 
-/** Spellings whose tokens are each plausible but which are typical of a misreading. */
+/** Spellings that are typical of a program (negative costs) or of a misreading. */
 const PATTERN_COSTS = [
+  [/(?<!\d)\d ?x ?\d/, -1], // "3x8"
+  [/\((?:kg|lb|sec|min)s?\)/, -5], // "weight (lb)"
   [/(?<=[a-z]{2})\d/g, 1], // "dip5"
   [/\b\d(?!kg|lb|se[ct]|min|rep|rds|cal)[a-wyz]{3}/g, 3], // "5low"
   [/(?<=\d)(?: x|x )\d/g, 1], // "5 x20"
@@ -23,6 +25,7 @@ const PATTERN_COSTS = [
   [/(?<=\d ?)(?:k\b|#)/g, 2.5], // "40k"
   [/(?<=[a-z] )(?:kg|lb|sec)s?\b/g, 3], // "4s sec"
   [/\((?!.*\))/g, 3], // "(30kg"
+  [/^[^(]{4,}\)/g, 3], // "weight 1lb)"
   [/(?<=\S)\||\|(?=\S)/g, 3], // "|0kg"
   [/[-.,:]$/g, 1],
 ];
@@ -85,7 +88,8 @@ export function scoreLine(text) {
     ([pattern, cost]) => cost * (text.match(pattern)?.length ?? 0),
   );
   const tokenCosts = tokens.map((_, index) => getTokenCost(tokens, index));
-  const bonus = SETS_BY_REPS.test(text) ? SETS_BY_REPS_BONUS : 0;
+  const name = NAME_BEFORE_NUMBER.exec(text)?.[0].replace(/[ -]/g, '');
+  const bonus = getLexicon().names.has(name) ? KNOWN_NAME_BONUS : 0;
   return bonus - getSum(patternCosts) - getSum(tokenCosts);
 }
 

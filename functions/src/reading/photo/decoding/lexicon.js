@@ -55,10 +55,18 @@ function createLexicon() {
   const prefixes = [...wordCosts.keys()].flatMap((word) =>
     [...word].map((_, index) => word.slice(0, index + 1)),
   );
-  return { wordCosts, prefixes: new Set(prefixes), pairs: new Set(pairs.flatMap(addPlural)) };
+  return {
+    wordCosts,
+    prefixes: new Set(prefixes),
+    pairs: new Set(pairs.flatMap(addPlural)),
+    names: new Set(spellings.flatMap((words) => addPlural(words.join('')))),
+  };
 }
 
-/** Returns the `wordCosts` of known words, their `prefixes`, and the word `pairs` of exercise names. */
+/**
+ * Returns the `wordCosts` of known words, their `prefixes`, exercise `names` without spaces, and
+ * the word `pairs` in those names.
+ */
 export function getLexicon() {
   lexicon ??= createLexicon();
   return lexicon;

@@ -47,6 +47,8 @@ function getSetCost(value) {
 function getRepCost(value) {
   if (!Number.isInteger(value) || value < 1) return 7;
   if (COMMON_REPS.has(value)) return 0;
+  // Singles are rare, and a lone 1 is often a "12" whose second digit was skipped.
+  if (value === 1) return 2.5;
   if (value <= 16) return 1;
   if (value % 5 === 0) return value <= 30 ? 1.5 : value <= 100 ? 3 : 6;
   return value <= 30 ? 2.5 : 6;
@@ -62,9 +64,9 @@ function getMeasureCost(value) {
   return value <= 12 ? 1.5 : 3.5;
 }
 
-/** "3x1s" is a misread "3x15", and "3x8 70s" most likely a misread load. */
+/** "3x1s" and "@ 5s" are a misread 15 and 55, and "3x8 70s" most likely a misread load. */
 function getSecondsCost(value, previous) {
-  if (previous === 'x' && value < 10) return IMPLAUSIBLE_COST;
+  if ((previous === 'x' || previous === '@') && value < 10) return IMPLAUSIBLE_COST;
   return getMeasureCost(value) + (/^[\d@]/.test(previous) ? 3.5 : 0);
 }
 

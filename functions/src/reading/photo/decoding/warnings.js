@@ -2,7 +2,7 @@ import { findExercise, findExerciseMentions } from '@chalkpost/domain/exercises'
 import { hasPrescription } from '../../outline/labels.js';
 import { createCheckReason, FAINT_NUMBER, HARD_TO_READ } from '../reasons.js';
 import { findMaximum, getSum } from '../statistics.js';
-import { listLikeliestCharacters } from './ctc.js';
+import { decodeGreedily, listLikeliestCharacters } from './ctc.js';
 import { getTokenCost, isNumber, isWord, LABEL_COST, tokenize } from './languageModel.js';
 import { getLexicon } from './lexicon.js';
 import { IMPLAUSIBLE_COST, isListMarker, isUnit } from './numberCosts.js';
@@ -13,6 +13,8 @@ const SINGLE_VIEW_LIMITS = { maxRivalShare: 0.05, minDigitProbability: 0.85 };
 const MULTI_VIEW_LIMITS = { maxRivalShare: 0.15, minDigitProbability: 0.6 };
 const MAX_QUOTED_WORD_COUNT = 3;
 const MIN_LOG_LIKELIHOOD_PER_CHARACTER = -0.4;
+const END_FRAME_COUNT = 11;
+const LOOK_ALIKE_IN_WORD = /(?<=[a-wyz])[01](?=[aeiouy])/gi; // "Cab1e f1y"
 
 /** Returns each number of `text` with the initial of its unit, so "60 lb" equals "60lbs". */
 function listQuantities(text) {
@@ -46,6 +48,19 @@ function findRival(candidates, maxShare) {
   return contenders.find((contender) => rivals.includes(contender));
 }
 
+function hasFaintDigit(frames, minProbability) {
+  const text = decodeGreedily(frames).replace(LOOK_ALIKE_IN_WORD, '_');
+  return listLikeliestCharacters(frames).some(
+    ([, probability], index) => isNumber(text[index]) && probability < minProbability,
+  );
+}
+
+/** A box ends close to its ink, so a long blank run at either end is a skipped word or number. */
+function hasUnreadEnd(frames) {
+  const ends = [frames.slice(0, END_FRAME_COUNT), frames.slice(-END_FRAME_COUNT)];
+  return ends.some((endFrames) => !decodeGreedily(endFrames).trim());
+}
+
 /** Returns why the first of the ranked `candidates` may be misread, or null. */
 export function findWarning(candidates, views) {
   const limits = views.length > 1 ? MULTI_VIEW_LIMITS : SINGLE_VIEW_LIMITS;
@@ -53,12 +68,12 @@ export function findWarning(candidates, views) {
   if (Math.max(...logLikelihoods) < MIN_LOG_LIKELIHOOD_PER_CHARACTER * (text.length + 4)) {
     return HARD_TO_READ;
   }
+  const hasNumber = /\d/.test(text);
+  if (hasNumber ? views.every(hasUnreadEnd) : views.some(hasUnreadEnd)) return HARD_TO_READ;
   const rival = findRival(candidates, limits.maxRivalShare);
   if (!rival) {
-    const isFaint = ([character, probability]) =>
-      isNumber(character) && probability < limits.minDigitProbability;
-    const hasFaintDigit = views.every((frames) => listLikeliestCharacters(frames).some(isFaint));
-    return hasFaintDigit && /\d/.test(text) ? FAINT_NUMBER : null;
+    const isFaint = views.every((frames) => hasFaintDigit(frames, limits.minDigitProbability));
+    return isFaint && hasNumber ? FAINT_NUMBER : null;
   }
   const rivalQuantities = listQuantities(rival.text);
   const disputed = listQuantities(text).find(
@@ -72,7 +87,9 @@ function isMalformed(token, index, tokens) {
   if (isNumber(token)) return getTokenCost(tokens, index) >= IMPLAUSIBLE_COST;
   if (token === 'x' || token === '@') return !isNumber(next) && !getLexicon().wordCosts.has(next);
   const isLabel = index === 0 && token.length === 1;
-  const isBesideNumber = (isNumber(previous) && index > 1) || (isNumber(next) && token.length < 3);
+  const isSymbolAfterUnit = !isWord(token) && isUnit(previous);
+  const isBesideNumber =
+    isSymbolAfterUnit || (isNumber(previous) && index > 1) || (isNumber(next) && token.length < 3);
   const isStrayLetter =
     isWord(token) && token.length === 1 && getTokenCost(tokens, index) > LABEL_COST;
   return (
@@ -87,12 +104,14 @@ export function findMalformedText(text) {
   return wordsByToken[tokenize(text.toLowerCase()).findIndex(isMalformed)] ?? null;
 }
 
-/** Returns the suspect words of a line that has numbers but names no known exercise, or null. */
+/** Returns the suspect words of a line that names no known exercise, or null. */
 export function findUnknownName(text) {
-  if (!/\d/.test(text) || findExerciseMentions(text).length > 0) return null;
+  if (findExerciseMentions(text).length > 0) return null;
   const words = (text.match(/[a-z]{2,}/gi) ?? []).filter((word) => !isUnit(word.toLowerCase()));
   if (findExercise(words.join(' '))) return null;
   const isKnown = (word) => getLexicon().wordCosts.has(word.toLowerCase());
+  // Without numbers it is a note, unless no word is known, as in a misread day heading.
+  if (!/\d/.test(text) && words.some(isKnown)) return null;
   const suspects = hasPrescription(text) ? words : words.filter((word) => !isKnown(word));
   return suspects.slice(0, MAX_QUOTED_WORD_COUNT).join(' ') || null;
 }

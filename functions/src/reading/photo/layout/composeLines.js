@@ -1,9 +1,9 @@
 import { isScheduleLabel } from '../../outline/labels.js';
 import { convertTableToLines } from '../../table/index.js';
-import { findMalformedText, findUnknownName } from '../decoding/warnings.js';
-import { createCheckReason, HARD_TO_READ, MISALIGNED_ROW, SCREEN_TEXT } from '../reasons.js';
+import { HARD_TO_READ, SCREEN_TEXT } from '../reasons.js';
 import { getMedian } from '../statistics.js';
 import { orderRows } from './columns.js';
+import { addLineWarnings, findRowWarning, MAX_SURE_ROW_OFFSET } from './lineWarnings.js';
 import { getRowOffset, getRowText } from './rows.js';
 import { findScreenText } from './screenText.js';
 import { createGrid } from './tableGrid.js';
@@ -14,8 +14,6 @@ const BLANK_LINE = { text: '', warning: null, segments: [] };
 // In line heights. A small, isolated mark in which nothing was read is a speck or a punched hole.
 const MIN_WORD_LENGTH = 1.2;
 const MAX_MARK_GAP = 2;
-
-const MAX_SURE_ROW_OFFSET = 0.4;
 
 function isBeside(first, second) {
   const gap = Math.max(first.left - second.right, second.left - first.right);
@@ -32,40 +30,19 @@ function markUnreadable(segment, _, segments) {
   return isWriting ? [{ ...segment, text: UNREADABLE_TEXT, warning: HARD_TO_READ }] : [];
 }
 
-function isPrinted(segments) {
-  return segments.every((segment) => segment.isCrisp);
-}
-
-function findNameWarning(text, segments) {
-  const unknownName = isPrinted(segments) ? null : findUnknownName(text);
-  return unknownName && createCheckReason(unknownName);
-}
-
-function findRowWarning(row) {
-  const uncertain = row.find((segment) => segment.warning);
-  if (uncertain) return uncertain.warning;
-  const malformedText = isPrinted(row) ? null : findMalformedText(getRowText(row));
-  if (malformedText) return createCheckReason(malformedText);
-  const offsets = row.slice(1).map((segment, index) => getRowOffset(row[index], segment));
-  return offsets.some((offset) => offset > MAX_SURE_ROW_OFFSET) ? MISALIGNED_ROW : null;
-}
-
 function composeProgramLines(segments) {
   const grid = createGrid(orderRows(segments));
   const rowWarnings = grid.map(
     ({ rows, warning }) => rows.map(findRowWarning).find(Boolean) ?? warning,
   );
-  return convertTableToLines(grid.map(({ cells }) => cells)).map(
-    ({ text, rowIndexes, warning }) => {
-      const lineSegments = rowIndexes.flatMap((index) => grid[index].rows.flat());
-      const rowWarning = rowIndexes.map((index) => rowWarnings[index]).find(Boolean);
-      return {
-        text,
-        warning: rowWarning ?? warning ?? findNameWarning(text, lineSegments),
-        segments: lineSegments,
-      };
-    },
+  const lines = convertTableToLines(grid.map(({ cells }) => cells)).map(
+    ({ text, rowIndexes, warning = null }) => ({
+      text,
+      warning: rowIndexes.map((index) => rowWarnings[index]).find(Boolean) ?? warning,
+      segments: rowIndexes.flatMap((index) => grid[index].rows.flat()),
+    }),
   );
+  return addLineWarnings(lines);
 }
 
 /** Screen text is gathered on one flagged line, in case some of it belongs to the program. */

@@ -1,9 +1,8 @@
 import { enclosePoints, getPrincipalAngle, rotatePoint } from '../geometry.js';
-import { getQuantile } from '../statistics.js';
-import { resizeBitmap } from './bitmap.js';
-import { getModels, runModel } from './models.js';
+import { getQuantiles } from '../statistics.js';
+import { boostFaintStrokes, resizeBitmap } from './bitmap.js';
+import { DETECTOR, runModel } from './models.js';
 
-const IMAGENET_STATISTICS = { means: [0.485, 0.456, 0.406], deviations: [0.229, 0.224, 0.225] };
 const SIZE_MULTIPLE = 32;
 const TEXT_THRESHOLD = 0.3;
 const MIN_REGION_PIXELS = 12;
@@ -37,9 +36,7 @@ function findRegions(mask, width) {
 function trimSpurs(points) {
   const angle = getPrincipalAngle(points);
   const offsets = points.map((point) => rotatePoint(point, -angle).y);
-  const [lower, median, upper] = [0.25, 0.5, 0.75].map((fraction) =>
-    getQuantile(offsets, fraction),
-  );
+  const [lower, median, upper] = getQuantiles(offsets, [0.25, 0.5, 0.75]);
   const maxOffset = MAX_SPUR_RATIO * (upper - lower);
   return points.filter((_, index) => Math.abs(offsets[index] - median) <= maxOffset);
 }
@@ -59,10 +56,10 @@ export async function detectText(bitmap, longSide) {
   const [width, height] = [bitmap.width, bitmap.height].map(
     (side) => Math.max(1, Math.round((side * scale) / SIZE_MULTIPLE)) * SIZE_MULTIPLE,
   );
-  const { detector } = await getModels();
-  const input = await resizeBitmap(bitmap, width, height);
-  const { data } = await runModel(detector, input, IMAGENET_STATISTICS);
-  const mask = new Uint8Array(data.map((probability) => (probability > TEXT_THRESHOLD ? 1 : 0)));
+  // The detector skips a faded line among dark ones, which would leave nothing to flag.
+  const input = await boostFaintStrokes(await resizeBitmap(bitmap, width, height));
+  const { data } = await runModel(DETECTOR, input);
+  const mask = new Uint8Array(data.length).map((_, index) => data[index] > TEXT_THRESHOLD);
   const scalePoint = ({ x, y }) => ({
     x: ((x + 0.5) * bitmap.width) / width,
     y: ((y + 0.5) * bitmap.height) / height,

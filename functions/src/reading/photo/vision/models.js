@@ -5,30 +5,36 @@ import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 // A function instance has one vCPU, so worker threads would only add memory.
 env.wasm.numThreads = 1;
 
-let modelsPromise;
+export const DETECTOR = {
+  path: modelPaths.detectionPath,
+  means: [0.485, 0.456, 0.406],
+  deviations: [0.229, 0.224, 0.225],
+};
+
+const dictionary = await readFile(modelPaths.dictionaryPath, 'utf8');
+
+export const RECOGNIZER = {
+  path: modelPaths.recognitionPath,
+  means: [0.5, 0.5, 0.5],
+  deviations: [0.5, 0.5, 0.5],
+  // The first class is the CTC blank and the last is a space.
+  classCharacters: ['', ...dictionary.replace(/\n$/, '').split('\n'), ' '],
+};
+
+const sessionPromises = new Map();
 
 async function createSession(modelPath) {
   return InferenceSession.create(await readFile(modelPath), { logSeverityLevel: 3 });
 }
 
-async function loadModels() {
-  const dictionary = await readFile(modelPaths.dictionaryPath, 'utf8');
-  return {
-    detector: await createSession(modelPaths.detectionPath),
-    recognizer: await createSession(modelPaths.recognitionPath),
-    // The recognizer's first class is the CTC blank and its last is a space.
-    classCharacters: ['', ...dictionary.replace(/\n$/, '').split('\n'), ' '],
-  };
+/** Loads a model on its first use, so that a photo with no text never loads the recognizer. */
+function getSession(modelPath) {
+  if (!sessionPromises.has(modelPath)) sessionPromises.set(modelPath, createSession(modelPath));
+  return sessionPromises.get(modelPath);
 }
 
-/** Returns the PP-OCRv4 sessions, loading them once per process. */
-export function getModels() {
-  modelsPromise ??= loadModels();
-  return modelsPromise;
-}
-
-/** Runs `session` on an RGB bitmap. Both models take planar BGR, standardized per channel. */
-export async function runModel(session, { data, width, height }, { means, deviations }) {
+/** Runs a model on an RGB bitmap. Both models take planar BGR, standardized per channel. */
+export async function runModel({ path, means, deviations }, { data, width, height }) {
   const pixelCount = width * height;
   const values = new Float32Array(3 * pixelCount);
   for (let channel = 0; channel < 3; channel += 1) {
@@ -37,6 +43,7 @@ export async function runModel(session, { data, width, height }, { means, deviat
       values[channel * pixelCount + index] = (intensity - means[channel]) / deviations[channel];
     }
   }
+  const session = await getSession(path);
   const input = new Tensor('float32', values, [1, 3, height, width]);
   const outputs = await session.run({ [session.inputNames[0]]: input });
   return outputs[session.outputNames[0]];

@@ -1,12 +1,11 @@
 import { cropBitmap, resizeBitmap } from './bitmap.js';
 import { enhanceInk } from './enhanceInk.js';
-import { getModels, runModel } from './models.js';
+import { RECOGNIZER, runModel } from './models.js';
 
 const STRIP_HEIGHT = 48;
 const MIN_STRIP_WIDTH = 32;
 const MAX_STRIP_WIDTH = 2400;
 const END_MARGIN = 0.3;
-const UNIT_RANGE_STATISTICS = { means: [0.5, 0.5, 0.5], deviations: [0.5, 0.5, 0.5] };
 const MIN_CLASS_PROBABILITY = 0.00002;
 
 // prettier-ignore
@@ -22,13 +21,14 @@ function convertToAscii(character) {
 }
 
 /** Pools the model's 6,625 classes, most of them Chinese, into ASCII characters. */
-function createFrame(classProbabilities, classCharacters) {
+function createFrame(classProbabilities) {
   const frame = new Map();
-  classProbabilities.forEach((probability, classIndex) => {
-    if (probability < MIN_CLASS_PROBABILITY) return;
-    const character = convertToAscii(classCharacters[classIndex]);
+  for (let classIndex = 0; classIndex < classProbabilities.length; classIndex += 1) {
+    const probability = classProbabilities[classIndex];
+    if (probability < MIN_CLASS_PROBABILITY) continue;
+    const character = convertToAscii(RECOGNIZER.classCharacters[classIndex]);
     if (character !== null) frame.set(character, (frame.get(character) ?? 0) + probability);
-  });
+  }
   return frame;
 }
 
@@ -46,11 +46,10 @@ export async function recognizeText(bitmap, box, view) {
   const width = Math.min(Math.max(scaledWidth, MIN_STRIP_WIDTH), MAX_STRIP_WIDTH);
   const strip = await resizeBitmap(crop, width, STRIP_HEIGHT);
 
-  const { recognizer, classCharacters } = await getModels();
-  const input = view.isEnhanced ? enhanceInk(strip) : strip;
-  const { data, dims } = await runModel(recognizer, input, UNIT_RANGE_STATISTICS);
+  const input = view.inkGamma ? enhanceInk(strip, view.inkGamma) : strip;
+  const { data, dims } = await runModel(RECOGNIZER, input);
   const [, frameCount, classCount] = dims;
   return Array.from({ length: frameCount }, (_, index) =>
-    createFrame(data.subarray(index * classCount, (index + 1) * classCount), classCharacters),
+    createFrame(data.subarray(index * classCount, (index + 1) * classCount)),
   );
 }
