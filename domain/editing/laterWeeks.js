@@ -11,7 +11,8 @@ const TARGET_FIELD_GROUPS = [
   ['percentOfMax'],
   ['rpe'],
 ];
-const PRESCRIPTION_FIELDS = ['kind', 'setTargets', ...TARGET_FIELD_GROUPS.flat()];
+const TARGET_FIELDS = TARGET_FIELD_GROUPS.flat();
+const PRESCRIPTION_FIELDS = ['kind', 'setTargets', ...TARGET_FIELDS];
 const INDEPENDENT_FIELDS = ['name', 'restSeconds', 'rir', 'tempo', 'perSide', 'notes', 'demoUrl'];
 
 function filterByName(items, name) {
@@ -38,9 +39,24 @@ export function listLaterSlots(program, slotId) {
     .filter(Boolean);
 }
 
+function normalizeTarget(target) {
+  return { ...target, repsMax: target.repsMax ?? target.repsMin };
+}
+
+/** The form rewrites an untouched `repsMax`, and copies the first set's target to the slot. */
+function normalizeSlot(slot) {
+  const setTargets = slot.setTargets?.map(normalizeTarget);
+  return { ...normalizeTarget(slot), ...setTargets?.[0], setTargets };
+}
+
+/** Listing TARGET_FIELDS fixes the key order of `setTargets`, which Firestore does not preserve. */
+function serializeField(slot, field) {
+  return JSON.stringify(normalizeSlot(slot)[field], TARGET_FIELDS);
+}
+
 /** Selects the fields that differ between `slot` and `content`, with those that depend on them. */
 function selectChanges(slot, content, laterSlot) {
-  const isChanged = (field) => JSON.stringify(slot[field]) !== JSON.stringify(content[field]);
+  const isChanged = (field) => serializeField(slot, field) !== serializeField(content, field);
   const hasSetTargets = [slot, content, laterSlot].some(({ setTargets }) => setTargets);
   const isPrescriptionAtomic = hasSetTargets || isChanged('kind');
   const fields = [

@@ -5,6 +5,7 @@ import {
   removeSlotAndRepeats,
   updateSlotAndRepeats,
 } from '@chalkpost/domain/editing/laterWeeks';
+import { createSlotFormSchema, toSlotFormValues } from '@chalkpost/domain/editing/slotForm';
 import { listSlots, validateProgram } from '@chalkpost/domain/programs';
 import { buildDay, buildProgram, buildSlot } from './support.js';
 
@@ -23,6 +24,17 @@ function editSlot(program, slotIndex, changes) {
   );
 }
 
+/** Renames the first slot through its form, which also normalizes the fields left untouched. */
+function renameInForm(program) {
+  const [slot] = listSlots(program);
+  const values = { ...toSlotFormValues(slot, 'kg'), name: 'Box squat' };
+  return editSlot(program, 0, createSlotFormSchema(slot, 'kg').parse(values));
+}
+
+function buildAmrapTarget(reps) {
+  return { repsMin: reps, repsMax: reps, toFailure: true };
+}
+
 const listValues = (slots, field) => slots.map((slot) => slot[field]);
 const progression = buildSquatWeeks({ loadKg: 100 }, { loadKg: 105 }, { loadKg: 110 });
 
@@ -35,6 +47,29 @@ test('a new set count leaves the load progression as it is', () => {
   const slots = editSlot(progression, 0, { sets: 5 });
   assert.deepEqual(listValues(slots, 'sets'), [5, 5, 5]);
   assert.deepEqual(listValues(slots, 'loadKg'), [100, 105, 110]);
+});
+
+test('a new name leaves the later targets of "5+" reps as they are', () => {
+  const slots = renameInForm(buildSquatWeeks(buildAmrapTarget(5), buildAmrapTarget(3)));
+  assert.deepEqual(listValues(slots, 'repsMin'), [5, 3]);
+});
+
+test('a new name leaves later per-set targets as they are', () => {
+  const buildFields = (reps) => ({ sets: 1, setTargets: [buildAmrapTarget(reps)] });
+  const [, laterSlot] = renameInForm(buildSquatWeeks(buildFields(5), buildFields(3)));
+  assert.equal(laterSlot.setTargets[0].repsMin, 3);
+});
+
+test('the key order of a stored target is not a change', () => {
+  const buildFields = (loadKg) => ({
+    sets: 1,
+    setTargets: [{ repsMin: 5, repsMax: 5, loadKg }],
+    loadKg,
+  });
+  const program = buildSquatWeeks(buildFields(100), buildFields(105));
+  const { setTargets } = listSlots(program)[0];
+  setTargets[0] = Object.fromEntries(Object.entries(setTargets[0]).reverse());
+  assert.deepEqual(listValues(renameInForm(program), 'loadKg'), [100, 105]);
 });
 
 test('a rep range is copied whole', () => {
