@@ -28,10 +28,13 @@ function searchRecipients(recipients, searchText) {
 export default function ClientPicker({ recipients, collapsedCount, onChange }) {
   const [searchText, setSearchText] = useState('');
   const [isExpanded, setIsExpanded] = useState(false);
+  // An unticked row stays listed, so that it keeps the focus and can be ticked again.
+  const [toggledIds, setToggledIds] = useState([]);
   const matches = searchRecipients(recipients, searchText);
+  const listedCount = isExpanded || searchText !== '' ? matches.length : collapsedCount;
   const rows = matches.filter(
-    ({ isSelected }, index) =>
-      isExpanded || searchText !== '' || isSelected || index < collapsedCount,
+    ({ linkId, isSelected }, index) =>
+      index < listedCount || isSelected || toggledIds.includes(linkId),
   );
   const liveRecipients = recipients.filter(({ isOnProgram }) => isOnProgram);
   const areAllSelected = matches.every(({ isSelected }) => isSelected);
@@ -41,6 +44,11 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
       changedRecipients.includes(recipient) ? isSelected : recipient.isSelected,
     );
     onChange(selection.map(({ linkId }) => linkId));
+  }
+
+  function toggleRecipient(recipient) {
+    setToggledIds([...toggledIds, recipient.linkId]);
+    setSelected([recipient], !recipient.isSelected);
   }
 
   return (
@@ -78,7 +86,7 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
             subtitle={describeCurrentProgram(recipient)}
             leading={<Avatar name={recipient.name} />}
             isChecked={recipient.isSelected}
-            onPress={() => setSelected([recipient], !recipient.isSelected)}
+            onPress={() => toggleRecipient(recipient)}
           />
         ))}
         {matches.length === 0 && (

@@ -22,7 +22,7 @@ export default function CodeForm({ email, isVerifying, error, onSubmit }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={submitForm}
+        onSubmitEditing={isVerifying ? undefined : submitForm}
       />
       <ErrorNotice error={error} />
       <Button label="Sign in" isLoading={isVerifying} onPress={submitForm} />

@@ -24,7 +24,7 @@ export default function EmailForm({ isSending, error, onSubmit }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={isSending ? undefined : submitForm}
       />
       <ErrorNotice error={error} />
       <Button

@@ -40,7 +40,7 @@ export default function GreetingHeader({
         end={{ x: 1, y: 1 }}
         style={[styles.header, frameStyle]}
       >
-        {isFocused && <StatusBar style="light" />}
+        {isFocused && !isWide && <StatusBar style="light" />}
         <Column gap="xs" flex={1}>
           <ScreenTitle variant="title" tone="onGradient" numberOfLines={2}>
             {name ? `${getGreeting(now)}, ${getFirstName(name)}` : getGreeting(now)}

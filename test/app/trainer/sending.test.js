@@ -72,6 +72,14 @@ test('Assign repeats the start date beside Send', async () => {
   expect(hasText(`Starts ${formatDate(getRelativeDate(0))}`)).toBe(true);
 });
 
+test('the client whom Assign opened for stays listed when unticked', async () => {
+  await launchApp(createLargeRosterDevice(), `${ASSIGN_PATH}?linkId=Ana`);
+
+  await pressElement(screen.getByRole('checkbox', { name: /Ana/ }));
+
+  expect(screen.getByRole('checkbox', { name: /Ana/ })).not.toBeChecked();
+});
+
 test('the client is told of an edit as an update', async () => {
   const device = createTrainerDevice();
   const schedule = { ...device.link.schedules[0], sentAt: Date.now(), isEdit: true };

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp, settleApp, setUpAppTests, typeText } from '../support/renderApp';
+
+setUpAppTests();
+
+async function submitText(label, text) {
+  await typeText(label, text);
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+  await settleApp();
+}
+
+function mockPendingCalls(api) {
+  return jest.spyOn(api, 'call').mockReturnValue(new Promise(() => {}));
+}
+
+test('Enter requests no second code while the first request is pending', async () => {
+  const { services } = await renderApp(null, 'welcome');
+  const callSpy = mockPendingCalls(services.api);
+
+  await submitText('E-mail address', 'sam@example.com');
+  await submitText('E-mail address', 'sam@example.com');
+
+  expect(callSpy).toHaveBeenCalledTimes(1);
+});
+
+test('Enter uses no second attempt while a code is being verified', async () => {
+  const { services } = await renderApp(null, 'welcome');
+  await submitText('E-mail address', 'sam@example.com');
+  const callSpy = mockPendingCalls(services.api);
+
+  await submitText('6-digit code', '123456');
+  await submitText('6-digit code', '123456');
+
+  expect(callSpy).toHaveBeenCalledTimes(1);
+});
