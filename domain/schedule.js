@@ -2,8 +2,6 @@ import { addDays, countDaysBetween, getWeekday } from './dates.js';
 import { isWorkoutDay } from './programs.js';
 
 const WEEK_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
-/** Bounds the size of a link document. Logs outlive their schedule. */
-const SCHEDULE_RETENTION_DAYS = 120;
 
 /** Returns each day's offset (0 to 6) from the first date of its program week. */
 export function getDayOffsets(days, startDate) {
@@ -55,55 +53,6 @@ export function createSchedule({ id, programId, title, weeks, startDate, sentAt 
   };
 }
 
-/** Stamps `plannedOn` on the workouts that an edit added or moved; they were not due before it. */
-function reviseSchedule(previousSchedule, nextSchedule, today) {
-  const previousById = new Map(previousSchedule.workouts.map((item) => [item.dayId, item]));
-  const workouts = nextSchedule.workouts.map((workout) => {
-    const previous = previousById.get(workout.dayId);
-    return previous?.offset === workout.offset
-      ? { ...previous, ...workout }
-      : { ...workout, plannedOn: today };
-  });
-  return { ...nextSchedule, workouts, isEdit: true };
-}
-
-/** A copy that was made for one client has another `programId`, but the same `dayIds`. */
-export function isScheduleOf(schedule, programId, dayIds) {
-  return (
-    schedule.programId === programId || schedule.workouts.some(({ dayId }) => dayIds.has(dayId))
-  );
-}
-
-/** Returns the schedule that `nextSchedule` edits: the one with the same program and start date. */
-export function findEditedSchedule(schedules, nextSchedule) {
-  const { programId, startDate, workouts } = nextSchedule;
-  const dayIds = new Set(workouts.map(({ dayId }) => dayId));
-  return schedules.find(
-    (item) => item.startDate === startDate && isScheduleOf(item, programId, dayIds),
-  );
-}
-
-/**
- * Adds `nextSchedule`. Earlier schedules are served until it starts. Later ones are dropped, unless
- * it is an edit and they have not started.
- */
-export function appendSchedule(schedules, nextSchedule, today) {
-  const { startDate } = nextSchedule;
-  const edited = findEditedSchedule(schedules, nextSchedule);
-  const earlierSchedules = schedules.filter((item) => item.startDate < startDate);
-  const queuedSchedules = schedules.filter(
-    (item) => item.startDate > startDate && item.startDate > today,
-  );
-  const laterSchedules = edited
-    ? [reviseSchedule(edited, nextSchedule, today), ...queuedSchedules]
-    : [nextSchedule];
-
-  const oldestDate = addDays(today, -SCHEDULE_RETENTION_DAYS);
-  return [...earlierSchedules, ...laterSchedules]
-    .map((schedule, index, all) => ({ ...schedule, replacedOn: all[index + 1]?.startDate ?? null }))
-    .filter(({ replacedOn }) => replacedOn === null || replacedOn > oldestDate);
-}
-
 /** Returns the last date of a program, or null for a one-week program, which repeats. */
 export function getProgramEndDate({ startDate, weekCount }) {
   return weekCount > 1 ? addDays(startDate, weekCount * 7 - 1) : null;
@@ -112,6 +61,11 @@ export function getProgramEndDate({ startDate, weekCount }) {
 /** Returns the week of a program in which `date` falls, from 0. It is negative before the start. */
 export function getProgramWeekIndex({ startDate }, date) {
   return Math.floor(countDaysBetween(startDate, date) / 7);
+}
+
+/** Returns the index in a program's `weeks` for `date`. It is 0 before the start. */
+export function getWrittenWeekIndex(schedule, date) {
+  return Math.max(0, getProgramWeekIndex(schedule, date)) % schedule.weekCount;
 }
 
 export function hasCompleted(schedule, date) {

@@ -6,12 +6,12 @@ import {
   getActiveSchedule,
   getProgramEndDate,
   hasCompleted,
-  isScheduleOf,
   listLiveSchedules,
   listWorkouts,
 } from '../schedule.js';
+import { isScheduleOf } from '../scheduleUpdates.js';
 
-function getClientToday(link, now) {
+export function getClientToday(link, now) {
   return getDateInZone(now, link.summary.timeZone);
 }
 
@@ -59,16 +59,21 @@ export function getFollowOnDate(links, now) {
  * marks; a restart gives a program that they are on another start date.
  */
 export function getSendEffect(link, { program, startDate }, now) {
-  const today = getClientToday(link, now);
-  const affectedSchedules = listLiveSchedules(link.schedules, getLaterDate(startDate, today));
-  const ownSchedules = affectedSchedules.filter(createProgramMatcher(program));
-  const updatedSchedule = ownSchedules.find((schedule) => schedule.startDate === startDate);
-  const replacedTitles = (updatedSchedule ? [updatedSchedule] : affectedSchedules)
+  const effectiveDate = getLaterDate(startDate, getClientToday(link, now));
+  const liveSchedules = listLiveSchedules(link.schedules, effectiveDate);
+  const isOwnSchedule = createProgramMatcher(program);
+  const editedSchedule = link.schedules.find(
+    (schedule) => schedule.startDate === startDate && isOwnSchedule(schedule),
+  );
+  const isUpdate = liveSchedules.includes(editedSchedule);
+  // An edit keeps the programs that are queued after it.
+  const replacedTitles = liveSchedules
+    .filter((schedule) => !editedSchedule || schedule.startDate <= effectiveDate)
     .filter((schedule) => schedule.programId !== program.id)
     .map(({ title }) => title);
   return {
-    isUpdate: Boolean(updatedSchedule),
-    isRestart: ownSchedules.length > 0 && !updatedSchedule,
+    isUpdate,
+    isRestart: !isUpdate && liveSchedules.some(isOwnSchedule),
     replacedTitles: [...new Set(replacedTitles)],
   };
 }

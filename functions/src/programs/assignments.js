@@ -1,11 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getDateInZone } from '@chalkpost/domain/dates';
-import {
-  appendSchedule,
-  createSchedule,
-  findEditedSchedule,
-  listLiveSchedules,
-} from '@chalkpost/domain/schedule';
+import { createSchedule, listLiveSchedules } from '@chalkpost/domain/schedule';
+import { appendSchedule, findEditedSchedule } from '@chalkpost/domain/scheduleUpdates';
 import { getFirestore } from 'firebase-admin/firestore';
 import { addFormatVersion, getLinkRef, listDocuments, readDocument } from '../database.js';
 import { readCoachedLink } from '../links/parties.js';

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, countDaysBetween, getWeekday } from '@chalkpost/domain/dates';
 import {
-  appendSchedule,
   getActiveSchedule,
   getDayOffsets,
   getNearestScheduledDate,
   getRestDayNotes,
   listWorkouts,
 } from '@chalkpost/domain/schedule';
+import { appendSchedule } from '@chalkpost/domain/scheduleUpdates';
 import fc from 'fast-check';
 import { buildDay, buildMonWedFri, buildSchedule, MONDAY } from './fixtures.js';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { appendSchedule, listWorkouts } from '@chalkpost/domain/schedule';
+import { listWorkouts } from '@chalkpost/domain/schedule';
+import { appendSchedule } from '@chalkpost/domain/scheduleUpdates';
 import { findNextWorkout, getClientStatus, listLoggedWorkouts } from '@chalkpost/domain/status';
 import fc from 'fast-check';
 import { buildCompletion, buildDay, buildMonWedFri, buildSchedule, MONDAY } from './fixtures.js';

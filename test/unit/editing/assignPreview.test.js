@@ -8,7 +8,8 @@ import {
 } from '@chalkpost/domain/editing/assignPreview';
 import { copyProgram } from '@chalkpost/domain/editing/copies';
 import { duplicateWeek } from '@chalkpost/domain/editing/weeks';
-import { appendSchedule, createSchedule } from '@chalkpost/domain/schedule';
+import { createSchedule } from '@chalkpost/domain/schedule';
+import { appendSchedule } from '@chalkpost/domain/scheduleUpdates';
 import { buildDay, buildProgram, buildSlot, createId } from './support.js';
 
 const TODAY = '2027-01-08';
@@ -71,6 +72,16 @@ test('an update replaces no queued program', () => {
     [other, '2027-01-11'],
   ];
   assert.deepEqual(getEffect(sends, '2027-01-04').replacedTitles, []);
+});
+
+test('a return to an earlier program and start date replaces no queued program', () => {
+  const queued = { ...copyProgram(weekly, createId), id: 'queued', title: 'Queued' };
+  const sends = [
+    [weekly, '2026-12-07'],
+    [other, '2027-01-04'],
+    [queued, '2027-01-18'],
+  ];
+  assert.deepEqual(getEffect(sends, '2026-12-07').replacedTitles, ['Other']);
 });
 
 test('a new program reports the queued program that it replaces', () => {
