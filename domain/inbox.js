@@ -1,3 +1,4 @@
+import { sortByClientName } from './roster.js';
 import { matchesQuery } from './search.js';
 
 function getLastSentAt(link) {
@@ -10,12 +11,8 @@ export function hasUnreadMessages(link) {
 
 /** Lists a trainer's matching `links`, newest message first; those with none follow by name. */
 export function listInboxLinks(links, { searchText, isUnreadOnly }) {
-  return links
+  return sortByClientName(links)
     .filter((link) => !isUnreadOnly || hasUnreadMessages(link))
     .filter(({ clientName }) => matchesQuery([clientName], searchText))
-    .sort(
-      (left, right) =>
-        getLastSentAt(right) - getLastSentAt(left) ||
-        left.clientName.localeCompare(right.clientName),
-    );
+    .sort((left, right) => getLastSentAt(right) - getLastSentAt(left));
 }

@@ -64,6 +64,10 @@ function getAttentionRank(client) {
   return reasons.includes(true) ? reasons.indexOf(true) : reasons.length;
 }
 
+export function sortByClientName(links) {
+  return [...links].sort((left, right) => left.clientName.localeCompare(right.clientName));
+}
+
 export function sortByAttention(clients) {
   return [...clients].sort(
     (left, right) =>

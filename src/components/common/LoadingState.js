@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 
-export default function LoadingState({ label = 'Loading' }) {
+export default function LoadingState() {
   return (
     <View style={styles.container}>
-      <ActivityIndicator size={32} aria-label={label} />
+      <ActivityIndicator size={32} aria-label="Loading" />
     </View>
   );
 }

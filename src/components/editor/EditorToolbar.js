@@ -10,12 +10,12 @@ export default function EditorToolbar({ history, isReordering, onToggleReorderin
   const announce = useAnnouncer();
 
   function handleUndo() {
-    history.undo();
+    history.undoEdit();
     announce('Change undone');
   }
 
   function handleRedo() {
-    history.redo();
+    history.redoEdit();
     announce('Change redone');
   }
 

@@ -11,9 +11,12 @@ export default function RepeatPreview({ week, weekIndex, options, preferredUnit 
   const { repeatCount, stepKg, unit } = options;
   const lastSlots = listSlots({ weeks: [stepWeekLoads(week, stepKg * repeatCount, unit)] });
   const changes = listSlots({ weeks: [week] }).flatMap(({ name, loadKg, loadUnit }, index) => {
-    const format = (kilograms) => formatLoad(kilograms, getDisplayUnit(preferredUnit, loadUnit));
+    const formatSlotLoad = (kilograms) =>
+      formatLoad(kilograms, getDisplayUnit(preferredUnit, loadUnit));
     const lastLoadKg = lastSlots[index].loadKg;
-    return lastLoadKg === loadKg ? [] : [`${name}: ${format(loadKg)} to ${format(lastLoadKg)}`];
+    return lastLoadKg === loadKg
+      ? []
+      : [`${name}: ${formatSlotLoad(loadKg)} to ${formatSlotLoad(lastLoadKg)}`];
   });
   if (changes.length === 0) return null;
 

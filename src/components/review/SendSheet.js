@@ -1,3 +1,4 @@
+import { sortByClientName } from '@chalkpost/domain/roster';
 import { matchesQuery } from '@chalkpost/domain/search';
 import { useState } from 'react';
 import AppText from '../common/AppText';
@@ -8,10 +9,6 @@ import Column from '../common/Column';
 import EmptyState from '../common/EmptyState';
 import QueryBoundary from '../common/QueryBoundary';
 import ClientSearchField, { SEARCH_THRESHOLD } from '../roster/ClientSearchField';
-
-function compareByName(firstLink, secondLink) {
-  return firstLink.clientName.localeCompare(secondLink.clientName);
-}
 
 /** Chooses one client from `linksQuery`. `children` stand above the list. */
 export default function SendSheet({
@@ -44,7 +41,7 @@ export default function SendSheet({
         )}
         {matches.length === 0 && <AppText tone="secondary">No client has that name.</AppText>}
         <Column gap="none" role="radiogroup" aria-label="Client">
-          {matches.sort(compareByName).map(({ id, clientName }) => (
+          {sortByClientName(matches).map(({ id, clientName }) => (
             <CheckRow
               key={id}
               role="radio"

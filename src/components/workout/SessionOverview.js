@@ -3,6 +3,7 @@ import { formatCount } from '@chalkpost/domain/format';
 import { formatVolume } from '@chalkpost/domain/workout/metrics';
 import { getSessionUnit } from '@chalkpost/domain/workout/sessionUnits';
 import { getSessionTotals } from '@chalkpost/domain/workout/totals';
+import { MARK_STYLES } from '../../constants/statusStyles';
 import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
@@ -16,7 +17,7 @@ function listTags(session) {
   const swapCount = exercises.filter(({ swappedFrom }) => swappedFrom).length;
   const skipCount = exercises.filter(({ isSkipped }) => isSkipped).length;
   return [
-    session.completedAt === null && { label: 'Not finished', icon: 'time', tone: 'warning' },
+    session.completedAt === null && MARK_STYLES.unfinished,
     session.isDeload && { label: 'Deload', icon: 'trending-down', tone: 'info' },
     session.scheduledDate !== session.date && {
       label: `Planned for ${formatDate(session.scheduledDate)}`,

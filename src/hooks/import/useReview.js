@@ -11,14 +11,14 @@ export function useStoredReview() {
 function createCommands(setReview) {
   const setActions = (getNext) =>
     setReview((review) => ({ ...review, actions: getNext(review.actions) }));
-  const dispatch = (action) => setActions((actions) => [...actions, action]);
+  const appendAction = (action) => setActions((actions) => [...actions, action]);
   return {
-    resolveFlag: (flag, type, changes) => dispatch({ type, flagId: flag.id, changes }),
-    editSlot: ({ originId }, changes) => dispatch({ type: 'editSlot', originId, changes }),
-    editOwner: (owner, changes) => dispatch({ type: 'editOwner', ownerId: owner.id, changes }),
+    resolveFlag: (flag, type, changes) => appendAction({ type, flagId: flag.id, changes }),
+    editSlot: ({ originId }, changes) => appendAction({ type: 'editSlot', originId, changes }),
+    editOwner: (owner, changes) => appendAction({ type: 'editOwner', ownerId: owner.id, changes }),
     convertNote: (note, changes) =>
-      dispatch({ type: 'convertNote', note: { ...note, id: createId() }, changes }),
-    removeNote: (note) => dispatch({ type: 'removeNote', note }),
+      appendAction({ type: 'convertNote', note: { ...note, id: createId() }, changes }),
+    removeNote: (note) => appendAction({ type: 'removeNote', note }),
     undoAction: () => setActions((actions) => actions.slice(0, -1)),
   };
 }

@@ -1,5 +1,6 @@
-import { getDateInZone, toDateString } from '@chalkpost/domain/dates';
+import { toDateString } from '@chalkpost/domain/dates';
 import {
+  getClientToday,
   getFollowOnDate,
   getKeptStartDate,
   getSendEffect,
@@ -20,7 +21,7 @@ export function useReviewRecipient(program, links, initialLinkId) {
   const [chosenDate, setChosenDate] = useState(null);
 
   const link = findRecipient(links, linkId);
-  const today = link ? getDateInZone(now, link.summary.timeZone) : toDateString(now);
+  const today = link ? getClientToday(link, now) : toDateString(now);
   // If an earlier send landed but its reply was lost, the same date makes the retry a no-op.
   const startDate = chosenDate ?? (link && getKeptStartDate(link, program, now)) ?? today;
   return {

@@ -4,6 +4,7 @@ import {
   getLiveStartDates,
   getSendEffect,
 } from '@chalkpost/domain/editing/assignPreview';
+import { sortByClientName } from '@chalkpost/domain/roster';
 import { listLiveSchedules } from '@chalkpost/domain/schedule';
 import { useState } from 'react';
 import { useNow, useToday } from '../common/useNow';
@@ -43,9 +44,7 @@ export function useAssignForm(program, links, { initialLinkId, editedStartDate }
     };
   }
 
-  const recipients = links
-    .map(toRecipient)
-    .sort((left, right) => left.name.localeCompare(right.name));
+  const recipients = sortByClientName(links).map(toRecipient);
   return {
     recipients,
     selectedRecipients: recipients.filter(({ isSelected }) => isSelected),

@@ -1,4 +1,5 @@
 import { getLiveStartDates } from '@chalkpost/domain/editing/assignPreview';
+import { sortByClientName } from '@chalkpost/domain/roster';
 import { useMemo } from 'react';
 import { useNow } from '../common/useNow';
 import { useActiveLinksQuery } from '../links/useLinks';
@@ -9,13 +10,11 @@ export function useProgramClients() {
   const now = useNow();
   const clients = useMemo(
     () =>
-      (links ?? [])
-        .map((link) => ({
-          linkId: link.id,
-          name: link.clientName,
-          startDates: getLiveStartDates(link, now),
-        }))
-        .sort((left, right) => left.name.localeCompare(right.name)),
+      sortByClientName(links ?? []).map((link) => ({
+        linkId: link.id,
+        name: link.clientName,
+        startDates: getLiveStartDates(link, now),
+      })),
     [links, now],
   );
   return (programId) =>

@@ -46,12 +46,12 @@ export function useProgramEditor(programId, savedProgram, initialWeekIndex) {
     return { draft, weekIndex: entry.weekIndex };
   }
 
-  function undo() {
+  function undoEdit() {
     const redoEntry = restoreEntry(undoStack.at(-1));
     setHistory({ undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, redoEntry] });
   }
 
-  function redo() {
+  function redoEdit() {
     const undoEntry = restoreEntry(redoStack.at(-1));
     setHistory({ undoStack: [...undoStack, undoEntry], redoStack: redoStack.slice(0, -1) });
   }
@@ -69,8 +69,8 @@ export function useProgramEditor(programId, savedProgram, initialWeekIndex) {
     createId,
     selectWeek,
     applyEdit,
-    undo,
-    redo,
+    undoEdit,
+    redoEdit,
     discardDraft: () => pushDraft(null),
   };
 }

@@ -1,5 +1,5 @@
 import { formatDate } from '@chalkpost/domain/dates';
-import { getProgramWeekIndex } from '@chalkpost/domain/schedule';
+import { getProgramWeekIndex, getWrittenWeekIndex } from '@chalkpost/domain/schedule';
 import Card from '../../../components/common/Card';
 import ListRow from '../../../components/common/ListRow';
 import NoteText from '../../../components/workout/NoteText';
@@ -15,7 +15,7 @@ export default function ProgramCard({ calendar, schedule, date }) {
   const { linkId, schedules, today } = calendar;
   const assignment = useAssignmentQuery(linkId, schedule.assignmentId, { isPersisted: true }).data;
   const weekIndex = getProgramWeekIndex(schedule, date);
-  const week = assignment?.weeks[Math.max(0, weekIndex) % schedule.weekCount];
+  const week = assignment?.weeks[getWrittenWeekIndex(schedule, date)];
   const queuedSchedule = schedules.find(
     ({ startDate }) => startDate > today && startDate > schedule.startDate,
   );

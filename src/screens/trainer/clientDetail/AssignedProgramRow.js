@@ -1,5 +1,5 @@
 import { formatDate } from '@chalkpost/domain/dates';
-import { getProgramWeekIndex } from '@chalkpost/domain/schedule';
+import { getProgramWeekIndex, getWrittenWeekIndex } from '@chalkpost/domain/schedule';
 import AppText from '../../../components/common/AppText';
 import Column from '../../../components/common/Column';
 import Row from '../../../components/common/Row';
@@ -32,7 +32,7 @@ export default function AssignedProgramRow({ link, schedule, today, isQueued = f
       <EditProgramButton
         link={link}
         schedule={schedule}
-        weekNumber={(Math.max(0, weekIndex) % schedule.weekCount) + 1}
+        weekNumber={getWrittenWeekIndex(schedule, today) + 1}
         accessibleName={isQueued ? `Edit ${schedule.title}` : 'Edit program'}
       />
     </Row>

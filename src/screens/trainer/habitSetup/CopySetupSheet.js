@@ -1,4 +1,5 @@
 import { formatCount } from '@chalkpost/domain/format';
+import { sortByClientName } from '@chalkpost/domain/roster';
 import { useState } from 'react';
 import AppText from '../../../components/common/AppText';
 import Avatar from '../../../components/common/Avatar';
@@ -14,9 +15,6 @@ export default function CopySetupSheet({ links, habits, template, onClose }) {
   const showToast = useToast();
   const copying = useCopySetup(habits, template);
   const [selection, setSelection] = useState({});
-  const sortedLinks = [...links].sort((left, right) =>
-    left.clientName.localeCompare(right.clientName),
-  );
   const selectedIds = links.map(({ id }) => id).filter((id) => selection[id]);
   const isAllSelected = selectedIds.length === links.length;
   const countText = formatCount(selectedIds.length, 'client');
@@ -52,7 +50,7 @@ export default function CopySetupSheet({ links, habits, template, onClose }) {
         {links.length > 1 && (
           <CheckRow title="All clients" isChecked={isAllSelected} onPress={toggleAll} />
         )}
-        {sortedLinks.map(({ id, clientName }) => (
+        {sortByClientName(links).map(({ id, clientName }) => (
           <CheckRow
             key={id}
             title={clientName}
