@@ -69,6 +69,12 @@ describe('a PDF table', () => {
     assert.deepEqual(lines, ['Mon', 'Squat 3x5', 'Lunge 2x9', 'Dip 2x6', 'Fri', 'Row 3x8']);
   });
 
+  test('is read by rows where it is drawn by columns', async () => {
+    const runs = layOutRows([HEADER, ['Dip', 3, 8], ['Squat', 4, 6]], { columnLefts });
+    const page = runs.map((run) => ({ ...run, y: 60 + 0.6 * run.y })).sort((a, b) => a.x - b.x);
+    assert.deepEqual(await readPages(page), ['Dip 3x8', 'Squat 4x6']);
+  });
+
   test('continues on the next page without its header', async () => {
     const lines = await readPages(
       layOutRows([HEADER, ['Squat', 3, 5, '80kg']], { columnLefts }),
@@ -99,6 +105,47 @@ describe('a PDF page', () => {
   test('is read across where the days run across', async () => {
     const page = layOutColumns([...monday, ...thursday], [...tuesday, ...friday]);
     assert.deepEqual(await readPages(page), week);
+  });
+
+  test('keeps a sidebar out of the table beside it', async () => {
+    const table = layOutRows([HEADER, ['Dip', 3, 8], ['Squat', 4, 6]], { columnLefts });
+    const sidebarTexts = ['Tips:', 'Sleep well.', 'Eat well.'];
+    const page = [...table, ...layOutRows(sidebarTexts, { columnLefts: [480] })];
+    assert.deepEqual(await readPages(page), ['Dip 3x8', 'Squat 4x6', ...sidebarTexts]);
+  });
+
+  test('pairs each figure of a card with its caption', async () => {
+    const drawFigure = (value, caption, x) => [
+      { text: value, x, y: 140, size: 16 },
+      { text: caption, x, y: 152, size: 8 },
+    ];
+    const page = [
+      ...layOutRows(['Squat']),
+      ...drawFigure('3', 'Sets', 60),
+      ...drawFigure('8', 'Reps', 140),
+    ];
+    assert.deepEqual(await readPages(page), ['Squat', 'Sets: 3 Reps: 8']);
+  });
+
+  test('leaves out a slanted watermark', async () => {
+    const watermark = { text: 'SAMPLE', x: 60, y: 130, size: 40, angle: Math.PI / 4 };
+    assert.deepEqual(await readPages([watermark, ...layOutRows(monday)]), monday);
+  });
+
+  test('drops the heading of a day that is continued', async () => {
+    const lines = await readPages(
+      layOutRows(monday),
+      layOutRows(['Monday (continued)', 'Dip 3x8']),
+    );
+    assert.deepEqual(lines, [...monday, 'Dip 3x8']);
+  });
+
+  test('takes the unit of its loads from a running footer', async () => {
+    const page = [
+      ...layOutRows([HEADER, ['Squat', 3, 5, 185]], { columnLefts }),
+      { text: 'All weights in lbs, page 1', x: 60, y: 760 },
+    ];
+    assert.equal((await readPages(page)).at(-1), 'Squat 3x5 @ 185lb');
   });
 
   test('closes up a letter-spaced heading', async () => {

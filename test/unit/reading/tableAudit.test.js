@@ -35,6 +35,14 @@ describe('a table that is not understood', () => {
     });
   }
 
+  test('flags a row whose exercise reaches no line', () => {
+    const lines = convertRows('Exercise|Exercise', 'Face Pull|8', 'Sets|Exercise');
+    assert.match(
+      lines.find((line) => line.text.includes('Face Pull')).warning,
+      /wasn't understood/,
+    );
+  });
+
   test('is read correctly or flagged, whichever headers are unknown and in any column order', () => {
     const columns = [
       ['Sets', '3'],

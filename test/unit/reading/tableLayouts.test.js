@@ -225,6 +225,18 @@ const LAYOUTS = {
     ['Day|Lift|Sets|Reps', 'Mon|Row|3|8', 'Have fun'],
     ['Mon', 'Row 3x8', 'Have fun'],
   ],
+  'a label that is repeated over each of its columns': [
+    ['|Week 1|Week 1|Week 2|Week 2', 'Lift|Sets|Reps|Sets|Reps', 'Row|3|8|4|6'],
+    ['Week 1', 'Row 3x8', 'Week 2', 'Row 4x6'],
+  ],
+  'weeks beside a blank corner': [
+    ['|Week 1|Week 2', 'Squat|3x8|4x6'],
+    ['Week 1', 'Squat 3x8', 'Week 2', 'Squat 4x6'],
+  ],
+  'an overview with the length of each session as notes': [
+    ['Day|Focus|Duration', 'Mon|Upper body|50 min', 'Mon', 'Row 3x8'],
+    ['Note: Mon - Upper body - 50 min', 'Mon', 'Row 3x8'],
+  ],
   'phases that each restart at week 1': [
     ['Week 1', 'Mon', 'Squat 3x8', 'Week 2', 'Mon', 'Squat 4x8', 'Week 1', 'Mon', 'Squat 5x3'],
     ['Week 1', 'Mon', 'Squat 3x8', 'Week 2', 'Mon', 'Squat 4x8', 'Week 1', 'Mon', 'Squat 5x3'],

@@ -42,7 +42,11 @@ const CLEAR_ROWS = [
   ['a unit typed in the next cell', 'Lift|Sets|Reps|Load|', 'Row|3|8|95|lb', 'Row 3x8 @ 95 lb'],
   ['a time for each set', 'Lift|Set 1|Set 2', 'Plank|45s|30s', 'Plank 1x45s, 1x30s'],
   ['a header with a remark in brackets', 'Exercise (tap for video)|Sets (#)|Reps', 'Row|3|8', 'Row 3x8'],
-  ['the only column that can be the sets', 'Lift|Reps|Goes', 'Row|8|3', 'Row 3x8'],
+  ['the only column that can be the sets', 'Lift|Reps|', 'Row|8|3', 'Row 3x8'],
+  ["the header's unit for a load among words", 'Lift|Sets|Reps|lbs', 'Dip|3|8|BW+25', 'Dip 3x8 @ BW+25lb'],
+  ["the header's unit for each load of a prescription", 'Lift|Load (lb)', 'Squat|1x3 @ 225, 2x5 @ 185', 'Squat 1x3 @ 225lb, 2x5 @ 185lb'],
+  ['a line for each set in a cell', 'Lift|Reps|lb', 'Row|10\n8|95\n105', 'Row 1x10 @ 95lb, 1x8 @ 105lb'],
+  ['a rep range turned into a German date', 'Lift|Sets|Reps', 'Row|3|08. Dez', 'Row 3x8-12'],
   ['a superset label', '#|Lift|Sets|Reps', 'A1|Row|3|8', 'A1. Row 3x8'],
 ];
 
@@ -50,11 +54,14 @@ const CLEAR_ROWS = [
 const UNCERTAIN_ROWS = [
   ['a formula error', 'Lift|Sets|Reps|Load', 'Row|3|8|#REF!', /formula under "Load"/],
   ['a rest time that fits minutes and seconds', 'Lift|Sets|Reps|Rest', 'Row|3|8|7', /minutes or 7 seconds/],
+  ['a rest time that may be minutes and seconds', 'Lift|Sets|Reps|Rest', 'Row|3|8|1.3', /rest of 1.3/],
+  ['a weight among the equipment', 'Lift|Sets|Reps|Equipment', 'Swing|3|8|16kg kettlebell', /the weight to use/],
   ['a duration with no unit', 'Exercise|Sets|Time', 'Bike|1|20', /no unit for 20/],
   ['a list of reps turned into a date', 'Lift|Sets|Reps', 'Row|3|2008-12-10', /into the date/],
   ['more sets than listed reps', 'Lift|Sets|Reps', 'Row|4|12/10/8', /number of sets/],
   ['a set whose load could be its reps', 'Lift|Set 1|Set 2', 'Curl|12x10|12x8', /which is the weight/],
   ['logged numbers that could be reps or loads', 'Lift|Reps|Set 1|Set 2', 'Dip|8-12|12|10', /reps or the weight/],
+  ['columns that were printed apart from their names', 'Load|Rest', '60|90', /names no exercise/],
   ['values with no exercise', 'Lift|Sets|Reps', '|3|8', /names no exercise/],
 ];
 

@@ -1,6 +1,6 @@
 import { splitBefore } from '../arrays.js';
-import { isScheduleLabel } from '../outline/labels.js';
-import { findNotationRole, isValueCell, mentionsExercise } from '../table/cells.js';
+import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
+import { findNotationRole, holdsQuantity, isValueCell, mentionsExercise } from '../table/cells.js';
 import { isValueHeader } from '../table/columns.js';
 import { measureOverlap } from './boxes.js';
 
@@ -12,7 +12,8 @@ function joinCaption(pair) {
   const [caption, value] = pair.toSorted((a, b) => a.size - b.size);
   const isNear = Math.abs(caption.y - value.y) < MAX_CAPTION_DISTANCE_EM * value.size;
   const isPair = isNear && caption.size < value.size && measureOverlap(caption, value) > 0;
-  if (!isPair || !isValueHeader(caption.text) || !isValueCell(value.text)) return null;
+  const isCaption = isValueHeader(caption.text) && !holdsQuantity(caption.text);
+  if (!isPair || !isCaption || !isValueCell(value.text)) return null;
   return { ...value, text: `${caption.text.replace(/:$/, '')}: ${value.text}` };
 }
 
@@ -30,8 +31,12 @@ export function joinCaptions(boxes) {
 /** Regroups `rows` in drawing order if that, unlike position, puts each name by its numbers. */
 export function readCards(rows) {
   const isName = ({ text }) => mentionsExercise(text);
-  const isVolume = ({ text }) => findNotationRole(text) === 'scheme' || /^sets:/i.test(text);
-  if (!rows.some((row) => row.length > 1 && row.some(isVolume) && !row.some(isName))) return null;
+  const isVolume = ({ text }) =>
+    hasSetsByReps(text) || findNotationRole(text) === 'scheme' || /^sets:/i.test(text);
+  if (
+    !rows.some((row) => row.length > 1 && row.filter(isVolume).length > row.filter(isName).length)
+  )
+    return null;
   const days = splitBefore(rows.flat(), ({ text }) => isScheduleLabel(text));
   const cells = days.flatMap(([label, ...others]) => [
     label,

@@ -15,25 +15,13 @@ import { hasWrapped, isCue, joinCellLines, splitParagraphs } from './wrappedLine
 
 const ROW_TOLERANCE_EM = 0.45;
 
-/**
- * Returns a test for whether two stacked boxes lie in different rows of a table. They do if both
- * share a line with a set or rep count, unless they are one merged cell, drawn ahead of its rows.
- */
-function createRowBreakTest(lines, headerBoxes) {
-  const isCount = (box) => /^\d+(?:$| ?[x×–-] ?\d| sets)/.test(box.text);
-  const countByBox = new Map(
-    lines.flatMap((line) => {
-      const count = line.slice(1).find(isCount);
-      return count ? line.map((box) => [box, count]) : [];
-    }),
-  );
-  const counts = [...new Set(countByBox.values())];
-  const isColumnMajor = counts.some((count, index) => count.order === counts[index - 1]?.order + 1);
-  return (above, box) => {
-    if (!countByBox.has(box)) return false;
-    if (!countByBox.has(above)) return headerBoxes.has(above);
-    return isColumnMajor || countByBox.get(above).order < box.order;
-  };
+const findCount = (line) =>
+  line.slice(1).find((box) => /^\d+(?:$| ?[x×–-] ?\d| sets)/.test(box.text));
+
+/** Design tools hold each column of a table in one text box, and so draw it from top to bottom. */
+function isDrawnByColumn(lines) {
+  const counts = lines.map(findCount).filter(Boolean);
+  return counts.some((count, index) => count.order === counts[index - 1]?.order + 1);
 }
 
 export function createCell(boxes, cellWidth) {
@@ -51,7 +39,7 @@ export function createCell(boxes, cellWidth) {
 function stackIntoCells(boxes) {
   const lines = groupIntoLines(boxes);
   const headerBoxes = new Set(lines.filter((line) => isHeaderRow(listTexts(line))).flat());
-  const isRowBreak = createRowBreakTest(lines, headerBoxes);
+  const isColumnMajor = isDrawnByColumn(lines);
   const lineIndexes = new Map(lines.flatMap((line, index) => line.map((box) => [box, index])));
   const getLine = (box) => lines[lineIndexes.get(box)];
   const startsCell = (box, _, stack) => {
@@ -64,7 +52,10 @@ function stackIntoCells(boxes) {
     const isTitle =
       getLine(stack[0]).length === 1 &&
       (!(isSameSize || isCue(box, above)) || isScheduleLabel(above.text));
-    const isOtherRow = stack.some((stackedBox) => isRowBreak(stackedBox, box));
+    const isOtherRow =
+      isColumnMajor &&
+      findCount(getLine(box)) &&
+      stack.some((other) => headerBoxes.has(other) || findCount(getLine(other)));
     const opensHeader = headerBoxes.has(box) && !headerBoxes.has(above) && getLine(box)[0] === box;
     return isTitle || isOtherRow || opensHeader;
   };
@@ -72,12 +63,6 @@ function stackIntoCells(boxes) {
     boxes.toSorted((a, b) => a.order - b.order),
     startsCell,
   ).map((stack) => createCell(stack));
-}
-
-function isTopAligned(row) {
-  const singleLineCells = row.filter((cell) => cell.boxes.length === 1);
-  const hasMixedHeights = singleLineCells.length > 0 && singleLineCells.length < row.length;
-  return hasMixedHeights && row.every((cell) => isSameBaseline(cell, row[0]));
 }
 
 /** A section name is drawn just before the exercise below it, like the first line of that name. */
@@ -88,12 +73,7 @@ function detachSectionName(row, rows) {
   if (nameStart < 1 || isCue(first.boxes[nameStart], first)) return [row];
   const columnWidth = Math.max(...rows.map(([cell]) => cell.right - cell.left));
   const [above, below] = first.boxes.slice(nameStart - 1);
-  if (
-    above.right < others[0].left &&
-    !rows.some(isTopAligned) &&
-    hasWrapped(above, below, columnWidth)
-  )
-    return [row];
+  if (above.right < others[0].left && hasWrapped(above, below, columnWidth)) return [row];
   return [
     [createCell(first.boxes.slice(0, nameStart))],
     [createCell(first.boxes.slice(nameStart)), ...others],

@@ -23,7 +23,7 @@ function standsAlone(boxes) {
   if (hasNumbers) return nameCount > 0;
   return texts.some(isScheduleLabel)
     ? texts.some((text) => /\brest\b/i.test(text))
-    : nameCount <= texts.length / 2;
+    : nameCount <= texts.length / 2 && texts.length > 2;
 }
 
 /** A table is drawn row by row, but page columns, cards and sidebars one after the other. */

@@ -1,9 +1,8 @@
 import { splitBefore } from '../arrays.js';
 import { isRestLabel, isScheduleLabel } from '../outline/labels.js';
 import { holdsValues, mentionsExercise } from '../table/cells.js';
-import { findRepeatedColumns } from '../table/columnGroups.js';
 import { findMentionedRole, getHeaderRole, isHeaderRow } from '../table/columns.js';
-import { isNumberedTitle, spansColumns } from '../table/stackedHeaders.js';
+import { spansColumns } from '../table/stackedHeaders.js';
 import { groupIntoStacks, listTexts, measureOverlap, sortLeftToRight } from './boxes.js';
 
 const isTitle = (text) =>
@@ -23,14 +22,6 @@ function isHeaderPart(row) {
   );
 }
 
-/** Returns the first of the `titles` over which a label is centred, or else the label itself. */
-function findSpanStart(label, labels, titles) {
-  const groups = findRepeatedColumns([{ cells: listTexts(titles) }], labels.length);
-  if (groups) return titles[groups[labels.indexOf(label)][0]];
-  const numberedTitles = titles.slice(1).filter((title) => isNumberedTitle(title.text));
-  return labels.length === 1 && label.right > numberedTitles[0]?.left ? numberedTitles[0] : label;
-}
-
 /** A title that is merged over several header rows may be drawn in any of them, or between them. */
 function restackHeader(block) {
   const lowestRow = block.at(-1);
@@ -42,8 +33,7 @@ function restackHeader(block) {
   const titles = cells.filter((cell) => !labels.includes(cell));
   const fitsOneRow = (row) => groupIntoStacks(row).length === row.length;
   if (titles.length < 2 || ![labels, titles].every(fitsOneRow)) return block;
-  const moveLabel = (label) => ({ ...findSpanStart(label, labels, titles), text: label.text });
-  return [labels.map(moveLabel), titles].filter((row) => row.length > 0);
+  return [labels, titles].filter((row) => row.length > 0);
 }
 
 /** Splits `rows` into `{ headerRows, bodyRows }` before each header. Its last row has the titles. */

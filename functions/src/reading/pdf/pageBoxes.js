@@ -40,7 +40,8 @@ function findTextRotation(items) {
 
 /** A widely tracked heading arrives as "M O N D AY". */
 function removeLetterSpacing(text) {
-  const isTracked = /^(?:\p{Lu}{1,2} )+\p{Lu}{1,2}[\d :]*$|^(?:\p{L} ){3}/u.test(text);
+  const isTracked =
+    /^(?:\p{Lu}{1,2} )+\p{Lu}{1,2}[\d :]*$|^(?:\p{L} ){3}|^\p{Lu} [\p{Lu} ]+ \p{Lu}$/u.test(text);
   return isTracked ? text.replace(/(?<=\p{L}) (?=\p{L})|(?<=\d) (?=\d)/gu, '') : text;
 }
 
@@ -105,5 +106,6 @@ export async function readPageBoxes(page, readsDrawing) {
     const text = box.text.replace(SYMBOL_GLYPHS, '').trim();
     if (text) appendBox(boxes, { ...box, text, order: boxes.length });
   }
+  for (const box of boxes) box.text = removeLetterSpacing(box.text);
   return { boxes, rules: readRules(operators, viewport, boxes), height: viewport.height };
 }

@@ -56,8 +56,8 @@ export function joinCellLines(boxes, cellWidth = 0) {
     const aboveText = boxes[index - 1].text;
     const textWidth = cellWidth - CELL_PADDING_EM * boxes[index].size;
     if (!hasWrapped(boxes[index - 1], boxes[index], textWidth) || /^\w+: /.test(text)) return true;
-    const isTitle = isScheduleLabel(aboveText) || boxes[index - 1].size > boxes[index].size;
-    if (isTitle && isWholeExercise(text)) return true;
+    const isTitle = isScheduleLabel(aboveText) || boxes[index - 1].font !== boxes[index].font;
+    if (index === 1 && isTitle && isWholeExercise(text)) return true;
     if (!/\d/.test(aboveText) || UNFINISHED_ENDING.test(aboveText)) return false;
     return (
       /^(?:[\p{Lu}•-]|\d+[.)] |\p{L}{2}.*\d ?[x×] ?\w)/u.test(text) ||

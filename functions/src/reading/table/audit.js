@@ -8,6 +8,8 @@ import { createLine, formatNoteLine, getFilledCells } from './rows.js';
 
 const SET_COUNT = /^\d+(?:-\d+)?(?: ?(?:sets?|rounds?|[x×]))?$/i;
 const VOLUME_FIELDS = ['sets', 'reps', 'scheme', 'bareValue'];
+const NOTED_LOAD =
+  /^(?!weight:|load:|.*(?:actual|prev|last|rm\b|total|vol))(?:equipment: .*\d ?(?:kg|lb)|[^:]*(?:weight|load)[^:]*: \d)/i;
 const PARTNER_HEADER = /super ?set|pair|accessor|finisher/i;
 
 const UNKNOWN_COLUMNS_WARNING = "It isn't clear what each column holds. Check each number.";
@@ -41,6 +43,9 @@ export function auditFields({ fields, setNumber, perSetFields, notes }) {
   const { sets, reps, load = '' } = fields;
   if (sets && !SET_COUNT.test(sets)) return `Check whether "${sets}" is the number of sets.`;
   if (/\d ?[x×] ?[\d.]+$/i.test(load)) return `Check what weight "${load}" means.`;
+  const loadNote =
+    !load && perSetFields.length === 0 && notes.find((note) => NOTED_LOAD.test(note));
+  if (loadNote) return `Check whether "${loadNote}" is the weight to use.`;
   const lacksSetCount =
     reps && !hasSetsByReps(reps) && !sets && !setNumber && perSetFields.length === 0;
   const count = lacksSetCount && notes.find((note) => /: \d$/.test(note));

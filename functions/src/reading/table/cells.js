@@ -13,7 +13,7 @@ export const UNIT_VALUE = /^(?:kgs?|lbs?|secs?|seconds|mins?|sets|reps|%)$/i;
 
 const VALUE_WORD =
   /^(?:kgs?|lbs?|s|secs?|seconds?|mins?|minutes?|k?m|cals?|x|sets?|rounds?|reps?|of|to|at|each|ea?|per|side|leg|arm|hold|rest|rpe|rir|bw|body|weight|bodyweight|amrap|max|failure)$/i;
-const WORDED_VALUE = /\d|^bw|body ?weight|amrap|amap|max|fail|as many/i;
+const WORDED_VALUE = /\p{Nd}|^bw|body ?weight|amrap|amap|max|fail|as many/iu;
 
 // The first match wins.
 const ROLE_BY_NOTATION = Object.entries({

@@ -70,7 +70,7 @@ const ROLE_KEYWORDS = Object.entries({
   duration: /\b(?:duration|hold|seconds|how long)\b/i,
 });
 const REFERENCE_HEADER =
-  /^level|actual|result|done|complete|achieve|\blog|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|speed|incline|pace|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
+  /^level|difficulty|rating|priority|per (?:day|week)|actual|result|done|complete|achieve|\blog|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|speed|incline|tut|tension|pace|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
 
 const SET_GROUP_LABEL = /\b(?:top (?:set|single)|back[ -]?(?:off|down)s?(?: sets?)?)\b/;
 const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;

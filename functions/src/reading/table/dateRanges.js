@@ -1,5 +1,9 @@
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const MONTH = `(?<month>${MONTHS.join('|')})[a-z]*`;
+// In English, German, Spanish, French and Italian.
+const MONTHS =
+  'jan|ene|gen f[eé][bv] m[aä]r|mrz a[pbv]r ma[yig] jui?n|giu jui?l|lug aug|ago|aoû sep o[ckt]t nov d[eéi][cz]'.split(
+    ' ',
+  );
+const MONTH = `(?<month>${MONTHS.join('|')})[a-z]*\\.?`;
 const YEAR = '(?:[- ,]+(?<year>\\d{4}|\\d{2}))?';
 const DATE_PATTERNS = [
   `(?:[a-z]{3} )?(?<day>\\d{1,2})[-. ]+${MONTH}${YEAR}`,
@@ -15,7 +19,9 @@ const MAX_TYPED_YEAR = 15;
 export function restoreRangeFromDate(cell) {
   const groups = DATE_PATTERNS.map((pattern) => pattern.exec(cell)).find(Boolean)?.groups;
   if (!groups) return { text: cell };
-  const month = Number(groups.month) || MONTHS.indexOf(groups.month.toLowerCase()) + 1;
+  const month =
+    Number(groups.month) ||
+    MONTHS.findIndex((name) => new RegExp(name, 'i').test(groups.month)) + 1;
   const [low, high] = [month, Number(groups.day)].sort((a, b) => a - b);
   const shortYear = Number(groups.year) % 100;
   if (!(shortYear <= MAX_TYPED_YEAR)) return { text: `${low}-${high}` };

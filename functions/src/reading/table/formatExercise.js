@@ -4,7 +4,7 @@ import { createLine } from './rows.js';
 import { appendUnit, MAX_AMBIGUOUS_LOAD, MAX_USUAL_REPS, splitPerSetValues } from './values.js';
 
 const LABELLED_NOTE = /^(?!rest|tempo|rpe|rir|load|weight:)[^:]+: /i;
-const NOTED_VALUE = /\d ?(?:[x×] ?\d|kg|lb|%)|\b(?:rpe|rir|rest|tempo)\b/i;
+const NOTED_VALUE = /\d ?(?:[x×] ?\d|kg|lb|%)|\b(?:rpe|rir|rest|tempo|superset|sets? of)\b/i;
 const LOAD_UNIT = /kg|lb|%/i;
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
 

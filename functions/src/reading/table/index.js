@@ -11,7 +11,8 @@ import { unfoldPanels } from './unfoldPanels.js';
 
 export { isHeaderRow };
 
-const UNIT_REMARK = /\b(?:(?:weights?|loads?)(?: \w+){0,2} in|units?:?) +(kg|kilo|lb|pound)/i;
+const UNIT_REMARK =
+  /\b(?:(?:weights?|loads?)(?: \w+){0,2} (?:in|are)|units?:?) +(kg|kilo|lb|pound)/i;
 
 /** Returns the unit that a remark in `grid`, such as "All weights in lbs", gives to bare loads. */
 export function findStatedLoadUnit(grid) {

@@ -4,6 +4,7 @@ import { MAX_USUAL_REPS } from './values.js';
 
 const REST_SECONDS_STEP = 15;
 const USUAL_SET_COUNT = /^[1-6]$/;
+const INFERRED_ROLES = ['sets', 'reps', 'scheme', 'load', 'percent', 'rpe', 'rest'];
 const REP_ROLES = ['scheme', 'reps', 'repsMin', 'repsPerSide', 'setValue'];
 
 export function holdsMostly(column, matchesValue) {
@@ -44,14 +45,12 @@ function holdsBareLoads({ label, values }, columns) {
   return hasRole(columns, ...REP_ROLES) && values.every(isLoad) && values.some(isSureLoad);
 }
 
-// What shows a role where the notation of the values doesn't, in the order of assignment.
+// What shows a role where the notation of the values doesn't.
 const TESTS_BY_ROLE = {
   sets: holdsSetCounts,
   reps: holdsRepTargets,
   scheme: (column, columns) => !hasRole(columns, ...REP_ROLES) && holdsMostly(column, isScheme),
   load: holdsBareLoads,
-  percent: () => false,
-  rpe: () => false,
   rest: (column, columns) =>
     column.notation === 'duration' && column.isFull && hasRole(columns, ...REP_ROLES),
 };
@@ -63,18 +62,28 @@ function holdsLoadsOnly(column, columns) {
   return hasReps && column.values.every(isLoad) && !column.values.every(isRepTarget);
 }
 
+function fitsRole(column, role, columns) {
+  const isFree =
+    role === 'scheme'
+      ? ['other', 'notes'].includes(column.role)
+      : column.role === 'other' && !column.isReference;
+  const hasNotation = column.notation === role && role !== 'scheme';
+  return (
+    isFree && column.values.length > 0 && (hasNotation || TESTS_BY_ROLE[role]?.(column, columns))
+  );
+}
+
 /** Gives each role that no header names, in place, to the one column whose values imply it. */
 export function assignRolesByValues(columns) {
-  for (const column of columns.filter(({ role }) => role === 'scheme' || role === 'setValue')) {
-    if (holdsLoadsOnly(column, columns)) column.role = 'load';
+  for (const column of columns) {
+    const { role, notation } = column;
+    if (['scheme', 'setValue'].includes(role) && holdsLoadsOnly(column, columns))
+      column.role = 'load';
+    else if (role === 'load' && notation === 'scheme' && !hasRole(columns, ...REP_ROLES))
+      column.role = 'scheme';
   }
-  for (const [role, fitsValues] of Object.entries(TESTS_BY_ROLE)) {
-    const candidates = columns.filter((column) => {
-      if (role === 'scheme')
-        return ['other', 'notes'].includes(column.role) && fitsValues(column, columns);
-      const isFree = column.role === 'other' && !column.isReference && column.values.length > 0;
-      return isFree && (column.notation === role || fitsValues(column, columns));
-    });
+  for (const role of INFERRED_ROLES) {
+    const candidates = columns.filter((column) => fitsRole(column, role, columns));
     // With no header at all, the customary order decides between columns that fit alike.
     const isCertain = candidates.length === 1 || candidates.every((column) => !column.label);
     if (candidates.length > 0 && isCertain && !hasRole(columns, role)) candidates[0].role = role;

@@ -14,6 +14,7 @@ import { hasValues, readRecord } from './records.js';
 import { createLine, getFilledCells } from './rows.js';
 
 const MAX_LABEL_LENGTH = 24;
+const VOLUME_ROLES = ['sets', 'reps', 'scheme', 'setValue', 'duration'];
 const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|reps|volume))?:?$/i;
 
 /** A heading or remark that was typed across the table and follows none of its columns. */
@@ -67,7 +68,9 @@ function inheritSetCount({ exercise, order = '', fields, warnings }, previous, c
 /** Converts the rows under one header into headings and a line an exercise. */
 export function readBody(rows, columns, loadUnit) {
   const listNewHeadings = createHeadingTracker();
-  const hasExerciseColumn = columns.some((column) => column.role === 'exercise');
+  const roles = columns.map((column) => column.role);
+  const belongsToHeading =
+    !roles.includes('exercise') && roles.some((role) => VOLUME_ROLES.includes(role));
   const lines = [];
   let records = [];
   const closeExercise = () => {
@@ -99,13 +102,13 @@ export function readBody(rows, columns, loadUnit) {
       labelSupersetMember(record, records[0]);
       inheritSetCount(record, records[0], columns);
       // Rows with no name belong to an exercise that is named above them.
-      if (!record.exercise && hasExerciseColumn && !mentionsExercise(lines.at(-1)?.text ?? '')) {
-        record.warnings.push('This row names no exercise.');
-      }
+      const isNamedAbove = belongsToHeading || mentionsExercise(lines.at(-1)?.text ?? '');
+      if (!record.exercise && !isNamedAbove) record.warnings.push('This row names no exercise.');
       closeExercise();
       records.push(record);
     } else {
-      addLines(record.notes.map((note) => createLine(`Note: ${note}`, [row])));
+      const warning = record.warnings.find(Boolean);
+      addLines(record.notes.map((note) => createLine(`Note: ${note}`, [row], warning)));
     }
   }
   closeExercise();

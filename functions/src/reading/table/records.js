@@ -9,6 +9,7 @@ const MAX_VALUE_LENGTH = 80;
 const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]?$|=[A-Z($'\d])/;
 const TRAILING_LINK = / \((https?:\S+)\)$/;
 const MACHINE_SETTING = /^(?:pin|level|plate|setting|band) #?\d+$/i;
+const NUMBER_LINES = /^[\d.,\n]+$/;
 const CUE = /^\p{Lu}\S* \S+ \S/u;
 const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise'];
 
@@ -80,7 +81,9 @@ export function readRecord(row, columns, defaultLoadUnit) {
   for (const column of columns) {
     const source = row.cells[column.index];
     const [text, cue] = column.role === 'exercise' ? splitOffCue(source) : [source];
-    const [cell, link] = text.replaceAll('\n', ' ').split(TRAILING_LINK);
+    const [cell, link] = text
+      .replaceAll('\n', NUMBER_LINES.test(text) ? '/' : ' ')
+      .split(TRAILING_LINK);
     asides.push(...[cue, link].filter(Boolean));
     if (isPlaceholder(cell) || isConnector(cell)) continue;
     if (isStructuralCell(column, cell) && !record[column.role]) record[column.role] = cell;

@@ -2,7 +2,13 @@ import { splitBefore } from '../arrays.js';
 import { isDayLabel, isRestLabel } from '../outline/labels.js';
 import { completeValues } from './bodyRows.js';
 import { BARE_NUMBER, holdsQuantity, holdsValues, isValueCell, mentionsExercise } from './cells.js';
-import { findMentionedRole, getHeaderRole, isExerciseHeader, isHeaderRow } from './columns.js';
+import {
+  findMentionedRole,
+  getHeaderRole,
+  isHeaderRow,
+  isReferenceHeader,
+  isValueHeader,
+} from './columns.js';
 import { describeColumns, listInlineHeadings } from './describeColumns.js';
 import { mergeFieldRows } from './fieldRows.js';
 import { readFreeRow } from './freeRows.js';
@@ -10,6 +16,7 @@ import { hasRole } from './inferRoles.js';
 import { readBody } from './readBody.js';
 import { createLine, formatNoteLine, getFilledCells, isHeadingRow } from './rows.js';
 
+const SPLIT_NAME = /upper|lower|push|pull|legs|body|chest|back|arms|glutes|strength/i;
 const HEADER_LOOKAHEAD_ROW_COUNT = 4;
 
 const isDataRow = (row) => getFilledCells(row).length > 1 && holdsValues(row.cells);
@@ -27,9 +34,12 @@ function labelsValues(rows, index) {
 function opensTable({ cells }, index, rows) {
   const isColumnName = (cell) =>
     !['other', 'week', 'date', 'rest'].includes(getHeaderRole(cell)) ||
-    (findMentionedRole(cell) && !isRestLabel(cell));
+    ![undefined, 'rest'].includes(findMentionedRole(cell));
   if (isHeaderRow(cells)) return true;
-  return labelsValues(rows, index) && cells.some(isColumnName) && !cells.some(mentionsExercise);
+  if (!labelsValues(rows, index) || !cells.some(isColumnName)) return false;
+  const isTitle = (cell) =>
+    !holdsQuantity(cell) && (!cell || isValueHeader(cell) || isReferenceHeader(cell));
+  return cells.slice(1).every(isTitle) || !cells.some(mentionsExercise);
 }
 
 /** "Day | Focus | Duration" sums up the week. It prescribes nothing, and ends with its last day. */
@@ -38,15 +48,13 @@ function readOverview([{ cells }, ...rows], loadUnit) {
     (row) => !row || !isDayLabel(row.cells[0]) || isHeadingRow(row),
   );
   const dayRows = rows.slice(0, dayCount);
+  const isSummary = (row) => SPLIT_NAME.test(row.cells.join()) && !row.cells.some(mentionsExercise);
   const isOverview =
     cells.some((cell) => getHeaderRole(cell) === 'duration') &&
-    dayRows.filter((row) => row.cells.some(mentionsExercise)).length < dayCount / 2 &&
-    !cells.some(isExerciseHeader);
+    dayRows.filter(isSummary).length > dayCount / 3;
   if (!isOverview) return null;
   const readDay = (row) =>
-    row.cells.some(mentionsExercise)
-      ? readFreeRow(row)
-      : createLine(formatNoteLine(getFilledCells(row)), [row]);
+    isSummary(row) ? createLine(formatNoteLine(getFilledCells(row)), [row]) : readFreeRow(row);
   return [...dayRows.flatMap(readDay), ...readUnlabelledRows(rows.slice(dayCount), loadUnit)];
 }
 

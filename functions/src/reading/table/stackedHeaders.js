@@ -12,7 +12,7 @@ import { getFilledCells } from './rows.js';
 
 const PRESCRIBED_HEADER =
   /^(?:target|goal|today|this week|volume|intensity|plan(?:ned)?|prescri(?:bed|ption)|work(?:ing)? sets?)$/i;
-const HEADER_SUFFIX = /^\(?(?:kgs?|lbs?|secs?|s|mins?|max|%)\)?$/i;
+const HEADER_SUFFIX = /^\(?(?:kgs?|lbs?|pounds|s|secs?|seconds|mins?|minutes|max|%)\)?$/i;
 const SPANNING_HEADER =
   /^(?:sets?|reps|previous|last (?:week|time)|actual|completed|done|log|results?|(?:warm[ -]?up|top|back[ -]?off)(?: sets?)?)$/i;
 const UNSPANNED_ROLES = ['notes', 'exercise', 'rest', 'tempo'];
@@ -21,7 +21,7 @@ const isSetLabel = (cell) => getHeaderRole(cell) === 'setValue';
 const hasLabels = ({ cells }) =>
   cells.filter(isWeekLabel).length > 1 || cells.filter(isDayLabel).length > 1;
 
-export const isNumberedTitle = (cell) => /^\d+$/.test(cell) || isScheduleLabel(cell);
+const isNumberedTitle = (cell) => /^\d+$/.test(cell) || isScheduleLabel(cell);
 
 export function spansColumns(cell) {
   return PRESCRIBED_HEADER.test(cell) || SPANNING_HEADER.test(cell) || isSetLabel(cell);

@@ -11,6 +11,9 @@ const MIN_USUAL_RPE = 5;
 // Up to this value, a load could just as well be a rep count.
 export const MAX_AMBIGUOUS_LOAD = 20;
 export const MAX_USUAL_REPS = 30;
+const OWN_UNIT = /kg|lb|kilo|pound|[%#]|rpe|rir|\d ?(?:rm|s)\b/i;
+// The last number of "3x8 @ 60", "3x8x60", "3x8, 60" and "3x8 (60)".
+const BARE_LOAD = /(?<=(?:@|\bat) ?)[\d.]+(?=$|,)|(?<=^\d+ ?[x×] ?[\d-]+[x×,( ]+)[\d.]+(?=\)?$)/g;
 const PART_SEPARATOR = / ?(?:(?<!ma)x|[×*/|@]) ?(?=[\d+]|bw|amrap|max|(?:to )?fail)/i;
 
 function isNumeric(text) {
@@ -53,6 +56,8 @@ function readRest(text, unit) {
   if (!isNumeric(text) || unit) return { rest: appendUnit(formatClockTime(text), unit) };
   const amount = parseFloat(text);
   if (amount === 0 || amount >= MIN_BARE_REST_SECONDS) return { rest: `${text}s` };
+  if (!Number.isInteger(amount * 4))
+    return { rest: `${text}min`, warning: `Check how long the rest of ${text} is.` };
   if (amount <= MAX_BARE_REST_MINUTES) return { rest: `${text}min` };
   return { rest: `${text}min`, warning: `Is the rest ${text} minutes or ${text} seconds?` };
 }
@@ -75,8 +80,7 @@ function readLoad(text, unit) {
   if (unit === '%' && amount <= 1.1) return { load: `${Number((amount * 100).toFixed(1))}%` };
   if (!unit && amount < 1 && amount > 0)
     return { load: text, warning: `Is ${text} a weight or a percentage?` };
-  const isBareList = splitPerSetValues(text).every(isNumeric);
-  return { load: isBareList ? `${text}${unit}` : text };
+  return { load: OWN_UNIT.test(text) ? text : text.replace(/\d(?=\D*$)/, `$&${unit}`) };
 }
 
 function readEffort(text, unit) {
@@ -93,9 +97,7 @@ function readScheme(text, unit) {
   if (/^\+?[\d.,/ -]+(?:kgs?|lbs?|%)$|^bw$/i.test(text)) return { load: text };
   if (isNumeric(text) || /^[\d.]+ ?(?:kgs?|lbs?|%) ?[x×] ?[\d-]+$/i.test(text))
     return readSetValue(text, unit);
-  return {
-    scheme: /(?:@|\bat|[x×].*[x×]|[x×] ?[\d-]+ ) ?[\d.]+$/.test(text) ? `${text}${unit}` : text,
-  };
+  return { scheme: text.replace(BARE_LOAD, `$&${unit}`) };
 }
 
 const READERS = {
