@@ -159,6 +159,12 @@ test('flags a handwritten name that is not in the catalogue', () => {
   assert.deepEqual(listLines(['Headns 3x8']), [['Headns 3x8', 'Check "Headns" against the photo']]);
 });
 
+test('flags an unknown word before a known exercise', () => {
+  assert.deepEqual(listLines(['Jnented row 3x8']), [
+    ['Jnented row 3x8', 'Check "Jnented" against the photo'],
+  ]);
+});
+
 test('flags a handwritten heading with no known word', () => {
   assert.deepEqual(listLines(['Conday']), [['Conday', 'Check "Conday" against the photo']]);
 });

@@ -104,12 +104,17 @@ export function findMalformedText(text) {
   return wordsByToken[tokenize(text.toLowerCase()).findIndex(isMalformed)] ?? null;
 }
 
-/** Returns the suspect words of a line that names no known exercise, or null. */
+/** Returns the suspect words of a line whose exercise name is partly or wholly unknown, or null. */
 export function findUnknownName(text) {
-  if (findExerciseMentions(text).length > 0) return null;
+  const isKnown = (word) => getLexicon().wordCosts.has(word.toLowerCase());
+  const [mention] = findExerciseMentions(text);
+  if (mention) {
+    // A misread modifier turns "Inverted row" into another exercise.
+    const modifiers = text.slice(0, mention.offset).match(/[a-z]{3,}/gi) ?? [];
+    return modifiers.find((word) => !isKnown(word)) ?? null;
+  }
   const words = (text.match(/[a-z]{2,}/gi) ?? []).filter((word) => !isUnit(word.toLowerCase()));
   if (findExercise(words.join(' '))) return null;
-  const isKnown = (word) => getLexicon().wordCosts.has(word.toLowerCase());
   // Without numbers it is a note, unless no word is known, as in a misread day heading.
   if (!/\d/.test(text) && words.some(isKnown)) return null;
   const suspects = hasPrescription(text) ? words : words.filter((word) => !isKnown(word));
