@@ -1,8 +1,8 @@
 import { formatRelativeDate } from '@chalkpost/domain/dates';
-import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
+import FractionBar from '../common/FractionBar';
 import Row from '../common/Row';
 
 function formatWeek({ doneCount, totalCount }) {
@@ -10,7 +10,6 @@ function formatWeek({ doneCount, totalCount }) {
 }
 
 export default function AdherenceRow({ client }) {
-  const styles = useStyles();
   const { thisWeek, lastWeek, lastTrainedDate, today } = client;
   const lastTrainedText = lastTrainedDate ? formatRelativeDate(lastTrainedDate, today) : 'Not yet';
 
@@ -22,11 +21,11 @@ export default function AdherenceRow({ client }) {
         </AppText>
         <AppText variant="strong">{text}</AppText>
         {week?.totalCount > 0 && (
-          <View style={styles.track}>
-            <View
-              style={[styles.fill, { width: `${(100 * week.doneCount) / week.totalCount}%` }]}
-            />
-          </View>
+          <FractionBar
+            fraction={week.doneCount / week.totalCount}
+            tone="success"
+            style={styles.bar}
+          />
         )}
       </View>
     );
@@ -41,13 +40,7 @@ export default function AdherenceRow({ client }) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   stat: { minWidth: '29%', paddingRight: SPACING.sm },
-  track: {
-    marginTop: SPACING.xs,
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.divider,
-  },
-  fill: { height: 4, backgroundColor: colors.success },
-}));
+  bar: { marginTop: SPACING.xs },
+});

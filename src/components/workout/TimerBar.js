@@ -1,14 +1,13 @@
 import { formatClock } from '@chalkpost/domain/workout/timer';
-import { View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, RADIUS } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
+import { StyleSheet } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
+import FractionBar from '../common/FractionBar';
 import Row from '../common/Row';
 
 /** Has the same height while idle, so that starting it moves no row. `children` are its actions. */
 export default function TimerBar({ label, seconds, fraction = 0, children }) {
-  const styles = useStyles();
   return (
     <Column gap="xs">
       <Row justify="space-between" wrap>
@@ -26,15 +25,11 @@ export default function TimerBar({ label, seconds, fraction = 0, children }) {
         </Row>
         <Row gap="xs">{children}</Row>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${100 * fraction}%` }]} />
-      </View>
+      <FractionBar fraction={fraction} />
     </Column>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   clock: { fontVariant: ['tabular-nums'] },
-  track: { borderRadius: RADIUS.pill, backgroundColor: colors.divider },
-  fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
-}));
+});
