@@ -1,4 +1,5 @@
-import { hasScheme, isSetCount, isTimes, isVolume, isWeight, sliceText } from './terms.js';
+import { isTimes, sliceText } from './terms.js';
+import { hasScheme, isSetCount, isVolume, isWeight } from './values.js';
 import { ADVICE_WORDS } from './vocabulary.js';
 
 const MAX_SKIPPED_NOTES = 4;
@@ -80,27 +81,6 @@ export function toHeading(statement, rank) {
 
 export function toUnclear(statement, warning) {
   return { type: 'unclear', line: statement.line, text: getStatementText(statement), warning };
-}
-
-export const isStyled = (line) => line.headingStyle !== null || line.text.endsWith(':');
-export const isMarkdownHeading = (line) => Boolean(line.headingStyle?.startsWith('#'));
-
-/** Tells whether `line` continues the list or paragraph of `previousLine`. */
-export function isSibling(line, previousLine) {
-  return (
-    (line === previousLine || !line.followsBlank) &&
-    line.listStyle === previousLine.listStyle &&
-    line.indent === previousLine.indent &&
-    line.headingStyle === previousLine.headingStyle
-  );
-}
-
-/** Tells whether `line` is set off from `parentLine` as one of its sub-items. */
-export function isNestedUnder(line, parentLine) {
-  if (line === parentLine || line.headingStyle) return false;
-  if (line.indent !== parentLine.indent) return line.indent > parentLine.indent;
-  const mayHaveSubItems = parentLine.listStyle === '' || parentLine.listStyle === 'ordinal';
-  return mayHaveSubItems && line.listStyle !== '' && line.listStyle !== parentLine.listStyle;
 }
 
 export function addWarning(exercises, warning) {

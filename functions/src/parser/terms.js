@@ -1,9 +1,5 @@
 import { FILLER_WORDS } from './vocabulary.js';
 
-const VOLUME_UNITS = new Set([null, 'reps', 'count', 'repMax', 'seconds', 'meters', 'm', 'k']);
-const VOLUME_LABELS = new Set([null, 'reps', 'duration', 'distance']);
-const SET_UNITS = new Set(['sets', 'rounds', 'times']);
-
 /**
  * Creates a term that covers a line's text from `first` to `last`. Tokens, words and quantities
  * all have this one shape, which keeps the passes over them fast.
@@ -35,29 +31,6 @@ export const isTimes = (term) => term?.type === 'times';
 export const isSeparator = (term) => term?.type === 'separator';
 export const isQuantity = (term) => term?.type === 'quantity';
 export const isContentWord = (term) => isWord(term) && !FILLER_WORDS.has(term.value);
-export const isWeight = (term) => term?.unit === 'kg' || term?.unit === 'lb';
-export const isIntensity = (term) => isWeight(term) || term?.unit === 'percent';
-
-/** A quantity that may prescribe something, as opposed to a number within a remark. */
-export const isValue = (term) => isQuantity(term) && term.evidence !== 'prose';
-
-export function isSetCount(term) {
-  return isValue(term) && (SET_UNITS.has(term.unit) || SET_UNITS.has(term.label));
-}
-
-/** A value that may be reps, a time or a distance. */
-export function isVolume(term) {
-  return isValue(term) && VOLUME_UNITS.has(term.unit) && VOLUME_LABELS.has(term.label);
-}
-
-function isProductSign(term, index, terms) {
-  return term.type === 'times' && isValue(terms[index - 1]) && isValue(terms[index + 1]);
-}
-
-/** Tells whether `terms` hold a product such as "3x10", or a set count together with a volume. */
-export function hasScheme(terms) {
-  return terms.some(isProductSign) || (terms.some(isSetCount) && terms.some(isVolume));
-}
 
 export function countContentWords(terms) {
   return terms.reduce((count, term) => count + (isContentWord(term) ? 1 : 0), 0);
@@ -108,13 +81,4 @@ export function listOutsideBrackets(terms) {
 export function getDepthAfter({ type }, depth) {
   if (type === 'open') return depth + 1;
   return type === 'close' ? Math.max(depth - 1, 0) : depth;
-}
-
-/** Describes a line up to its last number, with each run of words as one: "w q x q". */
-export function getSkeleton(terms) {
-  return terms
-    .slice(0, Math.max(terms.findLastIndex(isQuantity), terms.findIndex(isWord)) + 1)
-    .filter((term, index) => !isWord(term) || !isWord(terms[index - 1]))
-    .map(({ type, unit, label }) => `${type} ${label ?? (SET_UNITS.has(unit) || unit)}`)
-    .join();
 }

@@ -1,16 +1,17 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
 import { splitBefore } from '../../reading/arrays.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
+import { isSibling } from '../lines/layout.js';
 import {
   hasOwnSets,
   hasVolume,
   isExercise,
   isNameOnly,
-  isSibling,
   listNeighbours,
   toNote,
 } from '../statements.js';
-import { hasScheme, isContentWord, takeUntil } from '../terms.js';
+import { isContentWord, takeUntil } from '../terms.js';
+import { hasScheme } from '../values.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';

@@ -2,9 +2,10 @@
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { groupBy } from '../../reading/arrays.js';
 import { givesSessionLength } from '../context/valueFacts.js';
-import { recognizeExercise } from '../segments/recognition.js';
+import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
-import { isContentWord, isValue, sliceText, takeUntil } from '../terms.js';
+import { isContentWord, sliceText, takeUntil } from '../terms.js';
+import { isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 

@@ -1,29 +1,18 @@
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { givesSessionLength } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
-import { recognizeExercise } from '../segments/recognition.js';
-import {
-  findNextIndex,
-  hasOwnSets,
-  isExercise,
-  isNestedUnder,
-  isSibling,
-  listTermsOutsideAdvice,
-} from '../statements.js';
+import { isNestedUnder, isSibling } from '../lines/layout.js';
+import { recognizeExercise } from '../segments/extractName.js';
+import { findNextIndex, hasOwnSets, isExercise, listTermsOutsideAdvice } from '../statements.js';
 import {
   countContentWords,
-  hasScheme,
   isContentWord,
-  isIntensity,
-  isSetCount,
-  isValue,
-  isVolume,
-  isWeight,
   isWord,
   listOutsideBrackets,
   sliceText,
   takeUntil,
 } from '../terms.js';
+import { hasScheme, isIntensity, isSetCount, isValue, isVolume, isWeight } from '../values.js';
 import {
   ADVICE_WORDS,
   METADATA_WORDS,
@@ -131,11 +120,7 @@ function auditHeading(statements, index, exercise) {
     !isExercise(next) &&
     next?.type !== 'columns' &&
     (next?.type !== 'heading' || rank === HEADING_RANKS.section);
-  const isListItem =
-    rank < HEADING_RANKS.workout &&
-    line.listStyle !== '' &&
-    isExercise(next) &&
-    isSibling(next.line, line);
+  const isListItem = line.listStyle !== '' && isExercise(next) && isSibling(next.line, line);
   const givesAdvice = startsWithBodyPart(terms) && hasAnyOf(terms, ADVICE_WORDS);
   return headsNothing || (isListItem && next.line !== line) || givesAdvice ? WARNINGS.vague : null;
 }

@@ -10,7 +10,8 @@ import {
   isExercise,
   listTermsOutsideAdvice,
 } from '../statements.js';
-import { countContentWords, isValue, isVolume, takeUntil } from '../terms.js';
+import { countContentWords, takeUntil } from '../terms.js';
+import { isValue, isVolume } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 
@@ -25,12 +26,7 @@ function hasDefaultSetCount(statement) {
   if (!isExercise(statement) || hasOwnSets(statement) || hasRounds(statement)) return false;
   const terms = listOwnTerms(statement);
   const listsSets = terms.filter((term) => isVolume(term) && !term.unit).length > 1;
-  return (
-    !listsSets &&
-    statement.parts.length < 3 &&
-    !givesSessionLength(terms) &&
-    !isSequel(statement.line)
-  );
+  return !listsSets && !givesSessionLength(terms) && !isSequel(statement.line);
 }
 
 /** The count of a sure exercise is its own. Any other count may be meant for a list. */

@@ -1,12 +1,7 @@
-import {
-  findNextIndex,
-  hasOwnSets,
-  hasVolume,
-  isExercise,
-  isNestedUnder,
-  isStyled,
-} from '../statements.js';
-import { isSetCount, isTimes, isValue } from '../terms.js';
+import { isNestedUnder, isStyled } from '../lines/layout.js';
+import { findNextIndex, hasOwnSets, isExercise } from '../statements.js';
+import { isTimes } from '../terms.js';
+import { isSetCount, isValue } from '../values.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 import { givesCount, givesSessionLength } from './valueFacts.js';
@@ -36,9 +31,7 @@ function leavesList({ type, line }, block, members) {
     type === 'note'
       ? isLabelLike(line, block.line) || /^then\W*$/i.test(line.text)
       : isOutdented ||
-        (line.listStyle === 'ordinal' &&
-          block.line.listStyle === 'ordinal' &&
-          first.line.listStyle !== 'ordinal') ||
+        (line.listStyle === 'ordinal' && first.line.listStyle !== 'ordinal') ||
         (first !== last && isSequel(line) && !isSequel(last.line));
   const isSecondItem =
     first === last && line.listStyle !== '' && line.listStyle === first.line.listStyle;
@@ -50,12 +43,8 @@ export const isLongEffort = ({ parts }) => givesSessionLength([parts[0].terms.fi
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
 function acceptsMember(block, members, exercise) {
   if (block.line === exercise.line) return true;
-  if (!hasOwnSets(exercise) || !hasVolume(exercise))
-    return members.length === 0 || isLongEffort(members[0]) || !isLongEffort(exercise);
-  const isFull =
-    members.length >= SUPERSET_SIZE &&
-    /super/i.test(block.line.text) &&
-    !isNestedUnder(exercise.line, block.line);
+  if (!hasOwnSets(exercise)) return members.length === 0 || !isLongEffort(exercise);
+  const isFull = members.length >= SUPERSET_SIZE && /super/i.test(block.line.text);
   return (
     hasAnyOf(block.terms, GROUP_WORDS) &&
     !isFull &&
@@ -95,10 +84,8 @@ export function listMembersBefore(statements, index) {
     if (ASIDE_TYPES.has(statement.type) && !isStyled(statement.line)) continue;
     if (!isExercise(statement) || hasOwnSets(statement) || hasRounds(statement)) break;
     members.push(statement);
-    const startsParagraph =
-      statement.line.followsBlank && statements[position - 1]?.line !== statement.line;
-    if (startsParagraph && !(statements[index].line.followsBlank && members[0].line.followsBlank))
-      break;
+    const startsParagraph = statement.line.followsBlank;
+    if (startsParagraph && !members[0].line.followsBlank) break;
   }
   return members.reverse();
 }

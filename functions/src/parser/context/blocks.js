@@ -1,7 +1,8 @@
 import { groupBy } from '../../reading/arrays.js';
 import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
 import { toNote, toUnclear } from '../statements.js';
-import { createTerm, hasScheme, isValue } from '../terms.js';
+import { createTerm } from '../terms.js';
+import { hasScheme, isValue } from '../values.js';
 import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';
@@ -54,10 +55,8 @@ function findListIndex(statements, index) {
 function convertEmptyBlock(statement) {
   const { terms, fallback } = statement;
   if (!fallback || hasAnyOf(terms, SHARED_SCOPE_WORDS)) return toNote(statement);
-  if (hasScheme(terms) || terms.some(({ unit }) => unit === 'sets')) return fallback;
-  return terms.some(opensBlock) && terms.some(isValue)
-    ? toUnclear(statement, WARNINGS.vague)
-    : toNote(statement);
+  if (terms.some(({ unit }) => unit === 'sets')) return fallback;
+  return terms.some(isValue) ? toUnclear(statement, WARNINGS.vague) : toNote(statement);
 }
 
 /** Gives each exercise the circuit, superset or shared prescription that it belongs to. */

@@ -4,16 +4,11 @@
 //   rest          a rest time for the whole day or program
 //   orphan        sets that belong to nothing, which are flagged
 //   note          a remark
+import { isNestedUnder, isSibling } from '../lines/layout.js';
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
-import {
-  findNextIndex,
-  hasOwnSets,
-  hasVolume,
-  isNameOnly,
-  isNestedUnder,
-  isSibling,
-} from '../statements.js';
-import { hasScheme, isContentWord, isValue, isVolume, isWeight } from '../terms.js';
+import { findNextIndex, hasOwnSets, hasVolume, isNameOnly } from '../statements.js';
+import { isContentWord } from '../terms.js';
+import { hasScheme, isValue, isVolume, isWeight } from '../values.js';
 import { GROUP_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 import {
@@ -95,14 +90,7 @@ function addsDetail({ terms, line }, open) {
 function isOtherListItem({ terms, line }, open) {
   const lastWord = terms.findLast(isContentWord);
   const endsInName = lastWord === terms.at(-1) && !SET_LABEL_WORDS.has(lastWord.value);
-  return (
-    endsInName &&
-    line.listStyle !== '' &&
-    isSibling(line, open.line) &&
-    isValue(terms[0]) &&
-    hasScheme(terms) &&
-    /\d/.test(open.line.text)
-  );
+  return endsInName && line.listStyle !== '' && isSibling(line, open.line) && hasScheme(terms);
 }
 
 /** Classifies the `values` statement at `index`. `open` is the exercise above it, or null. */

@@ -1,14 +1,14 @@
+import { isNestedUnder } from '../lines/layout.js';
 import {
   findNextIndex,
   hasOwnSets,
   hasVolume,
   isExercise,
-  isNestedUnder,
   isVolumeLine,
   toNote,
   toUnclear,
 } from '../statements.js';
-import { hasScheme, isValue, isVolume } from '../terms.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';
@@ -53,16 +53,10 @@ function keepsExerciseOpen({ type, terms }, next) {
 
 /** Further sets below a note may be those of a name that was missed. */
 function followsOtherName(statements, index, open) {
-  const { type, line, terms = [] } = statements[index - 1];
+  const { type, line } = statements[index - 1];
   const isSetApart =
     line.headingStyle !== null || line.followsBlank || !logsSet(statements[index].terms);
-  return (
-    type === 'note' &&
-    isSetApart &&
-    hasOwnSets(open) &&
-    hasVolume(open) &&
-    !hasAnyOf(terms, SET_LABEL_WORDS)
-  );
+  return type === 'note' && isSetApart && hasOwnSets(open);
 }
 
 /** Gives a `values` statement to its exercise, or returns the statement that it becomes. */

@@ -1,19 +1,17 @@
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
+import { isNestedUnder, isSibling, isStyled } from '../lines/layout.js';
 import { markEvidence } from '../segments/evidence.js';
 import { opensBlock } from '../segments/instructions.js';
 import {
-  hasOwnSets,
   isExercise,
   isNameOnly,
-  isNestedUnder,
-  isSibling,
-  isStyled,
   isVolumeLine,
   listNeighbours,
   toHeading,
   toNote,
 } from '../statements.js';
-import { getSkeleton, hasScheme, isTimes, isValue } from '../terms.js';
+import { isTimes } from '../terms.js';
+import { getSkeleton, hasScheme, isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 import { givesSessionLength, isDose, listUncounted, logsSet } from './valueFacts.js';
@@ -97,9 +95,7 @@ function confirmExercise(statements, index, previous) {
     LIST_OPENER_TYPES.has(previous?.type) || (line.listStyle && terms.some(isDose));
   if (neighbours.length === 0 && !startsList) return toNote(exercise);
   const isWrittenAlike = (other) =>
-    !other.isUnconfirmed &&
-    other.warnings.length === 0 &&
-    (hasLoneNumber(other) || (exercise.mayBeValues && !hasOwnSets(other)));
+    other.warnings.length === 0 && (hasLoneNumber(other) || exercise.mayBeValues);
   const isStrayNumber = hasLoneNumber(exercise) && !neighbours.some(isWrittenAlike);
   return {
     ...exercise,

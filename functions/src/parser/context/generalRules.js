@@ -1,7 +1,8 @@
 // A general rule, such as "everything 3x10", serves the exercises that lack what it gives.
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
 import { findNextIndex, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
-import { hasScheme, isQuantity, isSetCount, isVolume } from '../terms.js';
+import { isQuantity } from '../terms.js';
+import { hasScheme, isSetCount, isVolume } from '../values.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { hasRounds, isLongEffort } from './blockMembers.js';
 import { isDose, listCounts, listUncounted } from './valueFacts.js';

@@ -5,7 +5,8 @@ import { markEvidence } from '../segments/evidence.js';
 import { createName } from '../segments/extractName.js';
 import { createExercise } from '../segments/readSegment.js';
 import { isExercise } from '../statements.js';
-import { getSkeleton, hasScheme, isContentWord, isQuantity, isWord, takeUntil } from '../terms.js';
+import { isContentWord, isQuantity, isWord, takeUntil } from '../terms.js';
+import { getSkeleton, hasScheme } from '../values.js';
 import {
   GROUP_WORDS,
   MOVEMENT_WORDS,

@@ -1,11 +1,12 @@
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { readReference } from '../headers/references.js';
 import { describesRest } from '../headers/restDay.js';
+import { recognizeExercise } from '../segments/extractName.js';
 import { opensBlock } from '../segments/instructions.js';
-import { recognizeExercise } from '../segments/recognition.js';
 import { hasVolume, isExercise, isNameOnly, isVolumeLine, toHeading } from '../statements.js';
-import { countContentWords, hasScheme } from '../terms.js';
+import { countContentWords } from '../terms.js';
 import { tokenize } from '../tokens/lexer.js';
+import { hasScheme } from '../values.js';
 import { ADVICE_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { resolveExercise } from './exerciseRole.js';
@@ -42,9 +43,7 @@ function isListedAmongExercises(statement, previous, next) {
   if (type !== 'note') return false;
   if (startsWithExercise(statement) && isExercise(previous) && !line.followsBlank) return true;
   if (countContentWords(terms) > MAX_UNKNOWN_NAME_WORDS) return false;
-  if (hasAnyOf(terms, NON_EXERCISE_WORDS) || hasAnyOf(terms, '= :') || terms.at(-1).type === 'link')
-    return false;
-  if (isExercise(previous) && line.indent > previous.line.indent) return false;
+  if (hasAnyOf(terms, NON_EXERCISE_WORDS) || hasAnyOf(terms, '= :')) return false;
   const isSibling = (other) =>
     isExercise(other) &&
     other.line.listStyle === line.listStyle &&
@@ -57,13 +56,7 @@ function isListedAmongExercises(statement, previous, next) {
 
 /** "Nothing, enjoy it" is a rest day when it is all that stands under a day's label. */
 function givesDayOff({ type, text }, previous, next) {
-  if (
-    type !== 'note' ||
-    previous?.type !== 'day' ||
-    isExercise(next) ||
-    next?.type === 'heading' ||
-    next?.line.listStyle
-  )
+  if (type !== 'note' || previous?.type !== 'day' || isExercise(next) || next?.line.listStyle)
     return false;
   return describesRest(tokenize(text));
 }
@@ -87,14 +80,9 @@ function toReference(line) {
 }
 
 /** A line between a name and its sets describes them: "Warm-up sets:", "Chest and triceps". */
-function belongsToExerciseAbove({ type, line, terms, fallback }, lastWork) {
+function belongsToExerciseAbove({ line, terms, fallback }, lastWork) {
   if (isNameOnly(lastWork) && !line.followsBlank) return true;
-  return (
-    type === 'heading' &&
-    lastWork !== null &&
-    !fallback.name.entry &&
-    hasAnyOf(terms, 'warm_up main sets')
-  );
+  return lastWork !== null && !fallback.name.entry && hasAnyOf(terms, 'warm_up main sets');
 }
 
 /** "Arms (3x10)" above a list is a heading as well as the list's numbers. */

@@ -1,6 +1,7 @@
 import { splitBefore } from '../../reading/arrays.js';
 import { addWarning, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
-import { hasScheme, isSetCount, isTimes, isValue } from '../terms.js';
+import { isTimes } from '../terms.js';
+import { hasScheme, isSetCount, isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 
 function shareTerms(exercises, terms, isGroup) {

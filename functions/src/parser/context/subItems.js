@@ -1,8 +1,10 @@
 // Handouts and articles give each exercise a card: a heading or numbered line, then its details.
 import { splitBefore } from '../../reading/arrays.js';
+import { isNestedUnder } from '../lines/layout.js';
 import { markEvidence } from '../segments/evidence.js';
-import { hasVolume, isExercise, isNameOnly, isNestedUnder, toNote } from '../statements.js';
-import { countContentWords, isValue, isVolume } from '../terms.js';
+import { hasVolume, isExercise, isNameOnly, toNote } from '../statements.js';
+import { countContentWords } from '../terms.js';
+import { isValue, isVolume } from '../values.js';
 import { MOVEMENT_WORDS } from '../vocabulary.js';
 import { isOneOf } from '../wordSet.js';
 

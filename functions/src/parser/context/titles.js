@@ -1,17 +1,15 @@
 import { HEADING_RANKS } from '../headers/headings.js';
+import { isMarkdownHeading, isNestedUnder, isStyled } from '../lines/layout.js';
 import {
   findNextIndex,
   hasVolume,
   isExercise,
-  isMarkdownHeading,
   isNameOnly,
-  isNestedUnder,
-  isSibling,
-  isStyled,
   toHeading,
   toNote,
 } from '../statements.js';
-import { isContentWord, isValue, isWord, takeUntil } from '../terms.js';
+import { isContentWord, isWord, takeUntil } from '../terms.js';
+import { isValue } from '../values.js';
 import { ADVICE_WORDS, METADATA_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
@@ -22,10 +20,7 @@ const isStyledUnlike = (line, nextLine) =>
     ? line.headingStyle !== nextLine.headingStyle
     : isStyled(line) && line.followsBlank && !isStyled(nextLine);
 const isUnprescribed = (statement) =>
-  isNameOnly(statement) &&
-  !statement.block &&
-  !statement.weeklyVariants &&
-  statement.parts.length === 1;
+  isNameOnly(statement) && !statement.block && !statement.weeklyVariants;
 
 const isNumberedName = (statement) =>
   isExercise(statement) && statement.parts.length === 1 && /^\D+[1-3]:?$/.test(statement.line.text);
@@ -62,11 +57,7 @@ function isTitle(statements, index) {
     statements[isSetApart && type === 'note' ? findNextIndex(statements, index) : index + 1];
   if (!next || next.line === line || previous?.line === line || isGeneral) return false;
   if (type === 'note' && (next.type === 'heading' || next.type === 'columns'))
-    return isUnknownTitle(
-      statement,
-      next,
-      startsParagraph || (isExercise(previous) && !isSibling(line, previous.line)),
-    );
+    return isUnknownTitle(statement, next, startsParagraph);
   if (!isExercise(next) || !(hasVolume(next) || next.block)) return false;
   if (type === 'note') return isUnknownTitle(statement, next, startsParagraph);
   const mayBeTitle = isUnprescribed(statement) || (isStyled(line) && isNumberedName(statement));

@@ -1,15 +1,8 @@
 // What a line of numbers without a name says by itself.
 import { RANGES } from '@chalkpost/domain/limits';
 import { findNextIndex, hasOwnSets, hasVolume, isExercise, isVolumeLine } from '../statements.js';
-import {
-  countContentWords,
-  hasScheme,
-  isIntensity,
-  isSetCount,
-  isTimes,
-  isValue,
-  isVolume,
-} from '../terms.js';
+import { countContentWords, isTimes } from '../terms.js';
+import { hasScheme, isIntensity, isSetCount, isValue, isVolume } from '../values.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
@@ -87,10 +80,7 @@ export function logsSet(terms) {
 
 /** Unlike `hasOwnSets`, this ignores "repeat 10 times", which may give the reps. */
 export function statesSets({ parts }) {
-  return parts.some(
-    ({ terms }) =>
-      hasScheme(terms) || terms.some((term) => isSetCount(term) && term.unit !== 'times'),
-  );
+  return parts.some(({ terms }) => hasScheme(terms));
 }
 
 /** Returns the list of exercises without sets below (`step` 1) or above (-1) the `index`. */
@@ -111,9 +101,5 @@ export function lacksSets(statements, index) {
   const statement = statements[index];
   if (!isExercise(statement) || hasOwnSets(statement)) return false;
   const next = statements[findNextIndex(statements, index)];
-  return (
-    hasVolume(statement) ||
-    next?.type !== 'values' ||
-    !(isVolumeLine(next) || next.terms.some(isSetCount))
-  );
+  return hasVolume(statement) || next?.type !== 'values' || !isVolumeLine(next);
 }

@@ -3,7 +3,7 @@ import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { measureDate } from './dates.js';
 import { HEADING_RANKS, rankHeading } from './headings.js';
-import { DAY_NOUNS, readNumberedDays } from './numberedDays.js';
+import { readNumberedDays } from './numberedDays.js';
 import { readWeekdays, WEEKDAYS } from './weekdays.js';
 
 const MAX_LEAD_IN_TOKENS = 8;
@@ -90,15 +90,8 @@ function endsTitleWithDate(tokens, index) {
 
 function mayStartLabel(tokens, index) {
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  if (
-    WEEKDAYS.has(token.value) ||
-    (previous.type === 'open' && tokens[index + 1]?.value === '/' && isWord(token))
-  )
-    return true;
-  return (
-    (token.value === 'day' && !isWord(previous)) ||
-    (previous.value === 'for' && DAY_NOUNS.has(token.value))
-  );
+  if (WEEKDAYS.has(token.value)) return true;
+  return token.value === 'day' && !isWord(previous);
 }
 
 /** Finds the day that a line introduces, after at most a few words: "Oh and for Sunday". */

@@ -5,7 +5,7 @@ import { HEADING_RANKS, rankHeading } from './headings.js';
 import { readOrdinal, readRanges } from './ordinals.js';
 import { DAYS_PER_WEEK } from './weekdays.js';
 
-export const DAY_NOUNS = createWordSet(
+const DAY_NOUNS = createWordSet(
   'day days d session workout training routine wo wod dia día tag jour',
 );
 

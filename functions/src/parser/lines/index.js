@@ -1,6 +1,51 @@
+import { convertTableToLines, isHeaderRow } from '../../reading/table/index.js';
+import { createReadingWarning } from '../warnings.js';
 import { cleanLine } from './cleanLine.js';
+import { findDelimitedTable } from './delimitedTables.js';
 import { joinWrappedLines } from './joinWrappedLines.js';
-import { rewriteTables } from './tables.js';
+import { findLooseTable } from './looseTables.js';
+
+const MAX_COLUMN_COUNT = 64;
+
+function isReadable(table) {
+  return (
+    table?.rows.length > 1 && table.rows.every(({ cells }) => cells.length <= MAX_COLUMN_COUNT)
+  );
+}
+
+function rewriteTable(rows) {
+  const unusedRows = new Set(rows.filter(({ lines }) => !lines[0].isBlank));
+  const rewrittenLines = convertTableToLines(rows.map(({ cells }) => cells)).map(
+    ({ text, rowIndexes, warning }) => {
+      const sourceLines = rowIndexes.flatMap((rowIndex) => rows[rowIndex].lines);
+      const line = cleanLine(text, sourceLines[0].number, 'C');
+      if (!line.isBlank) rowIndexes.forEach((rowIndex) => unusedRows.delete(rows[rowIndex]));
+      return {
+        ...line,
+        numbers: [...new Set(sourceLines.map(({ number }) => number))],
+        isTableRow: true,
+        warning: warning ? createReadingWarning(warning) : (line.warning ?? sourceLines[0].warning),
+      };
+    },
+  );
+  const leftovers = [...unusedRows].flatMap(({ cells, lines }) =>
+    lines.map((line) => ({ ...line, isTableRow: true, isColumnHeader: isHeaderRow(cells) })),
+  );
+  return [...rewrittenLines, ...leftovers];
+}
+
+/** Replaces the rows of each table with headings and one plain line for each exercise. */
+function rewriteTables(lines) {
+  const chunks = [];
+  let index = 0;
+  while (index < lines.length) {
+    const table = findDelimitedTable(lines, index) ?? findLooseTable(lines, index);
+    const endIndex = table?.endIndex ?? index + 1;
+    chunks.push(isReadable(table) ? rewriteTable(table.rows) : lines.slice(index, endIndex));
+    index = endIndex;
+  }
+  return chunks.flat();
+}
 
 function cleanLines(sourceLines) {
   let groupLabel = null;

@@ -1,16 +1,50 @@
+import { slotContentSchema } from '@chalkpost/domain/schemas/program';
 import {
   FLAG_CONFIDENCE_THRESHOLD,
+  MAX_EXERCISE_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_SLOTS_PER_DAY,
+  RANGES,
 } from '@chalkpost/domain/limits';
 import { listDistinct } from '../../reading/arrays.js';
 import { toUnclear } from '../statements.js';
-import { WARNINGS } from '../warnings.js';
+import { createRangeWarning, WARNINGS } from '../warnings.js';
 import { labelGroups } from './groups.js';
+import { joinNotes, reportUnclear } from './lineReport.js';
 import { nameDay } from './names.js';
-import { joinNotes, reportUnclear } from './notes.js';
-import { listRangeWarnings } from './ranges.js';
 import { buildSlot, listBlockNotes } from './slots.js';
+
+const isWithin = (value, { min, max }) => value === null || (value >= min && value <= max);
+const isCountWithin = (value, range) =>
+  value === null || (Number.isInteger(value) && isWithin(value, range));
+
+function isValidTarget(target) {
+  return (
+    isCountWithin(target.repsMin, RANGES.reps) &&
+    isCountWithin(target.repsMax, RANGES.reps) &&
+    isWithin(target.loadKg, RANGES.loadKg) &&
+    isWithin(target.seconds, RANGES.seconds) &&
+    isWithin(target.distanceM, RANGES.distanceM) &&
+    isWithin(target.percentOfMax, RANGES.percentOfMax) &&
+    isWithin(target.rpe, RANGES.rpe)
+  );
+}
+
+function isValidSlot(slot) {
+  return (
+    slot.name.length <= MAX_EXERCISE_NAME_LENGTH &&
+    isCountWithin(slot.sets, RANGES.sets) &&
+    isWithin(slot.restSeconds, RANGES.restSeconds) &&
+    isWithin(slot.rir, RANGES.rir) &&
+    (slot.setTargets ?? [slot]).every(isValidTarget)
+  );
+}
+
+/** Returns a warning in the schema's words if a value is out of range. Valid slots skip the schema. */
+function listRangeWarnings(slot) {
+  const issue = isValidSlot(slot) ? null : slotContentSchema.safeParse(slot).error?.issues[0];
+  return issue ? [createRangeWarning(issue.message)] : [];
+}
 
 /** Flags `slot` and its lines for each warning about their text or their meaning. */
 function applyWarnings(slot, meaningWarnings, location, { report, lineWarnings }) {

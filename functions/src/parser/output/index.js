@@ -1,8 +1,13 @@
 import { WARNINGS } from '../warnings.js';
 import { writeDay } from './days.js';
-import { createLineReport, HEADER_TYPES, PROGRAM_LOCATION } from './lineReport.js';
-import { joinNotes, reportUnclear } from './notes.js';
-import { findTitle } from './title.js';
+import {
+  createLineReport,
+  HEADER_TYPES,
+  joinNotes,
+  PROGRAM_LOCATION,
+  reportUnclear,
+} from './lineReport.js';
+import { findTitle } from './names.js';
 
 function writeWeek({ deload, notes, days }, weekIndex, context) {
   return {

@@ -1,7 +1,8 @@
 import { webUrlSchema } from '@chalkpost/domain/schemas/program';
 import { getLineNumberAt } from '../lines/joinWrappedLines.js';
 import { getStatementText } from '../statements.js';
-import { isContentWord, isWeight, sliceText } from '../terms.js';
+import { isContentWord, sliceText } from '../terms.js';
+import { isWeight } from '../values.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 
 const CONFIDENCE_BY_CERTAINTY = { known: 0.98, likely: 0.92, unknown: 0.8 };

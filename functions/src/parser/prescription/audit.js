@@ -1,6 +1,6 @@
 import { groupBy } from '../../reading/arrays.js';
 import { addWarning } from '../statements.js';
-import { getSkeleton } from '../terms.js';
+import { getSkeleton } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
 import { auditRoles } from './auditRoles.js';

@@ -1,14 +1,8 @@
 // Readings that are possible but rare, so that another role of the same numbers is as likely.
 import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
-import {
-  getAmount,
-  isList,
-  isRange,
-  listGroupItems,
-  MAX_LIKELY_REPS,
-  MAX_USUAL_SETS,
-} from './roles.js';
+import { getAmount, isList, isRange, listGroupItems } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_LIFT_SECONDS = 180;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');

@@ -1,6 +1,7 @@
-import { isSetCount } from '../terms.js';
+import { isSetCount } from '../values.js';
 import { WARNINGS } from '../warnings.js';
-import { getAmount, getVolumeItem, GROUP_ROLES, isList, MAX_LIKELY_SETS } from './roles.js';
+import { getAmount, getVolumeItem, GROUP_ROLES, isList } from './roles.js';
+import { MAX_LIKELY_SETS } from './thresholds.js';
 
 const SECONDS_PER_MINUTE = 60;
 

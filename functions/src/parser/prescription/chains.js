@@ -2,16 +2,10 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { convertToKg } from '@chalkpost/domain/units';
 import { splitBefore } from '../../reading/arrays.js';
-import { isWeight } from '../terms.js';
+import { isWeight } from '../values.js';
 import { exceedsSetCount, MAX_UNLOADED_REPS } from './pairRoles.js';
-import {
-  getAmount,
-  isList,
-  isLoadRole,
-  isVolumeRole,
-  MAX_LIKELY_SETS,
-  MAX_USUAL_SETS,
-} from './roles.js';
+import { getAmount, isLoadRole, isVolumeRole } from './roles.js';
+import { MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_CONVERSION_ERROR = 0.1;
 
@@ -51,9 +45,7 @@ function givesVolume(chain) {
   if (chain.length > 1) return !isCountedLoad(chain);
   return role
     ? isVolumeRole(role) && !isWeak && !isCue
-    : !link &&
-        !(chain[0].isBracketed && !isList(chain[0])) &&
-        (!isMultiplier || getAmount(chain[0]) > MAX_USUAL_SETS);
+    : !link && !chain[0].isBracketed && (!isMultiplier || getAmount(chain[0]) > MAX_USUAL_SETS);
 }
 
 function givesReps(chain) {

@@ -27,10 +27,8 @@ function collapseRepPair(group, traits) {
   if (reps?.amounts.length !== 2 || reps.listJoiner === ',' || isRange(reps)) return;
   const [first, second] = reps.amounts.map(({ min }) => min);
   const cannotListSets = sets ? getAmount(sets) !== 2 : reps.isBeforeName;
-  const isPerSide =
-    first === second && reps.listJoiner !== '-' && (cannotListSets || traits.isUnilateral);
-  const isRepRange =
-    sets && cannotListSets && reps.listJoiner !== '+' && first !== null && second !== null;
+  const isPerSide = first === second && (cannotListSets || traits.isUnilateral);
+  const isRepRange = sets && cannotListSets && first !== null && second !== null;
   if (!isPerSide && !isRepRange) return;
   const amount = { min: Math.min(first, second), max: Math.max(first, second), toFailure: false };
   group.reps = { ...reps, amounts: [amount], isPerSide };

@@ -1,6 +1,7 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { MAX_UNLOADED_REPS } from './pairRoles.js';
-import { getAmount, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
+import { getAmount } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 // A legend such as "reps x sets" counts as this many lines that show its habit.
 const LEGEND_WEIGHT = 5;
@@ -29,10 +30,8 @@ function classifyProduct([first, second, third], traits) {
   // The "2x22.5" of a pair of dumbbells shows no habit.
   if (endsInLoad && traits.isWeighted && !third?.isChained) return left > 2 ? 'loadLast' : null;
   if (left <= MAX_USUAL_SETS && middle > left) return 'setsFirst';
-  if (left < MAX_USUAL_SETS || middle >= MAX_USUAL_SETS || middle <= 1) return null;
-  return left >= MAX_LIKELY_SETS || (left > MAX_USUAL_SETS && !traits.suitsLowReps)
-    ? 'highRepsFirst'
-    : 'lowRepsFirst';
+  if (left < MAX_USUAL_SETS || middle >= MAX_USUAL_SETS) return null;
+  return left >= MAX_LIKELY_SETS || !traits.suitsLowReps ? 'highRepsFirst' : 'lowRepsFirst';
 }
 
 function classifyItem(items, index, traits) {

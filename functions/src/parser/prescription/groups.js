@@ -8,10 +8,9 @@ import {
   GROUP_ROLES,
   isVolumeRole,
   listGroupItems,
-  MAX_LIKELY_SETS,
-  MAX_USUAL_SETS,
 } from './roles.js';
 import { readSingle } from './singleRoles.js';
+import { MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 import { readLongChain } from './tripleRoles.js';
 
 /** The product of "@ 100 x 3" or "BW+25 x 6" starts with a load. */

@@ -1,4 +1,4 @@
-import { isWeight } from '../terms.js';
+import { isWeight } from '../values.js';
 import { auditGroups, spreadWarnings } from './audit.js';
 import { applyBlockDefaults } from './blockDefaults.js';
 import { completeGroups } from './completeGroups.js';

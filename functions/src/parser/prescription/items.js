@@ -1,6 +1,8 @@
-import { getDepthAfter, isTimes, isValue, isWeight } from '../terms.js';
+import { getDepthAfter, isTimes } from '../terms.js';
+import { isValue, isWeight } from '../values.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
-import { getAmount, MAX_LIKELY_REPS } from './roles.js';
+import { getAmount } from './roles.js';
+import { MAX_LIKELY_REPS } from './thresholds.js';
 
 const LINKS = createWordMap({
   times: 'x',

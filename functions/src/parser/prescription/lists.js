@@ -1,6 +1,7 @@
-import { isIntensity } from '../terms.js';
+import { isIntensity } from '../values.js';
 import { createWordSet } from '../wordSet.js';
-import { getAmount, isRange, MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './roles.js';
+import { getAmount, isRange } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 // How many times larger than its neighbour an item of one list may be.
 const MAX_ALIKE_RATIO = 2.5;
@@ -41,12 +42,8 @@ function endsListWithUnit(run, item) {
 /** The second 3 of "3x10, 3x8" and the 10 of "12@180, 10@230" start further sets. */
 function startsNextGroup(run, item, following) {
   if (following?.link === 'at' && run[0].link === 'at') return true;
-  if (!following?.isChained && !item.isMultiplier) return false;
-  return (
-    run[0].link !== null ||
-    (!item.isTight &&
-      (run.length === 1 || !areAlike(run.at(-1), item) || getAmount(item) <= MAX_USUAL_SETS))
-  );
+  if (!following?.isChained) return false;
+  return run[0].link !== null || (!item.isTight && run.length === 1);
 }
 
 function continuesRun(run, item, following) {
@@ -58,12 +55,7 @@ function continuesRun(run, item, following) {
   if (second && item.joiner !== second.joiner && item.joiner !== 'and') return false;
   if (startsNextGroup(run, item, following)) return false;
   if (last.unit)
-    return (
-      item.unit === last.unit &&
-      item.factor === last.factor &&
-      item.joiner !== ' ' &&
-      !following?.isChained
-    );
+    return item.unit === last.unit && item.factor === last.factor && item.joiner !== ' ';
   if (item.unit) return endsListWithUnit(run, item);
   if (second && item.isTight !== second.isTight) return getRatio(last, item) < MAX_CLOSE_RATIO;
   return (item.isTight && !first.label) || areAlike(last, item);

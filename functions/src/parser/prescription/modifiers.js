@@ -1,9 +1,10 @@
 // The facts that hold for all the sets of an exercise.
 import { listTermsOutsideAdvice } from '../statements.js';
-import { isQuantity, isTimes, isValue, isWeight, sliceText } from '../terms.js';
+import { isQuantity, isTimes, sliceText } from '../terms.js';
+import { isValue, isWeight } from '../values.js';
 import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
-import { getAmount, MAX_LIKELY_REPS } from './roles.js';
+import { getAmount } from './roles.js';
 
 const MAX_BARE_REST_MINUTES = 5;
 
@@ -47,11 +48,7 @@ export function isPerSide({ parts, block, isPaired }, items, traits) {
     if (term.value === 'perSide')
       return !items.some((item) => item.role === 'remark' && item.terms.includes(terms[index - 1]));
     if (!eachMeansSide || !isOneOf(term, 'each e')) return false;
-    return (
-      isQuantity(terms[index - 1]) &&
-      !isWeight(terms[index - 1]) &&
-      !isOneOf(terms[index - 2], 'at @')
-    );
+    return isQuantity(terms[index - 1]) && !isWeight(terms[index - 1]);
   };
   return parts.some(({ terms }) => terms.some(marksSide));
 }
@@ -74,7 +71,7 @@ function questionsValue(term, index, terms) {
 }
 
 /** Every number must be explained. Returns a warning for each one that is not. */
-export function listOpenQuestions({ parts, name }, items) {
+export function listOpenQuestions({ parts }, items) {
   const warnings = parts.some(({ terms }) => terms.some(questionsValue))
     ? [WARNINGS.questionMark]
     : [];
@@ -84,21 +81,10 @@ export function listOpenQuestions({ parts, name }, items) {
     (role === 'load' && isBracketed && !unit && !link && parts[0].line.isTableRow);
   const hasLoad = items.some(({ role }) => role === 'load');
   const mayBeLoad = (term) =>
-    !hasLoad &&
-    (isWeight(term) ||
-      (!term.unit &&
-        term.amount.min > MAX_LIKELY_REPS &&
-        items.some(({ role }) => role === 'percent')));
+    !hasLoad && (isWeight(term) || (!term.unit && items.some(({ role }) => role === 'percent')));
   const unusedWeights = parts
     .flatMap(listTermsOutsideAdvice)
-    .filter(
-      (term) =>
-        isQuantity(term) &&
-        !isValue(term) &&
-        !term.isCue &&
-        !name.terms.includes(term) &&
-        mayBeLoad(term),
-    );
+    .filter((term) => isQuantity(term) && !isValue(term) && !term.isCue && mayBeLoad(term));
   for (const terms of [
     ...items.filter(isUnexplained).map((item) => item.terms),
     ...unusedWeights.map((term) => [term]),

@@ -1,17 +1,8 @@
 // Reads a product of two values, such as "3x10", "315 for 5" or "2x20kg".
 import { RANGES } from '@chalkpost/domain/limits';
 import { WARNINGS } from '../warnings.js';
-import {
-  createReading,
-  getAmount,
-  isList,
-  isLoadRole,
-  isRange,
-  isVolumeRole,
-  MAX_LIKELY_REPS,
-  MAX_LIKELY_SETS,
-  MAX_USUAL_SETS,
-} from './roles.js';
+import { createReading, getAmount, isList, isLoadRole, isRange, isVolumeRole } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 /** Above this, the second number of a loaded exercise's pair is a load: "8x60". */
 export const MAX_UNLOADED_REPS = 50;
@@ -22,12 +13,7 @@ export const exceedsSetCount = (item) =>
   getAmount(item) > RANGES.sets.max || !Number.isInteger(getAmount(item));
 
 function mayBeSetCount(item) {
-  return (
-    getAmount(item) <= MAX_USUAL_SETS &&
-    !isList(item) &&
-    !isRange(item) &&
-    !item.amounts[0].toFailure
-  );
+  return getAmount(item) <= MAX_USUAL_SETS && !isList(item) && !item.amounts[0].toFailure;
 }
 
 /** "100x5" is a load and reps, but "push ups 25x3" is reps and sets. */
@@ -49,15 +35,10 @@ function readLoggedPair(first, second, { traits, conventions, hasLoggedSets }) {
   if (left === 0 && (conventions.isLoadFirst || hasLoggedSets || isList(second)))
     return createReading('load reps');
   const isInLog = hasLoggedSets || (conventions.isLoadFirst && traits.isWeighted);
-  if (isInLog && left > MAX_USUAL_SETS && right <= RANGES.sets.max)
-    return createReading('load reps');
-  const endsInLoad =
-    right > (hasLoggedSets ? RANGES.sets.max : MAX_UNLOADED_REPS) || !Number.isInteger(right);
+  if (isInLog && left > MAX_USUAL_SETS) return createReading('load reps');
+  const endsInLoad = right > MAX_UNLOADED_REPS || !Number.isInteger(right);
   if (!endsInLoad || !traits.isWeighted) return null;
-  return createReading(
-    'reps load',
-    hasLoggedSets || left > MAX_USUAL_SETS ? null : WARNINGS.setsOrReps,
-  );
+  return createReading('reps load', hasLoggedSets ? null : WARNINGS.setsOrReps);
 }
 
 /** More than ten sets are rare, so "12x3" is reps first unless it may be barbell speed work. */

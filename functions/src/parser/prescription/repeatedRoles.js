@@ -38,9 +38,7 @@ function readExtraDuration(item, group, traits) {
 
 /** The "(50)" of "(45) 1x8, (50) 2x8" belongs to the sets after it. */
 function leadsNextGroup({ role }, nextChain) {
-  return (
-    role === 'load' && nextChain?.length > 1 && !nextChain[0].startsLine && !isLoggedSet(nextChain)
-  );
+  return role === 'load' && nextChain?.length > 1 && !isLoggedSet(nextChain);
 }
 
 /** Returns a new reading of `item`, or null if its role stands. */
@@ -51,11 +49,7 @@ export function settleRepeatedRole(
   const { role, startsLine } = item;
   const hasVolume = getVolumeItem(group) !== null;
   const isFailure = role === 'reps' && getAmount(item) === null;
-  if (
-    isFailure &&
-    (hasVolume || hasOtherReps) &&
-    (!startsLine || item.isBeforeName || item.isLastSet)
-  )
+  if (isFailure && (hasVolume || hasOtherReps) && (!startsLine || item.isBeforeName))
     return readExtraFailure(item, group);
   const isTotal =
     role === 'reps' &&
@@ -74,12 +68,7 @@ export function settleRepeatedRole(
   const isExtraDuration = role === 'seconds' && (hasVolume || (hasOtherReps && !traits.isHold));
   if (
     isExtraDuration &&
-    !(
-      startsLine &&
-      group.seconds &&
-      !item.isWeak &&
-      getAmount(item) * item.factor > MAX_CUE_SECONDS / 2
-    )
+    !(startsLine && group.seconds && getAmount(item) * item.factor > MAX_CUE_SECONDS / 2)
   )
     return readExtraDuration(item, group, traits);
   const isTaken = Boolean(group[role]) || (isVolumeRole(role) && hasVolume);

@@ -5,10 +5,6 @@
 //   remark        it stays in the notes
 //   unexplained   it stays in the notes, and its line is flagged
 
-export const MAX_USUAL_SETS = 6;
-export const MAX_LIKELY_SETS = 10;
-export const MAX_LIKELY_REPS = 30;
-
 export const GROUP_ROLES = ['sets', 'reps', 'seconds', 'meters', 'load', 'percent', 'rpe'];
 
 export const getAmount = (item) => item.amounts[0].min;

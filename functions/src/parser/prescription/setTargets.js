@@ -1,6 +1,6 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { convertToKg } from '@chalkpost/domain/units';
-import { isWeight } from '../terms.js';
+import { isWeight } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { getAmount, isList, listGroupItems } from './roles.js';
 

@@ -8,10 +8,8 @@ import {
   isList,
   isLoadRole,
   isVolumeRole,
-  MAX_LIKELY_REPS,
-  MAX_LIKELY_SETS,
-  MAX_USUAL_SETS,
 } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MIN_LIKELY_RPE = 5;
 const MIN_LIKELY_LOAD = 5;
@@ -62,12 +60,7 @@ function getRoleBeforeProduct(item, [next, afterNext], { traits, hasOtherLoad })
   if (isLoadRole(next.role) || isLoadRole(afterNext.role) || next.link === 'at') return null;
   const isSmall = getAmount(item) <= MAX_LIST_NUMBER;
   if (item.isBeforeName && isSmall && !isList(item)) return 'implied';
-  if (
-    (item.isBeforeName && next.isBracketed) ||
-    item.previousValue === 'top set' ||
-    next.previousValue === 'then'
-  )
-    return 'reps';
+  if (item.isBeforeName || next.previousValue === 'then') return 'reps';
   return !hasOtherLoad && (!isSmall || traits.isWeighted) ? 'load' : null;
 }
 
@@ -76,17 +69,9 @@ function getRoleBeforeVolume(item, next, { group, traits, hasOtherSets, hasOther
   if (item.isBeforeName || next.link || next.isWeak || (next.role && !isVolumeRole(next.role)))
     return null;
   const amount = getAmount(item);
-  const isAlongside = !isList(item) && next.isBracketed === item.isBracketed;
-  const maxSets = next.startsLine ? MAX_USUAL_SETS - 1 : MAX_USUAL_SETS;
-  if (
-    isAlongside &&
-    !item.followsWords &&
-    item.nextValue !== ')' &&
-    amount <= maxSets &&
-    !hasOtherSets &&
-    !group.sets
-  )
-    return 'sets';
+  const isAlongside = !isList(item);
+
+  if (isAlongside && amount <= MAX_USUAL_SETS && !hasOtherSets && !group.sets) return 'sets';
   if (next.startsLine || hasOtherLoad || group.load) return null;
   const precedesReps = next.role === 'reps' || (!next.role && getAmount(next) <= MAX_LIKELY_REPS);
   if (precedesReps && (amount > MAX_LIKELY_REPS || (item.isBracketed && !next.joiner)))
@@ -128,10 +113,7 @@ function getRoleOfFirstNumber(item, context) {
 /** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
 function restatesReps(item, { reps }) {
   const isSame = reps !== null && [1, 2].includes(getAmount(reps) / getAmount(item));
-  return (
-    item.nextValue === 'total' ||
-    (isSame && (item.nextValue === 'perSide' || item.nextValue === 'each'))
-  );
+  return isSame && item.nextValue === 'perSide';
 }
 
 function mayBeLoad(item, traits) {
@@ -144,9 +126,7 @@ function mayBeLoad(item, traits) {
     (item.nextValue === 'perSide' && getAmount(item) <= MAX_LIST_NUMBER)
   )
     return false;
-  return (
-    !isList(item) || getAmount(item) >= (item.isBracketed ? MAX_LIST_NUMBER + 1 : MIN_LIKELY_LOAD)
-  );
+  return !isList(item) || getAmount(item) >= MIN_LIKELY_LOAD;
 }
 
 function getRoleAfterVolume(item, { group, traits, nextChain }) {

@@ -1,4 +1,4 @@
-import { recognizeExercise } from '../segments/recognition.js';
+import { recognizeExercise } from '../segments/extractName.js';
 import { isWord } from '../terms.js';
 import { VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';

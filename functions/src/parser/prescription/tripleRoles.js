@@ -1,17 +1,8 @@
 // Reads a product of three or more values, such as "100x5x3" or "3 x 8 x 40lb".
 import { WARNINGS } from '../warnings.js';
 import { exceedsSetCount } from './pairRoles.js';
-import {
-  createReading,
-  getAmount,
-  isList,
-  isLoadRole,
-  isRange,
-  isVolumeRole,
-  MAX_LIKELY_REPS,
-  MAX_LIKELY_SETS,
-  MAX_USUAL_SETS,
-} from './roles.js';
+import { createReading, getAmount, isList, isLoadRole, isRange, isVolumeRole } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_PYRAMID_REPS = 15;
 const MIN_USUAL_REPS = 5;
@@ -20,26 +11,16 @@ const MIN_USUAL_REPS = 5;
 function readCountsAfterLoad([load, first, second], conventions) {
   const [left, right] = [getAmount(first), getAmount(second)];
   // Nothing in "10x3x20" shows which number is the load.
-  if (
-    !load.role &&
-    getAmount(load) <= MAX_PYRAMID_REPS &&
-    Math.max(left, right) > MAX_PYRAMID_REPS &&
-    !conventions.isLoadFirst
-  )
-    return createReading(left > right ? 'reps load sets' : 'reps sets load', WARNINGS.setsOrReps);
+  if (!load.role && getAmount(load) <= MAX_PYRAMID_REPS && Math.max(left, right) > MAX_PYRAMID_REPS)
+    return createReading('reps sets load', WARNINGS.setsOrReps);
   if (left > MAX_LIKELY_SETS) return createReading('load reps sets');
-  const isSchemeOfItsOwn =
-    first.link === 'for' || (!first.isTight && second.isTight) || isRange(second) || isList(second);
-  if (isSchemeOfItsOwn || (conventions.isSetsAfterLoad && left <= MAX_USUAL_SETS))
-    return createReading('load sets reps');
+  const isSchemeOfItsOwn = (!first.isTight && second.isTight) || isRange(second) || isList(second);
+  if (isSchemeOfItsOwn || conventions.isSetsAfterLoad) return createReading('load sets reps');
   // Weightlifters, who work in percentages, keep to the custom even for "70% x 2 x 5".
   if (load.role === 'percent' || left >= right || right < MIN_USUAL_REPS)
     return createReading('load reps sets');
-  if (right > MAX_USUAL_SETS)
-    return createReading('load sets reps', left > MAX_USUAL_SETS ? WARNINGS.setsOrReps : null);
-  return conventions.isRepsAfterLoad
-    ? createReading('load reps sets')
-    : createReading('load sets reps', WARNINGS.setsOrReps);
+  if (right > MAX_USUAL_SETS) return createReading('load sets reps', null);
+  return createReading('load sets reps', WARNINGS.setsOrReps);
 }
 
 function findLoadIndex(chain) {

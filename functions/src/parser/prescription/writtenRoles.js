@@ -1,7 +1,8 @@
 import { RANGES } from '@chalkpost/domain/limits';
-import { isWeight } from '../terms.js';
+import { isWeight } from '../values.js';
 import { createWordMap, createWordSet } from '../wordSet.js';
-import { getAmount, isVolumeRole, MAX_USUAL_SETS } from './roles.js';
+import { getAmount, isVolumeRole } from './roles.js';
+import { MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_MINUTES = 90;
 const MAX_MINUTES_PER_SET = 5;
@@ -114,10 +115,7 @@ function getWrittenRole(item, previous, next, traits) {
     return getAmount(item) === 1 ? 'implied' : 'remark';
   // "Plank 3x30s, build up to 60s" sets a goal, where a loaded lift would add a heavier set.
   const isGoal =
-    Boolean(previous?.isChained) &&
-    item.previousValue === 'work up' &&
-    !traits.isBarbell &&
-    !(traits.isWeighted && (item.unit || getAmount(item) > MAX_USUAL_SETS));
+    Boolean(previous?.isChained) && item.previousValue === 'work up' && !traits.isBarbell;
   if (
     isGoal ||
     (item.isChained && previous.role === 'remark') ||

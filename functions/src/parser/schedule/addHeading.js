@@ -1,5 +1,6 @@
 import { HEADING_RANKS } from '../headers/headings.js';
-import { isExercise, isMarkdownHeading, isNameOnly, toNote } from '../statements.js';
+import { isMarkdownHeading } from '../lines/layout.js';
+import { isExercise, isNameOnly, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 import { getHeadingFormat } from './headingSurvey.js';
 import { closeSection, isEmptyDay, openDay } from './outlineState.js';
@@ -22,19 +23,10 @@ function isPeerOf(day, line) {
 /** "Core" is a day of its own if it is written like the other days. */
 function startsDayAsSection(day, { line, text }, { areDaysSpaced, titleCount }) {
   if (!isPeerOf(day, line)) return false;
-  if (
-    isMarkdownHeading(line) ||
-    (line.headingStyle && day.rank === HEADING_RANKS.title && !day.startsWithSection)
-  )
+  if (isMarkdownHeading(line) || (line.headingStyle && day.rank === HEADING_RANKS.title))
     return true;
   const isSetApart = areDaysSpaced ? line.followsBlank : day.rank === HEADING_RANKS.muscle;
-  return (
-    isSetApart &&
-    OWN_WORKOUT_PATTERN.test(text) &&
-    text === line.text &&
-    titleCount > 2 &&
-    !day.startsWithSection
-  );
+  return isSetApart && OWN_WORKOUT_PATTERN.test(text) && titleCount > 2 && !day.startsWithSection;
 }
 
 function startsDayAsTitle(day, { line }) {
@@ -52,18 +44,12 @@ function startsDayAfterLabel({ day, week }, { rank, text, line }) {
     );
   }
   const earlierDays = week.days.slice(-3, -1);
-  return (
-    day.titles.length > 0 &&
-    earlierDays.some((other) => isEmptyDay(other) && !other.isRest) &&
-    isEmptyDay(earlierDays.at(-1))
-  );
+  return day.titles.length > 0 && earlierDays.some((other) => isEmptyDay(other));
 }
 
 /** "Triceps" is a section of "Chest" if it is a smaller heading, or lacks the blank line of a day. */
 function isMuscleSection(day, { line }, next, { areDaysSpaced }) {
-  const dayLine = day.header.line;
-  const isSmaller = isMarkdownHeading(dayLine) && getHeadingLevel(line) > getHeadingLevel(dayLine);
-  return isSmaller || (areDaysSpaced && !line.followsBlank && line !== next.line);
+  return areDaysSpaced && !line.followsBlank && line !== next.line;
 }
 
 /** A smaller heading is a section, unless the larger one has no peer and so is the text's title. */

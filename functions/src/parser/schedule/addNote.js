@@ -1,5 +1,6 @@
 import { MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
-import { isExercise, isNestedUnder, toNote } from '../statements.js';
+import { isNestedUnder } from '../lines/layout.js';
+import { isExercise, toNote } from '../statements.js';
 
 const CUE_PATTERN =
   /\b(?:keep|slow|squeeze|pause|brace|elbows?|knees?|heels?|hips?|chest|back|grip|form|tempo|control|reps?|sets?|bar|band|video|https?|tip|purpose)\b/i;

@@ -1,5 +1,6 @@
 import { HEADING_RANKS } from '../headers/headings.js';
-import { findNextIndex, isStyled, toNote } from '../statements.js';
+import { isStyled } from '../lines/layout.js';
+import { findNextIndex, toNote } from '../statements.js';
 import { createWordSet } from '../wordSet.js';
 
 const MAX_MESSAGE_LENGTH = 100;
@@ -30,12 +31,7 @@ function isPassingMention(statements, index) {
       Boolean(previous.leadIn) && !previous.isRest && previous.keys.length > 1;
     return followsOverview || (followsTalk && line.text.length > MAX_MESSAGE_LENGTH);
   }
-  if (
-    isChatty &&
-    /\b(?:moved|cancell?ed|was)\b[^:]*$/i.test(day.text) &&
-    statements[index + 1]?.line !== line
-  )
-    return true;
+  if (isChatty && /\b(?:moved|cancell?ed|was)\b[^:]*$/i.test(day.text)) return true;
   const isPostDate =
     day.isDated &&
     index === 0 &&
@@ -44,11 +40,7 @@ function isPassingMention(statements, index) {
   const isListed = index > 0 && line.text.startsWith(`${day.label}:`) && previous.type !== 'note';
   if ((!isChatty || isListed || day.reference) && leadIn === '' && !isDateOnly) return false;
   const repeatsHeader =
-    isChatty &&
-    previous?.type === 'day' &&
-    !previous.isChatty &&
-    previous.weekdays[0] === weekdays[0] &&
-    previous.keys[0] === day.keys[0];
+    isChatty && previous?.type === 'day' && previous.weekdays[0] === weekdays[0];
   const maySkipNotes =
     /^(?:date|today|.*(?:workout|session))?$/i.test(leadIn) ||
     isStyled(line) ||

@@ -78,10 +78,8 @@ function addDay(state, header) {
 
 function addExercise(state, exercise) {
   const isSuggestion =
-    isNameOnly(exercise) ||
-    (!hasOwnSets(exercise) &&
-      (/optional/i.test(exercise.line.text) || exercise.warnings.length > 0));
-  if (state.day?.isRest && isSuggestion && !exercise.block && exercise.parts.length === 1) {
+    isNameOnly(exercise) || (!hasOwnSets(exercise) && exercise.warnings.length > 0);
+  if (state.day?.isRest && isSuggestion && !exercise.block) {
     // A rest day may suggest "light walking" without prescribing it.
     state.day.notes.push(toNote(exercise, hasVolume(exercise) ? WARNINGS.maybeComment : null));
     return;

@@ -1,6 +1,7 @@
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { toUnclear } from '../statements.js';
-import { createTerm, isQuantity, isValue, isVolume, sliceText } from '../terms.js';
+import { createTerm, isQuantity, sliceText } from '../terms.js';
+import { isValue, isVolume } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { isVague } from './bareNames.js';

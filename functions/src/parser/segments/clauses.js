@@ -3,16 +3,15 @@ import {
   isQuantity,
   isSeparator,
   isTimes,
-  isVolume,
   isWord,
   sliceText,
   splitOutsideBrackets,
 } from '../terms.js';
+import { isVolume } from '../values.js';
 import { PROSE_WORDS } from '../vocabulary.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
-import { extractName } from './extractName.js';
+import { extractName, recognizeExercise } from './extractName.js';
 import { findName } from './findName.js';
-import { recognizeExercise } from './recognition.js';
 
 const MAX_RUN_WORDS = 8;
 const MAX_UNSEPARATED_CLAUSE_TERMS = 30;

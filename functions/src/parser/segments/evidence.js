@@ -6,9 +6,9 @@ import {
   isQuantity,
   isSeparator,
   isTimes,
-  isWeight,
   isWord,
 } from '../terms.js';
+import { isWeight } from '../values.js';
 import { ADVICE_WORDS, GROUP_WORDS, HISTORY_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
@@ -64,10 +64,7 @@ function getEvidenceAfterPunctuation(terms, index, { evidence, depth, firstQuant
     return evidence === 'prose' && isInsideNumber ? evidence : 'strong';
   }
   // After the sets, "(Volume: 300)" and "Daily: 1" have labels that the parser does not know.
-  const isUnknownLabel =
-    index > firstQuantityIndex &&
-    !isOneOf(terms[index - 1], SET_LABEL_WORDS) &&
-    !isOneOf(terms[index - 1], 'start use');
+  const isUnknownLabel = index > firstQuantityIndex && !isOneOf(terms[index - 1], 'start use');
   if (isUnknownLabel && depth > 0 && !isQuantity(terms[index - 1])) return 'prose';
   return evidence === 'prose' || isUnknownLabel ? evidence : 'strong';
 }

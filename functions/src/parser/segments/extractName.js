@@ -1,5 +1,6 @@
 // A name is `{ terms, certainty, entry }`. Its certainty is `known` (in the catalogue), `likely`
 // (holds a known movement) or `unknown`, and `entry` is the closest catalogue entry or null.
+import { findExercise, findExerciseMentions } from '@chalkpost/domain/exercises';
 import { isContentWord, sliceText, trimTerms } from '../terms.js';
 import {
   ADVICE_WORDS,
@@ -12,8 +13,8 @@ import {
   SHARED_SCOPE_WORDS,
 } from '../vocabulary.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
-import { recognizeExercise } from './recognition.js';
 
+const MAX_CACHE_SIZE = 5000;
 // These give advice in a sentence, but are also common in names: "drop squat", "dip progression".
 const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression get');
 const NON_NAME_WORDS = new Set([...PROSE_WORDS, ...ADVICE_WORDS]);
@@ -23,6 +24,20 @@ const EDGE_WORDS = new Set([
   ...createWordSet('or from into per by top_set back_off work_up superset between'),
   ...[...FILLER_WORDS].filter((word) => !NAME_FILLER_WORDS.has(word)),
 ]);
+
+const cache = new Map();
+
+/** Looks `text` up in the catalogue: the `entry` that it names as a whole, and its `mentions`. */
+export function recognizeExercise(text) {
+  let result = cache.get(text);
+  if (!result) {
+    const entry = findExercise(text);
+    result = { entry, mentions: entry ? [] : findExerciseMentions(text) };
+    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+    cache.set(text, result);
+  }
+  return result;
+}
 
 const endsName = ({ value, isCompound }) => !isCompound && NON_NAME_WORDS.has(value);
 const isEdge = ({ value, isCompound, start }) =>

@@ -1,5 +1,6 @@
 import { rankHeading } from '../headers/headings.js';
-import { getDepthAfter, hasScheme, isContentWord, isQuantity, isWord } from '../terms.js';
+import { getDepthAfter, isContentWord, isQuantity, isWord } from '../terms.js';
+import { hasScheme } from '../values.js';
 import { ADVICE_WORDS, PROSE_WORDS, SET_LABEL_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { createName, extractName } from './extractName.js';
@@ -31,12 +32,7 @@ function introducesName(name, laterName, terms) {
     terms.indexOf(laterName.terms[0]),
   );
   if (laterName.certainty === 'unknown') {
-    return (
-      between.length === 1 &&
-      between[0].value === ':' &&
-      name.certainty === 'unknown' &&
-      isOneOf(name.terms[0], ROLE_WORDS)
-    );
+    return between.length === 1 && between[0].value === ':' && isOneOf(name.terms[0], ROLE_WORDS);
   }
   if (rankHeading(name.terms) !== null)
     return name.certainty === 'unknown' || !isQuantity(between[0]);

@@ -1,14 +1,13 @@
 // An instruction gives numbers for the exercises around it: "4 rounds", "rest 90s", "all 3x10".
 import {
   countContentWords,
-  hasScheme,
   isContentWord,
   isQuantity,
   isSeparator,
-  isSetCount,
   isTimes,
   isWord,
 } from '../terms.js';
+import { hasScheme, isSetCount } from '../values.js';
 import {
   ADVICE_WORDS,
   GROUP_WORDS,
@@ -55,15 +54,8 @@ export function isInstruction(terms) {
   const wordCount = countContentWords(terms);
   const quantityIndex = terms.findIndex(isQuantity);
   const leadIn = (quantityIndex < 0 ? terms : terms.slice(0, quantityIndex)).filter(isContentWord);
-  const isAdvice = leadIn.some(
-    (word) => ADVICE_WORDS.has(word.value) && !isOneOf(word, 'goal will should'),
-  );
-  if (
-    isAdvice ||
-    hasAnyOf(leadIn, "i'm used usually normally") ||
-    wordCount > MAX_INSTRUCTION_WORDS
-  )
-    return false;
+  const isAdvice = leadIn.some((word) => ADVICE_WORDS.has(word.value));
+  if (isAdvice || wordCount > MAX_INSTRUCTION_WORDS) return false;
   if (terms.some(opensBlock) || speaksOfSeveralExercises(terms))
     return quantityIndex >= 0 || (wordCount <= MAX_LEAD_IN_WORDS && terms.some(opensBlock));
   if (

@@ -1,12 +1,5 @@
-import {
-  countContentWords,
-  hasScheme,
-  isContentWord,
-  isQuantity,
-  isValue,
-  isVolume,
-  isWord,
-} from '../terms.js';
+import { countContentWords, isContentWord, isQuantity, isWord } from '../terms.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import {
   ADVICE_WORDS,
   HISTORY_WORDS,

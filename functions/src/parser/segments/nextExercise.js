@@ -1,5 +1,6 @@
 import { rankHeading } from '../headers/headings.js';
-import { hasScheme, isContentWord, isQuantity, isValue, isVolume } from '../terms.js';
+import { isContentWord, isQuantity } from '../terms.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { CUE_MOVEMENT_WORDS } from './clauses.js';
@@ -34,11 +35,8 @@ function isRecovery({ terms, name }, segment) {
   return followsIntervals || hasAnyOf(terms, 'between recovery recoveries back rest');
 }
 
-function isCue({ certainty, terms }, isAlone) {
-  return (
-    CUE_MOVEMENT_WORDS.has(terms[0].value) &&
-    (certainty !== 'known' || (isAlone && terms.length === 1))
-  );
+function isCue({ certainty, terms }) {
+  return CUE_MOVEMENT_WORDS.has(terms[0].value) && certainty !== 'known';
 }
 
 /** Decides whether a later clause is another exercise, or a remark on that of `segment`. */
@@ -58,22 +56,13 @@ export function isNextExercise(clause, nextClause, segment) {
     return leadIn.length === 0 && isNextUnknownExercise(clause, valueTerms, segment);
   if (hasScheme(valueTerms))
     return Boolean(name.entry) || !CUE_MOVEMENT_WORDS.has(name.terms[0].value);
-  if (leadIn.length > MAX_LEAD_IN_WORDS || isCue(name, isAlone) || isRecovery(clause, segment))
-    return false;
+  if (leadIn.length > MAX_LEAD_IN_WORDS || isCue(name) || isRecovery(clause, segment)) return false;
   if (terms.some(isVolume))
-    return (
-      Boolean(name.entry) ||
-      (endsInMovement(name) &&
-        name.terms.at(-1).value !== 'lift' &&
-        !isOneOf(name.terms.at(-1), CUE_MOVEMENT_WORDS))
-    );
+    return Boolean(name.entry) || (endsInMovement(name) && name.terms.at(-1).value !== 'lift');
   if (name.entry && name.terms[0] === terms[1] && isOneOf(terms[0], 'and then superset_with'))
     return true;
   const lastWord = name.terms.at(-1);
-  const isPlural =
-    lastWord.value.endsWith('s') &&
-    !isOneOf(lastWord, CUE_MOVEMENT_WORDS) &&
-    !segment.terms.some(isValue);
+  const isPlural = lastWord.value.endsWith('s') && !segment.terms.some(isValue);
   return (
     isAlone &&
     (name.entry !== null || isPlural) &&

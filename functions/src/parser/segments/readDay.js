@@ -1,12 +1,38 @@
+import { findExercise } from '@chalkpost/domain/exercises';
 import { findDayLabel, readDayLabel } from '../headers/dayLabel.js';
 import { readReference } from '../headers/references.js';
 import { describesRest } from '../headers/restDay.js';
-import { hasScheme, isSeparator, isValue, isVolume, sliceText, trimTerms } from '../terms.js';
+import { createTerm, isContentWord, isSeparator, isWord, sliceText, trimTerms } from '../terms.js';
 import { readTerms } from '../tokens/index.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import { ADVICE_WORDS, PROSE_WORDS } from '../vocabulary.js';
-import { hasAnyOf } from '../wordSet.js';
+import { WARNINGS } from '../warnings.js';
+import { createWordSet, hasAnyOf } from '../wordSet.js';
 import { readBody } from './body.js';
-import { readImpliedRun } from './impliedRun.js';
+import { markEvidence } from './evidence.js';
+import { createExercise } from './readSegment.js';
+
+const DISTANCE_UNITS = createWordSet('meters k m');
+const PACE_WORDS = createWordSet(
+  'easy tempo long steady recovery slow fast hard threshold race hills pace',
+);
+
+/** A running plan names only distances: "Tue: 3 miles easy". Guesses a run, or returns null. */
+function readImpliedRun(terms, line) {
+  const distanceIndex = terms.findIndex(({ unit }) => DISTANCE_UNITS.has(unit));
+  if (distanceIndex < 0) return null;
+  const endIndex = terms.findIndex((term, index) => index > distanceIndex && !isWord(term));
+  const words = (endIndex < 0 ? terms : terms.slice(0, endIndex)).filter(isContentWord);
+  if (!words.every(({ value }) => PACE_WORDS.has(value))) return null;
+  markEvidence(terms, null);
+  const name = {
+    text: 'Run',
+    terms: [createTerm('word', 'run', terms[0])],
+    certainty: 'known',
+    entry: findExercise('run'),
+  };
+  return createExercise({ terms, name }, line, [WARNINGS.impliedRun]);
+}
 
 const isChatty = (tokens) => hasAnyOf(tokens, PROSE_WORDS) || hasAnyOf(tokens, ADVICE_WORDS);
 const isMeasure = (term) => isVolume(term) && term.unit !== null && term.spelling !== ':';
@@ -62,10 +88,7 @@ function createDay(tokens, label, rest, line) {
 
 /** Reads a day's `label` and whatever follows it in `tokens` into statements. */
 export function readDay(tokens, label, line) {
-  const rest = trimTerms(
-    tokens.slice(label.endIndex),
-    (token) => isSeparator(token) && token.value !== '+',
-  );
+  const rest = trimTerms(tokens.slice(label.endIndex), (token) => isSeparator(token));
   const day = createDay(tokens, label, rest, line);
   if (rest.length === 0 || day.isRest || day.reference?.isLabelled) return [day];
   const terms = readTerms(rest);

@@ -1,5 +1,6 @@
 import { rankHeading } from '../headers/headings.js';
-import { countContentWords, hasScheme, isContentWord, isValue, isVolume } from '../terms.js';
+import { countContentWords, isContentWord } from '../terms.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import { PROSE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';

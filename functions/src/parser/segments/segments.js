@@ -1,4 +1,5 @@
-import { hasScheme, isVolume, isWord } from '../terms.js';
+import { isWord } from '../terms.js';
+import { hasScheme, isVolume } from '../values.js';
 import { VARIANT_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { splitIntoClauses } from './clauses.js';

@@ -25,13 +25,8 @@ export function readNumericName(tokens, index) {
   if (value === '21') return matchName(2, /^21s$/) || matchName(3, /^21's$/) || null;
   if (value === '8' && tokens[index - 1]?.value === 'figure') return matchName(2, /^8s$/) || null;
   if (value === '5' && index === 0) return matchName(5, /^5\/3\/1$/) || null;
-  if (value !== '90' || tokens[index - 1]?.value === '/' || tokens[index + 3]?.value === '/')
-    return null;
-  return (
-    (index === 0 && (matchName(4, /^90[-/]90s$/) || matchName(3, /^90-90$/))) ||
-    matchName(3, /^90\/90$/) ||
-    null
-  );
+  if (value !== '90' || tokens[index - 1]?.value === '/') return null;
+  return (index === 0 && matchName(3, /^90-90$/)) || matchName(3, /^90\/90$/) || null;
 }
 
 /** "3x a week", "2 times daily". */

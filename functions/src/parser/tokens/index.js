@@ -3,10 +3,9 @@ import { isOneOf } from '../wordSet.js';
 import { applyLabels, expandLabelInitials } from './labels.js';
 import { resolveNumberForms } from './numberForms.js';
 import { convertNumberWords } from './numberWords.js';
-import { mergePhrases } from './phrases.js';
+import { mergePhrases, mergeSides } from './phrases.js';
 import { absorbNamePunctuation } from './punctuation.js';
 import { readQuantities } from './quantities.js';
-import { mergeSides } from './sides.js';
 
 const PASSES = [
   expandLabelInitials,

@@ -31,11 +31,7 @@ function labelsNextNumber(tokens, numberIndex, unitIndex) {
     return false;
   const labelIndex = numberIndex - (isOneOf(tokens[numberIndex - 1], ': =') ? 2 : 1);
   const label = tokens[labelIndex];
-  return (
-    isOneOf(label, 'sets reps weight load') &&
-    !isNumeric(tokens[labelIndex - 1]) &&
-    label.value !== tokens[unitIndex].value
-  );
+  return isOneOf(label, 'sets reps weight load') && !isNumeric(tokens[labelIndex - 1]);
 }
 
 function findUnit(tokens, numberIndex) {

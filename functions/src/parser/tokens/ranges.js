@@ -1,4 +1,5 @@
-import { isIntensity, isTimes, isWeight, isWord } from '../terms.js';
+import { isTimes, isWord } from '../terms.js';
+import { isIntensity, isWeight } from '../values.js';
 import { isOneOf } from '../wordSet.js';
 import { isNumeric, readMeasure } from './measures.js';
 import { UNITS } from './units.js';
