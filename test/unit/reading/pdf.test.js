@@ -124,7 +124,16 @@ describe('a PDF page', () => {
       ...drawFigure('3', 'Sets', 60),
       ...drawFigure('8', 'Reps', 140),
     ];
-    assert.deepEqual(await readPages(page), ['Squat', 'Sets: 3 Reps: 8']);
+    assert.deepEqual(await readPages(page), ['Squat Sets: 3 Reps: 8']);
+  });
+
+  test('reads a card whose name and figures stand on different lines', async () => {
+    const nameRuns = layOutRows(['Squat', 'Sit back.']);
+    const figureRuns = layOutRows(['3x5', '80kg'], { columnLefts: [400] });
+    assert.deepEqual(await readPages([...nameRuns, ...figureRuns]), [
+      'Squat 3x5 80kg',
+      'Sit back.',
+    ]);
   });
 
   test('leaves out a slanted watermark', async () => {

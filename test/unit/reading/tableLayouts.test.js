@@ -234,8 +234,8 @@ const LAYOUTS = {
     ['Week 1', 'Squat 3x8', 'Week 2', 'Squat 4x6'],
   ],
   'an overview with the length of each session as notes': [
-    ['Day|Focus|Duration', 'Mon|Upper body|50 min', 'Mon', 'Row 3x8'],
-    ['Note: Mon - Upper body - 50 min', 'Mon', 'Row 3x8'],
+    ['Day|Focus|Duration', 'Mon|Upper|50 min', 'Fri|Lower|40 min', 'Mon', 'Row 3x8'],
+    ['Note: Day - Focus - Duration', 'Note: Mon - Upper - 50 min', 'Note: Fri - Lower - 40 min', 'Mon', 'Row 3x8'],
   ],
   'phases that each restart at week 1': [
     ['Week 1', 'Mon', 'Squat 3x8', 'Week 2', 'Mon', 'Squat 4x8', 'Week 1', 'Mon', 'Squat 5x3'],

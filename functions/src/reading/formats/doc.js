@@ -17,6 +17,7 @@ const isTitleRow = (cells) =>
 
 /** The extractor leaves the row ends of a wide table as empty cells. Returns null for one row. */
 function splitAtEmptyCells(cells, previousWidth) {
+  // The last row may lack its end mark, or be a heading in one merged cell.
   const fitsWidth = (width) =>
     (cells.length + 1) % width <= 2 &&
     cells.every((cell, index) => (index + 1) % width > 0 || cell === '') &&

@@ -1,4 +1,4 @@
-import { listRange, splitBefore } from '../arrays.js';
+import { splitBefore } from '../arrays.js';
 import { isValueCell, MERGE_MARK } from '../table/cells.js';
 import { convertTableToLines, findStatedLoadUnit } from '../table/index.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
@@ -17,6 +17,10 @@ export function assertGridSize(rowCount, columnCount) {
   }
 }
 
+function isMergedValue({ text, row, column, lastRow, lastColumn }) {
+  return (lastRow > row || lastColumn > column) && isValueCell(text);
+}
+
 /**
  * Builds a grid from `cells`, each `{ text, row, column, lastRow, lastColumn }`. A merged value,
  * such as the sets of a superset or a prescription for every week, holds for all that it spans.
@@ -29,13 +33,10 @@ export function buildGrid(cells, minColumnCount = 0) {
   );
   assertGridSize(rowCount, columnCount);
   const grid = Array.from({ length: rowCount }, () => Array(columnCount).fill(''));
-  const usedRows = new Set(cells.map((cell) => cell.row));
-  for (const { text, row, column, lastRow, lastColumn } of cells) {
-    grid[row][column] = text;
-    if ((lastRow === row && lastColumn === column) || !isValueCell(text)) continue;
-    for (const spannedRow of listRange(row, lastRow + 1).filter((index) => usedRows.has(index))) {
-      grid[spannedRow].fill(MERGE_MARK, column, lastColumn + 1)[column] = text;
-    }
+  for (const { text, row, column } of cells) grid[row][column] = text;
+  for (const { text, row, column, lastRow, lastColumn } of cells.filter(isMergedValue)) {
+    for (let i = row + 1; i <= lastRow && !grid[i][column]; i += 1) grid[i][column] = text;
+    for (let i = column + 1; i <= lastColumn && !grid[row][i]; i += 1) grid[row][i] = MERGE_MARK;
   }
   return grid;
 }

@@ -1,6 +1,6 @@
 import { SSF, utils } from '@e965/xlsx';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
-import { appendLink, buildGrid } from './grid.js';
+import { appendLink, assertGridSize, buildGrid } from './grid.js';
 
 // Formatting whole columns makes honest files claim a million rows, so only far more is refused.
 const MAX_CLAIMED_CELL_COUNT = 2e9;
@@ -26,16 +26,14 @@ function assertClaimedSize(sheet) {
   if (end.r * end.c > MAX_CLAIMED_CELL_COUNT) throw createUnreadableError(TOO_MUCH_CONTENT_CAUSE);
 }
 
-/** Returns a function from an index to its position, once each gap in `usedIndexes` is one wide. */
-function createIndexCompactor(usedIndexes) {
-  const keptIndexes = [...new Set(usedIndexes.flatMap((index) => [index, index + 1]))].sort(
-    (a, b) => a - b,
-  );
-  const positions = new Map(keptIndexes.map((index, position) => [index, position]));
-  return (index) => positions.get(index) ?? keptIndexes.findLastIndex((kept) => kept < index);
+/** Returns a function from an index to the rank of the nearest of `indexes` at or before it. */
+function createRanker(indexes) {
+  const sortedIndexes = [...indexes].sort((a, b) => a - b);
+  const ranks = new Map(sortedIndexes.map((index, rank) => [index, rank]));
+  return (index) => ranks.get(index) ?? sortedIndexes.findLastIndex((other) => other < index);
 }
 
-/** Returns the text that `sheet` displays, with each run of empty rows or columns cut to one. */
+/** Returns the text that `sheet` displays, less its empty rows. Empty columns shrink to one. */
 export function readSheetGrid(sheet) {
   assertClaimedSize(sheet);
   const mergeEnds = new Map((sheet['!merges'] ?? []).map(({ s, e }) => [utils.encode_cell(s), e]));
@@ -49,15 +47,17 @@ export function readSheetGrid(sheet) {
       end: mergeEnds.get(address) ?? start,
     };
   });
-  const compactRow = createIndexCompactor(cells.map(({ start }) => start.r));
-  const compactColumn = createIndexCompactor(cells.map(({ start }) => start.c));
+  const rows = new Set(cells.map(({ start }) => start.r));
+  const columns = new Set(cells.flatMap(({ start }) => [start.c, start.c + 1]));
+  assertGridSize(rows.size, columns.size - 1);
+  const [rankRow, rankColumn] = [rows, columns].map(createRanker);
   return buildGrid(
     cells.map(({ text, start, end }) => ({
       text,
-      row: compactRow(start.r),
-      column: compactColumn(start.c),
-      lastRow: compactRow(end.r),
-      lastColumn: compactColumn(end.c),
+      row: rankRow(start.r),
+      column: rankColumn(start.c),
+      lastRow: rankRow(end.r),
+      lastColumn: rankColumn(end.c),
     })),
   );
 }

@@ -1,8 +1,14 @@
 import { splitBefore } from '../arrays.js';
 import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
-import { findNotationRole, holdsQuantity, isValueCell, mentionsExercise } from '../table/cells.js';
+import {
+  findNotationRole,
+  holdsQuantity,
+  holdsValues,
+  isValueCell,
+  mentionsExercise,
+} from '../table/cells.js';
 import { isValueHeader } from '../table/columns.js';
-import { measureOverlap } from './boxes.js';
+import { listTexts, measureOverlap } from './boxes.js';
 
 // Designed pages give each exercise a card, whose parts line up in neither rows nor columns.
 
@@ -33,9 +39,11 @@ export function readCards(rows) {
   const isName = ({ text }) => mentionsExercise(text);
   const isVolume = ({ text }) =>
     hasSetsByReps(text) || findNotationRole(text) === 'scheme' || /^sets:/i.test(text);
-  if (
-    !rows.some((row) => row.length > 1 && row.filter(isVolume).length > row.filter(isName).length)
-  )
+  const lacksName = (row) =>
+    row.some(isName)
+      ? row.filter(isVolume).length > row.filter(isName).length
+      : row.some(isVolume) || holdsValues(listTexts(row));
+  if (!rows.some((row) => row.length > 1 && lacksName(row)) || !rows.flat().some(isVolume))
     return null;
   const days = splitBefore(rows.flat(), ({ text }) => isScheduleLabel(text));
   const cells = days.flatMap(([label, ...others]) => [
@@ -44,11 +52,13 @@ export function readCards(rows) {
   ]);
   const exercises = splitBefore(cells, (_, index) => isVolume(cells[index - 1]));
   if (!exercises.every((parts) => parts.some(isName) || !parts.some(isVolume))) return null;
-  return splitBefore(
-    cells,
-    (cell, index) =>
-      cell.left < cells[index - 1].right ||
-      isScheduleLabel(cell.text) ||
-      (isName(cell) && !/^\w{1,2}$/.test(cells[index - 1].text)),
-  );
+  const isOrdinal = (cell, next) => /^\d{1,2}$/.test(cell.text) && next && isName(next);
+  const opensCard = (cell, i) =>
+    isScheduleLabel(cell.text) ||
+    isOrdinal(cell, cells[i + 1]) ||
+    (isName(cell) && !isOrdinal(cells[i - 1], cell));
+  return splitBefore(cells, opensCard).flatMap((card) => {
+    const cues = card.slice(1).filter((cell) => !isName(cell) && !holdsQuantity(cell.text));
+    return [card.filter((cell) => !cues.includes(cell)), ...cues.map((cue) => [cue])];
+  });
 }

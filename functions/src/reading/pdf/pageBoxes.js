@@ -1,7 +1,7 @@
 import { AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { groupBy, splitBefore } from '../arrays.js';
 import { createUnreadableError, TOO_MUCH_CONTENT_CAUSE } from '../unreadable.js';
-import { isSameBaseline } from './boxes.js';
+import { isSameBaseline, listTexts } from './boxes.js';
 import { splitAtCellBreaks } from './cellBreaks.js';
 import { readRules } from './rules.js';
 
@@ -9,6 +9,7 @@ export const MAX_ITEMS_PER_PAGE = 5000;
 const WORD_GAP_EM = 0.12;
 const CELL_GAP_EM = 0.5;
 const MAX_BULLET_GAP_EM = 3;
+const MIN_WATERMARK_SIZE = 24;
 const BULLET = /^[•◦▪■●○‣·*–-]$/;
 // Symbol fonts draw bullets and tick boxes with private-use or control characters, or letters.
 const SYMBOL_GLYPHS = /[\p{Co}\p{Cc}]/gu;
@@ -29,8 +30,13 @@ async function readTextItems(page) {
   return items;
 }
 
-const getRotation = ({ transform: [a, b] }) =>
-  (Math.round((Math.atan2(b, a) * 18) / Math.PI) * 10 + 360) % 360;
+const getAngle = ({ transform: [a, b] }) => (Math.atan2(b, a) * 180) / Math.PI;
+const getRotation = (item) => (Math.round(getAngle(item) / 90) * 90 + 360) % 360;
+const getSize = ({ transform }) => Math.hypot(transform[2], transform[3]);
+
+function isWatermark(item) {
+  return getSize(item) > MIN_WATERMARK_SIZE && Math.abs((Math.abs(getAngle(item)) % 90) - 45) < 30;
+}
 
 /** Returns the rotation, in degrees, that makes most of the text in `items` upright. */
 function findTextRotation(items) {
@@ -67,37 +73,27 @@ function appendBox(boxes, box) {
   previous.right = box.right;
 }
 
-/** Returns `{ boxes, rules, height }` for a PDF.js `page`, with the words of each cell or line joined. */
-export async function readPageBoxes(page, readsDrawing) {
-  // Slanted text is a watermark.
-  const items = (await readTextItems(page)).filter((item) => getRotation(item) % 90 === 0);
-  const rotation = findTextRotation(items);
-  const viewport = page.getViewport({ scale: 1, rotation });
-  // A label that is turned on its side may arrive letter by letter.
-  const isUpright = (item) => getRotation(item) === rotation;
-  const isNear = ({ transform: [a, b, , , x, y] }, { transform }) =>
-    Math.hypot(x - transform[4], y - transform[5]) < 2 * Math.hypot(a, b);
-  const continuesLabel = (item, previous) =>
-    !isUpright(item) && !isUpright(previous) && isNear(item, previous);
-  const runs = splitBefore(items, (item, index) => !continuesLabel(item, items[index - 1]));
-  const itemBoxes = runs.map((run) => {
-    const [{ transform, width, fontName }] = run;
-    const [left, y] = viewport.convertToViewportPoint(transform[4], transform[5]);
-    const size = Math.hypot(transform[2], transform[3]);
-    return {
-      text: removeLetterSpacing(
-        run
-          .map((item) => item.str)
-          .join('')
-          .trim(),
-      ),
-      left,
-      right: left + (isUpright(run[0]) ? width : 1),
-      y,
-      size,
-      font: fontName,
-    };
+/** Makes a box of each of `items`, and one of a sideways label that arrives letter by letter. */
+function createItemBoxes(items, viewport) {
+  const boxes = items.map((item) => {
+    const [left, y] = viewport.convertToViewportPoint(item.transform[4], item.transform[5]);
+    const isSideways = getRotation(item) !== viewport.rotation;
+    const right = left + (isSideways ? 1 : item.width);
+    return { text: item.str, left, right, y, size: getSize(item), font: item.fontName, isSideways };
   });
+  const continuesLabel = (box, { left, y, isSideways }) =>
+    box.isSideways && isSideways && Math.hypot(box.left - left, box.y - y) < 2 * box.size;
+  return splitBefore(boxes, (box, index) => !continuesLabel(box, boxes[index - 1])).map((run) => ({
+    ...run[0],
+    text: removeLetterSpacing(listTexts(run).join('').trim()),
+  }));
+}
+
+/** Returns `{ boxes, rules, height }` for a PDF.js `page`. It has rules only if `readsDrawing`. */
+export async function readPageBoxes(page, readsDrawing) {
+  const items = (await readTextItems(page)).filter((item) => !isWatermark(item));
+  const viewport = page.getViewport({ scale: 1, rotation: findTextRotation(items) });
+  const itemBoxes = createItemBoxes(items, viewport);
   const operators = readsDrawing
     ? await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE })
     : { fnArray: [] };

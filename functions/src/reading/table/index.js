@@ -2,7 +2,7 @@ import { groupLinesByWeek } from '../outline/groupByWeek.js';
 import { listLostRows } from './audit.js';
 import { findUnit, isHeaderRow } from './columns.js';
 import { pivotExerciseColumns } from './pivot.js';
-import { convertMaxesToNotes, extractSideBoxes } from './referenceRows.js';
+import { convertMaxesToNotes, convertOverviewToNotes, extractSideBoxes } from './referenceRows.js';
 import { createRows, getFilledCells, padRows } from './rows.js';
 import { readSections } from './sections.js';
 import { joinSplitLabels, labelPhasesAsWeeks } from './splitLabels.js';
@@ -37,6 +37,8 @@ const NORMALIZING_STEPS = [
   (rows) => rows.map(joinSplitLabels).map(labelPhasesAsWeeks),
   extractSideBoxes,
   convertMaxesToNotes,
+  convertOverviewToNotes,
+  // Before the panels are stacked, to find them, and after, for headers at different heights.
   mergeStackedHeaders,
   (rows) => padRows(unfoldPanels(rows)),
   mergeStackedHeaders,

@@ -21,11 +21,8 @@ const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|r
 function ignoresColumns(row, columns) {
   const cells = row.cells.filter((cell) => !isPlaceholder(cell));
   const role = columns[row.cells.indexOf(cells[0])]?.role;
-  if (
-    cells.filter((cell) => isWholeExercise(cell) && mentionsExercise(cell)).length > 1 &&
-    !cells.some(isValueCell)
-  )
-    return true;
+  const exerciseCells = cells.filter((cell) => isWholeExercise(cell) && mentionsExercise(cell));
+  if (exerciseCells.length > 1 && !cells.some(isValueCell)) return true;
   if (['week', 'day', 'date', 'title'].includes(role)) {
     const isOtherLabel = role === 'day' ? isWeekLabel(cells[0]) : isScheduleLabel(cells[0]);
     const isRemark =

@@ -1,9 +1,11 @@
 import { splitBefore } from '../arrays.js';
-import { hasSetsByReps, isScheduleLabel } from '../outline/labels.js';
-import { isExerciseHeader, isHeaderRow } from './columns.js';
-import { formatNoteLine, getFilledCells, hasContent } from './rows.js';
+import { hasSetsByReps, isDayLabel, isScheduleLabel } from '../outline/labels.js';
+import { mentionsExercise } from './cells.js';
+import { getHeaderRole, isExerciseHeader, isHeaderRow } from './columns.js';
+import { formatNoteLine, getFilledCells, hasContent, isHeadingRow } from './rows.js';
 
 const MAX_LABEL = /\b(?:e?1 ?rms?|(?:training|rep|current) max|maxes)\b|^max\b|\bmax:?$/i;
+const SPLIT_NAME = /upper|lower|push|pull|legs|body|chest|back|arms|glutes|strength/i;
 const WEIGHT = /^[\d.,]{2,} ?(?:kgs?|lbs?)?$/i;
 
 function createNoteRow(row, cells) {
@@ -26,6 +28,18 @@ export function convertMaxesToNotes(rows) {
     const namesMax = cells.some((cell) => MAX_LABEL.test(cell));
     isInMaxes = listsWeights(row) ? isInMaxes || namesMax : namesMax && isMaxesHeader();
     return isInMaxes ? createNoteRow(row, cells) : row;
+  });
+}
+
+/** "Day | Focus | Duration" sums up the week and prescribes nothing, so it becomes notes. */
+export function convertOverviewToNotes(rows) {
+  const isDayRow = (row) => isDayLabel(row.cells[0]) && !isHeadingRow(row);
+  const isSummary = ({ cells }) => SPLIT_NAME.test(cells.join()) && !cells.some(mentionsExercise);
+  return splitBefore(rows, (row) => !isDayRow(row)).flatMap((table) => {
+    const hasDuration = table[0].cells.some((cell) => getHeaderRole(cell) === 'duration');
+    if (!hasDuration || table.filter(isSummary).length < 2) return table;
+    const isNote = (row) => row === table[0] || isSummary(row);
+    return table.map((row) => (isNote(row) ? createNoteRow(row, getFilledCells(row)) : row));
   });
 }
 

@@ -1,5 +1,5 @@
 import { splitBefore } from '../arrays.js';
-import { isDayLabel, isRestLabel } from '../outline/labels.js';
+import { isRestLabel } from '../outline/labels.js';
 import { completeValues } from './bodyRows.js';
 import { BARE_NUMBER, holdsQuantity, holdsValues, isValueCell, mentionsExercise } from './cells.js';
 import {
@@ -14,9 +14,8 @@ import { mergeFieldRows } from './fieldRows.js';
 import { readFreeRow } from './freeRows.js';
 import { hasRole } from './inferRoles.js';
 import { readBody } from './readBody.js';
-import { createLine, formatNoteLine, getFilledCells, isHeadingRow } from './rows.js';
+import { createLine, getFilledCells, isHeadingRow } from './rows.js';
 
-const SPLIT_NAME = /upper|lower|push|pull|legs|body|chest|back|arms|glutes|strength/i;
 const HEADER_LOOKAHEAD_ROW_COUNT = 4;
 
 const isDataRow = (row) => getFilledCells(row).length > 1 && holdsValues(row.cells);
@@ -40,22 +39,6 @@ function opensTable({ cells }, index, rows) {
   const isTitle = (cell) =>
     !holdsQuantity(cell) && (!cell || isValueHeader(cell) || isReferenceHeader(cell));
   return cells.slice(1).every(isTitle) || !cells.some(mentionsExercise);
-}
-
-/** "Day | Focus | Duration" sums up the week. It prescribes nothing, and ends with its last day. */
-function readOverview([{ cells }, ...rows], loadUnit) {
-  const dayCount = [...rows, null].findIndex(
-    (row) => !row || !isDayLabel(row.cells[0]) || isHeadingRow(row),
-  );
-  const dayRows = rows.slice(0, dayCount);
-  const isSummary = (row) => SPLIT_NAME.test(row.cells.join()) && !row.cells.some(mentionsExercise);
-  const isOverview =
-    cells.some((cell) => getHeaderRole(cell) === 'duration') &&
-    dayRows.filter(isSummary).length > dayCount / 3;
-  if (!isOverview) return null;
-  const readDay = (row) =>
-    isSummary(row) ? createLine(formatNoteLine(getFilledCells(row)), [row]) : readFreeRow(row);
-  return [...dayRows.flatMap(readDay), ...readUnlabelledRows(rows.slice(dayCount), loadUnit)];
 }
 
 function readTable(rows, loadUnit) {
@@ -92,7 +75,7 @@ export function readSections(rows, loadUnit) {
   const opensSection = (row) =>
     row.isPanelLabel || headerRows.has(row) || getHeaderRole(row.cells[0]) === 'day';
   return splitBefore(rows, opensSection).flatMap((section) => {
-    if (!headerRows.has(section[0])) return readUnlabelledRows(section, loadUnit);
-    return readOverview(section, loadUnit) ?? readTable(section, loadUnit);
+    const readRows = headerRows.has(section[0]) ? readTable : readUnlabelledRows;
+    return readRows(section, loadUnit);
   });
 }

@@ -1,5 +1,5 @@
 import { isDayLabel, isRestLabel, isScheduleLabel, isWeekLabel } from '../outline/labels.js';
-import { holdsValues } from './cells.js';
+import { holdsValues, isPlaceholder } from './cells.js';
 import { findRepeatedColumns } from './columnGroups.js';
 import {
   getHeaderRole,
@@ -40,7 +40,8 @@ function isStackedHeader(upper, lower) {
   if (numbersColumns(upper, lower)) return true;
   if (isScheduleLabel(lower.cells[upper.cells.findIndex(isExerciseHeader)])) return false;
   const titles = getFilledCells(lower);
-  if (titles.every((cell) => HEADER_SUFFIX.test(cell))) return isHeaderRow(upper.cells);
+  if (titles.every((cell) => HEADER_SUFFIX.test(cell) || cell === '-'))
+    return isHeaderRow(upper.cells);
   const isTitleRow = titles.every((cell) => isValueHeader(cell) && !isRestLabel(cell));
   if (holdsValues(titles) || !(isTitleRow || hasLabels(lower) || isHeaderRow(titles))) return false;
   // Over the names, "Warm-up" is the heading of a section and spans no columns.
@@ -70,7 +71,8 @@ function spreadHeaders(upper, lower) {
 }
 
 function joinTitles(header, title) {
-  if (!header || !title || header === title) return title || header;
+  if (!header || header === title) return title;
+  if (isPlaceholder(title)) return header;
   if (/^(?:week|day|set)s?$/i.test(header) && Number(title))
     return `${header.replace(/s$/i, '')} ${title}`;
   if (isNumberedTitle(title)) return `${Number(title) ? 'Set ' : ''}${title} ${header}`;
