@@ -107,6 +107,24 @@ describe('a PDF page', () => {
     assert.deepEqual(await readPages(page), week);
   });
 
+  test('is read down each column where its lines are drawn across both', async () => {
+    const leftTexts = [...monday, ...tuesday];
+    const rightTexts = ['Dip 3x8', ...friday];
+    const rows = leftTexts.map((text, index) => [text, rightTexts[index] ?? '']);
+    assert.deepEqual(await readPages(layOutRows(rows, { columnLefts })), [
+      ...leftTexts,
+      ...rightTexts,
+    ]);
+  });
+
+  test('keeps headings at the margin above their indented lists', async () => {
+    const rows = ['Push', ['', 'Dip 3x8'], 'Pull', ['', 'Chin-up 3x6'], 'Legs', ['', 'Squat 3x5']];
+    assert.deepEqual(
+      await readPages(layOutRows(rows, { columnLefts })),
+      rows.flat().filter(Boolean),
+    );
+  });
+
   test('keeps a sidebar out of the table beside it', async () => {
     const table = layOutRows([HEADER, ['Dip', 3, 8], ['Squat', 4, 6]], { columnLefts });
     const sidebarTexts = ['Tips:', 'Sleep well.', 'Eat well.'];

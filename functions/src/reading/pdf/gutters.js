@@ -1,6 +1,6 @@
 import { listDistinct, splitBefore } from '../arrays.js';
-import { hasPrescription, isScheduleLabel } from '../outline/labels.js';
-import { isValueCell, mentionsExercise } from '../table/cells.js';
+import { hasPrescription, isDayLabel, isScheduleLabel } from '../outline/labels.js';
+import { isValueCell, isWholeExercise, mentionsExercise } from '../table/cells.js';
 import { isExerciseHeader, isHeaderRow, isValueHeader } from '../table/columns.js';
 import { joinTexts, listTexts } from './boxes.js';
 
@@ -26,6 +26,17 @@ function standsAlone(boxes) {
     : nameCount <= texts.length / 2 && texts.length > 2;
 }
 
+/** Headings at the margin alternate with the tables that are centred below them. */
+function isSideBySide(lines, x) {
+  const hasBothSides = (boxes) => splitLine(boxes, x).every((side) => side.length > 0);
+  const isLevel = (line, index) => {
+    const nextLine = lines[index + 1]?.filter((box) => box.y - line[0].y < box.size) ?? [];
+    return hasBothSides([...line, ...nextLine]);
+  };
+  const leftLineCount = lines.filter(([box]) => box.left < x).length;
+  return lines.filter(isLevel).length > Math.min(leftLineCount, lines.length - leftLineCount) / 3;
+}
+
 /** A table is drawn row by row, but page columns, cards and sidebars one after the other. */
 function separatesColumns({ lines, x }) {
   const sharedLines = lines
@@ -36,12 +47,12 @@ function separatesColumns({ lines, x }) {
   const headsTables = (sides) => sides.every((boxes) => isExerciseHeader(boxes[0].text));
   const splitsHeader = ([left, [box]]) =>
     isValueHeader(box.text) && isHeaderRow(listTexts([...left, box]));
-  const [leftBoxes, rightBoxes] = splitLine(lines.flat(), x);
-  const isSideBySide =
-    leftBoxes[0]?.y <= rightBoxes.at(-1)?.y && rightBoxes[0].y <= leftBoxes.at(-1).y;
-  if (!isSideBySide || sharedLines.some(splitsHeader)) return false;
-  const isApart = !sharedLines.some(isDrawnAcross) || sharedLines.some(headsTables);
-  return isApart && standsAlone(leftBoxes) && standsAlone(rightBoxes);
+  // No table has a day to the right of a whole exercise.
+  const opensDay = ([left, [box]]) => isDayLabel(box.text) && isWholeExercise(left.at(-1).text);
+  if (!isSideBySide(lines, x) || sharedLines.some(splitsHeader)) return false;
+  const isApart =
+    !sharedLines.some(isDrawnAcross) || sharedLines.some(headsTables) || sharedLines.some(opensDay);
+  return isApart && splitLine(lines.flat(), x).every(standsAlone);
 }
 
 /** Returns the tallest gutter as `{ x, lines }`, with the run of lines that it divides. */
