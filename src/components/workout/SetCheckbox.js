@@ -1,9 +1,12 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { RADIUS, SIZES } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+
+/** A phone keeps a tap's pressed state briefly. On the web, this lets the tick paint first. */
+const PRESS_OUT_DELAY_MS = 60;
 
 /** `onPress` gets a callback for when the set is stored, which is a frame before `isLogged`. */
 export default function SetCheckbox({ label, isLogged, onPress }) {
@@ -17,17 +20,13 @@ export default function SetCheckbox({ label, isLogged, onPress }) {
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
+      delayPressOut={PRESS_OUT_DELAY_MS}
       onPress={() => onPress(() => setIsNewlyLogged(true))}
       style={[styles.box, isChecked && styles.checked]}
     >
-      {/* Both marks stay mounted, so that a tick needs no layout pass. */}
-      <View style={[styles.ring, isChecked && styles.hidden]} />
-      <Icon
-        name="checkmark-sharp"
-        size={26}
-        tone="onFill"
-        style={[styles.checkmark, !isChecked && styles.hidden]}
-      />
+      {/* Both marks stay mounted and change only colour, so that a tick needs no layout pass. */}
+      <View style={[styles.ring, isChecked && styles.checked]} />
+      <Icon name="checkmark-sharp" size={26} tone={isChecked ? 'onFill' : 'transparent'} />
     </Touchable>
   );
 }
@@ -41,16 +40,16 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
     borderColor: colors.fill,
+    // A browser's high-contrast mode would reveal the transparent mark.
+    ...Platform.select({ web: { forcedColorAdjust: 'none' } }),
   },
   ring: {
+    position: 'absolute',
     width: 21,
     height: 21,
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
     borderColor: colors.primary,
   },
-  // Without a zIndex, a browser lays the mark out again when its opacity changes.
-  checkmark: { position: 'absolute', zIndex: 0 },
-  hidden: { opacity: 0 },
   checked: { borderColor: colors.success, backgroundColor: colors.success },
 }));

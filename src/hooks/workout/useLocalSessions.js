@@ -1,4 +1,4 @@
-import { getDateInZone } from '@chalkpost/domain/dates';
+import { toDateString } from '@chalkpost/domain/dates';
 import { createSession, listLoggedSets } from '@chalkpost/domain/sessions';
 import { listFirstChanges } from '@chalkpost/domain/workout/changes';
 import { mergeSessionList } from '@chalkpost/domain/workout/merge';
@@ -6,7 +6,6 @@ import { isInProgress } from '@chalkpost/domain/workout/totals';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { getDeviceTimeZone } from '../../services/DeviceService';
 import { createSessionItem } from '../../services/senders/sessionSender';
 import { useNow } from '../common/useNow';
 import { useOutbox, useOutboxItems } from '../common/useOutbox';
@@ -16,7 +15,7 @@ const ignoreChange = () => true;
 
 function readClock() {
   const now = Date.now();
-  return { now, today: getDateInZone(now, getDeviceTimeZone()) };
+  return { now, today: toDateString(new Date(now)) };
 }
 
 function selectPatches({ outbox }) {

@@ -10,6 +10,7 @@ import {
 } from '@chalkpost/domain/workout/drafts';
 import { getRestSeconds } from '@chalkpost/domain/workout/sequence';
 import { playCompletionHaptic, playTickHaptic } from '../../services/HapticsService';
+import { runAfterNextPaint } from '../../store/deferNotification';
 import { useStoredState } from '../common/useStoredState';
 import { useExercisePlans } from './useExercisePlans';
 import { useSessionWriter } from './useLocalSessions';
@@ -47,11 +48,13 @@ export function useWorkout(session) {
     },
 
     /** `values` replace the row's. `endedAt` is when the rest starts, if that was before now. */
-    async logSet(plan, setIndex, { values, endedAt } = {}) {
+    async logSet(plan, setIndex, { values, endedAt = Date.now() } = {}) {
       await saveSet(plan, { setIndex, values: values ?? plan.rows[setIndex].values });
       if (values) mergeDrafts(plan, getEditDrafts(plan, setIndex, values));
-      playTickHaptic();
-      startTimer(getRestSeconds(plans, plan, setIndex), { startedAt: endedAt });
+      runAfterNextPaint(() => {
+        playTickHaptic();
+        startTimer(getRestSeconds(plans, plan, setIndex), { startedAt: endedAt });
+      });
     },
 
     async unlogSet(plan, setIndex) {

@@ -11,7 +11,7 @@ export function useTimerControls(sessionId) {
   const setStoredTimer = useSetStoredState(STORAGE_KEY);
 
   function setTimer(timer) {
-    setStoredTimer(timer && { ...timer, sessionId }, { isRenderDeferred: true });
+    setStoredTimer(timer && { ...timer, sessionId });
     scheduleTimerAlert(timer).catch((error) =>
       console.warn('Scheduling the timer alert failed', error),
     );
