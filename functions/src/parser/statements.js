@@ -75,6 +75,7 @@ export function toHeading(statement, rank) {
     line: statement.line,
     text: getStatementText(statement),
     terms: [],
+    sourceTerms: statement.terms ?? [],
     rank,
   };
 }

@@ -17,6 +17,9 @@ describe('a heading starts a day', () => {
     ['as a two-letter weekday', 2, 'Mo', LIST, 'Fr', LIST],
     ['as a date with a short year', 2, '9/10/15', LIST, '', '9/11/15', LIST],
     ['under a dated week', 2, 'Week 1 (w/c 4 Jan)', 'Legs', LIST, 'Push', LIST],
+    ['for each abbreviated weekday', 3, 'Tues., Thurs. and Sat.:', LIST],
+    ['as an initial and a number', 2, 'D1) Legs', LIST, 'D2) Push', LIST],
+    ['before an equals sign', 2, 'Push 1 = bench 3x8, dips 3x10', 'Pull 1 = row 3x8, curl 3x10'],
     ['as a dotted date', 2, '2026.03.02', LIST, '2026.03.04', LIST],
   ]);
 });

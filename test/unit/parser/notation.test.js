@@ -125,3 +125,13 @@ describe('names', () => {
     'Hip thrust 3x10 https://example.com/hips': { demoUrl: 'https://example.com/hips' },
   });
 });
+
+describe('words and signs around the numbers', () => {
+  testReadings({
+    'Bench @ 5x5': { sets: 5, repsMin: 5, loadKg: null },
+    'Row 3x8-10 tempo 3010': { repsMax: 10, tempo: '3010' },
+    'Dips 6x5 - total of 30 reps': { sets: 6, repsMin: 5 },
+    'Squat stays at 60kg, 3x5': { name: 'Squat', loadKg: 60 },
+    'Squats 3x12 (no weights)': { kind: 'bodyweight' },
+  });
+});

@@ -32,6 +32,7 @@ describe('general rules fill what the exercises lack', () => {
   testField('repsMin', {
     'Sets: 3\nReps: 12\n\nDay 1\nLeg press\nLeg curl': [12, 12],
     'Bench 4 sets\nRow 3 sets\n\nKeep all of them in the 6-8 rep range': [6, 6],
+    'Arms (2x10)\nCurl\nPushdown': [10, 10],
     'Squat 5x5\nLeg press\nLeg curl\n3x12 for the rest': [5, 12, 12],
   });
 });
@@ -39,6 +40,7 @@ describe('general rules fill what the exercises lack', () => {
 describe('a rest line serves the exercises that it stands with', () => {
   testField('restSeconds', {
     'Squat 3x5\nRest 3 min between sets\nCurl 3x12\nRest 1 min between sets': [180, 60],
+    'Squat 3x5\nNote: slow, 90s rest\nCurl 3x12': [90, null],
     'Day 1\nRest 2 min\nSquat 3x5\n\nAccessories\nRest 45s\nCurl 3x12': [120, 45],
   });
 });
@@ -47,6 +49,7 @@ describe('a default of one set is flagged beside a count that reached no list', 
   const texts = [
     '10 squats\n10 dips\nRepeat',
     "10 squats\n10 dips\nThat's one round. Do 4.",
+    'The workout was 4 rounds of:\n10 squats\n10 dips',
     '3 laps of this:\n10 squats\n10 dips',
     '10 squats\n10 dips\n30s plank, repeat 3 times',
     'Curl\n12 reps\nDips\n12 reps\n3 sets',

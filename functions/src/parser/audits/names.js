@@ -4,8 +4,8 @@ import { groupBy } from '../../reading/arrays.js';
 import { givesSessionLength } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
-import { isContentWord, sliceText, takeUntil } from '../terms.js';
-import { isValue } from '../values.js';
+import { isContentWord, isTimes, listOutsideBrackets, sliceText, takeUntil } from '../terms.js';
+import { isSetCount, isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 
@@ -47,6 +47,17 @@ function hidesKnownName({ line, name, parts: [{ terms }] }) {
   return recognizeExercise(sliceText(line.text, following)).mentions.length > 0;
 }
 
+/** In "row 3x8, shrugs nice and slow, 3x12", the later sets may be those of another exercise. */
+function hidesNextExercise({ line, name, parts: [{ terms }] }) {
+  const marksSets = (term) => isTimes(term) || isSetCount(term);
+  const startIndex = Math.max(terms.findIndex(marksSets), terms.indexOf(name.terms.at(-1))) + 1;
+  const endIndex = terms.findLastIndex(marksSets);
+  if (endIndex <= startIndex) return false;
+  const between = listOutsideBrackets(terms.slice(startIndex, endIndex)).filter(isContentWord);
+  const { entry, mentions } = recognizeExercise(sliceText(line.text, between));
+  return (entry ? [entry] : mentions).some(({ pattern }) => pattern !== name.entry?.pattern);
+}
+
 /** In "lifters often favour dips 4x6", a sentence has become part of the name. */
 function startsNameWithProse({ name }) {
   if (name.certainty !== 'likely') return false;
@@ -60,7 +71,11 @@ export function auditNames(statements) {
   const exercises = statements.filter(isExercise);
   const isNamed = ({ name }) => name.certainty !== 'unknown';
   addWarning(
-    exercises.filter((exercise) => startsNameWithProse(exercise) || hidesKnownName(exercise)),
+    exercises.filter((exercise) =>
+      [startsNameWithProse, hidesKnownName, hidesNextExercise].some((isSuspect) =>
+        isSuspect(exercise),
+      ),
+    ),
     WARNINGS.maybeComment,
   );
   if (exercises.every(isNamed)) return statements;

@@ -31,7 +31,11 @@ function hasDefaultSetCount(statement) {
 
 /** The count of a sure exercise is its own. Any other count may be meant for a list. */
 function statesCount(statement) {
-  if (!isExercise(statement)) return listCounts(listTermsOutsideAdvice(statement)).length > 0;
+  if (!isExercise(statement))
+    return (
+      /rounds of:?$/i.test(statement.text) ||
+      listCounts(listTermsOutsideAdvice(statement)).length > 0
+    );
   const terms = listOwnTerms(statement);
   const isListItem = statement.name.entry !== null && countContentWords(terms) <= MAX_ITEM_WORDS;
   const isSure = (isListItem || hasVolume(statement)) && statement.warnings.length === 0;

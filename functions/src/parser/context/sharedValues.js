@@ -53,7 +53,9 @@ function sharePrescription(exercises) {
     terms.slice(valueIndex).filter((term) => !donor.name.terms.includes(term)),
     false,
   );
-  if (!saysEach && !exercises.at(-1).isPaired) addWarning(receivers, WARNINGS.sharedNumbers);
+  // "4x12/20" may give each exercise its own reps.
+  if (/\d\/\d/.test(line.text)) addWarning(exercises, WARNINGS.sharedNumbers);
+  else if (!saysEach && !exercises.at(-1).isPaired) addWarning(receivers, WARNINGS.sharedNumbers);
 }
 
 /** Spreads numbers that are written once over the exercises of the same line. */
@@ -66,6 +68,10 @@ export function shareValuesWithinLines(statements) {
     if (exercises.every(hasVolume)) {
       shareTrailingRounds(exercises);
       shareLeadingSets(exercises);
+      const partners = exercises.filter(
+        (other) => other.isPaired && !other.block && !hasOwnSets(other),
+      );
+      if (hasOwnSets(exercises[0])) addWarning(partners, WARNINGS.maybeRepeated);
     } else {
       sharePrescription(exercises);
     }

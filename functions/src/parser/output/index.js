@@ -46,7 +46,7 @@ function reportRemainingLines(
   );
 }
 
-/** Stage 7: writes the program, and accounts for every input line. */
+/** Stage 8: writes the program, and accounts for every input line. */
 export function writeProgram(reading) {
   const { schedule, lines, prescriptions, sourceLines, lineWarnings } = reading;
   const context = {

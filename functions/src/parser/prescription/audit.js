@@ -30,13 +30,13 @@ function mayBeAssistance({ load }, traits) {
 function isRelative({ load, percent }, traits) {
   if (percent && getAmount(percent) < MIN_LIKELY_PERCENT) return true;
   if (load?.link === 'plus') return traits.isBarbell;
-  const takesPlates =
-    (traits.isBarbell || traits.isMachine) && traits.pattern !== 'olympic' && !traits.isUnilateral;
+  const takesPlates = (traits.isBarbell || traits.isMachine) && !traits.isUnilateral;
   const isTooLight =
     load?.unit === null &&
     getAmount(load) > 0 &&
     getAmount(load) < (traits.isBarbell ? MIN_BARBELL_LOAD : MIN_MACHINE_LOAD);
-  return takesPlates && (load?.nextValue === 'perSide' || isTooLight);
+  const isPerSide = load?.nextValue === 'perSide' && traits.pattern !== 'olympic';
+  return takesPlates && (isPerSide || isTooLight);
 }
 
 function lacksLoad({ reps, load, percent, rpe }) {

@@ -72,7 +72,7 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
   };
 }
 
-/** Stage 6: works out what the numbers of each exercise mean. Returns a Map from the exercises. */
+/** Stage 7: works out what the numbers of each exercise mean. Returns a Map from the exercises. */
 export function readPrescriptions(exercises, text, unit) {
   const drafts = exercises.map(({ parts, name }) => createDraft(parts, name));
   const conventions = detectConventions(drafts, text);

@@ -113,7 +113,7 @@ function getRoleOfFirstNumber(item, context) {
 /** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
 function restatesReps(item, { reps }) {
   const isSame = reps !== null && [1, 2].includes(getAmount(reps) / getAmount(item));
-  return isSame && item.nextValue === 'perSide';
+  return item.nextValue === 'total' || (isSame && item.nextValue === 'perSide');
 }
 
 function mayBeLoad(item, traits) {

@@ -19,7 +19,8 @@ function readCountsAfterLoad([load, first, second], conventions) {
   // Weightlifters, who work in percentages, keep to the custom even for "70% x 2 x 5".
   if (load.role === 'percent' || left >= right || right < MIN_USUAL_REPS)
     return createReading('load reps sets');
-  if (right > MAX_USUAL_SETS) return createReading('load sets reps', null);
+  if (right > MAX_USUAL_SETS) return createReading('load sets reps');
+  if (conventions.isRepsAfterLoad) return createReading('load reps sets');
   return createReading('load sets reps', WARNINGS.setsOrReps);
 }
 

@@ -47,7 +47,7 @@ function startsDayAfterLabel({ day, week }, { rank, text, line }) {
   return day.titles.length > 0 && earlierDays.some((other) => isEmptyDay(other));
 }
 
-/** "Triceps" is a section of "Chest" if it is a smaller heading, or lacks the blank line of a day. */
+/** "Triceps" is a section of "Chest" if it lacks the blank line of a day. */
 function isMuscleSection(day, { line }, next, { areDaysSpaced }) {
   return areDaysSpaced && !line.followsBlank && line !== next.line;
 }

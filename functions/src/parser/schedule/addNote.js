@@ -1,6 +1,7 @@
 import { MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
 import { isNestedUnder } from '../lines/layout.js';
-import { isExercise, toNote } from '../statements.js';
+import { isExercise, listTermsOutsideAdvice, toNote } from '../statements.js';
+import { isOneOf } from '../wordSet.js';
 
 const CUE_PATTERN =
   /\b(?:keep|slow|squeeze|pause|brace|elbows?|knees?|heels?|hips?|chest|back|grip|form|tempo|control|reps?|sets?|bar|band|video|https?|tip|purpose)\b/i;
@@ -26,6 +27,12 @@ function chooseOwner({ outline, week, day, noteOwner }, statements, index, isClo
     : day;
 }
 
+/** Returns the rest times of a note, such as "Note: slow, 90s rest", unless they are advice. */
+function listRestTimes({ terms = [], sourceTerms = terms }) {
+  const content = sourceTerms.filter((term) => !isOneOf(term, 'note notes'));
+  return listTermsOutsideAdvice({ terms: content }).filter(({ label }) => label === 'rest');
+}
+
 /** A rest time serves the exercises since the last one, and "between rounds" only their circuit. */
 function shareRest({ day, section, noteOwner }, statement) {
   const block = day?.exercises.at(-1)?.block;
@@ -46,5 +53,8 @@ export function addNote(state, statements, index, isClosing) {
   const statement = statements[index];
   state.noteOwner = chooseOwner(state, statements, index, isClosing);
   state.noteOwner.notes.push(toNote(statement));
+  const restTerms = listRestTimes(statement);
   if (statement.type === 'rest') shareRest(state, statement);
+  else if (isExercise(state.noteOwner) && restTerms.length === 1)
+    state.noteOwner.sharedRest = { line: statement.line, terms: restTerms };
 }

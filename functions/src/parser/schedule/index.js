@@ -13,7 +13,7 @@ function shareRestTimes(outline) {
   }
 }
 
-/** Stage 5: sorts the statements into weeks and days, with every repeated one written out. */
+/** Stage 6: sorts the statements into weeks and days, with every repeated one written out. */
 export function buildSchedule(statements) {
   const outline = buildOutline(demoteEmptyHeaders(statements));
   shareRestTimes(outline);

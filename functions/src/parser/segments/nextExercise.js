@@ -1,5 +1,5 @@
 import { rankHeading } from '../headers/headings.js';
-import { isContentWord, isQuantity } from '../terms.js';
+import { isContentWord, isQuantity, listOutsideBrackets } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
@@ -42,7 +42,9 @@ function isCue({ certainty, terms }) {
 /** Decides whether a later clause is another exercise, or a remark on that of `segment`. */
 export function isNextExercise(clause, nextClause, segment) {
   const { terms, name } = clause;
-  const otherWords = terms.filter((term) => isContentWord(term) && !name.terms.includes(term));
+  const otherWords = listOutsideBrackets(terms).filter(
+    (term) => isContentWord(term) && !name.terms.includes(term),
+  );
   const leadIn = otherWords.filter((word) => word.start < name.terms[0].start);
   if (hasAnyOf(leadIn, ADVICE_WORDS) || hasAnyOf(leadIn, 'or')) return false;
   if (terms[1]?.value === 'with' && !segment.terms.some(isValue)) return false;

@@ -89,7 +89,7 @@ export function readTempo(tokens, index) {
   const isLabelled =
     previous?.value === 'tempo' ||
     (previous?.type === 'open' && tokens[0].value === 'tempo' && /^[1-6][0-3]{2}$/.test(text)) ||
-    (next?.value === 'tempo' && !/^\dx\d/.test(text));
+    (next?.value === 'tempo' && !isTimes(previous) && !/^\dx\d/.test(text));
   return isLabelled || isTempoCode(text, previous)
     ? { type: 'tempo', value: text.toUpperCase(), length }
     : null;

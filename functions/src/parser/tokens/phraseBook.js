@@ -21,7 +21,11 @@ export const PHRASE_BOOK = [
   ],
   ['marker', 'each', split('each, ea, / ea, / each, / e')],
   ['marker', 'perHand', combine(['each', 'ea', 'per', '/', 'in each'], 'hand dumbbell db')],
-  ['marker', 'bodyweight', split('bw, bodyweight, body weight, no weight, unweighted, b / w')],
+  [
+    'marker',
+    'bodyweight',
+    split('bw, bodyweight, body weight, no weight, no weights, unweighted, b / w'),
+  ],
   ['marker', 'lastSet', split('last set, final set, last one')],
   [
     'marker',
