@@ -1,5 +1,5 @@
 import { isTimes, sliceText } from './terms.js';
-import { hasScheme, isSetCount, isVolume, isWeight } from './values.js';
+import { hasScheme, isSetCount, isValue, isVolume, isWeight } from './values.js';
 import { ADVICE_WORDS } from './vocabulary.js';
 
 const MAX_SKIPPED_NOTES = 4;
@@ -15,16 +15,17 @@ export function hasVolume(exercise) {
   return exercise.parts.some(({ terms }) => terms.some(isVolume));
 }
 
-/** The only product of "50m carry 2x16kg" is a pair of weights. */
-function multipliesOnlyWeights(terms) {
+/** Neither "50m carry 2x16kg" nor "squat 20kg x 12" counts sets. */
+function multipliesOnlyLoad(terms) {
   const index = terms.findLastIndex(isTimes);
   const isPair = terms[index - 1]?.amount?.min === 2 && isWeight(terms[index + 1]);
+  if (isWeight(terms[index - 1]) && terms.filter(isValue).length === 2) return true;
   return isPair && !hasScheme(terms.slice(0, index)) && terms.filter(isVolume).length > 1;
 }
 
 export function hasOwnSets({ parts }) {
   return parts.some(
-    ({ terms }) => terms.some(isSetCount) || (hasScheme(terms) && !multipliesOnlyWeights(terms)),
+    ({ terms }) => terms.some(isSetCount) || (hasScheme(terms) && !multipliesOnlyLoad(terms)),
   );
 }
 

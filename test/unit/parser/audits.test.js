@@ -92,3 +92,10 @@ describe('a number that reaches no field is flagged', () => {
     test(JSON.stringify(text), () => assert.deepEqual(parseSlots(text).at(-1).reasons, [reason]));
   }
 });
+
+describe('a line that could lose a value or an exercise is flagged', () => {
+  testFlagsInList({
+    'Drop catches 3x6': WARNINGS.unknownName,
+    '10 chest presses (12s)': WARNINGS.loadOrTime,
+  });
+});

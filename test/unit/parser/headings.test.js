@@ -20,6 +20,7 @@ describe('a heading starts a day', () => {
     ['for each abbreviated weekday', 3, 'Tues., Thurs. and Sat.:', LIST],
     ['as an initial and a number', 2, 'D1) Legs', LIST, 'D2) Push', LIST],
     ['before an equals sign', 2, 'Push 1 = bench 3x8, dips 3x10', 'Pull 1 = row 3x8, curl 3x10'],
+    ['before a pointing emoji', 2, 'Push 👉 bench 3x8, dips 3x10', 'Pull 👉 row 3x8, curl 3x10'],
     ['as a dotted date', 2, '2026.03.02', LIST, '2026.03.04', LIST],
   ]);
 });

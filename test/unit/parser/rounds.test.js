@@ -19,6 +19,7 @@ describe('a count of rounds reaches its list and no other', () => {
     '20 skaters\nNow these x3\n10 squats\n10 dips': [1, 3, 3],
     '3 rounds\n10 squats\n10 dips\nthen\nRun 800m': [3, 3, 1],
     'Set 1 (x2): dips 8 reps\nlunges 12 reps': [2, 2],
+    '3 sets of the following:\nSquat 20kg x 12\nRow 30kg x 10': [3, 3],
     '3x (10 dips, 20 lunges)': [3, 3],
     'A) 3 rounds\n10 squats\n10 dips\nB) Plank 60s': [3, 3, 1],
     'Circuit A\n10 squats\n10 dips\n\nCircuit B\n8 rows\n\nDo each circuit 2 times': [2, 2, 2],

@@ -26,6 +26,7 @@ import { hasAnyOf, isOneOf } from '../wordSet.js';
 const NEARBY_TERM_COUNT = 5;
 const MAX_AUDITED_TERMS = 60;
 const MAX_LIST_ITEM_WORDS = 6;
+const NAME_AND_SCHEME_PATTERN = /^(?:[a-z]+ ){2,3}\d+ ?x ?\d+$/i;
 const MAX_NAME_WORDS = 3;
 const MAX_CUE_AMOUNT = 4;
 
@@ -87,6 +88,7 @@ function auditWords(note, exercise, next) {
   const terms =
     allTerms.length > MAX_AUDITED_TERMS ? allTerms.slice(0, NEARBY_TERM_COUNT) : allTerms;
   if (isOneOf(terms[0], METADATA_WORDS)) return null;
+  if (type === 'note' && NAME_AND_SCHEME_PATTERN.test(line.text)) return WARNINGS.unknownName;
   const { mentions } = recognizeExercise(sliceText(line.text, terms));
   if (countsExercise(terms, mentions, exercise !== null)) return WARNINGS.maybeComment;
   if (type === 'heading' || (isGeneral && !isValue(terms[0]))) return null;

@@ -12,6 +12,7 @@ const UNICODE_REPLACEMENTS = [
   [/[‐‑‒−]/g, '-'],
   [/İ/g, 'I'],
   [/[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0F|\u20E3/g, ''],
+  [/(?<=\w) ?[👉➡]/gu, ':'],
   [/[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}✓✗]/gu, ' '],
 ];
 

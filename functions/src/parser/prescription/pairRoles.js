@@ -36,9 +36,14 @@ function readLoggedPair(first, second, { traits, conventions, hasLoggedSets }) {
     return createReading('load reps');
   const isInLog = hasLoggedSets || (conventions.isLoadFirst && traits.isWeighted);
   if (isInLog && left > MAX_USUAL_SETS) return createReading('load reps');
-  const endsInLoad = right > MAX_UNLOADED_REPS || !Number.isInteger(right);
+  const maxReps = conventions.isLoadLast ? MAX_LIKELY_REPS : MAX_UNLOADED_REPS;
+  const endsInLoad = right > maxReps || !Number.isInteger(right);
   if (!endsInLoad || !traits.isWeighted) return null;
-  return createReading('reps load', hasLoggedSets ? null : WARNINGS.setsOrReps);
+  const isClear =
+    hasLoggedSets ||
+    left > MAX_USUAL_SETS ||
+    (traits.isBarbell && conventions.isLoadLast && left >= MIN_CLEAR_REPS);
+  return createReading('reps load', isClear ? null : WARNINGS.setsOrReps);
 }
 
 /** More than ten sets are rare, so "12x3" is reps first unless it may be barbell speed work. */

@@ -31,6 +31,15 @@ function readExtraDuration(item, group, traits) {
       return createReading('load', WARNINGS.loadOrTime);
   }
   if (mayBeRest && group.sets && !group.meters && item.link !== 'at') return createReading('rest');
+  if (
+    traits.isWeighted &&
+    !group.load &&
+    item.spelling === 's' &&
+    item.nextValue === ')' &&
+    item.previousValue === '(' &&
+    seconds > MAX_CUE_SECONDS / 2
+  )
+    return createReading('load', WARNINGS.loadOrTime);
   return createReading(
     group.meters || seconds <= MAX_CUE_SECONDS || item.isBracketed ? 'remark' : 'unexplained',
   );
