@@ -13,7 +13,7 @@ const SWAPS_BY_PATTERN = { ...LOWER_BODY_SWAPS, ...UPPER_BODY_SWAPS, ...WHOLE_BO
 // Rehabilitation drills and gymnastic skills have a purpose that their pattern doesn't share.
 const REHABILITATION_DRILL =
   /quad|heel (?:slide|drop)|terminal|ankle|tibialis|ternal rotation|^neck|chin tuck|straight leg raise|psoas|kegel|pelvic|vacuum/;
-const GYMNASTIC_SKILL = /lever|planche|crow pose|headstand|skin the cat|support hold/;
+const GYMNASTIC_SKILL = /lever|planche|crow pose|skin the cat|support hold/;
 
 function listSwaps(original, reason) {
   const name = original.name.toLowerCase();

@@ -4,7 +4,7 @@ export const CONDITIONING_GROUPS = [
     joints: [],
     rows: `
 Walk | none timed | walking, brisk walk
-Bike | machine timed | cycling, cycle, stationary bike, exercise bike, spin bike, spin, spinning, bike ride, ride, biking, stationary cycle, wattbike, bike erg, spin class
+Bike | machine timed | cycling, cycle, stationary bike, exercise bike, spin bike, spin, spinning, bike ride, ride, biking
 Elliptical | machine timed | cross trainer, elliptical trainer
 Incline walk | machine timed | incline treadmill walk, incline treadmill
 Recumbent bike | machine timed

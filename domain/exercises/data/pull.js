@@ -22,7 +22,7 @@ Kettlebell row | kettlebell`,
 Seated cable row | cable | seated row, cable row, low row, low pulley row
 Dumbbell row | dumbbell | single arm row, 3 point row
 Chest-supported row | dumbbell | incline row
-Inverted row | bar | australian pull up, bodyweight row, body row, horizontal row, aussie row, aussie pull up, australian row
+Inverted row | bar | australian pull up, bodyweight row, body row, horizontal row
 Machine row | machine
 High row | machine
 Seal row | barbell
@@ -90,7 +90,6 @@ Scapular push-up | none
 Scapular retraction | none | scapular squeeze, shoulder blade squeeze
 Wall angel | none
 Reverse snow angel | none
-Scarecrow | dumbbell
 Wall slide | none`,
   },
   {

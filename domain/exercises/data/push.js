@@ -49,7 +49,7 @@ Ring dip | suspension
 Support hold | bar timed | ring support hold
 Planche | none timed
 Planche lean | none timed
-Crow pose | none timed | frog stand`,
+Crow pose | none timed`,
   },
   {
     pattern: 'vertical-push',
@@ -77,7 +77,6 @@ Bottoms-up press | kettlebell
 Pike push-up | none | pike press up
 Handstand push-up | none | hspu
 Handstand | none timed | handstand hold, wall handstand
-Headstand | none timed
 Handstand walk | none
 Wall walk | none`,
   },
@@ -107,9 +106,7 @@ Y raise | dumbbell
 Lu raise | dumbbell
 Scaption | dumbbell
 Upright row | barbell
-Halo | kettlebell
-Around the body | kettlebell
-Shoulder raise | dumbbell`,
+Halo | kettlebell`,
   },
   {
     pattern: 'elbow-extension',

@@ -38,3 +38,17 @@ test('the key of any name is a valid document id and field name', () => {
   );
   fc.assert(property, { seed: 20270108, numRuns: 300 });
 });
+
+// Sessions store these keys, so a catalogue change that alters one splits a client's history.
+const STORED_KEYS = {
+  Squats: 'back-squat',
+  Wattbike: 'wattbike',
+  'Aussie row': 'aussie-barbell-row',
+  'DB scarecrow': 'dumbbell-scarecrow',
+};
+
+for (const [name, expectedKey] of Object.entries(STORED_KEYS)) {
+  test(`"${name}" keeps its stored key`, () => {
+    assert.equal(getExerciseKey(name), expectedKey);
+  });
+}
