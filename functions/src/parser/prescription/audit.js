@@ -3,40 +3,20 @@ import { addWarning } from '../statements.js';
 import { getSkeleton } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
+import { auditLoad } from './auditLoads.js';
 import { auditRoles } from './auditRoles.js';
 import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
-const MIN_MACHINE_LOAD = 5;
-const MIN_BARBELL_LOAD = 7;
 const NOTATION_WARNINGS = new Set(
   [...createWordSet('setsOrReps setsOrLoad loneNumber missingReps relativeLoad partialLoad')].map(
     (key) => WARNINGS[key],
   ),
 );
 
-function mayBeAssistance({ load }, traits) {
-  if (load === null || !(getAmount(load) > 0)) return false;
-  const isNegative = traits.isBodyweight && load.previousValue === '-' && load.isTight;
-  return (
-    traits.isAssisted ||
-    isNegative ||
-    /^assist/.test(load.nextValue) ||
-    /^assist/.test(load.previousValue)
-  );
-}
-
-/** "+5kg", "20kg each side", "-10%" and a barbell of "2" are relative to a load that is not given. */
-function isRelative({ load, percent }, traits) {
-  if (percent && getAmount(percent) < MIN_LIKELY_PERCENT) return true;
-  if (load?.link === 'plus') return traits.isBarbell;
-  const takesPlates = (traits.isBarbell || traits.isMachine) && !traits.isUnilateral;
-  const isTooLight =
-    load?.unit === null &&
-    getAmount(load) > 0 &&
-    getAmount(load) < (traits.isBarbell ? MIN_BARBELL_LOAD : MIN_MACHINE_LOAD);
-  const isPerSide = load?.nextValue === 'perSide' && traits.pattern !== 'olympic';
-  return takesPlates && (isPerSide || isTooLight);
+/** "-10%" and "50% BW" are not shares of a one-rep max. */
+function hasRelativePercent({ percent }) {
+  return percent && (getAmount(percent) < MIN_LIKELY_PERCENT || percent.nextValue === 'bodyweight');
 }
 
 function lacksLoad({ reps, load, percent, rpe }) {
@@ -65,8 +45,8 @@ export function auditGroups(groups, traits, conventions) {
     groups.some(({ reps }) => reps) &&
       groups.some(({ seconds, meters }) => seconds ?? meters) &&
       WARNINGS.mixedVolumes,
-    groups.some((group) => mayBeAssistance(group, traits)) && WARNINGS.assistance,
-    groups.some((group) => isRelative(group, traits)) && WARNINGS.relativeLoad,
+    ...groups.map((group) => auditLoad(group, traits)),
+    groups.some(hasRelativePercent) && WARNINGS.relativeLoad,
     traits.isWeighted &&
       groups.some(({ load }) => load) &&
       groups.some(lacksLoad) &&

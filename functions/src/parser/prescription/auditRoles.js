@@ -1,11 +1,13 @@
 // Readings that are possible but rare, so that another role of the same numbers is as likely.
 import { WARNINGS } from '../warnings.js';
-import { createWordSet } from '../wordSet.js';
-import { getAmount, isList, isRange, listGroupItems } from './roles.js';
-import { MAX_LIKELY_REPS, MAX_USUAL_SETS } from './thresholds.js';
+import { createWordSet, hasAnyOf } from '../wordSet.js';
+import { getAmount, getVolumeItem, isList, isRange, listGroupItems } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_LIFT_SECONDS = 180;
+const MAX_INTERVAL_SECONDS = 600;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
+const DIVIDING_VALUES = createWordSet('across over in into within');
 
 const isBare = (item) => item !== null && !item.unit && !item.link && !item.label && !isList(item);
 const hasIntensity = ({ load, percent, rpe }) => Boolean(load ?? percent ?? rpe);
@@ -52,11 +54,27 @@ function hasTooManySets(group, isOnlyGroup) {
   return sets.unit ? sets.unit === 'times' && !seconds : sets.isMultiplier || sets.link === 'times';
 }
 
-/** The two numbers of "thrusters 95/65" or "curls 2/12" are rarely the reps of two sets. */
+/** The two numbers of "thrusters 95/65", "squat 5/5", "curls 3-15" or "10-1" are rarely all reps. */
 function isUnlikelyRepPair({ sets, reps, load }, traits) {
-  if (sets || reps?.amounts.length !== 2 || reps.listJoiner !== '/' || reps.unit) return false;
-  const [first, second] = reps.amounts.map(({ min }) => min);
-  return Math.max(first, second) > 2 * Math.min(first, second) || (traits.isWeighted && !load);
+  if (sets || !reps || reps.unit || reps.label || reps.amounts.length > 2) return false;
+  const [first, second] = [getAmount(reps), reps.amounts.at(-1).max];
+  const areFarApart = Math.max(first, second) > 2 * Math.min(first, second);
+  const mayStartWithSets = first <= MAX_USUAL_SETS && !reps.link && !reps.isBeforeName;
+  if (reps.listJoiner !== '/')
+    return areFarApart && (isList(reps) ? reps.listJoiner === '-' : mayStartWithSets);
+  return areFarApart || (traits.isWeighted && (!load || (mayStartWithSets && reps.startsLine)));
+}
+
+/** "30 reps across 5 sets", "3x2+2+2" and "a few sets of 10" do not say how the reps divide. */
+function hasOpenSetCount(group) {
+  const [sets, reps] = [group.sets, getVolumeItem(group)];
+  if (!reps) return false;
+  if (!sets) return reps.link === 'of' && !isList(reps) && hasAnyOf(reps.lineTerms, 'sets');
+  if (reps.isChained) return reps.listJoiner === '+' && isList(reps) && reps.link === 'times';
+  const isTotal =
+    (reps.nextValue === 'total' && getAmount(reps) >= MAX_LIKELY_REPS) ||
+    DIVIDING_VALUES.has(sets.previousValue);
+  return isTotal && sets.lineTerms === reps.lineTerms;
 }
 
 /** "DB lunge 35s" and "DB press 10x50s" may name dumbbells, and a lift seldom lasts minutes. */
@@ -64,6 +82,9 @@ function auditTimedLift({ sets, seconds, load }, traits) {
   if (!seconds || traits.isCardio || traits.mayBeMachineRow || traits.pattern === 'carry')
     return null;
   if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return WARNINGS.maybeComment;
+  // The "5s" of "squat 5x5s" may be sets of five.
+  if (traits.isBarbell && seconds.spelling === 's' && getAmount(seconds) <= MAX_LIKELY_SETS)
+    return WARNINGS.missingTimeUnit;
   const mayBeLoad = traits.isDumbbell && !load && seconds.spelling === 's' && !seconds.isBeforeName;
   const mayLackSets = !sets || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
   return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
@@ -74,7 +95,7 @@ export function auditRoles(groups, traits, conventions) {
   const isOnlyGroup = others.length === 0;
   return [
     (others.some((group, index) => mayReplaceSets(group, groups[index])) ||
-      (!isOnlyGroup && hasUnlikeGroups(groups))) &&
+      (isOnlyGroup ? hasOpenSetCount(first) : hasUnlikeGroups(groups))) &&
       WARNINGS.furtherSets,
     !traits.isCardio &&
       groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
@@ -83,6 +104,12 @@ export function auditRoles(groups, traits, conventions) {
       (isBare(first.reps) && first.reps.followsWords && first.reps.isBracketed && !first.sets)) &&
       WARNINGS.loneNumber,
     groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,
+    // "40:20 x 5" is work and rest, not five sets of 40 minutes.
+    first.sets &&
+      first.seconds?.spelling === ':' &&
+      getAmount(first.seconds) > MAX_INTERVAL_SECONDS &&
+      getAmount(first.seconds) % 60 > 0 &&
+      WARNINGS.missingTimeUnit,
     traits.isWeighted && auditTimedLift(first, traits),
   ].filter(Boolean);
 }

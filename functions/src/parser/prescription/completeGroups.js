@@ -26,9 +26,10 @@ function collapseRepPair(group, traits) {
   const { reps, sets } = group;
   if (reps?.amounts.length !== 2 || reps.listJoiner === ',' || isRange(reps)) return;
   const [first, second] = reps.amounts.map(({ min }) => min);
-  const cannotListSets = sets ? getAmount(sets) !== 2 : reps.isBeforeName;
-  const isPerSide = first === second && (cannotListSets || traits.isUnilateral);
-  const isRepRange = sets && cannotListSets && first !== null && second !== null;
+  const cannotListSets = sets ? getAmount(sets) !== 2 || isRange(sets) : reps.isBeforeName;
+  const isPerSide = first === second && first > 1 && (cannotListSets || traits.isUnilateral);
+  const isRepRange =
+    sets && cannotListSets && reps.listJoiner !== '+' && first && first < 2 * second;
   if (!isPerSide && !isRepRange) return;
   const amount = { min: Math.min(first, second), max: Math.max(first, second), toFailure: false };
   group.reps = { ...reps, amounts: [amount], isPerSide };

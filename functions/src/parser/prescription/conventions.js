@@ -37,6 +37,7 @@ function classifyProduct([first, second, third], traits) {
 function classifyItem(items, index, traits) {
   const [item, next] = [items[index], items[index + 1]];
   if (item.link === 'at' && item.role === 'rpe') return 'effortAfterAt';
+  if (item.link === 'at' && item.role === 'load') return 'weightAfterAt';
   if (item.link === 'at' && !item.role) {
     if (getAmount(item) > RANGES.rpe.max) return 'loadAfterAt';
     return traits.isBarbell ? 'effortAfterAt' : null;
@@ -71,6 +72,8 @@ export function detectConventions(drafts, text) {
     isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),
     ratesEffortWithAt: getCount('effortAfterAt') > 0,
     loadsWithAt: getCount('loadAfterAt') > 0,
+    mostlyLoadsWithAt:
+      getCount('loadAfterAt') + getCount('weightAfterAt') >= getCount('effortAfterAt'),
     isDetailed: drafts.filter(({ items }) => items.length > 1).length > drafts.length / 2,
     isMostlyWeighted: drafts.filter(({ traits }) => traits.isWeighted).length > drafts.length / 3,
   };

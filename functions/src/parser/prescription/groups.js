@@ -52,7 +52,11 @@ function assignRoles(chain, context) {
     for (const item of chain) item.role = 'unexplained';
     return null;
   }
-  if (startsWithLinkedLoad(chain, context.group)) first.role = 'load';
+  if (startsWithLinkedLoad(chain, context.group)) {
+    // The "@8" of "100x5 @8 x3" is an RPE.
+    const mayBeEffort = first.link === 'at' && context.traits.isBarbell;
+    first.role = mayBeEffort ? readSingle(chain, context).roles[0] : 'load';
+  }
   const readChain = [readSingle, readPair][chain.length - 1] ?? readLongChain;
   const reading = chain.every(({ role }) => role) ? null : readChain(chain, context);
   reading?.roles.forEach((role, index) => {

@@ -8,6 +8,7 @@ import { listItems } from './items.js';
 import { mergeLists } from './lists.js';
 import {
   chooseKind,
+  findDetachedUnit,
   findRestSeconds,
   findTermText,
   isPerSide,
@@ -52,10 +53,11 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
   const { groups, warnings } = buildGroups(items, traits, conventions);
   if (block) warnings.push(...applyBlockDefaults(groups, traits, block, readShared(block)));
   warnings.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
-  const bareLoadUnit = groups.find((group) => isWeight(group.load))?.load.unit ?? unit;
+  const load = groups.find((group) => group.load && getAmount(group.load) > 0)?.load;
+  const bareLoadUnit =
+    groups.find((group) => isWeight(group.load))?.load.unit ?? findDetachedUnit(load) ?? unit;
   const { targets, setCount, warnings: countWarnings } = expandGroups(groups, bareLoadUnit);
   markFailureSets(targets, items);
-  const load = groups.find((group) => group.load && getAmount(group.load) > 0)?.load;
   const rir = items.find(({ role }) => role === 'rir');
   return {
     kind: chooseKind(targets, groups, traits, conventions),

@@ -66,6 +66,7 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }
   const followsDirectly = !startsLine && gap.length === 1;
   return {
     terms: [term],
+    lineTerms: terms,
     amounts: [term.amount ?? NO_LOAD],
     unit: term.type === 'marker' ? term.value : term.unit,
     factor: term.factor,

@@ -1,12 +1,14 @@
 // The facts that hold for all the sets of an exercise.
 import { listTermsOutsideAdvice } from '../statements.js';
-import { isQuantity, isTimes, sliceText } from '../terms.js';
+import { isContentWord, isQuantity, isTimes, sliceText } from '../terms.js';
+import { UNITS } from '../tokens/units.js';
 import { isValue, isWeight } from '../values.js';
 import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
 
 const MAX_BARE_REST_MINUTES = 5;
+const MAX_SUFFIX_LENGTH = 3;
 
 export function findRestSeconds(items) {
   const item = items.find(({ role }) => role === 'rest');
@@ -62,6 +64,19 @@ export function findTermText(parts, type) {
   return null;
 }
 
+/** Returns the unit of "Weight (lbs): 135", which stands apart from its number. */
+export function findDetachedUnit(load) {
+  const word = load?.lineTerms.find((term) => isOneOf(term, 'kg kgs lb lbs pounds'));
+  return UNITS.get(word?.value)?.unit;
+}
+
+/** The letters of "25p" and "3x1O" are an unknown unit or a mistyped digit. */
+function hasUnknownSuffix({ unit, terms, lineTerms, nextValue, startsLine }) {
+  if (unit || startsLine || !(nextValue?.length <= MAX_SUFFIX_LENGTH)) return false;
+  const next = lineTerms[lineTerms.indexOf(terms.at(-1)) + 1];
+  return isContentWord(next) && !next.isSpaced;
+}
+
 /** "3x?" and "100kg?" leave a value open, unlike the question "Can you do squats 3x10?". */
 function questionsValue(term, index, terms) {
   return (
@@ -86,7 +101,9 @@ export function listOpenQuestions({ parts }, items) {
     .flatMap(listTermsOutsideAdvice)
     .filter((term) => isQuantity(term) && !isValue(term) && !term.isCue && mayBeLoad(term));
   for (const terms of [
-    ...items.filter(isUnexplained).map((item) => item.terms),
+    ...items
+      .filter((item) => isUnexplained(item) || hasUnknownSuffix(item))
+      .map((item) => item.terms),
     ...unusedWeights.map((term) => [term]),
   ]) {
     const { line } = parts.find((part) => part.terms.includes(terms[0]));

@@ -125,7 +125,7 @@ function getRoleBesideWritten(bare, writtenRole, isFirst, context) {
   if (writtenRole === 'sets')
     return isFirst && amount > MAX_LIKELY_REPS && traits.isWeighted ? 'load' : 'reps';
   if (!isVolumeRole(writtenRole))
-    return hasOtherVolume || writtenRole === 'interval' ? 'sets' : 'reps';
+    return hasOtherVolume || followsBareReps || writtenRole === 'interval' ? 'sets' : 'reps';
   const isTooManySets =
     exceedsSetCount(bare) ||
     (writtenRole === 'reps' && traits.isWeighted && amount > MAX_LIKELY_SETS);

@@ -23,7 +23,8 @@ function readExtraDuration(item, group, traits) {
   const mayBeRest = seconds >= min && seconds <= max && seconds % step === 0;
   if (item.isWeak) return createReading(mayBeRest && group.reps ? 'unexplained' : 'remark');
   const lacksLoad = traits.isDumbbell && !group.load && !group.seconds;
-  if (lacksLoad && item.spelling === 's' && seconds > MAX_CUE_SECONDS) {
+  if (lacksLoad && item.spelling === 's') {
+    if (seconds <= MAX_CUE_SECONDS) return createReading('load', WARNINGS.loadOrTime);
     if (!mayBeRest || !group.reps) return createReading('load');
     if (
       item.isBracketed ? seconds % min !== 0 : seconds < SECONDS_PER_MINUTE && item.joiner === ' '

@@ -23,10 +23,14 @@ function readAfterAt(item, { group, traits, hasOtherLoad, conventions, nextChain
     ({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max,
   );
   if (!isRating || nextChain?.[0].role === 'rpe') return createReading('load');
-  if (group.load || group.percent || (hasOtherLoad && !item.isBeforeName))
+  // The other load of "12@10, 10@12" is that of the next set.
+  const precedesSet = nextChain?.[0].joiner === ',' && !nextChain[0].role && !group.sets;
+  if (group.load || group.percent || (hasOtherLoad && !item.isBeforeName && !precedesSet))
     return createReading('rpe');
   if (traits.isBarbell) {
-    const mayBeLightLoad = conventions.loadsWithAt && getAmount(item) === MIN_LIKELY_RPE;
+    const mayBeLightLoad =
+      conventions.mostlyLoadsWithAt ||
+      (conventions.loadsWithAt && getAmount(item) === MIN_LIKELY_RPE);
     return createReading('rpe', mayBeLightLoad ? WARNINGS.loadOrEffort : null);
   }
   if (conventions.ratesEffortWithAt)
@@ -110,10 +114,13 @@ function getRoleOfFirstNumber(item, context) {
   return role ?? (isLoneLoad(item, context) ? 'load' : 'reps');
 }
 
-/** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
+/** "3x20 (10 each side)", "3x21 (7/7/7)" and "3x10 (30 total)" say the same again. */
 function restatesReps(item, { reps }) {
-  const isSame = reps !== null && [1, 2].includes(getAmount(reps) / getAmount(item));
-  return item.nextValue === 'total' || (isSame && item.nextValue === 'perSide');
+  const ratio = reps && getAmount(reps) / getAmount(item);
+  if (item.isBracketed && isList(item) && !item.link)
+    return ratio === item.amounts.length && getAmount(item) === item.amounts.at(-1).min;
+  const isPerSide = item.nextValue === 'perSide' || (item.nextValue === 'each' && item.isBracketed);
+  return item.nextValue === 'total' || (isPerSide && [1, 2].includes(ratio));
 }
 
 function mayBeLoad(item, traits) {

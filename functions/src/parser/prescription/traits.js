@@ -38,7 +38,8 @@ function isRowingLift({ entry, terms }) {
 
 function isHold({ entry, terms }, isExactEntry) {
   if (isOneOf(terms.at(-1), 'hold holds')) return !isOneOf(terms.at(-2), 'to a and with');
-  const isHeldEntry = entry?.kind === 'timed' && entry.pattern !== 'cardio';
+  const isHeldEntry =
+    entry?.kind === 'timed' && entry.pattern !== 'cardio' && terms[0].value !== 'v';
   return isHeldEntry && (isExactEntry || isOneOf(terms.at(-1), 'plank planks stretch sit hang'));
 }
 
@@ -58,6 +59,8 @@ export function describeExercise(exerciseName) {
     : hasAnyOf(terms, LOADED_MOVEMENT_WORDS);
   return {
     pattern: entry?.pattern ?? null,
+    nameTerms: terms,
+    isExactEntry,
     isNamed: name !== NO_NAME,
     isWeighted: isExactEntry ? isUsuallyLoaded : namesLoad || (isUsuallyLoaded && !namesNoLoad),
     /** It is rarely loaded, so a stray number is unlikely to be a load. */
@@ -75,6 +78,6 @@ export function describeExercise(exerciseName) {
     isMeasuredInMinutes: entry?.kind === 'timed' && !DISTANCE_FIRST_IDS.has(entry.id),
     isAssisted: hasAnyOf(terms, 'assisted'),
     isUnilateral: entry?.pattern === 'lunge' || hasAnyOf(terms, UNILATERAL_WORDS),
-    usesBox: hasAnyOf(terms, 'box step deficit block hurdle'),
+    usesBox: hasAnyOf(terms, 'box step deficit block hurdle depth rack'),
   };
 }

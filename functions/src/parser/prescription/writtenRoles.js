@@ -10,6 +10,7 @@ const MAX_REST_MINUTES = 15;
 const MAX_KILOMETERS_OF_A_LIFT = 10;
 const MAX_SQUEEZE_SECONDS = 5;
 const MIN_FEET = 25;
+const MIN_CARRY_FEET = 10;
 const MIN_REPS_AFTER_DUMBBELLS = 5;
 const POOL_LENGTH_METERS = 50;
 
@@ -56,6 +57,12 @@ function isMinutes(item, traits) {
   );
 }
 
+/** "50'" is feet in "50' duck walk" and "carry 4x20'", and minutes in "bike 50'". */
+function isFeet(item, traits) {
+  if (isMinutes(item, traits) || (traits.isMeasuredInMinutes && traits.isExactEntry)) return false;
+  return getAmount(item) >= (traits.pattern === 'carry' ? MIN_CARRY_FEET : MIN_FEET);
+}
+
 /** Returns the `{ unit, factor }` that a one-character unit stands for here, or null. */
 function resolveShortUnit(item, next, traits) {
   switch (item.spelling) {
@@ -65,13 +72,11 @@ function resolveShortUnit(item, next, traits) {
     case 'm':
       return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
     case 'k':
-      return traits.isWeighted && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT
+      return traits.isDumbbell || (traits.isWeighted && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT)
         ? { unit: 'kg' }
         : { unit: 'meters', factor: 1000 };
     case "'":
-      return !item.label && !traits.isMeasuredInMinutes && getAmount(item) >= MIN_FEET
-        ? { unit: 'meters', factor: 0.3048 }
-        : null;
+      return isFeet(item, traits) ? { unit: 'meters', factor: 0.3048 } : null;
     default:
       return null;
   }
@@ -83,8 +88,9 @@ function isBoxHeight(item, traits) {
   return traits.usesBox && isInches && !item.label && !item.isChained;
 }
 
-function isPace(item, traits) {
-  if (item.nextValue === 'kph') return true;
+function isPace(item, traits, previous) {
+  const isSplit = previous?.spelling === ':' && item.joiner === '/' && item.unit === 'meters';
+  if (isSplit || item.nextValue === 'kph') return true;
   return (
     traits.isCardio && ((item.spelling === ':' && item.link === 'at') || item.unit === 'percent')
   );
@@ -102,6 +108,9 @@ const REMARK_TESTS = [
   (item) =>
     SIDE_WORK_QUALIFIERS.has(item.qualifier) ||
     (item.isBracketed && item.previousValue === 'warm up'),
+  // "3x5 (1RM 140kg)"
+  (item, _, previous) =>
+    previous?.unit === 'repMax' && previous.previousValue === '(' && previous.nextValue !== ')',
   // "+2.5kg a week"
   (item) => item.link === 'plus' && INCREMENT_WORDS.has(item.nextValue),
   // "Squat 5 x bodyweight" is a barbell as heavy as the client.
@@ -119,7 +128,7 @@ function getWrittenRole(item, previous, next, traits) {
   if (
     isGoal ||
     (item.isChained && previous.role === 'remark') ||
-    REMARK_TESTS.some((isRemark) => isRemark(item, traits))
+    REMARK_TESTS.some((isRemark) => isRemark(item, traits, previous))
   )
     return 'remark';
   return ROLES_BY_LABEL.get(item.label) ?? ROLES_BY_UNIT.get(item.unit) ?? null;
@@ -144,6 +153,12 @@ export function assignWrittenRoles(items, traits) {
       traits,
     );
   });
+  // The "reps" of "plank 3 reps of 30s" and "sprint 30m x 4 reps" are sets.
+  const findItem = (...roles) => items.find(({ role }) => roles.includes(role));
+  const reps =
+    (traits.isHold || traits.isCardio) &&
+    items.find(({ spelling, amounts }) => spelling === 'reps' && amounts[0].min);
+  if (reps && findItem('seconds', 'meters') && !findItem('sets', null)) reps.role = 'sets';
   // "Repeat 10 times" gives the reps unless something else does.
   const count = traits.isNamed && items.find(({ unit }) => unit === 'times');
   if (count && !items.some(mayBeVolume) && (getAmount(count) > MAX_USUAL_SETS || items.length > 1))

@@ -28,7 +28,8 @@ export function readCommaNumber(tokens, index) {
     !tokens[position + 1].isSpaced;
   const text = continuesList(index + 1) && joinTight(tokens, index, 3);
   if (!text) return null;
-  if (THOUSANDS_PATTERN.test(text))
+  const isMeters = /^\d,\d{3}$/.test(text) && isOneOf(tokens[index + 3], 'm meters metres');
+  if (isMeters || (THOUSANDS_PATTERN.test(text) && !isTimes(tokens[index - 1])))
     return { type: 'number', value: text.replace(',', ''), length: 3 };
   if (continuesList(index - 1) || continuesList(index + 3) || !isDecimalComma(tokens, index))
     return null;
@@ -45,7 +46,7 @@ export function readFraction(tokens, index) {
   const next = tokens[index + length];
   if (wholeCount === 0 && isOneOf(next, DESCRIPTIVE_UNITS))
     return { type: 'word', value, length: length + 1 };
-  if (!FRACTIONS.has(value) || !isWord(next)) return null;
+  if (!FRACTIONS.has(value) || !isWord(next) || isOneOf(next, 'sets rounds reps rir')) return null;
   if (!UNITS.has(next.value)) return { type: 'word', value, length };
   const [numerator, denominator] = value.split('/');
   return { type: 'number', value: String(wholeCount + numerator / denominator), length };
@@ -73,8 +74,9 @@ function measureTempo(tokens, index) {
 
 /** Without the word "tempo", a code needs a form that no reps or load would have. */
 function isTempoCode(text, previous) {
-  if (/^[1-6][0-3](?:[1-3][0-3]|x0)$|^\d(?:[:;][\dx]){3}$/.test(text)) return true;
-  if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
+  if (/^[1-6][0-3](?:[1-3][0-3]|x0)$|^\d(?:[:;][\dx]){2,3}$/.test(text)) return true;
+  if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text))
+    return /[0x]/.test(text) || (/^[2-4]-1-[1-3]$/.test(text) && !isWord(previous));
   return isOneOf(previous, '@ ;') && /^[1-5][0-3]x[12]$/.test(text);
 }
 

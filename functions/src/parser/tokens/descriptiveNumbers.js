@@ -6,6 +6,8 @@ import { joinTight } from './lexer.js';
 import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
 
 const MAX_PLATE_COUNT = 4;
+const ORDINAL_LABELS =
+  'set sets round min minute exercise ex tier move movement station pair circuit superset';
 
 /** Returns 3 if a range such as "2-3" starts at `index`, and otherwise 1. */
 function measureRange(tokens, index) {
@@ -49,17 +51,14 @@ export function readLineOrdinal(tokens, index) {
     return { type: 'ordinal', value: 'item', length: 1 };
   if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
     return { type: 'ordinal', value: tokens[2].value, length: 3 };
-  if (
-    !isOneOf(
-      label,
-      'set sets round min minute exercise move movement station pair circuit superset',
-    )
-  )
-    return null;
+  const isLeadingLabel = index === 1 && next?.value === ':' && isOneOf(label, 'lift step');
+  if (!isLeadingLabel && !isOneOf(label, ORDINAL_LABELS)) return null;
   if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
   const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);
-  if (startsProduct || (label.value === 'sets' && next?.value !== ':')) return null;
   const type = isOneOf(label, 'circuit superset') ? 'word' : 'ordinal';
+  const countsRounds = type === 'word' && next?.isSpaced && isOneOf(tokens[index + 2], '2 3 4');
+  if ((startsProduct && !countsRounds) || (label.value === 'sets' && next?.value !== ':'))
+    return null;
   return { type, value: label.value, length: 1, includesLabel: true };
 }
 

@@ -8,8 +8,8 @@ const PREFIX_LABELS = createWordMap({
   sets: 'sets series',
   rounds: 'rounds',
   reps: 'reps repetitions rep',
-  load: 'weight load wt weights',
-  rest: 'rest break recovery recover rec r descanso',
+  load: 'weight load wt weights intensity resistance',
+  rest: 'rest break recovery recover rec r ri descanso',
   duration: 'time duration hold',
   distance: 'distance',
   rpe: 'rpe',
@@ -32,7 +32,9 @@ const UNITS_BY_LABEL = {
   cap: TIME_UNITS,
 };
 
-const PREFIX_GAP = createWordSet(': = - ~ @ ( for of about around approx at least only up to is');
+const PREFIX_GAP = createWordSet(`
+  : = - ~ ≈ < > ≤ ≥ @ ( for of about around approx at least only up to is no more than
+`);
 const REST_SCOPE = createWordSet(`
   between after each every the set sets round rounds exercise exercises reps superset circuits
 `);
@@ -44,7 +46,10 @@ function fitsLabel(quantity, label) {
 
 /** A number without a unit takes a label unless it starts a scheme, as in "Quad sets 3x10". */
 function mayLabelBareNumber(word, label, quantity, next) {
-  if (label === 'interval') return false;
+  // "For time: 21-15-9" lists reps.
+  if (label === 'interval' || (word.value === 'time' && next?.value === '-' && !next.isSpaced))
+    return false;
+  if (isOneOf(word, 'intensity resistance')) return false;
   if (word.value === 'r' && quantity.amount.min < MIN_BARE_REST_SECONDS) return false;
   return !isTimes(next) || label === 'load' || label === 'rpe';
 }
@@ -55,6 +60,8 @@ function findLabelledIndex(terms, index) {
   const label = isWord(word) && PREFIX_LABELS.get(word.value);
   // "Hollow hold 30s" and "Active recovery 30 min" use the word as part of a name.
   if (!label || (isOneOf(word, 'hold recovery r') && isWord(terms[index - 1]))) return -1;
+  // "Sets/reps: 3/12" labels two numbers.
+  if (isOneOf(terms[index - 1], 'and x') && terms[index - 2]?.value === 'sets') return -1;
   const isGap = (term) =>
     (isOneOf(term, PREFIX_GAP) && !(label === 'sets' && term.value === 'of')) ||
     (label === 'rest' && isOneOf(term, REST_SCOPE));
@@ -90,7 +97,10 @@ function readPrefixLabel(terms, index) {
 function isRestSuffix(terms, index) {
   if (terms[index]?.value === 'recovery')
     return !isOneOf(terms[index + 1], 'run ride jog walk swim');
-  return isOneOf(terms[index], 'rest off break breaks between');
+  return (
+    isOneOf(terms[index], 'rest off break breaks between') ||
+    (terms[index].value === 'r' && !terms[index].isSpaced)
+  );
 }
 
 /** Reads a label after its quantity: "90s rest", "2 RIR", "2 reps in reserve". */
@@ -99,6 +109,7 @@ function readSuffixLabel(terms, quantityIndex) {
   const index = quantityIndex + (isOneOf(terms[quantityIndex + 1], 'of walk jog') ? 2 : 1);
   const word = terms[index];
   if (!isWord(word) || isTimes(terms[quantityIndex - 1])) return null;
+  if (word.value === 'in reserve') return { label: 'rir', quantityIndex, lastIndex: index };
   if (isOneOf(word, 'in left')) {
     const offset = terms.slice(index, index + 4).findIndex((term) => isOneOf(term, 'reserve tank'));
     return offset > 0 ? { label: 'rir', quantityIndex, lastIndex: index + offset } : null;

@@ -6,13 +6,15 @@ const LETTER = '[a-zß-öø-\\u1fff\\u3040-\\ud7ff]';
 const lexer = moo.compile({
   space: { match: /\s+/, lineBreaks: true },
   link: /(?:https?:\/\/|www\.)[^\s)]+/,
-  clock: /(?:\d\d?:[0-5]\d|\d\d?|(?<![a-wyz\d)])):[0-5]\d(?![\dkl]|\.\d)/,
+  clock: /(?:\d\d?(?::[0-5]\d){1,2}|(?<![a-wyz\d)]):\d\d)(?![\dkl]|\.\d| kg| lb)/,
   number: /\d+(?:\.\d+)?|(?<![\w.])\.\d+/,
   // "x" multiplies unless it begins a word, as in "X-band walk".
   times: { match: /×|(?<=\d)x|x(?![a-z]|-[a-z])|x(?=max|amrap|fail)/, value: () => 'x' },
   word: [
+    // The "E" of "E2MOM" and "E90s".
+    { match: /e(?=\d+(?:mom|s\b))/, value: () => 'every' },
     // CrossFit's "T2B", "K2E" and "S2OH".
-    /[tc]2b|k2[ec]|[sg]2oh?/,
+    /[tc]2b|k2[ec]|[sg]2oh?|ex(?= \d ?[:.-])/,
     // The "kg" of "60kgx5", but not the "bo" of "box3x5".
     /[a-z]+?(?<!ma|bo|he|tr|fle|ple|si|pro)(?=x ?\d)/,
     new RegExp(`${LETTER}+(?:'${LETTER}+)?`),

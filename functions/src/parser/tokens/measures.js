@@ -3,6 +3,8 @@ import { isNumber, isTimes, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { UNITS } from './units.js';
 
+const MAX_MINUTES_AS_M = 9;
+const MAX_SCHEME_GAP = 6;
 const NO_UNIT = { unit: null, factor: 1, spelling: null };
 const CLOCK_UNIT = { unit: 'seconds', factor: 1, spelling: ':' };
 
@@ -21,17 +23,17 @@ function findQualifiedUnit(tokens, index) {
   if (isOneOf(word, 'drop_set top_set back_off') && isOneOf(next, 'of x'))
     return qualify('sets', index);
   const isAdjective =
-    isOneOf(next, 'set sets reps') && !isOneOf(word, 'for of and or between all the to');
+    isOneOf(next, 'set sets reps rounds') && !isOneOf(word, 'for of and or between all the to');
   return isAdjective ? qualify(next.value, index + 1) : null;
 }
 
 /** In "Sets: 3 Reps: 8", the word after the 3 labels the next number. */
 function labelsNextNumber(tokens, numberIndex, unitIndex) {
-  if (unitIndex + 1 === tokens.length || !isOneOf(tokens[unitIndex], 'sets reps time rounds'))
+  if (unitIndex + 1 === tokens.length || !isOneOf(tokens[unitIndex], 'sets reps rep time rounds'))
     return false;
   const labelIndex = numberIndex - (isOneOf(tokens[numberIndex - 1], ': =') ? 2 : 1);
   const label = tokens[labelIndex];
-  return isOneOf(label, 'sets reps weight load') && !isNumeric(tokens[labelIndex - 1]);
+  return isOneOf(label, 'set sets reps weight load') && !isNumeric(tokens[labelIndex - 1]);
 }
 
 function findUnit(tokens, numberIndex) {
@@ -51,18 +53,34 @@ function findUnit(tokens, numberIndex) {
   return { unitInfo, lastIndex: index };
 }
 
-/** Adds the smaller part of "1 min 15 sec", "1'30" or "1m30s". */
-function addTimeRemainder(measure, tokens) {
+/** Adds the smaller part of "1 min and 15 sec", "1 min 30", "1'30" or "1m30s". */
+function addTimeRemainder(measure, tokens, index) {
   const { factor, unit } = measure.unitInfo;
-  const remainder = tokens[measure.lastIndex + 1];
-  const isMinutesOrHours = unit === 'm' || (unit === 'seconds' && factor > 1);
-  if (!isMinutesOrHours || !isNumber(remainder) || Number(remainder.value) >= 60) return measure;
+  const isMinutesOrHours =
+    unit === 'm'
+      ? measure.number <= MAX_MINUTES_AS_M || !tokens[index + 2]?.isSpaced
+      : unit === 'seconds' && factor > 1;
+  if (!isMinutesOrHours) return measure;
+  const remainderIndex =
+    measure.lastIndex + (isOneOf(tokens[measure.lastIndex + 1], 'and') ? 2 : 1);
+  const [remainder, next] = [tokens[remainderIndex], tokens[remainderIndex + 1]];
+  if (!isNumber(remainder) || Number(remainder.value) >= 60) return measure;
   const secondsPerUnit = unit === 'm' ? 60 : factor;
-  const remainderUnit = UNITS.get(tokens[measure.lastIndex + 2]?.value);
+  const remainderUnit = UNITS.get(next?.value);
   const hasUnit = remainderUnit?.unit === 'seconds' && remainderUnit.factor === secondsPerUnit / 60;
-  if (!hasUnit && (remainder.isSpaced || unit === 'm')) return measure;
-  const lastIndex = measure.lastIndex + (hasUnit ? 2 : 1);
-  if (remainder.isSpaced && isOneOf(tokens[lastIndex + 1], 'rest off')) return measure;
+  const isQuarter = isOneOf(remainder, '15 30 45') && (!next || isOneOf(next, 'rest between )'));
+  if (!hasUnit && !isQuarter && (remainder.isSpaced || unit === 'm')) return measure;
+  const lastIndex = remainderIndex + (hasUnit ? 1 : 0);
+  // The minute of "plank 3 x 1 min 30 sec rest" is the work.
+  const mayBeWork = !tokens
+    .slice(Math.max(index - MAX_SCHEME_GAP, 0), Math.max(index - 1, 0))
+    .some(isTimes);
+  const hasOwnWords =
+    tokens[remainderIndex - 1].value === 'and'
+      ? isWord(tokens[lastIndex + 1])
+      : isOneOf(tokens[lastIndex + 1], 'rest off');
+  if (mayBeWork && remainder.isSpaced && hasOwnWords && tokens[index - 1]?.value !== 'rest')
+    return measure;
   const number = Math.round((measure.number + Number(remainder.value) / 60) * secondsPerUnit);
   return { number, unitInfo: CLOCK_UNIT, lastIndex };
 }
@@ -73,9 +91,10 @@ export function readMeasure(tokens, index) {
     unitInfo: NO_UNIT,
     lastIndex: index,
   };
-  if (type === 'number')
-    return addTimeRemainder({ number: Number(value), unitInfo, lastIndex }, tokens);
-  const number = value.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+  const isDottedClock = unitInfo.factor === 60 && /\d\.(?:15|30|45)$/.test(value);
+  if (type === 'number' && !isDottedClock)
+    return addTimeRemainder({ number: Number(value), unitInfo, lastIndex }, tokens, index);
+  const number = value.split(/[:.]/).reduce((total, part) => total * 60 + Number(part), 0);
   return {
     number,
     unitInfo: CLOCK_UNIT,

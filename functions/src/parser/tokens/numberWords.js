@@ -1,4 +1,4 @@
-import { createTerm, isTimes, isWord } from '../terms.js';
+import { createTerm, isNumber, isTimes, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { UNITS } from './units.js';
 
@@ -25,6 +25,8 @@ function readSpelledNumber(tokens, startIndex) {
   let total = NUMBER_WORDS.get(tokens[startIndex].value);
   let lastIndex = startIndex;
   for (; ; lastIndex += 1) {
+    const hasAnd = total % 100 === 0 && tokens[lastIndex + 1]?.value === 'and';
+    if (hasAnd && NUMBER_WORDS.has(tokens[lastIndex + 2]?.value)) lastIndex += 1;
     const next = NUMBER_WORDS.get(tokens[lastIndex + 1]?.value);
     if (next === 100 && total < 10) total *= 100;
     else if (next < (total % 100 === 0 ? 100 : 10) && total >= 20 && total % 10 === 0)
@@ -72,8 +74,12 @@ export function convertNumberWords(tokens) {
     } else if (PLURAL_NUMBER_WORDS.has(token.value) && tokens[index - 1]?.value === 'the') {
       const amount = String(PLURAL_NUMBER_WORDS.get(token.value));
       converted.push(createTerm('number', amount, token), createTerm('word', "'s", token));
-    } else if (token.value === 'twice') {
-      const count = tokens[index + 1]?.value === 'more' ? '3' : '2';
+    } else if (token.value === 'and a half' && converted.slice(-2).some(isNumber)) {
+      const number = converted.findLast(isNumber);
+      number.value = String(Number(number.value) + 0.5);
+      converted.at(-1).end = token.end;
+    } else if (isOneOf(token, 'twice thrice')) {
+      const count = token.value === 'thrice' ? '3' : '2';
       converted.push(createTerm('number', count, token), createTerm('word', 'times', token));
     } else {
       converted.push(token);

@@ -41,16 +41,32 @@ function isDashRange(tokens, index, low, high, ratio) {
   return high.number > MAX_USUAL_REPS ? ratio < 2 : ratio <= MAX_SPACED_RATIO;
 }
 
+/** A slash gives a range only of what is not listed by set: "3/4 sets", "2/3 min rest", "RPE 7/8". */
+function isSlashRange(tokens, index, high) {
+  const [previous, next] = [tokens[index - 1], tokens[high.lastIndex + 1]];
+  if (isOneOf(previous, '/ x of reps') || next?.value === '/') return false;
+  const { unit } = high.unitInfo;
+  return (
+    unit === 'sets' || isOneOf(previous, 'rpe') || (unit === 'seconds' && isOneOf(next, 'rest'))
+  );
+}
+
 /** Returns the measure that ends the range which `low` starts at `index`, or null. */
 export function readRangeEnd(tokens, index, low) {
   const link = tokens[low.lastIndex + 1];
-  if (!isOneOf(link, '- ~ to or') || !isNumeric(tokens[low.lastIndex + 2])) return null;
+  const links = tokens[index - 1]?.value === 'between' ? '- to and' : '- ~ / to or';
+  if (!isOneOf(link, links) || !isNumeric(tokens[low.lastIndex + 2])) return null;
   const high = readMeasure(tokens, low.lastIndex + 2);
   const { unit, factor } = low.unitInfo;
   if (unit && unit !== high.unitInfo.unit) return null;
   const ratio = (high.number / low.number) * (unit ? high.unitInfo.factor / factor : 1);
   if (!(ratio > 1)) return null;
-  if (isWord(link)) return high;
+  // "3x10 or 30s" offers a time in place of the reps.
+  if (isWord(link)) return link.value === 'or' && ratio > MAX_SPACED_RATIO ? null : high;
+  if (link.value === '/')
+    return !unit && !link.isSpaced && ratio <= MAX_SPACED_RATIO && isSlashRange(tokens, index, high)
+      ? high
+      : null;
   return !isWithinDashList(tokens, index, low, high) && isDashRange(tokens, index, low, high, ratio)
     ? high
     : null;
