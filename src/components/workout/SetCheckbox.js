@@ -5,8 +5,8 @@ import { createStylesHook } from '../../context/ThemeContext';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-/** A phone keeps a tap's pressed state briefly. On the web, this lets the tick paint first. */
-const PRESS_OUT_DELAY_MS = 60;
+/** Gives the web a phone's pressed state, whose two renders do not delay the tick's own. */
+const PRESS_DELAYS_MS = { delayPressIn: 0, delayPressOut: 60 };
 
 /** `onPress` gets a callback for when the set is stored, which is a frame before `isLogged`. */
 export default function SetCheckbox({ label, isLogged, onPress }) {
@@ -20,7 +20,7 @@ export default function SetCheckbox({ label, isLogged, onPress }) {
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      delayPressOut={PRESS_OUT_DELAY_MS}
+      {...PRESS_DELAYS_MS}
       onPress={() => onPress(() => setIsNewlyLogged(true))}
       style={[styles.box, isChecked && styles.checked]}
     >
