@@ -2,21 +2,52 @@ import { groupBy } from '../../reading/arrays.js';
 import { addWarning } from '../statements.js';
 import { getSkeleton } from '../values.js';
 import { WARNINGS } from '../warnings.js';
-import { createWordSet } from '../wordSet.js';
-import { auditLoad } from './auditLoads.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { auditRoles } from './auditRoles.js';
 import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
+const MIN_MACHINE_LOAD = 5;
+const MIN_BARBELL_LOAD = 7;
+const ASSISTANCE_WORDS = createWordSet('assist assisted assistance help counterweight');
+const RELATIVE_PREFIXES = createWordSet('up down off minus by another ↑ ↓');
+const RELATIVE_SUFFIXES = createWordSet(
+  'jumps increments without_bar incline up previous next was',
+);
 const NOTATION_WARNINGS = new Set(
   [...createWordSet('setsOrReps setsOrLoad loneNumber missingReps relativeLoad partialLoad')].map(
     (key) => WARNINGS[key],
   ),
 );
 
-/** "-10%" and "50% BW" are not shares of a one-rep max. */
-function hasRelativePercent({ percent }) {
-  return percent && (getAmount(percent) < MIN_LIKELY_PERCENT || percent.nextValue === 'bodyweight');
+function mayBeAssistance({ previousValue, nextValue, isTight }, traits) {
+  const isSubtracted = (previousValue === '-' && isTight) || nextValue === 'band';
+  const isNamed = ASSISTANCE_WORDS.has(previousValue) || ASSISTANCE_WORDS.has(nextValue);
+  return traits.isAssisted || isNamed || (traits.isBodyweight && isSubtracted);
+}
+
+/** "+5kg", "up 5kg", "60kg + bar", "20kg each side" and a barbell of "2" are not a whole load. */
+function isRelative(load, traits) {
+  const { previousValue, nextValue } = load;
+  const isOtherLoad = !load.startsLine && hasAnyOf(load.gap.slice(-2), 'warm_up next not half max');
+  if ((isOtherLoad || RELATIVE_PREFIXES.has(previousValue)) && !load.followsName) return true;
+  if (RELATIVE_SUFFIXES.has(nextValue) && !load.isBeforeName) return true;
+  if (previousValue === '-' && isOneOf(load.gap.at(-2), '( @')) return true;
+  if (!traits.isBarbell && !(traits.isMachine && traits.isWeighted)) return false;
+  if (nextValue === 'extra' || previousValue === 'extra') return true;
+  const minLoad = traits.isBarbell ? MIN_BARBELL_LOAD : MIN_MACHINE_LOAD;
+  if (load.link === 'plus' || (!load.unit && getAmount(load) < minLoad)) return true;
+  const isOneSided = traits.isUnilateral || traits.pattern === 'olympic';
+  return nextValue === 'plates' || (nextValue === 'perSide' && !isOneSided);
+}
+
+/** "-10%", "50% BW" and "75% of 140kg" leave the load to be worked out. */
+function isRelativePercent({ percent, load }) {
+  if (!percent) return false;
+  const baseIndex =
+    percent.lineTerms.indexOf(percent.terms.at(-1)) + (percent.nextValue === 'of' ? 2 : 1);
+  const hasOwnBase = isOneOf(percent.lineTerms[baseIndex], 'bodyweight top_set previous that');
+  return hasOwnBase || load?.link === 'of' || getAmount(percent) < MIN_LIKELY_PERCENT;
 }
 
 function lacksLoad({ reps, load, percent, rpe }) {
@@ -39,18 +70,18 @@ export function spreadWarnings(prescriptions) {
 /** Returns the warnings that show only when all the groups of an exercise are seen together. */
 export function auditGroups(groups, traits, conventions) {
   const incomplete = groups.find((group) => !getVolumeItem(group));
+  const loads = groups.map(({ load }) => load).filter((load) => load && getAmount(load) > 0);
+  const isPartlyLoaded = groups.some(({ load }) => load) && groups.some(lacksLoad);
   return [
     incomplete &&
       (listGroupItems(incomplete).length > 0 ? WARNINGS.missingReps : WARNINGS.missingPrescription),
     groups.some(({ reps }) => reps) &&
       groups.some(({ seconds, meters }) => seconds ?? meters) &&
       WARNINGS.mixedVolumes,
-    ...groups.map((group) => auditLoad(group, traits)),
-    groups.some(hasRelativePercent) && WARNINGS.relativeLoad,
-    traits.isWeighted &&
-      groups.some(({ load }) => load) &&
-      groups.some(lacksLoad) &&
-      WARNINGS.partialLoad,
+    loads.some((load) => mayBeAssistance(load, traits)) && WARNINGS.assistance,
+    loads.some((load) => isRelative(load, traits)) && WARNINGS.relativeLoad,
+    groups.some(isRelativePercent) && WARNINGS.relativeLoad,
+    traits.isWeighted && isPartlyLoaded && WARNINGS.partialLoad,
     ...auditRoles(groups, traits, conventions),
   ].filter(Boolean);
 }

@@ -1,13 +1,14 @@
 // Readings that are possible but rare, so that another role of the same numbers is as likely.
+import { isWeight } from '../values.js';
 import { WARNINGS } from '../warnings.js';
-import { createWordSet, hasAnyOf } from '../wordSet.js';
-import { getAmount, getVolumeItem, isList, isRange, listGroupItems } from './roles.js';
-import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+import { getAmount, isList, isRange, listGroupItems } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_LIFT_SECONDS = 180;
-const MAX_INTERVAL_SECONDS = 600;
+const MAX_SET_SECONDS = 600;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
-const DIVIDING_VALUES = createWordSet('across over in into within');
+const DIVIDING_VALUES = createWordSet('across over into within');
 
 const isBare = (item) => item !== null && !item.unit && !item.link && !item.label && !isList(item);
 const hasIntensity = ({ load, percent, rpe }) => Boolean(load ?? percent ?? rpe);
@@ -33,12 +34,7 @@ function isLoneNumber({ sets, reps, load, percent, rpe }, conventions) {
 /** "3x8 → 4x6" and "2x12 (3x30)" may replace the first sets instead of adding to them. */
 function mayReplaceSets(group, previous) {
   const { sets, reps } = group;
-  if (!sets)
-    return (
-      Boolean(previous.sets && reps) &&
-      reps.amounts.length > 1 &&
-      reps.amounts.length === getAmount(previous.sets)
-    );
+  if (!sets) return reps && isList(reps) && reps.amounts.length === previous.sets?.amounts[0].min;
   if (sets.startsLine) return false;
   if (reps?.isBracketed && [sets, previous.sets].some((count) => count && !count.isBracketed))
     return true;
@@ -66,15 +62,24 @@ function isUnlikelyRepPair({ sets, reps, load }, traits) {
 }
 
 /** "30 reps across 5 sets", "3x2+2+2" and "a few sets of 10" do not say how the reps divide. */
-function hasOpenSetCount(group) {
-  const [sets, reps] = [group.sets, getVolumeItem(group)];
-  if (!reps) return false;
-  if (!sets) return reps.link === 'of' && !isList(reps) && hasAnyOf(reps.lineTerms, 'sets');
+function hasOpenSetCount({ sets, reps, seconds }) {
+  if (sets && seconds) return !seconds.isChained && seconds.nextValue === 'total';
+  if (!sets || !reps)
+    return reps?.link === 'of' && !isList(reps) && hasAnyOf(reps.lineTerms, 'sets');
   if (reps.isChained) return reps.listJoiner === '+' && isList(reps) && reps.link === 'times';
-  const isTotal =
-    (reps.nextValue === 'total' && getAmount(reps) >= MAX_LIKELY_REPS) ||
-    DIVIDING_VALUES.has(sets.previousValue);
-  return isTotal && sets.lineTerms === reps.lineTerms;
+  const mayBeTotal = reps.nextValue === 'total' || sets.previousValue === 'in';
+  return (
+    DIVIDING_VALUES.has(sets.previousValue) || (mayBeTotal && getAmount(reps) > MAX_USUAL_REPS)
+  );
+}
+
+/** The bare load of "3x8-12 (12, 11, 9)", "3x10 [1]" or "box jump 3x5 @ 24" may be reps or a mark. */
+function isUnlikelyLoad({ load, reps }, traits) {
+  if (!load || load.unit || load.label || getAmount(load) === 0) return false;
+  if (traits.usesBox && traits.isBodyweight) return true;
+  if (load.link || load.startsLine) return false;
+  if (isList(load)) return load.amounts.every(({ min }) => min <= reps?.amounts[0].max);
+  return getAmount(load) <= 2 || isOneOf(load.gap.at(-1), 'plate to > _ …');
 }
 
 /** "DB lunge 35s" and "DB press 10x50s" may name dumbbells, and a lift seldom lasts minutes. */
@@ -84,10 +89,22 @@ function auditTimedLift({ sets, seconds, load }, traits) {
   if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return WARNINGS.maybeComment;
   // The "5s" of "squat 5x5s" may be sets of five.
   if (traits.isBarbell && seconds.spelling === 's' && getAmount(seconds) <= MAX_LIKELY_SETS)
-    return WARNINGS.missingTimeUnit;
+    return traits.isHold ? null : WARNINGS.missingTimeUnit;
   const mayBeLoad = traits.isDumbbell && !load && seconds.spelling === 's' && !seconds.isBeforeName;
   const mayLackSets = !sets || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
   return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
+}
+
+/** The unit of "3x10 kg 60" may belong to the number after it. */
+function hasLeadingUnit({ sets, load, reps }) {
+  if (!sets || !isWeight(load) || !isBare(reps) || reps.joiner !== ' ') return false;
+  return load.previousValue === 'reps' || (load.isChained && getAmount(reps) > getAmount(load));
+}
+
+/** "Burpees 5 x 40:20" is work and rest, and "carry 4x20'" is feet. */
+function hasLongSets({ sets, seconds }, traits) {
+  if (!sets || !seconds || traits.isCardio || ![':', "'"].includes(seconds.spelling)) return false;
+  return getAmount(seconds) * seconds.factor > MAX_SET_SECONDS;
 }
 
 export function auditRoles(groups, traits, conventions) {
@@ -104,12 +121,9 @@ export function auditRoles(groups, traits, conventions) {
       (isBare(first.reps) && first.reps.followsWords && first.reps.isBracketed && !first.sets)) &&
       WARNINGS.loneNumber,
     groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,
-    // "40:20 x 5" is work and rest, not five sets of 40 minutes.
-    first.sets &&
-      first.seconds?.spelling === ':' &&
-      getAmount(first.seconds) > MAX_INTERVAL_SECONDS &&
-      getAmount(first.seconds) % 60 > 0 &&
-      WARNINGS.missingTimeUnit,
+    isUnlikelyLoad(first, traits) && WARNINGS.loneNumber,
     traits.isWeighted && auditTimedLift(first, traits),
+    hasLeadingUnit(first) && WARNINGS.loneNumber,
+    hasLongSets(first, traits) && WARNINGS.missingTimeUnit,
   ].filter(Boolean);
 }

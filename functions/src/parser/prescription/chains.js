@@ -25,13 +25,8 @@ export const isLoggedSet = (chain) => chain.length > 1 && chain.some(looksLikeLo
 
 /** "14x8" has too many sets to be anything but a light load and its reps. */
 function isLightLoggedSet([first, second, third]) {
-  return (
-    Boolean(second) &&
-    !third &&
-    !first.role &&
-    getAmount(first) > MAX_LIKELY_SETS &&
-    getAmount(second) > MAX_USUAL_SETS
-  );
+  if (!second || third || first.role) return false;
+  return getAmount(first) > MAX_LIKELY_SETS && getAmount(second) > MAX_USUAL_SETS;
 }
 
 function givesLoad(chain) {
@@ -68,13 +63,8 @@ export function surveyChains(chains) {
     const matching = chains.filter(test);
     return (chain) => matching.length > 1 || (matching.length === 1 && matching[0] !== chain);
   };
-  const [load, sets, volume, reps, countedLoad] = [
-    givesLoad,
-    givesSets,
-    givesVolume,
-    givesReps,
-    isCountedLoad,
-  ].map(survey);
+  const [load, sets, volume, reps] = [givesLoad, givesSets, givesVolume, givesReps].map(survey);
+  const countedLoad = survey(isCountedLoad);
   const loggedSets = survey((chain) => isLoggedSet(chain) || isLightLoggedSet(chain));
   return (chain) => ({
     hasOtherLoad: load(chain),

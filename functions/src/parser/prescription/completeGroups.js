@@ -37,7 +37,8 @@ function collapseRepPair(group, traits) {
 
 /** "Plank 3x30" is seconds and "Run 6x400" is metres. Returns a warning if the size does not tell. */
 function applyImpliedUnit(group, traits) {
-  const { reps } = group;
+  const { reps, seconds, meters } = group;
+  if (traits.isCardio && (seconds ?? meters)?.unit === null) return WARNINGS.missingTimeUnit;
   if (!reps || reps.unit || reps.label || !(traits.isHold || traits.isCardio)) return null;
   const amount = getAmount(reps);
   if (traits.isHold && amount >= MIN_LIKELY_HOLD_SECONDS && !reps.isBeforeName) {

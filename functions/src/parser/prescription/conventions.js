@@ -62,6 +62,7 @@ export function detectConventions(drafts, text) {
   }
   const outweighsSetsFirst = (count) => count > 2 * getCount('setsFirst');
   const repsFirstCount = getCount('highRepsFirst') + getCount('lowRepsFirst');
+  const atLoadCount = getCount('loadAfterAt') + getCount('weightAfterAt');
   return {
     isRepsFirst:
       getCount('highRepsFirst') > 0 && repsFirstCount > 1 && outweighsSetsFirst(repsFirstCount),
@@ -72,8 +73,7 @@ export function detectConventions(drafts, text) {
     isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),
     ratesEffortWithAt: getCount('effortAfterAt') > 0,
     loadsWithAt: getCount('loadAfterAt') > 0,
-    mostlyLoadsWithAt:
-      getCount('loadAfterAt') + getCount('weightAfterAt') >= getCount('effortAfterAt'),
+    mostlyLoadsWithAt: atLoadCount >= getCount('effortAfterAt'),
     isDetailed: drafts.filter(({ items }) => items.length > 1).length > drafts.length / 2,
     isMostlyWeighted: drafts.filter(({ traits }) => traits.isWeighted).length > drafts.length / 3,
   };

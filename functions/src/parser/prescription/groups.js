@@ -9,11 +9,11 @@ import {
   isVolumeRole,
   listGroupItems,
 } from './roles.js';
-import { readSingle } from './singleRoles.js';
+import { isRating, readSingle } from './singleRoles.js';
 import { MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
 import { readLongChain } from './tripleRoles.js';
 
-/** The product of "@ 100 x 3" or "BW+25 x 6" starts with a load. */
+/** The product of "@ 100 x 3" or "BW+25 x 6" starts with a load, or with the RPE of "@8 x 3". */
 function startsWithLinkedLoad(chain, group) {
   const [{ role, link, joiner }] = chain;
   const isSmall = getAmount(chain[0]) <= MAX_USUAL_SETS;
@@ -27,14 +27,8 @@ function startsWithLinkedLoad(chain, group) {
 /** Further sets inside a remark, as in "(superset with curls 2x15)", are not this exercise's. */
 function isSchemeInRemark(chain, group) {
   const [{ role, followsWords, startsLine }] = chain;
-  return (
-    chain.length > 1 &&
-    !role &&
-    followsWords &&
-    !startsLine &&
-    getVolumeItem(group) !== null &&
-    !isCountedLoad(chain)
-  );
+  if (chain.length === 1 || role || !followsWords || startsLine) return false;
+  return getVolumeItem(group) !== null && !isCountedLoad(chain);
 }
 
 /** The 3 of "plank x3 30s" turns out to count sets once the time is seen. */
@@ -52,11 +46,8 @@ function assignRoles(chain, context) {
     for (const item of chain) item.role = 'unexplained';
     return null;
   }
-  if (startsWithLinkedLoad(chain, context.group)) {
-    // The "@8" of "100x5 @8 x3" is an RPE.
-    const mayBeEffort = first.link === 'at' && context.traits.isBarbell;
-    first.role = mayBeEffort ? readSingle(chain, context).roles[0] : 'load';
-  }
+  if (startsWithLinkedLoad(chain, context.group))
+    first.role = context.traits.isBarbell && isRating(first) ? 'rpe' : 'load';
   const readChain = [readSingle, readPair][chain.length - 1] ?? readLongChain;
   const reading = chain.every(({ role }) => role) ? null : readChain(chain, context);
   reading?.roles.forEach((role, index) => {
@@ -133,13 +124,8 @@ export function buildGroups(items, traits, conventions) {
   const hasCountAbove =
     first.sets?.startsLine &&
     (first.reps?.startsLine || first.load?.startsLine || first.sets.unit === 'sets');
-  if (
-    hasCountAbove &&
-    others.length > 0 &&
-    getAmount(first.sets) === groups.length &&
-    !others.some(({ sets }) => sets)
-  )
-    first.sets = null;
+  const countsGroups = hasCountAbove && getAmount(first.sets) === groups.length;
+  if (countsGroups && others.length > 0 && !others.some(({ sets }) => sets)) first.sets = null;
   else if (isSummary(first, others))
     for (const item of listGroupItems(groups.shift())) item.role = 'remark';
   return { groups, warnings };

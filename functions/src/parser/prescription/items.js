@@ -1,8 +1,8 @@
-import { getDepthAfter, isTimes } from '../terms.js';
+import { getDepthAfter, isContentWord, isTimes } from '../terms.js';
 import { isValue, isWeight } from '../values.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
-import { MAX_LIKELY_REPS } from './thresholds.js';
+import { MAX_LIKELY_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
 const LINKS = createWordMap({
   times: 'x',
@@ -17,6 +17,8 @@ const JOINERS = createWordSet(', / - + > ; | and');
 const TRANSPARENT_VALUES = createWordSet('perSide each perHand e the a ~ about around');
 const MIN_LOAD_TO_REPS_RATIO = 3;
 const NO_LOAD = { min: 0, max: 0, toFailure: false };
+
+const isSuffix = (term) => isContentWord(term) && !term.isSpaced && /^[a-z]{1,3}$/.test(term.value);
 
 /** "BW" and "bar" stand in for a load, except in "BW+10kg". */
 function isUnloadedMarker(terms, index) {
@@ -48,19 +50,12 @@ function precedesBracketedScheme(terms, index) {
 function repeatsMultiplier(terms, index) {
   const [firstSign, first, sign, second] = terms.slice(Math.max(index - 3, 0), index + 1);
   const isListed = isTimes(terms[index + 1]) || isTimes(terms[index - 5]);
-  return (
-    isListed &&
-    isTimes(firstSign) &&
-    firstSign.isSpaced &&
-    sign.isSpaced &&
-    !first.isSpaced &&
-    !second?.isSpaced &&
-    !first.unit
-  );
+  if (!isListed || !isTimes(firstSign) || first.unit) return false;
+  return firstSign.isSpaced && sign.isSpaced && !first.isSpaced && !second?.isSpaced;
 }
 
 /** `gap` is the terms between the previous value of the line and the one at `index`. */
-function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }) {
+function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName, followsName }) {
   const [term, next] = [terms[index], terms[index + 1]];
   const link = getLink(gap);
   const followsDirectly = !startsLine && gap.length === 1;
@@ -77,15 +72,19 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }
     link,
     joiner: startsLine ? null : getJoiner(gap),
     listJoiner: null,
+    gap,
     previousValue: gap.at(-1)?.value,
     nextValue: next?.value,
     startsLine,
     isBracketed,
     isBeforeName,
+    followsName,
     /** It continues a product such as "3x10" or "3 sets of 10". */
     isChained: followsDirectly && CHAIN_LINKS.has(link) && !repeatsMultiplier(terms, index),
     /** It is followed by an "x" that leads to no number: "3x squats". */
     isMultiplier: isTimes(next) && !isValue(terms[index + 2]),
+    /** The letters of "3x10 25p" and "3x1O" are an unknown unit or a mistyped digit. */
+    hasUnknownSuffix: !term.unit && !startsLine && isSuffix(next),
     opensBracket: followsDirectly && gap[0].type === 'open',
     isTight: !term.isSpaced,
     isWeak: term.evidence === 'weak',
@@ -97,10 +96,18 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName }
   };
 }
 
-/** "135/5", "5/135" and "135(5)" are a load and its reps, like "135x5". */
+/** "135/5", "5/135", "70%/3" and "135(5)" are a load and its reps, like "135x5". */
 function pairsLoadWithReps(previous, item) {
   const isAttached =
     item.opensBracket || (item.isTight && (item.joiner === '/' || item.joiner === '-'));
+  if (isAttached && previous.unit === 'percent')
+    return (
+      item.joiner === '/' &&
+      !item.unit &&
+      !item.label &&
+      !previous.isChained &&
+      getAmount(item) <= MAX_USUAL_SETS
+    );
   if (!isAttached || item.unit || previous.unit || previous.label || previous.isChained)
     return false;
   if (previous.isTight && previous.joiner === item.joiner) return false;
@@ -129,6 +136,7 @@ function listLineItems(terms, name) {
         startsLine: items.length === 0,
         isBracketed: depth > 0,
         isBeforeName: index < nameIndex,
+        followsName: nameIndex >= 0 && gap.at(-1) === name.terms.at(-1),
       });
       if (!item.startsLine && pairsLoadWithReps(items.at(-1), item))
         Object.assign(item, { link: 'times', joiner: null, isChained: true });
@@ -136,10 +144,7 @@ function listLineItems(terms, name) {
       gap = [];
     } else if (term.type === 'close' && gap.some(({ type }) => type === 'open')) {
       // A remark in brackets interrupts no list: "7, 8 (straps), 8".
-      gap = gap.slice(
-        0,
-        gap.findLastIndex(({ type }) => type === 'open'),
-      );
+      gap.splice(gap.findLastIndex(({ type }) => type === 'open'));
     } else if (!TRANSPARENT_VALUES.has(term.value) && !enclosesFactor(terms, index)) {
       gap.push(term);
     }

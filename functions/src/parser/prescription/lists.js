@@ -95,18 +95,11 @@ function formsList(run, previous) {
 
 function mergeRun(run) {
   const { unit, factor, spelling, nextValue, isMultiplier } = run.at(-1);
-  const terms = run.map((item) => item.terms[0]);
-  const amounts = run.map((item) => item.amounts[0]);
-  return Object.assign(run[0], {
-    terms,
-    amounts,
-    unit,
-    factor,
-    spelling,
-    nextValue,
-    isMultiplier,
-    listJoiner: run[1].joiner,
-  });
+  const list = Object.assign(run[0], { unit, factor, spelling, nextValue, isMultiplier });
+  list.terms = run.map((item) => item.terms[0]);
+  list.amounts = run.map((item) => item.amounts[0]);
+  list.listJoiner = run[1].joiner;
+  return list;
 }
 
 /** Merges "12/10/8", "15, 15, 12" and "40-50-60kg" into one item with several amounts. */
@@ -116,12 +109,10 @@ export function mergeLists(items) {
   while (index < items.length) {
     const run = [items[index]];
     let endIndex = index + 1;
-    for (
-      ;
-      endIndex < items.length && continuesRun(run, items[endIndex], items[endIndex + 1]);
-      endIndex += 1
-    )
+    while (endIndex < items.length && continuesRun(run, items[endIndex], items[endIndex + 1])) {
       run.push(items[endIndex]);
+      endIndex += 1;
+    }
     const isMerged = run.length > 1 && formsList(run, merged.at(-1));
     merged.push(isMerged ? mergeRun(run) : items[index]);
     index = isMerged ? endIndex : index + 1;

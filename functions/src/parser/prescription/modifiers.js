@@ -1,6 +1,6 @@
 // The facts that hold for all the sets of an exercise.
 import { listTermsOutsideAdvice } from '../statements.js';
-import { isContentWord, isQuantity, isTimes, sliceText } from '../terms.js';
+import { isQuantity, isTimes, sliceText } from '../terms.js';
 import { UNITS } from '../tokens/units.js';
 import { isValue, isWeight } from '../values.js';
 import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
@@ -8,7 +8,6 @@ import { isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
 
 const MAX_BARE_REST_MINUTES = 5;
-const MAX_SUFFIX_LENGTH = 3;
 
 export function findRestSeconds(items) {
   const item = items.find(({ role }) => role === 'rest');
@@ -31,11 +30,8 @@ export function chooseKind(targets, groups, traits, conventions) {
   if (groups.some(({ load }) => load?.unit === 'bodyweight')) return 'bodyweight';
   const [{ distanceM, repsMin }] = targets;
   // "500m row" is the rowing machine, not the barbell lift.
-  if (
-    (repsMin === null && (traits.isCardio || traits.isHold)) ||
-    (distanceM !== null && traits.isBarbell)
-  )
-    return 'timed';
+  if (distanceM !== null && traits.isBarbell) return 'timed';
+  if (repsMin === null && (traits.isCardio || traits.isHold)) return 'timed';
   return traits.isWeighted || (traits.isUnknown && conventions.isMostlyWeighted)
     ? 'weighted'
     : 'bodyweight';
@@ -70,19 +66,10 @@ export function findDetachedUnit(load) {
   return UNITS.get(word?.value)?.unit;
 }
 
-/** The letters of "25p" and "3x1O" are an unknown unit or a mistyped digit. */
-function hasUnknownSuffix({ unit, terms, lineTerms, nextValue, startsLine }) {
-  if (unit || startsLine || !(nextValue?.length <= MAX_SUFFIX_LENGTH)) return false;
-  const next = lineTerms[lineTerms.indexOf(terms.at(-1)) + 1];
-  return isContentWord(next) && !next.isSpaced;
-}
-
 /** "3x?" and "100kg?" leave a value open, unlike the question "Can you do squats 3x10?". */
 function questionsValue(term, index, terms) {
-  return (
-    term.value === '?' &&
-    (isTimes(terms[index - 1]) || isTimes(terms[index + 1]) || isWeight(terms[index - 1]))
-  );
+  if (term.value !== '?') return false;
+  return isTimes(terms[index - 1]) || isTimes(terms[index + 1]) || isWeight(terms[index - 1]);
 }
 
 /** Every number must be explained. Returns a warning for each one that is not. */
@@ -100,12 +87,8 @@ export function listOpenQuestions({ parts }, items) {
   const unusedWeights = parts
     .flatMap(listTermsOutsideAdvice)
     .filter((term) => isQuantity(term) && !isValue(term) && !term.isCue && mayBeLoad(term));
-  for (const terms of [
-    ...items
-      .filter((item) => isUnexplained(item) || hasUnknownSuffix(item))
-      .map((item) => item.terms),
-    ...unusedWeights.map((term) => [term]),
-  ]) {
+  const openItems = items.filter((item) => isUnexplained(item) || item.hasUnknownSuffix);
+  for (const { terms } of [...openItems, ...unusedWeights.map((term) => ({ terms: [term] }))]) {
     const { line } = parts.find((part) => part.terms.includes(terms[0]));
     warnings.push(createUnexplainedWarning(sliceText(line.text, terms)));
   }

@@ -31,15 +31,12 @@ function readExtraDuration(item, group, traits) {
     )
       return createReading('load', WARNINGS.loadOrTime);
   }
-  if (mayBeRest && group.sets && !group.meters && item.link !== 'at') return createReading('rest');
-  if (
-    traits.isWeighted &&
-    !group.load &&
-    item.spelling === 's' &&
-    item.nextValue === ')' &&
-    item.previousValue === '(' &&
-    seconds > MAX_CUE_SECONDS / 2
-  )
+  // The seconds of "1 minute and 30 seconds" and "3x10 in 60s" are no rest.
+  const isLinked = item.link === 'at' || ['and', 'in'].includes(item.previousValue);
+  if (mayBeRest && group.sets && !group.meters && !isLinked) return createReading('rest');
+  const isAloneInBrackets = item.previousValue === '(' && item.nextValue === ')';
+  const mayBeDumbbells = item.spelling === 's' && seconds > MAX_CUE_SECONDS / 2;
+  if (traits.isWeighted && !group.load && mayBeDumbbells && isAloneInBrackets)
     return createReading('load', WARNINGS.loadOrTime);
   return createReading(
     group.meters || seconds <= MAX_CUE_SECONDS || item.isBracketed ? 'remark' : 'unexplained',
@@ -76,11 +73,9 @@ export function settleRepeatedRole(
     if (role === 'sets' && item.unit === 'sets') return createReading(role, WARNINGS.furtherSets);
   }
   const isExtraDuration = role === 'seconds' && (hasVolume || (hasOtherReps && !traits.isHold));
-  if (
-    isExtraDuration &&
-    !(startsLine && group.seconds && getAmount(item) * item.factor > MAX_CUE_SECONDS / 2)
-  )
-    return readExtraDuration(item, group, traits);
+  const isNextSet =
+    startsLine && group.seconds && getAmount(item) * item.factor > MAX_CUE_SECONDS / 2;
+  if (isExtraDuration && !isNextSet) return readExtraDuration(item, group, traits);
   const isTaken = Boolean(group[role]) || (isVolumeRole(role) && hasVolume);
   const isAside =
     (item.isWeak || item.isBracketed) && !(hasVolume && leadsNextGroup(item, nextChain));

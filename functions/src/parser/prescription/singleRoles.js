@@ -16,21 +16,20 @@ const MIN_LIKELY_LOAD = 5;
 const MIN_LIKELY_REPS = 5;
 const MAX_LIST_NUMBER = 15;
 
+export const isRating = ({ link, amounts }) =>
+  link === 'at' && amounts.every(({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max);
+
 /** "@8" is an RPE where 8 could not be the load. */
 function readAfterAt(item, { group, traits, hasOtherLoad, conventions, nextChain }) {
   if (traits.isCardio || item.isMultiplier) return createReading('remark');
-  const isRating = item.amounts.every(
-    ({ min, max }) => min >= MIN_LIKELY_RPE && max <= RANGES.rpe.max,
-  );
-  if (!isRating || nextChain?.[0].role === 'rpe') return createReading('load');
+  if (!isRating(item) || nextChain?.[0].role === 'rpe') return createReading('load');
   // The other load of "12@10, 10@12" is that of the next set.
   const precedesSet = nextChain?.[0].joiner === ',' && !nextChain[0].role && !group.sets;
   if (group.load || group.percent || (hasOtherLoad && !item.isBeforeName && !precedesSet))
     return createReading('rpe');
   if (traits.isBarbell) {
-    const mayBeLightLoad =
-      conventions.mostlyLoadsWithAt ||
-      (conventions.loadsWithAt && getAmount(item) === MIN_LIKELY_RPE);
+    const isLowest = conventions.loadsWithAt && getAmount(item) === MIN_LIKELY_RPE;
+    const mayBeLightLoad = isLowest || conventions.mostlyLoadsWithAt;
     return createReading('rpe', mayBeLightLoad ? WARNINGS.loadOrEffort : null);
   }
   if (conventions.ratesEffortWithAt)
@@ -65,6 +64,8 @@ function getRoleBeforeProduct(item, [next, afterNext], { traits, hasOtherLoad })
   const isSmall = getAmount(item) <= MAX_LIST_NUMBER;
   if (item.isBeforeName && isSmall && !isList(item)) return 'implied';
   if (item.isBeforeName || next.previousValue === 'then') return 'reps';
+  if (hasOtherLoad && !isList(item) && (next.joiner === ' ' || item.isBracketed))
+    return 'unexplained';
   return !hasOtherLoad && (!isSmall || traits.isWeighted) ? 'load' : null;
 }
 
@@ -74,17 +75,13 @@ function getRoleBeforeVolume(item, next, { group, traits, hasOtherSets, hasOther
     return null;
   const amount = getAmount(item);
   const isAlongside = !isList(item);
-
   if (isAlongside && amount <= MAX_USUAL_SETS && !hasOtherSets && !group.sets) return 'sets';
   if (next.startsLine || hasOtherLoad || group.load) return null;
   const precedesReps = next.role === 'reps' || (!next.role && getAmount(next) <= MAX_LIKELY_REPS);
   if (precedesReps && (amount > MAX_LIKELY_REPS || (item.isBracketed && !next.joiner)))
     return 'load';
-  return isAlongside &&
-    traits.isWeighted &&
-    (amount > MAX_LIKELY_REPS || next.role === 'reps' || isList(next))
-    ? 'load'
-    : null;
+  const suggestsLoad = amount > MAX_LIKELY_REPS || next.role === 'reps' || isList(next);
+  return isAlongside && traits.isWeighted && suggestsLoad ? 'load' : null;
 }
 
 /** "Curl 35" is more likely a load that lacks its reps, above all in a log. */
@@ -100,12 +97,8 @@ function isLoneLoad(item, { group, traits, conventions, hasOtherSets, hasOtherLo
 function getRoleOfFirstNumber(item, context) {
   const { group, nextChain = [] } = context;
   const [next] = nextChain;
-  if (
-    next &&
-    !next.startsLine &&
-    (item.isWeak || (item.isBracketed && group.load && next.role !== 'load'))
-  )
-    return 'remark';
+  const isAside = item.isWeak || (item.isBracketed && group.load && next?.role !== 'load');
+  if (next && !next.startsLine && isAside) return 'remark';
   const role =
     next &&
     (nextChain.length > 1
@@ -114,25 +107,17 @@ function getRoleOfFirstNumber(item, context) {
   return role ?? (isLoneLoad(item, context) ? 'load' : 'reps');
 }
 
-/** "3x20 (10 each side)", "3x21 (7/7/7)" and "3x10 (30 total)" say the same again. */
+/** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
 function restatesReps(item, { reps }) {
   const ratio = reps && getAmount(reps) / getAmount(item);
-  if (item.isBracketed && isList(item) && !item.link)
-    return ratio === item.amounts.length && getAmount(item) === item.amounts.at(-1).min;
   const isPerSide = item.nextValue === 'perSide' || (item.nextValue === 'each' && item.isBracketed);
   return item.nextValue === 'total' || (isPerSide && [1, 2].includes(ratio));
 }
 
 function mayBeLoad(item, traits) {
-  if (
-    traits.isCardio ||
-    traits.isHold ||
-    traits.isBodyweight ||
-    item.link === 'of' ||
-    item.link === 'for' ||
-    (item.nextValue === 'perSide' && getAmount(item) <= MAX_LIST_NUMBER)
-  )
-    return false;
+  if (traits.isCardio || traits.isHold || traits.isBodyweight) return false;
+  if (item.link === 'of' || item.link === 'for') return false;
+  if (item.nextValue === 'perSide' && getAmount(item) <= MAX_LIST_NUMBER) return false;
   return !isList(item) || getAmount(item) >= MIN_LIKELY_LOAD;
 }
 
@@ -157,9 +142,6 @@ export function readSingle([item], context) {
   if ((link === 'with' || link === 'plus') && !isBeforeName)
     return createReading(isWeak ? 'remark' : 'load');
   if (link === 'times' || isMultiplier) return createReading(getMultiplierRole(item, context));
-  return createReading(
-    getVolumeItem(context.group)
-      ? getRoleAfterVolume(item, context)
-      : getRoleOfFirstNumber(item, context),
-  );
+  const getRole = getVolumeItem(context.group) ? getRoleAfterVolume : getRoleOfFirstNumber;
+  return createReading(getRole(item, context));
 }

@@ -38,9 +38,8 @@ function isRowingLift({ entry, terms }) {
 
 function isHold({ entry, terms }, isExactEntry) {
   if (isOneOf(terms.at(-1), 'hold holds')) return !isOneOf(terms.at(-2), 'to a and with');
-  const isHeldEntry =
-    entry?.kind === 'timed' && entry.pattern !== 'cardio' && terms[0].value !== 'v';
-  return isHeldEntry && (isExactEntry || isOneOf(terms.at(-1), 'plank planks stretch sit hang'));
+  if (entry?.kind !== 'timed' || entry.pattern === 'cardio' || terms[0].value === 'v') return false;
+  return isExactEntry || isOneOf(terms.at(-1), 'plank planks stretch sit hang');
 }
 
 /** Describes what the numbers of an exercise are likely to mean, from its name. */
@@ -59,7 +58,6 @@ export function describeExercise(exerciseName) {
     : hasAnyOf(terms, LOADED_MOVEMENT_WORDS);
   return {
     pattern: entry?.pattern ?? null,
-    nameTerms: terms,
     isExactEntry,
     isNamed: name !== NO_NAME,
     isWeighted: isExactEntry ? isUsuallyLoaded : namesLoad || (isUsuallyLoaded && !namesNoLoad),

@@ -63,19 +63,17 @@ function readTriple(chain, conventions) {
   if (chain[2].role === 'seconds' && !chain.some(({ role }) => isLoadRole(role)))
     return createReading('sets reps');
   const loadIndex = findLoadIndex(chain);
-  // "2x4x30m" and "3x2x10" may count blocks or sides, and give no load.
-  const mayLackLoad =
-    !chain[loadIndex].role &&
-    (chain[2].role === 'meters' ? loadIndex === 1 : loadIndex === 2 && getAmount(chain[1]) === 2) &&
-    getAmount(chain[loadIndex]) <= MAX_PYRAMID_REPS;
   const counts = chain.filter((_, index) => index !== loadIndex);
   if (loadIndex === 0 && !counts.some(({ role }) => role))
     return readCountsAfterLoad(chain, conventions);
   const roles = areRepsFirst(counts, loadIndex, conventions) ? ['reps', 'sets'] : ['sets', 'reps'];
-  return createReading(
-    roles.toSpliced(loadIndex, 0, 'load').join(' '),
-    mayLackLoad ? WARNINGS.setsOrReps : null,
-  );
+  // The 4 of "2x4x30m" may count runs, and the 2 of "3x2x10" sides.
+  const [load, last] = [chain[loadIndex], chain[2]];
+  const mayCountSides =
+    load === last && getAmount(chain[1]) === 2 && getAmount(load) <= MAX_PYRAMID_REPS;
+  const mayLackLoad = !load.role && (mayCountSides || (last.role === 'meters' && loadIndex === 1));
+  roles.splice(loadIndex, 0, 'load');
+  return createReading(roles.join(' '), mayLackLoad ? WARNINGS.setsOrReps : null);
 }
 
 /** Returns the reading of a longer chain, of which at least one value has no role yet. */

@@ -10,7 +10,6 @@ const MAX_REST_MINUTES = 15;
 const MAX_KILOMETERS_OF_A_LIFT = 10;
 const MAX_SQUEEZE_SECONDS = 5;
 const MIN_FEET = 25;
-const MIN_CARRY_FEET = 10;
 const MIN_REPS_AFTER_DUMBBELLS = 5;
 const POOL_LENGTH_METERS = 50;
 
@@ -57,10 +56,10 @@ function isMinutes(item, traits) {
   );
 }
 
-/** "50'" is feet in "50' duck walk" and "carry 4x20'", and minutes in "bike 50'". */
+/** "50'" is feet in "50' duck walk" and "carry 4x100'", and minutes in "bike 50'". */
 function isFeet(item, traits) {
   if (isMinutes(item, traits) || (traits.isMeasuredInMinutes && traits.isExactEntry)) return false;
-  return getAmount(item) >= (traits.pattern === 'carry' ? MIN_CARRY_FEET : MIN_FEET);
+  return getAmount(item) >= MIN_FEET;
 }
 
 /** Returns the `{ unit, factor }` that a one-character unit stands for here, or null. */
@@ -72,7 +71,7 @@ function resolveShortUnit(item, next, traits) {
     case 'm':
       return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
     case 'k':
-      return traits.isDumbbell || (traits.isWeighted && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT)
+      return (traits.isWeighted || traits.isDumbbell) && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT
         ? { unit: 'kg' }
         : { unit: 'meters', factor: 1000 };
     case "'":
@@ -117,20 +116,23 @@ const REMARK_TESTS = [
   (item, traits) => item.unit === 'bodyweight' && traits.isBarbell && item.link === 'times',
 ];
 
+/** The "two" of "3x10 with two 20kg dumbbells". */
+function countsDumbbells(item, next) {
+  if (getAmount(item) !== 2 || item.unit || item.label || item.isChained) return false;
+  return isWeight(next) && next.joiner === ' ' && /^(?:dbs|kbs|.*bells)$/.test(next.nextValue);
+}
+
 function getWrittenRole(item, previous, next, traits) {
   // The label of "Weight: 2x16kg" is about the second number.
   if (item.label === 'load' && next?.isChained && isWeight(next)) return 'implied';
+  if (countsDumbbells(item, next)) return 'implied';
   if (item.unit === 'repMax' && previous?.unit === 'percent')
     return getAmount(item) === 1 ? 'implied' : 'remark';
   // "Plank 3x30s, build up to 60s" sets a goal, where a loaded lift would add a heavier set.
   const isGoal =
     Boolean(previous?.isChained) && item.previousValue === 'work up' && !traits.isBarbell;
-  if (
-    isGoal ||
-    (item.isChained && previous.role === 'remark') ||
-    REMARK_TESTS.some((isRemark) => isRemark(item, traits, previous))
-  )
-    return 'remark';
+  if (isGoal || (item.isChained && previous.role === 'remark')) return 'remark';
+  if (REMARK_TESTS.some((isRemark) => isRemark(item, traits, previous))) return 'remark';
   return ROLES_BY_LABEL.get(item.label) ?? ROLES_BY_UNIT.get(item.unit) ?? null;
 }
 
@@ -146,19 +148,13 @@ export function assignWrittenRoles(items, traits) {
   items.forEach((item, index) => {
     const shortUnit = resolveShortUnit(item, items[index + 1], traits);
     if (shortUnit) Object.assign(item, shortUnit);
-    item.role = getWrittenRole(
-      item,
-      index > 0 ? items[index - 1] : undefined,
-      items[index + 1],
-      traits,
-    );
+    const previous = index > 0 ? items[index - 1] : undefined;
+    item.role = getWrittenRole(item, previous, items[index + 1], traits);
   });
   // The "reps" of "plank 3 reps of 30s" and "sprint 30m x 4 reps" are sets.
-  const findItem = (...roles) => items.find(({ role }) => roles.includes(role));
-  const reps =
-    (traits.isHold || traits.isCardio) &&
-    items.find(({ spelling, amounts }) => spelling === 'reps' && amounts[0].min);
-  if (reps && findItem('seconds', 'meters') && !findItem('sets', null)) reps.role = 'sets';
+  const reps = items.length === 2 && items.find(({ spelling }) => spelling === 'reps');
+  const isMeasured = reps && items.some(({ role }) => role === 'seconds' || role === 'meters');
+  if (isMeasured && getAmount(reps) && (traits.isHold || traits.isCardio)) reps.role = 'sets';
   // "Repeat 10 times" gives the reps unless something else does.
   const count = traits.isNamed && items.find(({ unit }) => unit === 'times');
   if (count && !items.some(mayBeVolume) && (getAmount(count) > MAX_USUAL_SETS || items.length > 1))

@@ -38,7 +38,10 @@ export function readCommaNumber(tokens, index) {
 
 /** "1/2 mile" is a number, while "1/2 kneeling", "1 1/4 squat" and "24/20 inch" are words. */
 export function readFraction(tokens, index) {
-  const wholeCount = tokens[index].value === '1' && isNumber(tokens[index + 1]) ? 1 : 0;
+  const mayBeWhole =
+    tokens[index].value === '1' ||
+    (UNITS.has(tokens[index + 4]?.value) && !isTimes(tokens[index - 1]));
+  const wholeCount = mayBeWhole && isNumber(tokens[index + 1]) ? 1 : 0;
   if (tokens[index + wholeCount + 1]?.value !== '/' || tokens[index - 1]?.value === '/')
     return null;
   const length = wholeCount + 3;
@@ -49,7 +52,8 @@ export function readFraction(tokens, index) {
   if (!FRACTIONS.has(value) || !isWord(next) || isOneOf(next, 'sets rounds reps rir')) return null;
   if (!UNITS.has(next.value)) return { type: 'word', value, length };
   const [numerator, denominator] = value.split('/');
-  return { type: 'number', value: String(wholeCount + numerator / denominator), length };
+  const amount = wholeCount * tokens[index].value + numerator / denominator;
+  return { type: 'number', value: String(amount), length };
 }
 
 /** "2 more times" and "Sets 2-4:" both count three. */
@@ -58,7 +62,10 @@ export function readImpliedCount(tokens, index) {
   if (link?.value === 'more' && isOneOf(last, 'time times round rounds'))
     return { type: 'number', value: String(number + 1), length: 2 };
   const isSpan =
-    index === 1 && link?.value === '-' && tokens[4]?.value === ':' && tokens[0].value === 'sets';
+    index === 1 &&
+    link?.value === '-' &&
+    isOneOf(tokens[4], ':') &&
+    isOneOf(tokens[0], 'sets rounds');
   return isSpan && Number(last.value) > number
     ? { type: 'number', value: String(last.value - number + 1), length: 3 }
     : null;
@@ -75,8 +82,8 @@ function measureTempo(tokens, index) {
 /** Without the word "tempo", a code needs a form that no reps or load would have. */
 function isTempoCode(text, previous) {
   if (/^[1-6][0-3](?:[1-3][0-3]|x0)$|^\d(?:[:;][\dx]){2,3}$/.test(text)) return true;
-  if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text))
-    return /[0x]/.test(text) || (/^[2-4]-1-[1-3]$/.test(text) && !isWord(previous));
+  if (/^[2-4]-1-[1-3]$/.test(text)) return previous !== undefined && !isWord(previous);
+  if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
   return isOneOf(previous, '@ ;') && /^[1-5][0-3]x[12]$/.test(text);
 }
 

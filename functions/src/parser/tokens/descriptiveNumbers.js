@@ -34,7 +34,7 @@ export function readNumericName(tokens, index) {
 /** "3x a week", "2 times daily". */
 export function readFrequency(tokens, index) {
   const offset = measureRange(tokens, index);
-  if (!isOneOf(tokens[index + offset], 'x times')) return null;
+  if (!isOneOf(tokens[index + offset], 'x time times')) return null;
   const length = offset + (isOneOf(tokens[index + offset + 1], 'a per / each this') ? 3 : 2);
   const isFrequency = isOneOf(tokens[index + length - 1], 'week wk day daily weekly month before');
   return isFrequency ? { type: 'word', value: 'frequency', length } : null;

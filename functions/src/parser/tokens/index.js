@@ -46,9 +46,7 @@ function resolveByNeighbours(term, index, terms) {
     case 'oh':
       return isContentWord(next) ? createTerm('word', 'overhead', term) : term;
     case 'each':
-      return isWord(next) && (!isQuantity(previous) || isOneOf(next, 'week set round'))
-        ? createTerm('word', term.value, term)
-        : term;
+      return isWord(next) && !isQuantity(previous) ? createTerm('word', term.value, term) : term;
     default:
       return term;
   }

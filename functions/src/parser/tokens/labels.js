@@ -33,7 +33,7 @@ const UNITS_BY_LABEL = {
 };
 
 const PREFIX_GAP = createWordSet(`
-  : = - ~ ≈ < > ≤ ≥ @ ( for of about around approx at least only up to is no more than
+  : = - ~ ≈ < > ≤ ≥ @ ( for of about around approx at least only up to is no more than max cap under target
 `);
 const REST_SCOPE = createWordSet(`
   between after each every the set sets round rounds exercise exercises reps superset circuits
@@ -46,10 +46,9 @@ function fitsLabel(quantity, label) {
 
 /** A number without a unit takes a label unless it starts a scheme, as in "Quad sets 3x10". */
 function mayLabelBareNumber(word, label, quantity, next) {
+  if (label === 'interval' || isOneOf(word, 'intensity resistance')) return false;
   // "For time: 21-15-9" lists reps.
-  if (label === 'interval' || (word.value === 'time' && next?.value === '-' && !next.isSpaced))
-    return false;
-  if (isOneOf(word, 'intensity resistance')) return false;
+  if (word.value === 'time' && next?.value === '-' && !next.isSpaced) return false;
   if (word.value === 'r' && quantity.amount.min < MIN_BARE_REST_SECONDS) return false;
   return !isTimes(next) || label === 'load' || label === 'rpe';
 }
@@ -64,7 +63,7 @@ function findLabelledIndex(terms, index) {
   if (isOneOf(terms[index - 1], 'and x') && terms[index - 2]?.value === 'sets') return -1;
   const isGap = (term) =>
     (isOneOf(term, PREFIX_GAP) && !(label === 'sets' && term.value === 'of')) ||
-    (label === 'rest' && isOneOf(term, REST_SCOPE));
+    (label === 'rest' ? isOneOf(term, REST_SCOPE) : isTimes(term) && isOneOf(word, 'sets reps'));
   let targetIndex = index + 1;
   while (targetIndex - index <= MAX_GAP_TERMS && isGap(terms[targetIndex])) targetIndex += 1;
   const quantity = terms[targetIndex];
@@ -97,10 +96,9 @@ function readPrefixLabel(terms, index) {
 function isRestSuffix(terms, index) {
   if (terms[index]?.value === 'recovery')
     return !isOneOf(terms[index + 1], 'run ride jog walk swim');
-  return (
-    isOneOf(terms[index], 'rest off break breaks between') ||
-    (terms[index].value === 'r' && !terms[index].isSpaced)
-  );
+  // Rowers write "5x500m/1:00r".
+  if (terms[index].value === 'r') return !terms[index].isSpaced;
+  return isOneOf(terms[index], 'rest off break breaks between');
 }
 
 /** Reads a label after its quantity: "90s rest", "2 RIR", "2 reps in reserve". */

@@ -3,8 +3,6 @@ import { isNumber, isTimes, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { UNITS } from './units.js';
 
-const MAX_MINUTES_AS_M = 9;
-const MAX_SCHEME_GAP = 6;
 const NO_UNIT = { unit: null, factor: 1, spelling: null };
 const CLOCK_UNIT = { unit: 'seconds', factor: 1, spelling: ':' };
 
@@ -31,8 +29,11 @@ function findQualifiedUnit(tokens, index) {
 function labelsNextNumber(tokens, numberIndex, unitIndex) {
   if (unitIndex + 1 === tokens.length || !isOneOf(tokens[unitIndex], 'sets reps rep time rounds'))
     return false;
-  const labelIndex = numberIndex - (isOneOf(tokens[numberIndex - 1], ': =') ? 2 : 1);
+  const labelIndex = numberIndex - (isOneOf(tokens[numberIndex - 1], ': = - x') ? 2 : 1);
   const label = tokens[labelIndex];
+  // The label of "Sets and reps: 3 sets of 10" covers the whole scheme.
+  if (isOneOf(tokens[labelIndex - 1], 'and x') || isOneOf(tokens[unitIndex + 1], 'of'))
+    return false;
   return isOneOf(label, 'set sets reps weight load') && !isNumeric(tokens[labelIndex - 1]);
 }
 
@@ -53,34 +54,21 @@ function findUnit(tokens, numberIndex) {
   return { unitInfo, lastIndex: index };
 }
 
-/** Adds the smaller part of "1 min and 15 sec", "1 min 30", "1'30" or "1m30s". */
+/** Adds the smaller part of "1 min 15 sec", "1 min 30", "1'30" or "1m30s". */
 function addTimeRemainder(measure, tokens, index) {
   const { factor, unit } = measure.unitInfo;
-  const isMinutesOrHours =
-    unit === 'm'
-      ? measure.number <= MAX_MINUTES_AS_M || !tokens[index + 2]?.isSpaced
-      : unit === 'seconds' && factor > 1;
-  if (!isMinutesOrHours) return measure;
-  const remainderIndex =
-    measure.lastIndex + (isOneOf(tokens[measure.lastIndex + 1], 'and') ? 2 : 1);
-  const [remainder, next] = [tokens[remainderIndex], tokens[remainderIndex + 1]];
-  if (!isNumber(remainder) || Number(remainder.value) >= 60) return measure;
+  const [remainder, next] = [tokens[measure.lastIndex + 1], tokens[measure.lastIndex + 2]];
+  const isMinutesOrHours = unit === 'm' ? measure.number < 60 : unit === 'seconds' && factor > 1;
+  if (!isMinutesOrHours || !isNumber(remainder) || Number(remainder.value) >= 60) return measure;
   const secondsPerUnit = unit === 'm' ? 60 : factor;
   const remainderUnit = UNITS.get(next?.value);
   const hasUnit = remainderUnit?.unit === 'seconds' && remainderUnit.factor === secondsPerUnit / 60;
   const isQuarter = isOneOf(remainder, '15 30 45') && (!next || isOneOf(next, 'rest between )'));
   if (!hasUnit && !isQuarter && (remainder.isSpaced || unit === 'm')) return measure;
-  const lastIndex = remainderIndex + (hasUnit ? 1 : 0);
-  // The minute of "plank 3 x 1 min 30 sec rest" is the work.
-  const mayBeWork = !tokens
-    .slice(Math.max(index - MAX_SCHEME_GAP, 0), Math.max(index - 1, 0))
-    .some(isTimes);
-  const hasOwnWords =
-    tokens[remainderIndex - 1].value === 'and'
-      ? isWord(tokens[lastIndex + 1])
-      : isOneOf(tokens[lastIndex + 1], 'rest off');
-  if (mayBeWork && remainder.isSpaced && hasOwnWords && tokens[index - 1]?.value !== 'rest')
-    return measure;
+  const lastIndex = measure.lastIndex + (hasUnit ? 2 : 1);
+  // The minute of "plank 3 x 1 min 30 sec rest" is the work, unless sets and reps came before it.
+  const isRest = remainder.isSpaced && isOneOf(tokens[lastIndex + 1], 'rest off');
+  if (isRest && tokens.slice(0, index).filter(isNumber).length < 2) return measure;
   const number = Math.round((measure.number + Number(remainder.value) / 60) * secondsPerUnit);
   return { number, unitInfo: CLOCK_UNIT, lastIndex };
 }
@@ -95,9 +83,7 @@ export function readMeasure(tokens, index) {
   if (type === 'number' && !isDottedClock)
     return addTimeRemainder({ number: Number(value), unitInfo, lastIndex }, tokens, index);
   const number = value.split(/[:.]/).reduce((total, part) => total * 60 + Number(part), 0);
-  return {
-    number,
-    unitInfo: CLOCK_UNIT,
-    lastIndex: unitInfo.unit === 'seconds' ? lastIndex : index,
-  };
+  const seconds = unitInfo.factor === 3600 ? number * 60 : number;
+  const endIndex = unitInfo.unit === 'seconds' ? lastIndex : index;
+  return { number: seconds, unitInfo: CLOCK_UNIT, lastIndex: endIndex };
 }

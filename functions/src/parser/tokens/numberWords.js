@@ -25,8 +25,6 @@ function readSpelledNumber(tokens, startIndex) {
   let total = NUMBER_WORDS.get(tokens[startIndex].value);
   let lastIndex = startIndex;
   for (; ; lastIndex += 1) {
-    const hasAnd = total % 100 === 0 && tokens[lastIndex + 1]?.value === 'and';
-    if (hasAnd && NUMBER_WORDS.has(tokens[lastIndex + 2]?.value)) lastIndex += 1;
     const next = NUMBER_WORDS.get(tokens[lastIndex + 1]?.value);
     if (next === 100 && total < 10) total *= 100;
     else if (next < (total % 100 === 0 ? 100 : 10) && total >= 20 && total % 10 === 0)

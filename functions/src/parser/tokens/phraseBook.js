@@ -12,12 +12,12 @@ const COUNTING_PHRASES = combine(["that's", 'is', 'as', 'completes'], '1 one');
 
 /** Rows of [term type, term value, spellings]. A spelling is its tokens, separated by spaces. */
 export const PHRASE_BOOK = [
-  ['marker', 'perSide', combine(['each', 'ea', 'ea .', 'per', '/', '/ each', 'both', 'a'], SIDES)],
+  ['marker', 'perSide', combine(split('each, on each, ea, ea ., per, /, / each, both, a'), SIDES)],
   [
     'marker',
     'perSide',
     split(`/ s, p / l, e / s, e / l, e / a, e . s, p / s, es, l / r, r / l, l & r, r & l, l + r, e side,
-      el, ps, p / side, p / leg, x side, x 2 sides,      either side, left and right, right and left, left & right, left / right`),
+      el, ps, p / side, p / leg, x side, x 2 sides, each end, on each end, ( per side ),      either side, left and right, right and left, left & right, left / right`),
   ],
   ['marker', 'each', split('each, ea, / ea, / each, / e')],
   ['marker', 'perHand', combine(['each', 'ea', 'per', '/', 'in each'], 'hand dumbbell db')],
@@ -63,7 +63,14 @@ export const PHRASE_BOOK = [
   ['word', 'and', split('&, n, as well as, along with')],
   ['word', 'between', split('in between, b / t, btw, btwn, b / w sets, pause between')],
   ['word', 'thrice', split('twice more')],
+  ['word', 'hundred', split('hundred and')],
   ['word', 'percent', split('per cent')],
+  ['word', 'without bar', combine(['+', '+ the', 'plus', 'plus the', 'not including'], 'bar')],
+  [
+    'word',
+    'seat',
+    split('seat at, seat on, seat height, pin at, pins at, pulley at, bench set at'),
+  ],
   ['word', 'rpe', split('r . p . e ., r . p . e')],
   ['word', 'in reserve', combine(['from', 'shy of', 'short of', 'before'], 'failure')],
   ['word', 'rating', combine(['/ 10'], 'effort intensity difficulty pain')],
@@ -75,14 +82,14 @@ export const PHRASE_BOOK = [
   ['word', 'drop set', split('drop set, drop sets, dropset, dropsets')],
   ['word', 'work up', [...WORK_UP_PHRASES, ...combine(WORK_UP_PHRASES, 'to')]],
   ['word', 'superset', split('super set, supersets, super sets, tri set, triset, giant set')],
-  ['word', 'sets', split('working sets, straight sets, total sets, hard sets, heavy sets')],
-  ['word', 'reps', split('total reps')],
-  ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
   [
     'word',
-    'rest',
-    split('rest ( s ), rest ( sec ), rest ( secs ), rest ( seconds ), rest ( min )'),
+    'sets',
+    split('working sets, straight sets, total sets, hard sets, heavy sets, ( sets )'),
   ],
+  ['word', 'reps', split('total reps, ( reps )')],
+  ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
+  ['word', 'rest', split('rest ( s ), rest ( sec ), rest ( seconds ), rest ( min )')],
   ['word', 'rest pause', split('rest pause, rest / pause')],
   ['word', 'to', split('2 bar, 2 elbow, 2 elbows')],
   [
@@ -99,11 +106,11 @@ export const PHRASE_BOOK = [
       add in, knock out, bang out, bust out, crank out, wrap up, wrap it up, round it off, follow with`),
   ],
   ['word', 'dead stop', split('dead stop')],
-  ['word', 'assisted', split('weight assisted')],
+  ['word', 'assisted', split('weight assisted, of assistance')],
   ['word', 'in and out', split('in and out, in and outs, in & out, in & outs')],
   ['word', 'touch and go', split('touch and go, touch n go, touch & go')],
+  ['word', 'load', split('weight used')],
   ['word', 'rm', split('rep max, reps max')],
-  ['word', 'load', split('weight used, working weight')],
   [
     'word',
     'training max',

@@ -1,3 +1,4 @@
+import { MAX_USUAL_REPS } from '../prescription/thresholds.js';
 import { isTimes, isWord } from '../terms.js';
 import { isIntensity, isWeight } from '../values.js';
 import { isOneOf } from '../wordSet.js';
@@ -8,8 +9,6 @@ import { UNITS } from './units.js';
 const MAX_SPACED_RATIO = 2.5;
 const MAX_TIME_RATIO = 3;
 const MAX_REPS_RATIO = 5;
-
-const MAX_USUAL_REPS = 20;
 
 /** Tells whether the dash between `low` and `high` is one of several, as in "10-8-6". */
 function isWithinDashList(tokens, index, low, high) {
@@ -32,23 +31,25 @@ function isDashRange(tokens, index, low, high, ratio) {
   const next = tokens[high.lastIndex + 1];
   const startsAsReps = !low.unitInfo.unit && isOneOf(tokens[index - 1], 'x of');
   const isCountRange = !low.unitInfo.unit && high.number <= MAX_USUAL_REPS;
+  // "2-20lb dumbbells" counts them.
+  if (isWeight(high.unitInfo) && ratio > MAX_REPS_RATIO) return false;
   if (!startsAsReps)
     return !isSpaced || (ratio <= MAX_SPACED_RATIO && (isCountRange || !isTimes(next)));
-  if (isIntensity(high.unitInfo)) return false;
+  // The dash of "dips 3x8 -20" is a minus sign.
+  const isSign = isSpaced && !tokens[low.lastIndex + 2].isSpaced && ratio > 2;
+  if (isSign || isIntensity(high.unitInfo)) return false;
   if (high.unitInfo.unit === 'seconds')
     return ratio <= MAX_TIME_RATIO && !(isSpaced && next?.value === 'rest');
-  if (!isSpaced) return ratio <= MAX_REPS_RATIO;
+  if (!isSpaced || high.unitInfo.unit === 'reps') return ratio <= MAX_REPS_RATIO;
   return high.number > MAX_USUAL_REPS ? ratio < 2 : ratio <= MAX_SPACED_RATIO;
 }
 
 /** A slash gives a range only of what is not listed by set: "3/4 sets", "2/3 min rest", "RPE 7/8". */
 function isSlashRange(tokens, index, high) {
-  const [previous, next] = [tokens[index - 1], tokens[high.lastIndex + 1]];
+  const previous = tokens[tokens[index - 1]?.value === ':' ? index - 2 : index - 1];
+  const [{ unit }, next] = [high.unitInfo, tokens[high.lastIndex + 1]];
   if (isOneOf(previous, '/ x of reps') || next?.value === '/') return false;
-  const { unit } = high.unitInfo;
-  return (
-    unit === 'sets' || isOneOf(previous, 'rpe') || (unit === 'seconds' && isOneOf(next, 'rest'))
-  );
+  return unit === 'seconds' ? isOneOf(next, 'rest') : unit === 'sets' || isOneOf(previous, 'rpe');
 }
 
 /** Returns the measure that ends the range which `low` starts at `index`, or null. */
@@ -61,12 +62,11 @@ export function readRangeEnd(tokens, index, low) {
   if (unit && unit !== high.unitInfo.unit) return null;
   const ratio = (high.number / low.number) * (unit ? high.unitInfo.factor / factor : 1);
   if (!(ratio > 1)) return null;
-  // "3x10 or 30s" offers a time in place of the reps.
-  if (isWord(link)) return link.value === 'or' && ratio > MAX_SPACED_RATIO ? null : high;
+  // "3x10 or 30s" and "3x8 to 90" end in something other than reps.
+  const maxRatio = link.value === 'or' ? MAX_SPACED_RATIO : MAX_REPS_RATIO;
+  if (isWord(link)) return isTimes(tokens[index - 1]) && ratio > maxRatio ? null : high;
   if (link.value === '/')
-    return !unit && !link.isSpaced && ratio <= MAX_SPACED_RATIO && isSlashRange(tokens, index, high)
-      ? high
-      : null;
+    return !unit && !link.isSpaced && isSlashRange(tokens, index, high) ? high : null;
   return !isWithinDashList(tokens, index, low, high) && isDashRange(tokens, index, low, high, ratio)
     ? high
     : null;
