@@ -1,8 +1,10 @@
 import { isTimes, sliceText } from './terms.js';
 import { hasScheme, isSetCount, isValue, isVolume, isWeight } from './values.js';
 import { ADVICE_WORDS } from './vocabulary.js';
+import { isOneOf } from './wordSet.js';
 
 const MAX_SKIPPED_NOTES = 4;
+const MAX_SETS_BY_LOAD = 6;
 
 export const isExercise = (statement) => statement?.type === 'exercise';
 
@@ -15,11 +17,16 @@ export function hasVolume(exercise) {
   return exercise.parts.some(({ terms }) => terms.some(isVolume));
 }
 
-/** Neither "50m carry 2x16kg" nor "squat 20kg x 12" counts sets. */
+/** "50m carry 2x16kg", "squat 20kg x 12" and "12 x 20kg squat" count no sets. */
 function multipliesOnlyLoad(terms) {
   const index = terms.findLastIndex(isTimes);
   const isPair = terms[index - 1]?.amount?.min === 2 && isWeight(terms[index + 1]);
-  if (isWeight(terms[index - 1]) && terms.filter(isValue).length === 2) return true;
+  const isRepsByLoad =
+    isWeight(terms[index + 1]) &&
+    terms[index - 1]?.unit === null &&
+    terms[index - 1].amount?.min > MAX_SETS_BY_LOAD;
+  if ((isWeight(terms[index - 1]) || isRepsByLoad) && terms.filter(isValue).length === 2)
+    return true;
   return isPair && !hasScheme(terms.slice(0, index)) && terms.filter(isVolume).length > 1;
 }
 
@@ -64,8 +71,10 @@ export function toNote(
 /** Returns the terms of a note, without those from an "if" or "add" to the end of its sentence. */
 export function listTermsOutsideAdvice({ terms = [], sourceTerms = terms }) {
   let isAdvice = false;
-  return sourceTerms.filter(({ value }) => {
-    isAdvice = ADVICE_WORDS.has(value) || (isAdvice && value !== '.' && value !== '!');
+  return sourceTerms.filter((term, index) => {
+    // What follows "when you're done" is work again.
+    const isDone = term.value === 'done' && isOneOf(sourceTerms[index - 1], "you're ur when once");
+    isAdvice = ADVICE_WORDS.has(term.value) || (isAdvice && !isDone && !isOneOf(term, '. !'));
     return !isAdvice;
   });
 }

@@ -32,14 +32,14 @@ export const HISTORY_WORDS = createWordSet(`
 
 /** Words of conversation and coaching, which are never part of an exercise's name. */
 export const PROSE_WORDS = createWordSet(`
-  i i'm i've i'd im we we're you you're you've u ur your my our me us he she they it it's its
+  i i'm i've i'd im we we're we've you you're you've u ur your my our me us he she they it it's its
   this that that's thats these those there here here's what which who how why
   is are be been am has have having do does did doing done don't dont not no but so then also just
   let's lets please pls accumulate want wanted decided usually need try make sure keep keeping stay remember forget focus focusing aim
   start starts started starting finish finishing finished end ended begin began perform complete include
-  give get go goes going went warmed moved stays remains either depending
-  today tomorrow tmrw tonight now next first finally again after before during while
-  hey hi hello hiya yo thanks thank ok okay yes yeah sorry lol nice great really very super maybe
+  give get go goes going went spend spent making warmed moved stays remains either depending
+  today tomorrow tmrw tonight now next first firstly secondly thirdly finally lastly again after afterwards before during while
+  hey hi hello hiya yo thanks thank ok okay yes yeah sorry lol haha mate obviously gonna wanna nice great really very super maybe
   some any all every each as like too more use using repeat optional optionally
   slowly gently controlled control squeezing breathe
 `);
@@ -53,7 +53,7 @@ export const MOVEMENT_WORDS = createWordSet(`
   drill drills pose thrust thrusts bridge bridges plank planks crunch crunches shrug shrugs dip dips
   clean cleans snatch snatches jerk jerks hang hangs roll rolls slide slides taps touches reach reaches
   skips marches pulses negatives flexion abduction adduction lever cars climbs climbers jacks chops
-  machine bends tucks rocks
+  machine bends tucks rocks landings openers tilts pumps glides switches walkers claps
 `);
 
 /** Words that tell variants apart, so brackets that hold one stay in the name. */

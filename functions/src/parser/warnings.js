@@ -36,6 +36,7 @@ export const WARNINGS = {
   maybeInRounds: createGuess('Check whether this is part of the rounds above it.'),
   sharedLoad: createGuess('Check whether the load above this list is meant for this exercise.'),
   openRounds: createGuess('The number of rounds is open. Check how many sets to log.'),
+  unusedWeekdays: createGuess('Check which workout is meant for each of these days.'),
   missingPrescription: createGap('This exercise has no sets, reps or time.'),
   missingReps: createGap('The reps or time are missing.'),
   missingName: createGap('These numbers have no exercise name.'),

@@ -76,12 +76,14 @@ function mayBeListTitle(statements, index) {
   if (parts.length === 2)
     return (
       next.parts.length === 1 &&
+      !statements[index + 1].line.followsBlank &&
       isSibling(next.line, parts[1].line) &&
       !isSibling(parts[1].line, line)
     );
   const titlesSection =
     headingRank !== null && !name.entry && (isNameOnly(next) || next.block?.firstMember === next);
-  return titlesSection || (line.text.endsWith(':') && !next.line.text.endsWith(':'));
+  const isListItem = line.listStyle !== '' && isSibling(next.line, line) && hasOwnSets(next);
+  return titlesSection || (line.text.endsWith(':') && !next.line.text.endsWith(':') && !isListItem);
 }
 
 function startsProgram(statement, isInProse) {
@@ -114,10 +116,14 @@ function toIntroduction(exercise, index) {
 /** A description, as in "Flat bench. Lower slowly.", has a full stop that the list's items lack. */
 function findDescriptions(exercises) {
   const sentences = exercises.filter(({ line }) => /\p{L}\.(?: |$)/u.test(line.text));
+  const isLabelled = ({ line, name }) =>
+    name.certainty === 'known' &&
+    name.terms[0].start === 0 &&
+    /^(?::| [-–—])/.test(line.text.slice(name.terms.at(-1).end));
   const isLong = ({ line, parts }) =>
     line.text.split(' ').length > MAX_ITEM_WORDS && !hasScheme(parts[0].terms);
   return sentences.length < exercises.length * (1 - MIN_LISTED_SHARE)
-    ? sentences.filter(isLong)
+    ? sentences.filter((exercise) => isLong(exercise) && !isLabelled(exercise))
     : [];
 }
 

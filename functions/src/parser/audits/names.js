@@ -4,7 +4,15 @@ import { groupBy } from '../../reading/arrays.js';
 import { givesSessionLength } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
-import { isContentWord, isTimes, listOutsideBrackets, sliceText, takeUntil } from '../terms.js';
+import {
+  isContentWord,
+  isQuantity,
+  isTimes,
+  isWord,
+  listOutsideBrackets,
+  sliceText,
+  takeUntil,
+} from '../terms.js';
 import { isSetCount, isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
@@ -58,10 +66,23 @@ function hidesNextExercise({ line, name, parts: [{ terms }] }) {
   return (entry ? [entry] : mentions).some(({ pattern }) => pattern !== name.entry?.pattern);
 }
 
+/** "Squat 5x5 with 10 pull ups between sets" counts a second exercise. */
+function countsOtherExercise({ line, name, parts: [{ terms }] }) {
+  return terms.some((term, index) => {
+    if (term.evidence !== 'weak' || term.unit || term.label || isOneOf(terms[index - 1], 'x of'))
+      return false;
+    if (!isQuantity(term) || term === terms.find(isValue)) return false;
+    const words = takeUntil(terms.slice(index + 1), (other) => !isWord(other));
+    const { entry, mentions } = recognizeExercise(sliceText(line.text, words));
+    const other = entry ?? mentions.find(({ offset }) => offset === 0);
+    return Boolean(other) && other.pattern !== name.entry?.pattern;
+  });
+}
+
 /** In "lifters often favour dips 4x6", a sentence has become part of the name. */
-function startsNameWithProse({ name }) {
-  if (name.certainty !== 'likely') return false;
-  const words = name.terms.filter(isContentWord);
+function startsNameWithProse({ line, name }) {
+  if (name.certainty !== 'likely' || line.listStyle || line.isTableRow) return false;
+  const words = name.terms.filter((term) => isContentWord(term) && term.isSpaced);
   const leadIn = words.slice(0, MAX_LEAD_IN_WORDS + 1);
   return words.length > leadIn.length && !leadIn.some(({ value }) => hasExerciseWord(value));
 }
@@ -70,14 +91,9 @@ function startsNameWithProse({ name }) {
 export function auditNames(statements) {
   const exercises = statements.filter(isExercise);
   const isNamed = ({ name }) => name.certainty !== 'unknown';
-  addWarning(
-    exercises.filter((exercise) =>
-      [startsNameWithProse, hidesKnownName, hidesNextExercise].some((isSuspect) =>
-        isSuspect(exercise),
-      ),
-    ),
-    WARNINGS.maybeComment,
-  );
+  const checks = [startsNameWithProse, hidesKnownName, hidesNextExercise, countsOtherExercise];
+  const isSuspect = (exercise) => checks.some((check) => check(exercise));
+  addWarning(exercises.filter(isSuspect), WARNINGS.maybeComment);
   if (exercises.every(isNamed)) return statements;
   const areNamesKnown = exercises.filter(isNamed).length > exercises.length * MIN_KNOWN_SHARE;
   for (const alike of groupBy(exercises, getLayout).values()) {

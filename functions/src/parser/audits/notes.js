@@ -1,6 +1,6 @@
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { givesSessionLength } from '../context/valueFacts.js';
-import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
+import { BODY_PART_WORDS, HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { isNestedUnder, isSibling } from '../lines/layout.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { findNextIndex, hasOwnSets, isExercise, listTermsOutsideAdvice } from '../statements.js';
@@ -55,6 +55,19 @@ function listsExercises(terms, mentions) {
   return isShort && (mentions.length > 1 || endsInMovements);
 }
 
+/** "Finish with arms", "go for a run" and "your physio exercises" ask for work without numbers. */
+function asksForWork({ terms = [], sourceTerms = terms, line }) {
+  const words = takeUntil(sourceTerms, ({ value }) => value === 'if').filter(isWord);
+  if (words.length > MAX_LIST_ITEM_WORDS || hasAnyOf(words, NON_EXERCISE_WORDS)) return false;
+  if (hasAnyOf(words, 'is are on between all before of like than it them you back')) return false;
+  if (isOneOf(words.at(-1), 'exercises routine circuit stretches class prehab rehab')) return true;
+  if (!isOneOf(words[0], 'finish end then also plus go do add hit throw optional')) return false;
+  return (
+    (rankHeading(words.slice(-1)) !== null && !hasAnyOf(words, 'your the')) ||
+    (recognizeExercise(sliceText(line.text, words)).mentions.length > 0 && !hasAnyOf(words, 'to'))
+  );
+}
+
 /** Tells whether a note puts a number beside a known exercise, other than in an introduction. */
 function countsExercise(terms, mentions, followsExercise) {
   const isBackground = !followsExercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
@@ -65,7 +78,9 @@ function countsExercise(terms, mentions, followsExercise) {
 function isCountedPhrase(terms, isInList) {
   if (countContentWords(terms) > MAX_LIST_ITEM_WORDS || terms.some(({ label }) => label === 'rest'))
     return false;
-  if (hasAnyOf(terms, PROSE_WORDS) || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  // "Touch your toes 10 times" is an item of a list, though it addresses the reader.
+  const words = isInList && terms[1]?.value === 'your' ? terms.toSpliced(1, 1) : terms;
+  if (hasAnyOf(words, PROSE_WORDS) || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
   const isCount = (term) =>
     isSetCount(term) || (isPlainVolume(term) && term.amount.max * term.factor > MAX_CUE_AMOUNT);
   return terms.some(isCount) && (isInList || !givesSessionLength(terms));
@@ -108,7 +123,10 @@ function auditWords(note, exercise, next) {
     mentions.some(
       ({ id, matchedText }) => id !== exercise.name.entry?.id && /[^s]s$/i.test(matchedText),
     );
-  return namesOtherExercise || startsWithBodyPart(terms) || listsExercises(terms, mentions)
+  return namesOtherExercise ||
+    asksForWork(note) ||
+    startsWithBodyPart(terms) ||
+    listsExercises(terms, mentions)
     ? WARNINGS.vague
     : null;
 }
@@ -134,7 +152,7 @@ function holdsNumbersOf(exercise, note) {
   const lacksLoad = !exercise.parts.some((part) => part.terms.some(isIntensity));
   return (
     hasScheme(terms) ||
-    (terms[0]?.value === 'set' && terms[0].type === 'ordinal') ||
+    (terms[0]?.value === 'set' && terms[0].type === 'ordinal' && terms.length > 1) ||
     (lacksLoad && terms.some((term) => isValue(term) && isWeight(term)))
   );
 }

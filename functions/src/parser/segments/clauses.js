@@ -7,8 +7,8 @@ import {
   sliceText,
   splitOutsideBrackets,
 } from '../terms.js';
-import { isVolume } from '../values.js';
-import { PROSE_WORDS } from '../vocabulary.js';
+import { hasScheme, isVolume } from '../values.js';
+import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
 import { extractName, recognizeExercise } from './extractName.js';
 import { findName } from './findName.js';
@@ -37,7 +37,8 @@ function listWordsFrom(terms, startIndex) {
 /** "And" separates "squats and lunges" or "3x10 and lunges", but not "clean and press". */
 function isSeparatingAnd(terms, index, clause, text) {
   const [before, after] = [listWordsBefore(terms, index), listWordsFrom(terms, index + 1)];
-  if (!before.some(isContentWord)) return clause.some(isQuantity);
+  if (before.every((word) => !isContentWord(word) || SET_LABEL_WORDS.has(word.value)))
+    return clause.some(isQuantity);
   const { entry, mentions } = recognizeExercise(
     sliceText(text, [...before, terms[index], ...after]),
   );
@@ -53,15 +54,26 @@ function isSeparatingAnd(terms, index, clause, text) {
 /** The "bench" of "squat 3x5 bench 3x5". */
 function startsNextName(terms, index, text) {
   const words = listWordsFrom(terms, index);
-  const isCounted = terms.slice(index + words.length, index + words.length + 2).some(isVolume);
-  if (!isCounted || words[0].value === 'or' || CUE_MOVEMENT_WORDS.has(words[0].value)) return false;
+  const following = terms.slice(index + words.length, index + words.length + 3);
+  const hasSets = hasScheme(following);
+  if (!hasSets && !following.slice(0, 2).some(isVolume)) return false;
+  // The 12 of "3 rounds: 12 squats, 10 dips" counts the squats.
+  if (isOneOf(terms[index - 2], ': -') && following[0].value === ',') return false;
+  if (words[0].value === 'or' || CUE_MOVEMENT_WORDS.has(words[0].value)) return false;
+  // In "3x10 light and dips 3x12", the "and" starts the next exercise.
+  if (isOneOf(words[1], 'and') && isOneOf(words[0], SET_LABEL_WORDS)) return false;
   const name = extractName(words, text);
-  return Boolean(name?.entry) && name.terms[0] === words[0];
+  if (name?.terms[0] !== words[0])
+    return Boolean(name?.entry) && hasSets && isOneOf(words[0], 'with also next before finally');
+  // An unknown name must repeat the form of the exercise before it: "burpees x5 merkins x10".
+  const isWrittenAlike =
+    isTimes(terms[index - 2]) && isWord(terms[index - 3]) && isTimes(following[0]);
+  return Boolean(name.entry) || (isWrittenAlike && name.terms.length === words.length);
 }
 
 /** The "20" of "10 push ups 20 squats". */
 function startsNextCount(terms, index, clause, text) {
-  if (!isVolume(terms[index]) || !isContentWord(terms[index - 1])) return false;
+  if (!isVolume(terms[index]) || clause.length > MAX_UNSEPARATED_CLAUSE_TERMS) return false;
   let wordIndex = index + 1;
   if (isTimes(terms[wordIndex])) wordIndex += isWord(terms[wordIndex + 1]) ? 1 : 2;
   const name = extractName(listWordsFrom(terms, wordIndex), text);
@@ -84,11 +96,20 @@ function startsUnseparatedExercise(terms, index, clause, text) {
   ];
   if (wordIndex < 0 || quantityIndex < 0) return false;
   if (wordIndex < quantityIndex) return isWord(terms[index]) && startsNextName(terms, index, text);
-  return startsNextCount(terms, index, clause, text);
+  return isContentWord(terms[index - 1]) && startsNextCount(terms, index, clause, text);
 }
 
 function startsClause(terms, index, clause, text) {
   const [previous, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
+  // The dash of "10 squats - 12 lunges".
+  if (
+    term.value === '-' &&
+    term.isSpaced &&
+    isQuantity(clause.find((other) => !isSeparator(other)))
+  )
+    return isContentWord(previous) && startsNextCount(terms, index + 1, clause, text);
+  if (term.type === 'ordinal' && isOneOf(term, 'station exercise move movement'))
+    return !isSeparator(previous) && clause.some(isQuantity) && clause.some(isContentWord);
   if (isSeparator(term)) {
     const isInsideList = isQuantity(previous) && isQuantity(next) && !next.isSpaced;
     return CLAUSE_SEPARATORS.has(term.value) && !isInsideList;

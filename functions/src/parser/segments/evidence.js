@@ -47,8 +47,9 @@ function rateQuantity(terms, index, { evidence, nameTerms, commentIndex }) {
   quantity.followsWords = evidence === 'weak';
   quantity.isCue =
     isOneOf(next, CUE_WORDS) || isOneOf(next, 'hold holds') || isOneOf(previous, CUE_WORDS);
+  const isHeelLift = next?.value === 'plate' && terms[index - 2]?.value === 'on';
   const isDailySteps = quantity.spelling === 'steps' && quantity.amount.min > RANGES.reps.max;
-  if (isInComment || isDailySteps || (precedesWords && isCueAmount(quantity, next)))
+  if (isInComment || isDailySteps || isHeelLift || (precedesWords && isCueAmount(quantity, next)))
     quantity.evidence = 'prose';
   else if (evidence === 'strong' && precedesWords && previous?.type !== 'at')
     quantity.evidence = 'weak';
@@ -106,6 +107,8 @@ export function markEvidence(terms, name) {
       const isOwnScheme = name && index === firstQuantityIndex && isTimes(terms[index + 1]);
       if (isOwnScheme && state.evidence === 'prose' && !hasAnyOf(terms, HISTORY_WORDS))
         state.evidence = 'weak';
+      // "3 rounds:" opens a list, whatever chat comes before it.
+      if (term.unit === 'rounds' && terms[index + 1]?.value === ':') state.evidence = 'strong';
       rateQuantity(terms, index, state);
     } else if (term.type === 'marker') {
       term.evidence = state.evidence;

@@ -12,11 +12,11 @@ import {
   SET_LABEL_WORDS,
   SHARED_SCOPE_WORDS,
 } from '../vocabulary.js';
-import { createWordSet, isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_CACHE_SIZE = 5000;
 // These give advice in a sentence, but are also common in names: "drop squat", "dip progression".
-const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression get');
+const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression get starts');
 const NON_NAME_WORDS = new Set([...PROSE_WORDS, ...ADVICE_WORDS]);
 const STRUCTURAL_WORDS = new Set([...SET_LABEL_WORDS, ...GROUP_WORDS, ...SHARED_SCOPE_WORDS]);
 // These may stand inside a name, but neither begin nor end one.
@@ -78,15 +78,43 @@ function findCore(run, text) {
   return [run.findIndex((word) => word.end > start), run.findLastIndex((word) => word.start < end)];
 }
 
+/** The "on your" of "push ups on your knees" continues the name. */
+const isPossessiveInName = (run, index) =>
+  run[index].value === 'your' &&
+  isOneOf(run[index - 1], 'on behind stretch roll') &&
+  index === run.length - 2;
+
+/** "At home", "for balance" and "in the park" say where, how or why, and are kept as a note. */
+function startsCircumstance(run, index) {
+  const [word, next] = run.slice(index, index + 2);
+  const namesVariant = hasAnyOf(
+    run.slice(index, index + 4),
+    'hang floor rack blocks knee split bar',
+  );
+  if (word.isCompound || namesVariant) return false;
+  // A name that starts its line keeps its position: "calf raise off the step 3x15".
+  const isPosition =
+    word.value === 'at' || (isOneOf(word, 'in around off from with') && isOneOf(next, 'the'));
+  return (
+    (isPosition && (run[0].start > 0 || isOneOf(next, 'a an home'))) ||
+    isOneOf(word, 'for post outside without zone twice holding pulling lowering pausing driving') ||
+    isOneOf(next, 'pace intensity effort form range') ||
+    (word.value === 'to' && isOneOf(next, 'get loosen recover build train help')) ||
+    (word.value === 'slow' && isOneOf(next, 'and on down'))
+  );
+}
+
 /** Widens the span of `run` over the neighbouring words that can belong to a name. */
 function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
   let [firstIndex, lastIndex] = [coreFirstIndex, coreLastIndex];
-  while (
-    firstIndex > 0 &&
-    (isExercise ? mayAdjoinName(run[firstIndex - 1]) : !endsName(run[firstIndex - 1]))
-  )
-    firstIndex -= 1;
-  while (lastIndex + 1 < run.length && mayAdjoinName(run[lastIndex + 1])) lastIndex += 1;
+  const mayPrecede = (word) =>
+    isExercise ? mayAdjoinName(word) || isOneOf(word, 'super controlled') : !endsName(word);
+  while (firstIndex > 0 && mayPrecede(run[firstIndex - 1])) firstIndex -= 1;
+  while (firstIndex < coreFirstIndex && isEdge(run[firstIndex])) firstIndex += 1;
+  const continuesName = (index) =>
+    (mayAdjoinName(run[index]) || isPossessiveInName(run, index)) &&
+    !(isExercise && startsCircumstance(run, index));
+  while (lastIndex + 1 < run.length && continuesName(lastIndex + 1)) lastIndex += 1;
   // "Hold a plank", "warm up on the bike" and "bike warm up" name the plank and the bike.
   const startsWithPurpose =
     firstIndex < coreFirstIndex &&
@@ -95,10 +123,7 @@ function growSpan(run, [coreFirstIndex, coreLastIndex], isExercise) {
   if (startsWithPurpose || (run[firstIndex].value === 'hold' && firstIndex < lastIndex))
     firstIndex += 1;
   const endsInPurpose =
-    isExercise &&
-    (run.slice(coreLastIndex + 1, lastIndex + 1).every(describesPurpose) ||
-      (isOneOf(run[coreLastIndex + 1], 'holding around off from') &&
-        isOneOf(run[coreLastIndex + 2], 'the')));
+    isExercise && run.slice(coreLastIndex + 1, lastIndex + 1).every(describesPurpose);
   return run.slice(firstIndex, (endsInPurpose ? coreLastIndex : lastIndex) + 1);
 }
 
@@ -111,6 +136,10 @@ export function extractName(wholeRun, text) {
     const { entry } = recognizeExercise(sliceText(text, terms));
     if (entry) return { terms, certainty: 'known', entry };
   }
+  // "Hop on the bike" names the machine, unlike "hop on the spot".
+  const machine =
+    isOneOf(run[0], 'hop jump') && isOneOf(run[1], 'on') && extractName(run.slice(2, 5), text);
+  if (machine && machine.entry?.pattern === 'cardio') return machine;
   const core = findCore(run, text);
   const seedIndex = run.findIndex((word) => isContentWord(word) && !endsName(word));
   if (!core && seedIndex < 0) return null;

@@ -1,7 +1,13 @@
 import { rankHeading } from '../headers/headings.js';
-import { getDepthAfter, isContentWord, isQuantity, isWord } from '../terms.js';
-import { hasScheme } from '../values.js';
-import { ADVICE_WORDS, PROSE_WORDS, SET_LABEL_WORDS, VARIANT_WORDS } from '../vocabulary.js';
+import { getDepthAfter, isContentWord, isQuantity, isWord, takeUntil } from '../terms.js';
+import { hasScheme, isVolume } from '../values.js';
+import {
+  ADVICE_WORDS,
+  MOVEMENT_WORDS,
+  PROSE_WORDS,
+  SET_LABEL_WORDS,
+  VARIANT_WORDS,
+} from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { createName, extractName } from './extractName.js';
 
@@ -25,55 +31,101 @@ function listWordRuns(terms) {
   return runs;
 }
 
+const listTermsBetween = (name, laterName, terms) =>
+  terms.slice(terms.indexOf(name.terms.at(-1)) + 1, terms.indexOf(laterName.terms[0]));
+
+/** "Squat pattern" is the category of "goblet squat". */
+function isCategoryOf({ terms, certainty, entry }, laterName) {
+  if (laterName.certainty !== 'known' || laterName.terms.length === 1) return false;
+  const isGeneric = terms.length === 1 && isOneOf(laterName.terms.at(-1), MOVEMENT_WORDS);
+  if (certainty === 'known' && !isGeneric) return false;
+  return !entry || entry.pattern === laterName.entry.pattern;
+}
+
 /** Tells whether `name` only leads up to `laterName`: "Cardio: 20 min bike", "Quads - leg press". */
 function introducesName(name, laterName, terms) {
-  const between = terms.slice(
-    terms.indexOf(name.terms.at(-1)) + 1,
-    terms.indexOf(laterName.terms[0]),
-  );
+  const between = listTermsBetween(name, laterName, terms);
   if (laterName.certainty === 'unknown') {
     return between.length === 1 && between[0].value === ':' && isOneOf(name.terms[0], ROLE_WORDS);
   }
   if (rankHeading(name.terms) !== null)
     return name.certainty === 'unknown' || !isQuantity(between[0]);
+  if (between.length === 1 && isOneOf(between[0], ': -') && isCategoryOf(name, laterName))
+    return true;
   // The "rotations" of "Ankle mobility: 10 rotations" only says what is counted.
   if (name.certainty !== 'unknown' || (!laterName.entry && laterName.terms.length === 1))
     return false;
   if (!between.some(isQuantity) || between.at(-1).value === 'of') return true;
-  return isOneOf(between[0], ': with') && isQuantity(between.at(-1));
+  // "Smash out 30 squats" starts with a verb.
+  const isVerb =
+    isOneOf(name.terms[1] ?? between[0], 'in out through a') && laterName.certainty === 'known';
+  return (
+    (isVerb || isOneOf(between[0], 'with for') || hasAnyOf(between, ':')) &&
+    isQuantity(between.findLast((term) => !isWord(term)))
+  );
 }
 
-/** Extends `name` over a number that the catalogue knows as part of it: "180 jump squat". */
+/** Extends `name` over a number that is part of it: "180 jump squat", "360 breathing 3x10". */
 function includeLeadingNumber(name, terms, text) {
   const index = terms.indexOf(name.terms[0]);
   const number = index > 0 && terms[index - 1];
   if (!isQuantity(number) || number.unit || number.amount.min < MIN_NUMBER_IN_NAME) return name;
   const extended = createName([number, ...name.terms], text, 'unknown');
-  return extended.certainty === 'known' ? extended : name;
+  if (extended.certainty === 'known') return extended;
+  const isAngle = [180, 360].includes(number.amount.min) && terms.slice(index).some(isVolume);
+  return isAngle && name.entry?.kind !== 'weighted' ? { ...name, terms: extended.terms } : name;
 }
 
-/** The 6 of "Deep 6 push ups 3x6" is inside the name, since the sets and reps come after it. */
-function joinAcrossNumber(name, laterName, terms) {
+/** Joins the parts of "Deep 6 push ups 3x6" and "10 single arm (SA) swings" or returns null. */
+function joinParts(name, laterName, terms) {
+  if (hasAnyOf(name.terms, MOVEMENT_WORDS) || rankHeading(name.terms) !== null) return null;
+  const between = listTermsBetween(name, laterName, terms);
+  const isNumber =
+    between.length === 1 &&
+    isQuantity(between[0]) &&
+    !name.entry &&
+    hasScheme(terms.slice(terms.indexOf(laterName.terms[0])));
+  const isBracketed =
+    between[0]?.type === 'open' && between.at(-1).type === 'close' && !between.some(isQuantity);
+  return laterName.entry && (isNumber || isBracketed)
+    ? { ...laterName, certainty: 'likely', terms: [...name.terms, ...between, ...laterName.terms] }
+    : null;
+}
+
+/** Returns the exercise that brackets give for a heading, as in "Traps (shrug)", or null. */
+function findBracketedName(name, terms, text) {
   const index = terms.indexOf(name.terms.at(-1)) + 1;
-  const isInside = isQuantity(terms[index]) && terms[index + 1] === laterName.terms[0];
-  return isInside && !name.entry && laterName.entry && hasScheme(terms.slice(index + 1))
-    ? {
-        ...laterName,
-        certainty: 'likely',
-        terms: [...name.terms, terms[index], ...laterName.terms],
-      }
-    : name;
+  if (terms[index]?.type !== 'open' || rankHeading(name.terms) === null) return null;
+  if (name.entry && name.terms[0].value !== 'cardio') return null;
+  const words = takeUntil(terms.slice(index + 1), ({ type }) => type === 'close');
+  const bracketed = words.every(isWord) && terms.some(isQuantity) ? extractName(words, text) : null;
+  return bracketed?.certainty === 'known' ? bracketed : null;
+}
+
+/** Returns the name that ends "before squats do 2x15 bridges" or "swap dips for rows", or null. */
+function findRequestedName(terms, text) {
+  const words = takeUntil(terms.slice(isWord(terms[0]) ? 0 : 1), (term) => !isWord(term));
+  const pivotWords = hasAnyOf(words, 'swap replace') ? 'for with' : 'do perform';
+  const pivot = words.findLast((word) => isOneOf(word, pivotWords));
+  if (!pivot) return null;
+  const [run] = listWordRuns(terms.slice(terms.indexOf(pivot) + 1));
+  const name = run && extractName(run, text);
+  return name?.entry && name.terms[0] === run[run[0].value === 'of' ? 1 : 0] ? name : null;
 }
 
 /** Finds the name of the exercise in a clause, or returns null. */
 export function findName(terms, text) {
-  let chosen = null;
+  let chosen = findRequestedName(terms, text);
+  if (chosen) return chosen;
   for (const run of listWordRuns(terms)) {
     const name = extractName(run, text);
-    if (name && (!chosen || introducesName(chosen, name, terms))) chosen = name;
-    else if (name) chosen = joinAcrossNumber(chosen, name, terms);
+    if (!name || !chosen) chosen ??= name;
+    else
+      chosen =
+        joinParts(chosen, name, terms) ?? (introducesName(chosen, name, terms) ? name : chosen);
   }
-  return chosen && includeLeadingNumber(chosen, terms, text);
+  if (!chosen) return null;
+  return findBracketedName(chosen, terms, text) ?? includeLeadingNumber(chosen, terms, text);
 }
 
 function describesVariant(words, isInsideName) {

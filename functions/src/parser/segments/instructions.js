@@ -47,7 +47,11 @@ export function speaksOfSeveralExercises(terms) {
   const isEachExercise = (term, index) =>
     isOneOf(term, 'each every per') &&
     isOneOf(terms[index + 1], 'exercise move movement station lift');
-  return hasAnyOf(terms, SHARED_SCOPE_WORDS) || terms.some(isEachExercise);
+  // "All-out" and "below the knee" describe one movement.
+  const isScope = (term, index) =>
+    SHARED_SCOPE_WORDS.has(term.value) &&
+    !hasAnyOf(terms.slice(index + 1, index + 3), 'out fours way knee knees parallel head');
+  return terms.some(isScope) || terms.some(isEachExercise);
 }
 
 export function isInstruction(terms) {

@@ -1,4 +1,11 @@
-import { countContentWords, isContentWord, isQuantity, isWord } from '../terms.js';
+import {
+  countContentWords,
+  isContentWord,
+  isQuantity,
+  isWord,
+  listOutsideBrackets,
+  takeUntil,
+} from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import {
   ADVICE_WORDS,
@@ -24,8 +31,16 @@ const SOFT_ADVICE_WORDS = createWordSet(
 
 const isSentenceEnd = (term) => isOneOf(term, '. ! ?');
 const isProseWord = (term) => isContentWord(term) && PROSE_WORDS.has(term.value);
-const countOtherWords = ({ terms, name }) =>
-  countContentWords(terms) - countContentWords(name.terms);
+
+/** Returns the words beside the name, without those in brackets or in a later sentence. */
+function listOtherWords({ terms, name }) {
+  const { start } = terms.find(isValue);
+  const sentence = takeUntil(terms, (term) => term.start > start && isSentenceEnd(term));
+  const isBracketed = !listOutsideBrackets(sentence).some(isValue);
+  return (isBracketed ? sentence : listOutsideBrackets(sentence)).filter(
+    (term) => isContentWord(term) && !name.terms.includes(term),
+  );
+}
 
 /** Returns the words of the sentence that come before both the name and the numbers. */
 function listLeadIn({ terms, name }) {
@@ -33,8 +48,11 @@ function listLeadIn({ terms, name }) {
     0,
     terms.findIndex((term) => term === name.terms[0] || isQuantity(term)),
   );
-  const isLeadInWord = (term) =>
-    isContentWord(term) && (term.value === 'last' || !SET_LABEL_WORDS.has(term.value));
+  // Unlike "you got", "you've got" is not about the past.
+  const isLeadInWord = (term, index, sentence) =>
+    isContentWord(term) &&
+    (term.value === 'last' || !SET_LABEL_WORDS.has(term.value)) &&
+    !(isOneOf(term, 'got added') && isOneOf(sentence[index - 1], "i've we've you've"));
   return before.slice(before.findLastIndex(isSentenceEnd) + 1).filter(isLeadInWord);
 }
 
@@ -64,10 +82,18 @@ function judgeUnknownName(segment, leadIn) {
   if (hasAnyOf(name.terms, NON_EXERCISE_WORDS) || terms.at(-1).value === '?') return 'remark';
   const isPlain = leadIn.length === 0 && countContentWords(name.terms) <= MAX_NAME_WORDS;
   if (!isPlain && (speaksOfSeveralExercises(terms) || terms.some(opensBlock))) return 'remark';
-  if (hasScheme(terms)) return isPlain ? 'exercise' : 'unsure';
+  if (hasScheme(terms)) {
+    // In "next block will be 5x5", a sentence runs on from the supposed name.
+    const runsOn = isOneOf(
+      terms[terms.indexOf(name.terms.at(-1)) + 1],
+      "i we you will we'll you'll was",
+    );
+    return isPlain && !runsOn ? 'exercise' : 'unsure';
+  }
   if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps')) return 'remark';
+  const otherWords = listOtherWords(segment);
   const isBrief =
-    name.terms.length <= MAX_SHORT_NAME_WORDS && countOtherWords(segment) <= MAX_LEAD_IN_WORDS;
+    countContentWords(name.terms) <= MAX_SHORT_NAME_WORDS && otherWords.length <= MAX_LEAD_IN_WORDS;
   const isAfterName = (term) =>
     term.start > name.terms[0].start && !term.followsWords && !term.isCue;
   const hasPlainVolume = terms.some(
@@ -75,7 +101,7 @@ function judgeUnknownName(segment, leadIn) {
       isVolume(term) &&
       (term.evidence === 'strong' || isAfterName(term) || (term.unit && term === terms.at(-1))),
   );
-  return isPlain && isBrief && hasPlainVolume && !terms.some(isProseWord)
+  return isPlain && isBrief && hasPlainVolume && !otherWords.some(isProseWord)
     ? 'unconfirmed'
     : 'remark';
 }
@@ -86,7 +112,11 @@ function isTalkAboutExercise(segment, leadIn) {
   const value = terms.find(isValue);
   const gap = listTermsBetweenNameAndValue(segment, value);
   const proseCount = gap.filter(isProseWord).length;
-  if (leadIn.length > MAX_LEAD_IN_WORDS || name.terms.length > MAX_NAME_WORDS || proseCount > 1)
+  if (
+    leadIn.length > MAX_LEAD_IN_WORDS ||
+    countContentWords(name.terms) > MAX_NAME_WORDS ||
+    proseCount > 1
+  )
     return true;
   if (leadIn.length > 0 && gap.some(isSentenceEnd)) return true;
   if (isMentionedAsThing(name) && name.entry?.kind !== 'timed' && terms.some(isSentenceEnd))
@@ -111,7 +141,9 @@ export function judgeSegment(segment) {
     return 'remark';
   if (!name.entry && explainsEffort(segment)) return 'remark';
   if (name.certainty === 'unknown') return judgeUnknownName(segment, leadIn);
-  if (isAdvice) return hasScheme(terms) ? 'unsure' : 'remark';
+  if (isAdvice || isOneOf(leadIn.at(-1), "no not don't dont has"))
+    return hasScheme(terms) ? 'unsure' : 'remark';
+  if (hasAnyOf(leadIn, 'either')) return 'unsure';
   if (hasScheme(terms)) return leadIn.length > 2 * MAX_LEAD_IN_WORDS ? 'unsure' : 'exercise';
   return isTalkAboutExercise(segment, leadIn) ? 'remark' : 'exercise';
 }

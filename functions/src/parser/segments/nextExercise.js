@@ -1,21 +1,38 @@
 import { rankHeading } from '../headers/headings.js';
-import { isContentWord, isQuantity, listOutsideBrackets } from '../terms.js';
+import { isContentWord, isQuantity, isTimes, listOutsideBrackets } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { CUE_MOVEMENT_WORDS } from './clauses.js';
 
 const MAX_LEAD_IN_WORDS = 3;
+const MIN_LISTED_COUNT = 5;
+// A count of these is part of the exercise before it: "20 arm circles, 10 forwards".
+const MANNER_WORDS = createWordSet(`
+  forwards backwards sideways clockwise anticlockwise left right slow fast heavier lighter breaths partials
+`);
 
 const isCardio = ({ entry }) => entry?.pattern === 'cardio';
 const endsInMovement = ({ certainty, terms }) =>
   certainty === 'known' || isOneOf(terms.at(-1), MOVEMENT_WORDS);
 const isNameFirst = ({ terms, name }) => !(terms.find(isValue)?.start < name.terms[0].start);
 
-/** An unknown name needs sets and reps of its own, written the way the line's first exercise is. */
+/** Tells whether a clause or segment is only a count and a name: "10 merkins", "scorpions x10". */
+function isCountedName({ terms, name }) {
+  const [count, ...others] = terms.filter(
+    (term) => (isQuantity(term) || isContentWord(term)) && !name.terms.includes(term),
+  );
+  if (others.length > 0 || !isVolume(count) || count.amount.min < MIN_LISTED_COUNT) return false;
+  const index = terms.indexOf(count);
+  const countsPlural = terms[index + 1] === name.terms[0] && name.terms.at(-1).value.endsWith('s');
+  return Boolean(name.entry) || isTimes(terms[index - 1]) || (!count.unit && countsPlural);
+}
+
+/** An unknown name needs numbers of its own, written the way the line's first exercise is. */
 function isNextUnknownExercise(clause, valueTerms, segment) {
   const { terms } = clause.name;
   if (terms[0].value === 'warm up' || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  if (isCountedName(clause) && isCountedName(segment)) return !hasAnyOf(terms, MANNER_WORDS);
   const isTimedPart =
     terms.length === 1 &&
     rankHeading(terms) !== null &&
@@ -46,7 +63,7 @@ export function isNextExercise(clause, nextClause, segment) {
     (term) => isContentWord(term) && !name.terms.includes(term),
   );
   const leadIn = otherWords.filter((word) => word.start < name.terms[0].start);
-  if (hasAnyOf(leadIn, ADVICE_WORDS) || hasAnyOf(leadIn, 'or')) return false;
+  if (hasAnyOf(leadIn, ADVICE_WORDS) || hasAnyOf(leadIn, 'or alt')) return false;
   if (terms[1]?.value === 'with' && !segment.terms.some(isValue)) return false;
   if (name.terms.every(({ value }) => VARIANT_WORDS.has(value)) && !hasScheme(terms)) return false;
 

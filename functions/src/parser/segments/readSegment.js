@@ -3,7 +3,7 @@ import { countContentWords, isContentWord } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { PROSE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { asksForExercise, isBareName, isVague, looksLikeExercise } from './bareNames.js';
 import { markEvidence } from './evidence.js';
 import { isInstruction, opensBlock, speaksOfSeveralExercises } from './instructions.js';
@@ -23,7 +23,7 @@ export function createExercise({ terms, name, isPaired = false }, line, warnings
     isPaired,
     /** Its name is unknown, so only its neighbours can show that it is an exercise. */
     isUnconfirmed: false,
-    /** It starts with numbers, so its words may be a remark on the exercise above. */
+    /** It starts with numbers or a preposition, so its words may be a remark on the exercise above. */
     mayBeValues: false,
     /** Set if its name, such as "Cardio", could also head a section. */
     headingRank: null,
@@ -94,8 +94,9 @@ function readPrescribed(segment, line, headingRank) {
     verdict === 'unsure' ? [WARNINGS.maybeComment] : [],
   );
   exercise.isUnconfirmed = verdict === 'unconfirmed';
-  exercise.mayBeValues =
-    startsWithValue && (!name.entry || countContentWords(terms) > MAX_PLAIN_WORDS);
+  exercise.mayBeValues = startsWithValue
+    ? !name.entry || countContentWords(terms) > MAX_PLAIN_WORDS
+    : isOneOf(terms[0], 'to from in for') && terms[0] !== name.terms[0];
   exercise.headingRank = headingRank;
   return exercise;
 }

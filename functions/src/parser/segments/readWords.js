@@ -6,6 +6,7 @@ import {
   listOutsideBrackets,
   sliceText,
 } from '../terms.js';
+import { hasScheme } from '../values.js';
 import { METADATA_WORDS, NON_EXERCISE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
@@ -41,7 +42,9 @@ function isHeadingLine(terms, name) {
 
 /** Tells whether a line is a heading or a remark whatever its segments say. */
 export function isOnlyWords(terms, name) {
-  return isLabelledRemark(terms) || isHeadingLine(terms, name);
+  // The label of "Pull-up progression: 3x5" is a name.
+  const isPrescribed = name?.entry && name.terms.at(-1).value === 'progression' && hasScheme(terms);
+  return (!isPrescribed && isLabelledRemark(terms)) || isHeadingLine(terms, name);
 }
 
 /** Returns the exercise that a line of words becomes if numbers turn out to follow it, or null. */

@@ -1,5 +1,5 @@
 import { isWord } from '../terms.js';
-import { hasScheme, isVolume } from '../values.js';
+import { hasScheme, isSetCount, isVolume } from '../values.js';
 import { VARIANT_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { splitIntoClauses } from './clauses.js';
@@ -32,7 +32,14 @@ function isChatBeforeName(segment, clause) {
 
 function startsSegment(clause, nextClause, segment) {
   if (!clause.name || continuesName(segment, clause)) return false;
-  if (!segment.name) return Boolean(clause.name.entry) && isOneOf(clause.terms[0], '. ! ?');
+  if (!segment.name) {
+    // The sets of "5 sets of this, then a 2km run" are not those of the run.
+    const endsInstruction =
+      clause.terms[0].value === 'then' &&
+      segment.terms.some(isSetCount) &&
+      clause.terms.some(isVolume);
+    return Boolean(clause.name.entry) && (endsInstruction || isOneOf(clause.terms[0], '. ! ?'));
+  }
   return isChatBeforeName(segment, clause) || isNextExercise(clause, nextClause, segment);
 }
 
