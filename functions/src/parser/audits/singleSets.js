@@ -1,7 +1,14 @@
 // One set is only a default. It is safe where nothing around the exercise speaks of repeating.
 import { splitBefore } from '../../reading/arrays.js';
-import { hasRounds, isSequel } from '../context/blockMembers.js';
-import { givesSessionLength, listCounts } from '../context/valueFacts.js';
+import {
+  hasRounds,
+  isSequel,
+  omitDoneOnce,
+  startsSection,
+  statesOneSet,
+} from '../context/blockMembers.js';
+import { givesSessionLength, isBareCount, isOnlyCount, listCounts } from '../context/valueFacts.js';
+import { labelGroups } from '../output/groups.js';
 import { speaksOfSeveralExercises } from '../segments/instructions.js';
 import {
   addWarning,
@@ -16,9 +23,9 @@ import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 
 const MAX_ITEM_WORDS = 6;
-const SECTION_TYPES = createWordSet('week day restDay heading');
-const REPEATING_WORDS = createWordSet('repeat round rounds circuit circuits ladder');
-const DONE_ONCE_PATTERN = /warm|cool|stretch|mobility|activat|^prep/i;
+const REPEATING_WORDS = createWordSet(
+  'repeat round rounds circuit circuits ladder again superset_with',
+);
 
 const listOwnTerms = ({ parts }) => parts.flatMap(({ terms }) => terms);
 
@@ -31,11 +38,11 @@ function hasDefaultSetCount(statement) {
 
 /** The count of a sure exercise is its own. Any other count may be meant for a list. */
 function statesCount(statement) {
-  if (!isExercise(statement))
-    return (
-      /rounds of:?$/i.test(statement.text) ||
-      listCounts(listTermsOutsideAdvice(statement)).length > 0
-    );
+  if (!isExercise(statement)) {
+    const terms = listTermsOutsideAdvice(statement);
+    const hasCount = isBareCount(terms) || listCounts(terms).length > 0;
+    return hasCount || /rounds of:?$/i.test(statement.text);
+  }
   const terms = listOwnTerms(statement);
   const isListItem = statement.name.entry !== null && countContentWords(terms) <= MAX_ITEM_WORDS;
   const isSure = (isListItem || hasVolume(statement)) && statement.warnings.length === 0;
@@ -44,13 +51,23 @@ function statesCount(statement) {
 
 function speaksOfRepeating(statement, index, section) {
   if (statesCount(statement)) return true;
+  if (statement.type === 'unclear') return /^repeat/i.test(statement.text);
   if (!isExercise(statement)) {
     const terms = listTermsOutsideAdvice(statement);
+    // Under "Round 2", the exercises are written out again.
+    if (terms.length === 1 && terms[0].type === 'ordinal') return !isExercise(section[index + 1]);
     return (
       hasAnyOf(terms, REPEATING_WORDS) &&
       !hasAnyOf(terms, 'other opposite side sides your frequency daily')
     );
   }
+  // "20 minutes of:" leaves the rounds open.
+  const blockVolumes = statement.block?.terms.filter(isVolume) ?? [];
+  if (givesSessionLength(blockVolumes) && !hasRounds(statement)) return true;
+  // An unknown name with a count may be the title of its list: "Burner x3".
+  const startsList =
+    !hasDefaultSetCount(section[index - 1]) && statement.name.certainty === 'unknown';
+  if (startsList && isOnlyCount(listOwnTerms(statement))) return true;
   // The last exercise of a list may carry the count of them all: "plank 30s, repeat 3 times".
   const { terms } = statement.parts.at(-1);
   const isAfterReps = ({ unit, start }) =>
@@ -77,20 +94,38 @@ function listLeftOutOfRounds(section) {
   });
 }
 
+/** Returns the exercises of one set whose partner in a superset has sets of its own. */
+function listUncountedPartners(exercises) {
+  const labels = labelGroups(exercises);
+  const hasCount = (label, index) => label && hasOwnSets(exercises[index]);
+  const countedLabels = new Set(labels.filter(hasCount));
+  return exercises.filter(
+    (exercise, index) => countedLabels.has(labels[index]) && hasDefaultSetCount(exercise),
+  );
+}
+
 /** Flags each exercise of one set that a count elsewhere in its section, day or text may serve. */
 export function auditSingleSets(statements) {
   const closingNotes = statements.slice(statements.findLastIndex(isExercise) + 1);
   const openingNotes = takeUntil(statements, (other) => isExercise(other) || other.type === 'day');
-  const hasTextCount = [...openingNotes, ...closingNotes].some(statesCount);
+  // The only rounds of a text, in a paragraph below all of its lists, may serve more than the last.
+  const roundsLine = statements.filter(isExercise).find(hasRounds)?.block.line;
+  const closesWithRounds =
+    roundsLine?.followsBlank && roundsLine.number > statements.findLast(isExercise).line.number;
+  const hasTextCount = closesWithRounds || [...openingNotes, ...closingNotes].some(statesCount);
   let hasDayCount = false;
-  for (const section of splitBefore(statements, ({ type }) => SECTION_TYPES.has(type))) {
-    const [{ type, text }] = section;
+  for (const section of splitBefore(statements, startsSection)) {
+    const [{ type }] = section;
     if (type === 'day') hasDayCount = false;
     hasDayCount ||= !section.some(isExercise) && section.some(statesCount);
-    const isDoneOnce = type === 'heading' && DONE_ONCE_PATTERN.test(text);
-    if (section.some(speaksOfRepeating) || ((hasTextCount || hasDayCount) && !isDoneOnce))
-      addWarning(section.filter(hasDefaultSetCount), WARNINGS.maybeRepeated);
-    else addWarning(listLeftOutOfRounds(section), WARNINGS.maybeInRounds);
+    const reachable = hasTextCount || hasDayCount ? omitDoneOnce(section) : [];
+    const candidates = section.some(speaksOfRepeating) ? section : reachable;
+    addWarning(candidates.filter(hasDefaultSetCount), WARNINGS.maybeRepeated);
+    if (candidates.length === 0) addWarning(listLeftOutOfRounds(section), WARNINGS.maybeInRounds);
+    const exercises = section.filter(isExercise);
+    addWarning(listUncountedPartners(exercises), WARNINGS.maybeRepeated);
+    // The "1x10" of a circuit's member may be per round or in all.
+    addWarning(exercises.filter(hasRounds).filter(statesOneSet), WARNINGS.furtherSets);
   }
   return statements;
 }

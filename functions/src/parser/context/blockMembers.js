@@ -1,18 +1,50 @@
-import { isNestedUnder, isStyled } from '../lines/layout.js';
+import { splitBefore } from '../../reading/arrays.js';
+import { isNestedUnder, isSibling, isStyled } from '../lines/layout.js';
 import { findNextIndex, hasOwnSets, isExercise } from '../statements.js';
-import { isTimes } from '../terms.js';
-import { isSetCount, isValue } from '../values.js';
+import { isTimes, takeUntil } from '../terms.js';
+import { getSkeleton, isSetCount, isValue } from '../values.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
 import { givesCount, givesSessionLength } from './valueFacts.js';
 
 const SUPERSET_SIZE = 2;
+const MAX_RUN_LENGTH = 30;
 const SEQUEL_PATTERN =
-  /^(?:then|after|finish|end with|cash.?out|buy.?(?:in|out))|cool.?down|warm.?up/i;
+  /^(?:(?:and )?(?:then|after(?! each| every)|finally)|finish|end with|followed by|lastly|cash.?out|buy.?(?:in|out))|cool.?down|warm.?up|to finish|at the end$|\(once\)/i;
+// A line that has no exercise and opens the next part of a workout.
+const TRANSITION_PATTERN =
+  /^(?:(?:round|part|block|section) \d|next\W*$|extra credit|(?:once|when) .{0,8}(?:done|finished))|\bthen\W*$/i;
+const MAX_TRANSITION_LENGTH = 40;
+const DONE_ONCE_PATTERN = /warm|cool|stretch|mobility|activat|^prep/i;
+const SECTION_TYPES = createWordSet('week day restDay heading');
 const ASIDE_TYPES = createWordSet('note rest unclear columns');
+
+export const startsSection = ({ type }) => SECTION_TYPES.has(type);
+
+/** Tells whether a statement heads a part, such as the warm-up, that no outside count serves. */
+const isDoneOnce = ({ type, text }) => type === 'heading' && DONE_ONCE_PATTERN.test(text);
+
+/** Leaves out each warm-up and cool-down, which ends with its paragraph or at a further block. */
+export function omitDoneOnce(statements) {
+  const startsList = (statement) =>
+    statement.line.followsBlank || statement.block?.firstMember === statement;
+  const parts = splitBefore(
+    statements,
+    (item, _, part) => startsSection(item) || (part.length > 1 && startsList(item)),
+  );
+  return parts.filter(([first]) => !isDoneOnce(first)).flat();
+}
 
 /** Tells whether a line is about what comes before or after a circuit. */
 export const isSequel = ({ text }) => SEQUEL_PATTERN.test(text);
+
+/** A note such as "Then lower slowly" is a cue where it is nested under `itemLine`. */
+function isTransition({ type, line }, itemLine) {
+  const mayBeLabel = line.text.length <= MAX_TRANSITION_LENGTH && !isNestedUnder(line, itemLine);
+  return (
+    ASIDE_TYPES.has(type) && (TRANSITION_PATTERN.test(line.text) || (mayBeLabel && isSequel(line)))
+  );
+}
 
 /** A cue interrupts no list, but a note that is written like the list's own label starts another. */
 function isLabelLike(line, labelLine) {
@@ -22,14 +54,16 @@ function isLabelLike(line, labelLine) {
 
 /** A list ends where its indentation does, or at a blank line unless its items are spaced. */
 function leavesList({ type, line }, block, members) {
-  if (block.isInline && !block.continuesBelow) return line !== block.line;
+  const continuesBelow = block.continuesBelow || block.line.text.endsWith(',');
+  if (block.isInline && !continuesBelow) return line !== block.line;
   if (type === 'note' && /^round \d/i.test(line.text)) return true;
   const [first, last] = [members[0], members.at(-1)];
   if (!first || line === last.line) return false;
+  if (isTransition({ type, line }, last.line)) return true;
   const isOutdented = isNestedUnder(first.line, block.line) && !isNestedUnder(line, block.line);
   const endsList =
     type === 'note'
-      ? isLabelLike(line, block.line) || /^then\W*$/i.test(line.text)
+      ? isLabelLike(line, block.line)
       : isOutdented ||
         (line.listStyle === 'ordinal' && first.line.listStyle !== 'ordinal') ||
         (first !== last && isSequel(line) && !isSequel(last.line));
@@ -38,15 +72,17 @@ function leavesList({ type, line }, block, members) {
   return endsList || (line.followsBlank && !last.line.followsBlank && !isSecondItem);
 }
 
+export const statesOneSet = ({ line }) => /(?<![\d.])1 ?[x×] ?\d/i.test(line.text);
 export const isLongEffort = ({ parts }) => givesSessionLength([parts[0].terms.find(isValue)]);
 
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
-function acceptsMember(block, members, exercise) {
+function acceptsMember(block, members, exercise, next) {
   if (block.line === exercise.line) return true;
-  if (!hasOwnSets(exercise)) return members.length === 0 || !isLongEffort(exercise);
+  const isLast = !isExercise(next) || isLongEffort(next) || !isSibling(next.line, exercise.line);
+  if (!hasOwnSets(exercise)) return members.length === 0 || !(isLast && isLongEffort(exercise));
   const isFull = members.length >= SUPERSET_SIZE && /super/i.test(block.line.text);
   return (
-    hasAnyOf(block.terms, GROUP_WORDS) &&
+    (hasAnyOf(block.terms, GROUP_WORDS) || statesOneSet(exercise)) &&
     !isFull &&
     (members.length === 0 || hasOwnSets(members[0]))
   );
@@ -57,14 +93,14 @@ function listMembersAfter(statements, index) {
   const members = [];
   for (let position = index + 1; position < statements.length; position += 1) {
     const statement = statements[position];
-    if (leavesList(statement, block, members)) break;
+    if (leavesList(statement, block, members) || isDoneOnce(statement)) break;
     if (
       ASIDE_TYPES.has(statement.type) ||
       (statement.type === 'heading' && members.length === 0 && !isExercise(statements[index - 1]))
     )
       continue;
     if (!isExercise(statement)) break;
-    if (acceptsMember(block, members, statement)) members.push(statement);
+    if (acceptsMember(block, members, statement, statements[position + 1])) members.push(statement);
     else if (members.length === 0 || !isNestedUnder(statement.line, block.line)) break;
   }
   return members;
@@ -78,11 +114,18 @@ export function hasRounds({ block }) {
 }
 
 export function listMembersBefore(statements, index) {
+  const isSetApart = statements[index].line.followsBlank;
   const members = [];
   for (let position = index - 1; position >= 0; position -= 1) {
     const statement = statements[position];
+    if (isSetApart && isDoneOnce(statement) && /cool/i.test(statement.text)) return [];
+    if (members.length > 0 && isTransition(statement, members[0].line)) break;
     if (ASIDE_TYPES.has(statement.type) && !isStyled(statement.line)) continue;
     if (!isExercise(statement) || hasOwnSets(statement) || hasRounds(statement)) break;
+    const isWarmUp =
+      /warm.?up|buy.?in/i.test(statement.line.text) ||
+      (isLongEffort(statement) && !isExercise(statements[position - 1]));
+    if (members.length > 1 && isWarmUp) break;
     members.push(statement);
     const startsParagraph = statement.line.followsBlank;
     if (startsParagraph && !members[0].line.followsBlank) break;
@@ -90,11 +133,22 @@ export function listMembersBefore(statements, index) {
   return members.reverse();
 }
 
+/** Where lists and like counts alternate and a count comes last, each count follows its list. */
+function endsWithLikeCount(statements, index) {
+  const run = takeUntil(statements.slice(index + 1, index + MAX_RUN_LENGTH), startsSection);
+  const last = run.findLast(({ type }) => !ASIDE_TYPES.has(type));
+  return last?.type === 'block' && getSkeleton(last.terms) === getSkeleton(statements[index].terms);
+}
+
 /** "4 rounds:" heads a list, while "repeat 3 times" follows one, as does any count before a heading. */
-function pointsBack({ line, terms }, next) {
+function pointsBack(statements, index) {
+  const { line, terms } = statements[index];
+  const next = statements[findNextIndex(statements, index)];
   if (/(?::|\bof)$|following|below|^then/i.test(line.text)) return false;
   if (next.type === 'heading' && givesCount(terms)) return true;
   if (line.followsBlank !== next.line.followsBlank) return next.line.followsBlank;
+  const endsSuperset = statements[index - 1].line.groupLabel && next.line.groupLabel;
+  if (endsSuperset || isSequel(next.line) || endsWithLikeCount(statements, index)) return true;
   return /\b(?:repeat|that|above|through)\b|^[x×^(]/i.test(line.text);
 }
 
@@ -104,8 +158,6 @@ export function findMembers(statements, index) {
   const after = listMembersAfter(statements, index);
   const before = block.isInline ? [] : listMembersBefore(statements, index);
   if (after.length === 0) return before;
-  return before.length >= Math.min(after.length, 2) &&
-    pointsBack(block, statements[findNextIndex(statements, index)])
-    ? before
-    : after;
+  const mayPointBack = before.length >= Math.min(after.length, 2);
+  return mayPointBack && pointsBack(statements, index) ? before : after;
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '../../reading/arrays.js';
+import { isSibling } from '../lines/layout.js';
 import { isInterval, isTimeCap, opensBlock } from '../segments/instructions.js';
-import { toNote, toUnclear } from '../statements.js';
+import { isExercise, toNote, toUnclear } from '../statements.js';
 import { createTerm } from '../terms.js';
 import { hasScheme, isValue } from '../values.js';
 import { SHARED_SCOPE_WORDS } from '../vocabulary.js';
@@ -10,11 +11,16 @@ import { findMembers, listMembersBefore } from './blockMembers.js';
 import { isGeneralRule, listRuleMembers } from './generalRules.js';
 
 const MAX_STACKED_BLOCK_LINES = 3;
+const TURN_LABEL_PATTERN = /^(?:min|\d(?:st|nd|rd|th)\b|m?[\da-d]:\s)|\b(?:odd|even)s?\b/i;
 
-/** "Min 3: rest" after the last member is no exercise, but it takes a turn in an EMOM. */
-function countTurns(members, following) {
-  const lastMinute = Number(/^min(?:ute)?\.? ?(\d)/i.exec(following?.line.text ?? '')?.[1] ?? 0);
-  return Math.max(members.length, lastMinute);
+/** Numbered members take turns in an EMOM, and so does "Min 3: rest" after the last of them. */
+function countTurns({ line, terms }, members, following) {
+  const isEveryMinute = !terms.some(({ label }) => label === 'interval');
+  const isTurn = ({ line: { listStyle, text } }) =>
+    (isEveryMinute && listStyle === 'ordinal') || TURN_LABEL_PATTERN.test(text);
+  if (!/alternat/i.test(line.text) && !members.some(isTurn)) return 1;
+  const isPause = following && !isExercise(following) && isSibling(following.line, members[0].line);
+  return members.length + (isPause && isTurn(following) ? 1 : 0);
 }
 
 /** Creates the block of `members`, which keeps what an earlier line said about the same list. */
@@ -23,9 +29,6 @@ function createBlock(statement, members, following) {
   const earlier = members[0].block;
   const fullStop = createTerm('separator', '.', statement.terms[0]);
   const terms = earlier ? [...earlier.terms, fullStop, ...statement.terms] : statement.terms;
-  const takesTurns =
-    /alternat/i.test(line.text) ||
-    members.some((member) => /^(?:min|odd|even|\d:\s)/i.test(member.line.text));
   return {
     line,
     terms,
@@ -34,7 +37,7 @@ function createBlock(statement, members, following) {
     isGroup: members.length > 1 && (statement.terms.some(opensBlock) || !hasScheme(terms)),
     isTimeCapped: terms.some(isTimeCap),
     isInterval: terms.some(isInterval),
-    turnCount: takesTurns ? countTurns(members, following) : 1,
+    turnCount: countTurns(statement, members, following),
   };
 }
 

@@ -23,8 +23,13 @@ import {
   statesSets,
 } from './valueFacts.js';
 
+const MAX_HEAD_LINES = 4;
+
 function describeSurroundings(statements, index, open) {
-  const nextIndex = findNextIndex(statements, index);
+  let nextIndex = findNextIndex(statements, index);
+  // "40s work" and "3 rounds" on two lines head the same list.
+  while (!open && statements[nextIndex]?.type === 'values' && nextIndex - index < MAX_HEAD_LINES)
+    nextIndex += 1;
   const next = statements[nextIndex];
   const nextLacksSets = lacksSets(statements, nextIndex);
   const followsNameList = isNameOnly(statements[index - 1]) && isNameOnly(statements[index - 2]);
@@ -104,6 +109,8 @@ export function classifyValues(statements, index, open) {
   const isBlock = terms.some(opensBlock);
   if (isStacked && terms[0].label === 'sets') return 'continuation';
   if (open && !isBlock && isOtherListItem(statement, open)) return 'orphan';
+  const precedesNames = surroundings.nextLacksSets && isNameOnly(surroundings.next);
+  if (precedesNames && !isAwaited && /\b(?:of|for time):?$/i.test(line.text)) return 'block';
   if (isTentative) return isAwaited && !followsNameList ? 'continuation' : 'note';
   if (!isBlock && givesOnlyRest(terms)) return classifyRest(statement, surroundings);
   const isAboutList = speaksOfSeveralExercises(terms) || hasAnyOf(terms, GROUP_WORDS);

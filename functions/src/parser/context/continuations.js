@@ -1,9 +1,11 @@
+import { splitBefore } from '../../reading/arrays.js';
 import { isNestedUnder } from '../lines/layout.js';
 import {
   findNextIndex,
   hasOwnSets,
   hasVolume,
   isExercise,
+  isNameOnly,
   isVolumeLine,
   toNote,
   toUnclear,
@@ -11,11 +13,12 @@ import {
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
 import { givesSessionLength, isDose, logsSet } from './valueFacts.js';
 
 const MAX_LINES_PER_EXERCISE = 60;
+const ALTERNATIVE_LABELS = createWordSet('beginner beginners advanced left right men women option');
 
 /** "Week 2: 4x6" under an exercise gives that exercise's sets for the week. */
 function isWeeklyProgression({ type, line }, next, open) {
@@ -59,19 +62,38 @@ function followsOtherName(statements, index, open) {
   return type === 'note' && isSetApart && hasOwnSets(open);
 }
 
+/** The sets of "Beginner: 2x8" and "Advanced: 4x8", or of the two sides, don't add up. */
+function offersAlternative(part, open) {
+  const isAlternative = ({ terms }) => isOneOf(terms[0], ALTERNATIVE_LABELS);
+  return [part, open.parts.at(-1)].some(isAlternative) && hasVolume(open);
+}
+
 /** Gives a `values` statement to its exercise, or returns the statement that it becomes. */
 function placeValues(statements, index, open) {
   const statement = statements[index];
   const part = { line: statement.line, terms: statement.terms };
   const role = classifyValues(statements, index, open);
   if (role === 'continuation' && open.parts.length < MAX_LINES_PER_EXERCISE) {
-    if (isVolumeLine(statement) && followsOtherName(statements, index, open))
-      open.warnings.push(WARNINGS.furtherSets);
+    const isUnsure = followsOtherName(statements, index, open) || offersAlternative(part, open);
+    if (isUnsure && isVolumeLine(statement)) open.warnings.push(WARNINGS.furtherSets);
     open.parts.push(part);
     return null;
   }
   if (role === 'block' || role === 'rest') return { ...statement, type: role };
   return role === 'note' ? toNote(statement) : toUnclear(statement, WARNINGS.missingName);
+}
+
+/** Where sets and names alternate and a name comes last, each name has the sets above it. */
+export function attachLeadingSets(statements) {
+  const isInRun = (item) => isNameOnly(item) || item.type === 'values' || item.type === 'note';
+  const runs = splitBefore(statements, (item, _, [first]) => !isInRun(item) || !isInRun(first));
+  return runs.flatMap((run) => {
+    const items = run.filter(({ type }) => type !== 'note');
+    const isInTurn = (item, index) => (index % 2 === 0 ? isSchemeLine(item) : isExercise(item));
+    if (items.length <= 2 || !isExercise(items.at(-1)) || !items.every(isInTurn)) return run;
+    for (let index = 1; index < items.length; index += 2) items[index].parts.push(items[index - 1]);
+    return run.filter(({ type }) => type !== 'values');
+  });
 }
 
 /** Attaches each line of bare numbers to its exercise, or makes it a block, a rest or a note. */

@@ -11,10 +11,11 @@ import {
   toNote,
 } from '../statements.js';
 import { isTimes } from '../terms.js';
-import { getSkeleton, hasScheme, isValue } from '../values.js';
+import { getSkeleton, hasScheme, isValue, isWeight } from '../values.js';
+import { GROUP_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf } from '../wordSet.js';
-import { givesSessionLength, isDose, listUncounted, logsSet } from './valueFacts.js';
+import { givesSessionLength, isDose, isOnlyCount, listUncounted, logsSet } from './valueFacts.js';
 
 const MAX_LIST_NUMBER = 12;
 const LIST_OPENER_TYPES = createWordSet('values day heading columns');
@@ -45,6 +46,8 @@ function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous
   const isLikeNext = next?.name?.entry && getSkeleton(next.parts[0].terms) === getSkeleton(terms);
   if (!mayBeValues || isLikeNext) return false;
   if (isNameOnly(previous)) return true;
+  // The words of "2x10 sled 40kg" stand where a name does.
+  if (isWeight(terms[terms.indexOf(name.terms.at(-1)) + 1])) return false;
   if (!name.entry && logsSet(terms)) return isNameOnly(lastWork) || isVolumeLine(lastWork);
   return name.certainty === 'unknown' && isVolumeLine(previous) && hasScheme(terms);
 }
@@ -60,9 +63,20 @@ function labelsSetsAbove({ line, name, parts: [{ terms }] }, previous) {
 
 /** "## Core (3x15)" gives the sets of the names below it. */
 function headsNameList({ line, name, parts: [{ terms }], headingRank }, [next, second]) {
-  if (!isNameOnly(next) || !(hasScheme(terms) || hasAnyOf(terms, 'each'))) return false;
+  const plainValues = terms.filter((term) => isValue(term) && term.evidence === 'strong');
+  const isPrescription = hasScheme(terms) || plainValues.length > 1 || hasAnyOf(terms, 'each');
+  if (!isNameOnly(next) || !isPrescription) return false;
   const isSetApart = isNameOnly(second) || (isStyled(line) && !isStyled(next.line));
   return isSetApart && (headingRank !== null || name.certainty === 'unknown');
+}
+
+/** "Core x3" and "Curl superset, 3 rounds" may give the rounds of a list below them. */
+function isCountedTitle({ name, parts: [{ terms }], headingRank }) {
+  const isTitle =
+    (headingRank !== null && !name.entry) ||
+    hasAnyOf(terms, GROUP_WORDS) ||
+    (!name.entry && hasAnyOf(terms, 'block part combo'));
+  return isTitle && isOnlyCount(terms);
 }
 
 /** The "1" of "1 Goblet squat" numbers the exercise if its sets and reps are on the next line. */
@@ -125,8 +139,10 @@ export function resolveExercise(statements, index, previous, lastWork) {
     markEvidence(terms, null);
     return { type: 'values', line, terms };
   }
-  if (isNameOnly(next) && headsNameList(exercise, listUncounted(statements, index, 1)))
-    return { type: 'block', line, terms };
+  const headsList = isCountedTitle(exercise)
+    ? listUncounted(statements, index, 1).length > 1
+    : isNameOnly(next) && headsNameList(exercise, listUncounted(statements, index, 1));
+  if (headsList) return { type: 'block', line, terms };
   if (startsWithListNumber(terms, next))
     return { ...exercise, isUnconfirmed: false, parts: [{ line, terms: terms.slice(1) }] };
   return exercise.isUnconfirmed ? confirmExercise(statements, index, previous) : exercise;

@@ -2,15 +2,15 @@
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
 import { findNextIndex, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
 import { isQuantity } from '../terms.js';
-import { hasScheme, isSetCount, isVolume } from '../values.js';
+import { hasScheme, isVolume } from '../values.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
-import { hasRounds, isLongEffort } from './blockMembers.js';
-import { isDose, listCounts, listUncounted } from './valueFacts.js';
+import { hasRounds, isLongEffort, omitDoneOnce } from './blockMembers.js';
+import { givesCount, isDose, listCounts, listUncounted } from './valueFacts.js';
 
 const MAX_RULE_LINES = 6;
 const RULE_TYPES = createWordSet('block rest note');
 const EACH_GROUP_PATTERN =
-  /(?<!(?:between|after) )\b(?:each|every) (?:circuit|super ?set|pair|block)/i;
+  /(?<!(?:between|after) )\b(?:each|every|all|per) (?:circuit|super ?set|pair|block|workout|session)|^everything/i;
 
 const isAboutAll = (terms) =>
   speaksOfSeveralExercises(terms) && hasAnyOf(terms, 'all everything each every');
@@ -62,7 +62,7 @@ const givesSets = (terms) =>
 export function isGeneralRule(statements, index) {
   const { type, line, terms, sentence = terms, isInline } = statements[index];
   if (type !== 'block' || isInline) return false;
-  if (EACH_GROUP_PATTERN.test(line.text) && terms.some(isSetCount)) return true;
+  if (EACH_GROUP_PATTERN.test(line.text) && givesCount(terms)) return true;
   if (terms.some(opensBlock) || !(givesSets(terms) || terms.some(isDose))) return false;
   const next = statements
     .slice(index, index + MAX_RULE_LINES)
@@ -93,7 +93,7 @@ function isServedBy(terms, exercise) {
   if (!hasVolume(exercise) && !exercise.block?.terms.some(isVolume))
     return terms.some(isVolume) || !(hasOwnSets(exercise) || hasRounds(exercise));
   return (
-    (terms.some(isSetCount) || hasScheme(terms)) &&
+    (givesCount(terms) || hasScheme(terms)) &&
     !hasOwnSets(exercise) &&
     !hasRounds(exercise) &&
     !isLongEffort(exercise) &&
@@ -104,9 +104,9 @@ function isServedBy(terms, exercise) {
 /** A rule reaches down to the next one, and within a day to its end. A last one reaches up. */
 export function listRuleMembers(statements, index) {
   const { terms, line } = statements[index];
-  const isServed = (other) => isServedBy(terms, other);
+  const listServed = (scope) => omitDoneOnce(scope).filter((other) => isServedBy(terms, other));
   const isInDay = listScope(statements, index, -1, 'week').some(({ type }) => type === 'day');
-  const below = listScope(statements, index, 1, isInDay && 'day').filter(isServed);
+  const below = listServed(listScope(statements, index, 1, isInDay && 'day'));
   const next = statements[findNextIndex(statements, index)];
   const endsList =
     (!line.followsBlank || next?.type === 'heading') &&
@@ -114,5 +114,5 @@ export function listRuleMembers(statements, index) {
   if (below.length > 0 && (!endsList || (isExercise(next) && !next.line.followsBlank)))
     return below;
   const isClosing = line.followsBlank && !listScope(statements, index, 1).some(isExercise);
-  return listScope(statements, index, -1, !isClosing && 'day').filter(isServed);
+  return listServed(listScope(statements, index, -1, !isClosing && 'day'));
 }

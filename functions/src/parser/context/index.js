@@ -1,10 +1,11 @@
 import { assignBlocks } from './blocks.js';
-import { attachContinuations } from './continuations.js';
+import { attachContinuations, attachLeadingSets } from './continuations.js';
 import { extractBlocksFromNotes } from './generalRules.js';
 import { recoverListItems } from './listItems.js';
 import { markNoteSections } from './noteSections.js';
 import { markNumberedTitles } from './numberedTitles.js';
 import { resolveRoles } from './roles.js';
+import { flagSharedLoads } from './sharedLoads.js';
 import { shareValuesWithinLines } from './sharedValues.js';
 import { markSubItems } from './subItems.js';
 import { markTitles } from './titles.js';
@@ -16,6 +17,8 @@ const PASSES = [
   markSubItems,
   resolveRoles,
   shareValuesWithinLines,
+  attachLeadingSets,
+  flagSharedLoads,
   attachContinuations,
   extractBlocksFromNotes,
   assignBlocks,

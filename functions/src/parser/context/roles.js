@@ -117,7 +117,10 @@ function resolveStatement(statements, index, previous, lastWork) {
   const isName = hasOwnValues
     ? !belongsToExerciseAbove(statement, lastWork)
     : isListedAmongExercises(statement, previous, next);
-  return [isName ? fallback : statement];
+  const listsMuscles =
+    hasOwnValues && statement.rank === HEADING_RANKS.muscle && isNameOnly(lastWork);
+  if (isName) return [fallback];
+  return [listsMuscles && statement.terms.length > 1 ? { ...statement, type: 'note' } : statement];
 }
 
 /** Settles the statements that can be told only from their neighbours. */

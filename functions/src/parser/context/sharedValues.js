@@ -68,10 +68,6 @@ export function shareValuesWithinLines(statements) {
     if (exercises.every(hasVolume)) {
       shareTrailingRounds(exercises);
       shareLeadingSets(exercises);
-      const partners = exercises.filter(
-        (other) => other.isPaired && !other.block && !hasOwnSets(other),
-      );
-      if (hasOwnSets(exercises[0])) addWarning(partners, WARNINGS.maybeRepeated);
     } else {
       sharePrescription(exercises);
     }

@@ -3,10 +3,10 @@ import { splitBefore } from '../../reading/arrays.js';
 import { isNestedUnder } from '../lines/layout.js';
 import { markEvidence } from '../segments/evidence.js';
 import { hasVolume, isExercise, isNameOnly, toNote } from '../statements.js';
-import { countContentWords } from '../terms.js';
-import { isValue, isVolume } from '../values.js';
+import { countContentWords, isContentWord, takeUntil } from '../terms.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import { MOVEMENT_WORDS } from '../vocabulary.js';
-import { isOneOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_NAME_WORDS = 4;
 
@@ -24,10 +24,15 @@ function describesParent(exercise, parent) {
   if (!hasVolume(exercise))
     return (
       isAfterValue ||
-      (!mayBeName && (terms.some(isValue) || countContentWords(terms) > MAX_NAME_WORDS))
+      (!mayBeName &&
+        (terms.some(isValue) || isNameOnly(parent) || countContentWords(terms) > MAX_NAME_WORDS))
     );
   if (!isNameOnly(parent)) return false;
   if (isKnown) return isAfterValue && name.entry.id === parent.name.entry?.id;
+  const precedesSets =
+    name.terms[0] === terms[0] &&
+    hasScheme(takeUntil(terms.slice(name.terms.length), isContentWord));
+  if (name.entry && precedesSets && !hasAnyOf(name.terms, 'the your')) return false;
   return line.text.endsWith('.') || (isAfterValue && line.text.includes('%'));
 }
 

@@ -1,12 +1,13 @@
 // What a line of numbers without a name says by itself.
 import { RANGES } from '@chalkpost/domain/limits';
 import { findNextIndex, hasOwnSets, hasVolume, isExercise, isVolumeLine } from '../statements.js';
-import { countContentWords, isTimes } from '../terms.js';
+import { countContentWords, isContentWord, isTimes } from '../terms.js';
 import { hasScheme, isIntensity, isSetCount, isValue, isVolume } from '../values.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
 const MAX_ROUND_COUNT = 10;
+const MAX_LIKELY_ROUNDS = 6;
 const MAX_LIST_LENGTH = 40;
 const MAX_PLAIN_WORDS = 2;
 const MIN_SESSION_SECONDS = 300;
@@ -18,7 +19,8 @@ function isBareMultiplier(terms) {
     otherValues.length === 0 &&
     value?.unit === null &&
     value.amount.max <= MAX_ROUND_COUNT &&
-    terms.some(isTimes)
+    terms.some(isTimes) &&
+    !terms.some(({ type, value }) => type === 'marker' && value === 'bodyweight')
   );
 }
 
@@ -45,6 +47,19 @@ export function isDose(term) {
 
 export const givesCount = (terms) => terms.some(isSetCount) || isBareMultiplier(terms);
 export const isWordy = (terms) => countContentWords(terms) > MAX_PLAIN_WORDS;
+
+/** Tells whether the one number of a line, rest times aside, is small enough to count rounds. */
+export function isOnlyCount(terms) {
+  const [value, ...otherValues] = terms.filter((term) => isValue(term) && term.label !== 'rest');
+  return otherValues.length === 0 && givesCount(terms) && value.amount.max <= MAX_LIKELY_ROUNDS;
+}
+
+/** A small number with no word that explains it: "3 laps of this", "3 of each". */
+export function isBareCount(terms) {
+  const [value, ...otherValues] = terms.filter(isValue);
+  if (!isVolume(value) || otherValues.length > 0 || terms.some(isContentWord)) return false;
+  return value.unit !== 'seconds' && value.amount.min > 1 && value.amount.max <= MAX_LIKELY_ROUNDS;
+}
 
 export function givesOnlyRest(terms) {
   const values = terms.filter(isValue);

@@ -1,7 +1,9 @@
+import { mentionsExercise } from '../../reading/table/cells.js';
+
 const MIN_WRAPPED_LENGTH = 56;
 const MAX_JOINED_LINES = 12;
 
-const DANGLING_END_PATTERN = /(?:\b(?:of|with|at|for|and|to|the|per|then)|\d ?[x×]|[@&])$/i;
+const DANGLING_END_PATTERN = /(?:\b(?:of|with|at|for|and|to|the|per|then)|\d ?[x×]|\d[,-]|[@&])$/i;
 const SPLIT_NAME_PATTERN =
   /(?:[,;.]|\b(?:and|then|with|do)) (?:some|db|dumbbell|barbell|cable|incline|seated|romanian|leg|lat|overhead|walking|side)$/i;
 const CONTINUED_START_PATTERN = /^(?:\d|(?:side|leg|arm|failure|max)\b)/i;
@@ -22,13 +24,14 @@ function isContinuation(previous, line) {
   const isLong = previous.text.length >= MIN_WRAPPED_LENGTH;
   if (isLong && SPLIT_NAME_PATTERN.test(previous.text.slice(-30))) return true;
   if (!DANGLING_END_PATTERN.test(previous.text.slice(-8))) return false;
-  if (
-    /^\w+ (?:rounds|sets) of$/i.test(previous.text) ||
-    /(?:rounds|time) of$/i.test(previous.text)
-  ) {
-    return false;
-  }
-  return isLong || CONTINUED_START_PATTERN.test(line.text);
+  if (/(?:rounds|time) of$/i.test(previous.text)) return false;
+  if (isLong) return true;
+  // "Squat 3x" continues with "10", while "3x" above "10 squats" heads a list.
+  return (
+    CONTINUED_START_PATTERN.test(line.text) &&
+    mentionsExercise(previous.text) &&
+    !mentionsExercise(line.text.split(/[,;.] /)[0])
+  );
 }
 
 /** Joins a line that was wrapped in mid-phrase to its rest. `wrapOffsets` records the seams. */

@@ -1,41 +1,62 @@
-import { classifyHeader } from '../../reading/table/columns.js';
+import { classifyHeader, isValueHeader } from '../../reading/table/columns.js';
 
 // Copying a table from a web page or a PDF can lose its delimiters. Each finder below returns
 // `{ rows, endIndex }` or null, where a row is `{ cells, lines }`.
 
 const MAX_HEADER_LENGTH = 60;
+// How many headings or blank lines may stand between two rows.
+const MAX_GAP_LINES = 3;
+const SPACED_HEADER_PATTERN = /\b(?:sets?|reps) .*[a-z)]$/i;
+const COLUMN_NAME_PATTERN = /[^\s/•–—-]\S*(?: (?:x reps|name|time|period|\(.*?\)))?/gi;
 const FIRST_COLUMN_PATTERN = /^(?:exercises?|movements?)(?: name)?\b/i;
 const CELL_PATTERN =
-  /(?<=\s)(?:\d[\d.,:/–x-]*(?: ?[–-] ?\d+)?(?: ?(?:kg|lbs?|%|s|secs?|seconds|mins?|minutes)\.?)?(?:,? each(?: side| leg| arm)?)?|amrap|max|(?:to )?failure|bw)(?=\s|$)/gi;
+  /(?<=^|\s)(?:\d[\d.,:/–x-]*(?: ?[–-] ?\d+)?(?: ?(?:kg|lbs?|%|s|secs?|seconds|mins?|minutes)\.?)?(?:,? each(?: side| leg| arm)?)?|amrap|max|(?:to )?failure|bw|[–—-])(?=\s|$)/gi;
 
 const isColumnName = (text) => !/\d/.test(text) && classifyHeader(text).role !== 'other';
+const mayBeSpacedHeader = (text) => !/\d/.test(text) && SPACED_HEADER_PATTERN.test(text);
 
-/** Splits "Bench press 3 8-10 90 sec" into a name and `valueCount` cells, or returns null. */
+/** Splits "Bench press 3 8-10 90 sec" into a name, `valueCount` cells and a remark, or is null. */
 function splitSpacedRow(text, valueCount) {
   const matches = [...text.matchAll(CELL_PATTERN)].slice(-valueCount);
   const cells = matches.map(([cell]) => cell);
-  const isComplete =
-    cells.length === valueCount && text.slice(matches[0].index).length === cells.join(' ').length;
-  return isComplete && !cells.some((cell) => cell.endsWith(','))
-    ? [text.slice(0, matches[0].index).trim(), ...cells]
-    : null;
+  if (cells.length < valueCount || cells.some((cell) => cell.endsWith(','))) return null;
+  const [start, end] = [matches[0].index, matches.at(-1).index + cells.at(-1).length];
+  const isContiguous = end - start === cells.join(' ').length;
+  return isContiguous ? [text.slice(0, start).trim(), ...cells, text.slice(end).trim()] : null;
+}
+
+/** Returns the cells of `text` under `headers`, or null if it is no row of that table. */
+function readSpacedRow(text, headers, delimiter) {
+  const delimitedCells = text.split(delimiter);
+  if (delimiter !== ' ' && delimitedCells.length === headers.length) return delimitedCells;
+  const valueCount = headers.filter(isValueHeader).length;
+  const cells = splitSpacedRow(delimitedCells.join(' '), valueCount);
+  return cells && !cells[headers.length] ? cells.slice(0, headers.length) : null;
 }
 
 /** "Exercise Sets Reps" above rows whose cells are a space or a dash apart. */
 function findSpacedTable(lines, startIndex) {
-  const [delimiter = ' '] = / [-–—/] /.exec(lines[startIndex].text) ?? [];
-  const headers = lines[startIndex].text.split(delimiter);
-  if (headers.length < 3 || !headers.every(isColumnName)) return null;
-  const rows = [{ cells: headers, lines: [lines[startIndex]] }];
+  const { text } = lines[startIndex];
+  const [delimiter = ' '] = / [-–—/•] /.exec(text) ?? [];
+  const headers = text.match(COLUMN_NAME_PATTERN);
+  const titles = isColumnName(headers[0]) ? [] : headers.splice(0, 1);
+  if (headers.filter(isValueHeader).length < 2 || !headers.every(isColumnName)) return null;
+  if (headers.every(isValueHeader)) headers.unshift('');
+  const headerRows = [titles, headers]
+    .filter(({ length }) => length > 0)
+    .map((cells) => ({ cells, lines: [lines[startIndex]] }));
+  const rows = [];
   let endIndex = startIndex + 1;
-  for (; /\d/.test(lines[endIndex]?.text); endIndex += 1) {
-    const { text } = lines[endIndex];
-    rows.push({
-      cells: splitSpacedRow(text.replaceAll(delimiter, '\t'), headers.length - 1) ?? [text],
-      lines: [lines[endIndex]],
-    });
+  for (let index = endIndex; lines[index] && index - endIndex <= MAX_GAP_LINES; index += 1) {
+    const line = lines[index];
+    if (mayBeSpacedHeader(line.text)) break;
+    const cells = readSpacedRow(line.text, headers, delimiter);
+    rows.push({ cells: cells ?? [line.text], lines: [line] });
+    if (/\d/.test(line.text) && (cells || index === endIndex)) endIndex = index + 1;
   }
-  return { rows, endIndex };
+  const bodyRows = rows.slice(0, endIndex - startIndex - 1);
+  const isTable = bodyRows.some(({ cells }) => cells.length > 1);
+  return isTable ? { rows: [...headerRows, ...bodyRows], endIndex } : null;
 }
 
 function takeContentLines(lines, startIndex, isWanted) {
@@ -67,6 +88,9 @@ function findVerticalTable(lines, startIndex) {
 
 export function findLooseTable(lines, startIndex) {
   const { text } = lines[startIndex];
-  if (text.length > MAX_HEADER_LENGTH || !FIRST_COLUMN_PATTERN.test(text)) return null;
-  return findSpacedTable(lines, startIndex) ?? findVerticalTable(lines, startIndex);
+  if (text.length > MAX_HEADER_LENGTH) return null;
+  return (
+    (mayBeSpacedHeader(text) ? findSpacedTable(lines, startIndex) : null) ??
+    (FIRST_COLUMN_PATTERN.test(text) ? findVerticalTable(lines, startIndex) : null)
+  );
 }
