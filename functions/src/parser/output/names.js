@@ -1,6 +1,7 @@
 import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
 import { MAX_DAY_NAME_LENGTH } from '@chalkpost/domain/limits';
 import { listDistinct } from '../../reading/arrays.js';
+import { WARNINGS } from '../warnings.js';
 
 const MAX_TITLE_WORDS = 8;
 const MAX_PLAIN_TITLE_WORDS = 4;
@@ -32,7 +33,8 @@ function composeTitle(weeks) {
 /** Returns the `title`, and as `titleNote` the short first line that gave it, if one did. */
 export function findTitle({ notes, weeks }, firstLine) {
   const note = notes.find(({ line, text }) => line === firstLine && text === line.text);
-  const writtenTitle = note && isTitle(note) && trimTitle(note.text);
+  const writtenTitle =
+    note && note.warning !== WARNINGS.unusedWeekdays && isTitle(note) && trimTitle(note.text);
   return writtenTitle
     ? { title: writtenTitle, titleNote: note }
     : { title: composeTitle(weeks), titleNote: null };
