@@ -1,14 +1,18 @@
+import { groupBy } from '../../reading/arrays.js';
 import { HEADING_RANKS } from '../headers/headings.js';
 import { isMarkdownHeading, isNestedUnder, isStyled } from '../lines/layout.js';
 import {
   findNextIndex,
+  hasOwnSets,
   hasVolume,
   isExercise,
   isNameOnly,
   toHeading,
   toNote,
 } from '../statements.js';
-import { isContentWord, isWord, takeUntil } from '../terms.js';
+import { isContentWord, isWord, listOutsideBrackets, takeUntil } from '../terms.js';
+import { readTerms } from '../tokens/index.js';
+import { tokenize } from '../tokens/lexer.js';
 import { isValue } from '../values.js';
 import { ADVICE_WORDS, METADATA_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
@@ -64,6 +68,17 @@ function isTitle(statements, index) {
   return mayBeTitle && isExerciseTitle(statement, next, startsParagraph);
 }
 
+/** "Chest - 45 min" and "Push 5x5:" head the list below them, while "Biceps 3x10" is an item. */
+function isTitleWithNumbers(statement, next, isFirst) {
+  const { line, headingRank, parts } = statement;
+  if (!(headingRank >= HEADING_RANKS.muscle) || !(isFirst || line.followsBlank)) return false;
+  if (!isExercise(next) || next.line === line || !hasOwnSets(next)) return false;
+  if (parts.length > 1 || isStyled(line)) return parts.length === 1 && !isStyled(next.line);
+  const isCount = (term) => isValue(term) && term.unit !== 'seconds';
+  const isItem = line.listStyle !== '' || listOutsideBrackets(parts[0].terms).some(isCount);
+  return !isItem && !next.line.followsBlank && next.headingRank === null;
+}
+
 /** "Bench press → https://…" after the bench press was prescribed is its video. */
 function linksEarlierExercise(statement, prescribedEntries) {
   return (
@@ -83,20 +98,33 @@ function listsExercises(statements, index) {
   );
 }
 
+/** "Curl and pushdown superset" announces the exercises below it, and owns none of their numbers. */
+export function markSupersetTitles(statements) {
+  const lines = [...groupBy(statements, ({ line }) => line)];
+  return lines.flatMap(([line, lineStatements], index) => {
+    const headsList =
+      isNameOnly(lineStatements[0]) &&
+      /^\D* super ?set:?$/i.test(line.text) &&
+      isExercise(lines[index + 1]?.[1][0]);
+    return headsList
+      ? { type: 'values', line, terms: readTerms(tokenize(line.text)) }
+      : lineStatements;
+  });
+}
+
 /** Turns a short line that heads a list of exercises into a heading, whatever its words. */
 export function markTitles(statements) {
   const prescribedEntries = new Set();
   return statements.map((statement, index) => {
     if (isExercise(statement)) {
       if (linksEarlierExercise(statement, prescribedEntries)) return toNote(statement);
+      if (isTitleWithNumbers(statement, statements[index + 1], index === 0))
+        return toHeading(statement, statement.headingRank);
       if (statement.name.entry) prescribedEntries.add(statement.name.entry.id);
     }
     // A label before a single exercise ("Chest: bench 3x8") names a body part, not a day.
-    if (
-      statement.type === 'heading' &&
-      statements[index + 1]?.line === statement.line &&
-      !listsExercises(statements, index)
-    )
+    const isLabel = statement.type === 'heading' && statements[index + 1]?.line === statement.line;
+    if (isLabel && !listsExercises(statements, index))
       return { ...statement, rank: HEADING_RANKS.section };
     const rank = ['', 'ordinal'].includes(statement.line.listStyle)
       ? HEADING_RANKS.title

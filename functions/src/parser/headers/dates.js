@@ -4,8 +4,8 @@ import { createWordMap, isOneOf } from '../wordSet.js';
 const MAX_DATE_TOKENS = 7;
 
 // A date is matched on the shapes of its tokens. Beside those below, d is a day or month number,
-// n any other two digits and y a year. A dot joins a month to a day in D and to a year in Y. An x
-// is what would make the numbers a prescription instead.
+// n any other two digits and y a year. A dot joins a month to a day in D and to a year in Y. C is
+// a compact date (240314). An x is what would make the numbers a prescription instead.
 const SHAPES_BY_WORD = createWordMap({
   m: `jan january feb february mar march apr april may jun june jul july aug august
     sep sept september oct october nov november dec december`,
@@ -17,12 +17,13 @@ const SHAPES_BY_WORD = createWordMap({
 });
 const FULL_DATE_PATTERN =
   /^(?:y\/d\/d|Y\/d|my|d\/d\/y|D\/[ydn]|d(?:of?|\/)?m(?:[,/]?y|\/[dn])?|m\/?do?(?:,?y)?)(?!x)/;
-const SHORT_DATE_PATTERN = /^(?:d\/d(?:\/[dn])?|do|D)(?!x)/;
+const SHORT_DATE_PATTERN = /^(?:d\/d(?:\/[dn])?|do|D|C)(?!x)/;
 
 function getShape({ type, value }) {
   if (type !== 'number') return SHAPES_BY_WORD.get(value) ?? '?';
   if (value.length <= 2) return Number(value) >= 1 && Number(value) <= 31 ? 'd' : 'n';
   if (/^\d\d?\.\d\d?$/.test(value)) return 'D';
+  if (/^(?:20)?\d{6}$/.test(value)) return 'C';
   if (/^20\d\d\.\d\d?$/.test(value)) return 'Y';
   return /^(?:19|20)\d\d$/.test(value) ? 'y' : '?';
 }

@@ -10,11 +10,13 @@ const MAX_LEAD_IN_TOKENS = 8;
 const MAX_PUNCTUATION_TOKENS = 3;
 const MAX_TITLE_TOKENS = 4;
 const MONTHS_PER_YEAR = 12;
-// After one of these, a day is being talked about rather than introduced.
-const REFERRING_WORDS = createWordSet(`
-  if last since from as than until till by is was repeat see like after before job done did missed
-  except text message call know starts starting begins
+/** After one of these, a day is a date or a deadline. */
+export const DATING_WORDS = createWordSet(`
+  last since than until till by was see meet job missed except text message call send know due
+  starts starting begins
 `);
+// After one of these too, a day is being talked about rather than introduced.
+const REFERRING_WORDS = 'if from as is repeat like after before done did about enjoy move kick';
 
 const isPunctuation = (token) =>
   isSeparator(token) || token?.type === 'open' || token?.type === 'close';
@@ -83,15 +85,17 @@ function endsTitleWithDate(tokens, index) {
   const isSpelledOut = tokens
     .slice(index)
     .some((token) => isWord(token) || /^0|^\d{4}$/.test(token.value));
-  if ((isFull && isSpelledOut) || hasAnyOf(title, 'gym workout session training wod log date'))
+  if ((isFull && isSpelledOut) || hasAnyOf(title, 'gym workout session training wod log date week'))
     return true;
   return rankHeading(title) >= (isFull ? HEADING_RANKS.muscle : HEADING_RANKS.workout);
 }
 
 function mayStartLabel(tokens, index) {
-  const [previous, token] = [tokens[index - 1], tokens[index]];
-  if (WEEKDAYS.has(token.value)) return true;
-  return token.value === 'day' && !isWord(previous);
+  if (tokens[index].value === 'day')
+    return (
+      !isWord(tokens[index - 1]) || (isNumber(tokens[index + 1]) && isOneOf(tokens[index + 2], ':'))
+    );
+  return !isOneOf(tokens[index], 'weekend weekends') && readWeekdays(tokens, index) !== null;
 }
 
 /** Finds the day that a line introduces, after at most a few words: "Oh and for Sunday". */
@@ -103,12 +107,13 @@ export function findDayLabel(tokens) {
     if (index > 0 && endsTitleWithDate(tokens, index)) {
       return { weekdays: [], keys: [], isDated: true, startIndex: index, endIndex: tokens.length };
     }
-    const startsPrescription = isNumber(tokens[index]) && !isOneOf(tokens[index + 1], '( am pm');
-    if (
-      startsPrescription ||
-      (REFERRING_WORDS.has(tokens[index].value) && tokens[index - 1]?.value !== 'here')
-    )
+    const token = tokens[index];
+    // The number of "Push 1 - Monday" is part of a title, while any other starts a prescription.
+    const isInTitle = isOneOf(token, '1 2 3') && isOneOf(tokens[index + 2], WEEKDAYS);
+    if (isNumber(token) && !isOneOf(tokens[index + 1], isInTitle ? '( am pm : -' : '( am pm'))
       return null;
+    const isReferring = isOneOf(token, DATING_WORDS) || isOneOf(token, REFERRING_WORDS);
+    if (isReferring && tokens[index - 1]?.value !== 'here') return null;
   }
   return null;
 }

@@ -84,9 +84,11 @@ export function rankHeading(allTerms) {
   const words = terms.filter(isWord);
   if (words.length === 0 || words.length > MAX_HEADING_WORDS) return null;
   if (isDayTitle(words)) return HEADING_RANKS.workout;
-  if (isOneOf(words.at(-1), 'notes tips guidelines') || hasAnyOf(words, RECORD_WORDS))
-    return HEADING_RANKS.notes;
+  const listsRecords = hasAnyOf(words, RECORD_WORDS) && terms.at(-1).value !== '!';
+  if (listsRecords || isOneOf(words.at(-1), 'notes tips guidelines')) return HEADING_RANKS.notes;
   const knownCount = words.filter(({ value }) => HEADING_WORDS.has(value)).length;
   const otherCount = words.filter(({ value }) => !NEUTRAL_WORDS.has(value)).length - knownCount;
-  return knownCount > otherCount ? rankByWords(words) : null;
+  // The subtitle of "Strength (full body)" makes it a workout.
+  const isQualified = isOneOf(words[0], 'strength hypertrophy power') && hasAnyOf(allTerms, 'body');
+  return knownCount > otherCount ? rankByWords(isQualified ? allTerms : words) : null;
 }

@@ -2,7 +2,7 @@ import { listRange } from '../../reading/arrays.js';
 import { isNumber, isTimes, isWord } from '../terms.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
 import { HEADING_RANKS, rankHeading } from './headings.js';
-import { readOrdinal, readRanges } from './ordinals.js';
+import { readOrdinal, readPosition, readRanges } from './ordinals.js';
 import { DAYS_PER_WEEK } from './weekdays.js';
 
 const DAY_NOUNS = createWordSet(
@@ -10,7 +10,6 @@ const DAY_NOUNS = createWordSet(
 );
 
 const LETTER_KEY_PATTERN = /^(?:[a-g]|i{1,3}|iv|vi?|\d\.\d)$/;
-const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 const MAX_NAME_TOKENS = 5;
 
 function startsFurtherExercise(token, index, tokens) {
@@ -28,8 +27,8 @@ function isLetterLabel(tokens) {
   return rest.length === 0 || rankHeading(rest) > HEADING_RANKS.section;
 }
 
-function readDayNumbers(tokens, index) {
-  const list = readRanges(tokens, index, readOrdinal);
+function readDayNumbers(tokens, index, noun) {
+  const list = readRanges(tokens, index, readOrdinal, new Set([noun]));
   if (!list) return null;
   const numbers = list.ranges.flatMap(({ first, last }) =>
     listRange(first, Math.min(last, first + DAYS_PER_WEEK) + 1),
@@ -46,16 +45,16 @@ function readDayNumbers(tokens, index) {
  */
 export function readNumberedDays(tokens, index) {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  if (isNumber(token)) {
-    const isOrdinal =
-      isOneOf(next, 'st nd rd th') &&
-      (isOneOf(tokens[index + 2], DAY_NOUNS) || (tokens.length === 3 && tokens[2].value === 'one'));
-    return isOrdinal ? { keys: [token.value], endIndex: index + 3 } : null;
+  const position = readPosition(tokens, index);
+  if (position) {
+    const [noun, following] = tokens.slice(position.endIndex, position.endIndex + 2);
+    const isDay =
+      isOneOf(noun, 'day session workout') ||
+      (!isWord(following) && isOneOf(noun, 'training split')) ||
+      (!following && index === 0 && isOneOf(noun, 'one'));
+    return isDay ? { keys: [String(position.number)], endIndex: position.endIndex + 1 } : null;
   }
-  const position = ORDINAL_WORDS.indexOf(token?.value) + 1;
-  if (position > 0 && isOneOf(next, 'day session workout split'))
-    return { keys: [String(position)], endIndex: index + 2 };
-  if (tokens.length <= 3 && index === 0 && isOneOf(token, 'a b c d') && isOneOf(next, 'day days'))
+  if (tokens.length <= 3 && index === 0 && isOneOf(token, 'a b c d') && isOneOf(next, DAY_NOUNS))
     return { keys: [token.value], endIndex: 2 };
   if (index === 0 && isLetterLabel(tokens)) return { keys: [token.value], endIndex: 1 };
   if (!isOneOf(token, DAY_NOUNS)) return null;
@@ -66,5 +65,5 @@ export function readNumberedDays(tokens, index) {
     return null;
   return LETTER_KEY_PATTERN.test(key)
     ? { keys: [key], endIndex: keyIndex + 1 }
-    : readDayNumbers(tokens, keyIndex);
+    : readDayNumbers(tokens, keyIndex, token.value);
 }

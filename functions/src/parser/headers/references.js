@@ -3,10 +3,10 @@ import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { readDayLabel } from './dayLabel.js';
 import { readWeekLabel } from './weekLabel.js';
 
-const REFERENCE_WORDS = createWordSet('same repeat copy redo see as like ditto');
+const REFERENCE_WORDS = createWordSet('same repeat copy redo see as like ditto identical refer');
 const NEUTRAL_WORDS = createWordSet(`
   do just the of from on for again exactly is workout session routine exercises training plan thing
-  above
+  above per to we'll
 `);
 
 const isNeutral = ({ value }) => REFERENCE_WORDS.has(value) || NEUTRAL_WORDS.has(value);

@@ -5,12 +5,12 @@ const MAX_LEAD_IN_WORDS = 4;
 const MAX_LABEL_TOKENS = 12;
 
 const REST_WORDS = createWordSet(`
-  rest resting restday off chill relax recover recovery nothing nada none free sofa couch break
+  rest resting rested restday off chill relax recover recovery nothing nada none free sofa couch break
   descanso repos ruhetag
 `);
 const REST_PAIRS = createWordSet(`
   no_gym no_workout no_training no_lifting no_session no_exercise no_exercises no_weights no_running
-  feet_up it_easy sleep_in lie_in skip_the skip_gym lazy_day family_day cheat_day
+  no_lift no_class no_run gym_closed don't_train down_day feet_up it_easy sleep_in lie_in skip_the skip_gym lazy_day family_day cheat_day
 `);
 // After a word for rest, these make it part of a name: "recovery run", "free weights".
 const ACTIVITY_WORDS = createWordSet(
@@ -33,8 +33,8 @@ export function describesRest(tokens) {
   const [previous, word, next] = [words[index - 1], words[index], words[index + 1]];
   if (previous?.value === 'back' || next?.value === 'pause') return false;
   if (word.value !== 'rest' && isOneOf(next, ACTIVITY_WORDS)) return false;
-  if (numberIndex < 0 || hasAnyOf(words, 'or') || (word.value === 'rest' && next?.value === 'day'))
-    return true;
+  const isRestDay = word.value === 'rest' && (next?.value === 'day' || hasAnyOf(tokens, 'steps'));
+  if (numberIndex < 0 || hasAnyOf(words, 'or') || isRestDay) return true;
   // "Active recovery: 30 min walk" prescribes the walk, while "rest, walk 30 min" suggests it.
   return index === 0 && words.length > 1 && word.value !== 'recovery';
 }
@@ -44,11 +44,8 @@ export function isRestDayLine(tokens) {
   if (!STANDALONE_WORDS.has(tokens[0].value) || tokens[1]?.value === ':') return false;
   const endIndex = tokens.findIndex((token) => !isWord(token) && !isOneOf(token, '/ &'));
   const words = (endIndex < 0 ? tokens : tokens.slice(0, endIndex)).filter(isWord);
-  if (
-    !words.every(({ value }) => STANDALONE_WORDS.has(value)) ||
-    !hasAnyOf(words, 'rest off active')
-  )
-    return false;
+  const isStandalone = words.every(({ value }) => STANDALONE_WORDS.has(value));
+  if (!isStandalone || !hasAnyOf(words, 'rest off active')) return false;
   const isRestTime =
     tokens.some(({ type }) => type === 'number' || type === 'clock') && !hasAnyOf(words, 'day');
   const isAdvice =

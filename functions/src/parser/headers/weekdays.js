@@ -1,6 +1,6 @@
 import { isWord } from '../terms.js';
 import { UNITS } from '../tokens/units.js';
-import { isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { readRanges } from './ordinals.js';
 
 export const DAYS_PER_WEEK = 7;
@@ -15,14 +15,15 @@ function mapToWeekdays(spellingsByDay) {
 
 export const WEEKDAYS = mapToWeekdays([
   "monday mondays monday's mon lunes montag lundi",
-  "tuesday tuesdays tuesday's tue tues martes dienstag mardi",
-  "wednesday wednesdays wednesday's wed weds wensday wendsday miércoles mittwoch mercredi",
-  "thursday thursdays thursday's thu thur thurs jueves donnerstag jeudi",
-  "friday fridays friday's fri viernes freitag vendredi",
-  "saturday saturdays saturday's sat sábado samstag samedi",
+  "tuesday tuesdays tuesday's tue tues tuseday teusday tusday martes dienstag mardi",
+  "wednesday wednesdays wednesday's wed weds wensday wendsday wedensday wednsday wendesday miércoles mittwoch mercredi",
+  "thursday thursdays thursday's thu thur thurs thrusday thurday thusday jueves donnerstag jeudi",
+  "friday fridays friday's fri firday viernes freitag vendredi",
+  "saturday saturdays saturday's sat saterday sábado samstag samedi",
   "sunday sundays sunday's sun domingo sonntag dimanche",
 ]);
 const WEEKDAY_INITIALS = mapToWeekdays(['m mo', 't tu', 'w we', 'th r', 'f fr', 's sa', 'su']);
+const LATER_WEEKDAYS_BY_INITIAL = new Map(Object.entries({ t: 4, s: 7 }));
 export const WEEKDAY_GROUPS = new Map(
   Object.entries({
     weekend: [6, 7],
@@ -30,18 +31,30 @@ export const WEEKDAY_GROUPS = new Map(
     weekdays: [1, 2, 3, 4, 5],
     mwf: [1, 3, 5],
     tth: [2, 4],
+    tuth: [2, 4],
+    tts: [2, 4, 6],
   }),
 );
+// What may stand between the weekdays of one list: "Mon AM, and again on Thu".
+const WEEKDAY_LINKS = createWordSet('. ; | • · \\ n on again am pm morning evening night');
 
 function readWeekday(tokens, index) {
-  const weekday = WEEKDAYS.get(tokens[index]?.value);
-  return weekday && !isOneOf(tokens[index + 1], 'salutation salutations salute down')
-    ? weekday
-    : null;
+  if (isOneOf(tokens[index + 1], 'salutation salutations salute breath gods down')) return null;
+  return WEEKDAYS.get(tokens[index]?.value) ?? null;
+}
+
+/** "T" is Thursday once Tuesday has passed, and "S" after Saturday is Sunday. */
+export function resolveInitial(initial, previousWeekday) {
+  const weekday = WEEKDAY_INITIALS.get(initial);
+  const laterWeekday = LATER_WEEKDAYS_BY_INITIAL.get(initial);
+  return weekday <= previousWeekday && previousWeekday < laterWeekday ? laterWeekday : weekday;
 }
 
 function readWeekdayOrInitial(tokens, index) {
-  return readWeekday(tokens, index) ?? WEEKDAY_INITIALS.get(tokens[index]?.value) ?? null;
+  // The letters of "T-bar row" and "W raises" belong to the name.
+  if (hasAnyOf(tokens.slice(index + 1, index + 3), 'bar spine raise raises rotation')) return null;
+  const previousWeekday = WEEKDAY_INITIALS.get(tokens[index - 2]?.value);
+  return resolveInitial(tokens[index]?.value, previousWeekday) ?? readWeekday(tokens, index);
 }
 
 function expandWeekdayRange({ first, last }) {
@@ -49,31 +62,42 @@ function expandWeekdayRange({ first, last }) {
   return Array.from({ length }, (_, offset) => ((first - 1 + offset) % DAYS_PER_WEEK) + 1);
 }
 
-/** Initials are weekdays only as a list or as the label of a line: "M/W/F", "M - squat". */
-function readInitials(tokens, index) {
-  const list =
-    (index === 0 || tokens[index - 1].type === 'open') &&
-    readRanges(tokens, index, readWeekdayOrInitial);
-  if (!list) return null;
-  if (list.ranges[0].first < list.ranges[1]?.first) return list;
-  const [link, ...rest] = tokens.slice(list.endIndex);
-  const isLabel =
-    (tokens.length === 1 && !isOneOf(tokens[0], 'r s')) ||
-    link?.value === ':' ||
-    (link?.value === '-' && rest[0]?.isSpaced);
+/** A lone initial is a weekday only as the label of a line: "M - squat". */
+function isInitialLabel(tokens) {
+  const [initial, link, ...rest] = tokens;
+  const isLabel = link
+    ? link.value === ':' || (link.value === '-' && rest[0]?.isSpaced)
+    : !isOneOf(initial, 'r s');
   // Logging apps mark a warm-up set as "W: 60 kg x 5".
   const isSet = rest.length > 0 && !rest.some((token) => isWord(token) && !UNITS.has(token.value));
-  return isLabel && !isSet ? list : null;
+  return isLabel && !isSet;
 }
 
-/** Reads "Monday", "Mon/Thu" or "Fri-Sun" at `index` as `{ weekdays, endIndex }`, or null. */
-export function readWeekdays(tokens, index) {
-  const group = WEEKDAY_GROUPS.get(tokens[index]?.value);
-  if (group) return { weekdays: group, endIndex: index + 1 };
-  const list = readRanges(tokens, index, readWeekday) ?? readInitials(tokens, index);
-  if (!list) return null;
-  const weekdays = new Set(list.ranges.flatMap(expandWeekdayRange));
-  let { endIndex } = list;
-  for (; readWeekday(tokens, endIndex); endIndex += 1) weekdays.add(readWeekday(tokens, endIndex));
-  return { weekdays: [...weekdays], endIndex };
+/** Two letters such as "M/F" are weekdays only where they stand apart from the line's words. */
+function areInitialsClear(tokens, { weekdays, startIndex, endIndex }) {
+  if (!(weekdays[0] < weekdays[1])) return startIndex === 0 && isInitialLabel(tokens);
+  if (startIndex === 0 || tokens[startIndex - 1].type === 'open') return true;
+  const endsTitle = isOneOf(tokens[startIndex - 1], ': -') && endIndex === tokens.length;
+  return tokens[startIndex].isSpaced && (endsTitle || weekdays.length > 2);
+}
+
+/** Within a sentence the links are fewer, since "rest on Tue. Wed: squat" has two labels. */
+function getWeekdayLinks(tokens, index) {
+  const isSetApart = index === 0 || isOneOf(tokens[index - 1], index === 1 ? '( on' : '( : -');
+  const isAbbreviated = tokens[index + 1]?.value === '.' && isOneOf(tokens[index + 2], ', & / and');
+  return isSetApart || isAbbreviated ? WEEKDAY_LINKS : new Set();
+}
+
+/** Reads "Monday", "M/W/F" or "Fri-Sun" at `startIndex` as `{ weekdays, endIndex }`, or null. */
+export function readWeekdays(tokens, startIndex) {
+  const group = WEEKDAY_GROUPS.get(tokens[startIndex]?.value);
+  if (group) return { weekdays: group, endIndex: startIndex + 1 };
+  const isInitial = WEEKDAY_INITIALS.has(tokens[startIndex]?.value);
+  const readItem = isInitial ? readWeekdayOrInitial : readWeekday;
+  if (readItem(tokens, startIndex) === null) return null;
+  const links = getWeekdayLinks(tokens, startIndex);
+  const { ranges, endIndex } = readRanges(tokens, startIndex, readItem, links, DAYS_PER_WEEK);
+  const weekdays = [...new Set(ranges.flatMap(expandWeekdayRange))];
+  const isClear = !isInitial || areInitialsClear(tokens, { weekdays, startIndex, endIndex });
+  return isClear ? { weekdays, endIndex } : null;
 }

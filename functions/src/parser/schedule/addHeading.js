@@ -1,6 +1,7 @@
 import { HEADING_RANKS } from '../headers/headings.js';
 import { isMarkdownHeading } from '../lines/layout.js';
 import { isExercise, isNameOnly, toNote } from '../statements.js';
+import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
 import { getHeadingFormat } from './headingSurvey.js';
 import { closeSection, isEmptyDay, openDay } from './outlineState.js';
@@ -38,10 +39,8 @@ function startsDayAsTitle(day, { line }) {
 function startsDayAfterLabel({ day, week }, { rank, text, line }) {
   if (!isEmptyDay(day)) {
     const followsBareDate = day.weekdays.length + day.keys.length === 0 && line.followsBlank;
-    return (
-      rank === HEADING_RANKS.workout &&
-      (followsBareDate || (!day.hasSections && /\bday\b/i.test(text)))
-    );
+    const isCalledDay = !day.hasSections && /\bday\b/i.test(text);
+    return rank === HEADING_RANKS.workout && (followsBareDate || isCalledDay);
   }
   const earlierDays = week.days.slice(-3, -1);
   return day.titles.length > 0 && earlierDays.some((other) => isEmptyDay(other));
@@ -63,13 +62,8 @@ function startsDay(state, heading, next, survey) {
   if (day && isSubheading(day, heading, survey)) return false;
   if ((survey.isOneWorkout || survey.isPart(heading)) && !day?.isRest) return false;
   // Where a day's heading stands right above its first section, the next such pair is a day too.
-  if (
-    day?.startsWithSection &&
-    next.type === 'heading' &&
-    !isEmptyDay(day) &&
-    isPeerOf(day, heading.line)
-  )
-    return true;
+  const repeatsPair = day?.startsWithSection && next.type === 'heading';
+  if (repeatsPair && !isEmptyDay(day) && isPeerOf(day, heading.line)) return true;
   if (rank === HEADING_RANKS.section) {
     return (
       day !== null &&
@@ -106,7 +100,10 @@ function addSection(state, heading) {
     return;
   }
   closeSection(state);
-  state.section = toNote(heading);
+  // Under "Mon/Wed/Fri", "Push" and "Pull" may be the parts of one workout or several workouts.
+  const mayBeWorkout = heading.rank === HEADING_RANKS.workout && !isFirstInDay;
+  const isAmbiguous = mayBeWorkout && day?.weekdays.length > 1 && heading.line.followsBlank;
+  state.section = toNote(heading, isAmbiguous ? WARNINGS.unusedWeekdays : heading.warning);
 }
 
 /** Adds a heading as a new day, as the title of the current one, or as a section of it. */

@@ -12,11 +12,7 @@ function isAboutExercise({ type, line, isGeneral }, exercise, next) {
 }
 
 function chooseOwner({ outline, week, day, noteOwner }, statements, index, isClosing) {
-  const [previous, statement, next] = [
-    statements[index - 1],
-    statements[index],
-    statements[index + 1],
-  ];
+  const [previous, statement, next] = [-1, 0, 1].map((offset) => statements[index + offset]);
   const { type, line, isGeneral } = statement;
   if (!day) return week?.header ? week : outline;
   const startsParagraph = line.followsBlank || isGeneral;

@@ -12,14 +12,9 @@ export const countSlots = (days) => days.reduce((count, day) => count + day.exer
 /** Gives "Mon/Thu" and "Days 1 & 3" one entry for each day. `source` is the day as written. */
 function listDayCopies(source) {
   const { weekdays, keys, exercises } = source;
-  if (weekdays.length > 0)
-    return weekdays.map((weekday) => ({ source, exercises, weekday, key: null }));
-  return (keys.length > 0 ? keys : [null]).map((key) => ({
-    source,
-    exercises,
-    weekday: null,
-    key,
-  }));
+  const copy = { source, exercises, weekday: null, key: null };
+  if (weekdays.length > 0) return weekdays.map((weekday) => ({ ...copy, weekday }));
+  return keys.length > 0 ? keys.map((key) => ({ ...copy, key })) : [copy];
 }
 
 /** Numbers the weeks of a section. Numbering that starts again continues after the last week. */

@@ -1,8 +1,7 @@
+import { MAX_DAYS_PER_WEEK } from '@chalkpost/domain/limits';
 import { hasOwnSets, toNote, toUnclear } from '../statements.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
-
-import { MAX_DAYS_PER_WEEK } from '@chalkpost/domain/limits';
 
 const GENERIC_TITLE_WORDS = createWordSet('day workout session body and');
 
@@ -59,11 +58,8 @@ function clearSummaries({ days }) {
   for (const day of days.filter(getLabel)) {
     if (isDetailed(day)) return;
     if (!isDetailed(lastDaysByLabel.get(getLabel(day)))) continue;
-    day.notes.push(
-      ...[...day.exercises.splice(0), ...day.unclear.splice(0)].map((statement) =>
-        toNote(statement),
-      ),
-    );
+    const summaries = [...day.exercises.splice(0), ...day.unclear.splice(0)];
+    day.notes.push(...summaries.map((statement) => toNote(statement)));
   }
 }
 

@@ -25,13 +25,14 @@ function isPassingMention(statements, index) {
   const [previous, day] = [statements[index - 1], statements[index]];
   const { line, leadIn, isChatty, weekdays } = day;
   if (day.isRest || day.reference?.isLabelled) {
-    if (previous?.line !== line) return false;
+    if (previous?.line !== line)
+      return leadIn !== '' && day.subtitle === '' && day.text.endsWith('?');
     const followsTalk = previous.type === 'note' || previous.isChatty;
     const followsOverview =
       Boolean(previous.leadIn) && !previous.isRest && previous.keys.length > 1;
     return followsOverview || (followsTalk && line.text.length > MAX_MESSAGE_LENGTH);
   }
-  if (isChatty && /\b(?:moved|cancell?ed|was)\b[^:]*$/i.test(day.text)) return true;
+  if (isChatty && /\b(?:moved|cancell?ed|was|instead)\b[^:]*$/i.test(day.text)) return true;
   const isPostDate =
     day.isDated &&
     index === 0 &&
@@ -42,7 +43,7 @@ function isPassingMention(statements, index) {
   const repeatsHeader =
     isChatty && previous?.type === 'day' && previous.weekdays[0] === weekdays[0];
   const maySkipNotes =
-    /^(?:date|today|.*(?:workout|session))?$/i.test(leadIn) ||
+    /^(?:date|today|.*(?:workout|session|wod|day))?$/i.test(leadIn) ||
     isStyled(line) ||
     statements[index + 1]?.line === line;
   const next = statements[maySkipNotes ? findNextIndex(statements, index) : index + 1];
@@ -70,10 +71,15 @@ export function demoteEmptyHeaders(statements) {
   const firstDayIndex = statements.findIndex(
     ({ type, rank }) => type === 'day' || rank === HEADING_RANKS.workout,
   );
+  const headings = statements.filter(({ rank }) => rank >= HEADING_RANKS.muscle);
+  const headingTexts = new Set(headings.map(({ text }) => text.toLowerCase().replace(/:$/, '')));
   let hasEarlierWeek = false;
   return statements.map((statement, index) => {
-    if (statement.type === 'day')
-      return isPassingMention(statements, index) ? toNote(statement) : statement;
+    if (statement.type === 'day') {
+      // "Push: Mon/Thu" places the workout that has the heading "Push".
+      const isOverview = headingTexts.has(statement.leadIn.toLowerCase());
+      return !isOverview && isPassingMention(statements, index) ? toNote(statement) : statement;
+    }
     if (statement.type !== 'week') return statement;
     const isInsideDay = firstDayIndex >= 0 && firstDayIndex < index;
     if (!opensWeek(statement, statements[index + 1], { filledWeeks, hasEarlierWeek, isInsideDay }))

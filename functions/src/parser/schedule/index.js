@@ -1,7 +1,9 @@
+import { resolveInitial } from '../headers/weekdays.js';
 import { resolveDayReferences } from './dayReferences.js';
 import { expandWeeks } from './expandWeeks.js';
 import { demoteEmptyHeaders } from './headers.js';
 import { buildOutline } from './outline.js';
+import { applyWeekdayMentions, flagExerciseWeekdays } from './weekdayMentions.js';
 
 /** "Rest 90s between all sets" is the default of each exercise of its day, week or program. */
 function shareRestTimes(outline) {
@@ -13,11 +15,28 @@ function shareRestTimes(outline) {
   }
 }
 
+/** After "W", "T" is Thursday. "Mon-Thu" and "Tue-Fri" would overlap as ranges, so they are pairs. */
+function resolveAmbiguousWeekdays({ days }) {
+  const writtenWeekdays = days.map(({ weekdays }) => weekdays);
+  days.slice(1).forEach((day, index) => {
+    const [previous, current] = writtenWeekdays.slice(index, index + 2);
+    if (/^[ts]$/i.test(day.label))
+      day.weekdays = [resolveInitial(day.label.toLowerCase(), previous[0])];
+    if (current.length > 2 && `${previous.slice(1)}` === `${current.slice(0, -1)}`) {
+      days[index].weekdays = [previous[0], previous.at(-1)];
+      day.weekdays = [current[0], current.at(-1)];
+    }
+  });
+}
+
 /** Stage 6: sorts the statements into weeks and days, with every repeated one written out. */
 export function buildSchedule(statements) {
   const outline = buildOutline(demoteEmptyHeaders(statements));
   shareRestTimes(outline);
+  outline.weeks.forEach(resolveAmbiguousWeekdays);
   resolveDayReferences(outline.weeks);
+  applyWeekdayMentions(outline, statements);
+  flagExerciseWeekdays(statements);
   const { weeks, isTruncated } = expandWeeks(outline);
   return { weeks, isTruncated, notes: outline.notes, unclear: outline.unclear };
 }

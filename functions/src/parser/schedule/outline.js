@@ -26,19 +26,15 @@ function addWeek(state, header, next) {
   const continuesDay = isUnderDay && next?.type !== 'day' && next?.type !== 'heading';
   if (continuesDay && isEmptyDay(day)) week.days.pop();
   openWeek(state, header);
-  if (continuesDay)
-    openDay(state, {
-      ...day,
-      exercises: [],
-      unclear: [],
-      notes: isEmptyDay(day) ? day.notes : [],
-      spansWeeks: true,
-    });
+  if (!continuesDay) return;
+  const notes = isEmptyDay(day) ? day.notes : [];
+  openDay(state, { ...day, exercises: [], unclear: [], notes, spansWeeks: true });
 }
 
 /** "Day 1" above "Monday", or "Monday" above "Workout A", is one day. */
-function completesLabel(day, { weekdays, keys }) {
-  if (!isBareLabel(day) || day.titles.length > 0) return false;
+function completesLabel(day, { weekdays, keys, label, line }) {
+  const isSubtitle = keys.length === 0 && label === line.text && !line.followsBlank;
+  if (!isBareLabel(day) || (day.titles.length > 0 && !isSubtitle)) return false;
   return (
     (day.weekdays.length === 0 || weekdays.length === 0) &&
     (day.keys.length === 0 || keys.length === 0)
@@ -59,15 +55,8 @@ function addDay(state, header) {
   } else {
     closeSection(state);
     discardEmptyDay(state);
-    openDay(state, {
-      header,
-      rank: HEADING_RANKS.explicit,
-      weekdays,
-      keys,
-      label,
-      isRest,
-      reference,
-    });
+    const rank = HEADING_RANKS.explicit;
+    openDay(state, { header, rank, weekdays, keys, label, isRest, reference });
   }
   const words = [FILLER_WORDS.has(leadIn.toLowerCase()) ? '' : leadIn, subtitle].filter(Boolean);
   if (words.length === 0 || reference?.isLabelled || PLAIN_REST_PATTERN.test(subtitle)) return;
@@ -100,6 +89,21 @@ function addRestDay(state, statement) {
   if (!PLAIN_REST_PATTERN.test(statement.text)) day.notes.push(statement);
 }
 
+/** Tells whether "Repeat on Thursday" or "Repeat for weeks 2-4" places the work above it again. */
+function placesRepeat({ day, week }, { reference, text }, next) {
+  const { weekdays, weekNumbers, hasChanges } = reference;
+  if (!day || hasChanges || isExercise(next) || /\b(?:see|as|like)\b/i.test(text)) return false;
+  return weekdays[0] > day.weekdays.at(-1) || weekNumbers[0] > week.header?.weekNumbers.at(-1);
+}
+
+function addRepeat(state, statement) {
+  const { weekdays, weekNumbers } = statement.reference;
+  // A reference without labels means the previous day or week.
+  const reference = { ...statement.reference, weekdays: [], keys: [], weekNumbers: [] };
+  if (weekNumbers.length > 0) openWeek(state, { ...statement, weekNumbers, reference });
+  else openDay(state, { header: statement, rank: HEADING_RANKS.explicit, weekdays, reference });
+}
+
 /** Adds a statement that shapes the program. Returns false for one that is only a note here. */
 function addStructure(state, statement, next, survey) {
   const { outline, week, day } = state;
@@ -116,6 +120,8 @@ function addStructure(state, statement, next, survey) {
     Object.assign(day, { reference, header: statement });
   else if (type === 'reference' && !day && week?.header)
     week.header = { ...week.header, reference };
+  else if (type === 'reference' && placesRepeat(state, statement, next))
+    addRepeat(state, statement);
   else return type === 'columns';
   return true;
 }
