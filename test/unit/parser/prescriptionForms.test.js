@@ -70,6 +70,11 @@ describe('sets, reps, times and distances', () => {
   });
 });
 
+test('the number after "Odd:" in an EMOM is the reps', () => {
+  const [slot] = parseSlots('EMOM 12', 'Odd: 10 burpees', 'Even: 15 swings');
+  assertFields(slot, { repsMin: 10, reviewState: 'ok' });
+});
+
 describe('a weight that may not be the whole load is flagged', () => {
   testWarning(WARNINGS.relativeLoad, [
     'Bench 3x10 up 5 lbs',

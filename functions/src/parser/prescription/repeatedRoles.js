@@ -70,7 +70,8 @@ export function settleRepeatedRole(
     const isSmall = Number.isInteger(getAmount(item)) && getAmount(item) < MIN_LOAD_IN_REMARK;
     if (role === 'load' && !item.unit && isSmall)
       return createReading(item.followsWords ? 'remark' : 'unexplained');
-    if (role === 'sets' && item.unit === 'sets') return createReading(role, WARNINGS.furtherSets);
+    if (role === 'sets' && item.unit === 'sets' && item.link !== 'for')
+      return createReading(role, WARNINGS.furtherSets);
   }
   const isExtraDuration = role === 'seconds' && (hasVolume || (hasOtherReps && !traits.isHold));
   const isNextSet =

@@ -52,7 +52,7 @@ export function readLineOrdinal(tokens, index) {
   if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
     return { type: 'ordinal', value: tokens[2].value, length: 3 };
   const isLeadingLabel = index === 1 && next?.value === ':' && isOneOf(label, 'lift step');
-  if (!isLeadingLabel && !isOneOf(label, ORDINAL_LABELS)) return null;
+  if (!isLeadingLabel && !(isWord(label) && isOneOf(label, ORDINAL_LABELS))) return null;
   if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
   const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);
   const type = isOneOf(label, 'circuit superset') ? 'word' : 'ordinal';

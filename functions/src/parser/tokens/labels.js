@@ -33,7 +33,7 @@ const UNITS_BY_LABEL = {
 };
 
 const PREFIX_GAP = createWordSet(`
-  : = - ~ ≈ < > ≤ ≥ @ ( for of about around approx at least only up to is no more than max cap under target
+  : = - ~ ≈ < > ≤ ≥ @ ( for of about around approx at least only up to is no more than max under target
 `);
 const REST_SCOPE = createWordSet(`
   between after each every the set sets round rounds exercise exercises reps superset circuits
