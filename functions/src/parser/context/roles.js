@@ -56,7 +56,8 @@ function isListedAmongExercises(statement, previous, next) {
 
 /** "Nothing, enjoy it" is a rest day when it is all that stands under a day's label. */
 function givesDayOff({ type, text }, previous, next) {
-  if (type !== 'note' || previous?.type !== 'day' || isExercise(next) || next?.line.listStyle)
+  const isRemark = type === 'note' || (type === 'heading' && (!next || next.type === 'day'));
+  if (!isRemark || previous?.type !== 'day' || isExercise(next) || next?.line.listStyle)
     return false;
   return describesRest(tokenize(text));
 }
