@@ -18,6 +18,7 @@ import { ADVICE_WORDS, METADATA_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { hasAnyOf } from '../wordSet.js';
 
 const MAX_TITLE_WORDS = 5;
+const SUPERSET_ENDING_PATTERN = / super ?set:?$/i;
 
 const isStyledUnlike = (line, nextLine) =>
   line.headingStyle
@@ -100,11 +101,13 @@ function listsExercises(statements, index) {
 
 /** "Curl and pushdown superset" announces the exercises below it, and owns none of their numbers. */
 export function markSupersetTitles(statements) {
+  if (!statements.some(({ line }) => SUPERSET_ENDING_PATTERN.test(line.text))) return statements;
   const lines = [...groupBy(statements, ({ line }) => line)];
   return lines.flatMap(([line, lineStatements], index) => {
     const headsList =
       isNameOnly(lineStatements[0]) &&
-      /^\D* super ?set:?$/i.test(line.text) &&
+      SUPERSET_ENDING_PATTERN.test(line.text) &&
+      !/\d/.test(line.text) &&
       isExercise(lines[index + 1]?.[1][0]);
     return headsList
       ? { type: 'values', line, terms: readTerms(tokenize(line.text)) }

@@ -39,8 +39,10 @@ export const WEEKDAY_GROUPS = new Map(
 const WEEKDAY_LINKS = createWordSet('. ; | • · \\ n on again am pm morning evening night');
 
 function readWeekday(tokens, index) {
-  if (isOneOf(tokens[index + 1], 'salutation salutations salute breath gods down')) return null;
-  return WEEKDAYS.get(tokens[index]?.value) ?? null;
+  const weekday = WEEKDAYS.get(tokens[index]?.value);
+  const isDay =
+    weekday && !isOneOf(tokens[index + 1], 'salutation salutations salute breath gods down');
+  return isDay ? weekday : null;
 }
 
 /** "T" is Thursday once Tuesday has passed, and "S" after Saturday is Sunday. */

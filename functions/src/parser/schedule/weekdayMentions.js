@@ -52,6 +52,7 @@ export function applyWeekdayMentions(outline, statements) {
   for (const { line, text } of listPassages(statements)) {
     const tokens = tokenize(text);
     const mentions = listMentions(tokens);
+    if (mentions.length === 0) continue;
     if (mentions.flat().every((weekday) => scheduledWeekdays.has(weekday))) continue;
     const isList = mentions.flat().length > 1;
     const isIntroduction = isOneOf(tokens.at(-1), ':') && hasAnyOf(tokens.slice(-3), WEEKDAYS);
