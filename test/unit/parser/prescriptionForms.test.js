@@ -81,6 +81,8 @@ describe('a weight that may not be the whole load is flagged', () => {
     'Bench 3x10 20kg on each side',
     'Bench 3x10 25 lb plates',
     'Squat 3x10 60kg + bar',
+    'Squat 3x10 bar and 20kg',
+    'DB press 3x10 +2kg',
     'Squat 3x5 @ 75% of 140kg',
     'Leg press 3x10 +10kg',
     'Leg press 3x10 (-10kg)',
@@ -95,6 +97,8 @@ describe('a weight that may be assistance is flagged', () => {
 
 describe('a bare number with a rare reading is flagged', () => {
   testWarning(WARNINGS.loneNumber, [
+    'Calf raise 3 x 15 - 30',
+    'Curl 3x10(12)',
     'Curl 3x8-12 (12, 11, 9)',
     'Box jumps 3x5 @ 24',
     'Squat 5/5 100kg',

@@ -9,6 +9,7 @@ import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
 const MIN_LIKELY_PERCENT = 30;
 const MIN_MACHINE_LOAD = 5;
 const MIN_BARBELL_LOAD = 7;
+const MAX_LIKELY_INCREMENT = 5;
 const ASSISTANCE_WORDS = createWordSet('assist assisted assistance help counterweight');
 const RELATIVE_PREFIXES = createWordSet('up down off minus by another ↑ ↓');
 const RELATIVE_SUFFIXES = createWordSet(
@@ -33,6 +34,9 @@ function isRelative(load, traits) {
   if ((isOtherLoad || RELATIVE_PREFIXES.has(previousValue)) && !load.followsName) return true;
   if (RELATIVE_SUFFIXES.has(nextValue) && !load.isBeforeName) return true;
   if (previousValue === '-' && isOneOf(load.gap.at(-2), '( @')) return true;
+  if (previousValue === 'and' && isOneOf(load.gap.at(-2), 'bar')) return true;
+  const isSmallIncrease = load.link === 'plus' && getAmount(load) <= MAX_LIKELY_INCREMENT;
+  if (isSmallIncrease && traits.isDumbbell && traits.isWeighted) return true;
   if (!traits.isBarbell && !(traits.isMachine && traits.isWeighted)) return false;
   if (nextValue === 'extra' || previousValue === 'extra') return true;
   const minLoad = traits.isBarbell ? MIN_BARBELL_LOAD : MIN_MACHINE_LOAD;

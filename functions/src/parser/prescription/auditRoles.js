@@ -7,6 +7,7 @@ import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from
 
 const MAX_LIFT_SECONDS = 180;
 const MAX_SET_SECONDS = 600;
+const MAX_BRACKETED_REPS = 15;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 const DIVIDING_VALUES = createWordSet('across over into within');
 
@@ -73,12 +74,20 @@ function hasOpenSetCount({ sets, reps, seconds }) {
   );
 }
 
+/** The bare load of "3x10 (12)" or "calf raise 3 x 15 - 30" may end a range of reps. */
+function mayEndRepRange({ load, reps }, traits) {
+  if (!reps || isRange(reps) || getAmount(load) <= getAmount(reps)) return false;
+  if (load.isBracketed) return getAmount(load) <= MAX_BRACKETED_REPS;
+  return load.previousValue === '-' && !traits.isWeighted && getAmount(load) <= MAX_LIKELY_REPS;
+}
+
 /** The bare load of "3x8-12 (12, 11, 9)", "3x10 [1]" or "box jump 3x5 @ 24" may be reps or a mark. */
 function isUnlikelyLoad({ load, reps }, traits) {
   if (!load || load.unit || load.label || getAmount(load) === 0) return false;
   if (traits.usesBox && traits.isBodyweight) return true;
   if (load.link || load.startsLine) return false;
   if (isList(load)) return load.amounts.every(({ min }) => min <= reps?.amounts[0].max);
+  if (mayEndRepRange({ load, reps }, traits)) return true;
   return getAmount(load) <= 2 || isOneOf(load.gap.at(-1), 'plate to > _ …');
 }
 
