@@ -88,3 +88,12 @@ describe('an exercise inside a remark is flagged', () => {
     "When you're done, 10 min bike",
   ]);
 });
+
+describe('an exercise well after a mention of the past is flagged', () => {
+  testLineRoles('flagged', ['like last time but the weights go up: deadlift 3x5 105']);
+});
+
+test('a long sentence that ends in "to" does not absorb the exercise below it', () => {
+  const sentence = "We ran out of time today, so here is what we didn't get round to";
+  assert.equal(parseLines(sentence, 'reverse lunge 3x10').lines[1].role, 'slot');
+});

@@ -25,7 +25,9 @@ function isContinuation(previous, line) {
   if (isLong && SPLIT_NAME_PATTERN.test(previous.text.slice(-30))) return true;
   if (!DANGLING_END_PATTERN.test(previous.text.slice(-8))) return false;
   if (/(?:rounds|time) of$/i.test(previous.text)) return false;
-  if (isLong) return true;
+  // A sentence may end in "to" or "at", but neither leads into an exercise's name.
+  const endsSentence = /\b(?:to|at)$/i.test(previous.text) && /^\D+\d+ ?x/i.test(line.text);
+  if (isLong) return !endsSentence || /\d/.test(previous.text);
   // "Squat 3x" continues with "10", while "3x" above "10 squats" heads a list.
   return (
     CONTINUED_START_PATTERN.test(line.text) &&

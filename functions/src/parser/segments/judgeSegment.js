@@ -136,7 +136,14 @@ export function judgeSegment(segment) {
   const leadIn = listLeadIn(segment);
   const adviceWords = leadIn.filter(({ value }) => ADVICE_WORDS.has(value));
   const isAdvice = adviceWords.some(({ value }) => !SOFT_ADVICE_WORDS.has(value));
-  if (hasAnyOf(leadIn, HISTORY_WORDS) && (isAdvice || leadIn.length > 1)) return 'remark';
+  if (hasAnyOf(leadIn, HISTORY_WORDS) && (isAdvice || leadIn.length > 1)) {
+    // After a long lead-in, as in "like last time but heavier now: squat 3x5", it may be today's.
+    const mayBePrescribed =
+      name.entry &&
+      hasScheme(terms.slice(terms.indexOf(name.terms[0]))) &&
+      !hasAnyOf(leadIn.slice(-2), HISTORY_WORDS);
+    return mayBePrescribed ? 'unsure' : 'remark';
+  }
   if (adviceWords.length > 0 && (name.certainty === 'unknown' || !terms.some(isVolume)))
     return 'remark';
   if (!name.entry && explainsEffort(segment)) return 'remark';
