@@ -24,9 +24,9 @@ export default function SetCheckbox({ label, isLogged, onPress }) {
       onPress={() => onPress(() => setIsNewlyLogged(true))}
       style={[styles.box, isChecked && styles.checked]}
     >
-      {/* Both marks stay mounted and change only colour, so that a tick needs no layout pass. */}
-      <View style={[styles.ring, isChecked && styles.checked]} />
-      <Icon name="checkmark-sharp" size={26} tone={isChecked ? 'onFill' : 'transparent'} />
+      {/* Both marks stay drawn on an opaque box, so that a tick only repaints their colours. */}
+      <Icon name="checkmark-sharp" size={26} tone={isChecked ? 'onFill' : 'card'} />
+      <View style={[styles.ring, isChecked && styles.hiddenRing]} />
     </Touchable>
   );
 }
@@ -40,8 +40,9 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
     borderColor: colors.fill,
-    // A browser's high-contrast mode would reveal the transparent mark.
-    ...Platform.select({ web: { forcedColorAdjust: 'none' } }),
+    backgroundColor: colors.card,
+    // A browser's high-contrast mode or the hover tint would reveal the hidden mark.
+    ...Platform.select({ web: { forcedColorAdjust: 'none', backgroundSize: 0 } }),
   },
   ring: {
     position: 'absolute',
@@ -51,5 +52,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.primary,
   },
+  hiddenRing: { borderColor: colors.transparent },
   checked: { borderColor: colors.success, backgroundColor: colors.success },
 }));
