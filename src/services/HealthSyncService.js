@@ -6,16 +6,6 @@ import {
 } from '@chalkpost/domain/tracking/health';
 import { buildHealthMonthsQuery } from './queries/tracking';
 
-/** Reads the newest stored month, and the one before it only if the sync starts there. */
-async function readStoredValues(database, monthsQuery, today) {
-  const [newestMonth] = await database.read({ ...monthsQuery, limit: 1 });
-  if (!newestMonth) return {};
-  if (getSyncStartDate(newestMonth.values, today) >= `${newestMonth.month}-01`) {
-    return newestMonth.values;
-  }
-  return joinDailyValues(await database.read({ ...monthsQuery, limit: 2 }));
-}
-
 async function readCompleteDays(health, type, fromDate, toDate) {
   // The night that ends on `fromDate` starts on the day before, whose own value is incomplete.
   const dailyValues = await health.readDailyValues(type, addDays(fromDate, -1), toDate);
@@ -33,8 +23,9 @@ export async function syncHealthType(
   { health, database },
   { userId, linkId, type, today, signal },
 ) {
-  const monthsQuery = buildHealthMonthsQuery(userId, linkId, type);
-  const storedValues = await readStoredValues(database, monthsQuery, today);
+  // Only the newest month is read. Overlapping days of the month before it are written again.
+  const monthsQuery = buildHealthMonthsQuery(userId, linkId, type, 1);
+  const storedValues = joinDailyValues(await database.read(monthsQuery));
   const fromDate = getSyncStartDate(storedValues, today);
   const dailyValues = await readCompleteDays(health, type, fromDate, today);
 
