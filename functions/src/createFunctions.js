@@ -58,7 +58,7 @@ export function createFunctions({ createServices, secrets = [] }) {
     });
   }
 
-  // Triggers recompute from their sources, so a retried event is harmless.
+  // Triggers recompute from their sources and claim each push, so a retried event is harmless.
   function getTriggerOptions(document) {
     return { ...sharedOptions, document, retry: true };
   }

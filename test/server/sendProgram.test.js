@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { mock, test } from 'node:test';
 import { firestore } from '../../dev/admin.js';
+import { CLAIM_RETENTION_MS } from '../../functions/src/push/pushClaims.js';
 import { callAs, getOutcome, prepareSend, sendProgram } from './support/calls.js';
 import { buildSlot, buildWeeks, MONDAY, MONDAY_NOON } from './support/documents.js';
 import { listData, readData, seedClient, seedLinkedUsers } from './support/users.js';
@@ -89,6 +90,29 @@ test('announces an edited resend as an update', async () => {
 
   const titles = push.send.mock.calls.map((call) => call.arguments[1]);
   assert.deepEqual(titles, ['New program', 'Program updated']);
+});
+
+test('announces an ended program that is resent from its old start date as an update', async () => {
+  const users = await seedLinkedUsers();
+  const weeks = [...buildWeeks(), { id: 'week2', days: [] }];
+  const input = { ...(await prepareSend(users, { weeks })), startDate: '2026-01-05' };
+  const push = { send: mock.fn() };
+  await sendAsNewRequest(users, input);
+
+  await sendAsNewRequest(users, input, { push });
+
+  assert.equal(push.send.mock.calls[0].arguments[1], 'Program updated');
+});
+
+test('makes no push of an unchanged resend after the claim of the first has expired', async () => {
+  const users = await seedLinkedUsers();
+  const input = await prepareSend(users);
+  const push = { send: mock.fn() };
+  await callAs(users.trainerId, 'sendProgram', input, { now: MONDAY_NOON - CLAIM_RETENTION_MS });
+
+  await sendAsNewRequest(users, input, { push });
+
+  assert.equal(push.send.mock.callCount(), 0);
 });
 
 test('sends an unchanged program again from another start date', async () => {

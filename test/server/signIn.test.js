@@ -4,27 +4,10 @@ import { describe, mock, test } from 'node:test';
 import { MS_PER_DAY, MS_PER_HOUR } from '@chalkpost/domain/dates';
 import { auth, firestore } from '../../dev/admin.js';
 import { callAs, getOutcome, getSortedOutcomes } from './support/calls.js';
+import { NOW, requestCode, signIn, verifyCode } from './support/signIn.js';
 import { createEmail, listData, readData, seedLinkedUsers, seedUser } from './support/users.js';
 
-const NOW = Date.now();
 const CODE_REFUSAL = { reason: 'invalid-code', message: "Code didn't work" };
-
-/** Returns the code that was mailed. */
-async function requestCode(email, { services, ...options } = {}) {
-  const send = mock.fn();
-  await callAs(
-    null,
-    'requestCode',
-    { email },
-    { now: NOW, ...options, services: { mail: { send }, ...services } },
-  );
-  const [, , body] = send.mock.calls[0].arguments;
-  return body.match(/\d{6}/)[0];
-}
-
-function verifyCode(email, code, now = NOW) {
-  return callAs(null, 'verifyCode', { email, code }, { now });
-}
 
 function getWrongCode(code) {
   return code === '000000' ? '000001' : '000000';
@@ -34,12 +17,6 @@ async function guessWrongly(email, code, count) {
   for (let attempt = 0; attempt < count; attempt += 1) {
     await assert.rejects(verifyCode(email, getWrongCode(code)), CODE_REFUSAL);
   }
-}
-
-/** Returns the user id in the custom token. */
-async function signIn(email) {
-  const { token } = await verifyCode(email, await requestCode(email));
-  return JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
 }
 
 describe('requestCode', () => {

@@ -25,14 +25,16 @@ export async function handleCheckInWrite({ params, before, after }, { push }) {
   const link = await refreshLink((after ?? before).linkId, computeCheckInFields);
   // Rules accept any `linkId` in a client's own log, including another client's.
   const isOwnLink = link?.clientId === params.userId;
-  if (isOwnLink && !before) await notifyUser(push, link.trainerId, 'checkIn', link);
+  if (!isOwnLink || before) return;
+  const recipientId = link.trainerId;
+  await notifyUser(push, { recipientId, event: 'checkIn', link, documentId: params.checkInId });
 }
 
 export async function handleMessageCreate({ params, after }, { push }) {
   const link = await refreshLink(params.linkId, computeChatFields);
   if (!link) return;
   const recipientId = after.senderId === link.trainerId ? link.clientId : link.trainerId;
-  await notifyUser(push, recipientId, 'message', link);
+  await notifyUser(push, { recipientId, event: 'message', link, documentId: params.messageId });
 }
 
 export async function handleReadCursorWrite(change) {

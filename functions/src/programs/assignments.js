@@ -29,9 +29,8 @@ function isSameVersion(assignment, otherAssignment) {
 }
 
 /**
- * Replaces the active Assignment of a link. Resolves to `{ link, assignmentId, change }`. `change`
- * is 'new', 'edit', or null if `assignment.id` exists or the client already has this version from
- * this start date.
+ * Replaces the active Assignment of a link, unless `assignment.id` exists or the client already has
+ * this version from this start date. Resolves to the resulting `link` and `assignmentId`.
  */
 export function storeAssignment(linkId, trainerId, assignment) {
   const { id, ...fields } = assignment;
@@ -40,14 +39,14 @@ export function storeAssignment(linkId, trainerId, assignment) {
     const link = await readCoachedLink(linkId, trainerId, transaction);
     const readAssignment = (assignmentId) =>
       readDocument(assignmentsRef.doc(assignmentId), transaction);
-    if (await readAssignment(id)) return { link, assignmentId: id, change: null };
+    if (await readAssignment(id)) return { link, assignmentId: id };
 
     const today = getDateInZone(assignment.sentAt, link.summary.timeZone);
     const schedule = createSchedule(assignment);
     const edited = findEditedSchedule(listLiveSchedules(link.schedules, today), schedule);
     // A retry after a restart, or from another device, has a new `assignment.id`.
     if (edited && isSameVersion(await readAssignment(edited.assignmentId), assignment)) {
-      return { link, assignmentId: edited.assignmentId, change: null };
+      return { link, assignmentId: edited.assignmentId };
     }
 
     const schedules = appendSchedule(link.schedules, schedule, today);
@@ -56,7 +55,7 @@ export function storeAssignment(linkId, trainerId, assignment) {
       assignmentId === schedules.at(-1).assignmentId ? 'active' : 'replaced';
 
     // Every send reads and writes the link, so this query needs no lock of its own.
-    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId), transaction)) {
+    for (const previous of await listDocuments(buildActiveAssignmentsQuery(linkId))) {
       transaction.update(assignmentsRef.doc(previous.id), { status: getStatus(previous.id) });
     }
     transaction.create(
@@ -64,6 +63,6 @@ export function storeAssignment(linkId, trainerId, assignment) {
       addFormatVersion({ ...fields, clientId: link.clientId, status: getStatus(id) }),
     );
     transaction.update(getLinkRef(linkId), { schedules });
-    return { link, assignmentId: id, change: edited ? 'edit' : 'new' };
+    return { link: { ...link, schedules }, assignmentId: id };
   });
 }

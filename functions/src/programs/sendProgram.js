@@ -11,11 +11,11 @@ import { getProfileRef, readDocument } from '../database.js';
 import { renewLapsedPlan } from '../plans/purchases.js';
 import { assertPlanAllows, readSeats } from '../plans/seats.js';
 import { notifyUser } from '../push/notifyUser.js';
+import { CLAIM_RETENTION_MS } from '../push/pushClaims.js';
 import { freezeProgram, storeAssignment } from './assignments.js';
 
 /** Bounds memory, since each transaction holds its own encoded copy of the program. */
 const CONCURRENT_SEND_COUNT = 10;
-const EVENTS_BY_CHANGE = { new: 'program', edit: 'programEdit' };
 
 async function readSendableProgram(trainerId, programId) {
   const storedProgram = await readDocument(
@@ -48,10 +48,22 @@ function toRefusal(error) {
   return new RefusalError('send-failed', "Couldn't send to this client", 'Try again.');
 }
 
-async function sendToLink(linkId, assignment, { account, services }) {
+/** Runs for a repeated send too, because the first may have been interrupted before its push. */
+async function announceAssignment(link, assignmentId, { services, now }) {
+  const schedule = link.schedules.find((item) => item.assignmentId === assignmentId);
+  if (!schedule || now - schedule.sentAt >= CLAIM_RETENTION_MS) return;
+  await notifyUser(services.push, {
+    recipientId: link.clientId,
+    event: schedule.isEdit ? 'programEdit' : 'program',
+    link,
+    documentId: assignmentId,
+  });
+}
+
+async function sendToLink(linkId, assignment, context) {
   try {
-    const { link, assignmentId, change } = await storeAssignment(linkId, account.id, assignment);
-    if (change) await notifyUser(services.push, link.clientId, EVENTS_BY_CHANGE[change], link);
+    const { link, assignmentId } = await storeAssignment(linkId, context.account.id, assignment);
+    await announceAssignment(link, assignmentId, context);
     return { linkId, assignmentId, refusal: null };
   } catch (error) {
     return { linkId, assignmentId: null, refusal: serializeRefusal(toRefusal(error)) };

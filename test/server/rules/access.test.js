@@ -42,6 +42,7 @@ const EXPECTED_ACCESS = {
   signInCode: {},
   rateLimit: {},
   pushToken: {},
+  pushClaim: {},
   receipt: {},
   deletionJob: {},
   unknownRootDocument: {},

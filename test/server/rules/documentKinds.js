@@ -58,6 +58,7 @@ export function describeDocuments({ trainerId, clientId, linkId }, senderId = cl
     signInCode: describePrivate('signInCodes'),
     rateLimit: describePrivate('rateLimits'),
     pushToken: describePrivate('pushTokens'),
+    pushClaim: describePrivate('pushClaims'),
     receipt: describePrivate('receipts'),
     deletionJob: describePrivate('deletionJobs'),
     unknownRootDocument: describePrivate('unknown'),

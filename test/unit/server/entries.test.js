@@ -47,6 +47,14 @@ describe('the release entry', () => {
     assert.deepEqual(uncappedNames, []);
   });
 
+  test('retries the events of every trigger', () => {
+    const triggers = Object.values(releaseEntry).flatMap(
+      (item) => item.__endpoint.eventTrigger ?? [],
+    );
+
+    assert.deepEqual(new Set(triggers.map(({ retry }) => retry)), new Set([true]));
+  });
+
   test('answers no call while a setting is missing', async () => {
     const request = { data: { email: 'sam@example.com' }, rawRequest: { headers: {} } };
 
