@@ -79,8 +79,11 @@ service cloud.firestore {
       return value >= 0 && value < 7258118400000;
     }
 
+    // Formatting a date that does not exist, such as 2026-02-30, throws in the reader's app.
     function isDate(value) {
-      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value.matches('[12][0-9]{3}-(0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])')
+        || value.matches('[12][0-9]{3}-((0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)')
+        || value.matches('20([02468][048]|[13579][26])-02-29');
     }
 
     function isId(value) {
@@ -114,6 +117,8 @@ service cloud.firestore {
     // The owner may read a missing account, which tells a second device of the deletion.
     match /accounts/{userId} {
       allow get: if request.auth != null && request.auth.uid == userId;
+      // So may that device's next user, whose app then erases what the deleted user left on it.
+      allow get: if resource == null && hasAccount();
     }
 
     match /invites/{code} {
@@ -283,7 +288,7 @@ service cloud.firestore {
         function isSet(key, setLog, storedSets) {
           return setLog.size() == 9
             && key == setLog.slotId + '_' + string(setLog.setIndex)
-            && setLog.setIndex is int
+            && isInteger(setLog.setIndex, 0, 19)
             && isOptionalInteger(setLog.reps, 1, 100)
             && isOptionalNumber(setLog.loadKg, 0, 500)
             && isOptionalInteger(setLog.seconds, 1, 3600)
@@ -414,6 +419,23 @@ service cloud.firestore {
           return get(consentPath).data[type] == true;
         }
 
+        // Comparing any other type with a number is an error.
+        function isPositiveAt(items, index) {
+          return items.size() <= index || items[index] > 0;
+        }
+
+        function areEightPositiveFrom(items, index) {
+          return isPositiveAt(items, index) && isPositiveAt(items, index + 1)
+            && isPositiveAt(items, index + 2) && isPositiveAt(items, index + 3)
+            && isPositiveAt(items, index + 4) && isPositiveAt(items, index + 5)
+            && isPositiveAt(items, index + 6) && isPositiveAt(items, index + 7);
+        }
+
+        function areDailyValuesPositive(items) {
+          return areEightPositiveFrom(items, 0) && areEightPositiveFrom(items, 8)
+            && areEightPositiveFrom(items, 16) && areEightPositiveFrom(items, 24);
+        }
+
         function isHealthMonth(data) {
           return hasOnlyFields(data, ['linkId', 'type', 'month', 'unit', 'source', 'values'])
             && healthId == data.linkId + '_' + data.type + '_' + data.month
@@ -421,6 +443,7 @@ service cloud.firestore {
             && isText(data.unit, 1, 20)
             && data.source in ['appleHealth', 'healthConnect']
             && isMap(data['values'], 31)
+            && areDailyValuesPositive(data['values'].values())
             && data['values'].keys().join('').matches('(' + data.month + '-[0-3][0-9])*');
         }
 

@@ -1,16 +1,13 @@
 // A "point" is `{ date, value }`. Lists of points are ordered oldest first.
 import { addDays, getDateInZone } from '../dates.js';
-import { dateSchema } from '../schemas/fields.js';
 import { convertFromKg } from '../units.js';
 import { getMean } from './dailyValues.js';
-import { isMeasurement, joinDailyValues } from './health.js';
+import { joinDailyValues } from './health.js';
 
-/** Skips invalid entries, because the security rules cannot check each one in a map. */
 function toPoints(dailyValues) {
   return Object.keys(dailyValues)
     .sort()
-    .map((date) => ({ date, value: dailyValues[date] }))
-    .filter(({ date, value }) => isMeasurement(value) && dateSchema.safeParse(date).success);
+    .map((date) => ({ date, value: dailyValues[date] }));
 }
 
 export function listHealthPoints(healthMonths) {

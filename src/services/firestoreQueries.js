@@ -1,3 +1,4 @@
+import { sanitizeHealthMonth, sanitizeSession } from '@chalkpost/domain/schemas/storedLogs';
 import {
   collection,
   doc,
@@ -8,6 +9,8 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
+
+const SANITIZERS_BY_COLLECTION = { sessions: sanitizeSession, health: sanitizeHealthMonth };
 
 export function isDocumentPath(path) {
   return path.split('/').length % 2 === 0;
@@ -35,6 +38,13 @@ export function toDocument(snapshot) {
   return { ...Object.fromEntries(fields), id: snapshot.id };
 }
 
+function toSanitizedDocument(snapshot) {
+  const document = toDocument(snapshot);
+  const sanitizeDocument = SANITIZERS_BY_COLLECTION[snapshot.ref.parent.id];
+  return document && sanitizeDocument ? sanitizeDocument(document) : document;
+}
+
+/** Every document that a screen or an export reads passes through here. */
 export function toResult(snapshot) {
-  return snapshot.docs ? snapshot.docs.map(toDocument) : toDocument(snapshot);
+  return snapshot.docs ? snapshot.docs.map(toSanitizedDocument) : toSanitizedDocument(snapshot);
 }

@@ -73,3 +73,15 @@ test('the context holds nothing that was logged under an earlier link', async ()
 
   assert.deepEqual((await loadContext(linkId)).recentExercises, []);
 });
+
+test('the context omits a malformed exercise and keeps the others', async () => {
+  const { clientId, linkId } = await seedLinkedUsers();
+  await seedSession(clientId, linkId, { exercises: { slot1: { name: 7, target: null } } });
+  await seedSession(clientId, linkId);
+
+  const { recentExercises } = await loadContext(linkId);
+  assert.deepEqual(
+    recentExercises.map(({ name }) => name),
+    ['Squat'],
+  );
+});

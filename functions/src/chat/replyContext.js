@@ -1,6 +1,7 @@
 import { addDays, getDateInZone } from '@chalkpost/domain/dates';
 import { listSlots } from '@chalkpost/domain/programs';
 import { getScheduleOn } from '@chalkpost/domain/schedule';
+import { sanitizeSession } from '@chalkpost/domain/schemas/storedLogs';
 import { listSessionExercises } from '@chalkpost/domain/sessions';
 import { findNextWorkout } from '@chalkpost/domain/status';
 import { convertFromKg } from '@chalkpost/domain/units';
@@ -78,7 +79,9 @@ export async function loadReplyContext(link, now) {
     clientName: link.clientName,
     today,
     programExercises,
-    recentExercises: sessions.flatMap((session) => listLoggedExercises(session, client.unit)),
+    recentExercises: sessions
+      .map(sanitizeSession)
+      .flatMap((session) => listLoggedExercises(session, client.unit)),
     nextWorkout: workout && { name: workout.name, date: workout.date },
   };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { MAX_SETS_PER_WRITE, RANGES } from '@chalkpost/domain/limits';
+import { dateSchema } from '@chalkpost/domain/schemas/fields';
 import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { buildLinkedUsers, createIds } from '../support/actors.js';
 import { buildSetChanges, buildSetLog, MONDAY_NOON } from '../support/documents.js';
@@ -33,8 +34,9 @@ test('a set from a second device merges with the stored ones', async () => {
 test('the largest valid write stays within the expression limit of the rules', async () => {
   const header = { notes: 'Warm up', comment: 'Felt good', completedAt: MONDAY_NOON };
   const setChanges = buildSetChanges(...buildFullSetLogs(MAX_SETS_PER_WRITE));
+  const leapDates = { date: '2028-02-29', scheduledDate: '2028-02-29' };
 
-  assert.equal(await tryMerge({ ...header, ...setChanges }), true);
+  assert.equal(await tryMerge({ ...header, ...leapDates, ...setChanges }), true);
 });
 
 test('a write of more than MAX_SETS_PER_WRITE sets is denied', async () => {
@@ -77,6 +79,30 @@ test("a log is saved while the trainer's plan is expired", async () => {
   await seedDocuments({ [`accounts/${ids.trainerId}`]: { role: 'trainer', plan: 'expired' } });
 
   assert.equal(await tryMerge(buildSetChanges(buildSetLog(1))), true);
+});
+
+test('setIndex must be that of one of the allowed sets', async () => {
+  const allowedIndexes = [];
+  for (const setIndex of [-1, 0, RANGES.sets.max - 1, RANGES.sets.max]) {
+    if (await tryMerge(buildSetChanges(buildSetLog(setIndex)))) allowedIndexes.push(setIndex);
+  }
+
+  assert.deepEqual(allowedIndexes, [0, RANGES.sets.max - 1]);
+});
+
+test('the rules and the domain agree on the last days of each month', async () => {
+  const months = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
+  const dates = [
+    ...['2026-02-28', '2026-02-29', '2028-02-29', '2032-02-29', '2100-02-29'],
+    ...months.flatMap((month) => [`2026-${month}-30`, `2026-${month}-31`]),
+  ];
+  const allowedDates = [];
+  for (const date of dates) if (await tryMerge({ date })) allowedDates.push(date);
+
+  assert.deepEqual(
+    allowedDates,
+    dates.filter((date) => dateSchema.safeParse(date).success),
+  );
 });
 
 for (const field of ['reps', 'loadKg', 'seconds', 'distanceM']) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { listDates } from '@chalkpost/domain/dates';
 import * as limits from '@chalkpost/domain/limits';
 import { Bytes, doc, setDoc, Timestamp } from 'firebase/firestore';
 import { buildLinkedUsers, createIds } from '../support/actors.js';
@@ -88,6 +89,9 @@ const INVALID_FIELDS = [
   ['media', 'text in place of bytes', { bytes: 'x' }],
   ['consent', 'a switch that is not a boolean', { sleep: 'yes' }],
   ['health', 'a date outside its month', { values: { '2026-04-01': 6200 } }],
+  ['health', 'a negative value', { values: { '2026-03-01': -1 } }],
+  ['health', 'a value of NaN', { values: { '2026-03-01': NaN } }],
+  ['health', 'a map in place of a value', { values: { '2026-03-01': { count: 1 } } }],
 ];
 
 describe('the rules and the domain agree on each size limit', () => {
@@ -97,6 +101,21 @@ describe('the rules and the domain agree on each size limit', () => {
       assert.equal(await tryWrite(kind, buildFields(limits[limitName] + 1)), false);
     });
   }
+});
+
+describe('a full month of health values', () => {
+  const dates = listDates('2026-03-01', 31);
+  const values = Object.fromEntries(dates.map((date) => [date, 0.01]));
+
+  test('stays within the expression limit of the rules', async () => {
+    assert.equal(await tryWrite('health', { values }, { isUpdate: true }), true);
+  });
+
+  test('is denied with text on any one date', async () => {
+    for (const date of dates) {
+      assert.equal(await tryWrite('health', { values: { ...values, [date]: '1' } }), false, date);
+    }
+  });
 });
 
 describe('a malformed document is denied', () => {

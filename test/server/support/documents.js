@@ -67,7 +67,17 @@ export function buildSetChanges(...setLogs) {
 }
 
 export function buildSession(linkId, fields) {
-  const exercise = { order: 0, name: 'Squat', key: 'squat', kind: 'weighted', target: buildSlot() };
+  const exercise = {
+    order: 0,
+    name: 'Squat',
+    key: 'squat',
+    kind: 'weighted',
+    target: buildSlot({ order: 0 }),
+    isTargetReduced: false,
+    setCount: 3,
+    isSkipped: false,
+    updatedAt: 0,
+  };
   return addFormatVersion({
     linkId,
     assignmentId: 'assignment1',
