@@ -2,9 +2,6 @@
 import { addDays, getDateInZone, getWeekStart, listDates } from '../dates.js';
 import { getNextVersionTime } from '../versions.js';
 
-/** Streaks are counted from at most this many of the newest entries. */
-export const RECENT_ENTRY_COUNT = 300;
-
 const PERIODS = {
   daily: { dayCount: 1, noun: 'day', getStart: (date) => date },
   weekly: { dayCount: 7, noun: 'week', getStart: getWeekStart },
@@ -49,11 +46,6 @@ export function buildToggledEntries({ habit, linkId, date, now }) {
   });
 }
 
-/** Returns the first date that `recentEntries`, newest first, cover fully; null if they are all. */
-export function getFirstKnownDate(recentEntries) {
-  return recentEntries.length < RECENT_ENTRY_COUNT ? null : addDays(recentEntries.at(-1).date, 1);
-}
-
 /**
  * Counts the consecutive done periods up to `today`. The current period cannot break a streak.
  * `isLowerBound` means that the streak may continue before `firstKnownDate`.
@@ -66,8 +58,9 @@ export function getStreak(habit, today, firstKnownDate) {
     count += 1;
     periodStart = addDays(periodStart, -dayCount);
   }
-  const isUnknown = firstKnownDate !== null && periodStart < firstKnownDate;
-  return { count, isLowerBound: isUnknown && periodStart >= getStart(habit.startDate) };
+  // On its first day, a habit can also be ticked for the day before.
+  const firstPeriodStart = getStart(addDays(habit.startDate, -1));
+  return { count, isLowerBound: periodStart < firstKnownDate && periodStart >= firstPeriodStart };
 }
 
 export function formatStreakCount({ count, isLowerBound }) {

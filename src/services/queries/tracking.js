@@ -1,5 +1,3 @@
-import { RECENT_ENTRY_COUNT } from '@chalkpost/domain/tracking/habits';
-
 const ENTRIES = { collectionName: 'habitEntries', orderField: 'date' };
 const CHECK_INS = { collectionName: 'checkIns', orderField: 'weekStart' };
 const PHOTOS = { collectionName: 'photos', orderField: 'takenAt' };
@@ -21,10 +19,6 @@ export function buildHabitsQuery(linkId) {
 
 export function buildTemplateQuery(linkId) {
   return { path: `links/${linkId}/templates/weekly` };
-}
-
-export function buildRecentEntriesQuery(clientId, linkId) {
-  return buildLogQuery({ ...ENTRIES, clientId, linkId, limit: RECENT_ENTRY_COUNT });
 }
 
 export function buildEntriesInRangeQuery(clientId, linkId, fromDate, toDate) {

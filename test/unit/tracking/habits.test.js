@@ -6,18 +6,18 @@ import {
   attachEntries,
   buildToggledEntries,
   formatStreakCount,
-  getFirstKnownDate,
   getStreak,
   listWeekStatuses,
   planHabitCopies,
-  RECENT_ENTRY_COUNT,
 } from '@chalkpost/domain/tracking/habits';
+import { listEntryMonths } from '@chalkpost/domain/tracking/habitMonths';
 import fc from 'fast-check';
 
+const FIRST_DATE = '2025-01-01';
 const MONDAY = '2026-03-09';
 const THURSDAY = '2026-03-12';
 
-function buildHabit(doneDates, { startDate = '2025-01-01', ...fields } = {}) {
+function buildHabit(doneDates, { startDate = FIRST_DATE, ...fields } = {}) {
   const habit = {
     id: 'h',
     name: 'Stretch',
@@ -31,16 +31,19 @@ function buildHabit(doneDates, { startDate = '2025-01-01', ...fields } = {}) {
 }
 
 test('an unticked today does not break a streak', () => {
-  assert.equal(getStreak(buildHabit(listDates(MONDAY, 3)), THURSDAY, null).count, 3);
+  assert.equal(getStreak(buildHabit(listDates(MONDAY, 3)), THURSDAY, FIRST_DATE).count, 3);
 });
 
 test('a missed yesterday breaks a streak', () => {
-  assert.equal(getStreak(buildHabit([MONDAY, '2026-03-10', THURSDAY]), THURSDAY, null).count, 1);
+  assert.equal(
+    getStreak(buildHabit([MONDAY, '2026-03-10', THURSDAY]), THURSDAY, FIRST_DATE).count,
+    1,
+  );
 });
 
 test('a weekly streak counts weeks from Monday to Sunday', () => {
   const habit = buildHabit(['2026-02-23', '2026-03-08', MONDAY], { frequency: 'weekly' });
-  assert.equal(getStreak(habit, THURSDAY, null).count, 3);
+  assert.equal(getStreak(habit, THURSDAY, FIRST_DATE).count, 3);
 });
 
 test('a streak that reaches the unread history is a lower bound', () => {
@@ -50,8 +53,8 @@ test('a streak that reaches the unread history is a lower bound', () => {
   );
 });
 
-test('a streak that reaches the start of its habit is exact', () => {
-  const habit = buildHabit(listDates(MONDAY, 4), { startDate: MONDAY });
+test('a streak that reaches the day before its habit began is exact', () => {
+  const habit = buildHabit(listDates(MONDAY, 4), { startDate: addDays(MONDAY, 1) });
   assert.equal(formatStreakCount(getStreak(habit, THURSDAY, MONDAY)), '4');
 });
 
@@ -66,7 +69,7 @@ test('a streak from partial history equals the true one or is a marked lower bou
       );
       const firstKnownDate = addDays(THURSDAY, -knownDayCount);
       const knownDates = doneDates.filter((date) => date >= firstKnownDate);
-      const expected = getStreak(buildHabit(doneDates, { frequency }), THURSDAY, null);
+      const expected = getStreak(buildHabit(doneDates, { frequency }), THURSDAY, FIRST_DATE);
       const actual = getStreak(buildHabit(knownDates, { frequency }), THURSDAY, firstKnownDate);
       return actual.isLowerBound ? actual.count <= expected.count : actual.count === expected.count;
     },
@@ -74,8 +77,16 @@ test('a streak from partial history equals the true one or is a marked lower bou
   fc.assert(property, { seed: 8 });
 });
 
-test('the oldest date of a full page of entries counts as unknown', () => {
-  assert.equal(getFirstKnownDate(Array(RECENT_ENTRY_COUNT).fill({ date: MONDAY })), '2026-03-10');
+test('entry months are whole calendar months, newest first', () => {
+  assert.deepEqual(listEntryMonths('2028-02-20', 3), [
+    { fromDate: '2028-02-01', toDate: '2028-02-29' },
+    { fromDate: '2028-01-01', toDate: '2028-01-31' },
+    { fromDate: '2027-12-01', toDate: '2027-12-31' },
+  ]);
+});
+
+test("entry months cover yesterday's week", () => {
+  assert.equal(listEntryMonths('2026-09-07', 1).at(-1).toDate, '2026-08-31');
 });
 
 test('days before a habit began, today and later days are not missed', () => {
