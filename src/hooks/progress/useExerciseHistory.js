@@ -12,12 +12,12 @@ import {
 const MAX_KEY_COUNT = 30;
 
 /**
- * Returns `sessions` that include those of `exerciseKeys`. Until `isComplete`, as when offline,
- * they are only the recent ones. `link` is given by a coach.
+ * Returns `sessions` that include those of `exerciseKeys`, up to an optional `toTime`. Until
+ * `isComplete`, as when offline, they are only the recent ones. `link` is given by a coach.
  */
-export function useExerciseHistory(link, exerciseKeys) {
+export function useExerciseHistory(link, exerciseKeys, toTime) {
   const recent = useRecentSessionsQuery(link);
-  const source = buildExerciseSessionsQuery(...useSessionScope(link), exerciseKeys);
+  const source = buildExerciseSessionsQuery(...useSessionScope(link), exerciseKeys, toTime);
   const isNeeded = !recent.isComplete && exerciseKeys.length > 0;
   const { data, isFetching } = useLiveQuery(isNeeded && recent.query.data ? source : null, {
     gcTime: 0,
@@ -36,7 +36,11 @@ export function useSessionRecords(link, session) {
     () => listRecordCandidateKeys(session, recentSessions).slice(0, MAX_KEY_COUNT),
     [session, recentSessions],
   );
-  const { sessions, isComplete, isLoading } = useExerciseHistory(link, candidateKeys);
+  const { sessions, isComplete, isLoading } = useExerciseHistory(
+    link,
+    candidateKeys,
+    session.startedAt,
+  );
   const records = useMemo(() => {
     if (!isComplete) return null;
     return findRecords(session, sessions).filter(({ exercise }) =>

@@ -24,10 +24,13 @@ export function buildSessionPagesQuery(clientId, linkId) {
   return buildSessionsQuery(clientId, linkId, [], PAGE_SIZE);
 }
 
-/** The sessions in which any of `exerciseKeys`, at most 30, was logged. */
-export function buildExerciseSessionsQuery(clientId, linkId, exerciseKeys) {
-  const filter = ['exerciseKeys', 'array-contains-any', exerciseKeys];
-  return buildSessionsQuery(clientId, linkId, [filter], MAX_HISTORY_SESSION_COUNT);
+/** The sessions in which any of `exerciseKeys`, at most 30, was logged, up to an optional `toTime`. */
+export function buildExerciseSessionsQuery(clientId, linkId, exerciseKeys, toTime) {
+  const filters = [
+    ['exerciseKeys', 'array-contains-any', exerciseKeys],
+    ...(toTime ? [['startedAt', '<=', toTime]] : []),
+  ];
+  return buildSessionsQuery(clientId, linkId, filters, MAX_HISTORY_SESSION_COUNT);
 }
 
 /** The last finished session outside a deload week in which `exerciseKey` was logged. */
