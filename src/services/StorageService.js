@@ -11,6 +11,11 @@ export function createStorageService(backend, prefix = 'chalkpost:') {
     removeItem: (key) => backend.removeItem(prefix + key),
     createScope: (name) => createStorageService(backend, `${prefix}${name}:`),
 
+    async listScopeNames() {
+      const keys = await listKeys();
+      return [...new Set(keys.map((key) => key.slice(prefix.length).split(':')[0]))];
+    },
+
     async entries() {
       const pairs = await backend.multiGet(await listKeys());
       return pairs.map(([key, value]) => [key.slice(prefix.length), value]);

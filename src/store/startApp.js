@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { setUserId } from './authSlice';
+import { eraseDeletedUsers } from './eraseDeletedUsers';
 import { readEntries, writeEntry } from './storedEntries';
 import { loadStoredState } from './storedStateSlice';
 
@@ -20,6 +21,10 @@ async function restoreSignIn(services, store) {
     store.dispatch(setUserId(userId));
     writeEntry(storage, 'lastUserId', userId).catch((error) =>
       console.warn('Storing lastUserId failed', error),
+    );
+    if (!userId) return;
+    eraseDeletedUsers(services, userId).catch((error) =>
+      console.warn('eraseDeletedUsers failed', error),
     );
   });
 }
