@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getTint, MAX_FONT_SCALE, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
 import { useDisabledProps } from './focus';
 import Icon from './Icon';
+import Spinner from './Spinner';
 import Touchable from './Touchable';
 
 function getAppearance(colors, { variant, tone, disabled }) {
@@ -34,6 +35,7 @@ export default function Button({
   const { colors } = useTheme();
   const { labelTone, backgroundColor } = getAppearance(colors, { variant, tone, disabled });
   const isInactive = disabled || isLoading;
+  const iconSize = isCompact ? 18 : 20;
   const disabledProps = useDisabledProps(isInactive);
 
   return (
@@ -45,8 +47,8 @@ export default function Button({
       {...disabledProps}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator color={colors[labelTone]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} tone={labelTone} />}
+      {isLoading && <Spinner size={iconSize} tone={labelTone} />}
+      {icon && !isLoading && <Icon name={icon} size={iconSize} tone={labelTone} />}
       <AppText
         variant={isCompact ? 'label' : 'strong'}
         tone={labelTone}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
+import Spinner from './Spinner';
 
 export default function LoadingState() {
   return (
     <View style={styles.container}>
-      <ActivityIndicator size={32} aria-label="Loading" />
+      <Spinner label="Loading" size={32} />
     </View>
   );
 }

@@ -1,29 +1,29 @@
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import Column from '../common/Column';
 import Row from '../common/Row';
+import Spinner from '../common/Spinner';
 
 export default function ReadingProgressCard({ sourceName, onCancel }) {
   const label = `Reading ${sourceName}`;
   return (
-    <Card gap="xs" style={styles.card}>
-      <Row justify="space-between">
-        <AppText variant="label" numberOfLines={2}>
-          {label}…
-        </AppText>
+    <Card style={styles.card}>
+      <Row>
+        <Spinner label={label} />
+        <Column flex={1}>
+          <AppText variant="label" numberOfLines={2}>
+            {label}…
+          </AppText>
+        </Column>
         <Button label="Cancel" variant="text" isCompact onPress={onCancel} />
       </Row>
-      <View>
-        <ProgressBar indeterminate aria-label={label} style={styles.bar} />
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.xs },
-  bar: { borderRadius: RADIUS.pill },
+  card: { paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
 });

@@ -1,8 +1,8 @@
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import AppText from '../../components/common/AppText';
 import Column from '../../components/common/Column';
 import ErrorNotice from '../../components/common/ErrorNotice';
+import Spinner from '../../components/common/Spinner';
 import { RADIUS } from '../../constants/theme';
 import { useFullSizeUriQuery, useThumbnailUri } from '../../hooks/photos/usePhotoUri';
 
@@ -32,7 +32,7 @@ export default function FullSizePhoto({ photo, caption }) {
             style={[styles.image, size]}
           />
           {isFetching && (
-            <ActivityIndicator aria-label="Loading full size" style={StyleSheet.absoluteFill} />
+            <Spinner label="Loading full size" size={32} style={StyleSheet.absoluteFill} />
           )}
         </View>
       )}

@@ -1,10 +1,10 @@
-import { ActivityIndicator } from 'react-native-paper';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import ErrorNotice from '../../components/common/ErrorNotice';
 import Icon from '../../components/common/Icon';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
+import Spinner from '../../components/common/Spinner';
 import { useAccount } from '../../hooks/auth/useAccount';
 import { useExportData } from '../../hooks/settings/useExportData';
 
@@ -30,7 +30,7 @@ export default function ExportScreen() {
 
   function renderIndicator(dataset) {
     const isExporting = exportData.isPending && exportData.variables === dataset;
-    if (isExporting) return <ActivityIndicator aria-label="Exporting" />;
+    if (isExporting) return <Spinner label="Exporting" />;
     return <Icon name="download-outline" tone="secondary" />;
   }
 
