@@ -10,7 +10,7 @@ function CrashedScreen(fallbackProps) {
   );
 }
 
-/** Keeps the back button working when one stacked screen cannot render its data. */
+/** Keeps navigation and background sync working when one screen cannot render its data. */
 export default function ScreenErrorBoundary({ children }) {
   return <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>;
 }

@@ -4,6 +4,7 @@ import { useIsWide } from '../context/ThemeContext';
 import { useAccount } from '../hooks/auth/useAccount';
 import ResumeWorkoutBar from './ResumeWorkoutBar';
 import { getRoleRoutes } from './routes';
+import ScreenErrorBoundary from './ScreenErrorBoundary';
 import { useTabs } from './useTabs';
 
 const Tab = createBottomTabNavigator();
@@ -26,6 +27,7 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <ScreenErrorBoundary {...props} />}
       backBehavior="history"
       tabBar={(props) => <BottomBars {...props} />}
     >

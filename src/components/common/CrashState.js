@@ -1,10 +1,8 @@
-import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
 
 export default function CrashState({ actionLabel = 'Reopen Chalkpost', resetErrorBoundary }) {
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
+    <ErrorState
       title="Something went wrong"
       message="Your drafts and anything waiting to sync are safe on this device."
       action={{ label: actionLabel, onPress: resetErrorBoundary }}

@@ -1,5 +1,6 @@
 import { describeError } from '../../utils/errors';
 import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 
 /**
@@ -26,9 +27,7 @@ export default function QueryBoundary({ queries, children }) {
   const { message, detail } = describeError(failedQueries[0].error);
   const handleRetry = () => failedQueries.forEach((query) => query.refetch());
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
+    <ErrorState
       title={message}
       message={detail}
       action={{ label: 'Try again', onPress: handleRetry }}

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import Avatar from '../../../src/components/common/Avatar';
+import Sidebar from '../../../src/components/navigation/Sidebar';
 import { useEndedLinksQuery } from '../../../src/hooks/chat/useEndedLinksQuery';
 import {
   hasText,
@@ -8,10 +9,12 @@ import {
   renderApp,
   setUpAppTests,
   settleApp,
+  setWindowSize,
   typeText,
 } from '../support/renderApp';
 
 jest.mock('../../../src/components/common/Avatar');
+jest.mock('../../../src/components/navigation/Sidebar');
 jest.mock('../../../src/hooks/chat/useEndedLinksQuery');
 
 setUpAppTests();
@@ -23,11 +26,12 @@ function makeMockThrow(mockFunction) {
   });
 }
 
-/** Opens Settings, whose Avatar throws, and then reopens the app from the error boundary. */
+/** Renders a Sidebar that throws, and then reopens the app from the root error boundary. */
 async function crashAndReopen() {
-  makeMockThrow(Avatar);
-  await pressElement(screen.getByLabelText('Settings'));
+  makeMockThrow(Sidebar);
+  await act(async () => setWindowSize(1280, 800));
   expect(hasText('Something went wrong')).toBe(true);
+  await act(async () => setWindowSize(390, 844));
   await pressButtons('Reopen Chalkpost');
 }
 
@@ -64,4 +68,15 @@ test('a stacked screen that crashes can still be left', async () => {
   await pressButtons('Back');
 
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('a tab that crashes can still be left', async () => {
+  await renderApp('client', 'today');
+  makeMockThrow(Avatar);
+  await pressElement(screen.getByLabelText('Settings'));
+  expect(hasText('Something went wrong')).toBe(true);
+
+  await pressElement(screen.getByLabelText('Habits'));
+
+  expect(hasText('Meal prep')).toBe(true);
 });

@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { pressButtons, pressElement, renderApp, setUpAppTests } from '../support/renderApp';
 
 setUpAppTests();
+
+async function reduceMotion() {
+  const subscriptions = AccessibilityInfo.addEventListener.mock.calls.filter(
+    ([eventName]) => eventName === 'reduceMotionChanged',
+  );
+  await act(async () => subscriptions.forEach(([, listener]) => listener(true)));
+}
 
 test("a set's checkbox names its exercise, number, values and state", async () => {
   await renderApp('client', 'workouts/:openSessionId');
@@ -45,6 +53,15 @@ test("a field's error is announced", async () => {
   );
 });
 
+test('a failed load is announced', async () => {
+  await renderApp('trainer', 'programs', { databaseStatus: 'failing' });
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    "Can't reach Chalkpost",
+    { queue: true },
+  );
+});
+
 test('the cursor moves to the title of a screen that opens', async () => {
   await renderApp('trainer', 'inbox');
 
@@ -56,12 +73,18 @@ test('the cursor moves to the title of a screen that opens', async () => {
 
 test('a sheet opens without animation when motion is reduced', async () => {
   await renderApp('trainer', 'programs');
-  const subscriptions = AccessibilityInfo.addEventListener.mock.calls.filter(
-    ([eventName]) => eventName === 'reduceMotionChanged',
-  );
-  await act(async () => subscriptions.forEach(([, listener]) => listener(true)));
+  await reduceMotion();
 
   await pressButtons('New program');
 
   expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe('none');
+});
+
+test('a loading indicator is static when motion is reduced', async () => {
+  await renderApp('trainer', 'programs', { databaseStatus: 'stalled' });
+
+  await reduceMotion();
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
 });
