@@ -70,11 +70,12 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
           onChangeText={setSearchText}
         />
       )}
-      {liveRecipients.some(({ isSelected }) => !isSelected) && (
+      {recipients.length > 1 && liveRecipients.length > 0 && (
         <Button
           label={`Select everyone on this program (${liveRecipients.length})`}
           variant="tonal"
           isCompact
+          disabled={liveRecipients.every(({ isSelected }) => isSelected)}
           onPress={() => setSelected(liveRecipients, true)}
         />
       )}
@@ -83,6 +84,7 @@ export default function ClientPicker({ recipients, collapsedCount, onChange }) {
           <CheckRow
             key={recipient.linkId}
             title={recipient.name}
+            caption={recipient.nameQualifier}
             subtitle={describeCurrentProgram(recipient)}
             leading={<Avatar name={recipient.name} />}
             isChecked={recipient.isSelected}

@@ -5,7 +5,7 @@ import Column from '../common/Column';
 import ErrorNotice from '../common/ErrorNotice';
 import ListRow from '../common/ListRow';
 
-/** Says who got a program and who did not. Each of `results` is `{ linkId, name, refusal }`. */
+/** Says who got a program and who did not. Each of `results` is a recipient with a `refusal`. */
 export default function SendResultsSheet({ results, isSending, error, onRetry, onClose }) {
   const failures = results.filter(({ refusal }) => refusal);
   const successes = results.filter(({ refusal }) => !refusal);
@@ -31,12 +31,13 @@ export default function SendResultsSheet({ results, isSending, error, onRetry, o
       onClose={onClose}
     >
       <Column gap="none" role="list">
-        {[...failures, ...successes].map(({ linkId, name, refusal }) => (
+        {[...failures, ...successes].map(({ linkId, name, nameQualifier, refusal }) => (
           <ListRow
             key={linkId}
             role="listitem"
             accessible
             title={name}
+            caption={nameQualifier}
             subtitle={refusal ? `Not sent: ${refusal.message}` : 'Sent'}
             icon={refusal ? 'alert-circle' : 'checkmark-circle'}
             tone={refusal ? 'danger' : 'success'}

@@ -11,7 +11,7 @@ function formatSentAt(sentAt, today) {
   return date === today ? formatClockTime(sentAt) : formatRelativeDate(date, today);
 }
 
-export default function InboxRow({ link, today, isSelected, onPress }) {
+export default function InboxRow({ link, nameQualifier, today, isSelected, onPress }) {
   const { lastMessage, unreadCounts } = link.summary;
   const isUnread = unreadCounts.trainer > 0;
   return (
@@ -35,6 +35,11 @@ export default function InboxRow({ link, today, isSelected, onPress }) {
               </AppText>
             )}
           </Row>
+          {nameQualifier && (
+            <AppText variant="caption" tone="secondary">
+              {nameQualifier}
+            </AppText>
+          )}
           <Row>
             <Column flex={1}>
               <AppText variant="small" tone={isUnread ? 'text' : 'secondary'} numberOfLines={2}>

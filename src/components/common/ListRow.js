@@ -12,6 +12,7 @@ const LARGE_FONT_SCALE = 1.6;
 /** A row with an `icon` or a `leading` element. With `onPress` it is a button with a chevron. */
 export default function ListRow({
   title,
+  caption,
   subtitle,
   icon,
   tone = 'primary',
@@ -38,6 +39,11 @@ export default function ListRow({
         <AppText variant="strong" tone={disabled ? 'secondary' : titleTone}>
           {title}
         </AppText>
+        {caption ? (
+          <AppText variant="caption" tone="secondary">
+            {caption}
+          </AppText>
+        ) : null}
         {subtitle ? (
           <AppText variant="small" tone="secondary">
             {subtitle}

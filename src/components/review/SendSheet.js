@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import { sortByClientName } from '@chalkpost/domain/roster';
 import { matchesQuery } from '@chalkpost/domain/search';
 import { useState } from 'react';
@@ -10,7 +11,7 @@ import EmptyState from '../common/EmptyState';
 import QueryBoundary from '../common/QueryBoundary';
 import ClientSearchField, { SEARCH_THRESHOLD } from '../roster/ClientSearchField';
 
-/** Chooses one client from `linksQuery`. `children` stand above the list. */
+/** Chooses one client from `linksQuery`. `children` are the start date controls. */
 export default function SendSheet({
   linksQuery,
   linkId,
@@ -35,20 +36,31 @@ export default function SendSheet({
     const matches = links.filter(({ clientName }) => matchesQuery([clientName], searchText));
     return (
       <>
-        {children}
-        {links.length > SEARCH_THRESHOLD && (
-          <ClientSearchField value={searchText} onChangeText={setSearchText} />
-        )}
+        <Column>
+          <AppText variant="label" tone="secondary">
+            Starts
+          </AppText>
+          {children}
+        </Column>
+        <Column>
+          <AppText variant="label" tone="secondary">
+            Client
+          </AppText>
+          {links.length > SEARCH_THRESHOLD && (
+            <ClientSearchField value={searchText} onChangeText={setSearchText} />
+          )}
+        </Column>
         {matches.length === 0 && <AppText tone="secondary">No client has that name.</AppText>}
         <Column gap="none" role="radiogroup" aria-label="Client">
-          {sortByClientName(matches).map(({ id, clientName }) => (
+          {sortByClientName(matches).map((link) => (
             <CheckRow
-              key={id}
+              key={link.id}
               role="radio"
-              title={clientName}
-              leading={<Avatar name={clientName} size={40} />}
-              isChecked={id === linkId}
-              onPress={() => onChoose(id)}
+              title={link.clientName}
+              caption={getNameQualifier(link, links)}
+              leading={<Avatar name={link.clientName} size={40} />}
+              isChecked={link.id === linkId}
+              onPress={() => onChoose(link.id)}
             />
           ))}
         </Column>

@@ -27,6 +27,11 @@ function ClientCard({ client, layout, isSelected, onSelect }) {
           <AppText variant={layout === 'card' ? 'heading' : 'strong'} numberOfLines={2}>
             {client.name}
           </AppText>
+          {client.nameQualifier && (
+            <AppText variant="caption" tone="secondary">
+              {client.nameQualifier}
+            </AppText>
+          )}
           <ClientTags client={client}>
             {client.unreadCount > 0 && (
               <Tag label={`${client.unreadCount} unread`} icon="chatbubble" />

@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import {
   getFollowOnDate,
   getKeptStartDate,
@@ -10,8 +11,8 @@ import { useState } from 'react';
 import { useNow, useToday } from '../common/useNow';
 
 /**
- * Holds who gets a program, and from which date. Each of `recipients` is
- * `{ linkId, name, isSelected, isOnProgram, liveTitles, liveStartDate, startDate, effect }`.
+ * Holds who gets a program, and from which date. Each of `recipients` is `{ linkId, name,
+ * nameQualifier, isSelected, isOnProgram, liveTitles, liveStartDate, startDate, effect }`.
  * `liveStartDate` is null unless the client can stay on their schedule of this program.
  */
 export function useAssignForm(program, links, { initialLinkId, editedStartDate }) {
@@ -35,6 +36,7 @@ export function useAssignForm(program, links, { initialLinkId, editedStartDate }
     return {
       linkId: link.id,
       name: link.clientName,
+      nameQualifier: getNameQualifier(link, links),
       isSelected: selectedLinks.includes(link),
       isOnProgram: getLiveStartDates(link, now).has(program.id),
       liveTitles: listLiveSchedules(link.schedules, today).map(({ title }) => title),

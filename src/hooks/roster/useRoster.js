@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import {
   CATEGORY_LABELS,
   filterClients,
@@ -15,10 +16,13 @@ export function useRoster(links, initialCategory) {
   const [filter, setFilter] = useState(
     initialCategory in CATEGORY_LABELS ? { ...NO_FILTER, category: initialCategory } : NO_FILTER,
   );
-  const clients = useMemo(
-    () => sortByAttention(links.map((link) => summarizeClient(link, now))),
-    [links, now],
-  );
+  const clients = useMemo(() => {
+    const summaries = links.map((link) => ({
+      ...summarizeClient(link, now),
+      nameQualifier: getNameQualifier(link, links),
+    }));
+    return sortByAttention(summaries);
+  }, [links, now]);
   return {
     clients,
     matchingClients: filterClients(clients, filter),

@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import { hasUnreadMessages, listInboxLinks } from '@chalkpost/domain/inbox';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
@@ -34,6 +35,7 @@ export default function InboxList({ links, selectedLinkId, onSelect }) {
       renderItem={({ item: link }) => (
         <InboxRow
           link={link}
+          nameQualifier={getNameQualifier(link, links)}
           today={today}
           isSelected={link.id === selectedLinkId}
           onPress={() => onSelect(link.id)}

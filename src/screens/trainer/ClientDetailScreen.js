@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import EmptyState from '../../components/common/EmptyState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
@@ -26,7 +27,12 @@ export default function ClientDetailScreen({ navigation, route }) {
   return (
     <SplitView list={roster}>
       {link ? (
-        <ClientTabs key={linkId} link={link} tabName={tab} />
+        <ClientTabs
+          key={linkId}
+          link={link}
+          nameQualifier={getNameQualifier(link, links)}
+          tabName={tab}
+        />
       ) : (
         <Screen title="Client">
           <QueryBoundary queries={[linksQuery]}>
@@ -34,7 +40,7 @@ export default function ClientDetailScreen({ navigation, route }) {
               <EmptyState
                 icon="person-remove-outline"
                 title="No longer your client"
-                message="Their history stays with them. Your chat is still in the Inbox to read."
+                message="Their history stays with them. Your chat is in the Inbox, under Past chats."
                 action={{ label: 'Back to Clients', onPress: () => openTab(navigation, 'Clients') }}
               />
             )}

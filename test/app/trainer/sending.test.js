@@ -80,6 +80,14 @@ test('the client whom Assign opened for stays listed when unticked', async () =>
   expect(screen.getByRole('checkbox', { name: /Ana/ })).not.toBeChecked();
 });
 
+test('"Select everyone" stays in the layout while everyone on the program is selected', async () => {
+  await launchApp(createLargeRosterDevice(), ASSIGN_PATH);
+
+  await pressButtons('Select everyone');
+
+  expect(screen.getByRole('button', { name: /^Select everyone/ })).toBeDisabled();
+});
+
 test('the client is told of an edit as an update', async () => {
   const device = createTrainerDevice();
   const schedule = { ...device.link.schedules[0], sentAt: Date.now(), isEdit: true };

@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import { formatCount } from '@chalkpost/domain/format';
 import { sortByClientName } from '@chalkpost/domain/roster';
 import { useState } from 'react';
@@ -41,7 +42,7 @@ export default function CopySetupSheet({ links, habits, template, onClose }) {
   );
 
   return (
-    <BottomSheet title="Copy this set-up" footer={footer} onClose={onClose}>
+    <BottomSheet title="Copy this setup" footer={footer} onClose={onClose}>
       <AppText tone="secondary">
         These habits are added to theirs.
         {template && ' Their check-in questions and due day are replaced.'}
@@ -50,13 +51,14 @@ export default function CopySetupSheet({ links, habits, template, onClose }) {
         {links.length > 1 && (
           <CheckRow title="All clients" isChecked={isAllSelected} onPress={toggleAll} />
         )}
-        {sortByClientName(links).map(({ id, clientName }) => (
+        {sortByClientName(links).map((link) => (
           <CheckRow
-            key={id}
-            title={clientName}
-            leading={<Avatar name={clientName} />}
-            isChecked={Boolean(selection[id])}
-            onPress={() => setSelection({ ...selection, [id]: !selection[id] })}
+            key={link.id}
+            title={link.clientName}
+            caption={getNameQualifier(link, links)}
+            leading={<Avatar name={link.clientName} />}
+            isChecked={Boolean(selection[link.id])}
+            onPress={() => setSelection({ ...selection, [link.id]: !selection[link.id] })}
           />
         ))}
       </Column>

@@ -64,9 +64,10 @@ export default function ProgramActionSheet({ summary, clients, action, onChooseA
     );
   }
 
-  const clientActions = clients.map(({ linkId, name, startDate }) => ({
+  const clientActions = clients.map(({ linkId, name, nameQualifier, startDate }) => ({
     key: linkId,
     title: name,
+    caption: nameQualifier,
     subtitle: `From ${formatDate(startDate)}`,
     leading: <Avatar name={name} />,
     onPress: () => navigation.navigate('ClientDetail', { linkId }),
