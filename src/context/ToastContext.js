@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
 
 export const ToastContext = createContext(null);
+/** `{ toast, hideToast }`, where `toast` is `{ text, action }` or undefined. */
+export const ToastStateContext = createContext(null);
 export const AnnouncerContext = createContext(null);
 
 /** Returns `showToast(text, action)`, where the optional action is `{ label, onPress }`. */

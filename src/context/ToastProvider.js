@@ -1,21 +1,36 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import LiveAnnouncement from '../components/common/LiveAnnouncement';
-import Toast from '../components/common/Toast';
-import { AnnouncerContext, ToastContext } from './ToastContext';
+import { AnnouncerContext, ToastContext, ToastStateContext } from './ToastContext';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+const REPLACEMENT_DELAY_MS = 3000;
 
 export default function ToastProvider({ children }) {
-  const [toast, setToast] = useState(null);
+  // Only the newest toast waits, so that a burst of notifications builds no backlog.
+  const [[toast, waitingToast], setToasts] = useState([]);
   const [announcement, setAnnouncement] = useState({ id: 0, text: '' });
 
   const announce = useCallback((text) => setAnnouncement(({ id }) => ({ id: id + 1, text })), []);
-  const hideToast = useCallback(() => setToast(null), []);
-  const showToast = useCallback((text, action) => setToast({ text, action }), []);
+  const hideToast = useCallback(() => setToasts((toasts) => toasts.slice(1)), []);
+  const showToast = useCallback((text, action) => {
+    const newToast = { text, action };
+    setToasts(([current]) => (current && current.text !== text ? [current, newToast] : [newToast]));
+  }, []);
+  const toastState = useMemo(() => ({ toast, hideToast }), [toast, hideToast]);
+
+  const fullDurationMs = toast?.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+  const durationMs = waitingToast ? REPLACEMENT_DELAY_MS : fullDurationMs;
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, durationMs, hideToast]);
 
   return (
     <AnnouncerContext value={announce}>
       <ToastContext value={showToast}>
-        {children}
-        {toast && <Toast toast={toast} onDismiss={hideToast} />}
+        <ToastStateContext value={toastState}>{children}</ToastStateContext>
         <LiveAnnouncement announcement={announcement} />
       </ToastContext>
     </AnnouncerContext>

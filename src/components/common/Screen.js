@@ -8,6 +8,7 @@ import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { createStylesHook, useIsWide } from '../../context/ThemeContext';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
 import ScreenHeader from './ScreenHeader';
+import Toast from './Toast';
 
 /** The padding and width of a screen's content. A list passes it as `contentContainerStyle`. */
 export function getContentStyle(maxWidth = SIZES.content) {
@@ -24,7 +25,8 @@ export function getContentStyle(maxWidth = SIZES.content) {
 /**
  * The frame of every screen: header, sync banner, content and a `footer` for the main action,
  * clear of the safe areas and the keyboard. `header` replaces the default one. With
- * `isScrollable={false}` the children fill the frame and bring their own list.
+ * `isScrollable={false}` the children fill the frame and bring their own list. With
+ * `hasToast={false}` they also render the Toast, above a bottom bar of their own.
  */
 export default function Screen({
   title,
@@ -33,6 +35,7 @@ export default function Screen({
   header,
   footer,
   isScrollable = true,
+  hasToast = true,
   maxWidth = SIZES.content,
   scrollRef,
   children,
@@ -82,12 +85,14 @@ export default function Screen({
             {children}
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: hasTabBar ? tabBarHeight : insets.bottom }}>
+            {hasToast && <Toast />}
             {footerView}
           </KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
           <View style={styles.body}>{children}</View>
+          {hasToast && <Toast />}
           {footerView}
         </KeyboardAvoidingView>
       )}

@@ -1,56 +1,60 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { ToastStateContext } from '../../context/ToastContext';
 import AlertRegion from './AlertRegion';
 import AppText from './AppText';
+import IconButton from './IconButton';
 import Touchable from './Touchable';
 
-const DURATION_MS = 4000;
-const DURATION_WITH_ACTION_MS = 8000;
-const HEADER_BUTTON_CLEARANCE = SPACING.md + SIZES.touchTarget + SPACING.xs;
-
-/** Covers the header's title, so that it hides no control and the keyboard cannot hide it. */
-export default function Toast({ toast, onDismiss }) {
+/** Draws the current toast above its next sibling if its screen is focused. It takes no space. */
+export default function Toast() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { toast, hideToast } = useContext(ToastStateContext);
+  if (!toast || !isFocused) return null;
   const { text, action } = toast;
 
-  useEffect(() => {
-    const timer = setTimeout(onDismiss, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, onDismiss]);
-
   function handleAction() {
-    onDismiss();
+    hideToast();
     action.onPress();
   }
 
   return (
-    <View style={[styles.position, { top: insets.top + SPACING.xs }]}>
-      <AlertRegion spokenText={text} style={styles.toast}>
-        <AppText
-          variant="small"
-          tone="background"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.text}
-        >
-          {text}
-        </AppText>
-        {action && (
-          <Touchable onPress={handleAction} style={styles.action}>
-            <AppText
-              variant="label"
-              tone="background"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={styles.actionLabel}
-            >
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </AlertRegion>
+    <View>
+      <View style={styles.position}>
+        <AlertRegion spokenText={text} style={styles.toast}>
+          <AppText
+            variant="small"
+            tone="background"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.text}
+          >
+            {text}
+          </AppText>
+          {action && (
+            <Touchable onPress={handleAction} style={styles.action}>
+              <AppText
+                variant="label"
+                tone="background"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.actionLabel}
+              >
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            variant="plain"
+            tone="background"
+            onPress={hideToast}
+          />
+        </AlertRegion>
+      </View>
     </View>
   );
 }
@@ -58,9 +62,10 @@ export default function Toast({ toast, onDismiss }) {
 const useStyles = createStylesHook((colors) => ({
   position: {
     position: 'absolute',
-    left: HEADER_BUTTON_CLEARANCE,
-    right: HEADER_BUTTON_CLEARANCE,
-    alignItems: 'flex-end',
+    bottom: SPACING.sm,
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
@@ -70,12 +75,12 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: SIZES.form,
     minHeight: SIZES.button,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.text,
-    pointerEvents: 'box-none',
   },
-  text: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm, pointerEvents: 'none' },
+  text: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 }));

@@ -8,6 +8,7 @@ import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import { getContentStyle } from '../../components/common/Screen';
+import Toast from '../../components/common/Toast';
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/auth/useAccount';
 import { useThread } from '../../hooks/chat/useThread';
@@ -75,6 +76,7 @@ export default function Thread({ link }) {
           </QueryBoundary>
         </ScrollView>
       )}
+      <Toast />
       {isActive ? (
         <Composer linkId={link.id} canDraft={role === 'trainer'} onSend={handleSend} />
       ) : (

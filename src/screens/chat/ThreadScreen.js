@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import { getOtherPartyName, insertIntoComposer } from '@chalkpost/domain/thread';
 import { useEffect } from 'react';
 import IconButton from '../../components/common/IconButton';
@@ -45,8 +46,10 @@ export default function ThreadScreen({ navigation, route }) {
     <SplitView list={inbox}>
       <Screen
         title={link ? getOtherPartyName(link, role) : 'Chat'}
+        subtitle={rosterLink && getNameQualifier(rosterLink, roster)}
         actions={actions}
         isScrollable={false}
+        hasToast={!link}
       >
         <QueryBoundary queries={rosterLink ? [] : [linkQuery]}>
           {() => <Thread key={linkId} link={link} />}
