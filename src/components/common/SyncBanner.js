@@ -13,7 +13,7 @@ function describeStatus({ isOnline, waitingCount, refusedCount }) {
   }
   if (isOnline && waitingCount === 0) return null;
   const connectionText = isOnline ? 'Reconnecting' : 'Offline';
-  const waitingText = `${formatCount(waitingCount, 'change')} saved, waiting to sync`;
+  const waitingText = `${formatCount(waitingCount, 'change')} to sync`;
   const text = waitingCount > 0 ? `${connectionText} · ${waitingText}` : connectionText;
   return { text, tone: 'warning', icon: 'cloud-offline-outline' };
 }
@@ -32,6 +32,7 @@ export default function SyncBanner({ status, onPress }) {
       <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tone={tone}>
         {text}
       </AppText>
+      <Icon name="chevron-forward" size={16} tone={tone} />
     </Touchable>
   );
 }

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import AppText from '../../components/common/AppText';
-import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
 import ConfirmDialog from '../../components/common/ConfirmDialog';
 import EmptyState from '../../components/common/EmptyState';
-import Row from '../../components/common/Row';
 import Screen, { getContentStyle } from '../../components/common/Screen';
-import Tag from '../../components/common/Tag';
+import UnsyncedItemCard from '../../components/settings/UnsyncedItemCard';
 import { useOutbox, useOutboxItems } from '../../hooks/common/useOutbox';
 
 export default function NotSyncedScreen() {
   const outbox = useOutbox();
   const refusedItems = useOutboxItems((item) => item.syncState === 'refused');
   const pendingItems = useOutboxItems((item) => item.syncState === 'pending');
+  const items = [...refusedItems, ...pendingItems];
   const [itemToDiscard, setItemToDiscard] = useState(null);
 
   async function handleDiscard() {
@@ -22,39 +20,26 @@ export default function NotSyncedScreen() {
   }
 
   function renderItem({ item }) {
-    const isRefused = item.syncState === 'refused';
     return (
-      <Card>
-        <AppText selectable>{item.label}</AppText>
-        <Row>
-          {isRefused ? (
-            <Tag label={item.reason} tone="danger" icon="alert-circle" />
-          ) : (
-            <Tag label="Waiting for network" tone="warning" icon="time" />
-          )}
-        </Row>
-        {isRefused && (
-          <Row wrap>
-            <Button label="Retry" isCompact onPress={() => outbox.retry(item.key)} />
-            <Button
-              label="Discard"
-              variant="text"
-              tone="danger"
-              isCompact
-              onPress={() => setItemToDiscard(item)}
-            />
-          </Row>
-        )}
-      </Card>
+      <UnsyncedItemCard
+        item={item}
+        onRetry={() => outbox.retry(item.key)}
+        onDiscard={() => setItemToDiscard(item)}
+      />
     );
   }
 
   return (
     <Screen title="Not synced" isScrollable={false}>
       <FlatList
-        data={[...refusedItems, ...pendingItems]}
+        data={items}
         renderItem={renderItem}
         contentContainerStyle={getContentStyle()}
+        ListHeaderComponent={
+          items.length > 0 ? (
+            <AppText tone="secondary">Saved on this device, and not sent yet.</AppText>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon="cloud-done-outline"
