@@ -10,5 +10,5 @@ export const MARK_STYLES = {
   done: { label: 'Done', tone: 'success', icon: 'checkmark-circle' },
   missed: { label: 'Missed', tone: 'danger', icon: 'close-circle' },
   unfinished: { label: 'Not finished', tone: 'warning', icon: 'time' },
-  upcoming: { label: 'Coming', tone: 'primary', icon: 'ellipse-outline' },
+  upcoming: { label: 'Planned', tone: 'primary', icon: 'ellipse-outline' },
 };

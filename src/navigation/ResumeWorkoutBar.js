@@ -52,7 +52,7 @@ export default function ResumeWorkoutBar() {
           tone="onFill"
           numberOfLines={1}
         >
-          {session.dayName} · {formatCount(listLoggedSets(session).length, 'set')} logged
+          {formatCount(listLoggedSets(session).length, 'set')} logged · {session.dayName}
         </AppText>
       </Column>
       {isFocused && <RemainingTime sessionId={session.id} />}

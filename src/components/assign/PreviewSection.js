@@ -1,3 +1,4 @@
+import { SIZES } from '../../constants/theme';
 import Column from '../common/Column';
 import Notice from '../common/Notice';
 import SectionTitle from '../common/SectionTitle';
@@ -31,7 +32,7 @@ export default function PreviewSection({ program, form }) {
 
   return (
     <Column>
-      <SectionTitle title="Preview" />
+      <SectionTitle title="Preview" minHeight={SIZES.touchTarget} />
       {replacements.length > 0 && (
         <Notice
           tone="warning"
@@ -49,7 +50,7 @@ export default function PreviewSection({ program, form }) {
         />
       ) : null}
       {updatedNames ? (
-        <Notice tone="success" title="Keeps the schedule and its marks" detail={updatedNames} />
+        <Notice tone="success" title="Keeps the schedule and progress" detail={updatedNames} />
       ) : null}
       {startDates.map((date) => (
         <SchedulePreviewCard

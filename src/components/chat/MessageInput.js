@@ -12,9 +12,9 @@ export default function MessageInput({ value, onChangeText, onSubmit }) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { lineHeight } = TYPOGRAPHY.body;
-  const maxLineCount = Math.floor(
-    (useWindowDimensions().height * MAX_WINDOW_FRACTION) / lineHeight,
-  );
+  const maxTextHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+  // The half line shows that the text continues.
+  const maxLineCount = Math.floor(maxTextHeight / lineHeight) + 0.5;
 
   function handleKeyPress({ nativeEvent: { key, ctrlKey, metaKey } }) {
     if (key === 'Enter' && (ctrlKey || metaKey)) onSubmit();

@@ -4,7 +4,7 @@ import ListRow from '../common/ListRow';
 
 function describeWeek({ status, dueDate }) {
   if (status === 'submitted') return 'Done. You can edit it until Sunday';
-  if (status === 'optional') return 'Tell your trainer how the week went';
+  if (status === 'optional') return 'Say how your week went';
   if (status === 'due') return 'Due today';
   return `${status === 'overdue' ? 'Was due' : 'Due'} on ${formatDate(dueDate, 'EEEE')}`;
 }

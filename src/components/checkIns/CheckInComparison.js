@@ -71,7 +71,11 @@ export default function CheckInComparison({ checkIn, previous, unit, today, rend
           key={index}
           label={question}
           previousCaption={previousCaption}
-          current={<AppText selectable>{formatAnswer(answer)}</AppText>}
+          current={
+            <AppText selectable tone={answer ? 'text' : 'secondary'}>
+              {formatAnswer(answer)}
+            </AppText>
+          }
           previous={
             previous && (
               <AppText selectable tone="secondary">

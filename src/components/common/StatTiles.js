@@ -17,7 +17,12 @@ export default function StatTiles({ stats }) {
           <AppText variant="title" align="center">
             {value}
           </AppText>
-          <AppText variant={isWide ? 'label' : 'caption'} tone="secondary" align="center">
+          <AppText
+            variant={isWide ? 'label' : 'caption'}
+            tone="secondary"
+            align="center"
+            style={!isWide && styles.label}
+          >
             {label}
           </AppText>
         </Card>
@@ -29,13 +34,15 @@ export default function StatTiles({ stats }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm + SPACING.xs,
   },
+  // Gives the tiles equal widths unless a value or label is wider.
+  label: { minWidth: 76 },
   wideTile: {
+    flexBasis: 0,
     flexDirection: 'row',
     justifyContent: 'center',
     gap: SPACING.sm,

@@ -20,13 +20,13 @@ const ROLE_OPTIONS = [
   {
     value: 'trainer',
     title: 'Trainer',
-    subtitle: `Coach your clients. Free for ${TRIAL_DAYS} days.`,
+    subtitle: `Coach your clients.\nFree for ${TRIAL_DAYS} days.`,
     icon: 'clipboard-outline',
   },
   {
     value: 'client',
     title: 'Client',
-    subtitle: 'Join with an invite code. Always free.',
+    subtitle: 'Join with an invite code.\nAlways free.',
     icon: 'barbell-outline',
   },
 ];

@@ -39,6 +39,8 @@ export default function WelcomeScreen({ navigation }) {
         {pendingEmail ? (
           <>
             <CodeForm
+              // A new code clears the field.
+              key={requestCode.submittedAt}
               email={pendingEmail}
               isVerifying={verifyCode.isPending}
               error={verifyCode.error ?? requestCode.error}

@@ -29,7 +29,7 @@ export default function TodayScreen({ navigation }) {
 
   const unlinkedState = (
     <EmptyState
-      icon="person-add-outline"
+      icon="key-outline"
       title="You have no trainer"
       message="Enter a trainer's invite code to get a program. Your history stays under Progress."
       action={{ label: 'Enter invite code', onPress: () => navigation.navigate('JoinTrainer') }}

@@ -45,7 +45,7 @@ export default function InviteScreen({ navigation }) {
         <EmptyState
           icon="key-outline"
           title="One code, one client"
-          message="Your client signs in, chooses Client and enters the code. Chalkpost is free for them."
+          message="Your client signs in, chooses Client and enters the code. It's free for them."
         />
       )}
       {invites.map((invite) => (
@@ -58,7 +58,7 @@ export default function InviteScreen({ navigation }) {
         />
       ))}
       <AppText variant="small" tone="secondary" align="center">
-        {seatText}. An open invite holds a seat for {INVITE_VALIDITY_DAYS} days.
+        {seatText}.{'\n'}An open invite holds a seat for {INVITE_VALIDITY_DAYS} days.
       </AppText>
       {codeToRevoke && (
         <ConfirmDialog

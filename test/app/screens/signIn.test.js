@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, settleApp, setUpAppTests, typeText } from '../support/renderApp';
+import { pressButtons, renderApp, settleApp, setUpAppTests, typeText } from '../support/renderApp';
 
 setUpAppTests();
 
@@ -32,4 +32,14 @@ test('Enter uses no second attempt while a code is being verified', async () => 
   await submitText('6-digit code', '123456');
 
   expect(callSpy).toHaveBeenCalledTimes(1);
+});
+
+test('requesting a new code clears the previous one', async () => {
+  await renderApp(null, 'welcome');
+  await submitText('E-mail address', 'sam@example.com');
+  await typeText('6-digit code', '123456');
+
+  await pressButtons('Send a new code');
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });

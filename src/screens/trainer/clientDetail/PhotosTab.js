@@ -10,7 +10,7 @@ export default function PhotosTab({ link }) {
     <EmptyState
       icon="images-outline"
       title="No photos yet"
-      message={`${getFirstName(link.clientName)} can add up to ${MAX_CHECK_IN_PHOTOS} to each weekly check-in.`}
+      message={`${getFirstName(link.clientName)} can add up to ${MAX_CHECK_IN_PHOTOS} photos to each weekly check-in.`}
       action={{
         label: 'Set up check-in',
         variant: 'tonal',

@@ -2,6 +2,7 @@ import { WEEKDAY_NAMES } from '@chalkpost/domain/dates';
 import { MAX_CHECK_IN_PHOTOS } from '@chalkpost/domain/limits';
 import { DEFAULT_TEMPLATE } from '@chalkpost/domain/tracking/checkIns';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -40,7 +41,7 @@ export default function TemplateSection({ linkId, template }) {
         />
         {shownTemplate.questions.map((question, index) => (
           <Row key={index} align="flex-start">
-            <AppText variant="strong" tone="primary">
+            <AppText variant="strong" tone="primary" style={styles.number}>
               {index + 1}.
             </AppText>
             <Column flex={1}>
@@ -71,3 +72,7 @@ export default function TemplateSection({ linkId, template }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  number: { fontVariant: ['tabular-nums'] },
+});

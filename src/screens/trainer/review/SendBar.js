@@ -103,7 +103,13 @@ export default function SendBar({ program, initialLinkId, isReady, onSent, child
           linkId={link?.id}
           footer={
             <>
-              {replacementWarning}
+              {isReady ? (
+                replacementWarning
+              ) : (
+                <AppText variant="small" tone="warning">
+                  Finish the review before you send.
+                </AppText>
+              )}
               <Button label={sendLabel} disabled={!canSend || !link} onPress={handleSend} />
             </>
           }

@@ -28,8 +28,7 @@ export default function HabitHistory({ link, today }) {
     const habits = attachEntries(allHabits, entries, timeZone).filter(
       ({ active, entriesByDate }) => active || entriesByDate.size > 0,
     );
-    if (habits.length === 0)
-      return <AppText tone="secondary">No habits yet. Add some in the set-up below.</AppText>;
+    if (habits.length === 0) return <AppText tone="secondary">No habits yet.</AppText>;
     return <HabitGrid habits={habits} weekStarts={weekStarts} today={today} />;
   }
 
