@@ -1,12 +1,12 @@
 import { createUnreadableError } from '../unreadable.js';
+import { findPageAngle } from './findPageAngle.js';
 import { containsPoint, encloseBoxes, rotatePoint } from './geometry.js';
-import { getLineHeight, getWritingAxis, projectOntoPage } from './layout/pageGeometry.js';
+import { getLineHeight, projectOntoPage } from './layout/pageGeometry.js';
 import { mergeWords } from './layout/rows.js';
 import { getQuantiles, getSum } from './statistics.js';
 import { cropBitmap } from './vision/bitmap.js';
 import { detectText } from './vision/detectText.js';
 import { hasStrokes } from './vision/hasStrokes.js';
-import { recognizeText } from './vision/recognizeText.js';
 
 // Detection time grows with the pixel count, so only small writing gets a closer look.
 const OVERVIEW_SIDE_PIXELS = 640;
@@ -17,51 +17,8 @@ const CLOSE_UP_MARGIN_LINES = 2;
 const MAX_TILT = Math.PI / 6;
 const MIN_TABLE_CELL_COUNT = 4;
 
-const ORIENTATION_SAMPLE_COUNT = 3;
-const ORIENTATION_VIEW = { stretch: 1, heightScale: 1, inkGamma: 1 };
-const MAX_SAMPLE_COUNT = 10;
-const MIN_LEGIBLE_CHARACTER_COUNT = 1;
-const DECISIVE_CHARACTER_COUNT = 7;
-
-/** Excludes rings and bars, which read the same upside down and also match gym equipment. */
-const DISTINCTIVE_CHARACTER = /(?![o0il1])[a-z\d]/i;
-
 /** Total length of all lines in line heights, which recognition time is proportional to. */
 const MAX_TEXT_LENGTH = 2000;
-
-/** Counts the letters and digits in `box`, weighting those that the recognizer is sure of. */
-async function countLegibleCharacters(bitmap, box) {
-  const frames = await recognizeText(bitmap, box, ORIENTATION_VIEW);
-  const entries = frames
-    .flatMap((frame) => [...frame])
-    .filter(([key]) => DISTINCTIVE_CHARACTER.test(key));
-  return getSum(entries.map(([, probability]) => probability ** 4));
-}
-
-/** Reads the longest lines both ways up to find the top. Returns null if none is legible. */
-async function findPageAngle(bitmap, boxes) {
-  const axis = getWritingAxis(boxes);
-  const samples = projectOntoPage(boxes, axis)
-    .map(({ box }) => box)
-    .sort((first, second) => second.width - first.width)
-    .slice(0, MAX_SAMPLE_COUNT);
-  let lead = 0;
-  let legibleSampleCount = 0;
-  for (const box of samples) {
-    const uprightCount = await countLegibleCharacters(bitmap, box);
-    const flippedCount = await countLegibleCharacters(bitmap, {
-      ...box,
-      angle: box.angle + Math.PI,
-    });
-    lead += uprightCount - flippedCount;
-    if (Math.max(uprightCount, flippedCount) >= MIN_LEGIBLE_CHARACTER_COUNT)
-      legibleSampleCount += 1;
-    const isDecisive = Math.abs(lead) >= DECISIVE_CHARACTER_COUNT;
-    if (isDecisive || legibleSampleCount === ORIENTATION_SAMPLE_COUNT) break;
-  }
-  if (legibleSampleCount === 0) return null;
-  return lead >= 0 ? axis : axis + Math.PI;
-}
 
 /** Detects again in an upright close-up of `boxes`, keeping any of them that it doesn't find. */
 async function detectInCloseUp(bitmap, boxes, pageAngle) {

@@ -1,7 +1,7 @@
 import { enclosePoints, getPrincipalAngle, rotatePoint } from '../geometry.js';
 import { getQuantiles } from '../statistics.js';
 import { boostFaintStrokes, resizeBitmap } from './bitmap.js';
-import { DETECTOR, runModel } from './models.js';
+import { DETECTOR, loadModel, runModel } from './models.js';
 
 const SIZE_MULTIPLE = 32;
 const TEXT_THRESHOLD = 0.3;
@@ -12,24 +12,32 @@ const MAX_SPUR_RATIO = 1.3;
 /** Below this aspect ratio a region's principal axis says nothing of the writing direction. */
 const MIN_DIRECTED_ASPECT_RATIO = 2.5;
 
-/** Returns the 4-connected regions of `mask` as lists of points. Clears `mask`. */
-function findRegions(mask, width) {
-  const regions = [];
-  for (let start = mask.indexOf(1); start !== -1; start = mask.indexOf(1, start)) {
-    const indexes = [start];
-    mask[start] = 0;
-    for (const index of indexes) {
-      const neighbours = [index - width, index + width];
-      if (index % width > 0) neighbours.push(index - 1);
-      if (index % width < width - 1) neighbours.push(index + 1);
-      for (const neighbour of neighbours.filter((candidate) => mask[candidate])) {
-        mask[neighbour] = 0;
-        indexes.push(neighbour);
-      }
-    }
-    regions.push(indexes.map((index) => ({ x: index % width, y: Math.floor(index / width) })));
+/** Returns the pixel indexes of the 4-connected text region at `startIndex`, and erases it. */
+function takeRegion(probabilities, width, startIndex) {
+  const indexes = [];
+  const takePixel = (index) => {
+    if (probabilities[index] <= TEXT_THRESHOLD) return;
+    probabilities[index] = 0;
+    indexes.push(index);
+  };
+  takePixel(startIndex);
+  for (const index of indexes) {
+    if (index >= width) takePixel(index - width);
+    if (index + width < probabilities.length) takePixel(index + width);
+    if (index % width > 0) takePixel(index - 1);
+    if (index % width < width - 1) takePixel(index + 1);
   }
-  return regions.filter((points) => points.length >= MIN_REGION_PIXELS);
+  return indexes;
+}
+
+function findRegions(probabilities, width) {
+  const regions = [];
+  for (let index = 0; index < probabilities.length; index += 1) {
+    if (probabilities[index] > TEXT_THRESHOLD) {
+      regions.push(takeRegion(probabilities, width, index));
+    }
+  }
+  return regions.filter((indexes) => indexes.length >= MIN_REGION_PIXELS);
 }
 
 /** Drops spurs, such as a descender that touches the next line, which would inflate the box. */
@@ -56,15 +64,17 @@ export async function detectText(bitmap, longSide) {
   const [width, height] = [bitmap.width, bitmap.height].map(
     (side) => Math.max(1, Math.round((side * scale) / SIZE_MULTIPLE)) * SIZE_MULTIPLE,
   );
-  // The detector skips a faded line among dark ones, which would leave nothing to flag.
-  const input = await boostFaintStrokes(await resizeBitmap(bitmap, width, height));
+  const [input] = await Promise.all([
+    // The detector skips a faded line among dark ones, which would leave nothing to flag.
+    resizeBitmap(bitmap, width, height).then(boostFaintStrokes),
+    loadModel(DETECTOR),
+  ]);
   const { data } = await runModel(DETECTOR, input);
-  const mask = new Uint8Array(data.length).map((_, index) => data[index] > TEXT_THRESHOLD);
-  const scalePoint = ({ x, y }) => ({
-    x: ((x + 0.5) * bitmap.width) / width,
-    y: ((y + 0.5) * bitmap.height) / height,
+  const convertToPoint = (index) => ({
+    x: (((index % width) + 0.5) * bitmap.width) / width,
+    y: ((Math.floor(index / width) + 0.5) * bitmap.height) / height,
   });
-  return findRegions(mask, width)
-    .map((points) => createBox(trimSpurs(points.map(scalePoint))))
+  return findRegions(data, width)
+    .map((indexes) => createBox(trimSpurs(indexes.map(convertToPoint))))
     .filter((box) => box.height > 0);
 }
