@@ -5,6 +5,7 @@ import { isOneOf } from './wordSet.js';
 
 const MAX_SKIPPED_NOTES = 4;
 const MAX_SETS_BY_LOAD = 6;
+const MAX_REPS_BY_SETS = 60;
 
 export const isExercise = (statement) => statement?.type === 'exercise';
 
@@ -25,8 +26,10 @@ function multipliesOnlyLoad(terms) {
     isWeight(terms[index + 1]) &&
     terms[index - 1]?.unit === null &&
     terms[index - 1].amount?.min > MAX_SETS_BY_LOAD;
-  if ((isWeight(terms[index - 1]) || isRepsByLoad) && terms.filter(isValue).length === 2)
-    return true;
+  const startsWithLoad =
+    isWeight(terms[index - 1]) ||
+    (!terms[index - 1]?.unit && terms[index - 1]?.amount?.min > MAX_REPS_BY_SETS);
+  if ((startsWithLoad || isRepsByLoad) && terms.filter(isValue).length === 2) return true;
   return isPair && !hasScheme(terms.slice(0, index)) && terms.filter(isVolume).length > 1;
 }
 

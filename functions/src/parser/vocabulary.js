@@ -22,7 +22,8 @@ export const ADVICE_WORDS = createWordSet(`
   add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
   progression stop leave leaving within under previous previously prev yesterday ago
   towards toward eventually training_max pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
-  alternatively sub substitute swap replace replaced scale scaled instead e.g. example means equals takes lasts
+  alternatively sub substitute swap replace replaced scale scaled instead e.g. example means equals takes lasts est
+  estimated reduced
 `);
 
 /** Words that place numbers in the past or the future: "you got 3x8", "once you hit 3x12". */
@@ -62,12 +63,12 @@ export const VARIANT_WORDS = createWordSet(`
   bands bar ez rope plate ring rings trx bodyweight weighted assisted seated standing lying kneeling
   incline decline flat grip wide close narrow neutral underhand overhand reverse single sumo
   front forward backward backwards overhead one bent upright conventional paused deficit alternating unilateral
+  sideways
 `);
 
 /** Words that say which sets of one exercise are meant. */
 export const SET_LABEL_WORDS = createWordSet(`
-  top_set back_off drop_set work_up warm_up top working last final second third heavy light
-  moderate medium easy hard pace ramp ramping pyramid ladder across straight main
+  top_set back_off drop_set work_up warm_up top working last final second third heavy heavier light lighter moderate medium easy hard pace ramp ramping pyramid ladder across straight main
 `);
 
 /** Things that a trainer counts but that are not exercises. */
@@ -75,7 +76,7 @@ export const NON_EXERCISE_WORDS = createWordSet(`
   calories kcal protein carbs fat fats water sleep slept meal meals creatine drink eat diet nutrition
   age height duration frequency length estimated est date level difficulty equipment intensity score
   result results tonnage weighed mood energy pain price cost payment page version author bpm heart fasting
-  session sessions program programme plan routine time tempo rest rounds
+  session sessions program programme plan routine time tempo rest rounds read timing
 `);
 
 export const GROUP_WORDS = createWordSet('superset circuit circuits complex tabata');
@@ -89,5 +90,5 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
 export const METADATA_WORDS = createWordSet(`
   structure format order range overview summary schedule split guideline profile focus why how title
   description tags labels date duration frequency equipment level goal goals bodyweight needed muscles groups targets
-  target volume timeline alt alternative sub swap
+  target volume timeline alt alternative sub swap subject prerequisite
 `);

@@ -18,6 +18,8 @@ export const WARNINGS = {
   nearbyNumbers: createGuess(
     'Check whether the numbers in the note beside it are for this exercise.',
   ),
+  splitSets: createGuess('Check whether the numbers below this name are all its sets.'),
+  alternative: createGuess('Check whether this replaces the exercise before it.'),
   mixedVolumes: createGuess('This has both reps and a time or distance. Check each set.'),
   partialLoad: createGuess('Only some of these sets have a load. Check each set.'),
   relativeLoad: createGuess('This may not be the whole load. Check the total.'),
@@ -28,6 +30,7 @@ export const WARNINGS = {
   sharedNumbers: createGuess('Check whether these sets and reps are meant for each exercise.'),
   maybeComment: createGuess('Check whether this is an exercise to do or a comment.'),
   unknownName: createGuess('Check whether this is an exercise.'),
+  unsureName: createGuess('Check the name of this exercise.'),
   impliedRun: createGuess('This gives a distance but no activity. Check that it is a run.'),
   crossedOut: createGuess('Part of this line is crossed out.'),
   maybeRepeated: createGuess(

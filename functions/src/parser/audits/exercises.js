@@ -1,7 +1,8 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
 import { splitBefore } from '../../reading/arrays.js';
+import { isDose } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
-import { isSibling } from '../lines/layout.js';
+import { isMarkdownHeading, isSibling } from '../lines/layout.js';
 import {
   hasOwnSets,
   hasVolume,
@@ -80,6 +81,13 @@ function mayBeListTitle(statements, index) {
       isSibling(next.line, parts[1].line) &&
       !isSibling(parts[1].line, line)
     );
+  if (
+    isMarkdownHeading(line) &&
+    !isMarkdownHeading(next.line) &&
+    next.parts.length === 1 &&
+    hasVolume(next)
+  )
+    return true;
   const titlesSection =
     headingRank !== null && !name.entry && (isNameOnly(next) || next.block?.firstMember === next);
   const isListItem = line.listStyle !== '' && isSibling(next.line, line) && hasOwnSets(next);
@@ -109,7 +117,9 @@ function isIntroduction(statements, index, start, isInProse) {
 
 function toIntroduction(exercise, index) {
   const isTitle = exercise.line.headingStyle || (index < MAX_TITLE_LINES && isNameOnly(exercise));
-  const mayBeWork = !isTitle && (hasOwnSets(exercise) || exercise.name.entry);
+  const mayBeWork =
+    exercise.parts[0].terms.some(isDose) ||
+    (!isTitle && (hasOwnSets(exercise) || exercise.name.entry));
   return toNote(exercise, mayBeWork ? WARNINGS.maybeComment : null);
 }
 

@@ -14,8 +14,9 @@ import {
   takeUntil,
 } from '../terms.js';
 import { isSetCount, isValue } from '../values.js';
+import { ADVICE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { isOneOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_LEAD_IN_WORDS = 2;
 const MIN_KNOWN_SHARE = 0.3;
@@ -46,11 +47,21 @@ function isPlausible(exercise) {
   );
 }
 
+/** Later on a line, a name that the catalogue lacks has to be written like the exercise before it. */
+function mayBeRemarkOn(previous, exercise) {
+  if (previous?.line !== exercise.line || exercise.name.entry || exercise.headingRank !== null)
+    return false;
+  return (
+    hasOwnSets(previous) !== hasOwnSets(exercise) ||
+    exercise.parts[0].terms.some(({ unit }) => unit === 'times')
+  );
+}
+
 /** An unknown name may only be the label of a known one later on its line. */
 function hidesKnownName({ line, name, parts: [{ terms }] }) {
   if (name.certainty !== 'unknown') return false;
-  const following = takeUntil(terms.slice(terms.indexOf(name.terms.at(-1)) + 1), (term) =>
-    isOneOf(term, '( . ,'),
+  const following = takeUntil(terms.slice(terms.indexOf(name.terms.at(-1)) + 1), (term, index) =>
+    isOneOf(term, index === 0 ? '( ,' : '( . ,'),
   );
   return recognizeExercise(sliceText(line.text, following)).mentions.length > 0;
 }
@@ -75,7 +86,12 @@ function countsOtherExercise({ line, name, parts: [{ terms }] }) {
     const words = takeUntil(terms.slice(index + 1), (other) => !isWord(other));
     const { entry, mentions } = recognizeExercise(sliceText(line.text, words));
     const other = entry ?? mentions.find(({ offset }) => offset === 0);
-    return Boolean(other) && other.pattern !== name.entry?.pattern;
+    const isUnknownPlural =
+      words.length === 1 &&
+      /[^s]s$/.test(words[0].value) &&
+      isContentWord(words[0]) &&
+      isContentWord(terms[index - 1]);
+    return other ? other.pattern !== name.entry?.pattern : isUnknownPlural;
   });
 }
 
@@ -87,13 +103,47 @@ function startsNameWithProse({ line, name }) {
   return words.length > leadIn.length && !leadIn.some(({ value }) => hasExerciseWord(value));
 }
 
+/** A name that the catalogue lacks was cut out of a longer run of words, and maybe wrongly. */
+function isCutFromPhrase({ name, parts: [{ terms }] }) {
+  if (name.certainty === 'known') return false;
+  const [startIndex, endIndex] = [
+    terms.indexOf(name.terms[0]),
+    terms.indexOf(name.terms.at(-1)) + 1,
+  ];
+  const wordsBeforeValues = takeUntil(listOutsideBrackets(terms.slice(endIndex)), isValue);
+  const isFarFromValues =
+    !name.entry && terms.slice(endIndex).some(isValue) && wordsBeforeValues.some(isContentWord);
+  return (
+    isFarFromValues ||
+    isContentWord(terms[startIndex - 1]) ||
+    (isOneOf(terms[endIndex], ADVICE_WORDS) && terms.slice(endIndex).some(isValue))
+  );
+}
+
+/** "Strength 12 min" gives the length of a part, and "12 min workout" that of the whole. */
+function timesSection({ name, parts }) {
+  const namesPart = hasAnyOf(name.terms, 'workout strength power main metcon wod');
+  return !name.entry && namesPart && givesSessionLength(parts[0].terms);
+}
+
 /** Flags the exercises, such as "Advanced: 4x12", whose name may be something else. */
 export function auditNames(statements) {
   const exercises = statements.filter(isExercise);
   const isNamed = ({ name }) => name.certainty !== 'unknown';
-  const checks = [startsNameWithProse, hidesKnownName, hidesNextExercise, countsOtherExercise];
+  const checks = [
+    startsNameWithProse,
+    timesSection,
+    hidesKnownName,
+    hidesNextExercise,
+    countsOtherExercise,
+  ];
   const isSuspect = (exercise) => checks.some((check) => check(exercise));
   addWarning(exercises.filter(isSuspect), WARNINGS.maybeComment);
+  addWarning(
+    exercises.filter((exercise, index) => mayBeRemarkOn(exercises[index - 1], exercise)),
+    WARNINGS.maybeComment,
+  );
+  addWarning(exercises.filter(isCutFromPhrase), WARNINGS.unsureName);
   if (exercises.every(isNamed)) return statements;
   const areNamesKnown = exercises.filter(isNamed).length > exercises.length * MIN_KNOWN_SHARE;
   for (const alike of groupBy(exercises, getLayout).values()) {

@@ -1,4 +1,3 @@
-import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { givesSessionLength } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { isNestedUnder, isSibling } from '../lines/layout.js';
@@ -6,7 +5,7 @@ import { recognizeExercise } from '../segments/extractName.js';
 import { findNextIndex, hasOwnSets, isExercise, listTermsOutsideAdvice } from '../statements.js';
 import {
   countContentWords,
-  isContentWord,
+  isQuantity,
   isWord,
   listOutsideBrackets,
   sliceText,
@@ -22,12 +21,13 @@ import {
 } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { isUnprescribedItem } from './listItems.js';
 
 const NEARBY_TERM_COUNT = 5;
 const MAX_AUDITED_TERMS = 60;
 const MAX_LIST_ITEM_WORDS = 6;
 const NAME_AND_SCHEME_PATTERN = /^(?:[a-z]+ ){2,3}\d+ ?x ?\d+$/i;
-const MAX_NAME_WORDS = 3;
+
 const MAX_CUE_AMOUNT = 4;
 
 const isPlainVolume = (term) => isVolume(term) && !term.isCue;
@@ -71,7 +71,11 @@ function asksForWork({ terms = [], sourceTerms = terms, line }) {
 /** Tells whether a note puts a number beside a known exercise, other than in an introduction. */
 function countsExercise(terms, mentions, followsExercise) {
   const isBackground = !followsExercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
-  return !isBackground && mentions.some((mention) => isCounted(mention, terms));
+  const isScheme = (term, index) =>
+    isOneOf(term, 'x of') && isQuantity(terms[index - 1]) && isQuantity(terms[index + 1]);
+  return (
+    !isBackground && mentions.some((mention) => terms.some(isScheme) || isCounted(mention, terms))
+  );
 }
 
 /** A few words and a number of reps or seconds have the form of an exercise, whatever the words. */
@@ -82,17 +86,16 @@ function isCountedPhrase(terms, isInList) {
   const words = isInList && terms[1]?.value === 'your' ? terms.toSpliced(1, 1) : terms;
   if (hasAnyOf(words, PROSE_WORDS) || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
   const isCount = (term) =>
-    isSetCount(term) || (isPlainVolume(term) && term.amount.max * term.factor > MAX_CUE_AMOUNT);
+    isSetCount(term) ||
+    (isValue(term) && isWeight(term) && term === terms.at(-1) && isWord(terms[0])) ||
+    (isPlainVolume(term) && term.amount.max * term.factor > MAX_CUE_AMOUNT);
   return terms.some(isCount) && (isInList || !givesSessionLength(terms));
 }
 
-/** "Lying leg lifts" has only words that names have, while "chest up" is a cue. */
-function isNameLike({ fallback, terms }, exercise) {
-  if (!fallback || terms.length > MAX_NAME_WORDS || !exercise.parts[0].terms.some(isVolume))
-    return false;
-  const isNameWord = (term) =>
-    isContentWord(term) && hasExerciseWord(term.value) && !isOneOf(term, 'up down in out');
-  return terms.every(isNameWord) || (terms.length === 1 && hasOwnSets(exercise));
+/** One unknown word among exercises may be another, but at the end of the text it signs it. */
+function isLoneWord({ fallback, terms }, exercise, next) {
+  if (!fallback || terms.length > 1 || !(hasOwnSets(exercise) || exercise.block)) return false;
+  return exercise.parts.length === 1 && (next !== undefined || terms[0].value.endsWith('s'));
 }
 
 /** Returns the warning about a note or a heading, or null. `exercise` is the last of the same day. */
@@ -112,8 +115,8 @@ function auditWords(note, exercise, next) {
   const hasExerciseForm = isCountedPhrase(listOutsideBrackets(terms), isInList);
   if (
     (isListItem && terms.some(isPlainVolume)) ||
-    (hasExerciseForm && (exercise || isExercise(next))) ||
-    (isInList && isNameLike(note, exercise))
+    (hasExerciseForm && (exercise || isExercise(next) || line.headingStyle)) ||
+    (isInList && isLoneWord(note, exercise, next))
   )
     return WARNINGS.unknownName;
   if (!exercise || line === exercise.line || isNestedUnder(line, exercise.line)) return null;
@@ -132,10 +135,16 @@ function auditWords(note, exercise, next) {
 }
 
 /** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
-function auditHeading(statements, index, exercise) {
-  const { line, rank, terms } = statements[index];
-  if (!exercise || !isSibling(line, exercise.line)) return null;
+function auditPosition(statements, index, exercise) {
+  const { type, line, rank, terms, isGeneral } = statements[index];
   const next = statements[findNextIndex(statements, index)];
+  const mayBeItem =
+    type === 'note'
+      ? !isGeneral
+      : line.listStyle !== '' && !line.headingStyle && next?.line !== line;
+  if (mayBeItem && isUnprescribedItem(statements[index], exercise, next))
+    return WARNINGS.unknownName;
+  if (type === 'note' || !exercise || !isSibling(line, exercise.line)) return null;
   const headsNothing =
     !isExercise(next) &&
     next?.type !== 'columns' &&
@@ -172,7 +181,7 @@ export function auditNotes(statements) {
     if ((type !== 'note' && type !== 'heading') || isUnderRestDay) return statement;
     const warning =
       auditWords(statement, exercise, statements[index + 1]) ??
-      (type === 'heading' && auditHeading(statements, index, exercise));
+      auditPosition(statements, index, exercise);
     return warning ? { ...statement, warning } : statement;
   });
 }

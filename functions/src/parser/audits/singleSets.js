@@ -45,7 +45,9 @@ function statesCount(statement) {
   }
   const terms = listOwnTerms(statement);
   const isListItem = statement.name.entry !== null && countContentWords(terms) <= MAX_ITEM_WORDS;
-  const isSure = (isListItem || hasVolume(statement)) && statement.warnings.length === 0;
+  const isSure =
+    (isListItem || hasVolume(statement)) &&
+    statement.warnings.every((warning) => warning === WARNINGS.alternative);
   return (!isSure || speaksOfSeveralExercises(terms)) && listCounts(terms).length > 0;
 }
 
@@ -65,9 +67,12 @@ function speaksOfRepeating(statement, index, section) {
   const blockVolumes = statement.block?.terms.filter(isVolume) ?? [];
   if (givesSessionLength(blockVolumes) && !hasRounds(statement)) return true;
   // An unknown name with a count may be the title of its list: "Burner x3".
-  const startsList =
-    !hasDefaultSetCount(section[index - 1]) && statement.name.certainty === 'unknown';
-  if (startsList && isOnlyCount(listOwnTerms(statement))) return true;
+  const ownTerms = listOwnTerms(statement);
+  const mayBeTitle =
+    statement.name.certainty === 'unknown'
+      ? isOnlyCount(ownTerms)
+      : statement.name.certainty === 'likely' && ownTerms.some(({ unit }) => unit === 'rounds');
+  if (mayBeTitle && !hasDefaultSetCount(section[index - 1])) return true;
   // The last exercise of a list may carry the count of them all: "plank 30s, repeat 3 times".
   const { terms } = statement.parts.at(-1);
   const isAfterReps = ({ unit, start }) =>
@@ -104,6 +109,16 @@ function listUncountedPartners(exercises) {
   );
 }
 
+/** "12 shrugs", indented below "3x12 lateral raises", may share its sets. */
+function isIndentedUnderSets(exercise, previous) {
+  return (
+    exercise.line.indent > previous?.line.indent + 1 &&
+    !exercise.block &&
+    hasOwnSets(previous) &&
+    hasDefaultSetCount(exercise)
+  );
+}
+
 /** Flags each exercise of one set that a count elsewhere in its section, day or text may serve. */
 export function auditSingleSets(statements) {
   const closingNotes = statements.slice(statements.findLastIndex(isExercise) + 1);
@@ -124,6 +139,10 @@ export function auditSingleSets(statements) {
     if (candidates.length === 0) addWarning(listLeftOutOfRounds(section), WARNINGS.maybeInRounds);
     const exercises = section.filter(isExercise);
     addWarning(listUncountedPartners(exercises), WARNINGS.maybeRepeated);
+    addWarning(
+      exercises.filter((exercise, index) => isIndentedUnderSets(exercise, exercises[index - 1])),
+      WARNINGS.maybeRepeated,
+    );
     // The "1x10" of a circuit's member may be per round or in all.
     addWarning(exercises.filter(hasRounds).filter(statesOneSet), WARNINGS.furtherSets);
   }

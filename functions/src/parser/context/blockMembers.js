@@ -72,7 +72,8 @@ function leavesList({ type, line }, block, members) {
   return endsList || (line.followsBlank && !last.line.followsBlank && !isSecondItem);
 }
 
-export const statesOneSet = ({ line }) => /(?<![\d.])1 ?[x×] ?\d/i.test(line.text);
+export const statesOneSet = ({ line }) =>
+  /(?<![\d.])1 ?(?:[x×] ?\d|set\b)|^set \d ?[:–-]/i.test(line.text);
 export const isLongEffort = ({ parts }) => givesSessionLength([parts[0].terms.find(isValue)]);
 
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
@@ -109,7 +110,11 @@ function listMembersAfter(statements, index) {
 export function hasRounds({ block }) {
   return (
     block !== null &&
-    (block.isInterval || block.terms.some(isSetCount) || block.terms.some(isTimes))
+    (block.isInterval ||
+      block.terms.some(
+        (term) => isSetCount(term) && (term.amount.max > 1 || !block.line.text.includes('=')),
+      ) ||
+      block.terms.some(isTimes))
   );
 }
 

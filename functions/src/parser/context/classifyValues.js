@@ -120,7 +120,8 @@ export function classifyValues(statements, index, open) {
   )
     return 'block';
   if (isAwaited)
-    return followsNameList && (isBlock || hasAnyOf(terms, 'each') || open.line.groupLabel)
+    return followsNameList &&
+      (isBlock || terms[0].value === 'repeat' || hasAnyOf(terms, 'each') || open.line.groupLabel)
       ? 'block'
       : 'continuation';
   if (isBlock) return open && hasOwnSets(open) && !headsList ? 'note' : 'block';

@@ -10,12 +10,13 @@ import {
   toNote,
   toUnclear,
 } from '../statements.js';
+import { isTimes } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
-import { givesSessionLength, isDose, logsSet } from './valueFacts.js';
+import { givesOnlyRest, givesSessionLength, isDose, logsSet } from './valueFacts.js';
 
 const MAX_LINES_PER_EXERCISE = 60;
 const ALTERNATIVE_LABELS = createWordSet('beginner beginners advanced left right men women option');
@@ -40,7 +41,14 @@ const isSchemeLine = (statement) => isVolumeLine(statement) && hasScheme(stateme
 
 /** A description below a bare name may hold its numbers: "Lift the leg and hold for 5 seconds". */
 function describesAwaitedSets({ type, terms }, open) {
-  if (type !== 'note' || !terms || !open || hasVolume(open) || givesSessionLength(terms))
+  if (
+    type !== 'note' ||
+    !terms ||
+    terms[0].value === 'if' ||
+    !open ||
+    hasVolume(open) ||
+    givesSessionLength(terms)
+  )
     return false;
   return (
     hasScheme(terms) ||
@@ -59,7 +67,7 @@ function followsOtherName(statements, index, open) {
   const { type, line } = statements[index - 1];
   const isSetApart =
     line.headingStyle !== null || line.followsBlank || !logsSet(statements[index].terms);
-  return type === 'note' && isSetApart && hasOwnSets(open);
+  return type === 'note' && isSetApart && hasOwnSets(open) && !/\bsets?:?$/i.test(line.text);
 }
 
 /** The sets of "Beginner: 2x8" and "Advanced: 4x8", or of the two sides, don't add up. */
@@ -96,6 +104,24 @@ export function attachLeadingSets(statements) {
   });
 }
 
+/** Drops the numbers of lines that count 1, 2, 3: "1 100kg x 5" or "Set 1 x 8". */
+function dropSetNumbers(exercise) {
+  const parts = exercise.parts.slice(1).filter(({ terms }) => !givesOnlyRest(terms));
+  const measureNumber = ({ terms }, partIndex) => {
+    const index = terms[0].value === 'set' ? 1 : 0;
+    const isNumbered =
+      terms[index]?.amount?.max === partIndex + 1 && !terms[index].unit && !terms[index].label;
+    const hasSign = isTimes(terms[index + 1]);
+    if (!isNumbered || (hasSign && index === 0) || !terms.slice(index + 1).some(isValue)) return 0;
+    return index + (hasSign ? 2 : 1);
+  };
+  const lengths = parts.map(measureNumber);
+  if (parts.length < 2 || lengths.includes(0)) return;
+  parts.forEach((part, index) => {
+    part.terms = part.terms.slice(lengths[index]);
+  });
+}
+
 /** Attaches each line of bare numbers to its exercise, or makes it a block, a rest or a note. */
 export function attachContinuations(statements) {
   const result = [];
@@ -114,11 +140,12 @@ export function attachContinuations(statements) {
     } else if (type === 'values') {
       const placed = placeValues(statements, index, open);
       if (placed) result.push(placed);
-      if (placed?.type === 'block') open = null;
+      if (placed?.type === 'block' || placed?.type === 'unclear') open = null;
     } else {
       result.push(statement);
       if (!keepsExerciseOpen(statement, next)) open = isExercise(statement) ? statement : null;
     }
   }
+  result.filter(({ parts }) => parts?.length > 2).forEach(dropSetNumbers);
   return result;
 }

@@ -10,7 +10,7 @@ import {
   toHeading,
   toNote,
 } from '../statements.js';
-import { isTimes } from '../terms.js';
+import { isContentWord, isTimes, takeUntil } from '../terms.js';
 import { getSkeleton, hasScheme, isValue, isWeight } from '../values.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
@@ -49,7 +49,12 @@ function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous
   // The words of "2x10 sled 40kg" stand where a name does.
   if (isWeight(terms[terms.indexOf(name.terms.at(-1)) + 1])) return false;
   if (!name.entry && logsSet(terms)) return isNameOnly(lastWork) || isVolumeLine(lastWork);
-  return name.certainty === 'unknown' && isVolumeLine(previous) && hasScheme(terms);
+  if (name.certainty !== 'unknown' || !isVolumeLine(previous)) return false;
+  return (
+    hasScheme(terms) ||
+    getSkeleton(takeUntil(terms, isContentWord)) ===
+      getSkeleton(takeUntil(previous.terms, isContentWord))
+  );
 }
 
 /** In "main event: 185x3" below a name or its sets, the unknown words label further sets. */

@@ -10,7 +10,7 @@ import { givesCount, isDose, listCounts, listUncounted } from './valueFacts.js';
 const MAX_RULE_LINES = 6;
 const RULE_TYPES = createWordSet('block rest note');
 const EACH_GROUP_PATTERN =
-  /(?<!(?:between|after) )\b(?:each|every|all|per) (?:circuit|super ?set|pair|block|workout|session)|^everything/i;
+  /(?<!(?:between|after) )\b(?:each|every|all|per) (?:circuit|super ?set|pair|block|list|workout|session)|^everything/i;
 
 const isAboutAll = (terms) =>
   speaksOfSeveralExercises(terms) && hasAnyOf(terms, 'all everything each every');

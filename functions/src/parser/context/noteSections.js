@@ -1,15 +1,22 @@
 import { HEADING_RANKS, RECORD_WORDS } from '../headers/headings.js';
-import { hasOwnSets, hasVolume, isExercise, isNameOnly, toNote } from '../statements.js';
+import { isMarkdownHeading } from '../lines/layout.js';
+import { isExercise, isNameOnly, toNote } from '../statements.js';
 import { tokenize } from '../tokens/lexer.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';
+import { statesSets } from './valueFacts.js';
+
+const isBulleted = ({ listStyle, headingStyle }) =>
+  !['', 'ordinal'].includes(listStyle) && !headingStyle;
 
 /** A section ends at the next title, or without a styled heading at the end of its paragraph. */
 function endsSection(statements, index, headingLine) {
   const { type, line, isChatty } = statements[index];
+  if (isBulleted(headingLine) && line.indent <= headingLine.indent) return true;
   if (type === 'heading' || type === 'week')
     return line.listStyle === '' && (type === 'heading' || line.followsBlank);
   if (type === 'day') return !isChatty;
+  if (isMarkdownHeading(line) || (line.isTableRow && /notes/i.test(headingLine.text))) return true;
   if (headingLine.headingStyle) return line.headingStyle !== null;
   return line.followsBlank && statements[index - 1].line !== headingLine;
 }
@@ -19,7 +26,7 @@ const toGeneralNote = (statement) => ({ ...toNote(statement), isGeneral: true })
 
 function convertMember(statement, headingLine) {
   if (statement.type === 'columns' || statement.line.warning) return statement;
-  const isClearExercise = isExercise(statement) && hasOwnSets(statement) && hasVolume(statement);
+  const isClearExercise = isExercise(statement) && statesSets(statement);
   if (!isClearExercise) return toGeneralNote(statement);
   return hasAnyOf(tokenize(headingLine.text), RECORD_WORDS)
     ? { ...toGeneralNote(statement), warning: WARNINGS.maybeComment }
@@ -36,7 +43,8 @@ export function markNoteSections(statements) {
       awaitsSets = isNameOnly(statement) && !isExercise(statements[index - 1]);
     if (statement.type === 'heading' && statement.rank === HEADING_RANKS.notes) {
       const hasOwnContent = /(?::| [-–—]) ?\S/.test(statement.text);
-      if (!hasOwnContent && !awaitsSets) headingLine = statement.line;
+      if (!hasOwnContent && (!awaitsSets || isBulleted(statement.line)))
+        headingLine = statement.line;
       return headingLine ? toGeneralNote(statement) : toNote(statement);
     }
     if (headingLine && endsSection(statements, index, headingLine)) headingLine = null;

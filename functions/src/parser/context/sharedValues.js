@@ -1,6 +1,6 @@
 import { splitBefore } from '../../reading/arrays.js';
 import { addWarning, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../statements.js';
-import { isTimes } from '../terms.js';
+import { isTimes, takeUntil } from '../terms.js';
 import { hasScheme, isSetCount, isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 
@@ -23,6 +23,7 @@ function shareTrailingRounds(exercises) {
 /** "3 sets of 10 push ups, 15 squats": the sets at the start serve the whole line. */
 function shareLeadingSets([first, ...others]) {
   const setCount = first.parts[0].terms.find(isValue);
+  const sentence = takeUntil(others, ({ parts }) => parts[0].terms[0].value === '.');
   if (
     !isSetCount(setCount) ||
     setCount.start > first.name.terms[0].start ||
@@ -30,7 +31,7 @@ function shareLeadingSets([first, ...others]) {
   )
     return;
   shareTerms(
-    [first, ...others.filter(({ name }) => name.entry?.pattern !== 'cardio')],
+    [first, ...sentence.filter(({ name }) => name.entry?.pattern !== 'cardio')],
     [setCount],
     true,
   );

@@ -87,7 +87,8 @@ function endsTitleWithDate(tokens, index) {
     .some((token) => isWord(token) || /^0|^\d{4}$/.test(token.value));
   if ((isFull && isSpelledOut) || hasAnyOf(title, 'gym workout session training wod log date week'))
     return true;
-  return rankHeading(title) >= (isFull ? HEADING_RANKS.muscle : HEADING_RANKS.workout);
+  const mayBeReps = !isFull && !hasAnyOf(title, 'chest back legs shoulders arms');
+  return rankHeading(title) >= (mayBeReps ? HEADING_RANKS.workout : HEADING_RANKS.muscle);
 }
 
 function mayStartLabel(tokens, index) {

@@ -1,4 +1,5 @@
 import { isWord } from '../terms.js';
+import { MOVEMENT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 /** A heading starts a new day only if it ranks at least as high as the one that began the last. */
@@ -35,9 +36,9 @@ const NEUTRAL_WORDS = createWordSet(`
 `);
 
 // "Works glutes and hamstrings" describes the exercise above it.
-const DESCRIBING_WORDS = createWordSet(
-  'works targets target targeting hits muscles squeeze brace engage',
-);
+const DESCRIBING_WORDS = createWordSet(`
+  works targets target targeting hits muscles squeeze brace engage builds strengthens develops trains
+`);
 
 const HEADING_WORDS = new Set([
   ...WORKOUT_WORDS,
@@ -91,4 +92,10 @@ export function rankHeading(allTerms) {
   // The subtitle of "Strength (full body)" makes it a workout.
   const isQualified = isOneOf(words[0], 'strength hypertrophy power') && hasAnyOf(allTerms, 'body');
   return knownCount > otherCount ? rankByWords(isQualified ? allTerms : words) : null;
+}
+
+/** Ranks an exercise's name as a heading. "Lower chest flies" is none, whatever its other words. */
+export function rankName({ entry, terms }) {
+  const namesMovement = entry && terms.length > 2 && isOneOf(terms.at(-1), MOVEMENT_WORDS);
+  return namesMovement ? null : rankHeading(terms);
 }

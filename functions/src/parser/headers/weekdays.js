@@ -18,7 +18,7 @@ export const WEEKDAYS = mapToWeekdays([
   "tuesday tuesdays tuesday's tue tues tuseday teusday tusday martes dienstag mardi",
   "wednesday wednesdays wednesday's wed weds wensday wendsday wedensday wednsday wendesday miércoles mittwoch mercredi",
   "thursday thursdays thursday's thu thur thurs thrusday thurday thusday jueves donnerstag jeudi",
-  "friday fridays friday's fri firday viernes freitag vendredi",
+  "friday fridays friday's fri frid firday viernes freitag vendredi",
   "saturday saturdays saturday's sat saterday sábado samstag samedi",
   "sunday sundays sunday's sun domingo sonntag dimanche",
 ]);
@@ -67,9 +67,10 @@ function expandWeekdayRange({ first, last }) {
 /** A lone initial is a weekday only as the label of a line: "M - squat". */
 function isInitialLabel(tokens) {
   const [initial, link, ...rest] = tokens;
-  const isLabel = link
-    ? link.value === ':' || (link.value === '-' && rest[0]?.isSpaced)
-    : !isOneOf(initial, 'r s');
+  const isAlone = !link || (link.value === '.' && rest.length === 0);
+  const isLabel = isAlone
+    ? !isOneOf(initial, 'r s')
+    : link.value === ':' || (link.value === '-' && rest[0]?.isSpaced);
   // Logging apps mark a warm-up set as "W: 60 kg x 5".
   const isSet = rest.length > 0 && !rest.some((token) => isWord(token) && !UNITS.has(token.value));
   return isLabel && !isSet;

@@ -10,7 +10,7 @@ const BULLET_PATTERN =
 const ORDINAL_PATTERN =
   /^(?:(?:#|no\. ?)\d\d?[.):]?|\[?\d\d?\]|\d\/(?= (?!\d+\/))|[ivx]{2,4}[.)]|\(?\d\d?(?:\.?\)|\.-?(?!\d))|\d-(?= )|\d\d?\.[1-46-9](?= [a-z]{3}\D*$)(?! mi)|\(?[a-h]\)|[a-h]\.(?=\s))\s*/i;
 const GROUP_LABEL_PATTERN =
-  /^(?:([a-ht]|w(?=\d[.)]))\.?[1-9]|([1-9])\.?[a-d])(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
+  /^(?:([a-ht]|w(?=\d[.)]))\.?[1-9]|([1-9]|1\d(?=[a-d][.)]))(?:\.|-(?=.\)))?([a-d]))(?:\s*[.):–—-]+\s*|\s+)(?=\S)/i;
 const EMPHASIS_PATTERN = /^(?:[*_]+[^*_\s][^*_]*[*_]+:?|[=-]{2,}[^=-].*[=-]{2}|\[[^[\]]+\])$/;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -28,6 +28,8 @@ function matchGroupLabel(text, previousGroupLabel) {
   const label = (match[1] ?? match[2]).toUpperCase();
   if (label === 'D' && !['C', 'D'].includes(previousGroupLabel) && !match[0].includes(')'))
     return null;
+  // "3D lunges" continues no third group.
+  if (match[3] === 'D' && label !== previousGroupLabel) return null;
   // T1 and T2 are tiers of importance, and W1 and W2 warm-ups, not one superset.
   return { length: match[0].length, label: 'TW'.includes(label) ? null : label };
 }

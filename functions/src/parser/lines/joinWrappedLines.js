@@ -6,7 +6,7 @@ const MAX_JOINED_LINES = 12;
 const DANGLING_END_PATTERN = /(?:\b(?:of|with|at|for|and|to|the|per|then)|\d ?[x×]|\d[,-]|[@&])$/i;
 const SPLIT_NAME_PATTERN =
   /(?:[,;.]|\b(?:and|then|with|do)) (?:some|db|dumbbell|barbell|cable|incline|seated|romanian|leg|lat|overhead|walking|side)$/i;
-const CONTINUED_START_PATTERN = /^(?:\d|(?:side|leg|arm|failure|max)\b)/i;
+const CONTINUED_START_PATTERN = /^(?:\d(?! ?x$)|(?:side|leg|arm|failure|max)\b)/i;
 const UNIT_START_PATTERN = /^(?:sets? of|reps|kgs?|lbs?|secs?|seconds|mins?|minutes)\b(?! ?[:=])/i;
 
 function hasOpenBracket(text) {

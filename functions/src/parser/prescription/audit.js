@@ -4,12 +4,13 @@ import { getSkeleton } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { auditRoles } from './auditRoles.js';
-import { getAmount, getVolumeItem, listGroupItems } from './roles.js';
+import { getAmount, getVolumeItem, listGroupItems, VOLUME_ROLES } from './roles.js';
 
 const MIN_LIKELY_PERCENT = 30;
 const MIN_MACHINE_LOAD = 5;
 const MIN_BARBELL_LOAD = 7;
 const MAX_LIKELY_INCREMENT = 5;
+const MAX_LOAD_DROP_RATIO = 4;
 const ASSISTANCE_WORDS = createWordSet('assist assisted assistance help counterweight');
 const RELATIVE_PREFIXES = createWordSet('up down off minus by another ↑ ↓');
 const RELATIVE_SUFFIXES = createWordSet(
@@ -54,8 +55,23 @@ function isRelativePercent({ percent, load }) {
   return hasOwnBase || load?.link === 'of' || getAmount(percent) < MIN_LIKELY_PERCENT;
 }
 
-function lacksLoad({ reps, load, percent, rpe }) {
-  return !(load ?? percent ?? rpe) && reps !== null && getAmount(reps) !== null;
+function lacksLoad(group) {
+  const volume = getVolumeItem(group);
+  return (
+    !(group.load ?? group.percent ?? group.rpe) && volume !== null && getAmount(volume) !== null
+  );
+}
+
+/** The sets of "10km total, 5km fast" and "4x10 left, 3x10 right" don't add up. */
+function isPartOfTotal(group) {
+  return ['total', 'left', 'right'].includes(getVolumeItem(group)?.nextValue);
+}
+
+/** A load that is a small fraction of the one before it is more likely a count. */
+function dropsSharply(load, index, loads) {
+  return (
+    index > 0 && !load.unit && getAmount(loads[index - 1]) > MAX_LOAD_DROP_RATIO * getAmount(load)
+  );
 }
 
 /** A notation has one meaning in a text, so if most of its uses are flagged, all of them are. */
@@ -79,13 +95,17 @@ export function auditGroups(groups, traits, conventions) {
   return [
     incomplete &&
       (listGroupItems(incomplete).length > 0 ? WARNINGS.missingReps : WARNINGS.missingPrescription),
-    groups.some(({ reps }) => reps) &&
-      groups.some(({ seconds, meters }) => seconds ?? meters) &&
+    VOLUME_ROLES.filter((role) => groups.some((group) => group[role])).length > 1 &&
       WARNINGS.mixedVolumes,
+    groups.length > 1 &&
+      (groups.some(isPartOfTotal) || loads.some(dropsSharply)) &&
+      WARNINGS.furtherSets,
     loads.some((load) => mayBeAssistance(load, traits)) && WARNINGS.assistance,
     loads.some((load) => isRelative(load, traits)) && WARNINGS.relativeLoad,
     groups.some(isRelativePercent) && WARNINGS.relativeLoad,
-    traits.isWeighted && isPartlyLoaded && WARNINGS.partialLoad,
+    (traits.isWeighted || groups.some(({ seconds }) => seconds)) &&
+      isPartlyLoaded &&
+      WARNINGS.partialLoad,
     ...auditRoles(groups, traits, conventions),
   ].filter(Boolean);
 }

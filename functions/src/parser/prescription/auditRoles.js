@@ -7,7 +7,7 @@ import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from
 
 const MAX_LIFT_SECONDS = 180;
 const MAX_SET_SECONDS = 600;
-const MAX_BRACKETED_REPS = 15;
+const MAX_RANGE_END = 15;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 const DIVIDING_VALUES = createWordSet('across over into within');
 
@@ -27,9 +27,17 @@ function hasUnlikeGroups(groups) {
 
 /** The number of "shrugs 3" may be the sets, and the first of "curl 15 20" the load. */
 function isLoneNumber({ sets, reps, load, percent, rpe }, conventions) {
-  if (!isBare(reps) || reps.isBeforeName || (sets ?? percent ?? rpe)) return false;
+  if (!isBare(reps) || (percent ?? rpe)) return false;
+  if (sets) return !load && reps.isBracketed && getAmount(reps) > MAX_USUAL_REPS;
+  if (!load && conventions.hasLoneLoads) return true;
+  if (reps.isBeforeName) return false;
   if (load && (load.unit || load.joiner !== ' ' || getAmount(load) > MAX_LIKELY_REPS)) return false;
   return getAmount(reps) < MAX_USUAL_SETS || (conventions.isDetailed && !isRange(reps));
+}
+
+/** Among lines such as "3 x 8 dips", the number of "3 x deadlift" is the sets. */
+function lacksRepsAfterSign({ sets, reps }, conventions) {
+  return conventions.isSetsFirst && !sets && reps?.isMultiplier && getAmount(reps) < MAX_USUAL_SETS;
 }
 
 /** "3x8 → 4x6" and "2x12 (3x30)" may replace the first sets instead of adding to them. */
@@ -45,7 +53,10 @@ function mayReplaceSets(group, previous) {
 
 /** "30s squats x 10" and "8x10, 5x12" are rarely that many sets. */
 function hasTooManySets(group, isOnlyGroup) {
-  const { sets, seconds } = group;
+  const { sets, reps, seconds } = group;
+  // "8x 7x" lists reps.
+  if (sets && reps?.isChained && reps.isMultiplier && reps.link === 'times' && !reps.isTight)
+    return true;
   if (!sets || getAmount(sets) <= MAX_USUAL_SETS) return false;
   if (!isOnlyGroup && !hasIntensity(group)) return true;
   return sets.unit ? sets.unit === 'times' && !seconds : sets.isMultiplier || sets.link === 'times';
@@ -53,12 +64,13 @@ function hasTooManySets(group, isOnlyGroup) {
 
 /** The two numbers of "thrusters 95/65", "squat 5/5", "curls 3-15" or "10-1" are rarely all reps. */
 function isUnlikelyRepPair({ sets, reps, load }, traits) {
-  if (sets || !reps || reps.unit || reps.label || reps.amounts.length > 2) return false;
+  if (sets || !reps || reps.label || reps.amounts.length > 2) return false;
   const [first, second] = [getAmount(reps), reps.amounts.at(-1).max];
   const areFarApart = Math.max(first, second) > 2 * Math.min(first, second);
   const mayStartWithSets = first <= MAX_USUAL_SETS && !reps.link && !reps.isBeforeName;
-  if (reps.listJoiner !== '/')
-    return areFarApart && (isList(reps) ? reps.listJoiner === '-' : mayStartWithSets);
+  if (['-', '>'].includes(reps.listJoiner)) return areFarApart;
+  if (reps.unit) return false;
+  if (reps.listJoiner !== '/') return areFarApart && !isList(reps) && mayStartWithSets;
   return areFarApart || (traits.isWeighted && (!load || (mayStartWithSets && reps.startsLine)));
 }
 
@@ -75,31 +87,42 @@ function hasOpenSetCount({ sets, reps, seconds }) {
 }
 
 /** The bare load of "3x10 (12)" or "calf raise 3 x 15 - 30" may end a range of reps. */
-function mayEndRepRange({ load, reps }, traits) {
+function mayEndRepRange({ load, reps }, traits, conventions) {
   if (!reps || isRange(reps) || getAmount(load) <= getAmount(reps)) return false;
-  if (load.isBracketed) return getAmount(load) <= MAX_BRACKETED_REPS;
-  return load.previousValue === '-' && !traits.isWeighted && getAmount(load) <= MAX_LIKELY_REPS;
+  if (load.isBracketed) return getAmount(load) <= MAX_RANGE_END;
+  const maxRangeEnd = traits.isWeighted ? MAX_RANGE_END : MAX_LIKELY_REPS;
+  return (
+    load.previousValue === '-' && !conventions.loadsAfterDash && getAmount(load) <= maxRangeEnd
+  );
+}
+
+/** Where other lines have "3x10-90", the range of "3x10-20" may end in a load too. */
+function mayEndInLoad({ reps, load }, traits, conventions) {
+  return (
+    conventions.loadsAfterDash && traits.isWeighted && !load && reps?.unit === null && isRange(reps)
+  );
 }
 
 /** The bare load of "3x8-12 (12, 11, 9)", "3x10 [1]" or "box jump 3x5 @ 24" may be reps or a mark. */
-function isUnlikelyLoad({ load, reps }, traits) {
+function isUnlikelyLoad({ load, reps }, traits, conventions) {
   if (!load || load.unit || load.label || getAmount(load) === 0) return false;
   if (traits.usesBox && traits.isBodyweight) return true;
   if (load.link || load.startsLine) return false;
   if (isList(load)) return load.amounts.every(({ min }) => min <= reps?.amounts[0].max);
-  if (mayEndRepRange({ load, reps }, traits)) return true;
+  if (mayEndRepRange({ load, reps }, traits, conventions)) return true;
   return getAmount(load) <= 2 || isOneOf(load.gap.at(-1), 'plate to > _ …');
 }
 
 /** "DB lunge 35s" and "DB press 10x50s" may name dumbbells, and a lift seldom lasts minutes. */
-function auditTimedLift({ sets, seconds, load }, traits) {
+function auditTimedLift({ sets, seconds, load }, traits, conventions) {
   if (!seconds || traits.isCardio || traits.mayBeMachineRow || traits.pattern === 'carry')
     return null;
   if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return WARNINGS.maybeComment;
   // The "5s" of "squat 5x5s" may be sets of five.
   if (traits.isBarbell && seconds.spelling === 's' && getAmount(seconds) <= MAX_LIKELY_SETS)
     return traits.isHold ? null : WARNINGS.missingTimeUnit;
-  const mayBeLoad = traits.isDumbbell && !load && seconds.spelling === 's' && !seconds.isBeforeName;
+  const mayUseDumbbells = traits.isDumbbell || (conventions.isSetsFirst && !traits.isHold);
+  const mayBeLoad = mayUseDumbbells && !load && seconds.spelling === 's' && !seconds.isBeforeName;
   const mayLackSets = !sets || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
   return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
 }
@@ -110,10 +133,20 @@ function hasLeadingUnit({ sets, load, reps }) {
   return load.previousValue === 'reps' || (load.isChained && getAmount(reps) > getAmount(load));
 }
 
-/** "Burpees 5 x 40:20" is work and rest, and "carry 4x20'" is feet. */
-function hasLongSets({ sets, seconds }, traits) {
-  if (!sets || !seconds || traits.isCardio || ![':', "'"].includes(seconds.spelling)) return false;
-  return getAmount(seconds) * seconds.factor > MAX_SET_SECONDS;
+function isUnlikelyTime({ sets, seconds, load }, traits) {
+  if (!seconds) return false;
+  const { spelling } = seconds;
+  // "2:00-2:30 burpees" is a timetable, and "run 3m" may be miles.
+  if (spelling === ':' && isRange(seconds) && seconds.isBeforeName && !sets) return true;
+  if (traits.isCardio)
+    return traits.isRun && spelling === 'm' && !sets && getAmount(seconds) < MAX_LIKELY_SETS;
+  // "Burpees 5 x 40:20" is work and rest, and "carry 4x20'" is feet.
+  if (sets && [':', "'"].includes(spelling))
+    return getAmount(seconds) * seconds.factor > MAX_SET_SECONDS;
+  if (traits.isHold || traits.pattern === 'carry') return false;
+  // "Inchworms x4 (25s)" and "laterals 25s 10" have reps, and the 43" of a chest is inches.
+  if (sets) return seconds.isBracketed && !sets.isBracketed && sets.link === 'times';
+  return isBare(load) || (spelling === '"' && traits.pattern === null && !seconds.isBeforeName);
 }
 
 export function auditRoles(groups, traits, conventions) {
@@ -130,9 +163,12 @@ export function auditRoles(groups, traits, conventions) {
       (isBare(first.reps) && first.reps.followsWords && first.reps.isBracketed && !first.sets)) &&
       WARNINGS.loneNumber,
     groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,
-    isUnlikelyLoad(first, traits) && WARNINGS.loneNumber,
-    traits.isWeighted && auditTimedLift(first, traits),
+    (isUnlikelyLoad(first, traits, conventions) || mayEndInLoad(first, traits, conventions)) &&
+      WARNINGS.loneNumber,
+    lacksRepsAfterSign(first, conventions) && WARNINGS.missingReps,
+    (traits.isWeighted || (traits.isDumbbell && conventions.isDetailed)) &&
+      auditTimedLift(first, traits, conventions),
     hasLeadingUnit(first) && WARNINGS.loneNumber,
-    hasLongSets(first, traits) && WARNINGS.missingTimeUnit,
+    isUnlikelyTime(first, traits) && WARNINGS.missingTimeUnit,
   ].filter(Boolean);
 }

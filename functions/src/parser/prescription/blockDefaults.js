@@ -11,10 +11,11 @@ const toSeconds = (item) =>
 
 /** An EMOM of 10 minutes is 10 sets, shared among the members if they take turns. */
 function countIntervals(block, { groups: [group], items }) {
-  if (group.sets) return getAmount(group.sets);
-  const duration = getVolumeItem(group);
-  if (!duration) return null;
   const interval = items.find(({ role }) => role === 'interval');
+  // "EMOM x 9" counts minutes, while "every 2 min x 5" and "EMOM, 4 rounds" count sets.
+  if (group.sets && (group.sets.unit || interval)) return getAmount(group.sets);
+  const duration = group.sets ?? getVolumeItem(group);
+  if (!duration) return null;
   return (
     toSeconds(duration) / (interval ? toSeconds(interval) : SECONDS_PER_MINUTE) / block.turnCount
   );
@@ -42,6 +43,10 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
   if (!getVolumeItem(group)) {
     for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
     if (blockReading.warnings.length > 0) return blockReading.warnings;
+    const hasUnusedNumbers =
+      blockReading.groups.filter(getVolumeItem).length > 1 ||
+      blockReading.items.some(({ role }) => role === 'unexplained');
+    if (hasUnusedNumbers) return [WARNINGS.sharedNumbers];
   }
   // The number of "3 laps of this" got no role, so it may count rounds.
   if (

@@ -35,6 +35,15 @@ function collapseRepPair(group, traits) {
   group.reps = { ...reps, amounts: [amount], isPerSide };
 }
 
+/** "3 x 20s/20s" and "3 x 20m/20m" give each side. */
+function collapseSides({ sets, seconds, meters }) {
+  const measure = seconds ?? meters;
+  if (!sets || measure?.listJoiner !== '/' || measure.amounts.length !== 2) return;
+  if (measure.amounts[0].min !== measure.amounts[1].min) return;
+  measure.amounts.pop();
+  measure.isPerSide = getAmount(sets) !== 2;
+}
+
 /** "Plank 3x30" is seconds and "Run 6x400" is metres. Returns a warning if the size does not tell. */
 function applyImpliedUnit(group, traits) {
   const { reps, seconds, meters } = group;
@@ -69,6 +78,7 @@ export function completeGroups(groups, traits) {
   shareLoad(groups);
   for (const group of groups) {
     collapseRepPair(group, traits);
+    collapseSides(group);
     warnings.push(applyImpliedUnit(group, traits), chooseLoadOption(group));
   }
   return warnings.filter(Boolean);

@@ -42,8 +42,18 @@ function classifyItem(items, index, traits) {
     if (getAmount(item) > RANGES.rpe.max) return 'loadAfterAt';
     return traits.isBarbell ? 'effortAfterAt' : null;
   }
+  const followsReps = items[index - 1]?.isChained && !items[index - 1].role;
+  if (followsReps && item.joiner === '-' && !item.role && getAmount(item) > MAX_LIKELY_REPS)
+    return 'loadAfterDash';
   const startsProduct = !item.isChained && next?.isChained && next.link === 'times';
   return startsProduct ? classifyProduct(items.slice(index, index + 3), traits) : null;
+}
+
+function hasLoneLoad({ items: [item, next], traits }) {
+  if (!item || next) return false;
+  return item.role
+    ? item.role === 'load'
+    : traits.isWeighted && !item.isBeforeName && !item.link && getAmount(item) > MAX_UNLOADED_REPS;
 }
 
 /**
@@ -73,7 +83,9 @@ export function detectConventions(drafts, text) {
     isRepsAfterLoad: getCount('repsAfterLoad') > getCount('setsAfterLoad'),
     ratesEffortWithAt: getCount('effortAfterAt') > 0,
     loadsWithAt: getCount('loadAfterAt') > 0,
+    loadsAfterDash: getCount('loadAfterDash') > 0,
     mostlyLoadsWithAt: atLoadCount >= getCount('effortAfterAt'),
+    hasLoneLoads: drafts.filter(hasLoneLoad).length >= drafts.length / 4,
     isDetailed: drafts.filter(({ items }) => items.length > 1).length > drafts.length / 2,
     isMostlyWeighted: drafts.filter(({ traits }) => traits.isWeighted).length > drafts.length / 3,
   };

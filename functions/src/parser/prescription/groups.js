@@ -31,11 +31,12 @@ function isSchemeInRemark(chain, group) {
   return getVolumeItem(group) !== null && !isCountedLoad(chain);
 }
 
-/** The 3 of "plank x3 30s" turns out to count sets once the time is seen. */
-function convertRepsToSets(group, item, traits) {
-  const countsHolds =
-    traits.isHold && group.reps && !group.sets && getAmount(group.reps) <= MAX_LIKELY_SETS;
-  if (item.role === 'seconds' && countsHolds)
+/** The counts of "plank x3 30s" and "5 sprints of 200m" turn out to be sets. */
+function convertRepsToSets(group, { role }, traits) {
+  const isMeasure =
+    role === 'seconds' ? traits.isHold || traits.isCardio : role === 'meters' && traits.isCardio;
+  const mayCountSets = group.reps && !group.sets && getAmount(group.reps) <= MAX_LIKELY_SETS;
+  if (isMeasure && mayCountSets && (traits.isHold || !group.reps.unit))
     Object.assign(group, { sets: group.reps, reps: null });
 }
 
@@ -90,6 +91,10 @@ function countsLines(sets, lineCount, laterGroups) {
 /** "Row 5x10" above five lines of sets, or the 100 of "100 reps (10x10)", sums up the others. */
 function isSummary(first, others) {
   if (first.load || others.length === 0) return false;
+  // Below "Squat 3x5" or "Squat (5/3/1)", a log lists each set that was done with its load.
+  const isLogged = (group) => group.load && group.reps && !group.sets;
+  const plannedCount = first.sets ? getAmount(first.sets) : first.reps?.amounts.length;
+  if (plannedCount > 1 && others.length >= plannedCount && others.every(isLogged)) return true;
   if (first.sets) return countsLines(first.sets, others.length, others);
   const [{ sets, reps }] = others;
   return (

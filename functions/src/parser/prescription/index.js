@@ -16,14 +16,16 @@ import {
   markFailureSets,
 } from './modifiers.js';
 import { collectNotes } from './notes.js';
-import { getAmount } from './roles.js';
+import { getAmount, getVolumeItem } from './roles.js';
 import { expandGroups, getLoadUnit } from './setTargets.js';
 import { describeExercise } from './traits.js';
-import { assignWrittenRoles } from './writtenRoles.js';
+import { assignWrittenRoles, markWorkAndRest } from './writtenRoles.js';
 
 function createDraft(parts, name) {
   const traits = describeExercise(name);
-  const items = mergeLists(listItems(parts, name));
+  const values = listItems(parts, name);
+  if (!name) markWorkAndRest(values);
+  const items = mergeLists(values);
   assignWrittenRoles(items, traits);
   return { items, traits };
 }
@@ -67,7 +69,8 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
     restSeconds: chooseRestSeconds(exercise, items, readShared),
     rir: rir ? getAmount(rir) : null,
     tempo: findTermText(parts, 'tempo')?.toUpperCase() ?? null,
-    perSide: isPerSide(exercise, items, traits) || groups.some(({ reps }) => reps?.isPerSide),
+    perSide:
+      isPerSide(exercise, items, traits) || groups.some((group) => getVolumeItem(group)?.isPerSide),
     link: findTermText(parts, 'link'),
     notes: collectNotes(parts, name, items),
     warnings: [...listOpenQuestions(exercise, items), ...warnings, ...countWarnings],

@@ -16,6 +16,7 @@ const CHAIN_LINKS = createWordSet('times of for');
 const JOINERS = createWordSet(', / - + > ; | and');
 const TRANSPARENT_VALUES = createWordSet('perSide each perHand e the a ~ about around');
 const MIN_LOAD_TO_REPS_RATIO = 3;
+const AS_FACTOR = { link: 'times', joiner: null, isChained: true };
 const NO_LOAD = { min: 0, max: 0, toFailure: false };
 
 const isSuffix = (term) => isContentWord(term) && !term.isSpaced && /^[a-z]{1,3}$/.test(term.value);
@@ -31,6 +32,8 @@ function getJoiner(gap) {
   if (gap.length === 0) return ' ';
   const isSingle =
     gap.length === 1 || (gap.length === 2 && gap[0].value === ',' && gap[1].value === 'and');
+  // "90 x10, x10, x8" lists reps.
+  if (gap.length === 2 && gap[0].value === ',' && isTimes(gap[1])) return ',';
   return isSingle && isOneOf(gap.at(-1), JOINERS) ? gap.at(-1).value : null;
 }
 
@@ -116,9 +119,11 @@ function pairsLoadWithReps(previous, item) {
   return isLoadOf(first, second) || (!item.opensBracket && isLoadOf(second, first));
 }
 
-/** The brackets of "3x(8x12)" and "(+5 kg) x 6" interrupt no product. */
-function enclosesFactor(terms, index) {
-  const [previous, { type }, next] = [terms[index - 1], terms[index], terms[index + 1]];
+/** The brackets of "3x(8x12)" and "(+5 kg) x 6", and the "BW+" of "5xBW+20", interrupt no product. */
+function isInsideProduct(terms, index) {
+  const [previous, { type, value }, next] = [terms[index - 1], terms[index], terms[index + 1]];
+  if (value === 'bodyweight') return isTimes(previous) && next?.value === '+';
+  if (value === '+') return previous?.value === 'bodyweight' && isTimes(terms[index - 2]);
   return type === 'open'
     ? isTimes(previous) && isValue(next)
     : type === 'close' && isWeight(previous) && isTimes(next);
@@ -138,23 +143,32 @@ function listLineItems(terms, name) {
         isBeforeName: index < nameIndex,
         followsName: nameIndex >= 0 && gap.at(-1) === name.terms.at(-1),
       });
-      if (!item.startsLine && pairsLoadWithReps(items.at(-1), item))
-        Object.assign(item, { link: 'times', joiner: null, isChained: true });
+      if (!item.startsLine && pairsLoadWithReps(items.at(-1), item)) Object.assign(item, AS_FACTOR);
       items.push(item);
       gap = [];
     } else if (term.type === 'close' && gap.some(({ type }) => type === 'open')) {
       // A remark in brackets interrupts no list: "7, 8 (straps), 8".
       gap.splice(gap.findLastIndex(({ type }) => type === 'open'));
-    } else if (!TRANSPARENT_VALUES.has(term.value) && !enclosesFactor(terms, index)) {
+    } else if (!TRANSPARENT_VALUES.has(term.value) && !isInsideProduct(terms, index)) {
       gap.push(term);
     }
   });
   return items;
 }
 
+function isBarePair({ terms }) {
+  const values = terms.filter(({ value }) => value !== ',');
+  return values.length === 2 && values.every((term) => isValue(term) && !term.unit && !term.label);
+}
+
 /** Lists the values of an exercise's lines, each with its relation to the value before it. */
 export function listItems(parts, name) {
+  // Several lines such as "40 10" or "40, 10" are a set each, like "40x10".
+  const logsPairs = parts.length > 2 && parts.filter(isBarePair).length > 1;
   const items = [];
-  for (const { terms } of parts) items.push(...listLineItems(terms, name));
+  for (const part of parts) {
+    items.push(...listLineItems(part.terms, name));
+    if (logsPairs && isBarePair(part)) Object.assign(items.at(-1), AS_FACTOR);
+  }
   return items;
 }

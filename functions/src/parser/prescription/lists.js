@@ -35,7 +35,8 @@ function endsListWithUnit(run, item) {
   if (!isIntensity(item) && !MEASURE_UNITS.has(item.unit)) return false;
   if (run.length === 1) return item.isTight && !run[0].isChained;
   return (
-    item.joiner !== ' ' && (run[0].link === 'at' || !isIntensity(item) || continuesLoads(run, item))
+    item.joiner !== ' ' &&
+    (run[0].link === 'at' || run[0].opensBracket || !isIntensity(item) || continuesLoads(run, item))
   );
 }
 
@@ -79,7 +80,10 @@ function formsList(run, previous) {
   const [first, second] = run;
   if (!previous && startsWithSets(run)) return false;
   const followsSets =
-    first.isChained && getAmount(previous) <= MAX_LIKELY_SETS && !isIntensity(previous);
+    first.isChained &&
+    getAmount(previous) <= MAX_LIKELY_SETS &&
+    !isIntensity(previous) &&
+    previous.unit !== 'bodyweight';
   if (run.length > 2)
     return !(followsSets && isColumnLike(second) && getAmount(previous) !== run.length);
   // "4x5 +10" adds a load.

@@ -70,9 +70,14 @@ function readDumbbellPair(first, second, { traits, group }) {
 }
 
 /** Where a log has "10x120", its "8x10, 5x12" are two sets with loads, but "3x10, 1x20" are not. */
-function isLoggedWithLoadLast(first, { conventions, traits, group, hasLoggedSets, hasOtherSets }) {
+function isLoggedWithLoadLast(
+  first,
+  second,
+  { conventions, traits, group, hasLoggedSets, hasOtherSets },
+) {
   if (!conventions.isLoadLast || traits.isBodyweight) return false;
-  const startsWithReps = hasOtherSets && getAmount(first) > MAX_USUAL_SETS;
+  const startsWithReps =
+    getAmount(first) > MAX_USUAL_SETS && (hasOtherSets || getAmount(second) > MAX_LIKELY_SETS);
   return startsWithReps || hasLoggedSets || Boolean(group.load?.isChained && !group.sets);
 }
 
@@ -81,7 +86,7 @@ function readBarePair(first, second, context) {
   if (second.link !== 'times')
     return createReading(second.link === 'of' ? 'sets reps' : 'load reps');
   const hasLoad = context.hasOtherLoad || Boolean(group.load && !group.reps);
-  if (!hasLoad && isLoggedWithLoadLast(first, context)) return createReading('reps load');
+  if (!hasLoad && isLoggedWithLoadLast(first, second, context)) return createReading('reps load');
   if (exceedsSetCount(first)) return readLargeFirst(first, second, context, hasLoad);
   if (isList(first)) return createReading(mayBeSetCount(second) ? 'reps sets' : 'load reps');
   const withLoad =
@@ -114,7 +119,7 @@ function readCountBeforeLoad(
     return createReading('reps load', mayBeSets ? WARNINGS.setsOrReps : null);
   }
   if (count <= 2) return createReading('implied load');
-  return createReading(hasOtherSets ? 'reps load' : 'sets load');
+  return createReading(hasOtherSets || hasLoggedSets ? 'reps load' : 'sets load');
 }
 
 function getRoleBesideWritten(bare, writtenRole, isFirst, context) {
@@ -139,6 +144,13 @@ export function readPair([first, second], context) {
       `${first.role} ${getRoleBesideWritten(second, first.role, false, context)}`,
     );
   if (!second.role) return readBarePair(first, second, context);
+  if (
+    isLoadRole(second.role) &&
+    first.link === 'with' &&
+    getAmount(first) === 2 &&
+    !context.nextChain
+  )
+    return createReading('implied load');
   if (isLoadRole(second.role)) return readCountBeforeLoad(getAmount(first), context);
   return createReading(getRoleBesideWritten(first, second.role, true, context));
 }

@@ -2,6 +2,7 @@
 import { WARNINGS } from '../warnings.js';
 import { isLoggedSet } from './chains.js';
 import { createReading, getAmount, getVolumeItem, isVolumeRole } from './roles.js';
+import { restatesReps } from './singleRoles.js';
 
 const LIKELY_REST_SECONDS = { min: 30, max: 300, step: 15 };
 const MAX_CUE_SECONDS = 9;
@@ -21,7 +22,13 @@ function readExtraDuration(item, group, traits) {
   const seconds = getAmount(item) * item.factor;
   const { min, max, step } = LIKELY_REST_SECONDS;
   const mayBeRest = seconds >= min && seconds <= max && seconds % step === 0;
-  if (item.isWeak) return createReading(mayBeRest && group.reps ? 'unexplained' : 'remark');
+  if (item.isWeak)
+    return createReading(
+      (seconds > max && item.link === 'for') || (mayBeRest && group.reps)
+        ? 'unexplained'
+        : 'remark',
+    );
+  if (item.isBracketed && traits.isHold && !group.seconds) return createReading('remark');
   const lacksLoad = traits.isDumbbell && !group.load && !group.seconds;
   if (lacksLoad && item.spelling === 's') {
     if (seconds <= MAX_CUE_SECONDS) return createReading('load', WARNINGS.loadOrTime);
@@ -56,7 +63,11 @@ export function settleRepeatedRole(
   const { role, startsLine } = item;
   const hasVolume = getVolumeItem(group) !== null;
   const isFailure = role === 'reps' && getAmount(item) === null;
-  if (isFailure && (hasVolume || hasOtherReps) && (!startsLine || item.isBeforeName))
+  if (
+    isFailure &&
+    (hasVolume || hasOtherReps) &&
+    (!startsLine || item.isBeforeName || item.isLastSet)
+  )
     return readExtraFailure(item, group);
   const isTotal =
     role === 'reps' &&
@@ -64,7 +75,9 @@ export function settleRepeatedRole(
     group.sets &&
     getAmount(item) === getAmount(group.sets) * getAmount(getVolumeItem(group)) &&
     getAmount(group.sets) > 1;
-  if (isTotal || (item.unit === 'repMax' && hasOtherVolume)) return createReading('remark');
+  const isRestated = role === 'reps' && item.isBracketed && group.reps && restatesReps(item, group);
+  if (isTotal || isRestated || (item.unit === 'repMax' && hasOtherVolume))
+    return createReading('remark');
   // After the reps, the words of "seat at 4" or "first 2 sets light" make the number a remark.
   if (item.isWeak && hasVolume && !group[role]) {
     const isSmall = Number.isInteger(getAmount(item)) && getAmount(item) < MIN_LOAD_IN_REMARK;
@@ -81,6 +94,11 @@ export function settleRepeatedRole(
   const isAside =
     (item.isWeak || item.isBracketed) && !(hasVolume && leadsNextGroup(item, nextChain));
   if (!isTaken || !isAside) return null;
-  const contradicts = group[role] && !item.isCue && getAmount(group[role]) !== getAmount(item);
-  return createReading(contradicts || role === 'sets' ? 'unexplained' : 'remark');
+  // The distance of "1 sled push (30m)" is the work.
+  const isSingleTrip = role === 'meters' && group.reps && getAmount(group.reps) === 1;
+  const contradicts =
+    isSingleTrip || (group[role] && !item.isCue && getAmount(group[role]) !== getAmount(item));
+  return createReading(
+    contradicts || (role === 'sets' && item.nextValue !== 'total') ? 'unexplained' : 'remark',
+  );
 }

@@ -5,12 +5,13 @@
 //   remark        it stays in the notes
 //   unexplained   it stays in the notes, and its line is flagged
 
-export const GROUP_ROLES = ['sets', 'reps', 'seconds', 'meters', 'load', 'percent', 'rpe'];
+export const VOLUME_ROLES = ['reps', 'seconds', 'meters'];
+export const GROUP_ROLES = ['sets', ...VOLUME_ROLES, 'load', 'percent', 'rpe'];
 
 export const getAmount = (item) => item.amounts[0].min;
 export const isList = (item) => item.amounts.length > 1;
 export const isRange = (item) => item.amounts.some(({ min, max }) => max > min);
-export const isVolumeRole = (role) => role === 'reps' || role === 'seconds' || role === 'meters';
+export const isVolumeRole = (role) => VOLUME_ROLES.includes(role);
 export const isLoadRole = (role) => role === 'load' || role === 'percent';
 
 /** A group is a run of like sets. It holds the item that fills each of the group roles. */

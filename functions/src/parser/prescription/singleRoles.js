@@ -1,6 +1,7 @@
 // Reads a bare number that is in no product.
 import { RANGES } from '@chalkpost/domain/limits';
 import { WARNINGS } from '../warnings.js';
+import { MAX_UNLOADED_REPS } from './pairRoles.js';
 import {
   createReading,
   getAmount,
@@ -53,8 +54,9 @@ function getMultiplierRole(item, context) {
   // "Lat pulldown 3x" and "curls x3" lack their reps.
   const isTooFewReps =
     !item.isMultiplier && amount < MIN_LIKELY_REPS && traits.isWeighted && !traits.suitsLowReps;
-  const isUnfinished =
-    !item.isBeforeName && (isTooFewReps || (item.isMultiplier && amount < MAX_USUAL_SETS));
+  const isUnfinished = item.isBeforeName
+    ? item.isMultiplier && amount < MIN_LIKELY_REPS && traits.isWeighted && !traits.suitsLowReps
+    : isTooFewReps || (item.isMultiplier && amount < MAX_USUAL_SETS);
   return isUnfinished && !hasOtherSets && !hasOtherLoad ? 'sets' : 'reps';
 }
 
@@ -108,7 +110,7 @@ function getRoleOfFirstNumber(item, context) {
 }
 
 /** "3x20 (10 each side)" and "3x10 (30 total)" say the same again. */
-function restatesReps(item, { reps }) {
+export function restatesReps(item, { reps }) {
   const ratio = reps && getAmount(reps) / getAmount(item);
   const isPerSide = item.nextValue === 'perSide' || (item.nextValue === 'each' && item.isBracketed);
   return item.nextValue === 'total' || (isPerSide && [1, 2].includes(ratio));
@@ -131,7 +133,9 @@ function getRoleAfterVolume(item, { group, traits, nextChain }) {
   if (precedesIntensity && (group.load || group.percent || group.rpe)) return 'reps';
   if (item.startsLine && group.reps?.startsLine && !group.sets) return 'reps';
   if (group.load) return next && !next.link ? 'load' : 'unexplained';
-  if (item.isBeforeName) return group.sets ? 'unexplained' : 'reps';
+  if (item.isBeforeName && !group.sets) return 'reps';
+  if (item.isBeforeName)
+    return traits.isWeighted && getAmount(item) > MAX_UNLOADED_REPS ? 'load' : 'unexplained';
   if (restatesReps(item, group)) return 'remark';
   return mayBeLoad(item, traits) ? 'load' : 'unexplained';
 }
@@ -139,7 +143,9 @@ function getRoleAfterVolume(item, { group, traits, nextChain }) {
 export function readSingle([item], context) {
   const { link, isMultiplier, isBeforeName, isWeak } = item;
   if (link === 'at') return readAfterAt(item, context);
-  if ((link === 'with' || link === 'plus') && !isBeforeName)
+  const mayCountName =
+    isBeforeName && !(link === 'with' && context.group.sets && context.group.reps);
+  if ((link === 'with' || link === 'plus') && !mayCountName)
     return createReading(isWeak ? 'remark' : 'load');
   if (link === 'times' || isMultiplier) return createReading(getMultiplierRole(item, context));
   const getRole = getVolumeItem(context.group) ? getRoleAfterVolume : getRoleOfFirstNumber;

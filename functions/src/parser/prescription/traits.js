@@ -7,9 +7,10 @@ const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells
 const LOADED_WORDS = createWordSet(`
   barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded goblet
 `);
-const UNLOADED_WORDS = createWordSet(
-  'bodyweight trx ring rings band banded air wall jump jumping reaches mobility',
-);
+const UNLOADED_WORDS = createWordSet(`
+  bodyweight trx ring rings suspension band banded air wall jump jumping reaches mobility ups
+  aussie australian archer inverted table door doorway towel tuck swiss
+`);
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns
   pushdown pushdowns shrug shrugs clean snatch jerk carry
@@ -39,7 +40,10 @@ function isRowingLift({ entry, terms }) {
 function isHold({ entry, terms }, isExactEntry) {
   if (isOneOf(terms.at(-1), 'hold holds')) return !isOneOf(terms.at(-2), 'to a and with');
   if (entry?.kind !== 'timed' || entry.pattern === 'cardio' || terms[0].value === 'v') return false;
-  return isExactEntry || isOneOf(terms.at(-1), 'plank planks stretch sit hang');
+  return (
+    isExactEntry ||
+    (isOneOf(terms.at(-1), 'plank planks stretch sit hang') && !hasAnyOf(terms, 'to'))
+  );
 }
 
 /** Describes what the numbers of an exercise are likely to mean, from its name. */
@@ -72,6 +76,7 @@ export function describeExercise(exerciseName) {
     isMachine: entry?.equipment === 'machine',
     isDumbbell: namesDumbbells || entry?.equipment === 'dumbbell' || entry?.pattern === 'lunge',
     isCardio: entry?.pattern === 'cardio' && !isRowingLift(name),
+    isRun: entry?.id === 'run',
     isHold: isHold(name, isExactEntry),
     isMeasuredInMinutes: entry?.kind === 'timed' && !DISTANCE_FIRST_IDS.has(entry.id),
     isAssisted: hasAnyOf(terms, 'assisted'),

@@ -58,7 +58,7 @@ function isPyramid(chain) {
   );
 }
 
-function readTriple(chain, conventions) {
+function readTriple(chain, { conventions, traits }) {
   if (isPyramid(chain)) return createReading('reps reps reps');
   if (chain[2].role === 'seconds' && !chain.some(({ role }) => isLoadRole(role)))
     return createReading('sets reps');
@@ -71,13 +71,24 @@ function readTriple(chain, conventions) {
   const [load, last] = [chain[loadIndex], chain[2]];
   const mayCountSides =
     load === last && getAmount(chain[1]) === 2 && getAmount(load) <= MAX_PYRAMID_REPS;
+  // "2x10kg x 12" may be one set with two dumbbells.
+  const mayCountDumbbells =
+    traits.isDumbbell &&
+    loadIndex === 1 &&
+    getAmount(chain[0]) === 2 &&
+    !chain[0].role &&
+    load.isTight &&
+    !last.isTight;
   const mayLackLoad = !load.role && (mayCountSides || (last.role === 'meters' && loadIndex === 1));
   roles.splice(loadIndex, 0, 'load');
-  return createReading(roles.join(' '), mayLackLoad ? WARNINGS.setsOrReps : null);
+  return createReading(
+    roles.join(' '),
+    mayLackLoad || mayCountDumbbells ? WARNINGS.setsOrReps : null,
+  );
 }
 
 /** Returns the reading of a longer chain, of which at least one value has no role yet. */
-export function readLongChain(chain, { conventions }) {
+export function readLongChain(chain, context) {
   const [first, ...others] = chain;
   // "2 x 7.5kg x 10 reps x 3 sets" starts with a pair of dumbbells.
   const startsWithPair =
@@ -86,7 +97,7 @@ export function readLongChain(chain, { conventions }) {
     others.every(({ role }) => role) &&
     others.some(({ role }) => role === 'sets');
   if (startsWithPair) return createReading('implied');
-  if (chain.length === 3) return readTriple(chain, conventions);
+  if (chain.length === 3) return readTriple(chain, context);
   const startsWithLoad = first.role === 'load' || getAmount(first) > MAX_LIKELY_REPS;
   const roles = [exceedsSetCount(first) ? 'load' : 'reps', ...others.map(() => 'reps')];
   return createReading(roles.join(' '), startsWithLoad ? null : WARNINGS.setsOrReps);

@@ -1,6 +1,6 @@
 import { RANGES } from '@chalkpost/domain/limits';
 import { isWeight } from '../values.js';
-import { createWordMap, createWordSet } from '../wordSet.js';
+import { createWordMap, createWordSet, hasAnyOf } from '../wordSet.js';
 import { getAmount, isVolumeRole } from './roles.js';
 import { MAX_USUAL_SETS } from './thresholds.js';
 
@@ -10,6 +10,7 @@ const MAX_REST_MINUTES = 15;
 const MAX_KILOMETERS_OF_A_LIFT = 10;
 const MAX_SQUEEZE_SECONDS = 5;
 const MIN_FEET = 25;
+const MIN_METERS = 3;
 const MIN_REPS_AFTER_DUMBBELLS = 5;
 const POOL_LENGTH_METERS = 50;
 
@@ -49,6 +50,7 @@ function isDumbbellPair(item, next, traits) {
 function isMinutes(item, traits) {
   if (item.label) return item.label !== 'distance';
   const amount = getAmount(item);
+  if (amount < MIN_METERS) return true;
   return (
     traits.isMeasuredInMinutes &&
     amount <= (item.isChained ? MAX_MINUTES_PER_SET : MAX_MINUTES) &&
@@ -95,6 +97,19 @@ function isPace(item, traits, previous) {
   );
 }
 
+/** "Warm-up sets: 2" and "warm up: 2 sets" give no reps to log. */
+function countsWarmUpSets({ label, unit, gap, nextValue }) {
+  const isOnlyCount = label === 'sets' || (unit === 'sets' && nextValue === undefined);
+  return isOnlyCount && hasAnyOf(gap.slice(-2), 'warm_up');
+}
+
+function isSqueeze(item) {
+  return (
+    (item.isCue || item.label === 'duration') &&
+    getAmount(item) * item.factor <= MAX_SQUEEZE_SECONDS
+  );
+}
+
 // Values with a unit that a slot has no field for.
 const REMARK_TESTS = [
   isBoxHeight,
@@ -103,17 +118,29 @@ const REMARK_TESTS = [
   (item) => item.unit === 'count' && getAmount(item) > RANGES.reps.max,
   // "400m recovery"
   (item) => item.label === 'rest' && item.spelling === 'm' && getAmount(item) > MAX_REST_MINUTES,
+  // "Squat with 4 sec negatives"
+  (item, traits) =>
+    isSqueeze(item) &&
+    item.unit === 'seconds' &&
+    !item.isChained &&
+    !item.label &&
+    traits.isWeighted &&
+    !traits.isHold,
   // "2 warm-up sets", "(warm up 2x5)"
   (item) =>
     SIDE_WORK_QUALIFIERS.has(item.qualifier) ||
-    (item.isBracketed && item.previousValue === 'warm up'),
+    (item.isBracketed && item.previousValue === 'warm up') ||
+    countsWarmUpSets(item),
   // "3x5 (1RM 140kg)"
   (item, _, previous) =>
     previous?.unit === 'repMax' && previous.previousValue === '(' && previous.nextValue !== ')',
   // "+2.5kg a week"
   (item) => item.link === 'plus' && INCREMENT_WORDS.has(item.nextValue),
   // "Squat 5 x bodyweight" is a barbell as heavy as the client.
-  (item, traits) => item.unit === 'bodyweight' && traits.isBarbell && item.link === 'times',
+  (item, traits) =>
+    item.unit === 'bodyweight' &&
+    traits.isBarbell &&
+    (item.link === 'times' || (item.link === 'at' && traits.pattern !== 'squat')),
 ];
 
 /** The "two" of "3x10 with two 20kg dumbbells". */
@@ -137,10 +164,16 @@ function getWrittenRole(item, previous, next, traits) {
 }
 
 function mayBeVolume(item) {
-  const isSqueeze =
-    (item.isCue || item.label === 'duration') &&
-    getAmount(item) * item.factor <= MAX_SQUEEZE_SECONDS;
-  return item.role === null || (isVolumeRole(item.role) && !isSqueeze);
+  return item.role === null || (isVolumeRole(item.role) && !isSqueeze(item));
+}
+
+/** Above a list, "45/15s" is the time of work and of rest. */
+export function markWorkAndRest(items) {
+  const index = items.findLastIndex(({ joiner, unit }) => joiner === '/' && unit === 'seconds');
+  const [work, rest] = [items[index - 1], items[index]];
+  if (!rest?.isTight || work.joiner === '/' || ![null, 'seconds'].includes(work.unit)) return;
+  if (!work.unit) Object.assign(work, { unit: rest.unit, factor: rest.factor });
+  rest.label = 'rest';
 }
 
 /** Gives a role to each item whose label or unit states it. */

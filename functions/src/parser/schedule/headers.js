@@ -1,6 +1,8 @@
 import { HEADING_RANKS } from '../headers/headings.js';
 import { isStyled } from '../lines/layout.js';
+import { recognizeExercise } from '../segments/extractName.js';
 import { findNextIndex, toNote } from '../statements.js';
+import { WARNINGS } from '../warnings.js';
 import { createWordSet } from '../wordSet.js';
 
 const MAX_MESSAGE_LENGTH = 100;
@@ -78,7 +80,9 @@ export function demoteEmptyHeaders(statements) {
     if (statement.type === 'day') {
       // "Push: Mon/Thu" places the workout that has the heading "Push".
       const isOverview = headingTexts.has(statement.leadIn.toLowerCase());
-      return !isOverview && isPassingMention(statements, index) ? toNote(statement) : statement;
+      if (isOverview || !isPassingMention(statements, index)) return statement;
+      const listsExercises = recognizeExercise(statement.subtitle).mentions.length > 1;
+      return toNote(statement, listsExercises ? WARNINGS.vague : null);
     }
     if (statement.type !== 'week') return statement;
     const isInsideDay = firstDayIndex >= 0 && firstDayIndex < index;

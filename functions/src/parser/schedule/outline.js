@@ -43,6 +43,8 @@ function completesLabel(day, { weekdays, keys, label, line }) {
 
 function addDay(state, header) {
   const { weekdays, keys, label, isRest, reference, isChatty, leadIn, subtitle } = header;
+  // A log may repeat the date on each line.
+  if (header.isDated && label === state.day?.label && !leadIn && !subtitle) return;
   if (completesLabel(state.day, header)) {
     const { day } = state;
     Object.assign(day, {

@@ -102,8 +102,14 @@ export function readBody(terms, line, depth = 0) {
 
   const readings = segments.map((segment) => readSegment(segment, line));
   // A name later in a sentence needs numbers of its own to make the line more than a note.
+  // The subject of "curls and dips can be paired" asks for nothing either.
+  const isSubject =
+    readings[1] === null &&
+    segments[1].terms[0].value === 'and' &&
+    hasAnyOf(segments[1].terms, 'are can should will');
   const hasWork = readings.some(
-    (reading, index) => reading && (index === 0 || segments[index].terms.some(isValue)),
+    (reading, index) =>
+      reading && ((index === 0 && !isSubject) || segments[index].terms.some(isValue)),
   );
   if (!hasWork) return [readWords(terms, segments[0], line)];
   return readings.map((reading, index) => reading ?? createNote(segments[index], line));

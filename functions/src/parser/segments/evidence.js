@@ -15,7 +15,7 @@ import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 const MAX_BRACKETED_WORDS = 7;
 // A number beside one of these describes how to move: "3 sec down", "10% incline".
 const CUE_WORDS = createWordSet(`
-  pause pauses squeeze eccentric eccentrics negative lower lowering descent down up out concentric
+  pause pauses squeeze eccentric eccentrics negative negatives lower lowering descent down up out concentric
   incline grade gradient effort pace speed box deficit step blocks target heavier lighter
   from short before after apart more less
 `);
@@ -32,7 +32,7 @@ function findBracketedComment(terms, firstQuantityIndex) {
 
 /** "10% incline", "2:05 pace" and "5kg heavier" are never a load or a time. */
 function isCueAmount(quantity, next) {
-  if (quantity.label || quantity.unit === 'reps') return false;
+  if (quantity.label || quantity.unit === 'reps') return isOneOf(next, 'more fewer');
   return isOneOf(
     next,
     quantity.unit === 'percent' ? CUE_WORDS : 'pace heavier lighter more less box deficit target',
@@ -65,7 +65,8 @@ function getEvidenceAfterPunctuation(terms, index, { evidence, depth, firstQuant
     return evidence === 'prose' && isInsideNumber ? evidence : 'strong';
   }
   // After the sets, "(Volume: 300)" and "Daily: 1" have labels that the parser does not know.
-  const isUnknownLabel = index > firstQuantityIndex && !isOneOf(terms[index - 1], 'start use');
+  const isUnknownLabel =
+    index > firstQuantityIndex && !isOneOf(terms[index - 1], 'start use repeat');
   if (isUnknownLabel && depth > 0 && !isQuantity(terms[index - 1])) return 'prose';
   return evidence === 'prose' || isUnknownLabel ? evidence : 'strong';
 }

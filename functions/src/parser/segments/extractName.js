@@ -91,7 +91,7 @@ function startsCircumstance(run, index) {
     run.slice(index, index + 4),
     'hang floor rack blocks knee split bar',
   );
-  if (word.isCompound || namesVariant) return false;
+  if ((word.isCompound && word.value !== 'moderate') || namesVariant) return false;
   // A name that starts its line keeps its position: "calf raise off the step 3x15".
   const isPosition =
     word.value === 'at' || (isOneOf(word, 'in around off from with') && isOneOf(next, 'the'));
@@ -99,6 +99,8 @@ function startsCircumstance(run, index) {
     (isPosition && (run[0].start > 0 || isOneOf(next, 'a an home'))) ||
     isOneOf(word, 'for post outside without zone twice holding pulling lowering pausing driving') ||
     isOneOf(next, 'pace intensity effort form range') ||
+    word.value === 'moderate' ||
+    /(?<![fl])ly$/.test(word.value) ||
     (word.value === 'to' && isOneOf(next, 'get loosen recover build train help')) ||
     (word.value === 'slow' && isOneOf(next, 'and on down'))
   );

@@ -36,7 +36,13 @@ const listTermsBetween = (name, laterName, terms) =>
 
 /** "Squat pattern" is the category of "goblet squat". */
 function isCategoryOf({ terms, certainty, entry }, laterName) {
-  if (laterName.certainty !== 'known' || laterName.terms.length === 1) return false;
+  if (laterName.terms.length === 1) return false;
+  if (
+    terms.every(({ value }, index) => laterName.terms[index]?.value === value) &&
+    hasAnyOf(laterName.terms, 'on with')
+  )
+    return true;
+  if (laterName.certainty !== 'known') return false;
   const isGeneric = terms.length === 1 && isOneOf(laterName.terms.at(-1), MOVEMENT_WORDS);
   if (certainty === 'known' && !isGeneric) return false;
   return !entry || entry.pattern === laterName.entry.pattern;
@@ -46,7 +52,10 @@ function isCategoryOf({ terms, certainty, entry }, laterName) {
 function introducesName(name, laterName, terms) {
   const between = listTermsBetween(name, laterName, terms);
   if (laterName.certainty === 'unknown') {
-    return between.length === 1 && between[0].value === ':' && isOneOf(name.terms[0], ROLE_WORDS);
+    const isRole =
+      isOneOf(name.terms[0], ROLE_WORDS) ||
+      isOneOf(name.terms.at(-1), 'workout cardio conditioning');
+    return between.length === 1 && between[0].value === ':' && isRole;
   }
   if (rankHeading(name.terms) !== null)
     return name.certainty === 'unknown' || !isQuantity(between[0]);
@@ -113,12 +122,25 @@ function findRequestedName(terms, text) {
   return name?.entry && name.terms[0] === run[run[0].value === 'of' ? 1 : 0] ? name : null;
 }
 
+/** The lift in "60% of squat 1RM" or "60% 1RM squat" only says what the load is a share of. */
+function isBaseOfPercent(run, terms) {
+  const index = terms.indexOf(run[0]);
+  const [previous, next] = [terms[index - 1], terms[index + run.length]];
+  if (previous?.unit === 'repMax')
+    return terms[index - 2]?.unit === 'percent' && terms[0].start > 0;
+  return (
+    previous?.unit === 'percent' &&
+    run[0].value === 'of' &&
+    (next?.unit === 'repMax' || next?.value === 'max')
+  );
+}
+
 /** Finds the name of the exercise in a clause, or returns null. */
 export function findName(terms, text) {
   let chosen = findRequestedName(terms, text);
   if (chosen) return chosen;
   for (const run of listWordRuns(terms)) {
-    const name = extractName(run, text);
+    const name = isBaseOfPercent(run, terms) ? null : extractName(run, text);
     if (!name || !chosen) chosen ??= name;
     else
       chosen =

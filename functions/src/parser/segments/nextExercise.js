@@ -1,4 +1,4 @@
-import { rankHeading } from '../headers/headings.js';
+import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { isContentWord, isQuantity, isTimes, listOutsideBrackets } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
@@ -68,7 +68,11 @@ export function isNextExercise(clause, nextClause, segment) {
   if (name.terms.every(({ value }) => VARIANT_WORDS.has(value)) && !hasScheme(terms)) return false;
 
   // In "…; cable row, 3x12", the numbers of a name that stands alone are in the next clause.
-  const isAlone = otherWords.length === 0 && !terms.some(isQuantity);
+  const isLabelled =
+    name.certainty === 'known' &&
+    terms.at(-name.terms.length - 1)?.value === ':' &&
+    rankHeading(leadIn) > HEADING_RANKS.notes;
+  const isAlone = (otherWords.length === 0 || isLabelled) && !terms.some(isQuantity);
   const valueTerms = isAlone && nextClause && !nextClause.name ? nextClause.terms : terms;
   if (terms[0].value === 'superset with' && terms.some(isVolume)) return true;
   if (name.certainty === 'unknown')

@@ -1,4 +1,4 @@
-import { rankHeading } from '../headers/headings.js';
+import { rankName } from '../headers/headings.js';
 import { countContentWords, isContentWord } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { PROSE_WORDS } from '../vocabulary.js';
@@ -110,7 +110,7 @@ function isDescription({ terms, name }) {
 export function readSegment(segment, line) {
   const { terms, name } = segment;
   if (!name || labelsSets(segment)) return readValues(terms, line);
-  const headingRank = rankHeading(name.terms);
+  const headingRank = rankName(name);
   if (isTitledInstruction(segment, headingRank)) {
     markEvidence(terms, null);
     return {

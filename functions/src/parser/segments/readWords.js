@@ -1,4 +1,4 @@
-import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
+import { HEADING_RANKS, rankHeading, rankName } from '../headers/headings.js';
 import {
   countContentWords,
   isQuantity,
@@ -34,7 +34,7 @@ function isHeadingLine(terms, name) {
   const isNumbering = (term) =>
     !isQuantity(term) || (!term.unit && term.amount.max <= MAX_HEADING_NUMBER);
   if (!terms.every(isNumbering) || terms.some(isTimes) || terms.some(opensBlock)) return false;
-  const namesExercise = Boolean(name?.entry) && rankHeading(name.terms) === null;
+  const namesExercise = Boolean(name?.entry) && rankName(name) === null;
   if (namesExercise && terms.slice(terms.indexOf(name.terms[0]) - 1).some(isQuantity)) return false;
   const startsWithExercise = namesExercise && name.terms[0] === terms[0];
   return (!startsWithExercise || terms.at(-1).value === 'day') && rankHeading(terms) !== null;

@@ -1,7 +1,8 @@
 import { isWord } from '../terms.js';
 import { hasScheme, isSetCount, isVolume } from '../values.js';
-import { VARIANT_WORDS } from '../vocabulary.js';
+import { HISTORY_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { looksLikeExercise } from './bareNames.js';
 import { splitIntoClauses } from './clauses.js';
 import { markEvidence } from './evidence.js';
 import { includeVariant } from './findName.js';
@@ -49,8 +50,18 @@ function findLateName(segment, clause) {
   if (!name) return null;
   if (continuesName(segment, clause))
     return { ...name, terms: [...segment.terms, terms[0], ...name.terms] };
-  const bringsVolume = !segment.name && terms.some(isVolume) && !segment.terms.some(isVolume);
-  return (!segment.name && name.entry) || bringsVolume ? name : null;
+  if (segment.name) return null;
+  const bringsVolume = terms.some(isVolume) && !segment.terms.some(isVolume);
+  const fillsColumn = terms[0].value === '|' && looksLikeExercise(name);
+  return name.entry || bringsVolume || fillsColumn ? name : null;
+}
+
+/** Tells whether `terms` end inside a later sentence about the past: "3x5. Last year I did 100,". */
+function endsInHistory(terms) {
+  const index = terms.findLastIndex(({ value }) => value === '.');
+  return (
+    index > 0 && hasScheme(terms.slice(0, index)) && hasAnyOf(terms.slice(index), HISTORY_WORDS)
+  );
 }
 
 /**
@@ -71,6 +82,8 @@ export function splitIntoSegments(allTerms, text) {
     markEvidence(terms, lateName);
     segment.name = lateName ?? segment.name;
     segment.terms.push(...terms);
+    if (!lateName && endsInHistory(segment.terms))
+      for (const term of terms.filter(({ label }) => label !== 'rest')) term.evidence = 'prose';
   });
   for (const segment of segments)
     segment.name &&= includeVariant(segment.name, segment.terms, text);

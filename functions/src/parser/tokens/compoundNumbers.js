@@ -12,6 +12,8 @@ const MAX_PAIRED_REPS = 12;
 function isDecimalComma(tokens, index) {
   const [whole, , fraction, next] = tokens.slice(index, index + 4);
   const isMeasured = !['sets', 'reps', undefined].includes(UNITS.get(next?.value)?.unit);
+  // The comma of "3x10,2 min rest" ends the reps.
+  if (isOneOf(tokens[index - 1], 'x -') && isOneOf(tokens[index + 4], 'rest')) return false;
   if (isMeasured) return fraction.value.length === 1 || isOneOf(fraction, '25 50 75');
   const isRepPair =
     isTimes(tokens[index - 1]) &&
@@ -65,7 +67,7 @@ export function readImpliedCount(tokens, index) {
     index === 1 &&
     link?.value === '-' &&
     isOneOf(tokens[4], ':') &&
-    isOneOf(tokens[0], 'sets rounds');
+    isOneOf(tokens[0], 'sets round rounds');
   return isSpan && Number(last.value) > number
     ? { type: 'number', value: String(last.value - number + 1), length: 3 }
     : null;
@@ -82,9 +84,14 @@ function measureTempo(tokens, index) {
 /** Without the word "tempo", a code needs a form that no reps or load would have. */
 function isTempoCode(text, previous) {
   if (/^[1-6][0-3](?:[1-3][0-3]|x0)$|^\d(?:[:;][\dx]){2,3}$/.test(text)) return true;
-  if (/^[2-4]-1-[1-3]$/.test(text)) return previous !== undefined && !isWord(previous);
+  if (/^[2-4]-1-[1-3]$/.test(text))
+    return (
+      previous !== undefined && !isWord(previous) && (previous.isSpaced || previous.value !== '-')
+    );
   if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
-  return isOneOf(previous, '@ ;') && /^[1-5][0-3]x[12]$/.test(text);
+  return (
+    isOneOf(previous, text.startsWith('1') ? '@ ;' : '@ ; (') && /^[1-5][0-3]x[12]$/.test(text)
+  );
 }
 
 /** "3010", "@ 31X1" and "tempo 3-1-X-0". */

@@ -1,7 +1,7 @@
 // Numbers that describe rather than prescribe. Each reader looks at the number at `index`, and
 // returns `{ type, value, length }` or null. `includesLabel` makes the word before it part of it.
 import { isNumber, isTimes, isWord } from '../terms.js';
-import { isOneOf } from '../wordSet.js';
+import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { joinTight } from './lexer.js';
 import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
 
@@ -31,24 +31,43 @@ export function readNumericName(tokens, index) {
   return (index === 0 && matchName(3, /^90-90$/)) || matchName(3, /^90\/90$/) || null;
 }
 
+/** The "/10" of "RPE 6-7/10", and a date such as "2024-03-10". */
+export function readScaleOrDate(tokens, index) {
+  const { value } = tokens[index];
+  if (value.length === 4 && /^20\d\d-\d\d-\d\d$/.test(joinTight(tokens, index, 5)))
+    return { type: 'word', value: 'date', length: 5 };
+  const isScale =
+    value === '10' &&
+    tokens[index - 1]?.value === '/' &&
+    tokens[index - 3]?.value !== '/' &&
+    hasAnyOf(tokens.slice(Math.max(index - 6, 0), index), 'rpe');
+  return isScale ? { type: 'word', value: 'rating', length: 1, includesLabel: true } : null;
+}
+
 /** "3x a week", "2 times daily". */
 export function readFrequency(tokens, index) {
   const offset = measureRange(tokens, index);
   if (!isOneOf(tokens[index + offset], 'x time times')) return null;
   const length = offset + (isOneOf(tokens[index + offset + 1], 'a per / each this') ? 3 : 2);
-  const isFrequency = isOneOf(tokens[index + length - 1], 'week wk day daily weekly month before');
+  const period = tokens[index + length - 1];
+  const isDeadline = period?.value === 'before' && tokens[0].value !== 'repeat';
+  const isFrequency = isDeadline || isOneOf(period, 'week wk day daily weekly month');
   return isFrequency ? { type: 'word', value: 'frequency', length } : null;
+}
+
+/** The numbers of "1: squat", "3x5 · 2. bench" and "1) 60x8, 2) 70x6". */
+function isListNumber(tokens, index) {
+  const [previous, { value }, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (value.length > 1 || !isOneOf(next, ': . )')) return false;
+  if (index === 0 || next.value === ':') return index === 0 && next.value === ':';
+  if (next.value === '.') return isOneOf(previous, '. · ; |') && isWord(tokens[index + 2]);
+  return isOneOf(previous, '. · ; | , :') && !hasAnyOf(tokens.slice(0, index), '(');
 }
 
 /** The "1" of "Set 1:", "1st set", "Min 1 -" or "1: 12 wall balls" numbers a line. */
 export function readLineOrdinal(tokens, index) {
   const [label, next] = [tokens[index - 1], tokens[index + 1]];
-  const isListNumber =
-    index === 0
-      ? next?.value === ':'
-      : label.value === '.' && isOneOf(next, '. )') && isWord(tokens[index + 2]);
-  if (isListNumber && tokens[index].value.length === 1)
-    return { type: 'ordinal', value: 'item', length: 1 };
+  if (isListNumber(tokens, index)) return { type: 'ordinal', value: 'item', length: 1 };
   if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
     return { type: 'ordinal', value: tokens[2].value, length: 3 };
   const isLeadingLabel = index === 1 && next?.value === ':' && isOneOf(label, 'lift step');
@@ -103,7 +122,10 @@ export function readNumberAfterWord(tokens, index) {
   const [{ value, isSpaced }, next] = [tokens[index], tokens[index + length]];
   if (!label || isTimes(next) || (UNITS.has(next?.value) && next.value !== '%')) return null;
   const isCode =
-    !isSpaced && !hasColon && isWord(label) && /^(?:[a-d]\d|[a-z]+0\d+)$/.test(label.value + value);
+    !isSpaced &&
+    !hasColon &&
+    isWord(label) &&
+    /^(?:[a-d]\d+|[a-z]+0\d+)$/.test(label.value + value);
   if (isCode || isBenchAngle(tokens, index)) return { type: 'word', value, length };
   // "Incline" also ends names such as "DB incline", so as a setting it must follow a number.
   const isSetting =
@@ -111,6 +133,8 @@ export function readNumberAfterWord(tokens, index) {
     (label.value === 'incline' && tokens.findIndex(isNumber) < index);
   if (isSetting && !hasColon)
     return { type: 'setting', value: label.value, length, includesLabel: true };
-  const isLabelled = DESCRIPTIVE_LABELS.has(label.value) && !(label.value === '#' && isSpaced);
+  const isLabelled =
+    DESCRIPTIVE_LABELS.has(label.value) &&
+    !(label.value === '#' && isSpaced && !isWord(tokens[index - 2]));
   return isSetting || isLabelled ? { type: 'word', value, length } : null;
 }

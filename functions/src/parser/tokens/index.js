@@ -1,4 +1,4 @@
-import { createTerm, isContentWord, isQuantity, isWord } from '../terms.js';
+import { createTerm, isContentWord, isQuantity, isTimes, isWord } from '../terms.js';
 import { isOneOf } from '../wordSet.js';
 import { applyLabels, expandLabelInitials } from './labels.js';
 import { resolveNumberForms } from './numberForms.js';
@@ -20,6 +20,7 @@ const PASSES = [
 
 /** "Bar x 10" is a set with the empty bar, unless "bar" ends a name such as "toes to bar". */
 function isEmptyBar(previous, next) {
+  if (isTimes(previous)) return !isWord(next);
   return isOneOf(next, 'x for') && !isOneOf(previous, 'to ez trap hex t v straight the on curl up');
 }
 
@@ -35,6 +36,10 @@ function resolveByNeighbours(term, index, terms) {
     case 'into':
       return isQuantity(previous) ? createTerm('separator', 'superset with', term) : term;
 
+    case 'drop':
+      return isQuantity(previous) && isTimes(terms[index + 2])
+        ? createTerm('separator', 'then', term)
+        : term;
     case 'bar':
       return isEmptyBar(previous, next) ? createTerm('marker', 'emptyBar', term) : term;
     case 'bodyweight':

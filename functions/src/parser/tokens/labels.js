@@ -59,6 +59,8 @@ function findLabelledIndex(terms, index) {
   const label = isWord(word) && PREFIX_LABELS.get(word.value);
   // "Hollow hold 30s" and "Active recovery 30 min" use the word as part of a name.
   if (!label || (isOneOf(word, 'hold recovery r') && isWord(terms[index - 1]))) return -1;
+  // So does "Dips + weight 3x8".
+  if (label === 'load' && terms[index - 1]?.value === 'plus') return -1;
   // "Sets/reps: 3/12" labels two numbers.
   if (isOneOf(terms[index - 1], 'and x') && terms[index - 2]?.value === 'sets') return -1;
   const isGap = (term) =>

@@ -6,7 +6,8 @@ const LETTER = '[a-zß-öø-\\u1fff\\u3040-\\ud7ff]';
 const lexer = moo.compile({
   space: { match: /\s+/, lineBreaks: true },
   link: /(?:https?:\/\/|www\.)[^\s)]+/,
-  clock: /(?:\d\d?(?::[0-5]\d){1,2}|(?<![a-wyz\d)]):\d\d)(?![\dkl]|\.\d| kg| lb)/,
+  clock:
+    /(?:\d\d?(?::[0-5]\d){1,2}|(?<![a-wyz\d)]|(?:reps|sets|weight) ):\d\d)(?![\dkl]|\.\d| kg| lb)/,
   number: /\d+(?:\.\d+)?|(?<![\w.])\.\d+/,
   // "x" multiplies unless it begins a word, as in "X-band walk".
   times: { match: /×|(?<=\d)x|x(?![a-z]|-[a-z])|x(?=max|amrap|fail)/, value: () => 'x' },
@@ -27,6 +28,7 @@ const lexer = moo.compile({
     { match: /[-=]{1,3}>|→/, value: () => '>' },
     { match: /[-–—]+/, value: () => '-' },
     { match: /\.{2,}/, value: () => '…' },
+    { match: '::', value: () => ':' },
     { match: /[^]/, lineBreaks: true },
   ],
 });

@@ -18,8 +18,9 @@ function findQualifiedUnit(tokens, index) {
   });
   if (isOneOf(word, 'singles doubles triples'))
     return { unitInfo: UNITS.get('sets'), lastIndex: index - 1 };
-  if (isOneOf(word, 'drop_set top_set back_off') && isOneOf(next, 'of x'))
+  if (isOneOf(word, 'drop_set top_set back_off runs trips') && isOneOf(next, 'of x'))
     return qualify('sets', index);
+  if (word.value === 'top set' && isNumeric(next)) return qualify('sets', index);
   const isAdjective =
     isOneOf(next, 'set sets reps rounds') && !isOneOf(word, 'for of and or between all the to');
   return isAdjective ? qualify(next.value, index + 1) : null;
@@ -49,8 +50,9 @@ function findUnit(tokens, numberIndex) {
   const isBodyPart =
     isOneOf(token, 'feet foot') &&
     isOneOf(next, 'elevated up on flat together high low wide close apart');
-  const isLoneLetter = token.value === 'r' && token.isSpaced;
-  if (isBodyPart || isLoneLetter || labelsNextNumber(tokens, numberIndex, index)) return null;
+  const startsComment = token.value === '#' && isTimes(tokens[numberIndex - 1]) && isWord(next);
+  const standsApart = token.isSpaced && (token.value === 'r' || startsComment);
+  if (isBodyPart || standsApart || labelsNextNumber(tokens, numberIndex, index)) return null;
   return { unitInfo, lastIndex: index };
 }
 

@@ -7,6 +7,7 @@ import {
   readNumberAfterWord,
   readNumberBeforeWord,
   readNumericName,
+  readScaleOrDate,
 } from './descriptiveNumbers.js';
 
 const READERS = [
@@ -16,6 +17,7 @@ const READERS = [
   readNumericName,
   readFraction,
   readTempo,
+  readScaleOrDate,
   readFrequency,
   readNumberBeforeWord,
   readNumberAfterWord,

@@ -26,6 +26,7 @@ export const PHRASE_BOOK = [
     'bodyweight',
     split('bw, bodyweight, body weight, no weight, no weights, unweighted, b / w'),
   ],
+  ['marker', 'perHand', split('p / h')],
   ['marker', 'lastSet', split('last set, final set, last one')],
   [
     'marker',
@@ -77,10 +78,18 @@ export const PHRASE_BOOK = [
   ['word', 'and a half', split('and a half, & a half')],
   ['word', 'warm up', split('warm up, warm ups, warmup, warmups, wu, w / u')],
   ['word', 'cool down', split('cool down, cooldown, warm down, c / d')],
-  ['word', 'back off', split('back off, back offs, backoff, backoffs, backdown, backdowns')],
+  [
+    'word',
+    'back off',
+    split('back off, back offs, backoff, backoffs, backdown, backdowns, down set, down sets'),
+  ],
   ['word', 'top set', split('top set, top sets, work set, work sets, working set, heavy set')],
   ['word', 'drop set', split('drop set, drop sets, dropset, dropsets')],
-  ['word', 'work up', [...WORK_UP_PHRASES, ...combine(WORK_UP_PHRASES, 'to')]],
+  [
+    'word',
+    'work up',
+    [...WORK_UP_PHRASES, ...combine([...WORK_UP_PHRASES, 'build'], 'to through')],
+  ],
   ['word', 'superset', split('super set, supersets, super sets, tri set, triset, giant set')],
   [
     'word',
@@ -90,6 +99,7 @@ export const PHRASE_BOOK = [
   ['word', 'reps', split('total reps, ( reps )')],
   ['word', 'rest', split('rest time, rest period, rest periods, rest interval, resting, rests')],
   ['word', 'rest', split('rest ( s ), rest ( sec ), rest ( seconds ), rest ( min )')],
+  ['word', 'rest', split('rest duration, rest | duration')],
   ['word', 'rest pause', split('rest pause, rest / pause')],
   ['word', 'to', split('2 bar, 2 elbow, 2 elbows')],
   [
@@ -97,7 +107,8 @@ export const PHRASE_BOOK = [
     'name part',
     split(`exercise ball, weight vest, weight plate, it band, end range, all fours, total gym,
       weight shift, weight shifts, full can, empty can, no money, quad set, quad sets, glute sets,
-      controlled articular, can opener, can openers, goal post, goal posts, max height, stop and go`),
+      controlled articular, can opener, can openers, goal post, goal posts, max height, stop and go,
+      jerry can, inch worm, inch worms`),
   ],
   [
     'word',
@@ -105,6 +116,7 @@ export const PHRASE_BOOK = [
     split(`head to, head over to, move on to, move onto, moving on to, kick off with, throw in, chuck in,
       add in, knock out, bang out, bust out, crank out, wrap up, wrap it up, round it off, follow with`),
   ],
+  ['word', 'increase', split('up by')],
   ['word', 'dead stop', split('dead stop')],
   ['word', 'assisted', split('weight assisted, of assistance')],
   ['word', 'in and out', split('in and out, in and outs, in & out, in & outs')],
@@ -127,6 +139,7 @@ export const PHRASE_BOOK = [
   ['word', 'hang', split('max hang, max hangs')],
   ['word', 'max effort', split('max effort')],
   ['word', 'kph', split('km / h, min / km, min / mi, min / mile, / km, / mi, / mile')],
+  ['word', 'spm', split('s / m')],
   ['word', 'e.g.', split('e . g ., e . g, i . e .')],
   ['word', 'approx', split('approx .')],
 ];

@@ -93,7 +93,11 @@ function dropHyphens(tokens) {
 function isSlashBeforeName(tokens, index, lastIndex) {
   if (tokens[index].value !== '/' || !isWord(tokens[lastIndex + 1])) return false;
   const previous = tokens[index - 1];
-  return tokens[index].isSpaced || (isWord(previous) && !UNITS.has(previous.value));
+  return (
+    tokens[index].isSpaced ||
+    tokens[index + 1].isSpaced ||
+    (isWord(previous) && !UNITS.has(previous.value))
+  );
 }
 
 /** Merges each phrase of the phrase book into one term, whatever its hyphens. */

@@ -1,7 +1,7 @@
-import { MAX_USUAL_REPS } from '../prescription/thresholds.js';
+import { MAX_LIKELY_REPS, MAX_USUAL_REPS } from '../prescription/thresholds.js';
 import { isTimes, isWord } from '../terms.js';
 import { isIntensity, isWeight } from '../values.js';
-import { isOneOf } from '../wordSet.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
 import { isNumeric, readMeasure } from './measures.js';
 import { UNITS } from './units.js';
 
@@ -9,6 +9,8 @@ import { UNITS } from './units.js';
 const MAX_SPACED_RATIO = 2.5;
 const MAX_TIME_RATIO = 3;
 const MAX_REPS_RATIO = 5;
+
+const TIMED_CUE_WORDS = createWordSet('rest lower lowering down pause eccentric negative descent');
 
 /** Tells whether the dash between `low` and `high` is one of several, as in "10-8-6". */
 function isWithinDashList(tokens, index, low, high) {
@@ -29,17 +31,19 @@ function isWithinDashList(tokens, index, low, high) {
 function isDashRange(tokens, index, low, high, ratio) {
   const { isSpaced } = tokens[low.lastIndex + 1];
   const next = tokens[high.lastIndex + 1];
-  const startsAsReps = !low.unitInfo.unit && isOneOf(tokens[index - 1], 'x of');
+  const isLoadRange = isIntensity(high.unitInfo) && low.number > MAX_LIKELY_REPS;
+  const startsAsReps = !low.unitInfo.unit && isOneOf(tokens[index - 1], 'x of') && !isLoadRange;
   const isCountRange = !low.unitInfo.unit && high.number <= MAX_USUAL_REPS;
   // "2-20lb dumbbells" counts them.
   if (isWeight(high.unitInfo) && ratio > MAX_REPS_RATIO) return false;
   if (!startsAsReps)
     return !isSpaced || (ratio <= MAX_SPACED_RATIO && (isCountRange || !isTimes(next)));
-  // The dash of "dips 3x8 -20" is a minus sign.
-  const isSign = isSpaced && !tokens[low.lastIndex + 2].isSpaced && ratio > 2;
-  if (isSign || isIntensity(high.unitInfo)) return false;
+  // The dash of "dips 3x8 -20" is a minus sign, and that of "curl 3x8- 20" ends a column.
+  const isLopsided = isSpaced !== tokens[low.lastIndex + 2].isSpaced;
+  const endsReps = isLopsided && (isSpaced ? ratio > 2 : !high.unitInfo.unit);
+  if (endsReps || isIntensity(high.unitInfo)) return false;
   if (high.unitInfo.unit === 'seconds')
-    return ratio <= MAX_TIME_RATIO && !(isSpaced && next?.value === 'rest');
+    return ratio <= MAX_TIME_RATIO && !(isSpaced && isOneOf(next, TIMED_CUE_WORDS));
   if (!isSpaced || high.unitInfo.unit === 'reps') return ratio <= MAX_REPS_RATIO;
   return high.number > MAX_USUAL_REPS ? ratio < 2 : ratio <= MAX_SPACED_RATIO;
 }

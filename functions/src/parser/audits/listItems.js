@@ -1,0 +1,56 @@
+// A line that stands among exercises is work too, unless its words read as a cue or a remark.
+import { hasExerciseWord } from '@chalkpost/domain/exercises';
+import { splitBefore } from '../../reading/arrays.js';
+import { BODY_PART_WORDS } from '../headers/headings.js';
+import { isSibling } from '../lines/layout.js';
+import { recognizeExercise } from '../segments/extractName.js';
+import { isExercise } from '../statements.js';
+import { isWord, listOutsideBrackets, sliceText } from '../terms.js';
+import { ADVICE_WORDS, METADATA_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+
+const MAX_NAME_WORDS = 5;
+
+const CUE_WORDS = createWordSet(`
+  up down in out on to at the a is off slow fast easy hard light heavy tight tucked straight flat
+  good done only if between band sets reps superset
+`);
+
+/** Tells whether `line` is laid out like the line of `exercise`, whose list may be spaced. */
+function isListedWith(line, exercise) {
+  if (!isExercise(exercise) || exercise.line === line) return false;
+  const [first, second] =
+    line.number < exercise.line.number ? [line, exercise.line] : [exercise.line, line];
+  return isSibling({ ...second, followsBlank: second.followsBlank && !first.followsBlank }, first);
+}
+
+function namesWork(terms, line) {
+  const words = terms.filter(isWord);
+  const text = sliceText(line.text, words);
+  const { entry, mentions } = recognizeExercise(text);
+  if (entry) return true;
+  if (words.length === 0 || words.length > MAX_NAME_WORDS) return false;
+  if ([PROSE_WORDS, ADVICE_WORDS, NON_EXERCISE_WORDS].some((wordSet) => hasAnyOf(words, wordSet)))
+    return false;
+  if (mentions.some(({ matchedText }) => text.endsWith(matchedText)) && !hasAnyOf(words, 'the on'))
+    return true;
+  const isNameWord = (word) => isOneOf(word, BODY_PART_WORDS) || hasExerciseWord(word.value);
+  return !hasAnyOf(words, CUE_WORDS) && words.some(isNameWord);
+}
+
+/** Tells whether a note such as "Biceps (any)" or "Back - seated rows" is an item of its list. */
+export function isUnprescribedItem({ line, terms = [], sourceTerms = terms }, previous, next) {
+  if (
+    isOneOf(sourceTerms.at(-1), '. ! ? :') ||
+    [METADATA_WORDS, ADVICE_WORDS].some((words) => isOneOf(sourceTerms[0], words))
+  )
+    return false;
+  // Without a bullet, the line above a list is its title.
+  const headsList =
+    line.listStyle === '' && line.followsBlank && isExercise(next) && !next.line.followsBlank;
+  const isListed =
+    isListedWith(line, previous) || (line.listStyle !== '' && isListedWith(line, next));
+  if (headsList || !isListed) return false;
+  const phrases = splitBefore(listOutsideBrackets(sourceTerms), (term) => isOneOf(term, '- : |'));
+  return phrases.slice(0, 2).some((phrase) => namesWork(phrase, line));
+}

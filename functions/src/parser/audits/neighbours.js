@@ -1,0 +1,68 @@
+// Two neighbouring lines may be one exercise that was read as two things.
+import { givesSessionLength } from '../context/valueFacts.js';
+import {
+  addWarning,
+  getStatementText,
+  isExercise,
+  isNameOnly,
+  listTermsOutsideAdvice,
+} from '../statements.js';
+import { isValue, isVolume } from '../values.js';
+import { WARNINGS } from '../warnings.js';
+
+const startsWithNumber = (terms) => isValue(terms[0]) || terms[0]?.type === 'ordinal';
+
+/** Tells whether `statement` may be a further line of the sets below a name. */
+function mayBeSets(statement) {
+  if (isExercise(statement)) {
+    const { name, line, parts } = statement;
+    const isLabel = line.text[name.terms.at(-1).end] === ':';
+    return (
+      name.certainty === 'unknown' &&
+      parts.length === 1 &&
+      (isLabel || startsWithNumber(parts[0].terms))
+    );
+  }
+  const terms = statement.type === 'note' ? listTermsOutsideAdvice(statement) : [];
+  return (
+    isVolume(terms[0]) &&
+    !terms[0].isCue &&
+    !givesSessionLength(terms) &&
+    terms[0].unit !== 'seconds'
+  );
+}
+
+/** Below a bare name, "Stand on a step and push up. Do 3x12." gives that name's sets. */
+function mayDescribe(exercise, { name, line }) {
+  return isNameOnly(exercise) && name.certainty !== 'known' && /\p{L}\.(?: |$)/u.test(line.text);
+}
+
+function mayContinue(exercise, next) {
+  if (!next || next.line === exercise.line || exercise.block) return false;
+  if (exercise.parts[0].terms.some(isVolume)) return false;
+  return (
+    (!next.line.followsBlank && mayBeSets(next)) ||
+    (isExercise(next) && mayDescribe(exercise, next))
+  );
+}
+
+/** "Or" ends the line or clause before the exercise, or starts its own. */
+function isAlternative({ parts: [{ terms }] }, previous) {
+  return (
+    terms[0].value === 'or' ||
+    (previous !== undefined && /\bor\W{0,3}$/i.test(getStatementText(previous).slice(-6)))
+  );
+}
+
+/** Flags the exercises whose sets may run on into the next line, and those offered as a choice. */
+export function auditNeighbours(statements) {
+  statements.forEach((statement, index) => {
+    if (!isExercise(statement)) return;
+    const next = statements[index + 1];
+    if (mayContinue(statement, next))
+      addWarning([statement, next].filter(isExercise), WARNINGS.splitSets);
+    if (isAlternative(statement, statements[index - 1]))
+      statement.warnings.push(WARNINGS.alternative);
+  });
+  return statements;
+}
