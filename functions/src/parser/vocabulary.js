@@ -76,7 +76,7 @@ export const NON_EXERCISE_WORDS = createWordSet(`
   calories kcal protein carbs fat fats water sleep slept meal meals creatine drink eat diet nutrition
   age height duration frequency length estimated est date level difficulty equipment intensity score
   result results tonnage weighed mood energy pain price cost payment page version author bpm heart fasting
-  session sessions program programme plan routine time tempo rest rounds read timing
+  session sessions program programme plan routine time tempo rest rounds read
 `);
 
 export const GROUP_WORDS = createWordSet('superset circuit circuits complex tabata');
@@ -90,5 +90,6 @@ export const SHARED_SCOPE_WORDS = createWordSet(`
 export const METADATA_WORDS = createWordSet(`
   structure format order range overview summary schedule split guideline profile focus why how title
   description tags labels date duration frequency equipment level goal goals bodyweight needed muscles groups targets
-  target volume timeline alt alternative sub swap subject prerequisite
+  target volume timeline alt alternative sub swap subject prerequisite score
+  timing
 `);

@@ -23,7 +23,7 @@ export const WARNINGS = {
   mixedVolumes: createGuess('This has both reps and a time or distance. Check each set.'),
   partialLoad: createGuess('Only some of these sets have a load. Check each set.'),
   relativeLoad: createGuess('This may not be the whole load. Check the total.'),
-  questionMark: createGuess('There is a question mark beside a number.'),
+  questionMark: createGuess('There is a question mark or a ditto mark beside a number.'),
   assistance: createGuess('Check whether the weight is assistance rather than a load.'),
   listLength: createGuess('The number of sets doesn’t match the list of numbers.'),
   loadOptions: createGuess('There is more than one load. Check which one this client should use.'),

@@ -24,7 +24,7 @@ function isListedWith(line, exercise) {
   return isSibling({ ...second, followsBlank: second.followsBlank && !first.followsBlank }, first);
 }
 
-function namesWork(terms, line) {
+function namesWork(terms, line, isInCircuit) {
   const words = terms.filter(isWord);
   const text = sliceText(line.text, words);
   const { entry, mentions } = recognizeExercise(text);
@@ -35,7 +35,7 @@ function namesWork(terms, line) {
   if (mentions.some(({ matchedText }) => text.endsWith(matchedText)) && !hasAnyOf(words, 'the on'))
     return true;
   const isNameWord = (word) => isOneOf(word, BODY_PART_WORDS) || hasExerciseWord(word.value);
-  return !hasAnyOf(words, CUE_WORDS) && words.some(isNameWord);
+  return (isInCircuit || !hasAnyOf(words, CUE_WORDS)) && words.some(isNameWord);
 }
 
 /** Tells whether a note such as "Biceps (any)" or "Back - seated rows" is an item of its list. */
@@ -52,5 +52,9 @@ export function isUnprescribedItem({ line, terms = [], sourceTerms = terms }, pr
     isListedWith(line, previous) || (line.listStyle !== '' && isListedWith(line, next));
   if (headsList || !isListed) return false;
   const phrases = splitBefore(listOutsideBrackets(sourceTerms), (term) => isOneOf(term, '- : |'));
-  return phrases.slice(0, 2).some((phrase) => namesWork(phrase, line));
+  return phrases
+    .slice(0, 2)
+    .some((phrase) =>
+      namesWork(phrase, line, Boolean(previous?.block) && previous.block === next?.block),
+    );
 }

@@ -1,6 +1,6 @@
 // A name that is not in the catalogue has to earn its confidence from its words or its layout.
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
-import { groupBy } from '../../reading/arrays.js';
+import { groupBy, splitBefore } from '../../reading/arrays.js';
 import { givesSessionLength } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
@@ -77,6 +77,11 @@ function hidesNextExercise({ line, name, parts: [{ terms }] }) {
   return (entry ? [entry] : mentions).some(({ pattern }) => pattern !== name.entry?.pattern);
 }
 
+function findLeadingEntry(words, line) {
+  const { entry, mentions } = recognizeExercise(sliceText(line.text, words));
+  return entry ?? mentions.find(({ offset }) => offset === 0);
+}
+
 /** "Squat 5x5 with 10 pull ups between sets" counts a second exercise. */
 function countsOtherExercise({ line, name, parts: [{ terms }] }) {
   return terms.some((term, index) => {
@@ -84,8 +89,7 @@ function countsOtherExercise({ line, name, parts: [{ terms }] }) {
       return false;
     if (!isQuantity(term) || term === terms.find(isValue)) return false;
     const words = takeUntil(terms.slice(index + 1), (other) => !isWord(other));
-    const { entry, mentions } = recognizeExercise(sliceText(line.text, words));
-    const other = entry ?? mentions.find(({ offset }) => offset === 0);
+    const other = findLeadingEntry(words, line);
     const isUnknownPlural =
       words.length === 1 &&
       /[^s]s$/.test(words[0].value) &&
@@ -95,9 +99,32 @@ function countsOtherExercise({ line, name, parts: [{ terms }] }) {
   });
 }
 
-/** In "lifters often favour dips 4x6", a sentence has become part of the name. */
+/** After its numbers, "squat 5x5; bench as usual" goes on to a second exercise. */
+function leadsIntoOtherExercise({ line, name, parts: [{ terms }] }) {
+  const startIndex = Math.max(terms.findIndex(isValue), terms.indexOf(name.terms.at(-1)));
+  if (!terms.slice(startIndex + 1).some(isWord)) return false;
+  const clauses = splitBefore(
+    listOutsideBrackets(terms.slice(startIndex)),
+    (term) => !isWord(term),
+  );
+  return clauses.some(([opener, ...words]) => {
+    if (words.length === 0 || opener.isCue || !(isQuantity(opener) || isOneOf(opener, ', ; + /')))
+      return false;
+    const other = findLeadingEntry(words, line);
+    return (
+      other &&
+      other.pattern !== name.entry?.pattern &&
+      !['cardio', 'stretch'].includes(other.pattern)
+    );
+  });
+}
+
+/** In "skip dips 4x6" or "lifters often favour dips 4x6", a sentence has become part of the name. */
 function startsNameWithProse({ line, name }) {
-  if (name.certainty !== 'likely' || line.listStyle || line.isTableRow) return false;
+  if (name.certainty !== 'likely') return false;
+  if (isOneOf(name.terms[0], 'skip skipped avoid'))
+    return name.entry !== null && name.entry.pattern !== 'cardio';
+  if (line.listStyle || line.isTableRow) return false;
   const words = name.terms.filter((term) => isContentWord(term) && term.isSpaced);
   const leadIn = words.slice(0, MAX_LEAD_IN_WORDS + 1);
   return words.length > leadIn.length && !leadIn.some(({ value }) => hasExerciseWord(value));
@@ -136,6 +163,7 @@ export function auditNames(statements) {
     hidesKnownName,
     hidesNextExercise,
     countsOtherExercise,
+    leadsIntoOtherExercise,
   ];
   const isSuspect = (exercise) => checks.some((check) => check(exercise));
   addWarning(exercises.filter(isSuspect), WARNINGS.maybeComment);

@@ -1,5 +1,6 @@
 // Two neighbouring lines may be one exercise that was read as two things.
 import { givesSessionLength } from '../context/valueFacts.js';
+import { isSibling } from '../lines/layout.js';
 import {
   addWarning,
   getStatementText,
@@ -7,6 +8,7 @@ import {
   isNameOnly,
   listTermsOutsideAdvice,
 } from '../statements.js';
+import { isContentWord } from '../terms.js';
 import { isValue, isVolume } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 
@@ -46,6 +48,22 @@ function mayContinue(exercise, next) {
   );
 }
 
+/** A line of numbers that is laid out as the next item, or times a whole part, is no set. */
+function takesForeignLine({ line, name, parts }) {
+  const isNextItem = (other) =>
+    other.indent < line.indent - 1 || (line.listStyle === 'ordinal' && isSibling(other, line));
+  const mayLastMinutes = !name.entry || ['cardio', 'stretch'].includes(name.entry.pattern);
+  return parts
+    .slice(1)
+    .some(
+      (part) =>
+        part.terms.some(isContentWord) &&
+        part.terms.some(isVolume) &&
+        (isNextItem(part.line) ||
+          (!mayLastMinutes && givesSessionLength(part.terms.filter(isVolume)))),
+    );
+}
+
 /** "Or" ends the line or clause before the exercise, or starts its own. */
 function isAlternative({ parts: [{ terms }] }, previous) {
   return (
@@ -61,6 +79,7 @@ export function auditNeighbours(statements) {
     const next = statements[index + 1];
     if (mayContinue(statement, next))
       addWarning([statement, next].filter(isExercise), WARNINGS.splitSets);
+    if (takesForeignLine(statement)) statement.warnings.push(WARNINGS.splitSets);
     if (isAlternative(statement, statements[index - 1]))
       statement.warnings.push(WARNINGS.alternative);
   });

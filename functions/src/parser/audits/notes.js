@@ -37,7 +37,8 @@ function isCounted({ offset, matchedText }, terms) {
   const before = terms.filter((term) => term.end <= start).slice(-NEARBY_TERM_COUNT);
   const after = terms.filter((term) => term.start >= start + matchedText.length);
   if (before.length === 0) return after.some((term) => isPlainVolume(term) || isWeight(term));
-  return [...before, ...after.slice(0, NEARBY_TERM_COUNT)].some(isPlainVolume);
+  const nearby = [...before, ...after.slice(0, NEARBY_TERM_COUNT)];
+  return nearby.some((term) => isPlainVolume(term) || term.unit === 'sets');
 }
 
 /** "Calves: any machine" names work, while "chest up" is a cue. */

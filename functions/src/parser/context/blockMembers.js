@@ -13,7 +13,7 @@ const SEQUEL_PATTERN =
   /^(?:(?:and )?(?:then|after(?! each| every)|finally)|finish|end with|followed by|lastly|cash.?out|buy.?(?:in|out))|cool.?down|warm.?up|to finish|at the end$|\(once\)/i;
 // A line that has no exercise and opens the next part of a workout.
 const TRANSITION_PATTERN =
-  /^(?:(?:round|part|block|section) \d|next\W*$|extra credit|(?:once|when) .{0,8}(?:done|finished))|\bthen\W*$/i;
+  /^(?:(?:round|part|block|section) \d|next\W*$|extra credit|cash.?out|(?:once|when) .{0,8}(?:done|finished))|\bthen\W*$/i;
 const MAX_TRANSITION_LENGTH = 40;
 const DONE_ONCE_PATTERN = /warm|cool|stretch|mobility|activat|^prep/i;
 const SECTION_TYPES = createWordSet('week day restDay heading');
@@ -76,6 +76,10 @@ export const statesOneSet = ({ line }) =>
   /(?<![\d.])1 ?(?:[x×] ?\d|set\b)|^set \d ?[:–-]/i.test(line.text);
 export const isLongEffort = ({ parts }) => givesSessionLength([parts[0].terms.find(isValue)]);
 
+/** "Block B - 4 rounds, 60s rest:" gives a rest time to exercises that have their own sets. */
+const headsWithRest = ({ line, terms }) =>
+  isStyled(line) && terms.some(({ label }) => label === 'rest');
+
 /** An exercise with sets and reps of its own joins only a superset or circuit of such exercises. */
 function acceptsMember(block, members, exercise, next) {
   if (block.line === exercise.line) return true;
@@ -83,7 +87,7 @@ function acceptsMember(block, members, exercise, next) {
   if (!hasOwnSets(exercise)) return members.length === 0 || !(isLast && isLongEffort(exercise));
   const isFull = members.length >= SUPERSET_SIZE && /super/i.test(block.line.text);
   return (
-    (hasAnyOf(block.terms, GROUP_WORDS) || statesOneSet(exercise)) &&
+    (hasAnyOf(block.terms, GROUP_WORDS) || headsWithRest(block) || statesOneSet(exercise)) &&
     !isFull &&
     (members.length === 0 || hasOwnSets(members[0]))
   );

@@ -119,9 +119,15 @@ export function classifyValues(statements, index, open) {
     line.text.endsWith(':') ? surroundings.nextLacksSets : isBlock && headsList && line.followsBlank
   )
     return 'block';
+  const partsNameLists =
+    followsNameList && precedesNames && hasScheme(terms) && isNameOnly(statements[index + 2]);
   if (isAwaited)
     return followsNameList &&
-      (isBlock || terms[0].value === 'repeat' || hasAnyOf(terms, 'each') || open.line.groupLabel)
+      (partsNameLists ||
+        isBlock ||
+        terms[0].value === 'repeat' ||
+        hasAnyOf(terms, 'each') ||
+        open.line.groupLabel)
       ? 'block'
       : 'continuation';
   if (isBlock) return open && hasOwnSets(open) && !headsList ? 'note' : 'block';

@@ -147,7 +147,7 @@ export function resolveExercise(statements, index, previous, lastWork) {
   const headsList = isCountedTitle(exercise)
     ? listUncounted(statements, index, 1).length > 1
     : isNameOnly(next) && headsNameList(exercise, listUncounted(statements, index, 1));
-  if (headsList) return { type: 'block', line, terms };
+  if (headsList && !line.isTableRow) return { type: 'block', line, terms };
   if (startsWithListNumber(terms, next))
     return { ...exercise, isUnconfirmed: false, parts: [{ line, terms: terms.slice(1) }] };
   return exercise.isUnconfirmed ? confirmExercise(statements, index, previous) : exercise;

@@ -11,11 +11,11 @@ const isBulleted = ({ listStyle, headingStyle }) =>
 
 /** A section ends at the next title, or without a styled heading at the end of its paragraph. */
 function endsSection(statements, index, headingLine) {
-  const { type, line, isChatty } = statements[index];
+  const { type, line, isChatty, leadIn } = statements[index];
   if (isBulleted(headingLine) && line.indent <= headingLine.indent) return true;
   if (type === 'heading' || type === 'week')
     return line.listStyle === '' && (type === 'heading' || line.followsBlank);
-  if (type === 'day') return !isChatty;
+  if (type === 'day') return !isChatty && !(leadIn && isBulleted(line));
   if (isMarkdownHeading(line) || (line.isTableRow && /notes/i.test(headingLine.text))) return true;
   if (headingLine.headingStyle) return line.headingStyle !== null;
   return line.followsBlank && statements[index - 1].line !== headingLine;

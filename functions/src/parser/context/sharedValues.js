@@ -54,8 +54,9 @@ function sharePrescription(exercises) {
     terms.slice(valueIndex).filter((term) => !donor.name.terms.includes(term)),
     false,
   );
-  // "4x12/20" may give each exercise its own reps.
-  if (/\d\/\d/.test(line.text)) addWarning(exercises, WARNINGS.sharedNumbers);
+  // "4x12/20" may give each exercise its own reps, and "squat + press" may be one movement.
+  if (/\d\/\d/.test(line.text) || (!donor.name.entry && donor.name.terms.length === 1))
+    addWarning(exercises, WARNINGS.sharedNumbers);
   else if (!saysEach && !exercises.at(-1).isPaired) addWarning(receivers, WARNINGS.sharedNumbers);
 }
 

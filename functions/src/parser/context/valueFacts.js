@@ -11,6 +11,7 @@ const MAX_LIKELY_ROUNDS = 6;
 const MAX_LIST_LENGTH = 40;
 const MAX_PLAIN_WORDS = 2;
 const MIN_SESSION_SECONDS = 300;
+const MIN_LIKELY_FEET = 50;
 
 /** "x3" or "3x" with no other number counts rounds. */
 function isBareMultiplier(terms) {
@@ -66,13 +67,16 @@ export function givesOnlyRest(terms) {
   return values.length > 0 && values.every(({ label }) => label === 'rest');
 }
 
+const mayBeFeet = ({ spelling, amount }) => spelling === "'" && amount.min >= MIN_LIKELY_FEET;
+
 /** "45 minutes" above a list is the length of the workout, not of each exercise. */
 export function givesSessionLength(terms) {
   return terms.some(
     (term) =>
       isValue(term) &&
       term.unit === 'seconds' &&
-      term.amount.min * term.factor >= MIN_SESSION_SECONDS,
+      term.amount.min * term.factor >= MIN_SESSION_SECONDS &&
+      !mayBeFeet(term),
   );
 }
 

@@ -30,7 +30,7 @@ function getShape({ type, value }) {
 
 /** "11/4/25" is a date, while "12/10/8" and "10/12/15" are reps. */
 function endsInShortYear(tokens, shapes) {
-  if (!/^d\/d\/d(?!\/)/.test(shapes)) return false;
+  if (!shapes.startsWith('d/d/d') || (shapes[5] === '/' && !tokens[5].isSpaced)) return false;
   const [first, second, year] = [0, 2, 4].map((index) => Number(tokens[index].value));
   const isLadder = first < second && second < year && isOneOf(tokens[4], '14 15 16 20');
   return year > 12 && Math.min(first, second) <= 12 && !isLadder;

@@ -80,7 +80,7 @@ function endsTitleWithDate(tokens, index) {
   if (hasAnyOf(tokens, 'start starts starting begins ends review updated created')) return false;
   // After an exercise, "8/10/13" lists reps, so a date there needs a month's name or a whole year.
   const title = tokens.slice(0, index);
-  if (title.some(isTimes)) return false;
+  if (title.some(isTimes) || hasAnyOf(title, 'up ups down downs')) return false;
   const isFull = measureDate(tokens, index) > 0;
   const isSpelledOut = tokens
     .slice(index)

@@ -20,7 +20,7 @@ function startsFurtherExercise(token, index, tokens) {
 
 /** "A" is a workout alone on its line, before a title, or before several exercises. */
 function isLetterLabel(tokens) {
-  if (!isOneOf(tokens[0], 'a b c d') || (tokens.length > 1 && !isOneOf(tokens[1], ': ( -')))
+  if (!isOneOf(tokens[0], 'a b c d') || (tokens.length > 1 && !isOneOf(tokens[1], ': ( - =')))
     return false;
   const rest = tokens.slice(2);
   if (rest.some(isNumber)) return rest.some(startsFurtherExercise);

@@ -1,5 +1,6 @@
 import { isNumber, isWord } from '../terms.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
+import { BODY_PART_WORDS } from './headings.js';
 
 const MAX_LEAD_IN_WORDS = 4;
 const MAX_LABEL_TOKENS = 12;
@@ -31,7 +32,8 @@ export function describesRest(tokens) {
   const index = words.findIndex(startsRestPhrase);
   if (index < 0 || index > MAX_LEAD_IN_WORDS) return false;
   const [previous, word, next] = [words[index - 1], words[index], words[index + 1]];
-  if (previous?.value === 'back' || next?.value === 'pause') return false;
+  const isPartOfWorkout = word.value === 'recovery' && isOneOf(previous, BODY_PART_WORDS);
+  if (isPartOfWorkout || previous?.value === 'back' || next?.value === 'pause') return false;
   if (word.value !== 'rest' && isOneOf(next, ACTIVITY_WORDS)) return false;
   const isRestDay = word.value === 'rest' && (next?.value === 'day' || hasAnyOf(tokens, 'steps'));
   if (numberIndex < 0 || hasAnyOf(words, 'or') || isRestDay) return true;

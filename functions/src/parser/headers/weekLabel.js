@@ -8,6 +8,7 @@ const MAX_LEAD_IN_TOKENS = 10;
 const MAX_INITIAL_INDEX = 5;
 const WEEK_NOUNS = createWordSet('week weeks wk wks w semana woche semaine');
 const WEEK_LETTERS = ['a', 'b', 'c', 'd'];
+const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 // Before "week 3", these make it a remark about another time or part of a prescription.
 const REFERRING_WORDS = createWordSet(`
   by after before until from as than like repeat every next last no not if then per add increase
@@ -32,6 +33,13 @@ export function readWeekLabel(tokens, startIndex) {
   if (startIndex === 0 && WEEK_LETTERS.includes(next.value) && !isWord(tokens[2])) {
     const weekNumbers = [WEEK_LETTERS.indexOf(next.value) + 1];
     return { weekNumbers, startIndex, endIndex: 2, isLettered: true };
+  }
+  if (ROMAN_NUMERALS.includes(next.value) && !isWord(tokens[startIndex + 2])) {
+    return {
+      weekNumbers: [ROMAN_NUMERALS.indexOf(next.value) + 1],
+      startIndex,
+      endIndex: startIndex + 2,
+    };
   }
   const signs = noun.value === 'week' && tokens.length === 3 ? '# : -' : '#';
   const hasSign = isOneOf(next, signs) || (next.value === '.' && isOneOf(noun, 'wk wks'));

@@ -15,11 +15,11 @@ function mapToWeekdays(spellingsByDay) {
 
 export const WEEKDAYS = mapToWeekdays([
   "monday mondays monday's mon lunes montag lundi",
-  "tuesday tuesdays tuesday's tue tues tuseday teusday tusday martes dienstag mardi",
-  "wednesday wednesdays wednesday's wed weds wensday wendsday wedensday wednsday wendesday miércoles mittwoch mercredi",
-  "thursday thursdays thursday's thu thur thurs thrusday thurday thusday jueves donnerstag jeudi",
+  "tuesday tuesdays tuesday's tue tues martes dienstag mardi",
+  "wednesday wednesdays wednesday's wed weds miércoles mittwoch mercredi",
+  "thursday thursdays thursday's thu thur thurs jueves donnerstag jeudi",
   "friday fridays friday's fri frid firday viernes freitag vendredi",
-  "saturday saturdays saturday's sat saterday sábado samstag samedi",
+  "saturday saturdays saturday's sat sábado samstag samedi",
   "sunday sundays sunday's sun domingo sonntag dimanche",
 ]);
 const WEEKDAY_INITIALS = mapToWeekdays(['m mo', 't tu', 'w we', 'th r', 'f fr', 's sa', 'su']);

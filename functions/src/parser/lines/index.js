@@ -1,4 +1,4 @@
-import { convertTableToLines, isHeaderRow } from '../../reading/table/index.js';
+import { convertTableToLines } from '../../reading/table/index.js';
 import { createReadingWarning } from '../warnings.js';
 import { cleanLine } from './cleanLine.js';
 import { findDelimitedTable } from './delimitedTables.js';
@@ -29,8 +29,9 @@ function rewriteTable(rows) {
       };
     },
   );
-  const leftovers = [...unusedRows].flatMap(({ cells, lines }) =>
-    lines.map((line) => ({ ...line, isTableRow: true, isColumnHeader: isHeaderRow(cells) })),
+  // The table reader has used these rows as headers, and flags any other that it can't place.
+  const leftovers = [...unusedRows].flatMap(({ lines }) =>
+    lines.map((line) => ({ ...line, isTableRow: true, isColumnHeader: true })),
   );
   return [...rewrittenLines, ...leftovers];
 }

@@ -34,6 +34,7 @@ const MARKUP_REPLACEMENTS = [
   [/(?<!^\s*)\*|\*(?!\s)|(?<![\w/=-])_+|_+(?![\w/=-])/g, ''],
 ];
 
+const IMAGE_LINE_PATTERN = /^[\s*-]*(?=!\[[^[\]]+\]\(\S+\)\s*$)/;
 const LINK_PATTERN = /!?\[([^[\]]*)\]\(([^()\s]+)\)/g;
 
 function applyReplacements(text, replacements) {
@@ -43,7 +44,10 @@ function applyReplacements(text, replacements) {
 /** Turns `[Squat](url) 3x5` into `Squat 3x5 url`. */
 function moveLinksToEnd(text) {
   const urls = [...text.matchAll(LINK_PATTERN)].map((match) => match[2]);
-  return [text.replace(LINK_PATTERN, '$1'), ...urls.filter((url) => /^http/i.test(url))].join(' ');
+  return [
+    text.replace(IMAGE_LINE_PATTERN, '$&Note: ').replace(LINK_PATTERN, '$1'),
+    ...urls.filter((url) => /^http/i.test(url)),
+  ].join(' ');
 }
 
 /** Removes emoji, Markdown emphasis and HTML tags, and unifies look-alike characters. */

@@ -10,7 +10,7 @@ const MIN_LIKELY_PERCENT = 30;
 const MIN_MACHINE_LOAD = 5;
 const MIN_BARBELL_LOAD = 7;
 const MAX_LIKELY_INCREMENT = 5;
-const MAX_LOAD_DROP_RATIO = 4;
+
 const ASSISTANCE_WORDS = createWordSet('assist assisted assistance help counterweight');
 const RELATIVE_PREFIXES = createWordSet('up down off minus by another ↑ ↓');
 const RELATIVE_SUFFIXES = createWordSet(
@@ -62,18 +62,6 @@ function lacksLoad(group) {
   );
 }
 
-/** The sets of "10km total, 5km fast" and "4x10 left, 3x10 right" don't add up. */
-function isPartOfTotal(group) {
-  return ['total', 'left', 'right'].includes(getVolumeItem(group)?.nextValue);
-}
-
-/** A load that is a small fraction of the one before it is more likely a count. */
-function dropsSharply(load, index, loads) {
-  return (
-    index > 0 && !load.unit && getAmount(loads[index - 1]) > MAX_LOAD_DROP_RATIO * getAmount(load)
-  );
-}
-
 /** A notation has one meaning in a text, so if most of its uses are flagged, all of them are. */
 export function spreadWarnings(prescriptions) {
   const isUnsure = ({ warnings }) => warnings.some((warning) => NOTATION_WARNINGS.has(warning));
@@ -97,9 +85,7 @@ export function auditGroups(groups, traits, conventions) {
       (listGroupItems(incomplete).length > 0 ? WARNINGS.missingReps : WARNINGS.missingPrescription),
     VOLUME_ROLES.filter((role) => groups.some((group) => group[role])).length > 1 &&
       WARNINGS.mixedVolumes,
-    groups.length > 1 &&
-      (groups.some(isPartOfTotal) || loads.some(dropsSharply)) &&
-      WARNINGS.furtherSets,
+
     loads.some((load) => mayBeAssistance(load, traits)) && WARNINGS.assistance,
     loads.some((load) => isRelative(load, traits)) && WARNINGS.relativeLoad,
     groups.some(isRelativePercent) && WARNINGS.relativeLoad,

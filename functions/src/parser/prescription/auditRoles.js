@@ -107,6 +107,9 @@ function mayEndInLoad({ reps, load }, traits, conventions) {
 function isUnlikelyLoad({ load, reps }, traits, conventions) {
   if (!load || load.unit || load.label || getAmount(load) === 0) return false;
   if (traits.usesBox && traits.isBodyweight) return true;
+  // "3x10 + 10" may be the two sides.
+  if (load.link === 'plus' && load.joiner === '+')
+    return Boolean(reps) && getAmount(load) === getAmount(reps);
   if (load.link || load.startsLine) return false;
   if (isList(load)) return load.amounts.every(({ min }) => min <= reps?.amounts[0].max);
   if (mayEndRepRange({ load, reps }, traits, conventions)) return true;

@@ -56,6 +56,7 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
     getAmount(blockGroup.reps) <= MAX_LIKELY_SETS
   )
     return [WARNINGS.maybeRepeated];
+
   // Under "All 3x10", the number of "curl 12" may be its load.
   const hasBareReps = group.reps?.followsName && !group.reps.unit && !isList(group.reps);
   if (hasBareReps && blockGroup.reps?.isChained && traits.isWeighted && !group.load)

@@ -88,7 +88,8 @@ function convertsPreviousLoad(item, previous) {
 /** Sorts the items that prescribe something into chains. */
 export function buildChains(items) {
   items.forEach((item, index) => {
-    if (index > 0 && convertsPreviousLoad(item, items[index - 1])) item.role = 'implied';
+    const previous = items[index - (item.isBracketed && items[index - 1]?.role === null ? 2 : 1)];
+    if (convertsPreviousLoad(item, previous)) item.role = 'implied';
   });
   const startsChain = ({ isChained, role }, _, chain) =>
     !isChained || (role !== null && chain.some((other) => other.role === role));

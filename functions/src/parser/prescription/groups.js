@@ -19,7 +19,7 @@ function startsWithLinkedLoad(chain, group) {
   const isSmall = getAmount(chain[0]) <= MAX_USUAL_SETS;
   const isLinked =
     link === 'plus'
-      ? joiner !== '+' && !(isSmall && group.sets)
+      ? joiner !== '+' && !(isSmall && (group.sets || chain[0].gap.length > 2))
       : ['at', 'with'].includes(link) && !(isSmall && !getVolumeItem(group));
   return chain.length > 1 && !role && isLinked && !isCountedLoad(chain);
 }
@@ -132,6 +132,6 @@ export function buildGroups(items, traits, conventions) {
   const countsGroups = hasCountAbove && getAmount(first.sets) === groups.length;
   if (countsGroups && others.length > 0 && !others.some(({ sets }) => sets)) first.sets = null;
   else if (isSummary(first, others))
-    for (const item of listGroupItems(groups.shift())) item.role = 'remark';
+    for (const item of listGroupItems(groups.shift())) item.role = 'summary';
   return { groups, warnings };
 }

@@ -1,5 +1,7 @@
 import { isWeight } from '../values.js';
+import { WARNINGS } from '../warnings.js';
 import { auditGroups, spreadWarnings } from './audit.js';
+import { hasIrregularSets } from './auditSets.js';
 import { applyBlockDefaults } from './blockDefaults.js';
 import { completeGroups } from './completeGroups.js';
 import { detectConventions } from './conventions.js';
@@ -55,6 +57,7 @@ function readPrescription(exercise, { items, traits }, { conventions, unit, read
   const { groups, warnings } = buildGroups(items, traits, conventions);
   if (block) warnings.push(...applyBlockDefaults(groups, traits, block, readShared(block)));
   warnings.push(...completeGroups(groups, traits), ...auditGroups(groups, traits, conventions));
+  if (hasIrregularSets(groups, items)) warnings.push(WARNINGS.furtherSets);
   const load = groups.find((group) => group.load && getAmount(group.load) > 0)?.load;
   const bareLoadUnit =
     groups.find((group) => isWeight(group.load))?.load.unit ?? findDetachedUnit(load) ?? unit;

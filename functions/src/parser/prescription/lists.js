@@ -33,7 +33,9 @@ function continuesLoads(run, item) {
 function endsListWithUnit(run, item) {
   if (item.unit === 'reps') return getAmount(item) !== null || item.joiner !== ' ';
   if (!isIntensity(item) && !MEASURE_UNITS.has(item.unit)) return false;
-  if (run.length === 1) return item.isTight && !run[0].isChained;
+  const isLoadPair =
+    item.joiner === '/' && run[0].opensBracket && getRatio(run[0], item) < MAX_CLOSE_RATIO;
+  if (run.length === 1) return (item.isTight || isLoadPair) && !run[0].isChained;
   return (
     item.joiner !== ' ' &&
     (run[0].link === 'at' || run[0].opensBracket || !isIntensity(item) || continuesLoads(run, item))
@@ -72,7 +74,7 @@ function startsWithSets([first, second, third, fourth]) {
   const isFollowedByReps =
     getAmount(second) > getAmount(first) * MIN_REPS_TO_SETS_RATIO || isRange(second);
   if (fourth || getAmount(first) > MAX_USUAL_SETS || !isFollowedByReps) return false;
-  return !third || !second.isTight || getAmount(third) > MAX_LIKELY_REPS;
+  return !third || (!second.isTight && second.joiner !== ',') || getAmount(third) > MAX_LIKELY_REPS;
 }
 
 /** Two numbers in a row are more often two values ("3x10, 135") than a list. */

@@ -6,6 +6,7 @@ import { isValue, isWeight } from '../values.js';
 import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
+import { MAX_LIKELY_REPS } from './thresholds.js';
 
 const MAX_BARE_REST_MINUTES = 5;
 
@@ -66,10 +67,18 @@ export function findDetachedUnit(load) {
   return UNITS.get(word?.value)?.unit;
 }
 
-/** "3x?" and "100kg?" leave a value open, unlike the question "Can you do squats 3x10?". */
+/** "3x?", "100kg?" and a ditto mark leave a value open, unlike the question "Can you do squats 3x10?". */
 function questionsValue(term, index, terms) {
+  if (term.value === '"') return terms[index - 1]?.value === ',';
   if (term.value !== '?') return false;
   return isTimes(terms[index - 1]) || isTimes(terms[index + 1]) || isWeight(terms[index - 1]);
+}
+
+/** A remark's bare number, as in "tuck 6-5-5" or "@ 2x BW", may be sets or a load after all. */
+function mayPrescribe(item, hasLoad) {
+  if (item.role !== 'remark' || item.unit || item.label) return false;
+  const mayBeLoad = !hasLoad && getAmount(item) > MAX_LIKELY_REPS && item.nextValue !== 'total';
+  return mayBeLoad || item.amounts.length > 2 || (item.link === 'at' && item.isMultiplier);
 }
 
 /** Every number must be explained. Returns a warning for each one that is not. */
@@ -87,7 +96,9 @@ export function listOpenQuestions({ parts }, items) {
   const unusedWeights = parts
     .flatMap(listTermsOutsideAdvice)
     .filter((term) => isQuantity(term) && !isValue(term) && !term.isCue && mayBeLoad(term));
-  const openItems = items.filter((item) => isUnexplained(item) || item.hasUnknownSuffix);
+  const openItems = items.filter(
+    (item) => isUnexplained(item) || item.hasUnknownSuffix || mayPrescribe(item, hasLoad),
+  );
   for (const { terms } of [...openItems, ...unusedWeights.map((term) => ({ terms: [term] }))]) {
     const { line } = parts.find((part) => part.terms.includes(terms[0]));
     warnings.push(createUnexplainedWarning(sliceText(line.text, terms)));

@@ -5,7 +5,7 @@ import { isRange } from './roles.js';
 
 const EDGE_TYPES = createWordSet('separator times at ordinal');
 const NOTEWORTHY_TYPES = createWordSet('quantity marker link setting');
-const NOTED_ROLES = createWordSet('remark unexplained interval');
+const NOTED_ROLES = createWordSet('remark summary unexplained interval');
 const NOTED_UNITS = createWordSet('count repMax emptyBar');
 
 const isEdge = (term) => EDGE_TYPES.has(term.type) || isOneOf(term, 'and of');

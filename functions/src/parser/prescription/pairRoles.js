@@ -20,7 +20,8 @@ function mayBeSetCount(item) {
 function readLargeFirst(first, second, { traits, conventions, hasLoggedSets }, hasLoad) {
   const amount = getAmount(first);
   const isRepsFirst = conventions.isRepsFirst && mayBeSetCount(second);
-  if (hasLoad) return createReading(isRepsFirst ? 'reps sets' : 'sets reps');
+  if (hasLoad && (amount <= MAX_UNLOADED_REPS || !traits.isWeighted))
+    return createReading(isRepsFirst ? 'reps sets' : 'sets reps');
   const isUnloaded =
     traits.isBodyweight || traits.isHold || (!traits.isWeighted && amount <= MAX_UNLOADED_REPS);
   const isHighReps =

@@ -3,6 +3,7 @@
 //   rest, rir, interval, toFailure, lastSetToFailure  a fact about the whole exercise
 //   implied       it adds nothing, like the 2 of a pair of dumbbells
 //   remark        it stays in the notes
+//   summary       it sums up the sets below it, and stays in the notes
 //   unexplained   it stays in the notes, and its line is flagged
 
 export const VOLUME_ROLES = ['reps', 'seconds', 'meters'];

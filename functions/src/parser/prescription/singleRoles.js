@@ -75,6 +75,7 @@ function getRoleBeforeProduct(item, [next, afterNext], { traits, hasOtherLoad })
 function getRoleBeforeVolume(item, next, { group, traits, hasOtherSets, hasOtherLoad }) {
   if (item.isBeforeName || next.link || next.isWeak || (next.role && !isVolumeRole(next.role)))
     return null;
+  if (next.previousValue === 'then') return null;
   const amount = getAmount(item);
   const isAlongside = !isList(item);
   if (isAlongside && amount <= MAX_USUAL_SETS && !hasOtherSets && !group.sets) return 'sets';

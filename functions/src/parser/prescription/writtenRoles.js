@@ -114,6 +114,8 @@ function isSqueeze(item) {
 const REMARK_TESTS = [
   isBoxHeight,
   isPace,
+  // "Dips 4x12 (60% of max)" is a share of reps.
+  (item, traits) => item.unit === 'percent' && item.isBracketed && traits.isBodyweight,
   // "300 calories"
   (item) => item.unit === 'count' && getAmount(item) > RANGES.reps.max,
   // "400m recovery"
@@ -140,7 +142,8 @@ const REMARK_TESTS = [
   (item, traits) =>
     item.unit === 'bodyweight' &&
     traits.isBarbell &&
-    (item.link === 'times' || (item.link === 'at' && traits.pattern !== 'squat')),
+    (item.link === 'times' ||
+      (item.previousValue === 'at' && traits.suitsLowReps && traits.pattern !== 'squat')),
 ];
 
 /** The "two" of "3x10 with two 20kg dumbbells". */

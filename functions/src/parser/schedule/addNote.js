@@ -1,5 +1,5 @@
 import { MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
-import { isNestedUnder } from '../lines/layout.js';
+import { isNestedUnder, isStyled } from '../lines/layout.js';
 import { isExercise, listTermsOutsideAdvice, toNote } from '../statements.js';
 import { isOneOf } from '../wordSet.js';
 
@@ -8,6 +8,7 @@ const CUE_PATTERN =
 
 function isAboutExercise({ type, line, isGeneral }, exercise, next) {
   if (type !== 'note' || isGeneral || line.followsBlank) return false;
+  if (isStyled(line) && isExercise(next) && !isNestedUnder(line, exercise.line)) return false;
   return isExercise(next) || isNestedUnder(line, exercise.line) || CUE_PATTERN.test(line.text);
 }
 

@@ -34,7 +34,8 @@ function isPassingMention(statements, index) {
       Boolean(previous.leadIn) && !previous.isRest && previous.keys.length > 1;
     return followsOverview || (followsTalk && line.text.length > MAX_MESSAGE_LENGTH);
   }
-  if (isChatty && /\b(?:moved|cancell?ed|was|instead)\b[^:]*$/i.test(day.text)) return true;
+  if (isChatty && /\b(?:moved|cancell?ed|was|instead|i have|i play)\b[^:]*$/i.test(day.text))
+    return true;
   const isPostDate =
     day.isDated &&
     index === 0 &&
@@ -45,7 +46,7 @@ function isPassingMention(statements, index) {
   const repeatsHeader =
     isChatty && previous?.type === 'day' && previous.weekdays[0] === weekdays[0];
   const maySkipNotes =
-    /^(?:date|today|.*(?:workout|session|wod|day))?$/i.test(leadIn) ||
+    /^(?:today|.*(?:date|workout|session|wod|day))?$/i.test(leadIn) ||
     isStyled(line) ||
     statements[index + 1]?.line === line;
   const next = statements[maySkipNotes ? findNextIndex(statements, index) : index + 1];

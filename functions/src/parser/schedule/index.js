@@ -29,11 +29,19 @@ function resolveAmbiguousWeekdays({ days }) {
   });
 }
 
+/** "Day 1/3" and "Day 2/3" count to a total, since both can't be day 3. */
+function dropDayTotals({ days }) {
+  const pairs = days.filter(({ keys, label }) => keys.length === 2 && label.includes('/'));
+  if (pairs.length < 2 || pairs.some(({ keys }) => keys[1] !== pairs[0].keys[1])) return;
+  for (const day of pairs) day.keys = [day.keys[0]];
+}
+
 /** Stage 6: sorts the statements into weeks and days, with every repeated one written out. */
 export function buildSchedule(statements) {
   const outline = buildOutline(demoteEmptyHeaders(statements));
   shareRestTimes(outline);
   outline.weeks.forEach(resolveAmbiguousWeekdays);
+  outline.weeks.forEach(dropDayTotals);
   resolveDayReferences(outline.weeks);
   applyWeekdayMentions(outline, statements);
   flagExerciseWeekdays(statements);

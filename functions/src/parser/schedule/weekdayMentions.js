@@ -7,7 +7,7 @@ import { WARNINGS } from '../warnings.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 
 const SCHEDULING_WORDS = 'do done routine program sessions plan schedule days week wk train lift';
-const EXCLUDING_WORDS = 'if or not no like rest off away cardio run walk play ?';
+const EXCLUDING_WORDS = 'if or not no like rest off away cardio run walk play other ?';
 const ACTIVITY_WORDS = 'repeat same again rest cardio run swim bike yoga class upper lower';
 
 /** Returns the weekdays of each list in `tokens` that is neither a date nor a comparison. */

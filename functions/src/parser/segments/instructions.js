@@ -25,7 +25,9 @@ const isMinutes = (term) =>
 /** "AMRAP" beside minutes is a time cap for a circuit, not a set to failure. */
 export function isTimeCap(term, index, terms) {
   if (term.value !== 'amrap' || isTimes(terms[index - 1])) return false;
-  const precedesBareNumber = isQuantity(terms[index + 1]) && terms[index + 1].unit === null;
+  const next =
+    terms[index + (index === 0 && isTimes(terms[1]) && terms.at(-1).value === ':' ? 2 : 1)];
+  const precedesBareNumber = isQuantity(next) && next.unit === null;
   return precedesBareNumber || terms.slice(Math.max(index - 1, 0), index + 3).some(isMinutes);
 }
 

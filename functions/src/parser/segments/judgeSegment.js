@@ -90,7 +90,7 @@ function judgeUnknownName(segment, leadIn) {
     );
     return isPlain && !runsOn ? 'exercise' : 'unsure';
   }
-  if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps')) return 'remark';
+  if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps post')) return 'remark';
   const otherWords = listOtherWords(segment);
   const isBrief =
     countContentWords(name.terms) <= MAX_SHORT_NAME_WORDS && otherWords.length <= MAX_LEAD_IN_WORDS;

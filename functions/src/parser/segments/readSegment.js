@@ -1,7 +1,7 @@
 import { rankName } from '../headers/headings.js';
-import { countContentWords, isContentWord } from '../terms.js';
+import { countContentWords, isContentWord, isWord } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
-import { PROSE_WORDS } from '../vocabulary.js';
+import { GROUP_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { asksForExercise, isBareName, isVague, looksLikeExercise } from './bareNames.js';
@@ -111,7 +111,14 @@ export function readSegment(segment, line) {
   const { terms, name } = segment;
   if (!name || labelsSets(segment)) return readValues(terms, line);
   const headingRank = rankName(name);
-  if (isTitledInstruction(segment, headingRank)) {
+  const isRowOfExercise =
+    line.isTableRow &&
+    headingRank === null &&
+    !hasAnyOf(terms, GROUP_WORDS) &&
+    isWord(terms[0]) &&
+    !speaksOfSeveralExercises(terms) &&
+    !hasAnyOf(terms, 'repeat');
+  if (isTitledInstruction(segment, headingRank) && !isRowOfExercise) {
     markEvidence(terms, null);
     return {
       type: 'values',

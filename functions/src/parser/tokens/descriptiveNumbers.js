@@ -6,6 +6,8 @@ import { joinTight } from './lexer.js';
 import { DESCRIPTIVE_LABELS, DESCRIPTIVE_UNITS, SETTING_LABELS, UNITS } from './units.js';
 
 const MAX_PLATE_COUNT = 4;
+const MAX_WARM_UP_COUNT = 3;
+const MAX_SPEED = 30;
 const ORDINAL_LABELS =
   'set sets round min minute exercise ex tier move movement station pair circuit superset';
 
@@ -81,7 +83,9 @@ export function readLineOrdinal(tokens, index) {
   return { type, value: label.value, length: 1, includesLabel: true };
 }
 
-function isDescribedBy(number, word, isHyphenated) {
+function isDescribedBy(number, [word, following], isHyphenated) {
+  if (word.value === 'warm up')
+    return Number(number) <= MAX_WARM_UP_COUNT && isOneOf(following, '+');
   if (word.value === 'plate') return Number(number) <= MAX_PLATE_COUNT;
   if (isOneOf(word, 'dumbbells dbs kettlebells kbs bells')) return number === '2';
   if (number === '1.5' && isOneOf(word, 'rep reps')) return true;
@@ -101,8 +105,9 @@ export function readNumberBeforeWord(tokens, index) {
   const [{ value }, word] = [tokens[index], tokens[index + offset]];
   const isFactor =
     isTimes(tokens[index - 1]) && (!tokens[index].isSpaced || tokens[index - 1].isSpaced);
-  if (!word || isFactor || !isDescribedBy(value, word, isHyphenated)) return null;
-  const type = isOneOf(word, 'bpm mph kph kmh rpm spm watts plates') ? 'setting' : 'word';
+  if (!word || isFactor || !isDescribedBy(value, [word, tokens[index + offset + 1]], isHyphenated))
+    return null;
+  const type = isOneOf(word, 'bpm mph kph kmh rpm spm watts plates warm_up') ? 'setting' : 'word';
   return { type, value: value + word.value, length: offset + 1 };
 }
 
@@ -131,6 +136,7 @@ export function readNumberAfterWord(tokens, index) {
   const isSetting =
     SETTING_LABELS.has(label.value) ||
     (label.value === 'incline' && tokens.findIndex(isNumber) < index);
+  if (label.value === 'speed' && Number(value) > MAX_SPEED) return null;
   if (isSetting && !hasColon)
     return { type: 'setting', value: label.value, length, includesLabel: true };
   const isLabelled =

@@ -3,6 +3,14 @@ import { createTerm } from '../terms.js';
 
 const LETTER = '[a-zß-öø-\\u1fff\\u3040-\\ud7ff]';
 
+const WEEKDAYS_BY_PREFIX = {
+  tu: 'tuesday',
+  te: 'tuesday',
+  we: 'wednesday',
+  th: 'thursday',
+  sa: 'saturday',
+};
+
 const lexer = moo.compile({
   space: { match: /\s+/, lineBreaks: true },
   link: /(?:https?:\/\/|www\.)[^\s)]+/,
@@ -14,6 +22,11 @@ const lexer = moo.compile({
   word: [
     // The "E" of "E2MOM" and "E90s".
     { match: /e(?=\d+(?:mom|s\b))/, value: () => 'every' },
+    // Misspelled weekdays, such as "Wedensday" and "Thrusday".
+    {
+      match: /(?:tu[es]|teu|we[dn]|thu|thru|sat)[a-z]{0,5}(?:day|dsay)\b/,
+      value: (word) => WEEKDAYS_BY_PREFIX[word.slice(0, 2)],
+    },
     // CrossFit's "T2B", "K2E" and "S2OH".
     /[tc]2b|k2[ec]|[sg]2oh?|ex(?= \d ?[:.-])/,
     // The "kg" of "60kgx5", but not the "bo" of "box3x5".

@@ -22,7 +22,8 @@ function findQualifiedUnit(tokens, index) {
     return qualify('sets', index);
   if (word.value === 'top set' && isNumeric(next)) return qualify('sets', index);
   const isAdjective =
-    isOneOf(next, 'set sets reps rounds') && !isOneOf(word, 'for of and or between all the to');
+    isOneOf(next, 'set sets reps rounds circuits') &&
+    !isOneOf(word, 'for of and or between all the to');
   return isAdjective ? qualify(next.value, index + 1) : null;
 }
 

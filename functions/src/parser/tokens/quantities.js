@@ -46,7 +46,16 @@ function isFailureWord(tokens, index) {
   const followsSets =
     isTimes(previous) || (previous?.value === 'of' && isOneOf(tokens[index - 2], 'set sets'));
   if (followsSets || value !== 'max') return followsSets;
-  return !isOneOf(previous, 'of your my %') && !isNumeric(next) && !isOneOf(next, ': is was of');
+  const isBaseOfPercent =
+    isWord(previous) &&
+    hasAnyOf(tokens.slice(Math.max(index - 4, 0), index), '%') &&
+    previous.value !== 'for';
+  return (
+    !isBaseOfPercent &&
+    !isOneOf(previous, 'of your my %') &&
+    !isNumeric(next) &&
+    !isOneOf(next, ': is was of')
+  );
 }
 
 /** Reads "failure", "3 singles" and "for a double", but not "10 single leg squats". */
