@@ -12,7 +12,13 @@ import {
 } from 'firebase/firestore';
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { ConnectionError } from '../utils/errors';
-import { isDocumentPath, toDocument, toReference, toResult } from './firestoreQueries';
+import {
+  createResultConverter,
+  isDocumentPath,
+  toDocument,
+  toReference,
+  toResult,
+} from './firestoreQueries';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -69,11 +75,13 @@ export function createDatabaseService({ auth, firestore }) {
 
     /** Reports only server-confirmed results: an offline snapshot would look like "no data". */
     subscribe(source, onResult, onError) {
+      const convertSnapshot = createResultConverter();
       return onSnapshot(
         toReference(firestore, source),
         { includeMetadataChanges: true },
         (snapshot) => {
-          if (!snapshot.metadata.fromCache) onResult(toResult(snapshot));
+          const result = convertSnapshot(snapshot);
+          if (!snapshot.metadata.fromCache) onResult(result);
         },
         (error) => onError(translateError(error)),
       );

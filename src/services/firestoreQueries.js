@@ -48,3 +48,16 @@ function toSanitizedDocument(snapshot) {
 export function toResult(snapshot) {
   return snapshot.docs ? snapshot.docs.map(toSanitizedDocument) : toSanitizedDocument(snapshot);
 }
+
+/** Returns a `toResult` for every snapshot of one listener, which converts only changed documents. */
+export function createResultConverter() {
+  const documentsById = new Map();
+  return (snapshot) => {
+    if (!snapshot.docs) return toResult(snapshot);
+    for (const { type, doc: changed } of snapshot.docChanges()) {
+      if (type === 'removed') documentsById.delete(changed.id);
+      else documentsById.set(changed.id, toSanitizedDocument(changed));
+    }
+    return snapshot.docs.map(({ id }) => documentsById.get(id));
+  };
+}
