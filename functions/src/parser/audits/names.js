@@ -12,6 +12,7 @@ import {
   listOutsideBrackets,
   sliceText,
   takeUntil,
+  trimTerms,
 } from '../terms.js';
 import { isSetCount, isValue } from '../values.js';
 import { ADVICE_WORDS } from '../vocabulary.js';
@@ -101,16 +102,17 @@ function countsOtherExercise({ line, name, parts: [{ terms }] }) {
 
 /** After its numbers, "squat 5x5; bench as usual" goes on to a second exercise. */
 function leadsIntoOtherExercise({ line, name, parts: [{ terms }] }) {
-  const startIndex = Math.max(terms.findIndex(isValue), terms.indexOf(name.terms.at(-1)));
-  if (!terms.slice(startIndex + 1).some(isWord)) return false;
-  const clauses = splitBefore(
-    listOutsideBrackets(terms.slice(startIndex)),
-    (term) => !isWord(term),
-  );
+  const start = Math.max(terms.find(isValue)?.start ?? 0, name.terms.at(-1).start);
+  if (!(terms.findLast(isWord)?.start > start)) return false;
+  const following = listOutsideBrackets(terms).filter((term) => term.start >= start);
+  const clauses = splitBefore(following, (term) => !isWord(term));
   return clauses.some(([opener, ...words]) => {
-    if (words.length === 0 || opener.isCue || !(isQuantity(opener) || isOneOf(opener, ', ; + /')))
+    if (words.length === 0 || opener.isCue || !(isQuantity(opener) || isOneOf(opener, ', ; + / -')))
       return false;
-    const other = findLeadingEntry(words, line);
+    const other = findLeadingEntry(
+      trimTerms(words, (word) => isOneOf(word, 'of with')),
+      line,
+    );
     return (
       other &&
       other.pattern !== name.entry?.pattern &&

@@ -34,18 +34,19 @@ function mayBeSets(statement) {
   );
 }
 
-/** Below a bare name, "Stand on a step and push up. Do 3x12." gives that name's sets. */
-function mayDescribe(exercise, { name, line }) {
-  return isNameOnly(exercise) && name.certainty !== 'known' && /\p{L}\.(?: |$)/u.test(line.text);
+/** Below a bare name, "on a bench, 3x10" or "Stand tall and push up. Do 3x12." gives its sets. */
+function mayDescribe({ name, line, parts }, areSetsStacked) {
+  if (parts.length > 1) return false;
+  if (areSetsStacked && (name.certainty === 'unknown' || startsWithNumber(parts[0].terms)))
+    return true;
+  return name.certainty !== 'known' && /\p{L}\.(?: |$)/u.test(line.text);
 }
 
-function mayContinue(exercise, next) {
+function mayContinue(exercise, next, areSetsStacked) {
   if (!next || next.line === exercise.line || exercise.block) return false;
   if (exercise.parts[0].terms.some(isVolume)) return false;
-  return (
-    (!next.line.followsBlank && mayBeSets(next)) ||
-    (isExercise(next) && mayDescribe(exercise, next))
-  );
+  if (!next.line.followsBlank && mayBeSets(next)) return true;
+  return isNameOnly(exercise) && isExercise(next) && mayDescribe(next, areSetsStacked);
 }
 
 /** A line of numbers that is laid out as the next item, or times a whole part, is no set. */
@@ -74,10 +75,11 @@ function isAlternative({ parts: [{ terms }] }, previous) {
 
 /** Flags the exercises whose sets may run on into the next line, and those offered as a choice. */
 export function auditNeighbours(statements) {
+  const areSetsStacked = statements.some(({ parts }) => parts?.length > 1);
   statements.forEach((statement, index) => {
     if (!isExercise(statement)) return;
     const next = statements[index + 1];
-    if (mayContinue(statement, next))
+    if (mayContinue(statement, next, areSetsStacked))
       addWarning([statement, next].filter(isExercise), WARNINGS.splitSets);
     if (takesForeignLine(statement)) statement.warnings.push(WARNINGS.splitSets);
     if (isAlternative(statement, statements[index - 1]))

@@ -102,7 +102,11 @@ function isLoneWord({ fallback, terms }, exercise, next) {
 /** Returns the warning about a note or a heading, or null. `exercise` is the last of the same day. */
 function auditWords(note, exercise, next) {
   const { type, line, isGeneral } = note;
-  const allTerms = listTermsOutsideAdvice(note);
+  // Before an exercise on its line, a word of advice or history may have hidden another.
+  const allTerms =
+    isExercise(next) && next.line === line && note.terms
+      ? note.terms
+      : listTermsOutsideAdvice(note);
   // Only the first words of a paragraph can be an item of the program.
   const terms =
     allTerms.length > MAX_AUDITED_TERMS ? allTerms.slice(0, NEARBY_TERM_COUNT) : allTerms;
@@ -137,8 +141,9 @@ function auditWords(note, exercise, next) {
 
 /** "Core" in a list of exercises, or with nothing under it, is work that was not spelled out. */
 function auditPosition(statements, index, exercise) {
-  const { type, line, rank, terms, isGeneral } = statements[index];
+  const { type, line, rank, terms, isGeneral, fallback } = statements[index];
   const next = statements[findNextIndex(statements, index)];
+  if (fallback && next?.warning === WARNINGS.missingName) return WARNINGS.unknownName;
   const mayBeItem =
     type === 'note'
       ? !isGeneral

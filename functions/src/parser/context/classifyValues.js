@@ -32,7 +32,13 @@ function describeSurroundings(statements, index, open) {
     nextIndex += 1;
   const next = statements[nextIndex];
   const nextLacksSets = lacksSets(statements, nextIndex);
-  const followsNameList = isNameOnly(statements[index - 1]) && isNameOnly(statements[index - 2]);
+  // A name that was not recognized may stand among the others as a note.
+  const followsNameList =
+    statements
+      .slice(Math.max(index - 3, 0), index)
+      .filter((other) => other.type !== 'note' || !other.fallback)
+      .slice(-2)
+      .filter(isNameOnly).length === 2;
   return {
     open,
     next,

@@ -3,6 +3,7 @@ import { addWarning, hasOwnSets, hasVolume, isExercise, isNameOnly } from '../st
 import { isTimes, takeUntil } from '../terms.js';
 import { hasScheme, isSetCount, isValue } from '../values.js';
 import { WARNINGS } from '../warnings.js';
+import { isOneOf } from '../wordSet.js';
 
 function shareTerms(exercises, terms, isGroup) {
   const block = { line: exercises[0].line, terms, statements: [], isGroup, isWithinLine: true };
@@ -54,9 +55,11 @@ function sharePrescription(exercises) {
     terms.slice(valueIndex).filter((term) => !donor.name.terms.includes(term)),
     false,
   );
+  const lastName = exercises.at(-1).name.terms;
+  const mayBeOneMovement =
+    !saysEach && isOneOf(lastName[0], 'press jerk row twist lateral') && lastName.length === 1;
   // "4x12/20" may give each exercise its own reps, and "squat + press" may be one movement.
-  if (/\d\/\d/.test(line.text) || (!donor.name.entry && donor.name.terms.length === 1))
-    addWarning(exercises, WARNINGS.sharedNumbers);
+  if (/\d\/\d/.test(line.text) || mayBeOneMovement) addWarning(exercises, WARNINGS.sharedNumbers);
   else if (!saysEach && !exercises.at(-1).isPaired) addWarning(receivers, WARNINGS.sharedNumbers);
 }
 

@@ -87,6 +87,7 @@ function endsTitleWithDate(tokens, index) {
     .some((token) => isWord(token) || /^0|^\d{4}$/.test(token.value));
   if ((isFull && isSpelledOut) || hasAnyOf(title, 'gym workout session training wod log date week'))
     return true;
+  if (!isFull && length > 3) return false;
   const mayBeReps = !isFull && !hasAnyOf(title, 'chest back legs shoulders arms');
   return rankHeading(title) >= (mayBeReps ? HEADING_RANKS.workout : HEADING_RANKS.muscle);
 }

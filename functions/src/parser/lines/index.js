@@ -3,7 +3,7 @@ import { createReadingWarning } from '../warnings.js';
 import { cleanLine } from './cleanLine.js';
 import { findDelimitedTable } from './delimitedTables.js';
 import { joinWrappedLines } from './joinWrappedLines.js';
-import { clarifyListMarker } from './listMarkers.js';
+import { clarifyListMarkers } from './listMarkers.js';
 import { findLooseTable } from './looseTables.js';
 
 const MAX_COLUMN_COUNT = 64;
@@ -51,7 +51,7 @@ function rewriteTables(lines) {
 
 function cleanLines(sourceLines) {
   let groupLabel = null;
-  return sourceLines.map(clarifyListMarker).map((source, index) => {
+  return clarifyListMarkers(sourceLines).map((source, index) => {
     const line = cleanLine(source, index + 1, groupLabel);
     groupLabel = line.groupLabel ?? groupLabel;
     return line;

@@ -1,6 +1,7 @@
 import { groupBy } from '../../reading/arrays.js';
 import { addWarning } from '../statements.js';
 import { getSkeleton } from '../values.js';
+import { ADVICE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { auditRoles } from './auditRoles.js';
@@ -37,7 +38,11 @@ function isRelative(load, traits) {
   if (previousValue === '-' && isOneOf(load.gap.at(-2), '( @')) return true;
   if (previousValue === 'and' && isOneOf(load.gap.at(-2), 'bar')) return true;
   const isSmallIncrease = load.link === 'plus' && getAmount(load) <= MAX_LIKELY_INCREMENT;
-  if (isSmallIncrease && traits.isDumbbell && traits.isWeighted) return true;
+  if (
+    isSmallIncrease &&
+    ((traits.isDumbbell && traits.isWeighted) || hasAnyOf(load.gap, ADVICE_WORDS))
+  )
+    return true;
   if (!traits.isBarbell && !(traits.isMachine && traits.isWeighted)) return false;
   if (nextValue === 'extra' || previousValue === 'extra') return true;
   const minLoad = traits.isBarbell ? MIN_BARBELL_LOAD : MIN_MACHINE_LOAD;

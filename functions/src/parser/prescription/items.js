@@ -1,4 +1,4 @@
-import { getDepthAfter, isContentWord, isTimes } from '../terms.js';
+import { getDepthAfter, isContentWord, isSeparator, isTimes } from '../terms.js';
 import { isValue, isWeight } from '../values.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
@@ -136,6 +136,8 @@ function listLineItems(terms, name) {
   let depth = 0;
   terms.forEach((term, index) => {
     depth = getDepthAfter(term, depth);
+    // The "+" of "5x5 dips + 5x8 curls" only parts two exercises.
+    if (index === 0 && nameIndex > 0 && isSeparator(term)) return;
     if (isValue(term) || isUnloadedMarker(terms, index)) {
       const item = createItem(terms, index, gap, {
         startsLine: items.length === 0,

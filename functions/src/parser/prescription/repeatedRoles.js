@@ -1,7 +1,7 @@
 // Reinterprets a lone value that would otherwise repeat what the sets already have.
 import { WARNINGS } from '../warnings.js';
 import { isLoggedSet } from './chains.js';
-import { createReading, getAmount, getVolumeItem, isVolumeRole } from './roles.js';
+import { createReading, getAmount, getVolumeItem, isList, isVolumeRole } from './roles.js';
 import { restatesReps } from './singleRoles.js';
 
 const LIKELY_REST_SECONDS = { min: 30, max: 300, step: 15 };
@@ -12,6 +12,17 @@ const SECONDS_PER_MINUTE = 60;
 /** "3x10 to failure", "3x8, last set AMRAP", "3x10, not to failure". */
 function readExtraFailure(item, group) {
   if (item.isLastSet) return createReading('lastSetToFailure');
+  // In a list of sets, "5 x 50kg + AMRAP" is about that one set.
+  if (
+    !group.sets &&
+    group.load &&
+    group.reps &&
+    item.terms[0].value === 'amrap' &&
+    !isList(group.reps)
+  ) {
+    group.reps.amounts = [{ ...group.reps.amounts[0], toFailure: true }];
+    return createReading('implied');
+  }
   const isPlain = !item.isWeak && !item.isBracketed && item.joiner === ' ';
   return createReading(isPlain && group.reps ? 'toFailure' : 'remark');
 }

@@ -9,7 +9,7 @@ const LOADED_WORDS = createWordSet(`
 `);
 const UNLOADED_WORDS = createWordSet(`
   bodyweight trx ring rings suspension band banded air wall jump jumping reaches mobility ups
-  aussie australian archer inverted table door doorway towel tuck swiss
+  aussie australian archer inverted table door doorway towel tuck swiss copenhagen nordic
 `);
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns
@@ -32,7 +32,8 @@ const NO_NAME = { terms: [], certainty: 'unknown', entry: null };
 function isRowingLift({ entry, terms }) {
   return (
     entry?.id === 'rowing-machine' &&
-    terms.at(-1).value === 'rowing' &&
+    hasAnyOf(terms, 'rowing') &&
+    !hasAnyOf(terms.slice(-1), 'machine') &&
     hasAnyOf(terms, VARIANT_WORDS)
   );
 }

@@ -7,7 +7,7 @@ import {
   sliceText,
   splitOutsideBrackets,
 } from '../terms.js';
-import { hasScheme, isVolume } from '../values.js';
+import { hasScheme, isSetCount, isVolume } from '../values.js';
 import { PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
 import { extractName, recognizeExercise } from './extractName.js';
@@ -73,9 +73,11 @@ function startsNextName(terms, index, text) {
 
 /** The "20" of "10 push ups 20 squats". */
 function startsNextCount(terms, index, clause, text) {
-  if (!isVolume(terms[index]) || clause.length > MAX_UNSEPARATED_CLAUSE_TERMS) return false;
+  const countsSets = isSetCount(terms[index]) && terms[index + 1]?.value === 'of';
+  if (!(countsSets || isVolume(terms[index])) || clause.length > MAX_UNSEPARATED_CLAUSE_TERMS)
+    return false;
   let wordIndex = index + 1;
-  if (isTimes(terms[wordIndex])) wordIndex += isWord(terms[wordIndex + 1]) ? 1 : 2;
+  if (countsSets || isTimes(terms[wordIndex])) wordIndex += isWord(terms[wordIndex + 1]) ? 1 : 2;
   const name = extractName(listWordsFrom(terms, wordIndex), text);
   const isNamed =
     name?.entry || (name?.certainty === 'likely' && name.terms.length > 1 && !terms[index].unit);

@@ -154,7 +154,7 @@ function describesVariant(words, isInsideName) {
   const variantCount =
     isInsideName && !hasAnyOf(words, SET_LABEL_WORDS) && words.some(isContentWord)
       ? 1
-      : words.filter(({ value }) => VARIANT_WORDS.has(value)).length;
+      : words.filter(({ value }) => VARIANT_WORDS.has(value) || value === 'side').length;
   const isShort =
     words.length <= Math.min(MAX_VARIANT_WORDS, variantCount * MAX_WORDS_PER_VARIANT_WORD);
   return (

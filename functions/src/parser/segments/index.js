@@ -4,7 +4,14 @@ import { readReference } from '../headers/references.js';
 import { isRestDayLine } from '../headers/restDay.js';
 import { WEEKDAY_GROUPS, WEEKDAYS } from '../headers/weekdays.js';
 import { findWeekLabel, readWeekLabel } from '../headers/weekLabel.js';
-import { isSeparator, isWord, sliceText, splitOutsideBrackets, trimTerms } from '../terms.js';
+import {
+  isNumber,
+  isSeparator,
+  isWord,
+  sliceText,
+  splitOutsideBrackets,
+  trimTerms,
+} from '../terms.js';
 import { readTerms } from '../tokens/index.js';
 import { tokenize } from '../tokens/lexer.js';
 import { WARNINGS } from '../warnings.js';
@@ -105,9 +112,22 @@ function readDayChunk(tokens, line) {
   return readBody(readTerms(tokens), line);
 }
 
+/** The week in "12 pull ups (week 1)" is a remark on the exercise. */
+function followsExercise(tokens, { startIndex, endIndex }, line) {
+  if (tokens[startIndex - 1]?.type !== 'open' || endIndex < tokens.length - 1) return false;
+  const title = tokens.slice(0, startIndex - 1);
+  const [first] = readBody(readTerms(title), line);
+  return (
+    first?.name?.certainty === 'known' &&
+    !line.headingStyle &&
+    (title.some(isNumber) || line.listStyle !== '')
+  );
+}
+
 function readChunk(tokens, line) {
   const weekLabel = findWeekLabel(tokens);
-  if (weekLabel) return readWeek(tokens, weekLabel, line);
+  if (weekLabel && !followsExercise(tokens, weekLabel, line))
+    return readWeek(tokens, weekLabel, line);
   return announcesDeload(tokens) && !findDayLabel(tokens)
     ? [createWeek(tokens, line)]
     : readDayChunk(tokens, line);

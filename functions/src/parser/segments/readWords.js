@@ -14,7 +14,7 @@ import { isBareName, isVague } from './bareNames.js';
 import { MAX_INSTRUCTION_WORDS, opensBlock } from './instructions.js';
 import { createExercise } from './readSegment.js';
 
-const MAX_TITLE_TERMS = 16;
+const MAX_TITLE_TERMS = 32;
 const MAX_HEADING_NUMBER = 4;
 const MAX_LABEL_TERMS = 3;
 

@@ -9,7 +9,7 @@ const PREFIX_LABELS = createWordMap({
   rounds: 'rounds',
   reps: 'reps repetitions rep',
   load: 'weight load wt weights intensity resistance',
-  rest: 'rest break recovery recover rec r ri descanso',
+  rest: 'rest pause break recovery recover rec r ri descanso',
   duration: 'time duration hold',
   distance: 'distance',
   rpe: 'rpe',
@@ -58,7 +58,7 @@ function findLabelledIndex(terms, index) {
   const word = terms[index];
   const label = isWord(word) && PREFIX_LABELS.get(word.value);
   // "Hollow hold 30s" and "Active recovery 30 min" use the word as part of a name.
-  if (!label || (isOneOf(word, 'hold recovery r') && isWord(terms[index - 1]))) return -1;
+  if (!label || (isOneOf(word, 'hold pause recovery r') && isWord(terms[index - 1]))) return -1;
   // So does "Dips + weight 3x8".
   if (label === 'load' && terms[index - 1]?.value === 'plus') return -1;
   // "Sets/reps: 3/12" labels two numbers.
@@ -70,6 +70,8 @@ function findLabelledIndex(terms, index) {
   while (targetIndex - index <= MAX_GAP_TERMS && isGap(terms[targetIndex])) targetIndex += 1;
   const quantity = terms[targetIndex];
   if (!fitsLabel(quantity, label)) return -1;
+  if (word.value === 'pause' && quantity.amount.min * quantity.factor < MIN_BARE_REST_SECONDS)
+    return -1;
   return quantity.unit || mayLabelBareNumber(word, label, quantity, terms[targetIndex + 1])
     ? targetIndex
     : -1;

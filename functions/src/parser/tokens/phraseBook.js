@@ -70,7 +70,9 @@ export const PHRASE_BOOK = [
   [
     'word',
     'seat',
-    split('seat at, seat on, seat height, pin at, pins at, pulley at, bench set at'),
+    split(
+      'seat at, seat on, seat height, pin at, pins at, pulley at, bench set at, knees at, elbows at',
+    ),
   ],
   ['word', 'rpe', split('r . p . e ., r . p . e')],
   ['word', 'in reserve', combine(['from', 'shy of', 'short of', 'before'], 'failure')],
@@ -108,7 +110,7 @@ export const PHRASE_BOOK = [
     split(`exercise ball, weight vest, weight plate, it band, end range, all fours, total gym,
       weight shift, weight shifts, full can, empty can, no money, quad set, quad sets, glute sets,
       controlled articular, can opener, can openers, goal post, goal posts, max height, stop and go,
-      jerry can, inch worm, inch worms`),
+      jerry can, inch worm, inch worms, time trial`),
   ],
   [
     'word',
