@@ -4,6 +4,7 @@ import { createUnreadableError } from '@chalkpost/domain/review/unreadable';
 export { createUnreadableError };
 
 export const DAMAGED_CAUSE = 'It looks damaged or incomplete. Save or download it again.';
+export const ONLY_HEADER_CAUSE = 'It has column names, but no exercises under them.';
 export const PASSWORD_CAUSE = 'It is protected by a password. Save a copy without one.';
 export const TOO_MUCH_CONTENT_CAUSE =
   'It holds more than one import can take. Save just the program, or fewer weeks, as a new file.';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { extractFileText } from '../../../functions/src/reading/index.js';
 import { buildPdf } from '../../fixtures/files/buildPdf.js';
 import { extractLines } from './helpers.js';
 
@@ -82,5 +83,39 @@ describe('a PDF table with borders', () => {
     assert.deepEqual(await readPages([...page.toReversed(), underline]), [
       'Rear Foot Elevated Split Squat 3x8',
     ]);
+  });
+});
+
+describe('a PDF table that runs over a page break', () => {
+  async function listFlaggedLines(...pages) {
+    const bytes = buildPdf(pages);
+    const { text, uncertainLines } = await extractFileText({ bytes, fileName: 'plan.pdf' });
+    return uncertainLines.map(({ number }) => text.split('\n')[number - 1]);
+  }
+
+  const drawPages = (lastRow, firstRow) => [
+    drawTable([HEADER, ['Dip', '2', '10'], lastRow]),
+    drawTable([firstRow, ['Curl', '4', '12']]),
+  ];
+
+  test('flags a row whose name ends on the next page', async () => {
+    const pages = drawPages(['Incline Bench', '3', '8'], ['Dumbbell Row', '', '']);
+    assert.deepEqual(await listFlaggedLines(...pages), ['Incline Bench 3x8']);
+  });
+
+  test('flags a row whose name starts on the previous page', async () => {
+    const pages = drawPages(['Rear Foot', '', ''], ['Split Squat', '3', '8']);
+    assert.deepEqual(await listFlaggedLines(...pages), ['Split Squat 3x8']);
+  });
+
+  test('flags a row without borders whose reps end on the next page', async () => {
+    const pages = drawPages(['Lunge', '3', '8 each'], ['', '', 'leg']);
+    const textPages = pages.map((page) => page.filter((item) => item.text));
+    assert.deepEqual(await listFlaggedLines(...textPages), ['Lunge 3x8 each']);
+  });
+
+  test('flags nothing if the break is between two rows', async () => {
+    const pages = drawPages(['Lunge', '3', '8'], ['Row', '5', '6']);
+    assert.deepEqual(await listFlaggedLines(...pages), []);
   });
 });

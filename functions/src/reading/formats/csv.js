@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { isHeaderRow } from '../table/columns.js';
-import { createUnreadableError } from '../unreadable.js';
+import { createUnreadableError, ONLY_HEADER_CAUSE } from '../unreadable.js';
 import { convertGrids } from './grid.js';
 import { decodeText } from './text.js';
 
@@ -25,5 +25,7 @@ export function readLines(bytes) {
   if (quoteError) {
     throw createUnreadableError(`A quotation mark in row ${quoteError.row + 1} is never closed.`);
   }
-  return convertGrids([data]).flat();
+  const lines = convertGrids([data]).flat();
+  if (lines.length === 0 && data.length > 0) throw createUnreadableError(ONLY_HEADER_CAUSE);
+  return lines;
 }

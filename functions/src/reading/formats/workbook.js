@@ -8,7 +8,7 @@ import {
   isWeekLabel,
 } from '../outline/labels.js';
 import { isPlaceholder } from '../table/cells.js';
-import { decodeOrRefuse } from '../unreadable.js';
+import { createUnreadableError, decodeOrRefuse, ONLY_HEADER_CAUSE } from '../unreadable.js';
 import { convertGrids } from './grid.js';
 import { readSheetGrid } from './sheetGrid.js';
 
@@ -104,6 +104,7 @@ export async function readLines(bytes) {
   const allSheets = sheetGrids.map((sheet, index) => ({ ...sheet, lines: linesBySheet[index] }));
   const sheets = allSheets.filter((sheet) => !sheet.isHidden);
   if (sheets.length === 0) return [];
+  if (linesBySheet.flat().length === 0) throw createUnreadableError(ONLY_HEADER_CAUSE);
 
   const programSheets = sheets.some(holdsWorkouts) ? sheets.filter(holdsWorkouts) : sheets;
   const titleLineCount = countSharedTitleLines(programSheets);

@@ -13,6 +13,7 @@ import { measureContentBytes } from './inflation.js';
 import { removeRunningText } from './margins.js';
 import { flagOverprintedLines } from './overprint.js';
 import { MAX_ITEMS_PER_PAGE, readPageBoxes } from './pageBoxes.js';
+import { findSplitRows, flagSplitRows } from './pageBreaks.js';
 import { splitIntoRegions } from './pageColumns.js';
 import { snapBoxesToRules } from './ruledCells.js';
 import { readScannedPages } from './scannedPages.js';
@@ -53,8 +54,9 @@ function convertTextPages(pages, loadUnit) {
   const tables = groupContinuedTables(buildTables(rows), (table) => table.grid);
   const grids = tables.map((parts) => parts.flatMap((part) => part.grid));
   const listBoxes = (index) => tables[index].flatMap((part) => part.boxes);
+  const splitRowKeys = findSplitRows(rows);
   return convertGrids(grids, loadUnit).flatMap((lines, i) =>
-    flagOverprintedLines(lines, listBoxes(i)),
+    flagOverprintedLines(flagSplitRows(lines, grids[i], splitRowKeys), listBoxes(i)),
   );
 }
 

@@ -13,7 +13,7 @@ export const UNIT_VALUE = /^(?:kgs?|lbs?|secs?|seconds|mins?|sets|reps|%)$/i;
 
 const VALUE_WORD =
   /^(?:kgs?|lbs?|s|secs?|seconds?|mins?|minutes?|k?m|cals?|x|sets?|rounds?|reps?|of|to|at|each|ea?|per|side|leg|arm|hold|rest|rpe|rir|bw|body|weight|bodyweight|amrap|max|failure)$/i;
-const WORDED_VALUE = /\p{Nd}|^bw|body ?weight|amrap|amap|max|fail|as many/iu;
+const WORDED_VALUE = /\p{Nd}|^bw|body ?weight|amrap|amap|(?<!glute )max|fail|as many/iu;
 
 // The first match wins.
 const ROLE_BY_NOTATION = Object.entries({
@@ -23,7 +23,7 @@ const ROLE_BY_NOTATION = Object.entries({
   reps: /^[\d –-]+reps?\b|^[x×] ?\d+$/i,
   percent: /^@? ?[\d.,/ –-]+%/,
   rpe: /^@? ?rpe ?\d/i,
-  rest: /^rest:? \d|^\d.* rest$/i,
+  rest: /^rest:? \d|^[\d.:– -]+\S* rest$/i,
   duration: /^[\d.,–-]+ ?(?:s|secs?|seconds|mins?|minutes?|["'])$|^\d:\d\d$/i,
 });
 
@@ -65,6 +65,10 @@ export function findNotationRole(cell) {
 }
 
 export const mentionsExercise = memoize((text) => findExerciseMentions(text).length > 0);
+
+export function namesBodyweightExercise(text = '') {
+  return findExerciseMentions(text).at(-1)?.kind === 'bodyweight' && !/kg|lb/i.test(text);
+}
 
 /** A name followed by its prescription: "Squat 3x5". */
 export function isWholeExercise(text) {

@@ -9,6 +9,7 @@ const UNIT_PATTERNS = {
   s: /\b(?:s|secs?|seconds?)\b/,
   min: /\b(?:mins?|minutes?)\b/,
   km: /\bkm\b/,
+  mi: /\b(?:mi|miles)\b/,
   m: /\b(?:m|meters?|metres?)\b/,
   '%': /%|\bpercent(?:age)?\b|\bpct\b/,
 };
@@ -18,6 +19,7 @@ const ROLE_BY_UNIT = {
   s: 'duration',
   min: 'duration',
   km: 'distance',
+  mi: 'distance',
   m: 'distance',
   '%': 'percent',
 };
@@ -32,14 +34,14 @@ const ROLE_PATTERNS = Object.entries({
   title:
     'focus|split|session|routine|title|template|(?:day|workout|session|routine) (?:name|title|type|focus)',
   exercise:
-    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|description|exercise|movement|activity|\\d))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|exercicios?|oefening',
+    '(?:main |accessory )?(?:exercises?|excercises?|exersises?|movements?|moves?|lifts?|drills?|activity|stretch)(?: (?:name|title|description|exercise|movement|activity|[\\dabc]))?|ubung(?:en)?|ejercicios?|exercices?|esercizio?|exercicios?|oefening',
   name: 'name|item|station|machine|workouts?|training|what(?: to do)?',
   order: 'order|no|nr|n|num|s no|sr no|seq|ex|label|(?:ex|exercise) (?:no|order|number)',
   group: 'super ?sets?|ss|group|pair(?:ing)?|circuit',
   setNumber: 'set (?:no|number|order|index)',
   scheme:
     'sets? ?(?:x|and|by)? ?rep(?:etition)?s?(?: (?:x |or )?(?:time|duration|load|weight))?|(?:set |rep |set rep )?scheme|s ?x ?r|prescription|protocol|dose|dosage|rx',
-  sets: 's|(?:total )?sets?|rounds?|satze|series?',
+  sets: 's|(?:total )?sets?|rounds?|intervals|satze|series?',
   repsMin: 'min reps?|reps? (?:min|low|from)',
   repsMax: 'max reps?|reps? (?:max|high|to)',
   reps: 'r|rep(?:etition)?s?(?: (?:or )?(?:time|duration|hold|distance))*|(?:time|duration) (?:or )?reps|qty|quantity|count|amount|herhalingen|repeticoes|wdh|wiederholungen|repeticiones|ripetizioni',
@@ -49,12 +51,12 @@ const ROLE_PATTERNS = Object.entries({
   rpe: '(?:intensity |effort )?rpe',
   rir: 'rir|reps reserve',
   tempo: 'tempo|cadence',
-  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|ri|off|rust|pause|descanso|repos|recupero',
-  duration: 'time|duration|on|hold(?: time)?|work(?: time)?',
+  rest: '(?:rest|recovery|break)(?: (?:time|periods?|interval))?|ri|(?:time )?off|rust|pause|descanso|repos|recupero',
+  duration: 'time|duration|(?:time )?on|hold(?: time)?|work(?: time)?',
   distance: 'distance|dist',
   unit: '(?:weight |load )?units?',
   notes:
-    '(?:\\w+ ){0,2}(?:notes?|comments?|cues?|tips?|instructions?|remarks?|points|technique)|description|details|form|how to',
+    '(?:\\w+ ){0,2}(?:notes?|comments?|cues?|tips?|instructions?|remarks?|points|technique)|description|details|form|how to(?: \\w+)*|why|purpose|set ?up',
 }).map(([role, source]) => [role, new RegExp(`^(?:${source})$`)]);
 
 // Where no header names a role outright, one that mentions it ("Dumbbell weight") takes it.
@@ -69,11 +71,12 @@ const ROLE_KEYWORDS = Object.entries({
   sets: /\b(?:sets|rounds)\b/i,
   duration: /\b(?:duration|hold|seconds|how long)\b/i,
 });
+const RESULT_WORD = /(?:actual|result|done|complete|achieve|performed|\blog)\w*/i;
 const REFERENCE_HEADER =
-  /^level|difficulty|rating|priority|per (?:day|week)|actual|result|done|complete|achieve|\blog|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|\b(?:add|pr|pb|id|best|seat|pin|speed|incline|tut|tension|pace|setting|page|video|link|k?cal(?:orie)?s?)\b/i;
+  /^level|difficulty|rating|priority|per (?:day|week)|weekly|heart|prev|last (?:w|time|ses)|warm|total(?! (?:weight|load))|vol(?:ume)?\b|tonnage|equipment|frequency|progress|incre|body|max|rm\b|\balt|\bsub|swap|regress|easier|harder|\b(?:add|next|step|change|bw|tm|hr|bpm|pr|pb|id|best|seat|pin|speed|incline|tut|tension|pace|setting|page|video|tutorial|link|k?cal(?:orie)?s?)\b/i;
 
 const SET_GROUP_LABEL = /\b(?:top (?:set|single)|back[ -]?(?:off|down)s?(?: sets?)?)\b/;
-const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th) set\b/;
+const SET_LABEL = /\b(?:set|s|round) ?#?(\d{1,2})\b|^(\d{1,2})(?:st|nd|rd|th)(?: set\b|$)/;
 const NUMBERED_SET_FIELD = /^(reps?|weight|load|wt|kg|lbs?) ?(\d{1,2})\b/;
 
 const VALUE_ROLES = new Set(
@@ -117,7 +120,7 @@ function classifySingleField(text) {
 
 /** Returns the fields that a header such as "Weight x Reps" or "Tempo / Rest" puts in one cell. */
 function listFieldParts(text) {
-  const parts = text.split(/ x | and |[/|@,&]/).map(classifySingleField);
+  const parts = text.split(/ x | and |[/|@,&(:]/).map(classifySingleField);
   const roles = new Set(
     parts.map((part) => part.role).filter((role) => isValueRole(role) && role !== 'setNumber'),
   );
@@ -126,10 +129,11 @@ function listFieldParts(text) {
 
 function classifyField(text) {
   const field = classifySingleField(text);
-  if (!['scheme', 'other'].includes(field.role) || !/\W/.test(text)) return field;
-  const parts = listFieldParts(text);
+  const mayHaveParts = ['scheme', 'other'].includes(field.role) && /\W/.test(text);
+  const [, outside, inside] = /^([^(]*)\(?([^)]*)/.exec(text);
+  const parts = mayHaveParts && [inside, text, outside].map(listFieldParts).find(Boolean);
   if (parts) return { role: 'scheme', unit: field.unit, parts };
-  if (field.role === 'scheme' || isReferenceHeader(text.replace('video', ''))) return field;
+  if (field.role !== 'other' || isReferenceHeader(text.replace('video', ''))) return field;
   return { ...classifySingleField(text.replace(/\(.*\)/, '')), unit: field.unit };
 }
 
@@ -145,6 +149,7 @@ export function classifyHeader(header) {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/(?<=set )[a-z]+/, (word) => NUMBER_WORDS.indexOf(word) + 1 || word)
+    .replace(/(?<=weight|load)\(s\)|(?<=weight|load|rest) ?[/&] ?(?:notes?|cues?)$/, '')
     .replace(/[×*]/g, ' x ')
     .replace(/#(?! ?\d)/g, ' no ')
     .replace(/^ no (?=sets|reps)/, '')
@@ -174,7 +179,13 @@ export const getHeaderRole = memoize((header) => classifyHeader(header).role);
 
 /** Such a column records results, maxes or settings, and prescribes nothing. */
 export function isReferenceHeader(header) {
-  return REFERENCE_HEADER.test(header);
+  return REFERENCE_HEADER.test(header) || RESULT_WORD.test(header);
+}
+
+/** Returns what a column of results records, as "Reps" for "Reps done", or null for any other. */
+export function findResultField(header) {
+  const isResult = RESULT_WORD.test(header) && !REFERENCE_HEADER.test(header);
+  return isResult ? header.replace(RESULT_WORD, '').trim() : null;
 }
 
 export function findMentionedRole(header) {

@@ -5,16 +5,18 @@ import {
   holdsQuantity,
   isConnector,
   isPlaceholder,
+  mentionsExercise,
   UNIT_VALUE,
 } from './cells.js';
 import {
   classifyHeader,
   findMentionedRole,
+  findResultField,
   getHeaderRole,
   isReferenceHeader,
   isValueRole,
 } from './columns.js';
-import { findExerciseColumn } from './exerciseColumn.js';
+import { findExerciseColumn, holdsOtherExercises, isPartnerColumn } from './exerciseColumn.js';
 import { assignRolesByValues, hasRole, holdsMostly } from './inferRoles.js';
 import { getFilledCells } from './rows.js';
 
@@ -25,21 +27,23 @@ const REPEATABLE_ROLES = ['exercise', 'rpe', 'rir', 'rest'];
 const matchesMostly = (column, pattern) => holdsMostly(column, (value) => pattern.test(value));
 const countDistinctValues = (column) => new Set(column.values).size;
 
-/** Tells whether `values` number the rows: "1", "2", "3", then "1" again. */
-function countsUp(values) {
-  const followsPrevious = (value, index) =>
-    !(Number(value) > 1) || Number(value) === Number(values[index - 1]) + 1;
-  return values.includes('2') && values.every(followsPrevious);
+/** Tells whether `values` number the rows ("1", "2", "3", "1") or, if `mayRepeat`, runs of them. */
+function countsUp(values, mayRepeat = true) {
+  const numbers = values.map((value) => parseFloat(value)).filter((number) => number > 0);
+  const followsPrevious = (number, index) =>
+    [1, numbers[index - 1] + 1, mayRepeat && numbers[index - 1]].includes(number);
+  return numbers.includes(2) && numbers.every(followsPrevious);
 }
 
 function holdsSetNumbers(column) {
   const { role, label, values } = column;
   if (role !== 'exercise' && matchesMostly(column, /^set \d+$/i)) return true;
   if (role !== 'sets') return false;
+  if (matchesMostly(column, /^\d(?:st|nd|rd|th)$/i)) return true;
+  if (/^(?:set|round)$/i.test(label))
+    return countsUp(values, values[1] === '1') || /^1[-–]\d$/.test(values[0]);
   // Under "Sets", a single run of 1, 2, 3 may be the set counts of three exercises.
-  const hasSeveralRuns = values.filter((value) => value === '3').length > 1;
-  const isNumbered = (/^(?:set|round)$/i.test(label) || hasSeveralRuns) && countsUp(values);
-  return isNumbered || matchesMostly(column, /^\d(?:st|nd|rd|th)$/i);
+  return values.filter((value) => value === '3').length > 1 && countsUp(values, false);
 }
 
 /** Finds the columns that number or place the rows, whatever their headers say. */
@@ -50,6 +54,8 @@ function inferStructuralRole(column) {
   if (role === 'order' && matchesMostly(column, /^\P{N}{4}/u)) return 'other';
   if (/^(?:exercise|item|station|machine)$/i.test(label) && matchesMostly(column, ORDER_VALUE))
     return 'order';
+  if (role === 'load' && holdsMostly(column, mentionsExercise)) return 'other';
+  if (role === 'duration' && matchesMostly(column, /\b20\d\d\b.*:/)) return 'date';
   if (role === 'name' && column.notation === 'scheme') return 'scheme';
   if (role === 'load' && column.values.every((value) => value.endsWith('%'))) return 'percent';
   if (role !== 'other') return role;
@@ -63,11 +69,13 @@ function inferStructuralRole(column) {
 
 function resolveNamingRole(column, exerciseColumn) {
   if (column === exerciseColumn) return 'exercise';
+  if (isPartnerColumn(column, exerciseColumn)) return 'partner';
   if (column.role === 'exercise') return 'other';
   if (column.role === 'name') return /^name$/i.test(column.label) ? 'other' : 'title';
   const isCueColumn = column.index > exerciseColumn?.index && /^focus/i.test(column.label);
   if (isCueColumn) return 'other';
-  const precedesNames = column.role === 'other' && column.index < exerciseColumn?.index;
+  const isUnknown = column.role === 'other' || /^min(?:ute)?$/i.test(column.label);
+  const precedesNames = isUnknown && column.index < exerciseColumn?.index;
   const isOrdinal = countsUp(column.values) || (!column.label && column.values.join() === '1');
   if (precedesNames && isOrdinal) return 'order';
   const namesDays =
@@ -104,10 +112,20 @@ function assignMentionedRoles(columns) {
   for (const column of columns.filter(({ role }) => role === 'other')) {
     const role = findMentionedRole(column.label);
     const peers = columns.filter(({ setKey }) => setKey === column.setKey);
-    const isFree = !hasRole(peers, role) || REPEATABLE_ROLES.includes(role);
+    const isFree =
+      !hasRole(peers, role, role === 'reps' && 'scheme') || REPEATABLE_ROLES.includes(role);
     const holdsNumbers = column.values.some(holdsQuantity) && column.notation !== 'scheme';
     if (role && isFree && (holdsNumbers || role === 'exercise')) column.role = role;
   }
+}
+
+/** In a log, a result such as "Actual weight" stands in for a value that no column prescribes. */
+function assignResultRole(column) {
+  const field = column.role === 'other' && !column.setKey ? findResultField(column.label) : null;
+  if (field === null) return;
+  const holdsSets = holdsMostly(column, (value) => /\d ?(?:kgs?|lbs?)? ?[x×] ?\d/i.test(value));
+  const role = holdsSets ? 'scheme' : (findMentionedRole(field) ?? column.notation);
+  if (isValueRole(role)) Object.assign(column, { role, isResult: true });
 }
 
 /** A column's `notation` is the role that most of its values imply, as "60kg" implies `load`. */
@@ -136,6 +154,8 @@ export function describeColumns(headerRow, bodyRows) {
   assignRolesByValues(columns);
   numberRepeatedSets(columns);
   markLoggedSets(columns);
+  columns.forEach(assignResultRole);
+  for (const column of columns) column.holdsExercises = holdsOtherExercises(column);
   const dayColumn =
     columns.find(({ role }) => role === 'day' || role === 'date') ??
     columns.find(({ role, label }) => role === 'title' && label && !/^focus/i.test(label));
@@ -145,6 +165,7 @@ export function describeColumns(headerRow, bodyRows) {
 
 /** Returns the headings that share the header row, as "Monday" does in "Monday | Sets | Reps". */
 export function listInlineHeadings(columns) {
+  if (hasRole(columns, 'partner')) return [];
   const lastColumn =
     columns.find(({ role }) => role === 'exercise') ??
     columns.find(({ role }) => isValueRole(role));

@@ -24,6 +24,7 @@ export function mergeFieldRows(rows) {
   );
   const createRow = (sourceRows, getValue) => ({
     ...sourceRows[0],
+    sourceIndexes: sourceRows.map((row) => row.index),
     cells: [
       ...keptIndexes.map((index) =>
         listDistinct(sourceRows.map((row) => row.cells[index])).join(' '),

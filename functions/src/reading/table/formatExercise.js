@@ -1,9 +1,16 @@
 import { listDistinct, splitBefore } from '../arrays.js';
 import { auditSetCounts } from './audit.js';
 import { createLine } from './rows.js';
-import { appendUnit, MAX_AMBIGUOUS_LOAD, MAX_USUAL_REPS, splitPerSetValues } from './values.js';
+import {
+  appendUnit,
+  hasTarget,
+  MAX_AMBIGUOUS_LOAD,
+  MAX_USUAL_REPS,
+  splitPerSetValues,
+} from './values.js';
 
 const LABELLED_NOTE = /^(?!rest|tempo|rpe|rir|load|weight:)[^:]+: /i;
+const CONDITION = /(?:^|(?<=\.) )(If .*?(?:\.(?= )|$)) ?/;
 const NOTED_VALUE = /\d ?(?:[x×] ?\d|kg|lb|%)|\b(?:rpe|rir|rest|tempo|superset|sets? of)\b/i;
 const LOAD_UNIT = /kg|lb|%/i;
 const SCHEME = /^(\d+(?:-\d+)?) ?(?:[x×*]|sets? (?:of|x)) ?([^x×*@]+|max)$/i;
@@ -51,7 +58,9 @@ function expandValueLists(fields) {
   const [, repsPerSide] = /^(\d+) ?\/ ?\1$/.exec(fields.reps) ?? [];
   if (repsPerSide && setCount !== 2)
     return expandValueLists({ ...fields, reps: `${repsPerSide} each side` });
-  if (lists.some(([, values]) => values.length !== setCount)) {
+  // With no set count, "43/30kg" is more often a choice than two sets.
+  const isChoice = !fields.sets && setCount === 2 && lists[0][0] !== 'reps';
+  if (isChoice || lists.some(([, values]) => values.length !== setCount)) {
     return [{ ...fields, warning: "The number of sets doesn't match the values listed." }];
   }
   return lists[0][1].map((_, index) => ({
@@ -74,6 +83,8 @@ function listSetGroups(record, loadUnit) {
 
 function formatVolume({ sets, reps, repsMax, measure, scheme }) {
   const setCount = sets?.replace(/ ?(?:sets?|rounds?|[x×])$/i, '');
+  // The reps of a distance are its sets.
+  if (!sets && Number(reps) && /\d ?k?m$/.test(measure)) return `${reps}x${measure}`;
   // One rep of a timed hold is just the hold.
   const repTarget = measure && reps === '1' ? '' : listDistinct([reps, repsMax]).join('-');
   const [target, extraTarget] = [repTarget, measure].filter(Boolean);
@@ -89,7 +100,7 @@ function formatVolume({ sets, reps, repsMax, measure, scheme }) {
 function formatSetGroup(group) {
   const [intensity, percent] = listDistinct([group.load, group.percent]);
   // After "@", a bare number up to 10 could be an RPE.
-  const prefix = Number(intensity) <= 10 ? 'weight' : '@';
+  const prefix = Number(intensity?.replace(/ each.*/, '')) <= 10 ? 'weight' : '@';
   const parts = [
     formatVolume(group),
     intensity && `${prefix} ${intensity}`,
@@ -114,13 +125,10 @@ function formatName({ order, group, exercise }) {
   return label && exercise ? `${label.replace(/[.)]$/, '')}. ${exercise}` : exercise;
 }
 
-/** The parser reads numbers in brackets after an exercise, and leaves those after "Note:" alone. */
+/** The parser reads numbers and weekdays in brackets after an exercise, but not after "Note:". */
 function needsOwnLine(note) {
-  return (
-    /\d/.test(note) &&
-    !note.includes('http') &&
-    (LABELLED_NOTE.test(note) || !NOTED_VALUE.test(note))
-  );
+  if (!/\d|\Bday\b/.test(note) || note.includes('http')) return false;
+  return LABELLED_NOTE.test(note) || CONDITION.test(note) || !NOTED_VALUE.test(note);
 }
 
 /** Writes the `records` of one exercise as a line: "Back Squat 4x6 @ 75kg, rest 150s (brace)". */
@@ -133,9 +141,11 @@ export function formatExercise(records, loadUnit) {
   const [tempo, ...otherTempos] = listValues('tempo').map((text) => `tempo ${text}`);
   const details = [...collapseEqualSets(groups).map(formatSetGroup), tempo, rest].filter(Boolean);
   const laterSetNotes = [...otherTempos, ...otherRests].map((text) => `later sets: ${text}`);
-  const notes = listDistinct([...records.flatMap((record) => record.notes), ...laterSetNotes]);
-  const hasTarget = groups.some(({ reps, scheme, measure }) => reps || scheme || measure);
-  const figures = hasTarget ? notes.filter(needsOwnLine) : [];
+  const rowNotes = records
+    .flatMap((record) => record.notes)
+    .flatMap((note) => note.split(CONDITION));
+  const notes = listDistinct([...rowNotes, ...laterSetNotes]);
+  const figures = groups.some(hasTarget) ? notes.filter(needsOwnLine) : [];
   const noteText = notes
     .filter((note) => !figures.includes(note))
     .join('; ')

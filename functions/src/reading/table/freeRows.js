@@ -10,7 +10,7 @@ const DETAIL =
   /^(?:(?:age|height|body ?weight|\w+ (?:per|a) week)(?: \(\w+\))?:? \d|(?:rpe|rir|bw|amrap|emom) \p{L}{2,}\D*$|[dbk]b \w+bell$)/iu;
 
 function joinCells([first, ...others]) {
-  if (others.length === 1 && DETAIL.test(`${first} ${others[0]}`))
+  if (first === '#' || (others.length === 1 && DETAIL.test(`${first} ${others[0]}`)))
     return { text: formatNoteLine([first, ...others]) };
   const isOrdinal =
     /^\d{1,2}$/.test(first) &&

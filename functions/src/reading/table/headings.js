@@ -3,7 +3,7 @@ import { isDayLabel, isRestLabel } from '../outline/labels.js';
 
 const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
-function formatWeek(cell) {
+export function formatWeek(cell) {
   return /^\d(?!.*week)/i.test(cell) ? `Week ${cell}` : cell.replace(/^w ?(?=\d)/i, 'Week ');
 }
 

@@ -83,7 +83,8 @@ export function assignRolesByValues(columns) {
       column.role = 'scheme';
   }
   for (const role of INFERRED_ROLES) {
-    const candidates = columns.filter((column) => fitsRole(column, role, columns));
+    const fits = columns.filter((column) => fitsRole(column, role, columns));
+    const candidates = fits.filter((column) => !column.isReference || fits.length === 1);
     // With no header at all, the customary order decides between columns that fit alike.
     const isCertain = candidates.length === 1 || candidates.every((column) => !column.label);
     if (candidates.length > 0 && isCertain && !hasRole(columns, role)) candidates[0].role = role;

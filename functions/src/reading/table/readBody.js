@@ -9,13 +9,14 @@ import {
 } from './cells.js';
 import { formatExercise } from './formatExercise.js';
 import { readFreeRow } from './freeRows.js';
-import { createHeadingTracker } from './headings.js';
+import { createHeadingTracker, formatWeek } from './headings.js';
 import { hasValues, readRecord } from './records.js';
 import { createLine, getFilledCells } from './rows.js';
 
 const MAX_LABEL_LENGTH = 24;
 const VOLUME_ROLES = ['sets', 'reps', 'scheme', 'setValue', 'duration'];
-const TOTAL_LABEL = /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:sets|reps|volume))?:?$/i;
+const TOTAL_LABEL =
+  /^(?:(?:grand |sub|weekly |daily )?totals?|sum)(?: (?:working|sets|reps|volume|time))*:?$/i;
 
 /** A heading or remark that was typed across the table and follows none of its columns. */
 function ignoresColumns(row, columns) {
@@ -55,7 +56,8 @@ function labelSupersetMember(record, previous) {
 /** The members of a superset often have their set count written once, beside the first. */
 function inheritSetCount({ exercise, order = '', fields, warnings }, previous, columns) {
   const isOneSet = !fields.reps || /min|km|\d ?[x×/,] ?\d/i.test(fields.reps);
-  if (!exercise || fields.sets || !previous?.fields.sets || isOneSet) return;
+  if (!exercise || isRestLabel(exercise) || fields.sets || !previous?.fields.sets || isOneSet)
+    return;
   fields.sets = previous.fields.sets;
   const countsRounds = columns.some(({ role, label }) => role === 'sets' && /round/i.test(label));
   if (countsRounds || fields.sets === '1' || /^(?:[a-z][2-9]|\d[b-h])/i.test(order)) return;
@@ -86,6 +88,9 @@ export function readBody(rows, columns, loadUnit) {
       continue;
     }
     const record = readRecord(row, columns, loadUnit);
+    // Under the name of an exercise, "Week 2: 4x8" is its prescription for that week.
+    if (belongsToHeading && !roles.includes('day') && record.week)
+      Object.assign(record, { exercise: `${formatWeek(record.week)}:`, week: undefined });
     // An exercise that is named once runs on through the rows of its later weeks.
     if (record.week && !record.day && hasValues(record)) record.exercise ??= records[0]?.exercise;
     const headings = listNewHeadings(record);

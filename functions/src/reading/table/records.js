@@ -1,14 +1,20 @@
 import { groupBy } from '../arrays.js';
 import { isRestLabel } from '../outline/labels.js';
-import { auditFields, auditNoteCell, auditSurplusCell, auditUnnamedRow } from './audit.js';
-import { holdsQuantity, isConnector, isPlaceholder, mentionsExercise } from './cells.js';
+import { auditFields, auditNoteCell, auditSurplusCell } from './audit.js';
+import {
+  holdsQuantity,
+  isConnector,
+  isPlaceholder,
+  mentionsExercise,
+  namesBodyweightExercise,
+} from './cells.js';
 import { findUnit, isValueRole } from './columns.js';
-import { appendUnit, readValueCell } from './values.js';
+import { appendUnit, hasLoad, hasTarget, readValueCell } from './values.js';
 
 const MAX_VALUE_LENGTH = 80;
 const FORMULA_ERROR = /^(?:#(?:REF|VALUE|DIV\/0|NAME|N\/A|NUM|NULL|ERROR|#+)[!?]?$|=[A-Z($'\d])/;
 const TRAILING_LINK = / \((https?:\S+)\)$/;
-const MACHINE_SETTING = /^(?:pin|level|plate|setting|band) #?\d+$/i;
+const MACHINE_SETTING = /(?:pin|level|plate|setting|band) #?\d+$|^resistance: 1?\d$|^assist/i;
 const NUMBER_LINES = /^[\d.,\n]+$/;
 const CUE = /^\p{Lu}\S* \S+ \S/u;
 const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise'];
@@ -16,7 +22,7 @@ const TEXT_ROLES = ['week', 'day', 'date', 'title', 'exercise'];
 /** Such a cell places or names the exercise. Any other cell is a value or a note. */
 function isStructuralCell({ role }, cell) {
   if (role === 'unit') return findUnit(cell) !== '' || /^reps?$/i.test(cell);
-  if (role === 'order' || role === 'setNumber') return /^(?:set )?\w{1,3}[.)]?$/i.test(cell);
+  if (role === 'order' || role === 'setNumber') return /^(?:set )?[\w.]{1,3}[.)]?$/i.test(cell);
   if (role === 'group') return /^(?:[a-z]\d?|\d[a-z]?)$/i.test(cell);
   return TEXT_ROLES.includes(role);
 }
@@ -26,35 +32,41 @@ function formatNote(column, cell) {
   return needsLabel ? `${column.label.replace(/:$/, '')}: ${cell}` : cell;
 }
 
-function isPrescriptionCell({ role }, cell) {
+function isPrescription({ column: { role, label }, cell }) {
   if (!isValueRole(role) || role === 'setNumber' || cell.length > MAX_VALUE_LENGTH) return false;
-  if (role === 'load' && MACHINE_SETTING.test(cell)) return false;
+  if (role === 'load' && MACHINE_SETTING.test(`${label}: ${cell}`)) return false;
   return role === 'scheme' || holdsQuantity(cell);
 }
 
-/** Reads `entries` into prescription fields. What fits no free field goes to `record.notes`. */
+/** Tells whether the row's `fields` already give what a result would set as `values`. */
+function isPrescribed(values, fields) {
+  if (hasTarget(values)) return hasTarget(fields);
+  return values.load ? hasLoad(fields) : values.sets && fields.scheme;
+}
+
+/** Returns `{ values, note, warning }`: what `cell` adds to `fields`, or else to the notes. */
+function readEntry({ column, cell }, fields, loadUnit, isUnnamedRow) {
+  const keepAsNote = (warning) => ({ note: formatNote(column, cell), warning });
+  if (FORMULA_ERROR.test(cell) && isValueRole(column.role))
+    return keepAsNote(`The formula under "${column.label}" has no result. Type the value.`);
+  if (!isPrescription({ column, cell }))
+    return keepAsNote(auditNoteCell(column, cell, isUnnamedRow));
+  const { warning, note, ...values } = readValueCell(cell, column, loadUnit);
+  const isSurplus = Object.keys(values).some((key) => fields[key]);
+  if (column.isResult && (isSurplus || isPrescribed(values, fields))) return keepAsNote();
+  return isSurplus ? keepAsNote(auditSurplusCell(cell, values, fields)) : { values, note, warning };
+}
+
+/** Reads `entries` into prescription fields, results last. The rest goes to `record.notes`. */
 function readFields(entries, record, loadUnit) {
   const fields = {};
-  for (const { column, cell } of entries) {
-    if (FORMULA_ERROR.test(cell)) {
-      record.notes.push(formatNote(column, cell));
-      if (isValueRole(column.role)) {
-        record.warnings.push(`The formula under "${column.label}" has no result. Type the value.`);
-      }
-      continue;
-    }
-    if (!isPrescriptionCell(column, cell)) {
-      record.notes.push(formatNote(column, cell));
-      record.warnings.push(auditNoteCell(column, cell));
-      continue;
-    }
-    const { warning, ...values } = readValueCell(cell, column, loadUnit);
-    if (Object.keys(values).some((key) => fields[key])) {
-      record.notes.push(formatNote(column, cell));
-      record.warnings.push(auditSurplusCell(cell, values, fields));
-      continue;
-    }
+  const isUnnamedRow =
+    !record.exercise && !/[2-9]$/.test(record.setNumber) && entries.some(isPrescription);
+  const rankEntry = ({ column }) => (column.isResult ? 1 : 0);
+  for (const entry of entries.toSorted((a, b) => rankEntry(a) - rankEntry(b))) {
+    const { values, note, warning } = readEntry(entry, fields, loadUnit, isUnnamedRow);
     Object.assign(fields, values);
+    if (note) record.notes.push(note);
     record.warnings.push(warning);
   }
   return fields;
@@ -96,16 +108,15 @@ export function readRecord(row, columns, defaultLoadUnit) {
   const loadUnit = isLoadUnit ? rowUnit : defaultLoadUnit;
   const entriesBySet = groupBy(entries, ({ column }) => column.setKey);
   record.fields = readFields(entriesBySet.get(undefined) ?? [], record, loadUnit);
+  const { bareValue, ...fields } = record.fields;
+  if (bareValue && !fields.reps && !fields.scheme && namesBodyweightExercise(record.exercise))
+    record.fields = { ...fields, reps: bareValue };
   if (record.fields.reps && !isLoadUnit)
     record.fields.reps = appendUnit(record.fields.reps, rowUnit);
   entriesBySet.delete(undefined);
   record.perSetFields = [...entriesBySet.values()]
     .map((setEntries) => readFields(setEntries, record, loadUnit))
     .filter((fields) => Object.keys(fields).length > 0);
-  if (!record.exercise && hasValues(record) && !/[2-9]$/.test(record.setNumber)) {
-    const strayEntries = entries.filter(({ column }) => column.role !== 'notes');
-    record.warnings.push(auditUnnamedRow(strayEntries.map(({ cell }) => cell)));
-  }
   record.warnings.push(auditFields(record));
   record.notes.push(...asides);
   return record;

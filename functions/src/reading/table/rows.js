@@ -1,6 +1,7 @@
 import { hasPrescription } from '../outline/labels.js';
 
-// A row is `{ cells, index }`, where `index` is its position in the caller's grid.
+// A row is `{ cells, index }`, where `index` is its position in the caller's grid. A row that
+// is put together from several has all their positions in `sourceIndexes`.
 
 function cleanCell(cell = '') {
   const lines = cell.split(/[\r\n]+/).map((line) => line.replace(/\s+/g, ' ').trim());
@@ -45,6 +46,7 @@ export function formatNoteLine(cells) {
 }
 
 export function createLine(text, rows, warning) {
-  const line = { text: text.replaceAll('\n', ' '), rowIndexes: rows.map((row) => row.index) };
+  const rowIndexes = rows.flatMap((row) => row.sourceIndexes ?? row.index);
+  const line = { text: text.replaceAll('\n', ' '), rowIndexes };
   return warning ? { ...line, warning } : line;
 }

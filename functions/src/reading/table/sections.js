@@ -1,6 +1,6 @@
 import { splitBefore } from '../arrays.js';
 import { isRestLabel } from '../outline/labels.js';
-import { completeValues } from './bodyRows.js';
+import { completeValues, restoreLeadingCells } from './bodyRows.js';
 import { BARE_NUMBER, holdsQuantity, holdsValues, isValueCell, mentionsExercise } from './cells.js';
 import {
   findMentionedRole,
@@ -15,6 +15,7 @@ import { readFreeRow } from './freeRows.js';
 import { hasRole } from './inferRoles.js';
 import { readBody } from './readBody.js';
 import { createLine, getFilledCells, isHeadingRow } from './rows.js';
+import { labelRowNumbers } from './splitLabels.js';
 
 const HEADER_LOOKAHEAD_ROW_COUNT = 4;
 
@@ -26,7 +27,9 @@ function labelsValues(rows, index) {
   if (getFilledCells(row).length < 2 || holdsValues(row.cells)) return false;
   const dataRow = nextRows.find((nextRow) => !isHeadingRow(nextRow));
   const isLabelled = (cell, column) => column === 0 || row.cells[column] || !holdsValues([cell]);
-  return Boolean(dataRow) && isDataRow(dataRow) && dataRow.cells.every(isLabelled);
+  // Rows such as "Sets | 4" carry their own titles.
+  if (!dataRow || /^(?:sets|reps|weight|load)\b/i.test(dataRow.cells[0])) return false;
+  return isDataRow(dataRow) && dataRow.cells.every(isLabelled);
 }
 
 /** A header is known by its words or, if just one of them is a column name, by its position. */
@@ -45,7 +48,8 @@ function readTable(rows, loadUnit) {
   // A sign-off or a remark below the table follows none of its columns.
   const isTableCell = (cell) => holdsQuantity(cell) || isRestLabel(cell) || mentionsExercise(cell);
   const endIndex = rows.findLastIndex((row, i) => i === 0 || row.cells.some(isTableCell)) + 1;
-  const [headerRow, ...bodyRows] = mergeFieldRows(completeValues(rows.slice(0, endIndex)));
+  const tableRows = restoreLeadingCells(rows.slice(0, endIndex));
+  const [headerRow, ...bodyRows] = mergeFieldRows(completeValues(tableRows));
   const columns = describeColumns(headerRow, bodyRows);
   return [
     ...listInlineHeadings(columns).map((text) => createLine(text, [headerRow])),
@@ -73,9 +77,11 @@ function readUnlabelledRows(rows, loadUnit) {
 export function readSections(rows, loadUnit) {
   const headerRows = new Set(rows.filter(opensTable));
   const opensSection = (row) =>
-    row.isPanelLabel || headerRows.has(row) || getHeaderRole(row.cells[0]) === 'day';
+    row.isPanelLabel ||
+    headerRows.has(row) ||
+    ['day', 'week'].includes(getHeaderRole(row.cells[0]));
   return splitBefore(rows, opensSection).flatMap((section) => {
     const readRows = headerRows.has(section[0]) ? readTable : readUnlabelledRows;
-    return readRows(section, loadUnit);
+    return readRows(labelRowNumbers(section), loadUnit);
   });
 }

@@ -4,6 +4,11 @@ import { findColumnIndexes, getFilledCells } from './rows.js';
 const LABEL_KEY = /^(week|day):?$/i;
 const PHASE_LABEL = /^(?:phase|block|cycle|month|stage) (?:\d|i+\b)/i;
 const WEEK_RANGE = /[\s(:,–-]*\b((?:weeks?|wks?) ?\d+(?: ?[-–] ?\d+)?)\)?/i;
+const NUMBER_FORMATS = [
+  [/^week:?$/i, 'Week $&'],
+  [/^day:?$/i, 'Day $&'],
+  [/^(?:#|step|level|lvl)$/i, '$&.'],
+];
 const isCount = (cell) => /^\d{1,2}$/.test(cell);
 
 /** Rewrites labels that are typed in two cells: "Week | 2", "Day: | Monday", "Week | 1 | 2 | 3". */
@@ -20,6 +25,13 @@ export function joinSplitLabels(row) {
     return `${key.replace(':', '')} ${cell}`;
   });
   return { ...row, cells };
+}
+
+/** Rewrites the "1", "2" of a first column under "Week", "Day" or "#", so that they count nothing. */
+export function labelRowNumbers(rows) {
+  const [, format] = NUMBER_FORMATS.find(([header]) => header.test(rows[0].cells[0])) ?? [];
+  const labelCell = (cell, index) => (index === 0 ? cell.replace(/^\d\d?$/, format) : cell);
+  return format ? rows.map((row) => ({ ...row, cells: row.cells.map(labelCell) })) : rows;
 }
 
 /** Rewrites phases side by side, "Phase 1 (weeks 1-4) | Phase 2 (weeks 5-8)", as week labels. */

@@ -5,20 +5,35 @@ import { restoreRangeFromDate } from './dateRanges.js';
 const NUMBER = '\\d+(?:\\.\\d+)?';
 const NUMBER_OR_RANGE = new RegExp(`^\\+?${NUMBER}(?:-${NUMBER})?$`);
 const NUMBER_LIST = new RegExp(`^(${NUMBER}(?: ?[,/;-] ?${NUMBER})+) ?(kgs?|lbs?|%|s)?$`, 'i');
+// The commas of "60,70,80", "42.5,45" and "60,70" separate sets.
+const COMMA_LIST = /\d,\d+[,.]\d|\.\d+,\d|[05],[1-46-9]0/;
 const MAX_BARE_REST_MINUTES = 5;
 const MIN_BARE_REST_SECONDS = 10;
 const MIN_USUAL_RPE = 5;
 // Up to this value, a load could just as well be a rep count.
 export const MAX_AMBIGUOUS_LOAD = 20;
 export const MAX_USUAL_REPS = 30;
-const OWN_UNIT = /kg|lb|kilo|pound|[%#]|rpe|rir|\d ?(?:rm|s)\b/i;
+const OWN_UNIT = /kg|lb|kilo|pound|[%#]|rpe|rir|\d ?rm\b/i;
 // The last number of "3x8 @ 60", "3x8x60", "3x8, 60" and "3x8 (60)".
 const BARE_LOAD = /(?<=(?:@|\bat) ?)[\d.]+(?=$|,)|(?<=^\d+ ?[x×] ?[\d-]+[x×,( ]+)[\d.]+(?=\)?$)/g;
-const PART_SEPARATOR = / ?(?:(?<!ma)x|[×*/|@]) ?(?=[\d+]|bw|amrap|max|(?:to )?fail)/i;
+// Matches before the rating of "≤8", "7/10" and "Hard (8)", but not of "Zone 2" or "2 RIR".
+const RATING_START =
+  /(?<=^\W*|^\D*\()(?=(?:10|\d)\b(?![\d. -]*(?:r[ie]|rm|in|sec|mi|mph|k[mp]|left|short|from)))/i;
+const QUALIFIED_COUNT =
+  /^([\d-]+)(?: (?:working|work|hard|total|sets?))*(?: ((?:per|each) (?:side|leg|arm))| \((.*warm.*|\D*)\))?$/i;
+// The second part of "5 (3)" and of "40:20".
+const LAST_PART = / \(([\d.-]+)\)$|(?<=^\d\d):(\d+)$/;
+const PART_SEPARATOR = / ?(?:(?<!ma)x|[×*/|@]|(?<=[ s]):) ?(?=[\d+]|bw|amrap|max|(?:to )?fail)/i;
 
 function isNumeric(text) {
   return NUMBER_OR_RANGE.test(text);
 }
+
+export const hasTarget = (fields) =>
+  ['reps', 'scheme', 'bareValue', 'measure'].some((key) => fields[key]);
+
+export const hasLoad = ({ load, bareValue, scheme }) =>
+  Boolean(load ?? bareValue) || /@|kg|lb|[x×].*[x×]/i.test(scheme);
 
 export function appendUnit(text, unit) {
   return isNumeric(text) ? `${text}${unit}` : text;
@@ -28,13 +43,14 @@ export function appendUnit(text, unit) {
 export function splitPerSetValues(text) {
   const [, numbers, unit = ''] = NUMBER_LIST.exec(text) ?? [];
   if (!numbers || isNumeric(numbers)) return [text];
-  return numbers.split(/[,/;-]/).map((number) => `${number.trim()}${unit}`);
+  const separator = /[,/;]/.test(numbers) ? /[,/;]/ : '-';
+  return numbers.split(separator).map((number) => `${number.trim()}${unit}`);
 }
 
 function normalizeNumbers(text, role) {
-  const hasDecimalComma = !['reps', 'sets'].includes(role) && !/\d,\d+[,.]\d|\.\d+,\d/.test(text);
+  const hasDecimalComma = !['reps', 'sets'].includes(role) && !COMMA_LIST.test(text);
   return (hasDecimalComma ? text.replace(/(?<![x×]\d*)(\d),(\d{1,2})(?!\d)/g, '$1.$2') : text)
-    .replace(/^['~≈@x×] ?(?=\d)| [@x×]$/g, '')
+    .replace(/^['~≈@x×] ?(?=\d)| [@x×]$|(?<=^1),(?=\d{3}\b)/g, '')
     .replace(/(\d)\.0{1,2}(?!\d)/g, '$1')
     .replace(/(?<=(?:[x×]|of) ?\d[^@(,]*) [-–—] (?=[\d.]+ ?(?:kg|lb|%))/i, ' @ ')
     .replace(/(\d) ?(?:[-–—−]|to) ?(?=\d)/g, '$1-');
@@ -80,11 +96,18 @@ function readLoad(text, unit) {
   if (unit === '%' && amount <= 1.1) return { load: `${Number((amount * 100).toFixed(1))}%` };
   if (!unit && amount < 1 && amount > 0)
     return { load: text, warning: `Is ${text} a weight or a percentage?` };
-  return { load: OWN_UNIT.test(text) ? text : text.replace(/\d(?=\D*$)/, `$&${unit}`) };
+  if (!unit || OWN_UNIT.test(text)) return { load: text };
+  return { load: text.replace(/(\d)(?:s\b)?(?=\D*(?:\(|$))/, `$1${unit}`) };
+}
+
+function labelRating(text, scale) {
+  return text.toUpperCase().includes(scale) ? text : text.replace(RATING_START, `${scale} `);
 }
 
 function readEffort(text, unit) {
-  if (!isNumeric(text)) return /%|kg|lb/i.test(text) ? { load: text } : { effort: text };
+  if (/kg|lb/i.test(text)) return { load: text };
+  if (text.includes('%')) return { percent: text };
+  if (!isNumeric(text)) return { effort: labelRating(text, 'RPE') };
   const amount = parseFloat(text);
   if (amount >= 1 && amount <= 10) {
     const warning = amount < MIN_USUAL_RPE ? `Is ${text} an RPE or reps in reserve?` : undefined;
@@ -100,11 +123,14 @@ function readScheme(text, unit) {
   return { scheme: text.replace(BARE_LOAD, `$&${unit}`) };
 }
 
+function readSets(text) {
+  if (/\d ?[x×*] ?\w|sets? (?:of|x)|\d ?(?:min|sec|km)/i.test(text)) return { scheme: text };
+  const [, sets = text, side, remark] = QUALIFIED_COUNT.exec(text) ?? [];
+  return { sets, note: side ?? remark };
+}
+
 const READERS = {
-  sets: (text) =>
-    /\d ?[x×*] ?\w|sets? (?:of|x)|\d ?(?:min|sec|km)/i.test(text)
-      ? { scheme: text }
-      : { sets: text },
+  sets: readSets,
   reps: (text) => (text === '0' ? {} : { reps: formatClockTime(text) }),
   repsMin: (text) => ({ reps: text }),
   repsMax: (text) => ({ repsMax: text }),
@@ -116,7 +142,7 @@ const READERS = {
   intensity: readEffort,
   rpe: (text, unit) =>
     isNumeric(text) && !unit ? { effort: `RPE ${text}` } : readEffort(text, unit),
-  rir: (text) => ({ reserve: isNumeric(text) ? `RIR ${text}` : text }),
+  rir: (text) => ({ reserve: labelRating(text, 'RIR') }),
   tempo: (text) => ({ tempo: text }),
   rest: readRest,
   duration: readDuration,
@@ -127,20 +153,27 @@ const READERS = {
 function readSetValue(text, unit) {
   const [, first, separator, second] =
     /^(.+?) ?([x×*@/(]|(?<=kgs?|lbs?|reps) )(?:at)? ?(\d[^)]*|bw)\)?$/i.exec(text) ?? [];
-  const isLoad = (part) => /kg|lb|%|bw|\./i.test(part);
+  const isLoad = (part) => /kg|lb|%|bw|[.+]\d/i.test(part);
   if (!first && isLoad(text)) return readLoad(text, unit);
   if (!first) return isNumeric(text) ? { bareValue: text } : READERS.reps(text);
   const isMarked = separator === '@' || isLoad(first) || isLoad(second);
   const isLoadFirst = isMarked ? isLoad(first) : parseFloat(first) > parseFloat(second);
   const [load, reps] = isLoadFirst ? [first, second] : [second, first];
-  const isAmbiguous = !isMarked && parseFloat(load) <= MAX_AMBIGUOUS_LOAD;
+  const isAmbiguous =
+    !isMarked && (parseFloat(load) <= MAX_AMBIGUOUS_LOAD || /[a-z] \(/.test(text));
   const warning = isAmbiguous ? `In "${text}", check which is the weight.` : undefined;
   return { reps, ...readLoad(load, unit), warning };
 }
 
 /** Reads "3 / 8 / 60" by the `parts` of a header such as "Sets / Reps / kg", or returns null. */
 function readParts(text, parts, unit) {
-  const pieces = text.split(PART_SEPARATOR);
+  const splitParts = (item) => item.replace(LAST_PART, '/$1$2').split(PART_SEPARATOR);
+  // The sets of "60x10, 70x8" give a list for each part.
+  const pairs = text.split(/[,;] /).map(splitParts);
+  const isList = pairs.every((pair) => pair.length === 2 && pair.every(isNumeric));
+  const pieces = isList
+    ? [0, 1].map((i) => pairs.map((pair) => pair[i]).join('/'))
+    : splitParts(text);
   const roles = pieces.map((piece, index) => parts[index]?.role ?? findNotationRole(piece));
   const fitsRole = (role, index) =>
     role && (role !== 'sets' || /^\d(?:-\d)?$|^10$/.test(pieces[index]));
@@ -151,14 +184,27 @@ function readParts(text, parts, unit) {
   const fields = roles.map((role, index) =>
     READERS[role](pieces[index], parts[index]?.unit || (role === 'load' ? unit : '')),
   );
-  return Object.assign({}, ...fields, { warning: fields.find(({ warning }) => warning)?.warning });
+  const mayBeReversed = roles[1] === 'sets' && parseFloat(pieces[1]) > parseFloat(pieces[0]);
+  const warning = mayBeReversed
+    ? `In "${text}", check which number is the sets.`
+    : fields.find((field) => field.warning)?.warning;
+  return Object.assign({}, ...fields, { warning });
 }
 
-/** Returns the prescription fields that `cell` sets, plus `warning` if its reading is a guess. */
+/** A single value under "Tempo / Rest" or "Load / RPE" is the field that its notation shows. */
+function choosePartRole(text, parts) {
+  const roles = parts.map((part) => part.role);
+  const shownRole = findNotationRole(text)?.replace('duration', 'rest');
+  if (roles.includes(shownRole)) return shownRole;
+  return roles.some((role) => /^(?:sets|reps|scheme)/.test(role)) ? 'scheme' : roles[0];
+}
+
+/** Returns the fields that `cell` sets, any `note` beside them, and a `warning` for a guess. */
 export function readValueCell(cell, { role, parts, unit: columnUnit }, loadUnit) {
   const unit = columnUnit || (['load', 'setValue', 'scheme'].includes(role) ? loadUnit : '');
   const restored = restoreRangeFromDate(cell);
   const text = normalizeNumbers(restored.text, role);
-  const fields = (parts && readParts(text, parts, unit)) || READERS[role](text, unit);
+  const readWhole = READERS[parts ? choosePartRole(text, parts) : role];
+  const fields = (parts && readParts(text, parts, unit)) ?? readWhole(text, unit);
   return { ...fields, warning: restored.warning ?? fields.warning };
 }
