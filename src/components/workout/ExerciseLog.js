@@ -33,8 +33,8 @@ export default function ExerciseLog({ plan, onEditSet }) {
         <View>
           <View aria-hidden style={logStyles.row}>
             {renderColumnTitle('Set', logStyles.number)}
-            {renderColumnTitle('Prescribed', logStyles.cell)}
-            {renderColumnTitle('Actual', logStyles.cell)}
+            {renderColumnTitle('Prescribed', logStyles.targetCell)}
+            {renderColumnTitle('Actual', logStyles.logCell)}
             <View style={logStyles.mark} />
           </View>
           {rows.map((row) => (

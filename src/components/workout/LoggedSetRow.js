@@ -1,6 +1,7 @@
 import { formatSetLog, formatSetTarget } from '@chalkpost/domain/format';
 import { StyleSheet, View } from 'react-native';
 import { ROW_HIGHLIGHT, SIZES, SPACING } from '../../constants/theme';
+import { attachUnits } from '../../utils/text';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -29,13 +30,13 @@ export default function LoggedSetRow({ plan, row, onPress }) {
       <AppText variant="small" tone="secondary" style={logStyles.number}>
         {row.setIndex + 1}
       </AppText>
-      <AppText variant="small" tone="secondary" style={logStyles.cell}>
-        {targetText}
+      <AppText variant="small" tone="secondary" style={logStyles.targetCell}>
+        {attachUnits(targetText)}
       </AppText>
       <AppText
         variant={row.isLogged ? 'label' : 'small'}
         tone={row.isLogged ? 'text' : 'secondary'}
-        style={logStyles.cell}
+        style={logStyles.logCell}
       >
         {logText}
       </AppText>
@@ -50,6 +51,7 @@ export const logStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
   button: { minHeight: SIZES.touchTarget, ...ROW_HIGHLIGHT },
   number: { minWidth: 24, flexShrink: 0 },
-  cell: { flex: 1 },
+  targetCell: { flex: 3 },
+  logCell: { flex: 2, minWidth: 92 },
   mark: { width: 16 },
 });
