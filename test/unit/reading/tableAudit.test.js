@@ -26,6 +26,7 @@ const MISUNDERSTOOD_TABLES = [
   ['a counted exercise in the notes', ['Lift|Sets|Reps|Notes', 'Row|3|8|then 10 box jumps'], /box jumps" is an exercise/],
   ['a total where the reps are missing', ['Lift|Sets|Total reps', 'Row|5|30'], /"Total reps: 30" is the number of reps/],
   ['rounds under an unknown header', ['Block|Lift|Reps', 'Core (3 rounds)|Row|8'], /under "Block"/],
+  ['a guess at the sets under an unknown header', ['Lift|Reps|Pain', 'Row|8|2'], /"Pain" means the sets/],
   ['a sum of reps', ['Lift|Sets|Reps', 'Row|3|10 + 10'], /is the number of reps/],
   ['a load counted in plates', ['Lift|Sets|Reps|Load', 'Row|3|8|2 plates'], /"2 plates" is the weight/],
   ['assistance, which is no load', ['Lift|Sets|Reps|Assistance (kg)', 'Row|3|8|20'], /"20" under "Assistance/],

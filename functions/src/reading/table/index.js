@@ -49,7 +49,8 @@ const NORMALIZING_STEPS = [
 /**
  * Converts `grid`, an array of rows of cell text, to headings and a line an exercise.
  * Returns `[{ text, rowIndexes, warning }]`: `rowIndexes` are the rows of `grid` behind the line,
- * and `warning`, where present, tells the trainer what to check.
+ * and `warning`, where present, tells the trainer what to check. `isHeaderPart` marks a heading
+ * that shares its row with the column names.
  */
 export function convertTableToLines(grid, loadUnit = findStatedLoadUnit(grid)) {
   const sourceRows = createRows(grid);

@@ -87,6 +87,10 @@ export function assignRolesByValues(columns) {
     const candidates = fits.filter((column) => !column.isReference || fits.length === 1);
     // With no header at all, the customary order decides between columns that fit alike.
     const isCertain = candidates.length === 1 || candidates.every((column) => !column.label);
-    if (candidates.length > 0 && isCertain && !hasRole(columns, role)) candidates[0].role = role;
+    if (candidates.length === 0 || !isCertain || hasRole(columns, role)) continue;
+    // Small numbers under "Pain" and times under "Box height" only look like sets and rest.
+    const [column] = candidates;
+    column.isGuess = ['sets', 'rest'].includes(role) && column.label && column.notation !== role;
+    column.role = role;
   }
 }

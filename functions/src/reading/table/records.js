@@ -54,7 +54,9 @@ function readEntry({ column, cell }, fields, loadUnit, isUnnamedRow) {
   const { warning, note, ...values } = readValueCell(cell, column, loadUnit);
   const isSurplus = Object.keys(values).some((key) => fields[key]);
   if (column.isResult && (isSurplus || isPrescribed(values, fields))) return keepAsNote();
-  return isSurplus ? keepAsNote(auditSurplusCell(cell, values, fields)) : { values, note, warning };
+  if (isSurplus) return keepAsNote(auditSurplusCell(cell, values, fields));
+  const doubt = column.isGuess && `Check whether "${column.label}" means the ${column.role}.`;
+  return { values, note, warning: warning ?? doubt };
 }
 
 /** Reads `entries` into prescription fields, results last. The rest goes to `record.notes`. */

@@ -51,8 +51,9 @@ function readTable(rows, loadUnit) {
   const tableRows = restoreLeadingCells(rows.slice(0, endIndex));
   const [headerRow, ...bodyRows] = mergeFieldRows(completeValues(tableRows));
   const columns = describeColumns(headerRow, bodyRows);
+  const createHeading = (text) => ({ ...createLine(text, [headerRow]), isHeaderPart: true });
   return [
-    ...listInlineHeadings(columns).map((text) => createLine(text, [headerRow])),
+    ...listInlineHeadings(columns).map(createHeading),
     ...readBody(bodyRows, columns, loadUnit),
     ...rows.slice(endIndex).flatMap(readFreeRow),
   ];
