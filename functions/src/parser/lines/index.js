@@ -17,7 +17,7 @@ function isReadable(table) {
 function rewriteTable(rows) {
   const unusedRows = new Set(rows.filter(({ lines }) => !lines[0].isBlank));
   const rewrittenLines = convertTableToLines(rows.map(({ cells }) => cells)).map(
-    ({ text, rowIndexes, warning }) => {
+    ({ text, rowIndexes, warning, isHeaderPart }) => {
       const sourceLines = rowIndexes.flatMap((rowIndex) => rows[rowIndex].lines);
       const line = cleanLine(text, sourceLines[0].number, 'C');
       if (!line.isBlank) rowIndexes.forEach((rowIndex) => unusedRows.delete(rows[rowIndex]));
@@ -25,6 +25,7 @@ function rewriteTable(rows) {
         ...line,
         numbers: [...new Set(sourceLines.map(({ number }) => number))],
         isTableRow: true,
+        isHeaderPart,
         warning: warning ? createReadingWarning(warning) : (line.warning ?? sourceLines[0].warning),
       };
     },

@@ -21,7 +21,8 @@ export function joinNotes(texts, notes, location, { report, lineWarnings }) {
     if (warning) {
       report.recordUnread(note, location, warning);
     } else {
-      report.record(note.line.numbers, HEADER_TYPES.has(note.type) ? 'header' : 'note', location);
+      const isHeader = HEADER_TYPES.has(note.type) || note.line.isHeaderPart;
+      report.record(note.line.numbers, isHeader ? 'header' : 'note', location);
       keptTexts.push(note.text);
     }
   }
