@@ -71,8 +71,12 @@ export function toNote(
   return { type: 'note', line, text: getStatementText(statement), sourceTerms, warning };
 }
 
+/** Returns the terms of a note or heading, or of the statement that it was made from. */
+export const listSourceTerms = ({ terms = [], sourceTerms = terms }) => sourceTerms;
+
 /** Returns the terms of a note, without those from an "if" or "add" to the end of its sentence. */
-export function listTermsOutsideAdvice({ terms = [], sourceTerms = terms }) {
+export function listTermsOutsideAdvice(note) {
+  const sourceTerms = listSourceTerms(note);
   let isAdvice = false;
   return sourceTerms.filter((term, index) => {
     // What follows "when you're done" is work again.

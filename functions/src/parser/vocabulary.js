@@ -4,8 +4,7 @@ import { createWordSet } from './wordSet.js';
 export const FILLER_WORDS = createWordSet(`
   a an the of for with w at and on to in is it this that them these your my some one
   do did doing perform performed complete go let's lets please pls also plus finally next first now
-  start started finish finished end using use hold holding pair about around approx approximately roughly ish typically ideally
-  just only total sets set reps rep repetitions times weight weights load work repeat ok okay so oh exercise e
+  start started finish finished end using use hold holding pair about around approx approximately roughly ish typically ideally currently just only total sets set reps rep repetitions times weight weights load work repeat ok okay so oh exercise e
   db dbs dumbbell dumbbells dumbell dumbells kb kbs kettlebell kettlebells bell plate ball bar barbell
 `);
 
@@ -19,7 +18,7 @@ export const NAME_FILLER_WORDS = createWordSet(`
 export const ADVICE_WORDS = createWordSet(`
   if when once unless until whenever because since than was were got had hit managed missed failed felt feel feels
   should would could will might can can't cannot won't we'll i'll you'll
-  add adding added increase increasing increased decrease reduce drop dropping lose gain bump progress
+  add adding added increase increasing increased decrease reduce drop dropping lose lost gain bump progress
   progression stop leave leaving within under previous previously prev yesterday ago
   towards toward eventually training_max pr prs pb pbs record best maxes goal goals tip tips note notes purpose alternative alternatives
   alternatively sub substitute swap replace replaced scale scaled instead e.g. example means equals takes lasts est
@@ -54,7 +53,8 @@ export const MOVEMENT_WORDS = createWordSet(`
   drill drills pose thrust thrusts bridge bridges plank planks crunch crunches shrug shrugs dip dips
   clean cleans snatch snatches jerk jerks hang hangs roll rolls slide slides taps touches reach reaches
   skips marches pulses negatives flexion abduction adduction lever cars climbs climbers jacks chops
-  machine bends tucks rocks landings openers tilts pumps glides switches walkers claps
+  machine bends tucks rocks landings openers tilts pumps glides switches walkers claps wattbike peloton versaclimber nustep shadowbox ergometer
+  squatted benched deadlifted
 `);
 
 /** Words that tell variants apart, so brackets that hold one stay in the name. */

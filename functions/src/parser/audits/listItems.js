@@ -4,7 +4,7 @@ import { splitBefore } from '../../reading/arrays.js';
 import { BODY_PART_WORDS } from '../headers/headings.js';
 import { isSibling } from '../lines/layout.js';
 import { recognizeExercise } from '../segments/extractName.js';
-import { isExercise } from '../statements.js';
+import { isExercise, listSourceTerms } from '../statements.js';
 import { isWord, listOutsideBrackets, sliceText } from '../terms.js';
 import { ADVICE_WORDS, METADATA_WORDS, NON_EXERCISE_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
@@ -39,7 +39,9 @@ function namesWork(terms, line, isInCircuit) {
 }
 
 /** Tells whether a note such as "Biceps (any)" or "Back - seated rows" is an item of its list. */
-export function isUnprescribedItem({ line, terms = [], sourceTerms = terms }, previous, next) {
+export function isUnprescribedItem(note, previous, next) {
+  const { line } = note;
+  const sourceTerms = listSourceTerms(note);
   if (
     isOneOf(sourceTerms.at(-1), '. ! ? :') ||
     [METADATA_WORDS, ADVICE_WORDS].some((words) => isOneOf(sourceTerms[0], words))

@@ -1,7 +1,7 @@
 // A name that is not in the catalogue has to earn its confidence from its words or its layout.
 import { hasExerciseWord } from '@chalkpost/domain/exercises';
 import { groupBy, splitBefore } from '../../reading/arrays.js';
-import { givesSessionLength } from '../context/valueFacts.js';
+import { givesSessionLength, statesSets } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
 import {
@@ -15,7 +15,7 @@ import {
   trimTerms,
 } from '../terms.js';
 import { isSetCount, isValue } from '../values.js';
-import { ADVICE_WORDS } from '../vocabulary.js';
+import { ADVICE_WORDS, MOVEMENT_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf, isOneOf } from '../wordSet.js';
 
@@ -149,10 +149,24 @@ function isCutFromPhrase({ name, parts: [{ terms }] }) {
   );
 }
 
-/** "Strength 12 min" gives the length of a part, and "12 min workout" that of the whole. */
-function timesSection({ name, parts }) {
-  const namesPart = hasAnyOf(name.terms, 'workout strength power main metcon wod');
-  return !name.entry && namesPart && givesSessionLength(parts[0].terms);
+/** "Strength 12 min", "12 min workout" and "out in 50 min" give the length of a part or the whole. */
+function timesSection({ name, parts, headingRank }) {
+  if (name.certainty === 'known' || statesSets({ parts })) return false;
+  const ownTerms = name.entry ? name.terms.slice(-1) : name.terms;
+  const namesPart = hasAnyOf(ownTerms, 'workout strength main metcon wod challenge club');
+  const namesActivity =
+    headingRank !== null ||
+    name.terms.some(({ value }) => value.length > 3 && hasExerciseWord(value));
+  return (
+    namesPart ||
+    (name.certainty === 'unknown' && !namesActivity && givesSessionLength(parts[0].terms))
+  );
+}
+
+/** "Bench with row, 4x8 on both" names two exercises. */
+function namesPair({ line, name }) {
+  if (!hasAnyOf(name.terms, 'with and') || !/\bboth\W*$|& .* each$/i.test(line.text)) return false;
+  return name.terms.filter((term) => isOneOf(term, MOVEMENT_WORDS)).length > 1;
 }
 
 /** Flags the exercises, such as "Advanced: 4x12", whose name may be something else. */
@@ -162,6 +176,7 @@ export function auditNames(statements) {
   const checks = [
     startsNameWithProse,
     timesSection,
+    namesPair,
     hidesKnownName,
     hidesNextExercise,
     countsOtherExercise,

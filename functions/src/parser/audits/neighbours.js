@@ -45,7 +45,11 @@ function mayDescribe({ name, line, parts }, areSetsStacked) {
 function mayContinue(exercise, next, areSetsStacked) {
   if (!next || next.line === exercise.line || exercise.block) return false;
   if (exercise.parts[0].terms.some(isVolume)) return false;
-  if (!next.line.followsBlank && mayBeSets(next)) return true;
+  const isAligned =
+    exercise.parts.length === 1
+      ? !next.line.followsBlank
+      : isSibling(next.line, exercise.parts.at(-1).line);
+  if (isAligned && mayBeSets(next)) return true;
   return isNameOnly(exercise) && isExercise(next) && mayDescribe(next, areSetsStacked);
 }
 

@@ -2,7 +2,13 @@ import { givesSessionLength } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { isNestedUnder, isSibling } from '../lines/layout.js';
 import { recognizeExercise } from '../segments/extractName.js';
-import { findNextIndex, hasOwnSets, isExercise, listTermsOutsideAdvice } from '../statements.js';
+import {
+  findNextIndex,
+  hasOwnSets,
+  isExercise,
+  listSourceTerms,
+  listTermsOutsideAdvice,
+} from '../statements.js';
 import {
   countContentWords,
   isQuantity,
@@ -20,7 +26,7 @@ import {
   PROSE_WORDS,
 } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { isUnprescribedItem } from './listItems.js';
 
 const NEARBY_TERM_COUNT = 5;
@@ -29,6 +35,16 @@ const MAX_LIST_ITEM_WORDS = 6;
 const NAME_AND_SCHEME_PATTERN = /^(?:[a-z]+ ){2,3}\d+ ?x ?\d+$/i;
 
 const MAX_CUE_AMOUNT = 4;
+
+const PROGRESSION_WORDS = createWordSet(
+  'once when until increase bump progress previous next instead swap sub pr pb',
+);
+
+function isWrittenScheme(term, index, terms) {
+  return (
+    isOneOf(term, 'x of for at') && isQuantity(terms[index - 1]) && isQuantity(terms[index + 1])
+  );
+}
 
 const isPlainVolume = (term) => isVolume(term) && !term.isCue;
 
@@ -57,7 +73,7 @@ function listsExercises(terms, mentions) {
 }
 
 /** "Finish with arms", "go for a run" and "your physio exercises" ask for work without numbers. */
-function asksForWork({ terms = [], sourceTerms = terms, line }) {
+function asksForWork(sourceTerms, line) {
   const words = takeUntil(sourceTerms, ({ value }) => value === 'if').filter(isWord);
   if (words.length > MAX_LIST_ITEM_WORDS || hasAnyOf(words, NON_EXERCISE_WORDS)) return false;
   if (hasAnyOf(words, 'is are on between all before of like than it them you back')) return false;
@@ -69,13 +85,25 @@ function asksForWork({ terms = [], sourceTerms = terms, line }) {
   );
 }
 
+/** In a list, "lunges down the hall" and "dead hang if there is time" are items of their own. */
+function namesOtherExercise(terms, mentions, exercise) {
+  const others = mentions.filter(({ id }) => id !== exercise.name.entry?.id);
+  if (
+    !hasAnyOf(terms, PROSE_WORDS) &&
+    others.some(({ matchedText }) => /[^s]s$/i.test(matchedText))
+  )
+    return true;
+  const startsWithName = others[0]?.offset === 0 && others[0].matchedText.includes(' ');
+  return startsWithName && !hasAnyOf(terms, 'is are was were should can will means : - =');
+}
+
 /** Tells whether a note puts a number beside a known exercise, other than in an introduction. */
 function countsExercise(terms, mentions, followsExercise) {
   const isBackground = !followsExercise && hasAnyOf(terms, 'my last') && !hasScheme(terms);
-  const isScheme = (term, index) =>
-    isOneOf(term, 'x of') && isQuantity(terms[index - 1]) && isQuantity(terms[index + 1]);
+
   return (
-    !isBackground && mentions.some((mention) => terms.some(isScheme) || isCounted(mention, terms))
+    !isBackground &&
+    mentions.some((mention) => terms.some(isWrittenScheme) || isCounted(mention, terms))
   );
 }
 
@@ -99,14 +127,17 @@ function isLoneWord({ fallback, terms }, exercise, next) {
   return exercise.parts.length === 1 && (next !== undefined || terms[0].value.endsWith('s'));
 }
 
+/** Sets in "if you have time, 2x15 curls" or "rows were 3x12" may be meant, unlike a progression's. */
+function mayReportWork(terms) {
+  return terms.some(isWrittenScheme) && !hasAnyOf(terms, PROGRESSION_WORDS);
+}
+
 /** Returns the warning about a note or a heading, or null. `exercise` is the last of the same day. */
 function auditWords(note, exercise, next) {
   const { type, line, isGeneral } = note;
-  // Before an exercise on its line, a word of advice or history may have hidden another.
-  const allTerms =
-    isExercise(next) && next.line === line && note.terms
-      ? note.terms
-      : listTermsOutsideAdvice(note);
+  const sourceTerms = listSourceTerms(note);
+  const isReport = sourceTerms.length <= MAX_AUDITED_TERMS && mayReportWork(sourceTerms);
+  const allTerms = isReport ? sourceTerms : listTermsOutsideAdvice(note);
   // Only the first words of a paragraph can be an item of the program.
   const terms =
     allTerms.length > MAX_AUDITED_TERMS ? allTerms.slice(0, NEARBY_TERM_COUNT) : allTerms;
@@ -125,14 +156,8 @@ function auditWords(note, exercise, next) {
   )
     return WARNINGS.unknownName;
   if (!exercise || line === exercise.line || isNestedUnder(line, exercise.line)) return null;
-  const namesOtherExercise =
-    isInList &&
-    !hasAnyOf(terms, PROSE_WORDS) &&
-    mentions.some(
-      ({ id, matchedText }) => id !== exercise.name.entry?.id && /[^s]s$/i.test(matchedText),
-    );
-  return namesOtherExercise ||
-    asksForWork(note) ||
+  return (isInList && namesOtherExercise(terms, mentions, exercise)) ||
+    asksForWork(sourceTerms, line) ||
     startsWithBodyPart(terms) ||
     listsExercises(terms, mentions)
     ? WARNINGS.vague
@@ -163,7 +188,8 @@ function auditPosition(statements, index, exercise) {
 /** A note below an exercise may hold further sets of it, or the load that it lacks. */
 function holdsNumbersOf(exercise, note) {
   const terms = listTermsOutsideAdvice(note);
-  if (note.line.followsBlank || hasAnyOf(terms, NON_EXERCISE_WORDS)) return false;
+  if (note.line.followsBlank || hasAnyOf(terms, NON_EXERCISE_WORDS) || hasAnyOf(terms, 'am weigh'))
+    return false;
   const lacksLoad = !exercise.parts.some((part) => part.terms.some(isIntensity));
   return (
     hasScheme(terms) ||

@@ -64,8 +64,13 @@ function speaksOfRepeating(statement, index, section) {
     );
   }
   // "20 minutes of:" leaves the rounds open.
-  const blockVolumes = statement.block?.terms.filter(isVolume) ?? [];
-  if (givesSessionLength(blockVolumes) && !hasRounds(statement)) return true;
+  const blockTerms = statement.block?.terms ?? [];
+  if (
+    givesSessionLength(blockTerms.filter(isVolume)) &&
+    !hasAnyOf(blockTerms, 'cap') &&
+    !hasRounds(statement)
+  )
+    return true;
   // An unknown name with a count may be the title of its list: "Burner x3".
   const ownTerms = listOwnTerms(statement);
   const mayBeTitle =

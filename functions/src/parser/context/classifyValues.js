@@ -16,9 +16,11 @@ import {
   givesOnlyRest,
   givesSessionLength,
   givesVolume,
+  isOnlyCount,
   isWordy,
   labelsFurtherSets,
   lacksSets,
+  listUncounted,
   logsSet,
   statesSets,
 } from './valueFacts.js';
@@ -125,6 +127,9 @@ export function classifyValues(statements, index, open) {
     line.text.endsWith(':') ? surroundings.nextLacksSets : isBlock && headsList && line.followsBlank
   )
     return 'block';
+  // Below a title that looked like a name, "3x" counts the rounds of the list.
+  const listed = isAwaited && isOnlyCount(terms) ? listUncounted(statements, index, 1) : [];
+  if (listed.length > 1 && listed.every(hasVolume)) return 'block';
   const partsNameLists =
     followsNameList && precedesNames && hasScheme(terms) && isNameOnly(statements[index + 2]);
   if (isAwaited)

@@ -2,9 +2,10 @@ import { HEADING_RANKS, RECORD_WORDS } from '../headers/headings.js';
 import { isMarkdownHeading } from '../lines/layout.js';
 import { isExercise, isNameOnly, toNote } from '../statements.js';
 import { tokenize } from '../tokens/lexer.js';
+import { hasScheme } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { hasAnyOf } from '../wordSet.js';
-import { statesSets } from './valueFacts.js';
+import { isWordy, statesSets } from './valueFacts.js';
 
 const isBulleted = ({ listStyle, headingStyle }) =>
   !['', 'ordinal'].includes(listStyle) && !headingStyle;
@@ -27,6 +28,9 @@ const toGeneralNote = (statement) => ({ ...toNote(statement), isGeneral: true })
 function convertMember(statement, headingLine) {
   if (statement.type === 'columns' || statement.line.warning) return statement;
   const isClearExercise = isExercise(statement) && statesSets(statement);
+  const isBareScheme =
+    statement.type === 'values' && hasScheme(statement.terms) && !isWordy(statement.terms);
+  if (isBareScheme) return { ...toGeneralNote(statement), warning: WARNINGS.maybeComment };
   if (!isClearExercise) return toGeneralNote(statement);
   return hasAnyOf(tokenize(headingLine.text), RECORD_WORDS)
     ? { ...toGeneralNote(statement), warning: WARNINGS.maybeComment }

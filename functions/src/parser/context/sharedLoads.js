@@ -11,7 +11,10 @@ const SHARED_LOAD_WORDS = createWordSet(
 
 function givesSharedLoad(statement) {
   const terms = statement ? listTermsOutsideAdvice(statement) : [];
-  if (terms.length > MAX_LOAD_LINE_TERMS) return false;
+  if (terms.length > MAX_LOAD_LINE_TERMS)
+    return terms.some(
+      (term, index) => isWeight(term) && hasAnyOf(terms.slice(index - 2, index), 'use using'),
+    );
   return isWeight(terms.findLast(isValue)) && hasAnyOf(terms, SHARED_LOAD_WORDS);
 }
 
@@ -26,7 +29,8 @@ export function flagSharedLoads(statements) {
   );
   runs.forEach((run, index) => {
     const isList = run.length > 1 && isExercise(run[0]);
-    if (isList && [runs[index - 1]?.at(-1), runs[index + 1]?.[0]].some(givesSharedLoad))
+    const neighbours = [...(runs[index - 1]?.slice(-2) ?? []), runs[index + 1]?.[0]];
+    if (isList && neighbours.some(givesSharedLoad))
       addWarning(run.filter(lacksLoad), WARNINGS.nearbyNumbers);
   });
   return statements;

@@ -40,6 +40,14 @@ function startsWithShortDate(tokens) {
   if (length === 0) return false;
   const rest = tokens.slice(skipPunctuation(tokens, length));
   if (rest.length === 0 || WEEKDAYS.has(rest[0].value)) return true;
+  // "3/4 - bench 3x10" has its reps elsewhere.
+  if (
+    tokens[1].value === '/' &&
+    isOneOf(tokens[length], '- :') &&
+    isWord(rest[0]) &&
+    rest.some(isTimes)
+  )
+    return true;
   return (
     rest.length <= MAX_TITLE_TOKENS && rankHeading(rest) !== null && !hasAnyOf(rest, GROUP_WORDS)
   );

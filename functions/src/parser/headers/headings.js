@@ -1,4 +1,4 @@
-import { isWord } from '../terms.js';
+import { isQuantity, isWord } from '../terms.js';
 import { MOVEMENT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
@@ -63,7 +63,7 @@ function isDayTitle(words) {
 }
 
 function rankByWords(words) {
-  if (hasAnyOf(words, NOTES_WORDS)) return HEADING_RANKS.notes;
+  if (hasAnyOf(words, NOTES_WORDS) && !isOneOf(words[0], WORKOUT_WORDS)) return HEADING_RANKS.notes;
   if (hasAnyOf(words, 'warm_up cool_down finisher superset accessory accessories'))
     return HEADING_RANKS.section;
   const isBodyRegion = isOneOf(words[0], 'upper lower') && isOneOf(words[1], 'back chest abs');
@@ -85,7 +85,8 @@ export function rankHeading(allTerms) {
   const words = terms.filter(isWord);
   if (words.length === 0 || words.length > MAX_HEADING_WORDS) return null;
   if (isDayTitle(words)) return HEADING_RANKS.workout;
-  const listsRecords = hasAnyOf(words, RECORD_WORDS) && terms.at(-1).value !== '!';
+  const listsRecords =
+    hasAnyOf(words, RECORD_WORDS) && terms.at(-1).value !== '!' && !isQuantity(terms.at(-2));
   if (listsRecords || isOneOf(words.at(-1), 'notes tips guidelines')) return HEADING_RANKS.notes;
   const knownCount = words.filter(({ value }) => HEADING_WORDS.has(value)).length;
   const otherCount = words.filter(({ value }) => !NEUTRAL_WORDS.has(value)).length - knownCount;

@@ -1,6 +1,7 @@
 import { listRange } from '../../reading/arrays.js';
 import { isNumber, isTimes, isWord } from '../terms.js';
 import { createWordSet, isOneOf } from '../wordSet.js';
+import { measureDate } from './dates.js';
 import { HEADING_RANKS, rankHeading } from './headings.js';
 import { readOrdinal, readPosition, readRanges } from './ordinals.js';
 import { DAYS_PER_WEEK } from './weekdays.js';
@@ -33,7 +34,9 @@ function readDayNumbers(tokens, index, noun) {
   const numbers = list.ranges.flatMap(({ first, last }) =>
     listRange(first, Math.min(last, first + DAYS_PER_WEEK) + 1),
   );
-  const isPlausible = numbers.length > 0 && numbers.length <= DAYS_PER_WEEK;
+  // "Day 19/30" counts to a total.
+  const isPlausible =
+    numbers.length <= DAYS_PER_WEEK && numbers.at(-1) - numbers[0] < DAYS_PER_WEEK;
   return isPlausible
     ? { keys: numbers.map(String), endIndex: list.endIndex }
     : { keys: [String(list.ranges[0].first)], endIndex: index + 1 };
@@ -60,6 +63,14 @@ export function readNumberedDays(tokens, index) {
   if (!isOneOf(token, DAY_NOUNS)) return null;
   const hasSign = next?.value === '#' || (next?.value === '-' && !tokens[index + 2]?.isSpaced);
   const keyIndex = index + (hasSign ? 2 : 1);
+  // "Workout 1/17" has a date.
+  const mayBeShortDate = !isOneOf(token, 'day days d') && tokens[keyIndex + 1]?.value === '/';
+  if (
+    measureDate(tokens, keyIndex, mayBeShortDate) > 2 &&
+    !isWord(tokens[keyIndex + 2]) &&
+    !tokens[keyIndex + 1].isSpaced
+  )
+    return null;
   const key = tokens[keyIndex]?.value ?? '';
   if (key === 'a' && isOneOf(tokens[keyIndex + 1], 'bit lot few little friend day week'))
     return null;

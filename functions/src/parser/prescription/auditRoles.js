@@ -55,7 +55,14 @@ function mayReplaceSets(group, previous) {
 function hasTooManySets(group, isOnlyGroup) {
   const { sets, reps, seconds } = group;
   // "8x 7x" lists reps.
-  if (sets && reps?.isChained && reps.isMultiplier && reps.link === 'times' && !reps.isTight)
+  if (
+    sets &&
+    !group.load &&
+    reps?.isChained &&
+    reps.isMultiplier &&
+    reps.link === 'times' &&
+    !reps.isTight
+  )
     return true;
   if (!sets || getAmount(sets) <= MAX_USUAL_SETS) return false;
   if (!isOnlyGroup && !hasIntensity(group)) return true;
@@ -126,7 +133,10 @@ function auditTimedLift({ sets, seconds, load }, traits, conventions) {
     return traits.isHold ? null : WARNINGS.missingTimeUnit;
   const mayUseDumbbells = traits.isDumbbell || (conventions.isSetsFirst && !traits.isHold);
   const mayBeLoad = mayUseDumbbells && !load && seconds.spelling === 's' && !seconds.isBeforeName;
-  const mayLackSets = !sets || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
+  const mayLackSets =
+    !sets ||
+    (isRange(seconds) && !traits.isHold) ||
+    (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
   return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
 }
 
@@ -162,7 +172,7 @@ export function auditRoles(groups, traits, conventions) {
     !traits.isCardio &&
       groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
       WARNINGS.setsOrReps,
-    ((traits.isWeighted && isOnlyGroup && isLoneNumber(first, conventions)) ||
+    (((traits.isWeighted || traits.isUnknown) && isOnlyGroup && isLoneNumber(first, conventions)) ||
       (isBare(first.reps) && first.reps.followsWords && first.reps.isBracketed && !first.sets)) &&
       WARNINGS.loneNumber,
     groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,

@@ -1,7 +1,8 @@
 // A writer gives all the sets of an exercise in one notation, so unlike readings are suspect.
 import { groupBy } from '../../reading/arrays.js';
 import { hasAnyOf } from '../wordSet.js';
-import { getVolumeItem } from './roles.js';
+import { MAX_UNLOADED_REPS } from './pairRoles.js';
+import { getAmount, getVolumeItem } from './roles.js';
 
 const MAX_LOAD_DROP_RATIO = 4;
 
@@ -24,7 +25,10 @@ function readsLikeFormsDifferently(writtenGroups) {
 /** The 30 of "7x25, 30, 5x35" is in no product, and the other sets show no such number. */
 function hasStrayNumber(writtenGroups) {
   const countStrays = (items) =>
-    items.filter((item, index) => isLoose(item) && !items[index + 1]?.isChained).length;
+    items.filter(
+      (item, index) =>
+        isLoose(item) && !items[index + 1]?.link && getAmount(item) <= MAX_UNLOADED_REPS,
+    ).length;
   const [firstCount, ...otherCounts] = writtenGroups.map(countStrays);
   return otherCounts.some((count) => count > firstCount);
 }

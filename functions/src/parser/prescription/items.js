@@ -1,19 +1,19 @@
-import { getDepthAfter, isContentWord, isSeparator, isTimes } from '../terms.js';
+import { getDepthAfter, isContentWord, isSeparator, isTimes, isWord } from '../terms.js';
 import { isValue, isWeight } from '../values.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
-import { MAX_LIKELY_REPS, MAX_USUAL_SETS } from './thresholds.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
 const LINKS = createWordMap({
   times: 'x',
-  at: '@ at',
+  at: '@ at currently',
   of: 'of',
   for: 'for',
   with: 'with w holding using pair',
   plus: '+',
 });
 const CHAIN_LINKS = createWordSet('times of for');
-const JOINERS = createWordSet(', / - + > ; | and');
+const JOINERS = createWordSet(', / - + > ; | · and');
 const TRANSPARENT_VALUES = createWordSet('perSide each perHand e the a ~ about around');
 const MIN_LOAD_TO_REPS_RATIO = 3;
 const AS_FACTOR = { link: 'times', joiner: null, isChained: true };
@@ -28,12 +28,12 @@ function isUnloadedMarker(terms, index) {
 }
 
 /** Returns what joins two values that may form a list: a separator, ' ' for nothing, or null. */
-function getJoiner(gap) {
+function getJoiner(gap, isListedFactor) {
   if (gap.length === 0) return ' ';
   const isSingle =
     gap.length === 1 || (gap.length === 2 && gap[0].value === ',' && gap[1].value === 'and');
   // "90 x10, x10, x8" lists reps.
-  if (gap.length === 2 && gap[0].value === ',' && isTimes(gap[1])) return ',';
+  if (isListedFactor || (gap.length === 2 && gap[0].value === ',' && isTimes(gap[1]))) return ',';
   return isSingle && isOneOf(gap.at(-1), JOINERS) ? gap.at(-1).value : null;
 }
 
@@ -52,8 +52,14 @@ function precedesBracketedScheme(terms, index) {
 /** Each "x8" of "x8 x8 x6" stands by itself. */
 function repeatsMultiplier(terms, index) {
   const [firstSign, first, sign, second] = terms.slice(Math.max(index - 3, 0), index + 1);
+  if (!isTimes(firstSign) || first.unit || !second?.amount) return false;
   const isListed = isTimes(terms[index + 1]) || isTimes(terms[index - 5]);
-  if (!isListed || !isTimes(firstSign) || first.unit) return false;
+  // Twelve sets are rare, and "dips x 8 x 7 x 5" has no load.
+  const isFalling = second.amount.min <= first.amount?.min && !second.unit;
+  const followsName = isWord(terms[terms.findIndex(isTimes) - 1]);
+  if (isFalling && (second.amount.min > MAX_LIKELY_SETS || (isListed && followsName)))
+    return terms[index - 4]?.amount?.min > MAX_USUAL_SETS || followsName;
+  if (!isListed) return false;
   return firstSign.isSpaced && sign.isSpaced && !first.isSpaced && !second?.isSpaced;
 }
 
@@ -61,6 +67,7 @@ function repeatsMultiplier(terms, index) {
 function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName, followsName }) {
   const [term, next] = [terms[index], terms[index + 1]];
   const link = getLink(gap);
+  const isListedFactor = link === 'times' && repeatsMultiplier(terms, index);
   const followsDirectly = !startsLine && gap.length === 1;
   return {
     terms: [term],
@@ -73,7 +80,7 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName, 
     label: term.label ?? (!link && precedesBracketedScheme(terms, index) ? 'load' : null),
     role: null,
     link,
-    joiner: startsLine ? null : getJoiner(gap),
+    joiner: startsLine ? null : getJoiner(gap, isListedFactor),
     listJoiner: null,
     gap,
     previousValue: gap.at(-1)?.value,
@@ -83,7 +90,7 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName, 
     isBeforeName,
     followsName,
     /** It continues a product such as "3x10" or "3 sets of 10". */
-    isChained: followsDirectly && CHAIN_LINKS.has(link) && !repeatsMultiplier(terms, index),
+    isChained: followsDirectly && CHAIN_LINKS.has(link) && !isListedFactor,
     /** It is followed by an "x" that leads to no number: "3x squats". */
     isMultiplier: isTimes(next) && !isValue(terms[index + 2]),
     /** The letters of "3x10 25p" and "3x1O" are an unknown unit or a mistyped digit. */
@@ -116,7 +123,13 @@ function pairsLoadWithReps(previous, item) {
   if (previous.isTight && previous.joiner === item.joiner) return false;
   const [first, second] = [getAmount(previous), getAmount(item)];
   const isLoadOf = (load, reps) => load > MAX_LIKELY_REPS && load > MIN_LOAD_TO_REPS_RATIO * reps;
-  return isLoadOf(first, second) || (!item.opensBracket && isLoadOf(second, first));
+  const precedesBracketedReps =
+    item.opensBracket && item.nextValue === ')' && first > MAX_USUAL_REPS && first > 2 * second;
+  return (
+    precedesBracketedReps ||
+    isLoadOf(first, second) ||
+    (!item.opensBracket && isLoadOf(second, first))
+  );
 }
 
 /** The brackets of "3x(8x12)" and "(+5 kg) x 6", and the "BW+" of "5xBW+20", interrupt no product. */

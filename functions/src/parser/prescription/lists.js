@@ -1,7 +1,7 @@
 import { isIntensity } from '../values.js';
 import { createWordSet } from '../wordSet.js';
 import { getAmount, isRange } from './roles.js';
-import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_SETS } from './thresholds.js';
+import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
 // How many times larger than its neighbour an item of one list may be.
 const MAX_ALIKE_RATIO = 2.5;
@@ -77,10 +77,30 @@ function startsWithSets([first, second, third, fourth]) {
   return !third || (!second.isTight && second.joiner !== ',') || getAmount(third) > MAX_LIKELY_REPS;
 }
 
+/** "Dips 10 / 8" and "curl 30 12 10" end in the reps of two sets. */
+function isFallingPair([first, second], previous) {
+  const [left, right] = [getAmount(first), getAmount(second)];
+  if (first.link || first.unit || second.unit || left > MAX_LIKELY_REPS) return false;
+  const isListed =
+    second.joiner === '/' || (second.joiner === ' ' && previous && left > MAX_USUAL_SETS);
+  return isListed && right < left && left <= MAX_PAIR_RATIO * right;
+}
+
+/** The first number of "curl;30;10;9;7" is the load. */
+function startsWithLoad([first, ...others]) {
+  const isFarLarger = (other) => getAmount(first) > MAX_ALIKE_RATIO * getAmount(other);
+  return (
+    others.length > 1 &&
+    !first.link &&
+    getAmount(first) > MAX_USUAL_REPS &&
+    others.every(isFarLarger)
+  );
+}
+
 /** Two numbers in a row are more often two values ("3x10, 135") than a list. */
 function formsList(run, previous) {
   const [first, second] = run;
-  if (!previous && startsWithSets(run)) return false;
+  if (!previous && (startsWithSets(run) || startsWithLoad(run))) return false;
   const followsSets =
     first.isChained &&
     getAmount(previous) <= MAX_LIKELY_SETS &&
@@ -90,7 +110,8 @@ function formsList(run, previous) {
     return !(followsSets && isColumnLike(second) && getAmount(previous) !== run.length);
   // "4x5 +10" adds a load.
   const isAddedLoad = second.joiner === '+' && second.terms[0].start - first.terms[0].end > 1;
-  if (isColumnLike(second) || isAddedLoad) return false;
+  if (isColumnLike(second)) return isFallingPair(run, previous);
+  if (isAddedLoad) return false;
   if (!followsSets) return areAlike(first, second);
   if (second.isTight && second.joiner === '-' && getAmount(second) < getAmount(first)) return true;
   return (

@@ -145,12 +145,8 @@ export function readPair([first, second], context) {
       `${first.role} ${getRoleBesideWritten(second, first.role, false, context)}`,
     );
   if (!second.role) return readBarePair(first, second, context);
-  if (
-    isLoadRole(second.role) &&
-    first.link === 'with' &&
-    getAmount(first) === 2 &&
-    !context.nextChain
-  )
+  const isAside = first.link === 'with' || (first.opensBracket && context.group.reps);
+  if (isLoadRole(second.role) && isAside && getAmount(first) === 2 && !context.nextChain)
     return createReading('implied load');
   if (isLoadRole(second.role)) return readCountBeforeLoad(getAmount(first), context);
   return createReading(getRoleBesideWritten(first, second.role, true, context));

@@ -1,6 +1,7 @@
 // Reads a bare number that is in no product.
 import { RANGES } from '@chalkpost/domain/limits';
 import { WARNINGS } from '../warnings.js';
+import { isOneOf } from '../wordSet.js';
 import { MAX_UNLOADED_REPS } from './pairRoles.js';
 import {
   createReading,
@@ -75,7 +76,7 @@ function getRoleBeforeProduct(item, [next, afterNext], { traits, hasOtherLoad })
 function getRoleBeforeVolume(item, next, { group, traits, hasOtherSets, hasOtherLoad }) {
   if (item.isBeforeName || next.link || next.isWeak || (next.role && !isVolumeRole(next.role)))
     return null;
-  if (next.previousValue === 'then') return null;
+  if (isOneOf(next.gap.at(-1), 'then back_off')) return null;
   const amount = getAmount(item);
   const isAlongside = !isList(item);
   if (isAlongside && amount <= MAX_USUAL_SETS && !hasOtherSets && !group.sets) return 'sets';

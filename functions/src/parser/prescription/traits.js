@@ -1,15 +1,15 @@
 import { recognizeExercise } from '../segments/extractName.js';
-import { isWord } from '../terms.js';
+import { isWord, takeUntil } from '../terms.js';
 import { VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells kb kettlebell');
 const LOADED_WORDS = createWordSet(`
-  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded goblet
+  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded goblet safety rack
 `);
 const UNLOADED_WORDS = createWordSet(`
   bodyweight trx ring rings suspension band banded air wall jump jumping reaches mobility ups
-  aussie australian archer inverted table door doorway towel tuck swiss copenhagen nordic
+  aussie australian archer inverted table door doorway towel tuck swiss copenhagen nordic hop kip dorsal
 `);
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns
@@ -56,7 +56,11 @@ export function describeExercise(exerciseName) {
     name.entry ?? (terms.length > 0 ? recognizeExercise(terms.at(-1).value).entry : null);
   const isExactEntry = name.certainty === 'known' && terms.every(isWord);
   const namesDumbbells = hasAnyOf(terms, DUMBBELL_WORDS);
-  const namesLoad = namesDumbbells || hasAnyOf(terms, LOADED_WORDS) || isRowingLift(name);
+  // The equipment of "push up on a barbell" is no load.
+  const ownTerms =
+    entry?.kind === 'bodyweight' ? takeUntil(terms, ({ value }) => value === 'on') : terms;
+  const namesLoad =
+    hasAnyOf(ownTerms, DUMBBELL_WORDS) || hasAnyOf(ownTerms, LOADED_WORDS) || isRowingLift(name);
   const namesNoLoad = hasAnyOf(terms, UNLOADED_WORDS);
   const isUsuallyLoaded = entry
     ? entry.kind === 'weighted'

@@ -43,7 +43,12 @@ function isDumbbellPair(item, next, traits) {
   if (item.link === 'with' || item.nextValue === 'perHand') return !item.isCue;
   const precedesReps =
     next?.unit === null && !item.isChained && getAmount(next) >= MIN_REPS_AFTER_DUMBBELLS;
-  return traits.isDumbbell && (item.link === 'at' || next?.link === 'for' || precedesReps);
+  if (traits.isWeighted && item.followsName && next?.joiner === ' ' && next.nextValue === 'x')
+    return true;
+  return (
+    traits.isDumbbell &&
+    (item.link === 'at' || next?.link === 'for' || next?.nextValue === 'of' || precedesReps)
+  );
 }
 
 /** "20m" is minutes in "20m walk" and "rest 2m", and metres in "3x20m" and "400m run". */
@@ -64,16 +69,19 @@ function isFeet(item, traits) {
   return getAmount(item) >= MIN_FEET;
 }
 
-/** Returns the `{ unit, factor }` that a one-character unit stands for here, or null. */
+/** Returns the `{ unit, factor }` that an ambiguous unit stands for here, or null. */
 function resolveShortUnit(item, next, traits) {
   switch (item.spelling) {
     case 's':
       if (next?.spelling === 'r') return { unit: 'sets' };
       return isDumbbellPair(item, next, traits) ? { unit: 'dumbbells' } : null;
+    case 'laps':
+    case 'lengths':
+      return next?.link === 'of' ? { unit: 'sets' } : null;
     case 'm':
       return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
     case 'k':
-      return (traits.isWeighted || traits.isDumbbell) && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT
+      return !traits.isCardio && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT
         ? { unit: 'kg' }
         : { unit: 'meters', factor: 1000 };
     case "'":
@@ -170,8 +178,13 @@ function mayBeVolume(item) {
   return item.role === null || (isVolumeRole(item.role) && !isSqueeze(item));
 }
 
-/** Above a list, "45/15s" is the time of work and of rest. */
+/** Above a list, "45/15s" or "45 on, 15 off" is the time of work and of rest. */
 export function markWorkAndRest(items) {
+  const bareWork = items.find(
+    ({ unit, nextValue }, index) =>
+      !unit && nextValue === 'on' && items[index + 1]?.label === 'rest',
+  );
+  if (bareWork) bareWork.unit = 'seconds';
   const index = items.findLastIndex(({ joiner, unit }) => joiner === '/' && unit === 'seconds');
   const [work, rest] = [items[index - 1], items[index]];
   if (!rest?.isTight || work.joiner === '/' || ![null, 'seconds'].includes(work.unit)) return;

@@ -1,6 +1,6 @@
 import { MAX_SLOTS_PER_DAY } from '@chalkpost/domain/limits';
 import { isNestedUnder, isStyled } from '../lines/layout.js';
-import { isExercise, listTermsOutsideAdvice, toNote } from '../statements.js';
+import { isExercise, listSourceTerms, listTermsOutsideAdvice, toNote } from '../statements.js';
 import { isOneOf } from '../wordSet.js';
 
 const CUE_PATTERN =
@@ -25,8 +25,8 @@ function chooseOwner({ outline, week, day, noteOwner }, statements, index, isClo
 }
 
 /** Returns the rest times of a note, such as "Note: slow, 90s rest", unless they are advice. */
-function listRestTimes({ terms = [], sourceTerms = terms }) {
-  const content = sourceTerms.filter((term) => !isOneOf(term, 'note notes'));
+function listRestTimes(note) {
+  const content = listSourceTerms(note).filter((term) => !isOneOf(term, 'note notes'));
   return listTermsOutsideAdvice({ terms: content }).filter(({ label }) => label === 'rest');
 }
 

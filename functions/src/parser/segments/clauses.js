@@ -58,7 +58,8 @@ function startsNextName(terms, index, text) {
   const hasSets = hasScheme(following);
   if (!hasSets && !following.slice(0, 2).some(isVolume)) return false;
   // The 12 of "3 rounds: 12 squats, 10 dips" counts the squats.
-  if (isOneOf(terms[index - 2], ': -') && following[0].value === ',') return false;
+  const startsWithCount = isOneOf(terms[index - (isTimes(terms[index - 2]) ? 4 : 2)], ': -');
+  if (startsWithCount && following[0].value === ',') return false;
   if (words[0].value === 'or' || CUE_MOVEMENT_WORDS.has(words[0].value)) return false;
   // In "3x10 light and dips 3x12", the "and" starts the next exercise.
   if (isOneOf(words[1], 'and') && isOneOf(words[0], SET_LABEL_WORDS)) return false;

@@ -114,7 +114,10 @@ export function markEvidence(terms, name) {
     } else if (term.type === 'marker') {
       term.evidence = state.evidence;
     } else if (isWord(term)) {
-      state.evidence = getEvidenceAfterWord(term, state);
+      // Right after the name, "increase to 80kg" gives today's load.
+      const leadsToFirstValue =
+        name && index === firstQuantityIndex - 2 && terms[index + 1].value === 'to';
+      if (!leadsToFirstValue) state.evidence = getEvidenceAfterWord(term, state);
     } else if (isSeparator(term) || term.type === 'open' || term.type === 'close') {
       state.evidence = getEvidenceAfterPunctuation(terms, index, state);
     }

@@ -16,12 +16,12 @@ import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const MAX_CACHE_SIZE = 5000;
 // These give advice in a sentence, but are also common in names: "drop squat", "dip progression".
-const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression get starts');
+const AMBIGUOUS_WORDS = createWordSet('drop stop under scaled progression get starts can');
 const NON_NAME_WORDS = new Set([...PROSE_WORDS, ...ADVICE_WORDS]);
 const STRUCTURAL_WORDS = new Set([...SET_LABEL_WORDS, ...GROUP_WORDS, ...SHARED_SCOPE_WORDS]);
 // These may stand inside a name, but neither begin nor end one.
 const EDGE_WORDS = new Set([
-  ...createWordSet('or from into per by top_set back_off work_up superset between'),
+  ...createWordSet('or from into per by top_set back_off work_up superset between can'),
   ...[...FILLER_WORDS].filter((word) => !NAME_FILLER_WORDS.has(word)),
 ]);
 
@@ -48,7 +48,7 @@ const describesPurpose = (word) => isEdge(word) || isOneOf(word, 'warm_up cool_d
 
 function isNamingWord(word) {
   const isStructural = STRUCTURAL_WORDS.has(word.value) && word.value !== 'warm up';
-  return isContentWord(word) && !isStructural && !/^(?:\d|x$)/.test(word.value);
+  return isContentWord(word) && !isStructural && !/^(?:\d(?!board)|x$)/.test(word.value);
 }
 
 /** The last movement before any preposition decides: "bench dips", "dips on bench". */
@@ -92,12 +92,16 @@ function startsCircumstance(run, index) {
     'hang floor rack blocks knee split bar',
   );
   if ((word.isCompound && word.value !== 'moderate') || namesVariant) return false;
-  // A name that starts its line keeps its position: "calf raise off the step 3x15".
+  if (isOneOf(word, 'off with to down') && isOneOf(next, 'the')) return true;
+  // A name that starts its line keeps its position: "sit to stand from the chair 3x10".
   const isPosition =
-    word.value === 'at' || (isOneOf(word, 'in around off from with') && isOneOf(next, 'the'));
+    word.value === 'at' || (isOneOf(word, 'in around from') && isOneOf(next, 'the'));
   return (
     (isPosition && (run[0].start > 0 || isOneOf(next, 'a an home'))) ||
-    isOneOf(word, 'for post outside without zone twice holding pulling lowering pausing driving') ||
+    isOneOf(
+      word,
+      'for home post outside without zone twice holding pulling lowering pausing driving watching',
+    ) ||
     isOneOf(next, 'pace intensity effort form range') ||
     word.value === 'moderate' ||
     /(?<![fl])ly$/.test(word.value) ||

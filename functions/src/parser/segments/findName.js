@@ -1,5 +1,12 @@
 import { rankHeading } from '../headers/headings.js';
-import { getDepthAfter, isContentWord, isQuantity, isWord, takeUntil } from '../terms.js';
+import {
+  getDepthAfter,
+  isContentWord,
+  isQuantity,
+  isWord,
+  sliceText,
+  takeUntil,
+} from '../terms.js';
 import { hasScheme, isVolume } from '../values.js';
 import {
   ADVICE_WORDS,
@@ -9,7 +16,7 @@ import {
   VARIANT_WORDS,
 } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
-import { createName, extractName } from './extractName.js';
+import { createName, extractName, recognizeExercise } from './extractName.js';
 
 const MAX_VARIANT_WORDS = 5;
 const MAX_WORDS_PER_VARIANT_WORD = 3;
@@ -61,15 +68,17 @@ function introducesName(name, laterName, terms) {
     return name.certainty === 'unknown' || !isQuantity(between[0]);
   if (between.length === 1 && isOneOf(between[0], ': -') && isCategoryOf(name, laterName))
     return true;
-  // The "rotations" of "Ankle mobility: 10 rotations" only says what is counted.
-  if (name.certainty !== 'unknown' || (!laterName.entry && laterName.terms.length === 1))
-    return false;
+  // The last word of "Ankle mobility: 10 rotations" or "Farmer's march: march" names nothing new.
+  const isOnlyNoun =
+    laterName.terms.length === 1 &&
+    (!laterName.entry || laterName.terms[0].value === name.terms.at(-1).value);
+  if (name.certainty !== 'unknown' || isOnlyNoun) return false;
   if (!between.some(isQuantity) || between.at(-1).value === 'of') return true;
   // "Smash out 30 squats" starts with a verb.
   const isVerb =
     isOneOf(name.terms[1] ?? between[0], 'in out through a') && laterName.certainty === 'known';
   return (
-    (isVerb || isOneOf(between[0], 'with for') || hasAnyOf(between, ':')) &&
+    (isVerb || hasAnyOf(between.slice(0, 2), 'with for') || hasAnyOf(between, ':')) &&
     isQuantity(between.findLast((term) => !isWord(term)))
   );
 }
@@ -177,7 +186,11 @@ export function includeVariant(name, terms, text) {
     isQuantity(terms[endIndex + 1]);
   const words = terms.slice(startIndex + 1, endIndex);
   const isRemark = terms[startIndex].value === ',' && hasAnyOf(words, 'between with');
-  if (isUnclosed || isRemark || !describesVariant(words, isInsideName)) return name;
+  // "Supino (bench)" gives the usual name.
+  const isTranslation =
+    isBracketed && name.certainty === 'unknown' && recognizeExercise(sliceText(text, words)).entry;
+  if (isUnclosed || isRemark || !(isTranslation || describesVariant(words, isInsideName)))
+    return name;
   return {
     ...name,
     terms: [...name.terms, ...terms.slice(startIndex, endIndex + (isBracketed ? 1 : 0))],

@@ -1,6 +1,6 @@
 import { HEADING_RANKS, rankHeading } from '../headers/headings.js';
 import { isContentWord, isQuantity, isTimes, listOutsideBrackets } from '../terms.js';
-import { hasScheme, isValue, isVolume } from '../values.js';
+import { hasScheme, isValue, isVolume, isWeight } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, NON_EXERCISE_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { CUE_MOVEMENT_WORDS } from './clauses.js';
@@ -53,7 +53,10 @@ function isRecovery({ terms, name }, segment) {
 }
 
 function isCue({ certainty, terms }) {
-  return CUE_MOVEMENT_WORDS.has(terms[0].value) && certainty !== 'known';
+  return (
+    (isOneOf(terms[0], CUE_MOVEMENT_WORDS) || isOneOf(terms[0], 'big good')) &&
+    certainty !== 'known'
+  );
 }
 
 /** Decides whether a later clause is another exercise, or a remark on that of `segment`. */
@@ -82,7 +85,12 @@ export function isNextExercise(clause, nextClause, segment) {
   if (leadIn.length > MAX_LEAD_IN_WORDS || isCue(name) || isRecovery(clause, segment)) return false;
   if (terms.some(isVolume))
     return Boolean(name.entry) || (endsInMovement(name) && name.terms.at(-1).value !== 'lift');
-  if (name.entry && name.terms[0] === terms[1] && isOneOf(terms[0], 'and then superset_with'))
+  const hasOwnLoad = name.certainty === 'known' && isWeight(terms[name.terms.length + 1]);
+  if (
+    name.entry &&
+    name.terms[0] === terms[1] &&
+    (hasOwnLoad || isOneOf(terms[0], 'and then superset_with'))
+  )
     return true;
   const lastWord = name.terms.at(-1);
   const isPlural = lastWord.value.endsWith('s') && !segment.terms.some(isValue);

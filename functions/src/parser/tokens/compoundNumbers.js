@@ -90,7 +90,7 @@ function isTempoCode(text, previous) {
     );
   if (/^[1-6](?:[-/][0-4x]){2,3}$/.test(text)) return /[0x]/.test(text);
   return (
-    isOneOf(previous, text.startsWith('1') ? '@ ;' : '@ ; (') && /^[1-5][0-3]x[12]$/.test(text)
+    isOneOf(previous, text.startsWith('1') ? '@ ;' : '@ ; ( | ,') && /^[1-5][0-3]x[12]$/.test(text)
   );
 }
 

@@ -72,7 +72,8 @@ export function readLineOrdinal(tokens, index) {
   if (isListNumber(tokens, index)) return { type: 'ordinal', value: 'item', length: 1 };
   if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
     return { type: 'ordinal', value: tokens[2].value, length: 3 };
-  const isLeadingLabel = index === 1 && next?.value === ':' && isOneOf(label, 'lift step');
+  const isLeadingLabel =
+    index === 1 && next?.value === ':' && isOneOf(label, 'lift step stop event drill');
   if (!isLeadingLabel && !(isWord(label) && isOneOf(label, ORDINAL_LABELS))) return null;
   if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
   const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);
@@ -125,7 +126,14 @@ export function readNumberAfterWord(tokens, index) {
   const label = tokens[index - (hasColon ? 2 : 1)];
   const length = measureRange(tokens, index);
   const [{ value, isSpaced }, next] = [tokens[index], tokens[index + length]];
-  if (!label || isTimes(next) || (UNITS.has(next?.value) && next.value !== '%')) return null;
+  const isTimedSetting =
+    isOneOf(label, 'level lvl') && UNITS.get(tokens[index + 3]?.value)?.unit === 'seconds';
+  if (
+    !label ||
+    (isTimes(next) && !isTimedSetting) ||
+    (UNITS.has(next?.value) && next.value !== '%')
+  )
+    return null;
   const isCode =
     !isSpaced &&
     !hasColon &&

@@ -1,3 +1,4 @@
+import { MAX_USUAL_SETS } from '../prescription/thresholds.js';
 import { isNumber, isQuantity, isTimes, isWord } from '../terms.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
@@ -50,7 +51,9 @@ function mayLabelBareNumber(word, label, quantity, next) {
   // "For time: 21-15-9" lists reps.
   if (word.value === 'time' && next?.value === '-' && !next.isSpaced) return false;
   if (word.value === 'r' && quantity.amount.min < MIN_BARE_REST_SECONDS) return false;
-  return !isTimes(next) || label === 'load' || label === 'rpe';
+  const mayBeLoad =
+    label === 'load' && (quantity.amount.min === 2 || quantity.amount.min > MAX_USUAL_SETS);
+  return !isTimes(next) || mayBeLoad || label === 'rpe';
 }
 
 /** Returns the index of the quantity that the word at `index` labels, or -1. */
@@ -102,7 +105,7 @@ function isRestSuffix(terms, index) {
     return !isOneOf(terms[index + 1], 'run ride jog walk swim');
   // Rowers write "5x500m/1:00r".
   if (terms[index].value === 'r') return !terms[index].isSpaced;
-  return isOneOf(terms[index], 'rest off break breaks between');
+  return isOneOf(terms[index], 'rest rec off break breaks between');
 }
 
 /** Reads a label after its quantity: "90s rest", "2 RIR", "2 reps in reserve". */

@@ -11,13 +11,13 @@ export const isNumeric = (token) => isNumber(token) || token?.type === 'clock';
 /** "2 light sets", "3 drop sets of", and the sets of "3 singles". */
 function findQualifiedUnit(tokens, index) {
   const [word, next] = [tokens[index], tokens[index + 1]];
+  if (isOneOf(word, 'singles doubles triples'))
+    return { unitInfo: UNITS.get('sets'), lastIndex: index - 1 };
   if (!isWord(word) || isTimes(tokens[index - 2])) return null;
   const qualify = (spelling, lastIndex) => ({
     unitInfo: { ...UNITS.get(spelling), qualifier: word.value },
     lastIndex,
   });
-  if (isOneOf(word, 'singles doubles triples'))
-    return { unitInfo: UNITS.get('sets'), lastIndex: index - 1 };
   if (isOneOf(word, 'drop_set top_set back_off runs trips') && isOneOf(next, 'of x'))
     return qualify('sets', index);
   if (word.value === 'top set' && isNumeric(next)) return qualify('sets', index);

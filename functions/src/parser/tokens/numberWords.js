@@ -27,6 +27,9 @@ function readSpelledNumber(tokens, startIndex) {
   for (; ; lastIndex += 1) {
     const next = NUMBER_WORDS.get(tokens[lastIndex + 1]?.value);
     if (next === 100 && total < 10) total *= 100;
+    // Lifters say "two twenty five" for 225.
+    else if (next >= 20 && next < 100 && total < 5 && isOneOf(tokens[startIndex - 1], 'at with'))
+      total = total * 100 + next;
     else if (next < (total % 100 === 0 ? 100 : 10) && total >= 20 && total % 10 === 0)
       total += next;
     else return { amount: total, lastIndex };
@@ -41,6 +44,7 @@ function isCounting(tokens, index) {
     return (
       (UNITS.has(next?.value) && next.value !== 'foot') ||
       isOneOf(next, 'hundred x by more') ||
+      TENS.includes(next?.value) ||
       (isTimes(previous) && !isWord(next))
     );
   return value !== 'two' || !/^(?:hand|arm|leg|db|dumbbell|kb|kettlebell)/.test(next?.value);
@@ -52,6 +56,7 @@ function readNumberWord(tokens, index) {
     const lastIndex = isOneOf(tokens[index + 1], 'a an') ? index + 1 : index;
     return isLargeUnit(tokens[lastIndex + 1]) ? { amount: 0.5, lastIndex } : null;
   }
+  if (value === 'quarter of an') return { amount: 0.25, lastIndex: index };
   if (value === 'a' || value === 'an') {
     return isLargeUnit(tokens[index + 1]) ? { amount: 1, lastIndex: index } : null;
   }
@@ -72,6 +77,10 @@ export function convertNumberWords(tokens) {
     } else if (PLURAL_NUMBER_WORDS.has(token.value) && tokens[index - 1]?.value === 'the') {
       const amount = String(PLURAL_NUMBER_WORDS.get(token.value));
       converted.push(createTerm('number', amount, token), createTerm('word', "'s", token));
+    } else if (PLURAL_NUMBER_WORDS.has(token.value) && isNumber(converted.at(-1))) {
+      // "Three tens" are three sets of ten.
+      const amount = String(PLURAL_NUMBER_WORDS.get(token.value));
+      converted.push(createTerm('times', 'x', token), createTerm('number', amount, token));
     } else if (token.value === 'and a half' && converted.slice(-2).some(isNumber)) {
       const number = converted.findLast(isNumber);
       number.value = String(Number(number.value) + 0.5);

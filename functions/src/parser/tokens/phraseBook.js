@@ -77,6 +77,7 @@ export const PHRASE_BOOK = [
   ['word', 'rpe', split('r . p . e ., r . p . e')],
   ['word', 'in reserve', combine(['from', 'shy of', 'short of', 'before'], 'failure')],
   ['word', 'rating', combine(['/ 10'], 'effort intensity difficulty pain')],
+  ['word', 'quarter of an', split('quarter of an, a quarter of an')],
   ['word', 'and a half', split('and a half, & a half')],
   ['word', 'warm up', split('warm up, warm ups, warmup, warmups, wu, w / u')],
   ['word', 'cool down', split('cool down, cooldown, warm down, c / d')],
@@ -110,7 +111,7 @@ export const PHRASE_BOOK = [
     split(`exercise ball, weight vest, weight plate, it band, end range, all fours, total gym,
       weight shift, weight shifts, full can, empty can, no money, quad set, quad sets, glute sets,
       controlled articular, can opener, can openers, goal post, goal posts, max height, stop and go,
-      jerry can, inch worm, inch worms, time trial`),
+      concept 2, inch worm, inch worms, time trial`),
   ],
   [
     'word',

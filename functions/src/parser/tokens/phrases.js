@@ -89,10 +89,11 @@ function dropHyphens(tokens) {
   });
 }
 
-/** The slash of "3x8 / leg press" or "knee/leg raise" starts a name; that of "3x8/leg" does not. */
-function isSlashBeforeName(tokens, index, lastIndex) {
-  if (tokens[index].value !== '/' || !isWord(tokens[lastIndex + 1])) return false;
+/** "3x8 / leg press", "knee/leg raise" and "a knee plank" have a name where "3x8/leg" has a side. */
+function startsName(tokens, index, lastIndex) {
+  if (!isOneOf(tokens[index], '/ a') || !isWord(tokens[lastIndex + 1])) return false;
   const previous = tokens[index - 1];
+  if (tokens[index].value === 'a') return !isNumber(previous) && !UNITS.has(previous?.value);
   return (
     tokens[index].isSpaced ||
     tokens[index + 1].isSpaced ||
@@ -106,7 +107,7 @@ export function mergePhrases(allTokens) {
   const terms = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const match = matchLongestPhrase(tokens, index);
-    if (match && !isSlashBeforeName(tokens, index, match.lastIndex)) {
+    if (match && !(match.phrase.type === 'marker' && startsName(tokens, index, match.lastIndex))) {
       const { type, value } = match.phrase;
       terms.push(createTerm(type, value, tokens[index], tokens[match.lastIndex]));
       index = match.lastIndex;
