@@ -27,7 +27,9 @@ const REPEATING_WORDS = createWordSet(
   'repeat round rounds circuit circuits ladder again superset_with',
 );
 
-const listOwnTerms = ({ parts }) => parts.flatMap(({ terms }) => terms);
+function listOwnTerms({ parts }) {
+  return parts.length === 1 ? parts[0].terms : parts.flatMap(({ terms }) => terms);
+}
 
 function hasDefaultSetCount(statement) {
   if (!isExercise(statement) || hasOwnSets(statement) || hasRounds(statement)) return false;
@@ -115,12 +117,24 @@ function listUncountedPartners(exercises) {
 }
 
 /** "12 shrugs", indented below "3x12 lateral raises", may share its sets. */
-function isIndentedUnderSets(exercise, previous) {
+function isIndentedUnderSets(exercise, index, exercises) {
+  const previous = exercises[index - 1];
   return (
     exercise.line.indent > previous?.line.indent + 1 &&
     !exercise.block &&
     hasOwnSets(previous) &&
     hasDefaultSetCount(exercise)
+  );
+}
+
+function auditSection(section, exercises, hasOutsideCount) {
+  const reachable = hasOutsideCount ? omitDoneOnce(section) : [];
+  const candidates = section.some(speaksOfRepeating) ? section : reachable;
+  addWarning(candidates.filter(hasDefaultSetCount), WARNINGS.maybeRepeated);
+  if (candidates.length === 0) addWarning(listLeftOutOfRounds(section), WARNINGS.maybeInRounds);
+  addWarning(
+    [...listUncountedPartners(exercises), ...exercises.filter(isIndentedUnderSets)],
+    WARNINGS.maybeRepeated,
   );
 }
 
@@ -138,18 +152,11 @@ export function auditSingleSets(statements) {
     const [{ type }] = section;
     if (type === 'day') hasDayCount = false;
     hasDayCount ||= !section.some(isExercise) && section.some(statesCount);
-    const reachable = hasTextCount || hasDayCount ? omitDoneOnce(section) : [];
-    const candidates = section.some(speaksOfRepeating) ? section : reachable;
-    addWarning(candidates.filter(hasDefaultSetCount), WARNINGS.maybeRepeated);
-    if (candidates.length === 0) addWarning(listLeftOutOfRounds(section), WARNINGS.maybeInRounds);
     const exercises = section.filter(isExercise);
-    addWarning(listUncountedPartners(exercises), WARNINGS.maybeRepeated);
-    addWarning(
-      exercises.filter((exercise, index) => isIndentedUnderSets(exercise, exercises[index - 1])),
-      WARNINGS.maybeRepeated,
-    );
     // The "1x10" of a circuit's member may be per round or in all.
     addWarning(exercises.filter(hasRounds).filter(statesOneSet), WARNINGS.furtherSets);
+    if (exercises.some(hasDefaultSetCount))
+      auditSection(section, exercises, hasTextCount || hasDayCount);
   }
   return statements;
 }

@@ -43,8 +43,8 @@ function isTimedHeading({ line, name, parts, headingRank, isUnconfirmed }, next)
 
 /** "3x10 slow and steady" and "60x8 good" give the sets of the name above them. */
 function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous, next, lastWork) {
-  const isLikeNext = next?.name?.entry && getSkeleton(next.parts[0].terms) === getSkeleton(terms);
-  if (!mayBeValues || isLikeNext) return false;
+  if (!mayBeValues) return false;
+  if (next?.name?.entry && getSkeleton(next.parts[0].terms) === getSkeleton(terms)) return false;
   if (isNameOnly(previous)) return true;
   // The words of "2x10 sled 40kg" stand where a name does.
   if (isWeight(terms[terms.indexOf(name.terms.at(-1)) + 1])) return false;

@@ -60,6 +60,7 @@ function readWeekdayOrInitial(tokens, index) {
 }
 
 function expandWeekdayRange({ first, last }) {
+  if (first === last) return first;
   const length = ((last - first + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1;
   return Array.from({ length }, (_, offset) => ((first - 1 + offset) % DAYS_PER_WEEK) + 1);
 }

@@ -93,9 +93,11 @@ export function listOpenQuestions({ parts }, items) {
   const hasLoad = items.some(({ role }) => role === 'load');
   const mayBeLoad = (term) =>
     !hasLoad && (isWeight(term) || (!term.unit && items.some(({ role }) => role === 'percent')));
+  const isUnused = (term) => isQuantity(term) && !isValue(term);
   const unusedWeights = parts
+    .filter(({ terms }) => terms.some(isUnused))
     .flatMap(listTermsOutsideAdvice)
-    .filter((term) => isQuantity(term) && !isValue(term) && !term.isCue && mayBeLoad(term));
+    .filter((term) => isUnused(term) && !term.isCue && mayBeLoad(term));
   const openItems = items.filter(
     (item) => isUnexplained(item) || item.hasUnknownSuffix || mayPrescribe(item, hasLoad),
   );

@@ -35,7 +35,9 @@ export function flagExerciseWeekdays(statements) {
 
 /** Returns the `{ line, text }` of each line, without the text of its exercises. */
 function listPassages(statements) {
-  const others = statements.filter((statement) => !isExercise(statement));
+  const others = statements.filter(
+    (statement) => !isExercise(statement) && statement.label !== statement.line.text,
+  );
   return [...groupBy(others, ({ line }) => line)].map(([line, lineStatements]) => ({
     line,
     text: lineStatements.map(getStatementText).join(' '),

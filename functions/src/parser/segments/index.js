@@ -15,11 +15,12 @@ import {
 import { readTerms } from '../tokens/index.js';
 import { tokenize } from '../tokens/lexer.js';
 import { WARNINGS } from '../warnings.js';
-import { hasAnyOf, isOneOf } from '../wordSet.js';
+import { createWordSet, isOneOf } from '../wordSet.js';
 import { readBody } from './body.js';
 import { prescribesWork, readDay } from './readDay.js';
 
 const DAY_WORDS = new Set([...WEEKDAYS.keys(), ...WEEKDAY_GROUPS.keys()]);
+const LABEL_SEPARATORS = createWordSet('; . , ! | /');
 const MAX_WEEK_TITLE_WORDS = 12;
 const NOTE_LABEL_PATTERN = /^note ?: ?(?=.*\p{L}{3})/iu;
 
@@ -32,15 +33,24 @@ function readUnseparatedLabel(tokens, index) {
   return label?.weekdays.length > 0 ? label : null;
 }
 
+function mayStartFurtherLabel(token, index, tokens) {
+  if (index === 0 || !isWord(token)) return false;
+  return (
+    DAY_WORDS.has(token.value) ||
+    isOneOf(tokens[index - 1], LABEL_SEPARATORS) ||
+    tokens[index + 1]?.value === ':'
+  );
+}
+
 /** Splits "Mon: squat 3x5; Tue rest" where each further day or week begins. */
 function splitAtLabels(tokens) {
-  if (!hasAnyOf(tokens, ': ; . , ! | /') && !hasAnyOf(tokens, DAY_WORDS)) return [tokens];
+  if (!tokens.some(mayStartFurtherLabel)) return [tokens];
   const contentEndIndex = tokens.length - (isSeparator(tokens.at(-1)) ? 1 : 0);
   let labelEndIndex = findDayLabel(tokens)?.endIndex ?? 0;
   return splitOutsideBrackets(tokens, (index) => {
     if (index <= labelEndIndex || !isWord(tokens[index])) return false;
     const hasLabel = labelEndIndex > 0;
-    const isSeparated = isOneOf(tokens[index - 1], '; . , ! | /');
+    const isSeparated = isOneOf(tokens[index - 1], LABEL_SEPARATORS);
     const startsContent = hasLabel && index === labelEndIndex + 1 && isSeparator(tokens[index - 1]);
     if (startsContent || !(isSeparated || hasLabel)) return false;
     const labelIndex = isOneOf(tokens[index], 'on and then for') ? index + 1 : index;

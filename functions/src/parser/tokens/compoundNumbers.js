@@ -97,6 +97,7 @@ function isTempoCode(text, previous) {
 /** "3010", "@ 31X1" and "tempo 3-1-X-0". */
 export function readTempo(tokens, index) {
   const length = measureTempo(tokens, index);
+  if (length === 1 && tokens[index].value.length < 3) return null;
   const text = joinTight(tokens, index, length);
   const next = tokens[index + length];
   if (!/^\d(?:[:;/.-]?[\dx]){2,3}$/.test(text) || UNITS.has(next?.value) || isTimes(next))
