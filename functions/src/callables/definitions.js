@@ -11,7 +11,7 @@ import { extractFile, parseProgram, readPhoto } from '../programs/importProgram.
 import { sendProgram } from '../programs/sendProgram.js';
 import { registerPushToken, unregisterPushToken } from '../push/pushTokens.js';
 
-const READER_OPTIONS = { memory: '1GiB', concurrency: 1, timeoutSeconds: 120 };
+const READER_OPTIONS = { memory: '1GiB', cpu: 2, concurrency: 1, timeoutSeconds: 120 };
 
 /**
  * `access` is 'public', 'account' (any live account) or 'trainer'; a handler checks ownership.
