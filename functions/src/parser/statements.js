@@ -98,7 +98,7 @@ export function toHeading(statement, rank) {
 }
 
 export function toUnclear(statement, warning) {
-  return { type: 'unclear', line: statement.line, text: getStatementText(statement), warning };
+  return { ...toNote(statement, warning), type: 'unclear' };
 }
 
 export function addWarning(exercises, warning) {

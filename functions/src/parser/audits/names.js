@@ -153,13 +153,16 @@ function isCutFromPhrase({ name, parts: [{ terms }] }) {
 function timesSection({ name, parts, headingRank }) {
   if (name.certainty === 'known' || statesSets({ parts })) return false;
   const ownTerms = name.entry ? name.terms.slice(-1) : name.terms;
-  const namesPart = hasAnyOf(ownTerms, 'workout strength main metcon wod challenge club');
-  const namesActivity =
-    headingRank !== null ||
-    name.terms.some(({ value }) => value.length > 3 && hasExerciseWord(value));
+  const namesPart = hasAnyOf(ownTerms, 'workout strength main metcon wod challenge club gym');
+  const isActivityWord = ({ value }) =>
+    value.length > 3 && value !== 'lift' && (MOVEMENT_WORDS.has(value) || hasExerciseWord(value));
+  const namesActivity = headingRank !== null || name.terms.some(isActivityWord);
+  const isTimeOfDay = parts[0].terms.some(({ spelling }) => spelling === ':');
   return (
     namesPart ||
-    (name.certainty === 'unknown' && !namesActivity && givesSessionLength(parts[0].terms))
+    (!name.entry &&
+      (isTimeOfDay || !namesActivity) &&
+      parts.some(({ terms }) => givesSessionLength(terms)))
   );
 }
 

@@ -1,6 +1,6 @@
 // Two neighbouring lines may be one exercise that was read as two things.
-import { givesSessionLength } from '../context/valueFacts.js';
-import { isSibling } from '../lines/layout.js';
+import { givesSessionLength, labelsFurtherSets } from '../context/valueFacts.js';
+import { isNestedUnder, isSibling } from '../lines/layout.js';
 import {
   addWarning,
   getStatementText,
@@ -9,7 +9,7 @@ import {
   listTermsOutsideAdvice,
 } from '../statements.js';
 import { isContentWord } from '../terms.js';
-import { isValue, isVolume } from '../values.js';
+import { hasScheme, isValue, isVolume } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 
 const startsWithNumber = (terms) => isValue(terms[0]) || terms[0]?.type === 'ordinal';
@@ -69,6 +69,18 @@ function takesForeignLine({ line, name, parts }) {
     );
 }
 
+/** Below a list of one line each, a load or a count may be about them all, or about the client. */
+function takesClosingLine({ line, parts }, previous, next) {
+  if (parts.length !== 2 || isExercise(next) || previous?.parts?.length !== 1) return false;
+  const [first, { line: closingLine, terms }] = parts;
+  const isDetail = isNestedUnder(closingLine, line) || hasScheme(terms) || labelsFurtherSets(terms);
+  return (
+    first.terms.some(isVolume) &&
+    !isDetail &&
+    terms.some((term) => isValue(term) && !['rest', 'rpe', 'rir'].includes(term.label))
+  );
+}
+
 /** "Or" ends the line or clause before the exercise, or starts its own. */
 function isAlternative({ parts: [{ terms }] }, previous) {
   return (
@@ -85,7 +97,8 @@ export function auditNeighbours(statements) {
     const next = statements[index + 1];
     if (mayContinue(statement, next, areSetsStacked))
       addWarning([statement, next].filter(isExercise), WARNINGS.splitSets);
-    if (takesForeignLine(statement)) statement.warnings.push(WARNINGS.splitSets);
+    if (takesForeignLine(statement) || takesClosingLine(statement, statements[index - 1], next))
+      statement.warnings.push(WARNINGS.splitSets);
     if (isAlternative(statement, statements[index - 1]))
       statement.warnings.push(WARNINGS.alternative);
   });

@@ -37,7 +37,7 @@ const NAME_AND_SCHEME_PATTERN = /^(?:[a-z]+ ){2,3}\d+ ?x ?\d+$/i;
 const MAX_CUE_AMOUNT = 4;
 
 const PROGRESSION_WORDS = createWordSet(
-  'once when until increase bump progress previous next instead swap sub pr pb',
+  'once when until increase bump progress previous instead swap sub pr pb',
 );
 
 function isWrittenScheme(term, index, terms) {
@@ -93,7 +93,7 @@ function namesOtherExercise(terms, mentions, exercise) {
     others.some(({ matchedText }) => /[^s]s$/i.test(matchedText))
   )
     return true;
-  const startsWithName = others[0]?.offset === 0 && others[0].matchedText.includes(' ');
+  const startsWithName = others[0]?.offset === 0 && / |[^s]s$/i.test(others[0].matchedText);
   return startsWithName && !hasAnyOf(terms, 'is are was were should can will means : - =');
 }
 
@@ -151,7 +151,7 @@ function auditWords(note, exercise, next) {
   const hasExerciseForm = isCountedPhrase(listOutsideBrackets(terms), isInList);
   if (
     (isListItem && terms.some(isPlainVolume)) ||
-    (hasExerciseForm && (exercise || isExercise(next) || line.headingStyle)) ||
+    (hasExerciseForm && (exercise || isExercise(next) || line.headingStyle || isValue(terms[0]))) ||
     (isInList && isLoneWord(note, exercise, next))
   )
     return WARNINGS.unknownName;
@@ -206,8 +206,7 @@ export function auditNotes(statements) {
     const { type, isRest = false } = statement;
     if (type !== 'note') isUnderRestDay = type === 'restDay' || isRest;
     if (type === 'exercise' || type === 'day') exercise = type === 'day' ? null : statement;
-    const isBelowExercise =
-      (type === 'note' || type === 'unclear') && statements[index - 1] === exercise;
+    const isBelowExercise = type === 'note' && statements[index - 1] === exercise;
     if (isBelowExercise && holdsNumbersOf(exercise, statement))
       exercise.warnings.push(WARNINGS.nearbyNumbers);
     if ((type !== 'note' && type !== 'heading') || isUnderRestDay) return statement;

@@ -46,7 +46,10 @@ function statesCount(statement) {
     return hasCount || /rounds of:?$/i.test(statement.text);
   }
   const terms = listOwnTerms(statement);
-  const isListItem = statement.name.entry !== null && countContentWords(terms) <= MAX_ITEM_WORDS;
+  const isListItem =
+    statement.name.entry !== null &&
+    countContentWords(terms) <= MAX_ITEM_WORDS &&
+    !hasAnyOf(terms, 'through');
   const isSure =
     (isListItem || hasVolume(statement)) &&
     statement.warnings.every((warning) => warning === WARNINGS.alternative);

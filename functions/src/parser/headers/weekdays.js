@@ -41,7 +41,9 @@ const WEEKDAY_LINKS = createWordSet('. ; | • · \\ n on again am pm morning ev
 function readWeekday(tokens, index) {
   const weekday = WEEKDAYS.get(tokens[index]?.value);
   const isDay =
-    weekday && !isOneOf(tokens[index + 1], 'salutation salutations salute breath gods down');
+    weekday &&
+    !isOneOf(tokens[index + 1], 'salutation salutations salute breath gods down') &&
+    !(tokens[index].value === 'sun' && tokens[index - 1]?.value === 'the');
   return isDay ? weekday : null;
 }
 

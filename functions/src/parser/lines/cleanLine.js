@@ -4,7 +4,7 @@ import { stripMarkup } from './markup.js';
 const MAX_LINE_LENGTH = 2000;
 
 const CHAT_STAMP_PATTERN =
-  /^(?:\[[\d/., -]*\d:\d\d[\d/.,: apm-]*\]|[\d/.]{6,10},? \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}:/i;
+  /^(?:\[[\d/., -]*\d:\d\d[\d/.,: apm-]*\]|[\d/.]{6,10},? \d\d?:\d\d(?: ?[ap]m)? -) (?<sender>[^:]{1,40}):/i;
 const BULLET_PATTERN =
   /^(?:[\s>•◦▪▫■□●○‣⁃·∙»›→☐☑☒★☆◆◇►▸➤=⸻─━\uF0A7\uF0B7–—-]|[*+o](?=\s)|#(?!\d)|\[[ x]?\]|(?<=[-*] )(?:todo|done) )+/i;
 const ORDINAL_PATTERN =
@@ -37,7 +37,9 @@ function matchGroupLabel(text, previousGroupLabel) {
 /** Separates the words of one input line from its decoration: stamps, bullets and numbering. */
 export function cleanLine(source, number, previousGroupLabel = null) {
   const isTooLong = source.length > MAX_LINE_LENGTH;
-  const plainText = isTooLong ? '' : stripMarkup(source).replace(CHAT_STAMP_PATTERN, '');
+  const unmarkedText = isTooLong ? '' : stripMarkup(source);
+  const stamp = CHAT_STAMP_PATTERN.exec(unmarkedText);
+  const plainText = unmarkedText.slice(stamp?.[0].length);
   const bullet = BULLET_PATTERN.exec(plainText)?.[0] ?? '';
   const unbulleted = plainText.slice(bullet.length);
   const group = matchGroupLabel(unbulleted, previousGroupLabel);
@@ -52,6 +54,7 @@ export function cleanLine(source, number, previousGroupLabel = null) {
     numbers: [number],
     plainText,
     text,
+    sender: stamp?.groups.sender ?? null,
     isBlank: !isTooLong && !CONTENT_PATTERN.test(text),
     followsBlank: false,
     indent: source.length - source.trimStart().length,

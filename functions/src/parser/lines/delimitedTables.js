@@ -5,7 +5,7 @@ import { isHeaderRow } from '../../reading/table/index.js';
 const MAX_GAP_LINES = 3;
 const RULE_PATTERN = /^(?=.*[=─═━-])[\s|:+=\u2500-\u257F-]+$/;
 const COLUMN_NAME_PATTERN = /\b(?:exercises?|movement|sets?|reps?)\b/i;
-const TITLE_PATTERN = /^(?:[^\d:.!?]{0,32}|(?:weeks?|day|set|exercise) [\d–-]+)$/i;
+const TITLE_PATTERN = /^(?:[^\d:.!?]{0,32}|(?:weeks?|wk?|day|set|exercise) ?[\d–-]+)$/i;
 const PRESCRIPTION_PATTERN = /\d ?(?:[x×]|sets|reps)|: ?\d/i;
 
 function createCsvFormat(delimiter) {

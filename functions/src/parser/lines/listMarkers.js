@@ -1,13 +1,13 @@
 // Only the lines around it can show that one of these starts an item of a list.
 const UNSPACED_NUMBER_PATTERN = /^(\s*)(\d\d?)\.(?=(?:\d ?[x×] ?\d+|\d\d|\d sets) ?[a-z ]{4})/i;
 const BARE_NUMBER_PATTERN =
-  /^(\s*)(?:ex ?)?(\d\d?)(?: [-–] | (?=[a-z]{2}\D+\d))(?!min|sec|set|rep|round)/i;
+  /^(\s*)(?:ex ?)?(\d\d?)(?: [-–/] (?=\D|\d+ ?[x×])| (?=[a-z]{2}\D+\d)|(?<=0\d) (?=[a-z]))(?!min|sec|set|rep|round)/i;
 const WEEKDAY_LETTER_PATTERN = /^\s*f:/i;
 
 const LEADING_NUMBER_PATTERN = /^\s*(?:ex ?)?(\d\d?)[. ]/i;
 
-// A blank line may stand between two items.
-const ITEM_DISTANCES = [1, 2];
+// Blank lines and details may stand between two items.
+const ITEM_DISTANCES = [1, 2, 3, 4, 5, 6];
 
 function readLeadingNumber(source = '') {
   return Number(LEADING_NUMBER_PATTERN.exec(source)?.[1]);

@@ -13,7 +13,8 @@ export function joinNotes(texts, notes, location, { report, lineWarnings }) {
   const keptTexts = listDistinct(texts);
   let length = keptTexts.join('\n').length;
   for (const note of notes) {
-    length += note.text.length + 1;
+    const text = note.line.sender ? `${note.line.sender}: ${note.text}` : note.text;
+    length += text.length + 1;
     const warning =
       length > MAX_NOTES_LENGTH
         ? WARNINGS.notesTooLong
@@ -23,7 +24,7 @@ export function joinNotes(texts, notes, location, { report, lineWarnings }) {
     } else {
       const isHeader = HEADER_TYPES.has(note.type) || note.line.isHeaderPart;
       report.record(note.line.numbers, isHeader ? 'header' : 'note', location);
-      keptTexts.push(note.text);
+      keptTexts.push(text);
     }
   }
   return keptTexts.join('\n') || null;

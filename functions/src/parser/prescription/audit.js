@@ -94,7 +94,7 @@ export function auditGroups(groups, traits, conventions) {
     loads.some((load) => mayBeAssistance(load, traits)) && WARNINGS.assistance,
     loads.some((load) => isRelative(load, traits)) && WARNINGS.relativeLoad,
     groups.some(isRelativePercent) && WARNINGS.relativeLoad,
-    (traits.isWeighted || groups.some(({ seconds }) => seconds)) &&
+    (traits.isWeighted || traits.isUnknown || groups.some(({ seconds }) => seconds)) &&
       isPartlyLoaded &&
       WARNINGS.partialLoad,
     ...auditRoles(groups, traits, conventions),

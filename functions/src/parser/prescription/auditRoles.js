@@ -8,6 +8,7 @@ import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from
 const MAX_LIFT_SECONDS = 180;
 const MAX_SET_SECONDS = 600;
 const MAX_RANGE_END = 15;
+const MIN_LONE_REPS = 4;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 const DIVIDING_VALUES = createWordSet('across over into within');
 
@@ -165,6 +166,8 @@ function isUnlikelyTime({ sets, seconds, load }, traits) {
 export function auditRoles(groups, traits, conventions) {
   const [first, ...others] = groups;
   const isOnlyGroup = others.length === 0;
+  // "Sprint squad 2" is no exercise.
+  const mayBeTitle = !traits.isExactEntry && first.reps && getAmount(first.reps) < MIN_LONE_REPS;
   return [
     (others.some((group, index) => mayReplaceSets(group, groups[index])) ||
       (isOnlyGroup ? hasOpenSetCount(first) : hasUnlikeGroups(groups))) &&
@@ -172,7 +175,7 @@ export function auditRoles(groups, traits, conventions) {
     !traits.isCardio &&
       groups.some((group) => hasTooManySets(group, isOnlyGroup)) &&
       WARNINGS.setsOrReps,
-    (((traits.isWeighted || traits.isUnknown) && isOnlyGroup && isLoneNumber(first, conventions)) ||
+    (((traits.isWeighted || mayBeTitle) && isOnlyGroup && isLoneNumber(first, conventions)) ||
       (isBare(first.reps) && first.reps.followsWords && first.reps.isBracketed && !first.sets)) &&
       WARNINGS.loneNumber,
     groups.some((group) => isUnlikelyRepPair(group, traits)) && WARNINGS.loneNumber,

@@ -44,6 +44,7 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
     for (const role of GROUP_ROLES) group[role] ??= blockGroup[role];
     if (blockReading.warnings.length > 0) return blockReading.warnings;
     const hasUnusedNumbers =
+      blockGroup.load?.unit === null ||
       blockReading.groups.filter(getVolumeItem).length > 1 ||
       blockReading.items.some(({ role }) => role === 'unexplained');
     if (hasUnusedNumbers) return [WARNINGS.sharedNumbers];

@@ -31,7 +31,7 @@ function classifyProduct([first, second, third], traits) {
   if (endsInLoad && traits.isWeighted && !third?.isChained) return left > 2 ? 'loadLast' : null;
   if (left <= MAX_USUAL_SETS && middle > left) return 'setsFirst';
   if (left < MAX_USUAL_SETS || middle >= MAX_USUAL_SETS) return null;
-  return left >= MAX_LIKELY_SETS || !traits.suitsLowReps ? 'highRepsFirst' : 'lowRepsFirst';
+  return left > MAX_LIKELY_SETS || !traits.suitsLowReps ? 'highRepsFirst' : 'lowRepsFirst';
 }
 
 function classifyItem(items, index, traits) {

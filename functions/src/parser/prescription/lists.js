@@ -57,8 +57,11 @@ function continuesRun(run, item, following) {
   if (!item.isTight && (item.isCue || (item.isWeak && !second))) return false;
   if (second && item.joiner !== second.joiner && item.joiner !== 'and') return false;
   if (startsNextGroup(run, item, following)) return false;
-  if (last.unit)
-    return item.unit === last.unit && item.factor === last.factor && item.joiner !== ' ';
+  // "30s 60s" is a time and a rest, while "8s 7s 6s" lists sets.
+  const isListed =
+    item.joiner !== ' ' ||
+    [second, following].some((other) => other?.unit === item.unit && other.joiner === ' ');
+  if (last.unit) return item.unit === last.unit && item.factor === last.factor && isListed;
   if (item.unit) return endsListWithUnit(run, item);
   if (second && item.isTight !== second.isTight) return getRatio(last, item) < MAX_CLOSE_RATIO;
   return (item.isTight && !first.label) || areAlike(last, item);

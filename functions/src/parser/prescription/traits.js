@@ -9,7 +9,7 @@ const LOADED_WORDS = createWordSet(`
 `);
 const UNLOADED_WORDS = createWordSet(`
   bodyweight trx ring rings suspension band banded air wall jump jumping reaches mobility ups
-  aussie australian archer inverted table door doorway towel tuck swiss copenhagen nordic hop kip dorsal
+  aussie australian archer inverted table door doorway tuck swiss copenhagen nordic hop hops jumps dips landings cmj kip dorsal
 `);
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns

@@ -204,8 +204,10 @@ export function assignWrittenRoles(items, traits) {
   const reps = items.length === 2 && items.find(({ spelling }) => spelling === 'reps');
   const isMeasured = reps && items.some(({ role }) => role === 'seconds' || role === 'meters');
   if (isMeasured && getAmount(reps) && (traits.isHold || traits.isCardio)) reps.role = 'sets';
-  // "Repeat 10 times" gives the reps unless something else does.
+  // "Repeat 10 times" gives the reps unless something else does and nothing gives the sets.
   const count = traits.isNamed && items.find(({ unit }) => unit === 'times');
-  if (count && !items.some(mayBeVolume) && (getAmount(count) > MAX_USUAL_SETS || items.length > 1))
-    count.role = 'reps';
+  if (!count) return;
+  const standsAlone =
+    !items.some(mayBeVolume) && (getAmount(count) > MAX_USUAL_SETS || items.length > 1);
+  if (standsAlone || items.some(({ unit }) => unit === 'sets')) count.role = 'reps';
 }

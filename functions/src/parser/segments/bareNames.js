@@ -14,7 +14,7 @@ const VAGUE_WORDS = createWordSet(
 const VAGUE_PAIRS = createWordSet(`
   bit_of some_core some_abs some_kind some_sort as_before as_last like_last from_last as_previous like_previous from_previous like_before as_always i_sent i_showed
   we_did we_discussed we_talked the_pdf see_pdf see_attached your_choice your_choosing coach's_choice your_favorite your_favourite your_normal that_machine you_know will_confirm ur_choice your_pick
-  one_where
+  one_where of_choice
 `);
 const REASSURING_WORDS = createWordSet(`
   swap keep good great nice well feel feels hurt hurts let eat first is are was most

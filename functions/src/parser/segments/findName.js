@@ -21,6 +21,10 @@ import { createName, extractName, recognizeExercise } from './extractName.js';
 const MAX_VARIANT_WORDS = 5;
 const MAX_WORDS_PER_VARIANT_WORD = 3;
 const MIN_NUMBER_IN_NAME = 45;
+const POSITION_WORDS = createWordSet(`
+  side high low above below mid elevated feet eyes thumb thumbs handles pause floor only
+`);
+
 const ROLE_WORDS = createWordSet(
   'main primary secondary accessory accessories assistance supplemental finisher strength skill',
 );
@@ -163,7 +167,7 @@ function describesVariant(words, isInsideName) {
   const variantCount =
     isInsideName && !hasAnyOf(words, SET_LABEL_WORDS) && words.some(isContentWord)
       ? 1
-      : words.filter(({ value }) => VARIANT_WORDS.has(value) || value === 'side').length;
+      : words.filter(({ value }) => VARIANT_WORDS.has(value) || POSITION_WORDS.has(value)).length;
   const isShort =
     words.length <= Math.min(MAX_VARIANT_WORDS, variantCount * MAX_WORDS_PER_VARIANT_WORD);
   return (
@@ -185,7 +189,9 @@ export function includeVariant(name, terms, text) {
     /[:–—]/.test(text[terms[endIndex]?.start]) &&
     isQuantity(terms[endIndex + 1]);
   const words = terms.slice(startIndex + 1, endIndex);
-  const isRemark = terms[startIndex].value === ',' && hasAnyOf(words, 'between with');
+  const isRemark =
+    terms[endIndex]?.value === '.' ||
+    (terms[startIndex].value === ',' && hasAnyOf(words, 'between with'));
   // "Supino (bench)" gives the usual name.
   const isTranslation =
     isBracketed && name.certainty === 'unknown' && recognizeExercise(sliceText(text, words)).entry;

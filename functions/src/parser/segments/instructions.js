@@ -1,4 +1,5 @@
 // An instruction gives numbers for the exercises around it: "4 rounds", "rest 90s", "all 3x10".
+import { MAX_LIKELY_SETS } from '../prescription/thresholds.js';
 import {
   countContentWords,
   isContentWord,
@@ -56,6 +57,8 @@ export function speaksOfSeveralExercises(terms) {
   return terms.some(isScope) || terms.some(isEachExercise);
 }
 
+const countsReps = ({ unit, amount }) => unit === 'times' && amount.min > MAX_LIKELY_SETS;
+
 export function isInstruction(terms) {
   const wordCount = countContentWords(terms);
   const quantityIndex = terms.findIndex(isQuantity);
@@ -73,7 +76,8 @@ export function isInstruction(terms) {
   return (
     hasAnyOf(terms, 'repeat through') ||
     (terms.at(-1).value === ':' && terms.some(isTimes) && !hasScheme(terms)) ||
-    terms.filter(isQuantity).every((term) => isSetCount(term) || term.label)
+    (terms.filter(isQuantity).every((term) => isSetCount(term) || term.label) &&
+      !terms.some(countsReps))
   );
 }
 

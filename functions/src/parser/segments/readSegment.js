@@ -1,5 +1,5 @@
 import { rankName } from '../headers/headings.js';
-import { countContentWords, isContentWord, isWord } from '../terms.js';
+import { countContentWords, isContentWord, isWord, takeUntil } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { GROUP_WORDS, PROSE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
@@ -105,7 +105,8 @@ function readPrescribed(segment, line, headingRank) {
 
 /** "Tighten your thigh and lift it for 5 seconds" describes a movement without naming one. */
 function isDescription({ terms, name }) {
-  return !name.entry && hasAnyOf(terms.slice(0, terms.findIndex(isValue)), PROSE_WORDS);
+  const isOtherProse = (term) => isOneOf(term, PROSE_WORDS) && !name.terms.includes(term);
+  return !name.entry && takeUntil(terms, isValue).some(isOtherProse);
 }
 
 /** Returns the exercise or values that a segment holds, or null if it is only words. */

@@ -51,6 +51,9 @@ export function readFraction(tokens, index) {
   const next = tokens[index + length];
   if (wholeCount === 0 && isOneOf(next, DESCRIPTIVE_UNITS))
     return { type: 'word', value, length: length + 1 };
+  // "(1/2)" numbers a message or the part of a superset.
+  if (tokens[index - 1]?.type === 'open' && next?.type === 'close' && /^[1-3]\/[23]$/.test(value))
+    return { type: 'word', value, length };
   if (!FRACTIONS.has(value) || !isWord(next) || isOneOf(next, 'sets rounds reps rir')) return null;
   if (!UNITS.has(next.value)) return { type: 'word', value, length };
   const [numerator, denominator] = value.split('/');

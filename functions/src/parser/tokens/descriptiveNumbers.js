@@ -87,6 +87,7 @@ export function readLineOrdinal(tokens, index) {
 function isDescribedBy(number, [word, following], isHyphenated) {
   if (word.value === 'warm up')
     return Number(number) <= MAX_WARM_UP_COUNT && isOneOf(following, '+');
+  if (word.value === 'w') return !word.isSpaced && !isNumber(following);
   if (word.value === 'plate') return Number(number) <= MAX_PLATE_COUNT;
   if (isOneOf(word, 'dumbbells dbs kettlebells kbs bells')) return number === '2';
   if (number === '1.5' && isOneOf(word, 'rep reps')) return true;
@@ -108,7 +109,7 @@ export function readNumberBeforeWord(tokens, index) {
     isTimes(tokens[index - 1]) && (!tokens[index].isSpaced || tokens[index - 1].isSpaced);
   if (!word || isFactor || !isDescribedBy(value, [word, tokens[index + offset + 1]], isHyphenated))
     return null;
-  const type = isOneOf(word, 'bpm mph kph kmh rpm spm watts plates warm_up') ? 'setting' : 'word';
+  const type = isOneOf(word, 'bpm mph kph kmh rpm spm w watts plates warm_up') ? 'setting' : 'word';
   return { type, value: value + word.value, length: offset + 1 };
 }
 
@@ -139,7 +140,14 @@ export function readNumberAfterWord(tokens, index) {
     !hasColon &&
     isWord(label) &&
     /^(?:[a-d]\d+|[a-z]+0\d+)$/.test(label.value + value);
-  if (isCode || isBenchAngle(tokens, index)) return { type: 'word', value, length };
+  const endsBracketedCode =
+    !isSpaced &&
+    label.value === '-' &&
+    tokens[index - 3]?.type === 'open' &&
+    isWord(tokens[index - 2]) &&
+    next?.type === 'close';
+  if (isCode || endsBracketedCode || isBenchAngle(tokens, index))
+    return { type: 'word', value, length };
   // "Incline" also ends names such as "DB incline", so as a setting it must follow a number.
   const isSetting =
     SETTING_LABELS.has(label.value) ||

@@ -36,7 +36,11 @@ function labelsNextNumber(tokens, numberIndex, unitIndex) {
   // The label of "Sets and reps: 3 sets of 10" covers the whole scheme.
   if (isOneOf(tokens[labelIndex - 1], 'and x') || isOneOf(tokens[unitIndex + 1], 'of'))
     return false;
-  return isOneOf(label, 'set sets reps weight load') && !isNumeric(tokens[labelIndex - 1]);
+  return (
+    isWord(label) &&
+    isOneOf(label, 'set sets reps weight load') &&
+    !isNumeric(tokens[labelIndex - 1])
+  );
 }
 
 function findUnit(tokens, numberIndex) {

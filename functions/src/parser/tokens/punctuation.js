@@ -7,7 +7,7 @@ const MAX_LEADING_AMOUNT_TOKENS = 4;
 const SHORT_WORD_PATTERN = /^[a-z]{0,3}[a-rt-z]$/;
 const ABBREVIATIONS = createWordSet(`
   alt std lat ext inc incl dec decl ham tri bi db bb kb med rev ab st wt conv rom bulg mil
-  sec secs min mins lb lbs ft yd yds ea w
+  sec secs min mins lb lbs ft yd yds ea w vs
 `);
 
 /** The dot of "Alt. DB curls", "C.G. bench" or "2 min. rest" ends no sentence. */
