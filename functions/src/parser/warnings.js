@@ -30,6 +30,7 @@ export const WARNINGS = {
   sharedNumbers: createGuess('Check whether these sets and reps are meant for each exercise.'),
   maybeComment: createGuess('Check whether this is an exercise to do or a comment.'),
   unknownName: createGuess('Check whether this is an exercise.'),
+  secondExercise: createGuess('Check whether this line has a second exercise.'),
   unsureName: createGuess('Check the name of this exercise.'),
   impliedRun: createGuess('This gives a distance but no activity. Check that it is a run.'),
   crossedOut: createGuess('Part of this line is crossed out.'),

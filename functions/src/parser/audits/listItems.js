@@ -42,11 +42,8 @@ function namesWork(terms, line, isInCircuit) {
 export function isUnprescribedItem(note, previous, next) {
   const { line } = note;
   const sourceTerms = listSourceTerms(note);
-  if (
-    isOneOf(sourceTerms.at(-1), '. ! ? :') ||
-    [METADATA_WORDS, ADVICE_WORDS].some((words) => isOneOf(sourceTerms[0], words))
-  )
-    return false;
+  const isRemark = isOneOf(sourceTerms[0], METADATA_WORDS) || isOneOf(sourceTerms[0], ADVICE_WORDS);
+  if (isRemark || isOneOf(sourceTerms.at(-1), '. ! ? :')) return false;
   // Without a bullet, the line above a list is its title.
   const headsList =
     line.listStyle === '' && line.followsBlank && isExercise(next) && !next.line.followsBlank;
@@ -54,9 +51,6 @@ export function isUnprescribedItem(note, previous, next) {
     isListedWith(line, previous) || (line.listStyle !== '' && isListedWith(line, next));
   if (headsList || !isListed) return false;
   const phrases = splitBefore(listOutsideBrackets(sourceTerms), (term) => isOneOf(term, '- : |'));
-  return phrases
-    .slice(0, 2)
-    .some((phrase) =>
-      namesWork(phrase, line, Boolean(previous?.block) && previous.block === next?.block),
-    );
+  const isInCircuit = Boolean(previous?.block) && previous.block === next?.block;
+  return phrases.slice(0, 2).some((phrase) => namesWork(phrase, line, isInCircuit));
 }

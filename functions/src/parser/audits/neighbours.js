@@ -54,23 +54,19 @@ function mayContinue(exercise, next, areSetsStacked) {
 }
 
 /** A line of numbers that is laid out as the next item, or times a whole part, is no set. */
-function takesForeignLine({ line, name, parts }) {
+function hasUnrelatedLine({ line, name, parts }) {
   const isNextItem = (other) =>
     other.indent < line.indent - 1 || (line.listStyle === 'ordinal' && isSibling(other, line));
   const mayLastMinutes = !name.entry || ['cardio', 'stretch'].includes(name.entry.pattern);
-  return parts
-    .slice(1)
-    .some(
-      (part) =>
-        part.terms.some(isContentWord) &&
-        part.terms.some(isVolume) &&
-        (isNextItem(part.line) ||
-          (!mayLastMinutes && givesSessionLength(part.terms.filter(isVolume)))),
-    );
+  return parts.slice(1).some(({ line: partLine, terms }) => {
+    const volumes = terms.filter(isVolume);
+    if (volumes.length === 0 || !terms.some(isContentWord)) return false;
+    return isNextItem(partLine) || (!mayLastMinutes && givesSessionLength(volumes));
+  });
 }
 
 /** Below a list of one line each, a load or a count may be about them all, or about the client. */
-function takesClosingLine({ line, parts }, previous, next) {
+function hasClosingLine({ line, parts }, previous, next) {
   if (parts.length !== 2 || isExercise(next) || previous?.parts?.length !== 1) return false;
   const [first, { line: closingLine, terms }] = parts;
   const isDetail = isNestedUnder(closingLine, line) || hasScheme(terms) || labelsFurtherSets(terms);
@@ -97,7 +93,7 @@ export function auditNeighbours(statements) {
     const next = statements[index + 1];
     if (mayContinue(statement, next, areSetsStacked))
       addWarning([statement, next].filter(isExercise), WARNINGS.splitSets);
-    if (takesForeignLine(statement) || takesClosingLine(statement, statements[index - 1], next))
+    if (hasUnrelatedLine(statement) || hasClosingLine(statement, statements[index - 1], next))
       statement.warnings.push(WARNINGS.splitSets);
     if (isAlternative(statement, statements[index - 1]))
       statement.warnings.push(WARNINGS.alternative);

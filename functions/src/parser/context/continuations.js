@@ -10,13 +10,12 @@ import {
   toNote,
   toUnclear,
 } from '../statements.js';
-import { isTimes } from '../terms.js';
 import { hasScheme, isValue, isVolume } from '../values.js';
 import { SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { classifyValues } from './classifyValues.js';
-import { givesOnlyRest, givesSessionLength, isDose, logsSet } from './valueFacts.js';
+import { givesSessionLength, isDose, logsSet } from './valueFacts.js';
 
 const MAX_LINES_PER_EXERCISE = 60;
 const ALTERNATIVE_LABELS = createWordSet('beginner beginners advanced left right men women option');
@@ -104,24 +103,6 @@ export function attachLeadingSets(statements) {
   });
 }
 
-/** Drops the numbers of lines that count 1, 2, 3: "1 100kg x 5" or "Set 1 x 8". */
-function dropSetNumbers(exercise) {
-  const parts = exercise.parts.slice(1).filter(({ terms }) => !givesOnlyRest(terms));
-  const measureNumber = ({ terms }, partIndex) => {
-    const index = terms[0].value === 'set' ? 1 : 0;
-    const isNumbered =
-      terms[index]?.amount?.max === partIndex + 1 && !terms[index].unit && !terms[index].label;
-    const hasSign = isTimes(terms[index + 1]);
-    if (!isNumbered || (hasSign && index === 0) || !terms.slice(index + 1).some(isValue)) return 0;
-    return index + (hasSign ? 2 : 1);
-  };
-  const lengths = parts.map(measureNumber);
-  if (parts.length < 2 || lengths.includes(0)) return;
-  parts.forEach((part, index) => {
-    part.terms = part.terms.slice(lengths[index]);
-  });
-}
-
 /** Attaches each line of bare numbers to its exercise, or makes it a block, a rest or a note. */
 export function attachContinuations(statements) {
   const result = [];
@@ -146,6 +127,6 @@ export function attachContinuations(statements) {
       if (!keepsExerciseOpen(statement, next)) open = isExercise(statement) ? statement : null;
     }
   }
-  result.filter(({ parts }) => parts?.length > 2).forEach(dropSetNumbers);
+
   return result;
 }

@@ -5,6 +5,7 @@ import { recoverListItems } from './listItems.js';
 import { markNoteSections } from './noteSections.js';
 import { markNumberedTitles } from './numberedTitles.js';
 import { resolveRoles } from './roles.js';
+import { dropSetNumbers } from './setNumbers.js';
 import { flagSharedLoads } from './sharedLoads.js';
 import { shareValuesWithinLines } from './sharedValues.js';
 import { markSubItems } from './subItems.js';
@@ -20,6 +21,7 @@ const PASSES = [
   attachLeadingSets,
   flagSharedLoads,
   attachContinuations,
+  dropSetNumbers,
   extractBlocksFromNotes,
   assignBlocks,
   markTitles,

@@ -1,38 +1,48 @@
 // Only the lines around it can show that one of these starts an item of a list.
-const UNSPACED_NUMBER_PATTERN = /^(\s*)(\d\d?)\.(?=(?:\d ?[x×] ?\d+|\d\d|\d sets) ?[a-z ]{4})/i;
+const UNSPACED_NUMBER_PATTERN =
+  /^(\s*)(\d\d?)\.(?=\d ?[x×] ?\d+ ?[a-z ]{4}|\d sets|\d\d [a-z]{4})(?!\d\d mi)/i;
 const BARE_NUMBER_PATTERN =
-  /^(\s*)(?:ex ?)?(\d\d?)(?: [-–/] (?=\D|\d+ ?[x×])| (?=[a-z]{2}\D+\d)|(?<=0\d) (?=[a-z]))(?!min|sec|set|rep|round)/i;
+  /^(\s*)(?:ex ?)?(\d\d?)(?: [-–/] (?=\D|\d+ ?[x×])| (?=[a-z]{2}\D+\d)|(?<=0\d) (?=[a-z]))/i;
 const WEEKDAY_LETTER_PATTERN = /^\s*f:/i;
 
-const LEADING_NUMBER_PATTERN = /^\s*(?:ex ?)?(\d\d?)[. ]/i;
+// The number of "1 arm row 3x10" or "2 min plank x 3" is no list's.
+const COUNTED_WORD_PATTERN =
+  /^\s*\d+ (?:arm|leg (?!press|ext|curl|raise)|hand|mi[ln]|km|sec|set|rep|round)/i;
 
 // Blank lines and details may stand between two items.
-const ITEM_DISTANCES = [1, 2, 3, 4, 5, 6];
+const MAX_ITEM_DISTANCE = 6;
 
-function readLeadingNumber(source = '') {
-  return Number(LEADING_NUMBER_PATTERN.exec(source)?.[1]);
+const readDottedNumber = (source) => Number(/^\s*(\d\d?)\./.exec(source)?.[1]);
+
+function readBareNumber(source) {
+  return COUNTED_WORD_PATTERN.test(source) ? NaN : Number(BARE_NUMBER_PATTERN.exec(source)?.[2]);
 }
 
 /** Rewrites "2.4x15 rows" and "2 rows 4x15" as "2. …", and the "f:" after "e:", which is no Friday. */
 export function clarifyListMarkers(sourceLines) {
-  let previousNumber = 0;
+  let previousBareNumber = NaN;
   return sourceLines.map((source, index) => {
+    const listLinesAbove = () => sourceLines.slice(Math.max(index - MAX_ITEM_DISTANCE, 0), index);
+    const listLinesBelow = () => sourceLines.slice(index + 1, index + 1 + MAX_ITEM_DISTANCE);
     if (WEEKDAY_LETTER_PATTERN.test(source)) {
-      const followsLetter = ITEM_DISTANCES.some((distance) =>
-        /^\s*e:/i.test(sourceLines[index - distance]),
-      );
+      const followsLetter = listLinesAbove().some((other) => /^\s*e:/i.test(other));
       return followsLetter ? source.replace(':', ')') : source;
     }
-    const number = readLeadingNumber(source);
-    const startsList =
-      number === 1 &&
-      ITEM_DISTANCES.some((distance) => readLeadingNumber(sourceLines[index + distance]) === 2);
-    const continuesList = previousNumber > 0 && [1, 2].includes(number - previousNumber);
-    if (!startsList && !continuesList) return source;
-    // Only a number with a dot may skip one, since "5 dips 10kg" after "3 rows 4x8" counts reps.
-    const isNext = startsList || number === previousNumber + 1;
-    if (isNext) previousNumber = number;
-    const spaced = source.replace(UNSPACED_NUMBER_PATTERN, '$1$2. ');
-    return isNext ? spaced.replace(BARE_NUMBER_PATTERN, '$1$2. ') : spaced;
+    if (UNSPACED_NUMBER_PATTERN.test(source)) {
+      const number = readDottedNumber(source);
+      const isInSequence =
+        listLinesAbove()
+          .map(readDottedNumber)
+          .includes(number - 1) ||
+        listLinesBelow()
+          .map(readDottedNumber)
+          .includes(number + 1);
+      return isInSequence ? source.replace(UNSPACED_NUMBER_PATTERN, '$1$2. ') : source;
+    }
+    const number = readBareNumber(source);
+    const startsList = number === 1 && listLinesBelow().map(readBareNumber).includes(2);
+    if (!startsList && number !== previousBareNumber + 1) return source;
+    previousBareNumber = number;
+    return source.replace(BARE_NUMBER_PATTERN, '$1$2. ');
   });
 }

@@ -2,17 +2,15 @@
 import { isWeight } from '../values.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
-import { getAmount, isList, isRange, listGroupItems } from './roles.js';
-import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from './thresholds.js';
+import { auditTimedLift, isUnlikelyTime } from './auditTimes.js';
+import { getAmount, isBare, isList, isRange, listGroupItems } from './roles.js';
+import { MAX_LIKELY_REPS, MAX_USUAL_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
-const MAX_LIFT_SECONDS = 180;
-const MAX_SET_SECONDS = 600;
 const MAX_RANGE_END = 15;
 const MIN_LONE_REPS = 4;
 const ADDING_VALUES = createWordSet(', ; + and plus then back_off drop_set');
 const DIVIDING_VALUES = createWordSet('across over into within');
 
-const isBare = (item) => item !== null && !item.unit && !item.link && !item.label && !isList(item);
 const hasIntensity = ({ load, percent, rpe }) => Boolean(load ?? percent ?? rpe);
 
 /** Plain reps beside other sets, as in "3x12, 100 steps" or "4 50 squats", are rarely a set. */
@@ -124,43 +122,10 @@ function isUnlikelyLoad({ load, reps }, traits, conventions) {
   return getAmount(load) <= 2 || isOneOf(load.gap.at(-1), 'plate to > _ …');
 }
 
-/** "DB lunge 35s" and "DB press 10x50s" may name dumbbells, and a lift seldom lasts minutes. */
-function auditTimedLift({ sets, seconds, load }, traits, conventions) {
-  if (!seconds || traits.isCardio || traits.mayBeMachineRow || traits.pattern === 'carry')
-    return null;
-  if (getAmount(seconds) * seconds.factor > MAX_LIFT_SECONDS) return WARNINGS.maybeComment;
-  // The "5s" of "squat 5x5s" may be sets of five.
-  if (traits.isBarbell && seconds.spelling === 's' && getAmount(seconds) <= MAX_LIKELY_SETS)
-    return traits.isHold ? null : WARNINGS.missingTimeUnit;
-  const mayUseDumbbells = traits.isDumbbell || (conventions.isSetsFirst && !traits.isHold);
-  const mayBeLoad = mayUseDumbbells && !load && seconds.spelling === 's' && !seconds.isBeforeName;
-  const mayLackSets =
-    !sets ||
-    (isRange(seconds) && !traits.isHold) ||
-    (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
-  return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
-}
-
 /** The unit of "3x10 kg 60" may belong to the number after it. */
 function hasLeadingUnit({ sets, load, reps }) {
   if (!sets || !isWeight(load) || !isBare(reps) || reps.joiner !== ' ') return false;
   return load.previousValue === 'reps' || (load.isChained && getAmount(reps) > getAmount(load));
-}
-
-function isUnlikelyTime({ sets, seconds, load }, traits) {
-  if (!seconds) return false;
-  const { spelling } = seconds;
-  // "2:00-2:30 burpees" is a timetable, and "run 3m" may be miles.
-  if (spelling === ':' && isRange(seconds) && seconds.isBeforeName && !sets) return true;
-  if (traits.isCardio)
-    return traits.isRun && spelling === 'm' && !sets && getAmount(seconds) < MAX_LIKELY_SETS;
-  // "Burpees 5 x 40:20" is work and rest, and "carry 4x20'" is feet.
-  if (sets && [':', "'"].includes(spelling))
-    return getAmount(seconds) * seconds.factor > MAX_SET_SECONDS;
-  if (traits.isHold || traits.pattern === 'carry') return false;
-  // "Inchworms x4 (25s)" and "laterals 25s 10" have reps, and the 43" of a chest is inches.
-  if (sets) return seconds.isBracketed && !sets.isBracketed && sets.link === 'times';
-  return isBare(load) || (spelling === '"' && traits.pattern === null && !seconds.isBeforeName);
 }
 
 export function auditRoles(groups, traits, conventions) {

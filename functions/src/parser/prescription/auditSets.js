@@ -2,11 +2,9 @@
 import { groupBy } from '../../reading/arrays.js';
 import { hasAnyOf } from '../wordSet.js';
 import { MAX_UNLOADED_REPS } from './pairRoles.js';
-import { getAmount, getVolumeItem } from './roles.js';
+import { getAmount, getVolumeItem, isBare } from './roles.js';
 
 const MAX_LOAD_DROP_RATIO = 4;
-
-const isLoose = (item) => !item.unit && !item.label && !item.link;
 
 /** Returns the items of `group` in the order in which they were written. */
 function listWrittenItems(group, items) {
@@ -27,7 +25,7 @@ function hasStrayNumber(writtenGroups) {
   const countStrays = (items) =>
     items.filter(
       (item, index) =>
-        isLoose(item) && !items[index + 1]?.link && getAmount(item) <= MAX_UNLOADED_REPS,
+        isBare(item) && !items[index + 1]?.link && getAmount(item) <= MAX_UNLOADED_REPS,
     ).length;
   const [firstCount, ...otherCounts] = writtenGroups.map(countStrays);
   return otherCounts.some((count) => count > firstCount);

@@ -1,5 +1,6 @@
 import { isWeight } from '../values.js';
 import { WARNINGS } from '../warnings.js';
+import { markWorkAndRest } from './ambiguousUnits.js';
 import { auditGroups, spreadWarnings } from './audit.js';
 import { hasIrregularSets } from './auditSets.js';
 import { applyBlockDefaults } from './blockDefaults.js';
@@ -21,7 +22,7 @@ import { collectNotes } from './notes.js';
 import { getAmount, getVolumeItem } from './roles.js';
 import { expandGroups, getLoadUnit } from './setTargets.js';
 import { describeExercise } from './traits.js';
-import { assignWrittenRoles, markWorkAndRest } from './writtenRoles.js';
+import { assignWrittenRoles } from './writtenRoles.js';
 
 function createDraft(parts, name) {
   const traits = describeExercise(name);

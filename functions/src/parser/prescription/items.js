@@ -1,8 +1,7 @@
-import { getDepthAfter, isContentWord, isSeparator, isTimes, isWord } from '../terms.js';
-import { isValue, isWeight } from '../values.js';
+import { getDepthAfter, isContentWord, isSeparator, isTimes } from '../terms.js';
+import { isValue } from '../values.js';
 import { createWordMap, createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
-import { getAmount } from './roles.js';
-import { MAX_LIKELY_REPS, MAX_LIKELY_SETS, MAX_USUAL_REPS, MAX_USUAL_SETS } from './thresholds.js';
+import { isBarePair, isInsideProduct, pairsLoadWithReps, repeatsMultiplier } from './products.js';
 
 const LINKS = createWordMap({
   times: 'x',
@@ -15,7 +14,6 @@ const LINKS = createWordMap({
 const CHAIN_LINKS = createWordSet('times of for');
 const JOINERS = createWordSet(', / - + > ; | · and');
 const TRANSPARENT_VALUES = createWordSet('perSide each perHand e the a ~ about around');
-const MIN_LOAD_TO_REPS_RATIO = 3;
 const AS_FACTOR = { link: 'times', joiner: null, isChained: true };
 const NO_LOAD = { min: 0, max: 0, toFailure: false };
 
@@ -47,20 +45,6 @@ function precedesBracketedScheme(terms, index) {
   if (terms[index].unit !== null || terms[index + 1]?.type !== 'open') return false;
   const [{ amount }, , sets, sign, reps] = terms.slice(index, index + 5);
   return isValue(sets) && isTimes(sign) && amount?.min !== sets.amount.min * reps?.amount?.min;
-}
-
-/** Each "x8" of "x8 x8 x6" stands by itself. */
-function repeatsMultiplier(terms, index) {
-  const [firstSign, first, sign, second] = terms.slice(Math.max(index - 3, 0), index + 1);
-  if (!isTimes(firstSign) || first.unit || !second?.amount) return false;
-  const isListed = isTimes(terms[index + 1]) || isTimes(terms[index - 5]);
-  // Twelve sets are rare, and "dips x 8 x 7 x 5" has no load.
-  const isFalling = second.amount.min <= first.amount?.min && !second.unit;
-  const followsName = isWord(terms[terms.findIndex(isTimes) - 1]);
-  if (isFalling && (second.amount.min > MAX_LIKELY_SETS || (isListed && followsName)))
-    return terms[index - 4]?.amount?.min > MAX_USUAL_SETS || followsName;
-  if (!isListed) return false;
-  return firstSign.isSpaced && sign.isSpaced && !first.isSpaced && !second?.isSpaced;
 }
 
 /** `gap` is the terms between the previous value of the line and the one at `index`. */
@@ -106,42 +90,6 @@ function createItem(terms, index, gap, { startsLine, isBracketed, isBeforeName, 
   };
 }
 
-/** "135/5", "5/135", "70%/3" and "135(5)" are a load and its reps, like "135x5". */
-function pairsLoadWithReps(previous, item) {
-  const isAttached =
-    item.opensBracket || (item.isTight && (item.joiner === '/' || item.joiner === '-'));
-  if (isAttached && previous.unit === 'percent')
-    return (
-      item.joiner === '/' &&
-      !item.unit &&
-      !item.label &&
-      !previous.isChained &&
-      getAmount(item) <= MAX_USUAL_SETS
-    );
-  if (!isAttached || item.unit || previous.unit || previous.label || previous.isChained)
-    return false;
-  if (previous.isTight && previous.joiner === item.joiner) return false;
-  const [first, second] = [getAmount(previous), getAmount(item)];
-  const isLoadOf = (load, reps) => load > MAX_LIKELY_REPS && load > MIN_LOAD_TO_REPS_RATIO * reps;
-  const precedesBracketedReps =
-    item.opensBracket && item.nextValue === ')' && first > MAX_USUAL_REPS && first > 2 * second;
-  return (
-    precedesBracketedReps ||
-    isLoadOf(first, second) ||
-    (!item.opensBracket && isLoadOf(second, first))
-  );
-}
-
-/** The brackets of "3x(8x12)" and "(+5 kg) x 6", and the "BW+" of "5xBW+20", interrupt no product. */
-function isInsideProduct(terms, index) {
-  const [previous, { type, value }, next] = [terms[index - 1], terms[index], terms[index + 1]];
-  if (value === 'bodyweight') return isTimes(previous) && next?.value === '+';
-  if (value === '+') return previous?.value === 'bodyweight' && isTimes(terms[index - 2]);
-  return type === 'open'
-    ? isTimes(previous) && isValue(next)
-    : type === 'close' && isWeight(previous) && isTimes(next);
-}
-
 function listLineItems(terms, name) {
   const items = [];
   const nameIndex = name ? terms.indexOf(name.terms[0]) : -1;
@@ -169,11 +117,6 @@ function listLineItems(terms, name) {
     }
   });
   return items;
-}
-
-function isBarePair({ terms }) {
-  const values = terms.filter(({ value }) => value !== ',');
-  return values.length === 2 && values.every((term) => isValue(term) && !term.unit && !term.label);
 }
 
 /** Lists the values of an exercise's lines, each with its relation to the value before it. */

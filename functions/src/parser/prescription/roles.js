@@ -11,6 +11,8 @@ export const GROUP_ROLES = ['sets', ...VOLUME_ROLES, 'load', 'percent', 'rpe'];
 
 export const getAmount = (item) => item.amounts[0].min;
 export const isList = (item) => item.amounts.length > 1;
+export const isBare = (item) =>
+  item !== null && !item.unit && !item.link && !item.label && !isList(item);
 export const isRange = (item) => item.amounts.some(({ min, max }) => max > min);
 export const isVolumeRole = (role) => VOLUME_ROLES.includes(role);
 export const isLoadRole = (role) => role === 'load' || role === 'percent';

@@ -5,8 +5,8 @@ import { hasAnyOf, isOneOf } from '../wordSet.js';
 import { looksLikeExercise } from './bareNames.js';
 import { splitIntoClauses } from './clauses.js';
 import { markEvidence } from './evidence.js';
-import { includeVariant } from './findName.js';
 import { isNextExercise } from './nextExercise.js';
+import { includeVariant } from './variants.js';
 
 /** "Rings, support hold 30s" has a comma inside its name. */
 function continuesName(segment, { terms, name }) {

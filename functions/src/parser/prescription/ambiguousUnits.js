@@ -1,0 +1,77 @@
+import { getAmount } from './roles.js';
+
+const MAX_MINUTES = 90;
+const MAX_MINUTES_PER_SET = 5;
+const MAX_KILOMETERS_OF_A_LIFT = 10;
+const MIN_FEET = 25;
+const MIN_METERS = 3;
+const MIN_REPS_AFTER_DUMBBELLS = 5;
+const POOL_LENGTH_METERS = 50;
+
+/** "50s" is a pair of dumbbells in "with the 50s", "50s x 10" and "50s each hand". */
+function isDumbbellPair(item, next, traits) {
+  if (item.label || traits.isHold || traits.isCardio) return false;
+  if (item.link === 'with' || item.nextValue === 'perHand') return !item.isCue;
+  const precedesReps =
+    next?.unit === null && !item.isChained && getAmount(next) >= MIN_REPS_AFTER_DUMBBELLS;
+  if (traits.isWeighted && item.followsName && next?.joiner === ' ' && next.nextValue === 'x')
+    return true;
+  return (
+    traits.isDumbbell &&
+    (item.link === 'at' || next?.link === 'for' || next?.nextValue === 'of' || precedesReps)
+  );
+}
+
+/** "20m" is minutes in "20m walk" and "rest 2m", and metres in "3x20m" and "400m run". */
+function isMinutes(item, traits) {
+  if (item.label) return item.label !== 'distance';
+  const amount = getAmount(item);
+  if (amount < MIN_METERS) return true;
+  return (
+    traits.isMeasuredInMinutes &&
+    amount <= (item.isChained ? MAX_MINUTES_PER_SET : MAX_MINUTES) &&
+    amount !== POOL_LENGTH_METERS
+  );
+}
+
+/** "50'" is feet in "50' duck walk" and "carry 4x100'", and minutes in "bike 50'". */
+function isFeet(item, traits) {
+  if (isMinutes(item, traits) || (traits.isMeasuredInMinutes && traits.isExactEntry)) return false;
+  return getAmount(item) >= MIN_FEET;
+}
+
+/** Returns the `{ unit, factor }` that an ambiguous unit stands for here, or null. */
+export function resolveAmbiguousUnit(item, next, traits) {
+  switch (item.spelling) {
+    case 's':
+      if (next?.spelling === 'r') return { unit: 'sets' };
+      return isDumbbellPair(item, next, traits) ? { unit: 'dumbbells' } : null;
+    case 'laps':
+    case 'lengths':
+      return next?.link === 'of' ? { unit: 'sets' } : null;
+    case 'm':
+      return isMinutes(item, traits) ? { unit: 'seconds', factor: 60 } : { unit: 'meters' };
+    case 'k':
+      return !traits.isCardio && getAmount(item) > MAX_KILOMETERS_OF_A_LIFT
+        ? { unit: 'kg' }
+        : { unit: 'meters', factor: 1000 };
+    case "'":
+      return isFeet(item, traits) ? { unit: 'meters', factor: 0.3048 } : null;
+    default:
+      return null;
+  }
+}
+
+/** Above a list, "45/15s" or "45 on, 15 off" is the time of work and of rest. */
+export function markWorkAndRest(items) {
+  const bareWork = items.find(
+    ({ unit, nextValue }, index) =>
+      !unit && nextValue === 'on' && items[index + 1]?.label === 'rest',
+  );
+  if (bareWork) bareWork.unit = 'seconds';
+  const index = items.findLastIndex(({ joiner, unit }) => joiner === '/' && unit === 'seconds');
+  const [work, rest] = [items[index - 1], items[index]];
+  if (!rest?.isTight || work.joiner === '/' || ![null, 'seconds'].includes(work.unit)) return;
+  if (!work.unit) Object.assign(work, { unit: rest.unit, factor: rest.factor });
+  rest.label = 'rest';
+}

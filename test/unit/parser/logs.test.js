@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import {
+  assertFields,
+  listDays,
+  parseLines,
+  parseSlots,
+  pluckField,
+  testReadings,
+} from './helpers.js';
+
+/** Declares a test for each text: it gives one unflagged slot, whose sets are "reps@kg". */
+function testSets(expectedSetsByText) {
+  const formatSet = ({ repsMin, loadKg }) => (loadKg ? `${repsMin}@${loadKg}` : `${repsMin}`);
+  for (const [text, expectedSets] of Object.entries(expectedSetsByText)) {
+    test(JSON.stringify(text), () => {
+      const slots = parseSlots(text);
+      assert.deepEqual(pluckField(slots, 'reviewState'), ['ok']);
+      assert.equal(slots[0].setTargets.map(formatSet).join(' '), expectedSets);
+    });
+  }
+}
+
+describe('a line for each set', () => {
+  testSets({
+    'Squat\n1 100kg x 5\n2 100kg x 4': '5@100 4@100',
+    'Bench\nSet 1 x 8 reps with 60kg\nSet 2 x 6 reps with 70kg': '8@60 6@70',
+    'Squat\n100 5\n100 4': '5@100 4@100',
+    'Pec deck\n50, 12\n45, 10': '12@50 10@45',
+    'Floor press\n100 x 3\nDown set\n80 x 8': '3@100 8@80',
+    'Deadlift\n5 @ 120\n3 @ 140 tough': '5@120 3@140',
+    'Front squat 2x5\n5 x 80kg\n4 x 80kg': '5@80 4@80',
+  });
+
+  test('AMRAP marks only the set on its line', () => {
+    const [slot] = parseSlots('Bench', '5 x 60kg', '5 x 70kg + AMRAP', '10 x 40kg');
+    assert.deepEqual(pluckField(slot.setTargets, 'toFailure'), [false, true, false]);
+  });
+
+  test('"last set AMRAP" adds no set', () => {
+    const [slot] = parseSlots('Cable row 3x10', 'last set AMRAP');
+    assert.deepEqual(pluckField(slot.setTargets, 'toFailure'), [false, false, true]);
+  });
+});
+
+describe('several sets on a line', () => {
+  testSets({
+    'Leg curl 40 x10, x10, x8': '10@40 10@40 8@40',
+    'Pulldown 65kg x12 x10 x9': '12@65 10@65 9@65',
+    'Chin ups x 8 x 7 x 5': '8 7 5',
+    'Pull ups 6 / 4': '6 4',
+    'Curl;30;10;9;7': '10@30 9@30 7@30',
+    'Leg extension 32(15) 39(12)': '15@32 12@39',
+    'Chin ups 5xBW+20kg, 7xBW+10kg': '5@20 7@10',
+    'Bench 80 x 6 drop 60 x 8': '6@80 8@60',
+    'Front raise 14 then 10 reps': '14 10',
+    'Deadlift - Set 1: 5 reps, Set 2: 7 reps': '5 7',
+    'Back squat 5-5-3-1-1': '5 5 3 1 1',
+  });
+});
+
+describe('a number that is not what its neighbours suggest', () => {
+  testReadings({
+    'Hammer curl 3x8- 20': { repsMax: 8, loadKg: 20 },
+    'Dips + weight 3x8': { sets: 3, loadKg: null },
+    'Cable fly 1x12 # felt good': { repsMin: 12, loadKg: null },
+    'Cable curl 7x12 (FST-7)': { sets: 7, loadKg: null },
+    'Bike 15 min @ 160w': { seconds: 900, loadKg: null },
+    'Run 5km (RPE 4-5/10)': { sets: 1, rpe: 4 },
+    'Leg press 3x10,2 min rest': { repsMin: 10, restSeconds: 120 },
+    'Chin ups 3 x 3 - 5 sec lower': { repsMin: 3, seconds: null },
+    'Cross trainer level 6 x 10 min': { sets: 1, seconds: 600 },
+    'Jefferson lift 140k x 3': { repsMin: 3, loadKg: 140 },
+    '5 sprints of 200m': { sets: 5, distanceM: 200 },
+    'Curl\nReps :15': { repsMin: 15, seconds: null },
+    'Row\nWarm-up sets: 2 | Working sets: 3 | Reps: 10': { sets: 3, repsMin: 10 },
+    'Bridge\nRepeat 10 times\nComplete 2 sets': { sets: 2, repsMin: 10 },
+    'Hip thrusts, four sets of eight at one twenty': { loadKg: 120 },
+    'Leg press three twelves': { sets: 3, repsMin: 12 },
+    'Bike for a quarter of an hour': { seconds: 900 },
+  });
+
+  test('the sets after a plus sign are no added load', () => {
+    assertFields(parseSlots('5x5 pull ups + 4x8 calf raises')[1], { sets: 4, loadKg: null });
+  });
+});
+
+describe('list numbers are no values', () => {
+  for (const text of [
+    '1.4x15 bench\n2.4x15 rows',
+    '1 Bench 4x15\n2 Rows 4x15',
+    '01 Bench\n4x15\n02 Rows\n4x15',
+  ]) {
+    test(JSON.stringify(text), () => {
+      assertFields(parseSlots(text)[1], { sets: 4, repsMin: 15, loadKg: null });
+    });
+  }
+
+  test('reps that count up are kept', () => {
+    const slots = parseSlots('1 burpee', '2 squats', '3 push ups');
+    assert.deepEqual(pluckField(slots, 'repsMin'), [1, 2, 3]);
+  });
+
+  test('the number of a name is kept', () => {
+    assert.equal(parseSlots('1 arm row 3x10', '2 arm swing 3x10')[0].name, '1 arm row');
+  });
+
+  test('"F:" after "E:" is no Friday', () => {
+    const days = listDays(parseLines('E: Kickbacks 2x15', 'F: Hammer curl 4x6'));
+    assert.deepEqual(pluckField(days, 'weekday'), [null]);
+  });
+});
+
+describe('a heading with a date or a total is one day', () => {
+  for (const heading of ['Workout 2025-02-03', 'Workout 1/17', 'Day 19/30', 'Chest 9/10']) {
+    test(heading, () => {
+      assert.deepEqual(pluckField(parseSlots(heading, 'Bench 3x5'), 'name'), ['Bench']);
+    });
+  }
+
+  test('"Day 1/2" and "Day 2/2" are two days', () => {
+    assert.equal(listDays(parseLines('Day 1/2', 'Squat 3x5', 'Day 2/2', 'Bench 3x5')).length, 2);
+  });
+
+  test('a date that is repeated on each line', () => {
+    assert.equal(listDays(parseLines('2024-01-15 squat 5x5', '2024-01-15 bench 5x5')).length, 1);
+  });
+
+  test('the reps of "Pull-up 8/7/5" are no date', () => {
+    assert.equal(parseSlots('Pull-up 8/7/5')[0].sets, 3);
+  });
+});
