@@ -98,7 +98,11 @@ function startsProgram(statement, isInProse) {
   const { type, rank, name, block, isChatty } = statement;
   if (type === 'exercise')
     return name.certainty !== 'unknown' && !isInProse && (hasVolume(statement) || block !== null);
-  return (type === 'day' && !isChatty) || rank >= HEADING_RANKS.muscle;
+  return (
+    (type === 'day' && !isChatty) ||
+    (type === 'week' && statement.weekNumbers[0] === 1) ||
+    rank >= HEADING_RANKS.muscle
+  );
 }
 
 /** Tells whether the exercise at `index` only introduces the program that `start` begins. */

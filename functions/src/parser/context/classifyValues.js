@@ -4,7 +4,7 @@
 //   rest          a rest time for the whole day or program
 //   orphan        sets that belong to nothing, which are flagged
 //   note          a remark
-import { isNestedUnder, isSibling } from '../lines/layout.js';
+import { isNestedUnder, isSibling, isStyled } from '../lines/layout.js';
 import { opensBlock, speaksOfSeveralExercises } from '../segments/instructions.js';
 import { findNextIndex, hasOwnSets, hasVolume, isNameOnly } from '../statements.js';
 import { isContentWord } from '../terms.js';
@@ -141,7 +141,7 @@ export function classifyValues(statements, index, open) {
         open.line.groupLabel)
       ? 'block'
       : 'continuation';
-  if (isBlock) return open && hasOwnSets(open) && !headsList ? 'note' : 'block';
+  if (isBlock) return open && hasOwnSets(open) && !headsList && !isStyled(line) ? 'note' : 'block';
   if (givesVolume(terms))
     return followsNameList ? 'block' : classifyVolume(statement, surroundings);
   if (givesCount(terms))

@@ -41,7 +41,8 @@ function readListItem({ type, line, terms }, neighbours) {
     !words.some(isContentWord) ||
     words.length > MAX_NAME_WORDS ||
     isCount ||
-    words.every(isStructural)
+    words.every(isStructural) ||
+    hasAnyOf(words, 'you')
   )
     return null;
   const isBetweenItems = !line.followsBlank && neighbours.every(isAlike);

@@ -10,6 +10,7 @@ const MAX_LEAD_IN_TOKENS = 8;
 const MAX_PUNCTUATION_TOKENS = 3;
 const MAX_TITLE_TOKENS = 4;
 const MONTHS_PER_YEAR = 12;
+const MIN_COMPACT_DATE_LENGTH = 6;
 /** After one of these, a day is a date or a deadline. */
 export const DATING_WORDS = createWordSet(`
   last since than until till by was see meet job missed except text message call send know due
@@ -29,7 +30,9 @@ function skipPunctuation(tokens, startIndex) {
 
 /** "3/14" or "14.3." starts a day if it stands alone, or before a weekday or a workout's title. */
 function startsWithShortDate(tokens) {
-  const length = isOneOf(tokens[1], '/ . st nd rd th') ? measureDate(tokens, 0, true) : 0;
+  const isCompact = tokens[0].value.length >= MIN_COMPACT_DATE_LENGTH;
+  const length =
+    isCompact || isOneOf(tokens[1], '/ . st nd rd th') ? measureDate(tokens, 0, true) : 0;
   // "9/10/15" may be a date or reps, and "12/10/8" is reps.
   if (length > 3)
     return (
@@ -39,7 +42,12 @@ function startsWithShortDate(tokens) {
     );
   if (length === 0) return false;
   const rest = tokens.slice(skipPunctuation(tokens, length));
-  if (rest.length === 0 || WEEKDAYS.has(rest[0].value)) return true;
+  if (
+    rest.length === 0 ||
+    WEEKDAYS.has(rest[0].value) ||
+    (isOneOf(rest[0], 'off rest') && rest.length === 1)
+  )
+    return true;
   // "3/4 - bench 3x10" has its reps elsewhere.
   if (
     tokens[1].value === '/' &&

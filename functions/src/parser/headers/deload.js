@@ -37,5 +37,5 @@ export function announcesDeload(tokens) {
   if (!deload || deload.index > MAX_LEAD_IN_TOKENS) return false;
   if (hasAnyOf(tokens, 'every next if when after weeks')) return false;
   const isAlone = tokens.filter(isWord).length === 1 && !hasAnyOf(tokens, 'x');
-  return isAlone || hasAnyOf(tokens.slice(0, deload.index + 4), 'week');
+  return isAlone || hasAnyOf(tokens.slice(0, deload.index + 4), 'week wk');
 }

@@ -86,7 +86,7 @@ export function rankHeading(allTerms) {
   if (words.length === 0 || words.length > MAX_HEADING_WORDS) return null;
   if (isDayTitle(words)) return HEADING_RANKS.workout;
   const listsRecords =
-    hasAnyOf(words, RECORD_WORDS) && terms.at(-1).value !== '!' && !isQuantity(terms.at(-2));
+    hasAnyOf(words, RECORD_WORDS) && !isOneOf(terms.at(-1), '. !') && !isQuantity(terms.at(-2));
   if (listsRecords || isOneOf(words.at(-1), 'notes tips guidelines')) return HEADING_RANKS.notes;
   const knownCount = words.filter(({ value }) => HEADING_WORDS.has(value)).length;
   const otherCount = words.filter(({ value }) => !NEUTRAL_WORDS.has(value)).length - knownCount;

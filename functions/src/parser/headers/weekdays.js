@@ -1,4 +1,5 @@
 import { isWord } from '../terms.js';
+import { joinTight } from '../tokens/lexer.js';
 import { UNITS } from '../tokens/units.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { readRanges } from './ordinals.js';
@@ -55,7 +56,8 @@ export function resolveInitial(initial, previousWeekday) {
 }
 
 function readWeekdayOrInitial(tokens, index) {
-  // The letters of "T-bar row" and "W raises" belong to the name.
+  // The letters of "T-bar row", "W raises" and "S&S" belong to a name.
+  if (tokens[index]?.value === 's' && joinTight(tokens, index, 3) === 's&s') return null;
   if (hasAnyOf(tokens.slice(index + 1, index + 3), 'bar spine raise raises rotation')) return null;
   const previousWeekday = WEEKDAY_INITIALS.get(tokens[index - 2]?.value);
   return resolveInitial(tokens[index]?.value, previousWeekday) ?? readWeekday(tokens, index);

@@ -19,6 +19,8 @@ const UNICODE_REPLACEMENTS = [
 
 const MARKUP_REPLACEMENTS = [
   [/<br ?\/?>/gi, '; '],
+  // An org-mode time stamp.
+  [/[<[](\d{4}-\d\d-\d\d \w{3}(?: [\d:]{5})?)[>\]]/g, '$1'],
   [/(?<![\w=])"([a-z][^"]{0,200})"/gi, '$1'],
   [/<\/?[a-z][a-z0-9]*(?: [^<>]*)?>|&(?:(?:nb|em|en)sp|#x?[\da-f]+);/gi, ' '],
   [/(?<=\s)<3(?=\s|$)(?! [ms])/gi, ' '],

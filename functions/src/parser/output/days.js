@@ -94,7 +94,7 @@ export function writeDay(day, { weekIndex, dayIndex }, context) {
     context,
   );
   if (header) {
-    const warning = context.lineWarnings.get(header.line.number);
+    const warning = context.lineWarnings.get(header.line.number) ?? header.warning;
     context.report.record([header.line.number], warning ? 'flagged' : 'header', location, warning);
   }
   const { name, overflow } = nameDay(day, dayIndex);

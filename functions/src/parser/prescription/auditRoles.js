@@ -20,7 +20,11 @@ function hasUnlikeGroups(groups) {
     .map(({ reps }) => reps)
     .filter((reps) => reps && getAmount(reps) && !['top set', 'of'].includes(reps.previousValue));
   const sharesLine = groups.some((group) => !listGroupItems(group).some((item) => item.startsLine));
-  const isStray = sharesLine && plainReps.some((reps) => !reps.link && !reps.unit && !isList(reps));
+  const isSequence = groups.some(({ reps }) => reps?.previousValue === 'then');
+  const isStray =
+    sharesLine &&
+    !isSequence &&
+    plainReps.some((reps) => !reps.link && !reps.unit && !isList(reps));
   return isStray || (plainReps.length > 0 && groups.some(({ sets, percent }) => sets ?? percent));
 }
 

@@ -109,7 +109,9 @@ function addSection(state, heading) {
 /** Adds a heading as a new day, as the title of the current one, or as a section of it. */
 export function addHeading(state, heading, next, survey) {
   const hasContent = CONTENT_TYPES.has(next?.type);
-  if (hasContent && startsDay(state, heading, next, survey)) {
+  // A heading that may be an item of its list opens no day.
+  const mayBeItem = Boolean(heading.warning) && heading.line.listStyle !== '';
+  if (hasContent && !mayBeItem && startsDay(state, heading, next, survey)) {
     closeSection(state);
     discardEmptyDay(state);
     openDay(state, {

@@ -32,8 +32,9 @@ function addWeek(state, header, next) {
 }
 
 /** "Day 1" above "Monday", or "Monday" above "Workout A", is one day. */
-function completesLabel(day, { weekdays, keys, label, line }) {
-  const isSubtitle = keys.length === 0 && label === line.text && !line.followsBlank;
+function completesLabel(day, { weekdays, keys, label, leadIn, line }) {
+  const isSubtitle =
+    keys.length === 0 && (/^date$/i.test(leadIn) || (label === line.text && !line.followsBlank));
   if (!isBareLabel(day) || (day.titles.length > 0 && !isSubtitle)) return false;
   return (
     (day.weekdays.length === 0 || weekdays.length === 0) &&
@@ -43,8 +44,8 @@ function completesLabel(day, { weekdays, keys, label, line }) {
 
 function addDay(state, header) {
   const { weekdays, keys, label, isRest, reference, isChatty, leadIn, subtitle } = header;
-  // A log may repeat the date on each line.
-  if (header.isDated && label === state.day?.label && !leadIn && !subtitle) return;
+  // A log may repeat the day on each line.
+  if (label === state.day?.label && label !== header.line.text && !leadIn && !subtitle) return;
   if (completesLabel(state.day, header)) {
     const { day } = state;
     Object.assign(day, {
