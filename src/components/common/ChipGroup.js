@@ -19,7 +19,7 @@ export default function ChipGroup({
   isScrollable = false,
   isEdgeToEdge = false,
 }) {
-  function renderChips(recordLayout) {
+  function renderChips(selectedRef) {
     return (
       <Row
         role={role}
@@ -31,12 +31,12 @@ export default function ChipGroup({
         {options.map((option) => (
           <Chip
             key={String(option.value)}
+            ref={option.value === value ? selectedRef : undefined}
             role={role === 'tablist' ? 'tab' : 'radio'}
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={recordLayout && ((event) => recordLayout(option.value, event))}
             style={isStretched && styles.stretchedChip}
           />
         ))}
@@ -45,11 +45,7 @@ export default function ChipGroup({
   }
 
   if (!isScrollable) return renderChips();
-  return (
-    <OptionScroller selectedValue={value} style={isEdgeToEdge && styles.edgeToEdge}>
-      {renderChips}
-    </OptionScroller>
-  );
+  return <OptionScroller style={isEdgeToEdge && styles.edgeToEdge}>{renderChips}</OptionScroller>;
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,7 @@ export function getContentStyle(maxWidth = SIZES.content) {
  * The frame of every screen: header, sync banner, content and a `footer` for the main action,
  * clear of the safe areas and the keyboard. `header` replaces the default one. With
  * `isScrollable={false}` the children fill the frame and bring their own list. With
- * `hasToast={false}` they also render the Toast, above a bottom bar of their own.
+ * `hasToast={false}` the caller places the Toast, for example above a bottom bar of its own.
  */
 export default function Screen({
   title,
@@ -46,16 +46,13 @@ export default function Screen({
   const isWide = useIsWide();
   const banner = useContext(ScreenBannerContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
 
   const isTab = tabBarHeight !== undefined;
   const hasTabBar = isTab && !isWide;
   const onBack = !isTab && navigation.canGoBack() ? navigation.goBack : null;
   const footerView = footer ? (
-    <View
-      style={styles.footer}
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-    >
+    <View style={styles.footer}>
       <View style={[styles.footerContent, { maxWidth }]}>{footer}</View>
     </View>
   ) : null;
@@ -76,7 +73,7 @@ export default function Screen({
         <>
           <KeyboardAwareScrollView
             ref={scrollRef}
-            bottomOffset={footerHeight + SPACING.xl}
+            bottomOffset={bottomBarHeight + SPACING.xl}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={getContentStyle(maxWidth)}
@@ -84,7 +81,10 @@ export default function Screen({
           >
             {children}
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: hasTabBar ? tabBarHeight : insets.bottom }}>
+          <KeyboardStickyView
+            offset={{ opened: hasTabBar ? tabBarHeight : insets.bottom }}
+            onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
+          >
             {hasToast && <Toast />}
             {footerView}
           </KeyboardStickyView>

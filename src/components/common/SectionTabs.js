@@ -11,16 +11,16 @@ import Touchable from './Touchable';
 export default function SectionTabs({ label, tabs, value, onChange }) {
   const styles = useStyles();
 
-  function renderTab(tab, recordLayout) {
+  function renderTab(tab, selectedRef) {
     const isSelected = tab.value === value;
     return (
       <Touchable
         key={tab.value}
+        ref={isSelected ? selectedRef : undefined}
         role="tab"
         aria-selected={isSelected}
         aria-label={tab.badgeCount ? `${tab.label}, ${tab.badgeCount} new` : undefined}
         onPress={() => onChange(tab.value)}
-        onLayout={(event) => recordLayout(tab.value, event)}
         style={[styles.tab, isSelected && styles.selectedTab]}
       >
         <AppText
@@ -37,10 +37,10 @@ export default function SectionTabs({ label, tabs, value, onChange }) {
 
   return (
     <View style={styles.bar}>
-      <OptionScroller selectedValue={value} style={styles.scroller}>
-        {(recordLayout) => (
+      <OptionScroller style={styles.scroller}>
+        {(selectedRef) => (
           <Row role="tablist" aria-label={label} gap="none" align="stretch" style={styles.row}>
-            {tabs.map((tab) => renderTab(tab, recordLayout))}
+            {tabs.map((tab) => renderTab(tab, selectedRef))}
           </Row>
         )}
       </OptionScroller>

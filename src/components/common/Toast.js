@@ -9,7 +9,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
-/** Draws the current toast above its next sibling if its screen is focused. It takes no space. */
+/** Draws the current toast if its screen is focused. It takes layout space, so it covers nothing. */
 export default function Toast() {
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -23,51 +23,42 @@ export default function Toast() {
   }
 
   return (
-    <View>
-      <View style={styles.position}>
-        <AlertRegion spokenText={text} style={styles.toast}>
-          <AppText
-            variant="small"
-            tone="background"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.text}
-          >
-            {text}
-          </AppText>
-          {action && (
-            <Touchable onPress={handleAction} style={styles.action}>
-              <AppText
-                variant="label"
-                tone="background"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                style={styles.actionLabel}
-              >
-                {action.label}
-              </AppText>
-            </Touchable>
-          )}
-          <IconButton
-            icon="close"
-            label="Dismiss"
-            variant="plain"
-            tone="background"
-            onPress={hideToast}
-          />
-        </AlertRegion>
-      </View>
+    <View style={styles.position}>
+      <AlertRegion spokenText={text} style={styles.toast}>
+        <AppText
+          variant="small"
+          tone="background"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+        {action && (
+          <Touchable onPress={handleAction} style={styles.action}>
+            <AppText
+              variant="label"
+              tone="background"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          tone="background"
+          onPress={hideToast}
+        />
+      </AlertRegion>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  position: {
-    position: 'absolute',
-    bottom: SPACING.sm,
-    left: SPACING.md,
-    right: SPACING.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  position: { alignItems: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

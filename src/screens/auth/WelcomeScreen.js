@@ -10,6 +10,7 @@ import Logo from '../../components/common/Logo';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import ScreenTitle from '../../components/common/ScreenTitle';
+import Toast from '../../components/common/Toast';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useIsWide } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
@@ -28,7 +29,7 @@ export default function WelcomeScreen({ navigation }) {
   return (
     <View style={styles.layout}>
       {isWide && <WelcomePanel />}
-      <Screen header={<SafeAreaView edges={['top']} />} maxWidth={SIZES.form}>
+      <Screen header={<SafeAreaView edges={['top']} />} maxWidth={SIZES.form} hasToast={false}>
         <Column align="center" style={styles.brand}>
           <Logo size={88} />
           <ScreenTitle variant="headline">Chalkpost</ScreenTitle>
@@ -73,6 +74,10 @@ export default function WelcomeScreen({ navigation }) {
         />
         <View style={styles.spacer} />
       </Screen>
+      {/* At the bottom, a toast would hide the form's button on a short screen. */}
+      <SafeAreaView edges={['top']} style={styles.toast}>
+        <Toast />
+      </SafeAreaView>
     </View>
   );
 }
@@ -81,4 +86,5 @@ const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row' },
   brand: { flexGrow: 2, justifyContent: 'flex-end', marginBottom: SPACING.md },
   spacer: { flexGrow: 3 },
+  toast: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

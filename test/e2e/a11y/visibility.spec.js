@@ -1,6 +1,8 @@
+import { seedCheckIn } from '../../../dev/seed/checkIns.js';
 import { DESKTOP_VIEWPORT } from '../support/environment.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton } from '../support/locators.js';
+import { getButton, getField } from '../support/locators.js';
+import { requestCode } from '../support/signIn.js';
 import { seedTodayWorkout } from '../support/workouts.js';
 import { NARROW_VIEWPORT } from './findProblems.js';
 
@@ -28,6 +30,44 @@ test.describe('visibility', { tag: '@a11y' }, () => {
       expect(toast.bottom).toBeLessThanOrEqual(action.top);
     });
   }
+
+  test('a toast leaves Sign in uncovered', async ({ openApp, trainer }) => {
+    const page = await openApp(null, { viewport: NARROW_VIEWPORT });
+    await page.route('**/requestCode', (route) => route.fulfill({ json: { result: {} } }));
+    await requestCode(page, trainer.email);
+
+    await getButton(page, 'Send a new code').click();
+
+    const toast = await getBounds(page.getByRole('alert').filter({ hasText: 'New code sent' }));
+    expect(toast.bottom).toBeLessThanOrEqual((await getBounds(getButton(page, 'Sign in'))).top);
+  });
+
+  test("a screen's last button scrolls clear of a toast", async ({ openApp, client }) => {
+    await seedTodayWorkout(client, 'Squat 3x5 100kg');
+    const page = await openApp(client, { path: '/settings', viewport: NARROW_VIEWPORT });
+    const toast = await getBounds(page.getByRole('alert').filter({ hasText: 'New program' }));
+    const button = getButton(page, 'Delete account');
+
+    await button.evaluate((element) => element.scrollIntoView());
+
+    expect((await getBounds(button)).bottom).toBeLessThanOrEqual(toast.top);
+  });
+
+  test('the selected tab stays in view when an earlier one gets a badge', async ({
+    openApp,
+    trainer,
+    client,
+    today,
+  }) => {
+    const path = `/clients/${client.linkId}/chat`;
+    const page = await openApp(trainer, { path, viewport: NARROW_VIEWPORT });
+    await getField(page, 'Message').waitFor();
+
+    await seedCheckIn(client, today);
+
+    await page.getByRole('tab', { name: 'Habits & Check-ins, 1 new' }).waitFor();
+    await expect(page.getByRole('tab', { name: 'Chat' })).toBeInViewport({ ratio: 1 });
+  });
 
   test('the logo can first be drawn offline', async ({ openApp, trainer }) => {
     const page = await openApp(trainer);
