@@ -1,6 +1,7 @@
 import { useAccount } from '../hooks/auth/useAccount';
 import { useTimeZoneSync } from '../hooks/auth/useTimeZoneSync';
 import { useNotifications } from '../hooks/chat/useNotifications';
+import { useEntryCacheSync } from '../hooks/habits/useEntryCacheSync';
 import { useOwnHabitsQuery } from '../hooks/habits/useHabitQueries';
 import { useHealthSync } from '../hooks/health/useHealthSync';
 import { usePendingImport } from '../hooks/import/usePendingImport';
@@ -12,6 +13,7 @@ function ClientTasks() {
   useHealthSync();
   // Caches the habits, so that their tab works offline even if it has never been opened.
   useOwnHabitsQuery();
+  useEntryCacheSync();
   return null;
 }
 
