@@ -55,6 +55,16 @@ test.describe('workout', { tag: '@gym' }, () => {
     }
   });
 
+  test('an added set shows no target of its own', async ({ openApp, client }) => {
+    await seedTodayWorkout(client, 'Bench 12/10/8 60kg');
+    const page = await startWorkout(openApp, client);
+
+    await getButton(page, 'Add set, Bench').click();
+
+    await getSetCheckbox(page, 'Bench set 4').waitFor();
+    await expect(getText(page, /^8 reps · 60 kg$/)).toHaveCount(1);
+  });
+
   test('a hold and its rest keep time while the app is suspended', async ({ openApp, client }) => {
     await seedTodayWorkout(client, 'Plank 2x45s');
     const page = await startWorkout(openApp, client);

@@ -49,7 +49,7 @@ function ExerciseCard({ plan, isCurrent, actions }) {
               exerciseName={name}
               row={row}
               unit={unit}
-              hasOwnTarget={Boolean(target.setTargets)}
+              hasOwnTarget={Boolean(target.setTargets) && row.setIndex < plan.prescribedSetCount}
               actions={actions}
             />
           ))}
