@@ -71,6 +71,8 @@ describe('a number that is not what its neighbours suggest', () => {
     'Chin ups 3 x 3 - 5 sec lower': { repsMin: 3, seconds: null },
     'Cross trainer level 6 x 10 min': { sets: 1, seconds: 600 },
     'Jefferson lift 140k x 3': { repsMin: 3, loadKg: 140 },
+    'Bench 70kg 4r 5s': { sets: 5, repsMin: 4 },
+    'chin ups = "3x8"': { repsMin: 8, seconds: null },
     '5 sprints of 200m': { sets: 5, distanceM: 200 },
     'Curl\nReps :15': { repsMin: 15, seconds: null },
     'Row\nWarm-up sets: 2 | Working sets: 3 | Reps: 10': { sets: 3, repsMin: 10 },
@@ -112,7 +114,13 @@ describe('list numbers are no values', () => {
 });
 
 describe('a heading with a date or a total is one day', () => {
-  for (const heading of ['Workout 2025-02-03', 'Workout 1/17', 'Day 19/30', 'Chest 9/10']) {
+  for (const heading of [
+    'Workout 2025-02-03',
+    'Workout 1/17',
+    'Day 19/30',
+    'Day 12 - 16/01',
+    'Chest 9/10',
+  ]) {
     test(heading, () => {
       assert.deepEqual(pluckField(parseSlots(heading, 'Bench 3x5'), 'name'), ['Bench']);
     });

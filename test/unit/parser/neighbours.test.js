@@ -40,6 +40,16 @@ describe('irregular sets are flagged', () => {
   ]);
 });
 
+describe('one set is flagged below a sentence that counts sets for all', () => {
+  testWarning(WARNINGS.maybeRepeated, [
+    "We'll do two sets of everything.\nBridges x 15\nSquats x 12",
+  ]);
+});
+
+describe('a category before a name is flagged', () => {
+  testWarning(WARNINGS.unsureName, ['Squat: box pistol 3x6']);
+});
+
 describe('a title with a time is no unflagged exercise', () => {
   for (const text of ['12 minute workout', 'out in 55 min', '07:45 gym', 'Sprint squad 2']) {
     test(text, () => {

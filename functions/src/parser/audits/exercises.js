@@ -1,6 +1,6 @@
 // An exercise that is written unlike the others of its text may be a title or a remark.
 import { splitBefore } from '../../reading/arrays.js';
-import { isDose } from '../context/valueFacts.js';
+import { isDose, statesSets } from '../context/valueFacts.js';
 import { BODY_PART_WORDS, HEADING_RANKS } from '../headers/headings.js';
 import { isMarkdownHeading, isSibling } from '../lines/layout.js';
 import {
@@ -94,6 +94,17 @@ function mayBeListTitle(statements, index) {
   return titlesSection || (line.text.endsWith(':') && !next.line.text.endsWith(':') && !isListItem);
 }
 
+/** "Bench block" above "Based on a max of 100" is a title, though it took that number. */
+function mayBeTextTitle(exercise) {
+  const { name, parts } = exercise;
+  return (
+    name.certainty !== 'known' &&
+    parts.length > 1 &&
+    parts[1].terms.some(isContentWord) &&
+    !statesSets(exercise)
+  );
+}
+
 function startsProgram(statement, isInProse) {
   const { type, rank, name, block, isChatty } = statement;
   if (type === 'exercise')
@@ -153,7 +164,11 @@ export function auditExercises(statements) {
     const isInProse = inProse.has(statement);
     if (index < startIndex && isIntroduction(statements, index, statements[startIndex], isInProse))
       return toIntroduction(statement, index);
-    if (isInProse || mayBeListTitle(statements, index))
+    if (
+      isInProse ||
+      mayBeListTitle(statements, index) ||
+      (index === 0 && mayBeTextTitle(statement))
+    )
       statement.warnings.push(WARNINGS.maybeComment);
     return statement;
   });

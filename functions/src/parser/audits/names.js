@@ -4,9 +4,9 @@ import { groupBy } from '../../reading/arrays.js';
 import { givesSessionLength, statesSets } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
-import { isContentWord, listOutsideBrackets, sliceText, takeUntil } from '../terms.js';
+import { isContentWord, isWord, listOutsideBrackets, sliceText, takeUntil } from '../terms.js';
 import { isValue } from '../values.js';
-import { ADVICE_WORDS, MOVEMENT_WORDS } from '../vocabulary.js';
+import { ADVICE_WORDS, MOVEMENT_WORDS, PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
@@ -49,6 +49,16 @@ function mayBeRemarkOn(previous, exercise) {
     hasOwnSets(previous) !== hasOwnSets(exercise) ||
     exercise.parts[0].terms.some(({ unit }) => unit === 'times')
   );
+}
+
+/** In "Squat: box pistol 3x6", the words after the colon may be the name. */
+function mayBeCategory({ name, parts: [{ terms }] }) {
+  const [colon, ...following] = terms.slice(terms.indexOf(name.terms.at(-1)) + 1);
+  if (colon?.value !== ':' || name.terms.length > 1) return false;
+  const words = takeUntil(following, (term) => !isWord(term));
+  const isNameWord = (word) =>
+    isContentWord(word) && !isOneOf(word, SET_LABEL_WORDS) && !isOneOf(word, PROSE_WORDS);
+  return words.length > 1 && words.every(isNameWord);
 }
 
 /** An unknown name may only be the label of a known one later on its line. */
@@ -108,7 +118,10 @@ export function auditNames(statements) {
     exercises.filter((exercise, index) => mayBeRemarkOn(exercises[index - 1], exercise)),
     WARNINGS.maybeComment,
   );
-  addWarning(exercises.filter(isCutFromPhrase), WARNINGS.unsureName);
+  addWarning(
+    exercises.filter((exercise) => isCutFromPhrase(exercise) || mayBeCategory(exercise)),
+    WARNINGS.unsureName,
+  );
   if (exercises.every(isNamed)) return statements;
   const areNamesKnown = exercises.filter(isNamed).length > exercises.length * MIN_KNOWN_SHARE;
   for (const alike of groupBy(exercises, getLayout).values()) {

@@ -15,6 +15,7 @@ import {
   hasOwnSets,
   hasVolume,
   isExercise,
+  listSourceTerms,
   listTermsOutsideAdvice,
 } from '../statements.js';
 import { countContentWords, takeUntil } from '../terms.js';
@@ -38,12 +39,21 @@ function hasDefaultSetCount(statement) {
   return !listsSets && !givesSessionLength(terms) && !isSequel(statement.line);
 }
 
+/** "We'll do two sets of everything" reads like advice, but is none. */
+function countsEveryExercise(note) {
+  const terms = listSourceTerms(note);
+  const isCount = ({ unit }) => unit === 'sets' || unit === 'times';
+  return (
+    terms.some(isCount) && hasAnyOf(terms, 'each everything') && !hasAnyOf(terms, 'if once when')
+  );
+}
+
 /** The count of a sure exercise is its own. Any other count may be meant for a list. */
 function statesCount(statement) {
   if (!isExercise(statement)) {
     const terms = listTermsOutsideAdvice(statement);
     const hasCount = isBareCount(terms) || listCounts(terms).length > 0;
-    return hasCount || /rounds of:?$/i.test(statement.text);
+    return hasCount || countsEveryExercise(statement) || /rounds of:?$/i.test(statement.text);
   }
   const terms = listOwnTerms(statement);
   const isListItem =

@@ -65,7 +65,10 @@ function keepsExerciseOpen({ type, terms }, next) {
 function followsOtherName(statements, index, open) {
   const { type, line } = statements[index - 1];
   const isSetApart =
-    line.headingStyle !== null || line.followsBlank || !logsSet(statements[index].terms);
+    line.headingStyle !== null ||
+    line.followsBlank ||
+    isNestedUnder(statements[index].line, line) ||
+    !logsSet(statements[index].terms);
   return type === 'note' && isSetApart && hasOwnSets(open) && !/\bsets?:?$/i.test(line.text);
 }
 

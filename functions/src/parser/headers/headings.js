@@ -96,7 +96,7 @@ export function rankHeading(allTerms) {
 }
 
 /** Ranks an exercise's name as a heading. "Lower chest flies" is none, whatever its other words. */
-export function rankName({ entry, terms }) {
-  const namesMovement = entry && terms.length > 2 && isOneOf(terms.at(-1), MOVEMENT_WORDS);
-  return namesMovement ? null : rankHeading(terms);
+export function rankName({ entry, terms, certainty }) {
+  const namesMovement = certainty === 'known' || (entry && isOneOf(terms.at(-1), MOVEMENT_WORDS));
+  return namesMovement && terms.length > 2 ? null : rankHeading(terms);
 }

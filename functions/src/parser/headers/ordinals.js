@@ -14,10 +14,10 @@ export function readOrdinal(tokens, index, isFirst) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   const number = isNumber(token) ? Number(token.value) : NUMBER_WORDS.get(token?.value);
   if (!Number.isSafeInteger(number) || isTimes(next) || UNITS.has(next?.value)) return null;
-  // In "Day 1 - 20 squats", the second number counts reps.
-  const countsWords =
-    !isFirst && token.isSpaced && isWord(next) && isOneOf(tokens[index - 1], '- , >');
-  return countsWords ? null : number;
+  // The second number of "Day 1 - 20 squats" counts reps, and that of "Day 1 - 3/4" is a date.
+  const isSetApart = !isFirst && token.isSpaced && isOneOf(tokens[index - 1], '- , >');
+  const startsDate = isOneOf(next, '/ -') && !next.isSpaced && tokens[index - 1]?.value !== ',';
+  return isSetApart && (isWord(next) || startsDate) ? null : number;
 }
 
 /**

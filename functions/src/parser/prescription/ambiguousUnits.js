@@ -1,4 +1,5 @@
 import { getAmount } from './roles.js';
+import { MAX_LIKELY_SETS } from './thresholds.js';
 
 const MAX_MINUTES = 90;
 const MAX_MINUTES_PER_SET = 5;
@@ -18,7 +19,13 @@ function isDumbbellPair(item, next, traits) {
     return true;
   return (
     traits.isDumbbell &&
-    (item.link === 'at' || next?.link === 'for' || next?.nextValue === 'of' || precedesReps)
+    (item.link === 'at' ||
+      next?.link === 'for' ||
+      (next?.unit === 'sets' &&
+        next.nextValue !== undefined &&
+        !item.isChained &&
+        traits.isWeighted) ||
+      precedesReps)
   );
 }
 
@@ -44,7 +51,11 @@ function isFeet(item, traits) {
 export function resolveAmbiguousUnit(item, next, traits) {
   switch (item.spelling) {
     case 's':
-      if (next?.spelling === 'r') return { unit: 'sets' };
+      if (
+        item.lineTerms.some(({ spelling }) => spelling === 'r') &&
+        getAmount(item) <= MAX_LIKELY_SETS
+      )
+        return { unit: 'sets' };
       return isDumbbellPair(item, next, traits) ? { unit: 'dumbbells' } : null;
     case 'laps':
     case 'lengths':

@@ -1,5 +1,6 @@
 import { groupBy } from '../../reading/arrays.js';
 import { addWarning } from '../statements.js';
+import { countContentWords } from '../terms.js';
 import { getSkeleton } from '../values.js';
 import { ADVICE_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
@@ -34,6 +35,8 @@ function isRelative(load, traits) {
   const { previousValue, nextValue } = load;
   const isOtherLoad = !load.startsLine && hasAnyOf(load.gap.slice(-2), 'warm_up next not half max');
   if ((isOtherLoad || RELATIVE_PREFIXES.has(previousValue)) && !load.followsName) return true;
+  if (load.isBracketed && load.followsWords && countContentWords(load.gap) > 2 && !load.startsLine)
+    return true;
   if (RELATIVE_SUFFIXES.has(nextValue) && !load.isBeforeName) return true;
   if (previousValue === '-' && isOneOf(load.gap.at(-2), '( @')) return true;
   if (previousValue === 'and' && isOneOf(load.gap.at(-2), 'bar')) return true;

@@ -1,6 +1,6 @@
 import { isSetCount } from '../values.js';
 import { WARNINGS } from '../warnings.js';
-import { getAmount, getVolumeItem, GROUP_ROLES, isList } from './roles.js';
+import { getAmount, getVolumeItem, GROUP_ROLES, isBare, isList } from './roles.js';
 import { MAX_LIKELY_SETS } from './thresholds.js';
 
 const SECONDS_PER_MINUTE = 60;
@@ -58,6 +58,11 @@ export function applyBlockDefaults(groups, traits, block, blockReading) {
   )
     return [WARNINGS.maybeRepeated];
 
+  // Under "45s each", the number of "2 push up" may be its position in the list.
+  const mayBePosition =
+    isBare(group.reps) && group.reps.isBeforeName && getAmount(group.reps) <= MAX_LIKELY_SETS;
+  if (mayBePosition && blockGroup.seconds?.factor === 1 && !blockGroup.seconds.isBracketed)
+    return [WARNINGS.loneNumber];
   // Under "All 3x10", the number of "curl 12" may be its load.
   const hasBareReps = group.reps?.followsName && !group.reps.unit && !isList(group.reps);
   if (hasBareReps && blockGroup.reps?.isChained && traits.isWeighted && !group.load)

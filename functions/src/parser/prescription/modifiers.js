@@ -6,7 +6,7 @@ import { isValue, isWeight } from '../values.js';
 import { createUnexplainedWarning, WARNINGS } from '../warnings.js';
 import { isOneOf } from '../wordSet.js';
 import { getAmount } from './roles.js';
-import { MAX_LIKELY_REPS } from './thresholds.js';
+import { MAX_LIKELY_REPS, MAX_USUAL_SETS } from './thresholds.js';
 
 const MAX_BARE_REST_MINUTES = 5;
 
@@ -75,10 +75,15 @@ function questionsValue(term, index, terms) {
 }
 
 /** A remark's bare number, as in "tuck 6-5-5" or "@ 2x BW", may be sets or a load after all. */
-function mayPrescribe(item, hasLoad) {
+function mayPrescribe(item, { hasLoad, hasSets }) {
   if (item.role !== 'remark' || item.unit || item.label) return false;
-  const mayBeLoad = !hasLoad && getAmount(item) > MAX_LIKELY_REPS && item.nextValue !== 'total';
-  return mayBeLoad || item.amounts.length > 2 || (item.link === 'at' && item.isMultiplier);
+  const mayBeLoad =
+    (!hasLoad || !item.isWeak) && getAmount(item) > MAX_LIKELY_REPS && item.nextValue !== 'total';
+  const mayBeSets =
+    item.followsName && item.isWeak && !item.isCue && getAmount(item) <= MAX_USUAL_SETS && !hasSets;
+  return (
+    mayBeLoad || mayBeSets || item.amounts.length > 2 || (item.link === 'at' && item.isMultiplier)
+  );
 }
 
 /** Every number must be explained. Returns a warning for each one that is not. */
@@ -91,6 +96,7 @@ export function listOpenQuestions({ parts }, items) {
     role === 'unexplained' ||
     (role === 'load' && isBracketed && !unit && !link && parts[0].line.isTableRow);
   const hasLoad = items.some(({ role }) => role === 'load');
+  const hasSets = items.some(({ role }) => role === 'sets');
   const mayBeLoad = (term) =>
     !hasLoad && (isWeight(term) || (!term.unit && items.some(({ role }) => role === 'percent')));
   const isUnused = (term) => isQuantity(term) && !isValue(term);
@@ -99,7 +105,8 @@ export function listOpenQuestions({ parts }, items) {
     .flatMap(listTermsOutsideAdvice)
     .filter((term) => isUnused(term) && !term.isCue && mayBeLoad(term));
   const openItems = items.filter(
-    (item) => isUnexplained(item) || item.hasUnknownSuffix || mayPrescribe(item, hasLoad),
+    (item) =>
+      isUnexplained(item) || item.hasUnknownSuffix || mayPrescribe(item, { hasLoad, hasSets }),
   );
   for (const { terms } of [...openItems, ...unusedWeights.map((term) => ({ terms: [term] }))]) {
     const { line } = parts.find((part) => part.terms.includes(terms[0]));

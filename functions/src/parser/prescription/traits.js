@@ -5,11 +5,11 @@ import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 
 const DUMBBELL_WORDS = createWordSet('db dbs dumbbell dumbbells dumbell dumbells kb kettlebell');
 const LOADED_WORDS = createWordSet(`
-  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded goblet safety rack
+  barbell bb cable cables machine smith ez weighted weight landmine plate sled sandbag trap hex loaded goblet safety zercher rack
 `);
 const UNLOADED_WORDS = createWordSet(`
   bodyweight trx ring rings suspension band banded air wall jump jumping reaches mobility ups
-  aussie australian archer inverted table door doorway tuck swiss copenhagen nordic hop hops jumps dips landings cmj kip dorsal
+  aussie australian archer inverted table door doorway tuck pike copenhagen nordic hop hops jumps dips landings cmj kip dorsal
 `);
 const LOADED_MOVEMENT_WORDS = createWordSet(`
   press presses curl curls row rows fly flys flyes flies extension extensions ext pulldown pulldowns

@@ -31,12 +31,13 @@ function listRestTimes(note) {
 }
 
 /** A rest time serves the exercises since the last one, and "between rounds" only their circuit. */
-function shareRest({ day, section, noteOwner }, statement) {
+function shareRest({ day, section, noteOwner }, statement, next) {
   const block = day?.exercises.at(-1)?.block;
   const isForCircuit = block && /round|circuit/i.test(statement.line.text);
   if (!isForCircuit) noteOwner.sharedRest ??= statement;
   if (!day) return;
-  if (section || day.exercises.length === 0) day.sectionRest = statement;
+  const headsList = statement.line.followsBlank && isExercise(next) && !next.line.followsBlank;
+  if (section || headsList || day.exercises.length === 0) day.sectionRest = statement;
   else
     for (const exercise of day.exercises.slice(-MAX_SLOTS_PER_DAY))
       if (!isForCircuit || exercise.block === block) exercise.sharedRest ??= statement;
@@ -51,7 +52,7 @@ export function addNote(state, statements, index, isClosing) {
   state.noteOwner = chooseOwner(state, statements, index, isClosing);
   state.noteOwner.notes.push(toNote(statement));
   const restTerms = listRestTimes(statement);
-  if (statement.type === 'rest') shareRest(state, statement);
+  if (statement.type === 'rest') shareRest(state, statement, statements[index + 1]);
   else if (isExercise(state.noteOwner) && restTerms.length === 1)
     state.noteOwner.sharedRest = { line: statement.line, terms: restTerms };
 }

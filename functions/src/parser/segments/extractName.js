@@ -92,10 +92,9 @@ function startsCircumstance(run, index) {
     'hang floor rack blocks knee split bar',
   );
   if ((word.isCompound && word.value !== 'moderate') || namesVariant) return false;
-  if (isOneOf(word, 'off with to down') && isOneOf(next, 'the')) return true;
-  // A name that starts its line keeps its position: "sit to stand from the chair 3x10".
+  // A name that starts its line keeps its position: "calf raise off the step 3x15".
   const isPosition =
-    word.value === 'at' || (isOneOf(word, 'in around from') && isOneOf(next, 'the'));
+    word.value === 'at' || (isOneOf(word, 'in around off from with') && isOneOf(next, 'the'));
   return (
     (isPosition && (run[0].start > 0 || isOneOf(next, 'a an home'))) ||
     isOneOf(

@@ -37,6 +37,7 @@ export function includeVariant(name, terms, text) {
   const words = terms.slice(startIndex + 1, endIndex);
   const isRemark =
     terms[endIndex]?.value === '.' ||
+    isOneOf(words.at(-1), 'of for at') ||
     (terms[startIndex].value === ',' && hasAnyOf(words, 'between with'));
   // "Supino (bench)" gives the usual name.
   const isTranslation =

@@ -9,7 +9,7 @@ const MAX_PLATE_COUNT = 4;
 const MAX_WARM_UP_COUNT = 3;
 const MAX_SPEED = 30;
 const ORDINAL_LABELS =
-  'set sets round min minute exercise ex tier move movement station pair circuit superset';
+  'set sets round min minute exercise ex event tier move movement station pair circuit superset';
 
 /** Returns 3 if a range such as "2-3" starts at `index`, and otherwise 1. */
 function measureRange(tokens, index) {
@@ -73,7 +73,7 @@ export function readLineOrdinal(tokens, index) {
   if (index === 0 && isOneOf(next, 'st nd rd th') && isOneOf(tokens[2], 'set round min minute'))
     return { type: 'ordinal', value: tokens[2].value, length: 3 };
   const isLeadingLabel =
-    index === 1 && next?.value === ':' && isOneOf(label, 'lift step stop event drill');
+    index === 1 && next?.value === ':' && isOneOf(label, 'lift step stop drill');
   if (!isLeadingLabel && !(isWord(label) && isOneOf(label, ORDINAL_LABELS))) return null;
   if (isNumber(tokens[index - 2]) || UNITS.has(next?.value)) return null;
   const startsProduct = isTimes(next) && (!next.isSpaced || tokens[index + 2]?.isSpaced);

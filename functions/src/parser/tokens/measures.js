@@ -13,12 +13,14 @@ function findQualifiedUnit(tokens, index) {
   const [word, next] = [tokens[index], tokens[index + 1]];
   if (isOneOf(word, 'singles doubles triples'))
     return { unitInfo: UNITS.get('sets'), lastIndex: index - 1 };
+  if (isOneOf(word, 'runs trips') && (isTimes(tokens[index - 2]) || isOneOf(next, 'of x')))
+    return { unitInfo: UNITS.get('sets'), lastIndex: index };
   if (!isWord(word) || isTimes(tokens[index - 2])) return null;
   const qualify = (spelling, lastIndex) => ({
     unitInfo: { ...UNITS.get(spelling), qualifier: word.value },
     lastIndex,
   });
-  if (isOneOf(word, 'drop_set top_set back_off runs trips') && isOneOf(next, 'of x'))
+  if (isOneOf(word, 'drop_set top_set back_off') && isOneOf(next, 'of x'))
     return qualify('sets', index);
   if (word.value === 'top set' && isNumeric(next)) return qualify('sets', index);
   const isAdjective =
