@@ -1,3 +1,4 @@
+import { getNameQualifier } from '@chalkpost/domain/clientNames';
 import {
   getCheckInRows,
   getClientRows,
@@ -36,8 +37,18 @@ function createCollectionReader(collectionName, orderField, getRows) {
   };
 }
 
-async function readMessageRows(database, { id, role }) {
+function qualifyClientName(link, links) {
+  const qualifier = getNameQualifier(link, links);
+  return qualifier ? { ...link, clientName: `${link.clientName} (${qualifier})` } : link;
+}
+
+async function readLinks(database, { id, role }) {
   const links = await readAllPages(database, buildOwnLinksQuery(id, role));
+  return role === 'trainer' ? links.map((link) => qualifyClientName(link, links)) : links;
+}
+
+async function readMessageRows(database, account) {
+  const links = await readLinks(database, account);
   const threads = await Promise.all(
     links.map((link) => readAllPages(database, buildWholeThreadQuery(link.id))),
   );
@@ -46,10 +57,10 @@ async function readMessageRows(database, { id, role }) {
   );
 }
 
-async function readClientRows(database, { id, role }) {
+async function readClientRows(database, account) {
   const [links, notes] = await Promise.all([
-    readAllPages(database, buildOwnLinksQuery(id, role)),
-    readAllPages(database, buildOwnDocumentsQuery(id, 'notes', 'updatedAt')),
+    readLinks(database, account),
+    readAllPages(database, buildOwnDocumentsQuery(account.id, 'notes', 'updatedAt')),
   ]);
   const notesByLinkId = new Map(notes.map((note) => [note.id, note]));
   return links.flatMap((link) => getClientRows(link, notesByLinkId.get(link.id)));

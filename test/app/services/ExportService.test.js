@@ -19,6 +19,23 @@ async function exportHabitNames(pages) {
   return Papa.parse(csvText, { header: true }).data.map((row) => row.Habit);
 }
 
+/** Exports one client message from each of two links that have the same `clientName`. */
+async function exportSenderNames(role) {
+  const links = ['ACDEFG', 'HJKMNP'].map((inviteCode) => ({
+    id: inviteCode,
+    trainerId: 'trainer',
+    clientName: 'Sam Patel',
+    createdAt: new Date(2027, 2, 1, 12).getTime(),
+    inviteCode,
+  }));
+  const messages = [{ senderId: 'client', body: 'Hello', sentAt: 1 }];
+  const database = {
+    readPage: async ({ path }) => ({ documents: path === 'links' ? links : messages }),
+  };
+  const csvText = await createExportCsv(database, { id: role, role }, 'messages');
+  return Papa.parse(csvText, { header: true }).data.map((row) => row.From);
+}
+
 test('every page is exported', async () => {
   expect(await exportHabitNames([['Walk'], ['Sleep'], []])).toEqual(['Walk', 'Sleep']);
 });
@@ -34,4 +51,15 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1', ' =1'])('%j stays text', as
 
 test('an empty dataset is refused instead of giving an empty file', async () => {
   await expect(exportHabitNames([[]])).rejects.toMatchObject({ reason: 'empty-export' });
+});
+
+test("a trainer's export identifies clients who have the same name", async () => {
+  expect(await exportSenderNames('trainer')).toEqual([
+    'Sam Patel (Joined 1 Mar 2027 · ACDEFG)',
+    'Sam Patel (Joined 1 Mar 2027 · HJKMNP)',
+  ]);
+});
+
+test("a client's own name is not qualified", async () => {
+  expect(await exportSenderNames('client')).toEqual(['Sam Patel', 'Sam Patel']);
 });
