@@ -5,7 +5,7 @@ import { givesSessionLength, statesSets } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
 import { isContentWord, isWord, listOutsideBrackets, sliceText, takeUntil } from '../terms.js';
-import { hasScheme, isValue } from '../values.js';
+import { isValue } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
@@ -88,8 +88,7 @@ function isCutFromPhrase({ name, parts: [{ terms }] }) {
   const following = terms.slice(terms.indexOf(name.terms.at(-1)) + 1);
   if (!following.some(isValue)) return false;
   if (isOneOf(following[0], ADVICE_WORDS)) return true;
-  const isClear = name.entry !== null && hasScheme(terms);
-  return !isClear && takeUntil(listOutsideBrackets(following), isValue).some(isContentWord);
+  return !name.entry && takeUntil(listOutsideBrackets(following), isValue).some(isContentWord);
 }
 
 function isActivityWord({ value }) {
