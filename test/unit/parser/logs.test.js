@@ -73,6 +73,9 @@ describe('a number that is not what its neighbours suggest', () => {
     'Jefferson lift 140k x 3': { repsMin: 3, loadKg: 140 },
     'Bench 70kg 4r 5s': { sets: 5, repsMin: 4 },
     'chin ups = "3x8"': { repsMin: 8, seconds: null },
+    'Barbell rows^1 3x10': { sets: 3, loadKg: null },
+    'Goblet squat hold 30s': { seconds: 30 },
+    'Leg press 3x10 Swap: squat, lunge': { name: 'Leg press' },
     '5 sprints of 200m': { sets: 5, distanceM: 200 },
     'Curl\nReps :15': { repsMin: 15, seconds: null },
     'Row\nWarm-up sets: 2 | Working sets: 3 | Reps: 10': { sets: 3, repsMin: 10 },
@@ -91,6 +94,7 @@ describe('list numbers are no values', () => {
   for (const text of [
     '1.4x15 bench\n2.4x15 rows',
     '1 Bench 4x15\n2 Rows 4x15',
+    '01\nBench\n4x15\n02\nRows\n4x15\n03',
     '01 Bench\n4x15\n02 Rows\n4x15',
   ]) {
     test(JSON.stringify(text), () => {

@@ -2,7 +2,7 @@
 const UNSPACED_NUMBER_PATTERN =
   /^(\s*)(\d\d?)\.(?=\d ?[x×] ?\d+ ?[a-z ]{4}|\d sets|\d\d [a-z]{4})(?!\d\d mi)/i;
 const BARE_NUMBER_PATTERN =
-  /^(\s*)(?:ex ?)?(\d\d?)(?: [-–/]+ (?=\D|\d+ ?[x×])| (?=[a-z]{2}\D+\d)|(?<=0\d) (?=[a-z]))/i;
+  /^(\s*)(?:ex ?)?(\d\d?)(?: [-–/]+ (?=\D|\d+ ?[x×])| (?=[a-z]{2}\D+\d)|(?<=0\d)(?: (?=[a-z])|\s*$))/i;
 const WEEKDAY_LETTER_PATTERN = /^\s*f:/i;
 
 // The number of "1 arm row 3x10" or "2 min plank x 3" is no list's.

@@ -1,5 +1,5 @@
 const NON_ASCII_PATTERN = /[^\t -~]/;
-const MARKUP_PATTERN = /[*_`<&["\\]|~~/;
+const MARKUP_PATTERN = /[*_`<&["\\^]|~~/;
 
 const UNICODE_REPLACEMENTS = [
   [/^(\s*(?:\d(?=\uFE0F?\u20E3(?! rounds))|[①-⑳]))/iu, '$1. '],
@@ -27,6 +27,8 @@ const MARKUP_REPLACEMENTS = [
   [/(?<=\s)<3(?=\s|$)(?! [ms])/gi, ' '],
   [/(?<=: ?)\[(\d[\w.]{0,6})\]/g, '$1'],
   [/(?<=[=:] ?)"(\d[^"]{0,40})"/g, '$1'],
+  // A footnote's mark.
+  [/(?<=[a-z])\^\d\b/gi, ''],
   [/&amp;/gi, '&'],
   [/&gt;/gi, '>'],
   [/^\[([^[\]]{3,})\]$/, '$1'],

@@ -14,12 +14,10 @@ export function auditTimedLift({ sets, seconds, load }, traits, conventions) {
   // The "5s" of "squat 5x5s" may be sets of five.
   if (traits.isBarbell && seconds.spelling === 's' && getAmount(seconds) <= MAX_LIKELY_SETS)
     return traits.isHold ? null : WARNINGS.missingTimeUnit;
-  const mayUseDumbbells = traits.isDumbbell || (conventions.isSetsFirst && !traits.isHold);
+  const mayUseDumbbells = (traits.isDumbbell || conventions.isSetsFirst) && !traits.isHold;
   const mayBeLoad = mayUseDumbbells && !load && seconds.spelling === 's' && !seconds.isBeforeName;
   const mayLackSets =
-    !sets ||
-    (isRange(seconds) && !traits.isHold) ||
-    (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
+    !sets || isRange(seconds) || (seconds.isChained && getAmount(sets) > MAX_USUAL_SETS);
   return mayBeLoad && mayLackSets ? WARNINGS.loadOrTime : null;
 }
 

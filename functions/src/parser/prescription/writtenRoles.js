@@ -128,7 +128,11 @@ export function assignWrittenRoles(items, traits) {
   });
   // The "reps" of "plank 3 reps of 30s" and "sprint 30m x 4 reps" are sets.
   const reps = items.length === 2 && items.find(({ spelling }) => spelling === 'reps');
-  const isMeasured = reps && items.some(({ role }) => role === 'seconds' || role === 'meters');
+  const isMeasured =
+    reps &&
+    items.some(
+      ({ role, isBracketed }) => (role === 'seconds' || role === 'meters') && !isBracketed,
+    );
   if (isMeasured && getAmount(reps) && (traits.isHold || traits.isCardio)) reps.role = 'sets';
   // "Repeat 10 times" gives the reps unless something else does and nothing gives the sets.
   const count = traits.isNamed && items.find(({ unit }) => unit === 'times');

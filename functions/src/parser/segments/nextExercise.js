@@ -67,6 +67,10 @@ export function isNextExercise(clause, nextClause, segment) {
   );
   const leadIn = otherWords.filter((word) => word.start < name.terms[0].start);
   if (hasAnyOf(leadIn, ADVICE_WORDS) || hasAnyOf(leadIn, 'or alt')) return false;
+  // The names after "Swap:" are alternatives.
+  const continuesSwaps =
+    !terms.some(isQuantity) && hasAnyOf(segment.terms.slice(1), 'swap alternatives');
+  if (continuesSwaps && hasScheme(segment.terms) && hasAnyOf(segment.terms, ':')) return false;
   if (terms[1]?.value === 'with' && !segment.terms.some(isValue)) return false;
   if (name.terms.every(({ value }) => VARIANT_WORDS.has(value)) && !hasScheme(terms)) return false;
 
