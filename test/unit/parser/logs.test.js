@@ -75,7 +75,7 @@ describe('a number that is not what its neighbours suggest', () => {
     'chin ups = "3x8"': { repsMin: 8, seconds: null },
     'Barbell rows^1 3x10': { sets: 3, loadKg: null },
     'Goblet squat hold 30s': { seconds: 30 },
-    'Leg press 3x10 Swap: squat, lunge': { name: 'Leg press' },
+    'Leg press 3x10 Swap: hack squat, goblet squat': { name: 'Leg press' },
     '5 sprints of 200m': { sets: 5, distanceM: 200 },
     'Curl\nReps :15': { repsMin: 15, seconds: null },
     'Row\nWarm-up sets: 2 | Working sets: 3 | Reps: 10': { sets: 3, repsMin: 10 },

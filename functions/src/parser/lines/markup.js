@@ -40,7 +40,7 @@ const MARKUP_REPLACEMENTS = [
   [/(?<!^\s*)\*|\*(?!\s)|(?<![\w/=-])_+|_+(?![\w/=-])/g, ''],
 ];
 
-const IMAGE_LINE_PATTERN = /^[\s*-]*(?=!\[[^[\]]+\]\(\S+\)\s*$)/;
+const LOCAL_IMAGE_LINE_PATTERN = /^[\s*-]*\[?!\[[^[\]]*\]\((?!http)\S+\)(?:\]\(.*\))?\s*$/i;
 const LINK_PATTERN = /!?\[([^[\]]*)\]\(([^()\s]+)\)/g;
 
 function applyReplacements(text, replacements) {
@@ -50,17 +50,15 @@ function applyReplacements(text, replacements) {
 /** Turns `[Squat](url) 3x5` into `Squat 3x5 url`. */
 function moveLinksToEnd(text) {
   const urls = [...text.matchAll(LINK_PATTERN)].map((match) => match[2]);
-  return [
-    text.replace(IMAGE_LINE_PATTERN, '$&Note: ').replace(LINK_PATTERN, '$1'),
-    ...urls.filter((url) => /^http/i.test(url)),
-  ].join(' ');
+  return [text.replace(LINK_PATTERN, '$1'), ...urls.filter((url) => /^http/i.test(url))].join(' ');
 }
 
-/** Removes emoji, Markdown emphasis and HTML tags, and unifies look-alike characters. */
+/** Removes emoji, Markdown emphasis, images and HTML tags, and unifies look-alike characters. */
 export function stripMarkup(text) {
   const plainText = NON_ASCII_PATTERN.test(text)
     ? applyReplacements(text, UNICODE_REPLACEMENTS).normalize('NFKC').replaceAll('⁄', '/')
     : text;
   if (!MARKUP_PATTERN.test(plainText)) return plainText;
+  if (LOCAL_IMAGE_LINE_PATTERN.test(plainText)) return '';
   return applyReplacements(moveLinksToEnd(plainText), MARKUP_REPLACEMENTS);
 }
