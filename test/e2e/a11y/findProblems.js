@@ -20,7 +20,10 @@ function listSmallTargets({ minSize, ignoredSelector }) {
 function listOverflowingElements() {
   function isInChipRow(element) {
     const row = element.closest('[role="tablist"], [role="radiogroup"]');
-    return row !== null && getComputedStyle(row.parentElement.parentElement).overflowX === 'auto';
+    if (!row) return false;
+    // OptionScroller nests the row in a measured view and the scroll view's content container.
+    const scrollView = row.parentElement.parentElement.parentElement;
+    return getComputedStyle(scrollView).overflowX === 'auto';
   }
   return [...document.querySelectorAll('[dir="auto"], button, img')]
     .filter((element) => {
