@@ -57,9 +57,12 @@ function givesReps(chain) {
 const givesSets = (chain) =>
   chain.some(({ role }) => role === 'sets') || (chain.length > 1 && !isLoggedSet(chain));
 
+const matchesNone = () => false;
+
 /** Returns a function that tells what the chains other than a given one hold. */
 export function surveyChains(chains) {
   const survey = (test) => {
+    if (chains.length === 1) return matchesNone;
     const matching = chains.filter(test);
     return (chain) => matching.length > 1 || (matching.length === 1 && matching[0] !== chain);
   };
@@ -78,8 +81,7 @@ export function surveyChains(chains) {
 
 /** "165kg (364lb)" and "100kg/220lb" give one load in two units. */
 function convertsPreviousLoad(item, previous) {
-  if (item.startsLine || !isWeight(item) || !isWeight(previous) || item.unit === previous.unit)
-    return false;
+  if (!isWeight(previous) || item.unit === previous.unit) return false;
   const ratio =
     convertToKg(getAmount(item), item.unit) / convertToKg(getAmount(previous), previous.unit);
   return previous.role === 'load' && Math.abs(ratio - 1) < MAX_CONVERSION_ERROR;
@@ -88,6 +90,7 @@ function convertsPreviousLoad(item, previous) {
 /** Sorts the items that prescribe something into chains. */
 export function buildChains(items) {
   items.forEach((item, index) => {
+    if (item.startsLine || !isWeight(item)) return;
     const previous = items[index - (item.isBracketed && items[index - 1]?.role === null ? 2 : 1)];
     if (convertsPreviousLoad(item, previous)) item.role = 'implied';
   });

@@ -120,6 +120,7 @@ function findRequestedName(terms, text) {
 /** The lift in "60% of squat 1RM" or "60% 1RM squat" only says what the load is a share of. */
 function isBaseOfPercent(run, terms) {
   const index = terms.indexOf(run[0]);
+  if (index === 0) return false;
   const [previous, next] = [terms[index - 1], terms[index + run.length]];
   if (previous?.unit === 'repMax')
     return terms[index - 2]?.unit === 'percent' && terms[0].start > 0;

@@ -12,7 +12,8 @@ const WEEKDAYS_BY_PREFIX = {
 };
 
 const lexer = moo.compile({
-  space: { match: /\s+/, lineBreaks: true },
+  // Moo finds leading one-character literals without running its pattern.
+  space: [' ', { match: /\s+/, lineBreaks: true }],
   link: /(?:https?:\/\/|www\.)[^\s)]+/,
   clock:
     /(?:\d\d?(?::[0-5]\d){1,2}|(?<![a-wyz\d)]|(?:reps|sets|weight) ):\d\d)(?![\dkl]|\.\d| kg| lb)/,

@@ -12,8 +12,9 @@ const ABBREVIATIONS = createWordSet(`
 
 /** The dot of "Alt. DB curls", "C.G. bench" or "2 min. rest" ends no sentence. */
 function isAbbreviationDot(token, index, tokens) {
+  if (token.value !== '.' || token.isSpaced) return false;
   const word = tokens[index - 1];
-  if (token.value !== '.' || token.isSpaced || !isWord(word)) return false;
+  if (!isWord(word)) return false;
   if (!ABBREVIATIONS.has(word.value)) {
     const startsName = word === tokens.find(isWord) || tokens[index - 2]?.value === '.';
     return (
