@@ -30,6 +30,8 @@ function createProject(platform, testMatch) {
 
 export default {
   testTimeout: 60_000,
+  // The default spares a core, which leaves a single worker on two.
+  maxWorkers: '100%',
   // Screens render under both presets; platform-independent tests run once.
   projects: [
     createProject('ios', ['<rootDir>/test/app/**/*.test.js', '!**/*.android.test.js']),
