@@ -1,10 +1,10 @@
+import { MAX_USUAL_SETS } from './prescription/thresholds.js';
 import { isTimes, sliceText } from './terms.js';
 import { hasScheme, isSetCount, isValue, isVolume, isWeight } from './values.js';
 import { ADVICE_WORDS } from './vocabulary.js';
 import { isOneOf } from './wordSet.js';
 
 const MAX_SKIPPED_NOTES = 4;
-const MAX_SETS_BY_LOAD = 6;
 const MAX_REPS_BY_SETS = 60;
 
 export const isExercise = (statement) => statement?.type === 'exercise';
@@ -25,7 +25,7 @@ function multipliesOnlyLoad(terms) {
   const isRepsByLoad =
     isWeight(terms[index + 1]) &&
     terms[index - 1]?.unit === null &&
-    terms[index - 1].amount?.min > MAX_SETS_BY_LOAD;
+    terms[index - 1].amount?.min > MAX_USUAL_SETS;
   const startsWithLoad =
     isWeight(terms[index - 1]) ||
     (!terms[index - 1]?.unit && terms[index - 1]?.amount?.min > MAX_REPS_BY_SETS);

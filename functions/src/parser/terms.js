@@ -41,6 +41,10 @@ export function sliceText(text, terms) {
   return terms.length > 0 ? text.slice(terms[0].start, terms.at(-1).end) : '';
 }
 
+export function getIndexAfterName(terms, name) {
+  return terms.indexOf(name.terms.at(-1)) + 1;
+}
+
 /** Drops the terms for which `isEdge` holds from both ends of `terms`. */
 export function trimTerms(terms, isEdge) {
   const isKept = (term) => !isEdge(term);

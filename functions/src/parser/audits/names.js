@@ -4,7 +4,14 @@ import { groupBy } from '../../reading/arrays.js';
 import { givesSessionLength, statesSets } from '../context/valueFacts.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, hasOwnSets, isExercise } from '../statements.js';
-import { isContentWord, isWord, listOutsideBrackets, sliceText, takeUntil } from '../terms.js';
+import {
+  getIndexAfterName,
+  isContentWord,
+  isWord,
+  listOutsideBrackets,
+  sliceText,
+  takeUntil,
+} from '../terms.js';
 import { isValue } from '../values.js';
 import { ADVICE_WORDS, MOVEMENT_WORDS, PROSE_WORDS, SET_LABEL_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
@@ -53,7 +60,7 @@ function mayBeRemarkOn(previous, exercise) {
 
 /** In "Squat: box pistol 3x6", the words after the colon may be the name. */
 function mayBeCategory({ name, parts: [{ terms }] }) {
-  const [colon, ...following] = terms.slice(terms.indexOf(name.terms.at(-1)) + 1);
+  const [colon, ...following] = terms.slice(getIndexAfterName(terms, name));
   if (colon?.value !== ':' || name.terms.length > 1) return false;
   const words = takeUntil(following, (term) => !isWord(term));
   const isNameWord = (word) =>
@@ -64,7 +71,7 @@ function mayBeCategory({ name, parts: [{ terms }] }) {
 /** An unknown name may only be the label of a known one later on its line. */
 function hidesKnownName({ line, name, parts: [{ terms }] }) {
   if (name.certainty !== 'unknown') return false;
-  const following = takeUntil(terms.slice(terms.indexOf(name.terms.at(-1)) + 1), (term, index) =>
+  const following = takeUntil(terms.slice(getIndexAfterName(terms, name)), (term, index) =>
     isOneOf(term, index === 0 ? '( ,' : '( . ,'),
   );
   return recognizeExercise(sliceText(line.text, following)).mentions.length > 0;
@@ -85,7 +92,7 @@ function startsNameWithProse({ line, name }) {
 function isCutFromPhrase({ name, parts: [{ terms }] }) {
   if (name.certainty === 'known') return false;
   if (isContentWord(terms[terms.indexOf(name.terms[0]) - 1])) return true;
-  const following = terms.slice(terms.indexOf(name.terms.at(-1)) + 1);
+  const following = terms.slice(getIndexAfterName(terms, name));
   if (!following.some(isValue)) return false;
   if (isOneOf(following[0], ADVICE_WORDS)) return true;
   return !name.entry && takeUntil(listOutsideBrackets(following), isValue).some(isContentWord);

@@ -3,6 +3,7 @@ import { splitBefore } from '../../reading/arrays.js';
 import { recognizeExercise } from '../segments/extractName.js';
 import { addWarning, isExercise } from '../statements.js';
 import {
+  getIndexAfterName,
   isContentWord,
   isQuantity,
   isTimes,
@@ -20,7 +21,7 @@ import { hasAnyOf, isOneOf } from '../wordSet.js';
 /** In "row 3x8, shrugs nice and slow, 3x12", the later sets may be those of another exercise. */
 function hidesNextExercise({ line, name, parts: [{ terms }] }) {
   const marksSets = (term) => isTimes(term) || isSetCount(term);
-  const startIndex = Math.max(terms.findIndex(marksSets), terms.indexOf(name.terms.at(-1))) + 1;
+  const startIndex = Math.max(terms.findIndex(marksSets) + 1, getIndexAfterName(terms, name));
   const endIndex = terms.findLastIndex(marksSets);
   if (endIndex <= startIndex) return false;
   const between = listOutsideBrackets(terms.slice(startIndex, endIndex)).filter(isContentWord);

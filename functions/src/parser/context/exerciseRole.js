@@ -10,7 +10,7 @@ import {
   toHeading,
   toNote,
 } from '../statements.js';
-import { isContentWord, isTimes, takeUntil } from '../terms.js';
+import { getIndexAfterName, isContentWord, isTimes, takeUntil } from '../terms.js';
 import { getSkeleton, hasScheme, isValue, isWeight } from '../values.js';
 import { GROUP_WORDS } from '../vocabulary.js';
 import { WARNINGS } from '../warnings.js';
@@ -47,7 +47,7 @@ function startsWithSetsAbove({ name, parts: [{ terms }], mayBeValues }, previous
   if (next?.name?.entry && getSkeleton(next.parts[0].terms) === getSkeleton(terms)) return false;
   if (isNameOnly(previous)) return true;
   // The words of "2x10 sled 40kg" stand where a name does.
-  if (isWeight(terms[terms.indexOf(name.terms.at(-1)) + 1])) return false;
+  if (isWeight(terms[getIndexAfterName(terms, name)])) return false;
   if (!name.entry && logsSet(terms)) return isNameOnly(lastWork) || isVolumeLine(lastWork);
   if (name.certainty !== 'unknown' || !isVolumeLine(previous)) return false;
   return (

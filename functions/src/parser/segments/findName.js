@@ -1,5 +1,5 @@
 import { rankHeading } from '../headers/headings.js';
-import { getDepthAfter, isQuantity, isWord, takeUntil } from '../terms.js';
+import { getDepthAfter, getIndexAfterName, isQuantity, isWord, takeUntil } from '../terms.js';
 import { hasScheme, isVolume } from '../values.js';
 import { MOVEMENT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
@@ -25,7 +25,7 @@ function listWordRuns(terms) {
 }
 
 const listTermsBetween = (name, laterName, terms) =>
-  terms.slice(terms.indexOf(name.terms.at(-1)) + 1, terms.indexOf(laterName.terms[0]));
+  terms.slice(getIndexAfterName(terms, name), terms.indexOf(laterName.terms[0]));
 
 /** "Squat pattern" is the category of "goblet squat". */
 function isCategoryOf({ terms, certainty, entry }, laterName) {
@@ -98,7 +98,7 @@ function joinParts(name, laterName, terms) {
 
 /** Returns the exercise that brackets give for a heading, as in "Traps (shrug)", or null. */
 function findBracketedName(name, terms, text) {
-  const index = terms.indexOf(name.terms.at(-1)) + 1;
+  const index = getIndexAfterName(terms, name);
   if (terms[index]?.type !== 'open' || rankHeading(name.terms) === null) return null;
   if (name.entry && name.terms[0].value !== 'cardio') return null;
   const words = takeUntil(terms.slice(index + 1), ({ type }) => type === 'close');

@@ -1,5 +1,6 @@
 import {
   countContentWords,
+  getIndexAfterName,
   isContentWord,
   isQuantity,
   isWord,
@@ -84,10 +85,7 @@ function judgeUnknownName(segment, leadIn) {
   if (!isPlain && (speaksOfSeveralExercises(terms) || terms.some(opensBlock))) return 'remark';
   if (hasScheme(terms)) {
     // In "next block will be 5x5", a sentence runs on from the supposed name.
-    const runsOn = isOneOf(
-      terms[terms.indexOf(name.terms.at(-1)) + 1],
-      "i we you will we'll you'll was",
-    );
+    const runsOn = isOneOf(terms[getIndexAfterName(terms, name)], "i we you will we'll you'll was");
     return isPlain && !runsOn ? 'exercise' : 'unsure';
   }
   if (isOneOf(name.terms[0], 'pause squeeze lower count wait brace steps post')) return 'remark';

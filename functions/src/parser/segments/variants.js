@@ -1,4 +1,4 @@
-import { isContentWord, isQuantity, isWord, sliceText } from '../terms.js';
+import { getIndexAfterName, isContentWord, isQuantity, isWord, sliceText } from '../terms.js';
 import { ADVICE_WORDS, PROSE_WORDS, SET_LABEL_WORDS, VARIANT_WORDS } from '../vocabulary.js';
 import { createWordSet, hasAnyOf, isOneOf } from '../wordSet.js';
 import { recognizeExercise } from './extractName.js';
@@ -23,7 +23,7 @@ function describesVariant(words, isInsideName) {
 
 /** Extends `name` over a variant that follows it: "Row (cable)", "Curl - EZ bar". */
 export function includeVariant(name, terms, text) {
-  const startIndex = terms.indexOf(name.terms.at(-1)) + 1;
+  const startIndex = getIndexAfterName(terms, name);
   const isBracketed = terms[startIndex]?.type === 'open';
   if (!isBracketed && !isOneOf(terms[startIndex], '- ,')) return name;
   let endIndex = startIndex + 1;
