@@ -84,6 +84,8 @@ describe('a number that reaches no field is flagged', () => {
   const { nearbyNumbers, maybeInRounds, sharedLoad, furtherSets } = WARNINGS;
   const warningsByText = {
     'Deadlift 3x5\nMaybe you go with 90kg here': nearbyNumbers,
+    'Use 16kg for these and keep a nice steady pace the whole way through with good form\nKB swing 3x10\nGoblet squat 3x10':
+      nearbyNumbers,
     '3 rounds\n10 squats\n10 dips\n\n10 lunges\n10 crunches': maybeInRounds,
     '3 rounds (16kg):\n10 push ups\n15 swings': sharedLoad,
     'Easy: 2 rounds, hard: 5 rounds\n10 squats\n10 dips': furtherSets,

@@ -13,7 +13,8 @@ function givesSharedLoad(statement) {
   const terms = statement ? listTermsOutsideAdvice(statement) : [];
   if (terms.length > MAX_LOAD_LINE_TERMS)
     return terms.some(
-      (term, index) => isWeight(term) && hasAnyOf(terms.slice(index - 2, index), 'use using'),
+      (term, index) =>
+        isWeight(term) && hasAnyOf(terms.slice(Math.max(index - 2, 0), index), 'use using'),
     );
   return isWeight(terms.findLast(isValue)) && hasAnyOf(terms, SHARED_LOAD_WORDS);
 }
